@@ -1,0 +1,89 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
+const SHIPPED_FILES = ['index.tsx', 'app/**', 'components/**', 'src/**'];
+
+/** Each zone forbids files under `target` to import files under `from`. */
+const LAYER_ZONES = [
+  { target: './components', from: './app' },
+  { target: './src/context', from: ['./app', './components'] },
+  { target: './src/services', from: ['./app', './components', './src/context'] },
+  {
+    target: ['./app/**', './components/**', './src/*.tsx', './src/context/**'],
+    from: './src/services/device',
+  },
+  { target: './src/services/!(device)/**', from: './src/services/device' },
+  {
+    target: ['./index.tsx', './app', './components', './src'],
+    from: ['./dev', './tests', './benchmarks', './scripts'],
+  },
+];
+
+const REACT_AND_NATIVE_MODULES = [
+  'react',
+  'react-native',
+  'react-native-*',
+  '!react-native-uuid',
+  '@react-native*/*',
+  '@gorhom/*',
+  'expo',
+  'expo-*',
+  '@expo/*',
+];
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '**/.expo', 'test-results', '**/expo-env.d.ts']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: SHIPPED_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks Array.prototype.toSorted.' },
+      ],
+      'no-eval': 'error',
+      'no-new-func': 'error',
+    },
+  },
+  {
+    files: ['src/services/**'],
+    ignores: ['src/services/device/**', ...TEST_FILES],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: REACT_AND_NATIVE_MODULES }],
+    },
+  },
+]);

@@ -1,0 +1,24 @@
+/** Name prefixes of the packages that publish untranspiled source or ES modules only. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@gorhom',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+];
+
+module.exports = {
+  preset: 'jest-expo/ios',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['/node_modules/', '/tests/e2e/'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpJest.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+  },
+  // The first screen test of a run also transpiles React Native.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,21 @@
+import type { SymbolToken } from './nodes';
+
+export const PLOT_VARIABLES = ['s', 't', 'f', 'ω'] as const;
+export type PlotVariable = (typeof PLOT_VARIABLES)[number];
+
+const RESERVED_NAMES: ReadonlySet<string> = new Set(['j', 'e', 'π', ...PLOT_VARIABLES]);
+
+export function isParameterSymbol(symbol: SymbolToken): boolean {
+  return symbol.subscript !== undefined || !RESERVED_NAMES.has(symbol.name);
+}
+
+/** Returns the key of a symbol in sliders and syntax trees: "R", "R_1" or "ω_n". */
+export function getSymbolId({ name, subscript }: SymbolToken): string {
+  return subscript ? `${name}_${subscript}` : name;
+}
+
+/** The inverse of `getSymbolId`. */
+export function parseSymbolId(symbolId: string): SymbolToken {
+  const [name, subscript] = symbolId.split('_');
+  return subscript ? { type: 'symbol', name, subscript } : { type: 'symbol', name };
+}

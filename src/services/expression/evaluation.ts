@@ -1,0 +1,36 @@
+import type { SyntaxNode } from './syntaxTree';
+import type { NodePath } from '../editor/nodes';
+import type { Complex } from '../math/complex';
+
+export type AngleUnit = 'rad' | 'deg';
+export type PlotMode = 'time' | 'frequency';
+
+/** Slider values by symbol id. */
+export type ParameterValues = Readonly<Record<string, number>>;
+
+/** Selects the tolerance and the budget of integrals and derivatives. */
+export type EvaluationProfile = 'live' | 'final' | 'plot';
+
+export interface EvaluationOptions {
+  readonly angleUnit: AngleUnit;
+  readonly parameterValues: ParameterValues;
+  readonly profile: EvaluationProfile;
+}
+
+export interface ExpressionError {
+  /** Shown to the user. */
+  readonly message: string;
+  /** The node to highlight. */
+  readonly path: NodePath;
+}
+
+export type Evaluation =
+  | { readonly status: 'empty' }
+  /** Unfinished input such as `1+`, reported only after "=". */
+  | { readonly status: 'incomplete'; readonly error: ExpressionError }
+  | { readonly status: 'error'; readonly error: ExpressionError }
+  /** The live budget ran out; the final budget may suffice. */
+  | { readonly status: 'overBudget' }
+  /** `value` has an infinite part for "∞", and otherwise a NaN part for "undefined". */
+  | { readonly status: 'value'; readonly value: Complex }
+  | { readonly status: 'plot'; readonly mode: PlotMode; readonly tree: SyntaxNode };

@@ -1,0 +1,45 @@
+import type { FunctionName } from './functionTable';
+import type { NodePath } from '../editor/nodes';
+import type { PlotVariable } from '../editor/symbols';
+import type { Complex } from '../math/complex';
+
+export type BinaryOperator =
+  'add' | 'subtract' | 'multiply' | 'divide' | 'power' | 'parallel' | 'phasor';
+
+export type SyntaxNode =
+  /** A literal, j, e, π, a physical constant or a recalled value. */
+  | { readonly type: 'number'; readonly value: Complex }
+  | { readonly type: 'variable'; readonly name: PlotVariable }
+  | { readonly type: 'parameter'; readonly symbolId: string }
+  | { readonly type: 'boundVariable'; readonly symbolId: string }
+  | { readonly type: 'negate'; readonly operand: SyntaxNode }
+  /** `operand`°. Inside an exponent one degree is π/180 in either angle unit. */
+  | { readonly type: 'degrees'; readonly operand: SyntaxNode }
+  | {
+      readonly type: 'binary';
+      readonly operator: BinaryOperator;
+      readonly left: SyntaxNode;
+      readonly right: SyntaxNode;
+    }
+  /** A power of e is a call to `exp`. */
+  | {
+      readonly type: 'call';
+      readonly name: FunctionName;
+      readonly args: readonly SyntaxNode[];
+      readonly path: NodePath;
+    }
+  | {
+      readonly type: 'integral';
+      readonly symbolId: string;
+      readonly body: SyntaxNode;
+      readonly lower: SyntaxNode;
+      readonly upper: SyntaxNode;
+      readonly path: NodePath;
+    }
+  | {
+      readonly type: 'derivative';
+      readonly symbolId: string;
+      readonly body: SyntaxNode;
+      readonly point: SyntaxNode;
+      readonly path: NodePath;
+    };

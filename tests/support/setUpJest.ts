@@ -1,0 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// expo-router/testing-library installs this mock, which lacks APIs that the bottom sheet calls.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
