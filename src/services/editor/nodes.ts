@@ -11,6 +11,8 @@ export type Operator = (typeof OPERATORS)[number];
 export type PostfixOperator = (typeof POSTFIX_OPERATORS)[number];
 export type SiPrefix = keyof typeof SI_PREFIX_EXPONENTS;
 
+export const SI_PREFIXES = Object.keys(SI_PREFIX_EXPONENTS) as SiPrefix[];
+
 /** One Latin or Greek letter. An empty `subscript` is a placeholder for the next character. */
 export interface SymbolToken {
   readonly type: 'symbol';
@@ -49,6 +51,8 @@ export const SLOT_NAMES = {
 } as const;
 
 export type StructureType = keyof typeof SLOT_NAMES;
+
+export const STRUCTURE_TYPES = Object.keys(SLOT_NAMES) as StructureType[];
 
 export interface Structure {
   readonly type: StructureType;

@@ -1,0 +1,63 @@
+import { type CursorPath, isStructure, type Row, type Structure } from './nodes';
+
+/** Pairs of (node index, slot index) from the root row down to a nested row. */
+export type RowPath = readonly number[];
+
+function findRowAtPath(root: Row, path: readonly number[]): Row | undefined {
+  let row: Row | undefined = root;
+  for (let offset = 0; row && offset + 1 < path.length; offset += 2) {
+    const node: Row[number] | undefined = row[path[offset]];
+    row = node && isStructure(node) ? node.slots[path[offset + 1]] : undefined;
+  }
+  return row;
+}
+
+/** Returns the row at a `RowPath`, or the row that holds a `NodePath` or a `CursorPath`. */
+export function getRowAtPath(root: Row, path: readonly number[]): Row {
+  const row = findRowAtPath(root, path);
+  if (!row) {
+    throw new RangeError(`path [${path.join(', ')}] does not address a row`);
+  }
+  return row;
+}
+
+/** Returns a copy of `root` with `row` at `rowPath`. Nodes off the path keep their identity. */
+export function replaceRowAtPath(root: Row, rowPath: RowPath, row: Row): Row {
+  if (rowPath.length === 0) {
+    return row;
+  }
+  const [nodeIndex, slotIndex, ...nestedPath] = rowPath;
+  const structure = root[nodeIndex] as Structure;
+  const slots = structure.slots.map((slot, index) =>
+    index === slotIndex ? replaceRowAtPath(slot, nestedPath, row) : slot,
+  );
+  return root.map((node, index) => (index === nodeIndex ? { ...structure, slots } : node));
+}
+
+export function isValidCursor(root: Row, cursor: CursorPath): boolean {
+  const row = findRowAtPath(root, cursor);
+  const index = cursor[cursor.length - 1];
+  return (
+    cursor.length % 2 === 1 &&
+    row !== undefined &&
+    Number.isInteger(index) &&
+    index >= 0 &&
+    index <= row.length
+  );
+}
+
+/** Lists every cursor position, in the order in which the right arrow visits them. */
+export function listCursorPaths(root: Row): CursorPath[] {
+  const paths: CursorPath[] = [];
+  function visitRow(row: Row, rowPath: RowPath): void {
+    row.forEach((node, index) => {
+      paths.push([...rowPath, index]);
+      if (isStructure(node)) {
+        node.slots.forEach((slot, slotIndex) => visitRow(slot, [...rowPath, index, slotIndex]));
+      }
+    });
+    paths.push([...rowPath, row.length]);
+  }
+  visitRow(root, []);
+  return paths;
+}
