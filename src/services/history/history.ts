@@ -1,0 +1,86 @@
+import isEqual from 'lodash/isEqual';
+import takeWhile from 'lodash/takeWhile';
+import { z } from 'zod';
+
+import type { Row } from '../editor/nodes';
+import { rowSchema } from '../editor/rowSchema';
+import type { AngleUnit, PlotMode } from '../expression/evaluation';
+import { getParameterValues, sliderSchema, type Slider } from '../sliders/slider';
+import { recoverItems } from '../storage/recovery';
+import { takeWithinBytes } from '../storage/sizeLimit';
+import type { StorageDefinition } from '../storage/storageDefinition';
+import { workspaceIdSchema, type WorkspaceId } from '../workspace/workspaceId';
+
+const MAX_ENTRY_COUNT = 500;
+
+/** Android cannot read a value over about 2 MB. This is 1.5 MB less a margin for the envelope. */
+const MAX_STORED_BYTES = 1_499_000;
+
+export interface Calculation {
+  readonly workspaceId: WorkspaceId;
+  readonly row: Row;
+  readonly sliders: readonly Slider[];
+  /** The result line, or "Bode plot" or "Time plot". */
+  readonly resultText: string;
+  /** Null for a numeric result. */
+  readonly plotMode: PlotMode | null;
+}
+
+export interface HistoryEntry extends Calculation {
+  readonly id: string;
+  /** Null when the result does not depend on the angle unit. */
+  readonly angleUnit: AngleUnit | null;
+  /** An ISO 8601 timestamp in UTC. */
+  readonly createdAt: string;
+}
+
+/** Newest first. */
+export type History = readonly HistoryEntry[];
+
+const entrySchema = z.object({
+  id: z.string(),
+  workspaceId: workspaceIdSchema,
+  row: rowSchema,
+  sliders: z.array(sliderSchema),
+  resultText: z.string(),
+  plotMode: z.enum(['time', 'frequency']).nullable(),
+  angleUnit: z.enum(['rad', 'deg']).nullable(),
+  createdAt: z.iso.datetime(),
+});
+
+function isSameCalculation(first: HistoryEntry, second: HistoryEntry): boolean {
+  return (
+    first.workspaceId === second.workspaceId &&
+    first.resultText === second.resultText &&
+    first.angleUnit === second.angleUnit &&
+    isEqual(first.row, second.row) &&
+    isEqual(getParameterValues(first.sliders), getParameterValues(second.sliders))
+  );
+}
+
+/** Returns `history` itself when `entry` repeats the newest calculation. */
+export function addHistoryEntry(history: History, entry: HistoryEntry): History {
+  if (history.length > 0 && isSameCalculation(history[0], entry)) {
+    return history;
+  }
+  return [entry, ...history].slice(0, MAX_ENTRY_COUNT);
+}
+
+export function removeHistoryEntry(history: History, entryId: string): History {
+  return history.filter((entry) => entry.id !== entryId);
+}
+
+/** Reinserts a removed `entry` by its timestamp, since entries may have been added meanwhile. */
+export function restoreHistoryEntry(history: History, entry: HistoryEntry): History {
+  const newerEntries = takeWhile(history, ({ createdAt }) => createdAt > entry.createdAt);
+  const olderEntries = history.slice(newerEntries.length);
+  return [...newerEntries, entry, ...olderEntries].slice(0, MAX_ENTRY_COUNT);
+}
+
+export const HISTORY_STORAGE: StorageDefinition<History> = {
+  key: 'history',
+  schema: z.array(entrySchema),
+  defaultValue: [],
+  recoverValue: (data) => recoverItems(entrySchema, data),
+  limitSize: (history) => takeWithinBytes(history, MAX_STORED_BYTES),
+};
