@@ -42,3 +42,113 @@ export const GRAPHITE_DARK: Palette = {
   trace3: '#4FD6B0',
   trace4: '#F08AD0',
 };
+
+/** An oscilloscope: green on black, with the channel colours as traces. */
+export const PHOSPHOR: Palette = {
+  background: '#030805',
+  surface: '#09140D',
+  digitKey: '#16291C',
+  functionKey: '#0D1B12',
+  text: '#C4F7D0',
+  secondaryText: '#72B085',
+  border: '#1D3B28',
+  minorGrid: '#102216',
+  accent: '#3DF07F',
+  onAccent: '#021508',
+  accentContainer: '#0B3419',
+  error: '#FF8A70',
+  success: '#3DF07F',
+  scrim: '#000000',
+  trace1: '#3DF07F',
+  trace2: '#FFC53D',
+  trace3: '#4CC3FF',
+  trace4: '#FF7AC6',
+};
+
+/** A cyanotype: white lines and coloured pencil on Prussian blue. */
+export const BLUEPRINT: Palette = {
+  background: '#0A2550',
+  surface: '#10336A',
+  digitKey: '#1C4585',
+  functionKey: '#113163',
+  text: '#F4F8FF',
+  secondaryText: '#AAC4EC',
+  border: '#33599A',
+  minorGrid: '#1A3F79',
+  accent: '#8FDFFF',
+  onAccent: '#06204A',
+  accentContainer: '#0F4C80',
+  error: '#FFABA0',
+  success: '#86EDB4',
+  scrim: '#020B1C',
+  trace1: '#8FDFFF',
+  trace2: '#FFC857',
+  trace3: '#7BE88F',
+  trace4: '#FF94C8',
+};
+
+/** An engineering pad: ink on warm paper with a faint green grid. */
+export const PAPER: Palette = {
+  background: '#EFE7D0',
+  surface: '#FCF8EA',
+  digitKey: '#FCF8EA',
+  functionKey: '#E3D9BC',
+  text: '#2A251B',
+  secondaryText: '#625840',
+  border: '#D5D4B2',
+  minorGrid: '#EEEED7',
+  accent: '#23603F',
+  onAccent: '#FCF8EA',
+  accentContainer: '#D3DFBD',
+  error: '#A3261B',
+  success: '#23603F',
+  scrim: '#1F1808',
+  trace1: '#23603F',
+  trace2: '#B84E0C',
+  trace3: '#2556B0',
+  trace4: '#9C2F72',
+};
+
+/** A plasma display: amber on warm black. */
+export const AMBER: Palette = {
+  background: '#100A04',
+  surface: '#1C130A',
+  digitKey: '#322415',
+  functionKey: '#21170C',
+  text: '#FFE2B0',
+  secondaryText: '#C09A64',
+  border: '#3F2D17',
+  minorGrid: '#291C0E',
+  accent: '#FFB020',
+  onAccent: '#1F1200',
+  accentContainer: '#432905',
+  error: '#FF8570',
+  success: '#B5D96B',
+  scrim: '#000000',
+  trace1: '#FFB020',
+  trace2: '#FF6B5E',
+  trace3: '#6FD6B8',
+  trace4: '#C3A1FF',
+};
+
+/** True black for OLED screens, with a violet accent. */
+export const MIDNIGHT: Palette = {
+  background: '#000000',
+  surface: '#0F0F15',
+  digitKey: '#202029',
+  functionKey: '#121218',
+  text: '#F1F0F8',
+  secondaryText: '#9B99B0',
+  border: '#2A2A37',
+  minorGrid: '#181820',
+  accent: '#B09CFF',
+  onAccent: '#120A2E',
+  accentContainer: '#211A40',
+  error: '#FF8093',
+  success: '#5EE0B5',
+  scrim: '#000000',
+  trace1: '#B09CFF',
+  trace2: '#FFCB66',
+  trace3: '#4FDDD0',
+  trace4: '#FF7F9F',
+};

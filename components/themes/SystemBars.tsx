@@ -1,0 +1,19 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+
+import { useServices } from '@/src/context/ServicesContext';
+import { useActiveThemeId, useTheme } from '@/src/context/ThemeContext';
+import { THEMES } from '@/src/services/theme/themes';
+
+/** Applies the theme to what the system draws: its bars, the keyboard and the root view. */
+export function SystemBars(): ReactElement {
+  const { systemUi } = useServices();
+  const { palette, isDark } = useTheme();
+  const { colorScheme } = THEMES[useActiveThemeId()];
+
+  useEffect(() => {
+    systemUi.setAppearance({ colorScheme, backgroundColor: palette.background });
+  }, [systemUi, colorScheme, palette.background]);
+
+  return <StatusBar style={isDark ? 'light' : 'dark'} />;
+}

@@ -1,0 +1,13 @@
+import type { Entitlements } from '../purchase/entitlements';
+import { UNLOCKED_STORAGE } from '../purchase/unlockedStorage';
+import type { KeyValueStore } from '../services';
+import { loadValue } from '../storage/loadValue';
+
+/** No store's billing is connected, so every request fails. See docs/releasing.md. */
+export function createEntitlements(storage: KeyValueStore): Entitlements {
+  return {
+    isUnlocked: () => loadValue(storage, UNLOCKED_STORAGE),
+    purchase: async () => 'failed',
+    restore: async () => 'failed',
+  };
+}
