@@ -23,3 +23,8 @@ const CONSTANTS_BY_ID = new Map(PHYSICAL_CONSTANTS.map((constant) => [constant.i
 export function findConstant(id: string): PhysicalConstant | undefined {
   return CONSTANTS_BY_ID.get(id);
 }
+
+/** Returns the symbol and its subscript as plain text, such as "kB". */
+export function formatConstantSymbol({ symbol, subscript = '' }: PhysicalConstant): string {
+  return symbol + subscript;
+}

@@ -1,0 +1,90 @@
+import uniq from 'lodash/uniq';
+
+import { formatConstantSymbol, PHYSICAL_CONSTANTS, type PhysicalConstant } from './catalogue';
+import { listUnitTerms, normalizeUnit } from './units';
+
+type Matcher = (constant: PhysicalConstant, query: string) => boolean;
+
+/** Ignored after the first word, so that "mass of the electron" finds "Electron mass". */
+const STOP_WORD_PATTERN = / (of|the|an?)(?= )/g;
+
+/** NFKC maps variants such as µ, ℏ, ϵ and subscript digits to the characters of the catalogue. */
+function splitWords(text: string): string[] {
+  const normalizedText = text.normalize('NFKC').replace(/['’]/g, '');
+  return normalizedText.match(/[^\s_\-–,(){}\\]+/g) ?? [];
+}
+
+/** Makes "k_B", "k B" and "kB" equal. */
+function removeSeparators(text: string): string {
+  return splitWords(text).join('');
+}
+
+function normalizeSymbol(text: string): string {
+  return removeSeparators(text).toLowerCase();
+}
+
+/** The id spells Greek letters out, as in "mu_0". */
+function listSymbolSpellings(constant: PhysicalConstant): string[] {
+  return [formatConstantSymbol(constant), constant.id];
+}
+
+function matchesSymbolAndCase(constant: PhysicalConstant, query: string): boolean {
+  return listSymbolSpellings(constant).map(removeSeparators).includes(removeSeparators(query));
+}
+
+function matchesWholeField(constant: PhysicalConstant, query: string): boolean {
+  const fields = [...listSymbolSpellings(constant), constant.name, ...constant.aliases];
+  return fields.map(normalizeSymbol).includes(normalizeSymbol(query));
+}
+
+function matchesSymbolPrefix(constant: PhysicalConstant, query: string): boolean {
+  return listSymbolSpellings(constant).some((spelling) =>
+    normalizeSymbol(spelling).startsWith(normalizeSymbol(query)),
+  );
+}
+
+function matchesUnit(constant: PhysicalConstant, query: string): boolean {
+  return constant.unit !== '' && normalizeUnit(constant.unit) === normalizeUnit(query);
+}
+
+/** The appended "s" accepts plurals and possessives, such as "ohms" and "Planck's". */
+function hasWordPrefixes(texts: readonly string[], query: string): boolean {
+  const words = splitWords(texts.join(' ').toLowerCase());
+  const prefixes = splitWords(query.toLowerCase().replace(STOP_WORD_PATTERN, ''));
+  return prefixes.every((prefix) => words.some((word) => `${word}s`.startsWith(prefix)));
+}
+
+function matchesNameWords(constant: PhysicalConstant, query: string): boolean {
+  return hasWordPrefixes([constant.name], query);
+}
+
+function matchesAnyWords(constant: PhysicalConstant, query: string): boolean {
+  const { name, aliases, unit } = constant;
+  const texts = [name, ...aliases, ...listSymbolSpellings(constant), ...listUnitTerms(unit)];
+  return hasWordPrefixes(texts, query);
+}
+
+/** Keeps a constant listed while its unit is partly typed, as in "J/mo". */
+function matchesUnitPrefix(constant: PhysicalConstant, query: string): boolean {
+  return normalizeSymbol(constant.unit).startsWith(normalizeSymbol(query).replaceAll('^', ''));
+}
+
+/** From the most to the least specific. */
+const MATCHERS: readonly Matcher[] = [
+  matchesSymbolAndCase,
+  matchesWholeField,
+  matchesSymbolPrefix,
+  matchesUnit,
+  matchesNameWords,
+  matchesAnyWords,
+  matchesUnitPrefix,
+];
+
+/** Returns the constants whose symbol, name or unit matches `query`, best match first. */
+export function searchConstants(query: string): PhysicalConstant[] {
+  return uniq(
+    MATCHERS.flatMap((matches) =>
+      PHYSICAL_CONSTANTS.filter((constant) => matches(constant, query)),
+    ),
+  );
+}
