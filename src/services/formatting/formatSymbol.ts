@@ -1,0 +1,18 @@
+import { formatWithPrefix } from './siPrefix';
+import { parseSymbolId } from '../editor/symbols';
+
+const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
+
+/** Shows a typed component value or a slider step in full, and hides binary rounding error. */
+const PARAMETER_SIGNIFICANT_DIGITS = 6;
+
+/** Returns "R₁" for "R_1" and "Kp" for "K_p". Unicode lacks most subscript letters. */
+export function formatSymbolId(symbolId: string): string {
+  const { name, subscript = '' } = parseSymbolId(symbolId);
+  return name + subscript.replace(/\d/g, (digit) => SUBSCRIPT_DIGITS[Number(digit)]);
+}
+
+/** Returns text such as "R₁ = 4.7k". */
+export function formatParameter(symbolId: string, value: number): string {
+  return `${formatSymbolId(symbolId)} = ${formatWithPrefix(value, PARAMETER_SIGNIFICANT_DIGITS)}`;
+}

@@ -1,0 +1,66 @@
+import { normalizeCharacters } from './normalizeCharacters';
+import { quoteText } from './quoteText';
+import { resolveSeparators } from './resolveSeparators';
+import { PREFIX_EXPONENTS } from './siPrefix';
+
+export type NumberInputResult =
+  | { readonly status: 'parsed'; readonly value: number }
+  | { readonly status: 'error'; readonly message: string };
+
+/** In characters; several times the longest form of a double. */
+const MAX_INPUT_LENGTH = 100;
+
+/** Adds Greek mu and the spellings of schematics and SPICE. */
+const SUFFIX_EXPONENTS: Readonly<Record<string, number>> = {
+  ...PREFIX_EXPONENTS,
+  μ: -6,
+  u: -6,
+  K: 3,
+  meg: 6,
+  Meg: 6,
+  MEG: 6,
+};
+
+const SUFFIX = Object.keys(SUFFIX_EXPONENTS).join('|');
+/** Hz is absent, because a field in rad/s would take it for a different frequency. */
+const UNIT = '[ΩFHVAWs]|[Oo]hms?';
+const NUMBER_INPUT = new RegExp(
+  `^([+-]?) ?([\\d.,][\\d.,' ]*?)(?:[eE]([+-]?\\d+))? ?(${SUFFIX})?(?:${UNIT})?$`,
+);
+/** The resistor code, in which the prefix stands for the decimal point: 4k7. */
+const INFIX_PREFIX = new RegExp(`^([+-]?\\d+)(${SUFFIX})(\\d+)`);
+const SCRIPT_DIGIT = /[¹²³⁰-₉]/;
+
+function createError(message: string): NumberInputResult {
+  return { status: 'error', message };
+}
+
+/** Reads a number field: 4.7k, 1e-7, 0,5, −3, 10u, 4k7 or 100 nF. */
+export function parseNumberInput(text: string): NumberInputResult {
+  if (text.length > MAX_INPUT_LENGTH) {
+    return createError('That number is too long.');
+  }
+  const plainText = normalizeCharacters(text).trim();
+  if (plainText === '') {
+    return createError('Enter a number.');
+  }
+  const quotedText = quoteText(text.trim());
+  const match = NUMBER_INPUT.exec(plainText.replace(INFIX_PREFIX, '$1.$3$2'));
+  if (!match || SCRIPT_DIGIT.test(text)) {
+    return createError(`${quotedText} is not a number. Try 0.5, 4.7k or 1e-7.`);
+  }
+  const [, sign, mantissaText, exponentText = '0', suffix] = match;
+  const mantissa = resolveSeparators(mantissaText);
+  if (mantissa.status === 'error') {
+    return mantissa;
+  }
+  // A single decimal conversion makes 100n equal 1e-7, which 100 * 1e-9 does not.
+  const exponent = Number(exponentText) + (suffix ? SUFFIX_EXPONENTS[suffix] : 0);
+  const value = Number(`${sign}${mantissa.literal}e${exponent}`);
+  if (Number(mantissa.literal) === 0) {
+    return { status: 'parsed', value: 0 };
+  }
+  return Number.isFinite(value) && value !== 0
+    ? { status: 'parsed', value }
+    : createError(`${quotedText} is too ${exponent > 0 ? 'large' : 'small'}.`);
+}

@@ -1,0 +1,42 @@
+import invert from 'lodash/invert';
+
+import { formatMantissa, roundToDigits } from './decimalDigits';
+import { formatNumber, getEngineeringExponent } from './formatNumber';
+import { SI_PREFIX_EXPONENTS } from '../editor/nodes';
+
+/** The keypad's prefixes, plus femto and tera, whose letters are symbols in an expression. */
+export const PREFIX_EXPONENTS: Readonly<Record<string, number>> = {
+  f: -15,
+  ...SI_PREFIX_EXPONENTS,
+  T: 12,
+};
+
+const PREFIXES_BY_EXPONENT: Readonly<Partial<Record<number, string>>> = invert(PREFIX_EXPONENTS);
+
+/** A power of ten. Engineers write 0.5 and 0.02 rather than 500m and 20m. */
+const MIN_UNPREFIXED_EXPONENT = -2;
+
+interface PrefixedNumber {
+  readonly mantissa: string;
+  readonly prefix: string;
+}
+
+/** Returns null when `value` needs no prefix or lies outside the prefixes' range. */
+export function findPrefixedForm(value: number, significantDigits: number): PrefixedNumber | null {
+  if (!Number.isFinite(value)) {
+    return null;
+  }
+  const decimal = roundToDigits(value, significantDigits);
+  if (decimal.exponent >= MIN_UNPREFIXED_EXPONENT && decimal.exponent < 0) {
+    return null;
+  }
+  const exponent = getEngineeringExponent(decimal.exponent);
+  const prefix = PREFIXES_BY_EXPONENT[exponent];
+  return prefix ? { mantissa: formatMantissa(decimal, exponent), prefix } : null;
+}
+
+/** Formats compactly, in a form that `parseNumberInput` reads: "4.7k", "100n", "0.5". */
+export function formatWithPrefix(value: number, significantDigits: number): string {
+  const prefixed = findPrefixedForm(value, significantDigits);
+  return prefixed ? prefixed.mantissa + prefixed.prefix : formatNumber(value, significantDigits);
+}
