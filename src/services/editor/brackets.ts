@@ -1,4 +1,5 @@
 import type { EditorNode, Row } from './nodes';
+import { CLOSE_BRACKET, OPEN_BRACKET } from './tokens';
 
 /** A null index is a missing partner, which is implied at the row's edge. */
 export interface BracketPair {
@@ -26,4 +27,26 @@ export function matchBrackets(row: Row): BracketPair[] {
     pairs.push({ openIndex, closeIndex: null });
   }
   return pairs;
+}
+
+/** Tells whether an opening bracket before `endIndex` has no partner in `row`. */
+export function hasUnclosedBracket(row: Row, endIndex = row.length): boolean {
+  return matchBrackets(row).some(
+    ({ openIndex, closeIndex }) =>
+      closeIndex === null && openIndex !== null && openIndex < endIndex,
+  );
+}
+
+/** Adds the partners that are implied at the row's edges. */
+export function balanceBrackets(row: Row): Row {
+  const pairs = matchBrackets(row);
+  return [
+    ...pairs.filter(({ openIndex }) => openIndex === null).map(() => OPEN_BRACKET),
+    ...row,
+    ...pairs.filter(({ closeIndex }) => closeIndex === null).map(() => CLOSE_BRACKET),
+  ];
+}
+
+export function wrapInBrackets(row: Row): Row {
+  return [OPEN_BRACKET, ...balanceBrackets(row), CLOSE_BRACKET];
 }

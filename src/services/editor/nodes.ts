@@ -18,6 +18,8 @@ export interface SymbolToken {
   readonly type: 'symbol';
   readonly name: string;
   readonly subscript?: string;
+  /** Present while the next character extends a non-empty `subscript`. */
+  readonly isSubscriptOpen?: true;
 }
 
 export type Token =
@@ -51,6 +53,7 @@ export const SLOT_NAMES = {
 } as const;
 
 export type StructureType = keyof typeof SLOT_NAMES;
+export type SlotName = (typeof SLOT_NAMES)[StructureType][number];
 
 export const STRUCTURE_TYPES = Object.keys(SLOT_NAMES) as StructureType[];
 
@@ -73,6 +76,8 @@ export interface EditorState {
   readonly row: Row;
   readonly cursor: CursorPath;
 }
+
+export const EMPTY_EDITOR_STATE: EditorState = { row: [], cursor: [0] };
 
 export function isStructure(node: EditorNode): node is Structure {
   return 'slots' in node;

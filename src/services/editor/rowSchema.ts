@@ -34,6 +34,7 @@ const nodeSchema: z.ZodType<EditorNode> = z.discriminatedUnion('type', [
     type: z.literal('symbol'),
     name: z.string().min(1),
     subscript: z.string().optional(),
+    isSubscriptOpen: z.literal(true).optional(),
   }),
   z.object({ type: z.literal('constant'), id: z.string() }),
   z.object({ type: z.literal('recalled'), label: z.string(), value: complexSchema }),

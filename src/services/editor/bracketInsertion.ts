@@ -1,0 +1,62 @@
+import { hasUnclosedBracket } from './brackets';
+import {
+  findEnclosingSlot,
+  getCursorIndex,
+  getNextNode,
+  insertAtCursor,
+  moveAfterStructure,
+  offsetCursor,
+  splitAtCursor,
+} from './cursor';
+import { isAtAngleEnd, leaveAngle } from './implicitMoves';
+import { leaveSlot } from './movement';
+import type { EditorState, SlotName, StructureType, Token } from './nodes';
+import { getRowAtPath } from './paths';
+import { CLOSE_BRACKET } from './tokens';
+
+/** The slots that a structure draws inside brackets of its own. */
+const BRACKETED_SLOTS: Partial<Record<StructureType, readonly SlotName[]>> = {
+  atan2: ['y', 'x'],
+  logBase: ['argument'],
+  derivative: ['body'],
+};
+
+/** In a phasor's angle the partner is inserted too: an implied one would enclose the °. */
+export function insertOpeningBracket(state: EditorState, token: Token): EditorState {
+  return insertAtCursor(state, [token], isAtAngleEnd(state) ? [CLOSE_BRACKET] : []);
+}
+
+/** Types over the next closing bracket, unless an opening one still lacks its partner. */
+function closeBracketInRow(state: EditorState): EditorState {
+  const isAlreadyClosed =
+    getNextNode(state)?.type === 'closeBracket' &&
+    !hasUnclosedBracket(getRowAtPath(state.row, state.cursor), getCursorIndex(state));
+  return isAlreadyClosed ? offsetCursor(state, 1) : insertAtCursor(state, [CLOSE_BRACKET]);
+}
+
+/** Returns null when no bracket is open in the cursor's row or in any row around it. */
+function closeNearestBracket(state: EditorState): EditorState | null {
+  if (hasUnclosedBracket(splitAtCursor(state).before)) {
+    return closeBracketInRow(leaveAngle(state));
+  }
+  const slot = findEnclosingSlot(state);
+  if (!slot) {
+    return null;
+  }
+  return BRACKETED_SLOTS[slot.structure.type]?.includes(slot.slotName)
+    ? leaveSlot(state, 'right')
+    : closeNearestBracket(moveAfterStructure(state));
+}
+
+/** On a one-line calculator √ opens a bracket, so `√ 9 )` ends the root. */
+function insertUnmatchedBracket(state: EditorState): EditorState {
+  const isAtRadicandEnd =
+    findEnclosingSlot(state)?.slotName === 'radicand' && getNextNode(state) === undefined;
+  return isAtRadicandEnd
+    ? moveAfterStructure(state)
+    : insertAtCursor(leaveAngle(state), [CLOSE_BRACKET]);
+}
+
+export function insertClosingBracket(state: EditorState): EditorState {
+  return closeNearestBracket(state) ?? insertUnmatchedBracket(state);
+}

@@ -1,0 +1,30 @@
+import type { Digit, EditorNode, Operator, SymbolToken, Token } from './nodes';
+
+export const OPEN_BRACKET: Token = { type: 'openBracket' };
+export const CLOSE_BRACKET: Token = { type: 'closeBracket' };
+export const DEGREE_SIGN: Token = { type: 'postfix', value: '°' };
+export const FACTORIAL_SIGN: Token = { type: 'postfix', value: '!' };
+
+export function createDigit(value: Digit): Token {
+  return { type: 'digit', value };
+}
+
+export function createOperator(value: Operator): Token {
+  return { type: 'operator', value };
+}
+
+export function createSymbol(name: string, subscript?: string): SymbolToken {
+  return subscript ? { type: 'symbol', name, subscript } : { type: 'symbol', name };
+}
+
+export function isOperator(node: EditorNode | undefined, value: Operator): boolean {
+  return node?.type === 'operator' && node.value === value;
+}
+
+export function isSign(node: EditorNode | undefined): boolean {
+  return isOperator(node, '+') || isOperator(node, '−');
+}
+
+export function isDegreeSign(node: EditorNode | undefined): boolean {
+  return node?.type === 'postfix' && node.value === '°';
+}
