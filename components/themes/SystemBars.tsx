@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { useServices } from '@/src/context/ServicesContext';
 import { useActiveThemeId, useTheme } from '@/src/context/ThemeContext';
 import { THEMES } from '@/src/services/theme/themes';
 
 /** Applies the theme to what the system draws: its bars, the keyboard and the root view. */
-export function SystemBars(): ReactElement {
+export function SystemBars(): ReactNode {
   const { systemUi } = useServices();
   const { palette, isDark } = useTheme();
   const { colorScheme } = THEMES[useActiveThemeId()];

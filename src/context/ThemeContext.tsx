@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,10 +9,12 @@ import {
   type ThemeId,
 } from '@/src/services/theme/themes';
 
+import { createRequiredContext } from './createRequiredContext';
 import { useSetting } from './settings';
 import { useStores } from './StoresContext';
 
-const ThemeContext = createContext<Theme>(resolveTheme('graphite', 'light'));
+const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');
+export { useTheme };
 
 export function useActiveThemeId(): ThemeId {
   const selectedThemeId = useSetting('theme');
@@ -20,13 +22,9 @@ export function useActiveThemeId(): ThemeId {
   return getActiveThemeId(selectedThemeId, isUnlocked);
 }
 
-export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const themeId = useActiveThemeId();
   const systemScheme = useColorScheme() ?? 'light';
   const theme = useMemo(() => resolveTheme(themeId, systemScheme), [themeId, systemScheme]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
-}
-
-export function useTheme(): Theme {
-  return use(ThemeContext);
 }

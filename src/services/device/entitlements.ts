@@ -6,7 +6,7 @@ import { loadValue } from '../storage/loadValue';
 /** No store's billing is connected, so every request fails. See docs/releasing.md. */
 export function createEntitlements(storage: KeyValueStore): Entitlements {
   return {
-    isUnlocked: () => loadValue(storage, UNLOCKED_STORAGE),
+    isUnlocked: async () => (await loadValue(storage, UNLOCKED_STORAGE)).value,
     purchase: async () => 'failed',
     restore: async () => 'failed',
   };
