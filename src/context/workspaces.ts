@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { Workspace } from '@/src/services/workspace/workspace';
+import {
+  createWorkspaceActions,
+  type WorkspaceActions,
+} from '@/src/services/workspace/workspaceActions';
+import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
+
+import { useStores } from './StoresContext';
+import { useShowToast } from './ToastContext';
+
+/** Must return a primitive or a part of the workspace, never a newly created object. */
+type WorkspaceSelector<Value> = (workspace: Workspace) => Value;
+
+export function useActiveWorkspaceId(): WorkspaceId {
+  return useStore(useStores().activeWorkspaceId);
+}
+
+export function useWorkspace<Value>(
+  workspaceId: WorkspaceId,
+  selector: WorkspaceSelector<Value>,
+): Value {
+  return useStore(useStores().workspaces[workspaceId], selector);
+}
+
+export function useActiveWorkspace<Value>(selector: WorkspaceSelector<Value>): Value {
+  return useWorkspace(useActiveWorkspaceId(), selector);
+}
+
+export function useWorkspaceActions(): WorkspaceActions {
+  const stores = useStores();
+  const showToast = useShowToast();
+  return useMemo(() => createWorkspaceActions(stores, showToast), [stores, showToast]);
+}

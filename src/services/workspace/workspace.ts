@@ -1,0 +1,33 @@
+import { type EditorState, EMPTY_EDITOR_STATE } from '../editor/nodes';
+import type { Complex } from '../math/complex';
+import { DEFAULT_PLOT_STATE, type PlotState } from '../plot/plotState';
+import type { Slider } from '../sliders/slider';
+
+/** Snapshots in an undo stack. Past it, the oldest one is dropped. */
+export const MAX_UNDO_DEPTH = 100;
+
+/** The state that undo and redo restore. */
+export interface WorkspaceSnapshot extends EditorState {
+  readonly sliders: readonly Slider[];
+}
+
+export interface Workspace extends WorkspaceSnapshot {
+  /** The top of each stack is at index 0. */
+  readonly undoStack: readonly WorkspaceSnapshot[];
+  readonly redoStack: readonly WorkspaceSnapshot[];
+  /** The last finite result of "=". */
+  readonly ans: Complex | null;
+  /** True from an "=" that gave a value until the next edit, cursor move or slider change. */
+  readonly isFinal: boolean;
+  readonly plot: PlotState;
+}
+
+export const EMPTY_WORKSPACE: Workspace = {
+  ...EMPTY_EDITOR_STATE,
+  sliders: [],
+  undoStack: [],
+  redoStack: [],
+  ans: null,
+  isFinal: false,
+  plot: DEFAULT_PLOT_STATE,
+};

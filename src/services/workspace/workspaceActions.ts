@@ -1,0 +1,73 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Workspace } from './workspace';
+import {
+  loadExpression,
+  markResultFinal,
+  redoEdit,
+  setCursor,
+  setSlider,
+  undoEdit,
+} from './workspaceEdits';
+import type { WorkspaceId } from './workspaceId';
+import { type InputResult, insertNodes, pressKey, type WorkspaceKeyId } from './workspaceInput';
+import type { CursorPath, Row } from '../editor/nodes';
+import type { Complex } from '../math/complex';
+import type { PlotState } from '../plot/plotState';
+import type { Slider } from '../sliders/slider';
+import type { AppStores } from '../storage/appStores';
+import { updateStore } from '../storage/updateStore';
+
+/** Each action applies to the workspace that is active when it is called. */
+export interface WorkspaceActions {
+  readonly selectWorkspace: (workspaceId: WorkspaceId) => void;
+  readonly pressKey: (keyId: WorkspaceKeyId) => void;
+  readonly setCursor: (cursor: CursorPath) => void;
+  /** Returns false when the insertion is refused. */
+  readonly insertNodes: (row: Row) => boolean;
+  readonly loadExpression: (row: Row, sliders: readonly Slider[]) => void;
+  readonly undoEdit: () => void;
+  readonly redoEdit: () => void;
+  readonly setSlider: (slider: Slider) => void;
+  readonly updatePlotState: (getNextState: (plotState: PlotState) => PlotState) => void;
+  readonly markResultFinal: (value: Complex) => void;
+}
+
+/** `onRefuse` receives the user's message for an edit that exceeds a size limit. */
+export function createWorkspaceActions(
+  stores: Pick<AppStores, 'activeWorkspaceId' | 'workspaces'>,
+  onRefuse: (message: string) => void,
+): WorkspaceActions {
+  function getActiveStore(): StoreApi<Workspace> {
+    return stores.workspaces[stores.activeWorkspaceId.getState()];
+  }
+
+  function updateWorkspace(transition: (workspace: Workspace) => Workspace): void {
+    updateStore(getActiveStore(), transition);
+  }
+
+  function applyInput(transition: (workspace: Workspace) => InputResult): boolean {
+    const result = transition(getActiveStore().getState());
+    if (result.status === 'refused') {
+      onRefuse(result.message);
+      return false;
+    }
+    updateWorkspace(() => result.workspace);
+    return true;
+  }
+
+  return {
+    selectWorkspace: (workspaceId) => updateStore(stores.activeWorkspaceId, () => workspaceId),
+    pressKey: (keyId) => applyInput((workspace) => pressKey(workspace, keyId)),
+    setCursor: (cursor) => updateWorkspace((workspace) => setCursor(workspace, cursor)),
+    insertNodes: (row) => applyInput((workspace) => insertNodes(workspace, row)),
+    loadExpression: (row, sliders) =>
+      updateWorkspace((workspace) => loadExpression(workspace, row, sliders)),
+    undoEdit: () => updateWorkspace(undoEdit),
+    redoEdit: () => updateWorkspace(redoEdit),
+    setSlider: (slider) => updateWorkspace((workspace) => setSlider(workspace, slider)),
+    updatePlotState: (getNextState) =>
+      updateWorkspace((workspace) => ({ ...workspace, plot: getNextState(workspace.plot) })),
+    markResultFinal: (value) => updateWorkspace((workspace) => markResultFinal(workspace, value)),
+  };
+}
