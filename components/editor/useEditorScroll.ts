@@ -1,0 +1,78 @@
+import { useCallback, useState } from 'react';
+import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  clamp,
+  type SharedValue,
+  useAnimatedReaction,
+  useSharedValue,
+  withDecay,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Point, Rectangle } from '@/src/services/drawing/shapes';
+import {
+  type EditorLayout,
+  getOffsetToReveal,
+  TILE_SIZE,
+} from '@/src/services/typesetting/editorLayout';
+
+interface EditorScroll {
+  readonly offsetX: SharedValue<number>;
+  readonly offsetY: SharedValue<number>;
+  /** The offset rounded to whole tiles, so that scrolling renders only when it needs new ones. */
+  readonly tileOffset: Point;
+  readonly panGesture: PanGesture;
+  readonly scrollIntoView: (target: Rectangle) => void;
+}
+
+function useTileOffset(offset: SharedValue<number>): number {
+  const [tileOffset, setTileOffset] = useState(0);
+  useAnimatedReaction(
+    () => Math.round(offset.get() / TILE_SIZE) * TILE_SIZE,
+    (current, previous) => {
+      if (current !== (previous ?? 0)) scheduleOnRN(setTileOffset, current);
+    },
+  );
+  return tileOffset;
+}
+
+/** Scrolls along both axes at once on the UI thread, which a ScrollView cannot do on Android. */
+export function useEditorScroll(layout: EditorLayout): EditorScroll {
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+  const tileOffset = { x: useTileOffset(offsetX), y: useTileOffset(offsetY) };
+  // A worklet copies what it captures, so it captures two numbers and not the layout.
+  const { x: maxX, y: maxY } = layout.maxScrollOffset;
+
+  const panGesture = usePanGesture({
+    testID: 'editor-pan',
+    enabled: maxX > 0 || maxY > 0,
+    onBegin: () => {
+      'worklet';
+      cancelAnimation(offsetX);
+      cancelAnimation(offsetY);
+    },
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      offsetX.set(clamp(offsetX.get() - changeX, 0, maxX));
+      offsetY.set(clamp(offsetY.get() - changeY, 0, maxY));
+    },
+    onDeactivate: ({ velocityX, velocityY }) => {
+      'worklet';
+      offsetX.set(withDecay({ velocity: -velocityX, clamp: [0, maxX] }));
+      offsetY.set(withDecay({ velocity: -velocityY, clamp: [0, maxY] }));
+    },
+  });
+
+  const scrollIntoView = useCallback(
+    (target: Rectangle) => {
+      const { x, y } = getOffsetToReveal(layout, { x: offsetX.get(), y: offsetY.get() }, target);
+      offsetX.set(x);
+      offsetY.set(y);
+    },
+    [layout, offsetX, offsetY],
+  );
+
+  return { offsetX, offsetY, tileOffset, panGesture, scrollIntoView };
+}

@@ -1,0 +1,64 @@
+import type { Box, PaintRole } from './boxes';
+import type { RowFrame } from './frame';
+import type { Drawing, PathShape, Rectangle } from '../drawing/shapes';
+import type { ColorRole } from '../theme/palettes';
+
+/** Marks placeholders and implied brackets as not typed yet, while they stay visible. */
+const FAINT_OPACITY = 0.36;
+
+/** From back to front. */
+const PAINT_ORDER: readonly PaintRole[] = ['chip', 'faint', 'normal', 'accent'];
+
+const FIXED_COLORS: Partial<Record<PaintRole, ColorRole>> = {
+  chip: 'accentContainer',
+  accent: 'accent',
+};
+
+/** Returns path data in font units, relative to the top left corner of `region`. */
+function collectPathData(frame: RowFrame, region: Rectangle): Record<PaintRole, string> {
+  const pathData = { chip: '', faint: '', normal: '', accent: '' };
+  const { pointsPerUnit } = frame;
+  const right = region.width / pointsPerUnit;
+  const bottom = region.height / pointsPerUnit;
+
+  function visitChildren(
+    parent: Box,
+    parentX: number,
+    parentY: number,
+    parentRole: PaintRole,
+  ): void {
+    for (const child of parent.children) {
+      const { box } = child;
+      const x = parentX + child.x;
+      const y = parentY + child.y;
+      if (x + box.width < 0 || x > right || y + box.depth < 0 || y - box.height > bottom) continue;
+      const role = box.paintRole ?? parentRole;
+      if (box.outline) pathData[role] += `M${Math.round(x)} ${Math.round(y)}${box.outline}`;
+      else visitChildren(box, x, y, role);
+    }
+  }
+
+  visitChildren(
+    frame.box,
+    (frame.x - region.x) / pointsPerUnit,
+    (frame.y - region.y) / pointsPerUnit,
+    'normal',
+  );
+  return pathData;
+}
+
+/**
+ * Draws the part of a row that lies in `region`. Each SVG element is a native view, so all
+ * outlines of one colour are merged into one path.
+ */
+export function drawRegion(frame: RowFrame, region: Rectangle, color: ColorRole = 'text'): Drawing {
+  const pathData = collectPathData(frame, region);
+  const shapes = PAINT_ORDER.filter((role) => pathData[role] !== '').map((role): PathShape => ({
+    kind: 'path',
+    d: pathData[role],
+    transform: [frame.pointsPerUnit, 0, 0, frame.pointsPerUnit, 0, 0],
+    fill: FIXED_COLORS[role] ?? color,
+    opacity: role === 'faint' ? FAINT_OPACITY : undefined,
+  }));
+  return { width: region.width, height: region.height, shapes };
+}

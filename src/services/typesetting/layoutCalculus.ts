@@ -1,0 +1,100 @@
+import {
+  type Box,
+  concatenateBoxes,
+  createStructureBox,
+  groupBoxes,
+  type NodeBox,
+  placeAfter,
+  placeBox,
+  type RowBox,
+} from './boxes';
+import { layoutParentheses, layoutVerticalBar } from './layoutBrackets';
+import { placeFractionParts } from './layoutFraction';
+import { layoutGlyph } from './layoutText';
+import { layoutToken } from './layoutToken';
+import type { MathStyle } from './mathStyle';
+import type { Row } from '../editor/nodes';
+
+/** Font units at scale 1. */
+const INTEGRAL = {
+  upperLimitGap: 40,
+  /** How far each limit reaches from the sign's end towards the axis. */
+  limitInset: 330,
+  bodyGap: 130,
+  differentialGap: 190,
+  spaceAfter: 90,
+};
+
+/** The fraction of the slanted sign's width at which the lower limit starts. */
+const LOWER_LIMIT_RATIO = 0.62;
+
+/** Font units at scale 1. */
+const DERIVATIVE = { bodyGap: 90, pointInset: 430, spaceAfter: 80 };
+
+/** Sets ∫ with its limits, the body, and d with the variable. */
+export function layoutIntegral(
+  [lowerBox, upperBox, bodyBox, variableBox]: readonly RowBox[],
+  style: MathStyle,
+): NodeBox {
+  const { scale } = style;
+  const sign = placeBox(layoutGlyph('∫', 'upright', style));
+  const inset = INTEGRAL.limitInset * scale;
+  const lowerY = sign.box.depth - inset + lowerBox.height;
+  const upperY = inset - sign.box.height - upperBox.depth;
+  const lower = placeBox(lowerBox, LOWER_LIMIT_RATIO * sign.box.width, lowerY);
+  const upper = placeAfter(sign, upperBox, INTEGRAL.upperLimitGap * scale, upperY);
+  const body = placeBox(bodyBox, groupBoxes([lower, upper]).width + INTEGRAL.bodyGap * scale);
+  const letterD = placeAfter(
+    body,
+    layoutGlyph('d', 'upright', style),
+    INTEGRAL.differentialGap * scale,
+  );
+  const variable = placeAfter(letterD, variableBox);
+  return createStructureBox(
+    [lower, upper, body, variable],
+    [sign, letterD],
+    INTEGRAL.spaceAfter * scale,
+  );
+}
+
+/** Repeats the variable as "x =" before the point, once the variable's slot holds one symbol. */
+function layoutPointLabel(variable: Row, style: MathStyle): Box {
+  const [symbol] = variable;
+  return concatenateBoxes(
+    variable.length === 1 && symbol.type === 'symbol'
+      ? [layoutToken(symbol, style), layoutGlyph('=', 'upright', style)]
+      : [],
+  );
+}
+
+/** Sets d/dx, the body in brackets, and an evaluation bar with the point at its foot. */
+export function layoutDerivative(
+  [variableBox, bodyBox, pointBox]: readonly RowBox[],
+  variableRow: Row,
+  style: MathStyle,
+): NodeBox {
+  const { scale } = style;
+  const letterD = layoutGlyph('d', 'upright', variableBox.style);
+  const { numerator, denominator, bar } = placeFractionParts(
+    letterD,
+    concatenateBoxes([letterD, variableBox]),
+    style,
+  );
+  const lowerD = placeBox(letterD, denominator.x, denominator.y);
+  const variable = placeAfter(lowerD, variableBox, 0, denominator.y);
+
+  const brackets = layoutParentheses(bodyBox, style);
+  const open = placeAfter(bar, brackets.open, DERIVATIVE.bodyGap * scale);
+  const body = placeAfter(open, bodyBox);
+  const close = placeAfter(body, brackets.close);
+
+  const extent = groupBoxes([numerator, denominator, close]);
+  const evaluationBar = placeAfter(close, layoutVerticalBar(extent, style));
+  const pointY = extent.depth - DERIVATIVE.pointInset * scale + pointBox.height;
+  const label = placeAfter(evaluationBar, layoutPointLabel(variableRow, pointBox.style), 0, pointY);
+  return createStructureBox(
+    [variable, body, placeAfter(label, pointBox, 0, pointY)],
+    [numerator, bar, lowerD, open, close, evaluationBar, label],
+    DERIVATIVE.spaceAfter * scale,
+  );
+}

@@ -1,0 +1,129 @@
+import {
+  type Box,
+  concatenateBoxes,
+  groupBoxes,
+  measureBoxes,
+  type NodeBox,
+  paintBox,
+  placeBox,
+  type PlacedBox,
+  type RowBox,
+} from './boxes';
+import { layoutAbsoluteValueBars, layoutParentheses } from './layoutBrackets';
+import { getSlotStyle, layoutStructure } from './layoutStructure';
+import { layoutToken } from './layoutToken';
+import { CAP_HEIGHT, DISPLAY_STYLE, MATH_STYLES, type MathStyle } from './mathStyle';
+import { layoutPlaceholder } from './rectangleBoxes';
+import { getSpaceBefore } from './spacing';
+import { matchBrackets } from '../editor/brackets';
+import { type EditorNode, isStructure, type Row } from '../editor/nodes';
+import { isOperandEnd } from '../editor/operands';
+
+interface RowContent {
+  /** The implied partners of unmatched closing brackets. */
+  readonly leading: Box[];
+  readonly nodes: NodeBox[];
+  /** The implied partners of unmatched opening brackets, or the placeholder of an empty slot. */
+  readonly trailing: Box[];
+}
+
+interface CachedNode {
+  readonly box: NodeBox;
+  /** A power's box is valid only over a base of this height. */
+  readonly baseHeight: number | undefined;
+}
+
+// One cache for each script level. An edit keeps the identity of everything off the cursor's path.
+const nodeCaches = MATH_STYLES.map(() => new WeakMap<EditorNode, CachedNode>());
+const slotCaches = MATH_STYLES.map(() => new WeakMap<Row, RowBox>());
+
+function layoutSlot(row: Row, style: MathStyle): RowBox {
+  let box = slotCaches[style.level].get(row);
+  if (!box) {
+    const content =
+      row.length > 0
+        ? layoutContent(row, style)
+        : { leading: [], nodes: [], trailing: [layoutPlaceholder(style)] };
+    box = arrangeRow(row, content, style);
+    slotCaches[style.level].set(row, box);
+  }
+  return box;
+}
+
+function layoutNode(node: EditorNode, base: Box | null, style: MathStyle): NodeBox {
+  const cached = nodeCaches[style.level].get(node);
+  if (cached && cached.baseHeight === base?.height) return cached.box;
+  const box = isStructure(node)
+    ? layoutStructure(
+        node,
+        node.slots.map((slot, index) => layoutSlot(slot, getSlotStyle(node, index, style))),
+        base,
+        style,
+      )
+    : layoutToken(node, style);
+  nodeCaches[style.level].set(node, { box, baseHeight: base?.height });
+  return box;
+}
+
+/** Extends `boxes`, which holds the first nodes of `row`, up to `endIndex`. */
+function appendNodeBoxes(boxes: NodeBox[], row: Row, endIndex: number, style: MathStyle): void {
+  for (let index = boxes.length; index < endIndex; index++) {
+    const hasBase = row[index].type === 'power' && isOperandEnd(row[index - 1]);
+    boxes.push(layoutNode(row[index], hasBase ? boxes[index - 1] : null, style));
+  }
+}
+
+/** Sizes each pair of brackets as it closes, because a power after it rises with its height. */
+function layoutContent(row: Row, style: MathStyle): RowContent {
+  const content: RowContent = { leading: [], nodes: [], trailing: [] };
+  const { leading, nodes, trailing } = content;
+  for (const { openIndex, closeIndex } of matchBrackets(row)) {
+    appendNodeBoxes(nodes, row, closeIndex ?? row.length, style);
+    const opener = openIndex === null ? null : row[openIndex];
+    const isAbsoluteValue = opener?.type === 'function' && opener.name === 'abs';
+    const layoutPair = isAbsoluteValue ? layoutAbsoluteValueBars : layoutParentheses;
+    const { open, close } = layoutPair(measureBoxes(nodes.slice((openIndex ?? -1) + 1)), style);
+
+    if (openIndex === null) leading.unshift(paintBox(open, 'faint'));
+    else nodes[openIndex] = isAbsoluteValue ? open : concatenateBoxes([nodes[openIndex], open]);
+
+    if (closeIndex === null) trailing.push(paintBox(close, 'faint'));
+    else nodes.push(close);
+  }
+  appendNodeBoxes(nodes, row, row.length, style);
+  return content;
+}
+
+function arrangeRow(row: Row, content: RowContent, style: MathStyle): RowBox {
+  const leading = placeBox(concatenateBoxes(content.leading));
+  const nodes: PlacedBox<NodeBox>[] = [];
+  const cursorOffsets: number[] = [];
+  let x = leading.box.width;
+  for (let index = 0; index < row.length; index++) {
+    const box = content.nodes[index];
+    const space = index > 0 ? getSpaceBefore(row, index, style) : 0;
+    cursorOffsets.push(x + space / 2);
+    nodes.push(placeBox(box, x + space));
+    x += space + box.width;
+  }
+  cursorOffsets.push(x);
+
+  const trailing = placeBox(concatenateBoxes(content.trailing), x);
+  const { width, height, depth, children } = groupBoxes(nodes.concat(leading, trailing));
+  // The minimum height gives √x and √2 the same bar, and keeps the cursor inside its row.
+  const minHeight = CAP_HEIGHT * style.scale;
+  return {
+    width,
+    height: Math.max(height, minHeight),
+    depth,
+    children,
+    nodes,
+    cursorOffsets,
+    style,
+  };
+}
+
+/** Typesets an expression. Drawing, the cursor and hit testing all read the returned boxes. */
+export function layoutRow(row: Row): RowBox {
+  return arrangeRow(row, layoutContent(row, DISPLAY_STYLE), DISPLAY_STYLE);
+}

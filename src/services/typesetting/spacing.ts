@@ -1,0 +1,42 @@
+import type { MathStyle } from './mathStyle';
+import type { EditorNode, Row } from '../editor/nodes';
+import { isOperandEnd } from '../editor/operands';
+import { isSign } from '../editor/tokens';
+
+/** Font units on the main line: TeX's medium and thin spaces, and the space around ∠ and E. */
+const OPERATOR_SPACE = 200;
+const THIN_SPACE = 160;
+const HAIR_SPACE = 40;
+
+/** Scripts are set tight. TeX drops their spaces; a little is kept here for the cursor. */
+const SCRIPT_SPACE_RATIO = 0.25;
+
+/** Returns the space that the node at `index` needs on both of its sides. */
+function getSurroundingSpace(row: Row, index: number): number {
+  const node = row[index];
+  switch (node.type) {
+    case 'operator':
+      if (node.value === '∠') return HAIR_SPACE;
+      return isSign(node) && !isOperandEnd(row[index - 1]) ? 0 : OPERATOR_SPACE;
+    case 'exponentMarker':
+      return HAIR_SPACE;
+    default:
+      return 0;
+  }
+}
+
+function startsWithName(node: EditorNode): boolean {
+  return (
+    node.type === 'function' ||
+    node.type === 'atan2' ||
+    node.type === 'logBase' ||
+    node.type === 'integral'
+  );
+}
+
+/** Returns the space between the nodes at `index - 1` and `index`, for `index` >= 1. */
+export function getSpaceBefore(row: Row, index: number, style: MathStyle): number {
+  if (startsWithName(row[index]) && isOperandEnd(row[index - 1])) return THIN_SPACE * style.scale;
+  const space = Math.max(getSurroundingSpace(row, index - 1), getSurroundingSpace(row, index));
+  return style.level === 0 ? space : space * SCRIPT_SPACE_RATIO * style.scale;
+}
