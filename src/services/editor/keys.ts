@@ -8,8 +8,12 @@ const LOWERCASE_LETTERS = [
 ] as const;
 const GREEK_LETTERS = ['α', 'β', 'γ', 'δ', 'ζ', 'θ', 'λ', 'μ', 'π', 'σ', 'τ', 'φ', 'ω'] as const;
 
-export type LowercaseLetter = (typeof LOWERCASE_LETTERS)[number];
+type LowercaseLetter = (typeof LOWERCASE_LETTERS)[number];
 export type Letter = LowercaseLetter | Uppercase<LowercaseLetter> | (typeof GREEK_LETTERS)[number];
+
+export function isLowercaseLetter(text: string): text is LowercaseLetter {
+  return /^[a-z]$/.test(text);
+}
 
 export function capitalizeLetter(letter: LowercaseLetter): Letter {
   return letter.toUpperCase() as Letter;

@@ -1,0 +1,71 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useTheme } from '@/src/context/ThemeContext';
+import { describeKey } from '@/src/services/keypad/describeKey';
+import type { KeypadController } from '@/src/services/keypad/keypadController';
+import type { KeypadKeyId } from '@/src/services/keypad/keypadLayout';
+import { applyShift } from '@/src/services/keypad/keypadState';
+import { DISABLED_OPACITY, RADII } from '@/src/services/theme/tokens';
+
+import { KeyButton } from './KeyButton';
+import { getKeyColors } from './keyColors';
+import { KeyLabel } from './KeyLabel';
+import { useKeypadGesture } from './useKeypadGesture';
+
+/** The opacity of the text colour over a pressed key. */
+const HIGHLIGHT_OPACITY = 0.16;
+
+interface KeyProps {
+  readonly keyId: KeypadKeyId;
+  readonly controller: KeypadController;
+  readonly isShifted: boolean;
+  readonly isDisabled: boolean;
+}
+
+export const Key = memo(function Key({
+  keyId,
+  controller,
+  isShifted,
+  isDisabled,
+}: KeyProps): ReactNode {
+  const { palette } = useTheme();
+  const { gesture, isPressed } = useKeypadGesture(
+    controller.touchTracker,
+    isDisabled ? null : keyId,
+  );
+  const highlightStyle = useAnimatedStyle(() => ({
+    opacity: isPressed.get() && !isDisabled ? HIGHLIGHT_OPACITY : 0,
+  }));
+
+  const shownKeyId = applyShift(keyId, isShifted);
+  const isSelected = keyId === 'shift' && isShifted;
+  const colors = getKeyColors(shownKeyId, isSelected);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <KeyButton
+        label={describeKey(shownKeyId)}
+        isSelected={isSelected}
+        onPress={isDisabled ? undefined : () => controller.pressKey(keyId)}
+      >
+        <View style={[styles.face, { backgroundColor: palette[colors.fill] }]}>
+          <View style={isDisabled && styles.disabled}>
+            <KeyLabel keyId={shownKeyId} color={colors.label} />
+          </View>
+          <Animated.View
+            style={[styles.highlight, { backgroundColor: palette.text }, highlightStyle]}
+          />
+        </View>
+      </KeyButton>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.key },
+  highlight: { position: 'absolute', inset: 0, borderRadius: RADII.key },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { KeypadController } from '@/src/services/keypad/keypadController';
+import type { KeypadKeyId, KeyRows } from '@/src/services/keypad/keypadLayout';
+import { KEY_GAP } from '@/src/services/theme/tokens';
+
+import { Key } from './Key';
+
+interface KeyGridProps {
+  readonly rows: KeyRows;
+  readonly keyHeight: number;
+  readonly controller: KeypadController;
+  readonly isShifted?: boolean;
+  readonly disabledKeyId?: KeypadKeyId;
+}
+
+export function KeyGrid({
+  rows,
+  keyHeight,
+  controller,
+  isShifted = false,
+  disabledKeyId,
+}: KeyGridProps): ReactNode {
+  return rows.map((keyIds, rowIndex) => (
+    <View key={rowIndex} style={[styles.row, { height: keyHeight + KEY_GAP }]}>
+      {keyIds.map((keyId) => (
+        <Key
+          key={keyId}
+          keyId={keyId}
+          controller={controller}
+          isShifted={isShifted}
+          isDisabled={keyId === disabledKeyId}
+        />
+      ))}
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

@@ -1,0 +1,75 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useActiveWorkspace } from '@/src/context/workspaces';
+import {
+  ARROW_ROWS,
+  KEYPAD_TABS,
+  NUMERIC_ROWS,
+  PAGE_ROWS,
+} from '@/src/services/keypad/keypadLayout';
+import { getPageTab } from '@/src/services/keypad/keypadState';
+import { KEY_GAP, MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
+
+import { KeyGrid } from './KeyGrid';
+import { useKeypadController } from './useKeypadController';
+import { useKeypadGesture } from './useKeypadGesture';
+
+const TAB_OPTIONS = KEYPAD_TABS.map((tab) => ({ value: tab, label: tab }));
+
+interface KeypadProps {
+  readonly functionKeyHeight: number;
+  readonly digitKeyHeight: number;
+}
+
+export const Keypad = memo(function Keypad({
+  functionKeyHeight,
+  digitKeyHeight,
+}: KeypadProps): ReactNode {
+  const controller = useKeypadController();
+  const { page, isShifted } = useStore(controller.store);
+  const hasAns = useActiveWorkspace((workspace) => workspace.ans !== null);
+  const { gesture: swipeGesture } = useKeypadGesture(controller.touchTracker, null);
+
+  return (
+    <View style={styles.keypad}>
+      <View style={styles.tabRow}>
+        <GestureDetector gesture={swipeGesture}>
+          <View collapsable={false}>
+            <SegmentedControl
+              label="Keypad page"
+              options={TAB_OPTIONS}
+              value={getPageTab(page)}
+              onChange={controller.selectTab}
+            />
+          </View>
+        </GestureDetector>
+        <View style={styles.arrows}>
+          <KeyGrid rows={ARROW_ROWS} keyHeight={MIN_TOUCH_SIZE - KEY_GAP} controller={controller} />
+        </View>
+      </View>
+      <KeyGrid
+        rows={PAGE_ROWS[page]}
+        keyHeight={functionKeyHeight}
+        controller={controller}
+        isShifted={isShifted}
+      />
+      <KeyGrid
+        rows={NUMERIC_ROWS}
+        keyHeight={digitKeyHeight}
+        controller={controller}
+        disabledKeyId={hasAns ? undefined : 'Ans'}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Each key pads itself by half a gap, which the outer keys take from the screen margin.
+  keypad: { margin: -KEY_GAP / 2 },
+  tabRow: { flexDirection: 'row', gap: KEY_GAP / 2, paddingLeft: KEY_GAP / 2 },
+  arrows: { flex: 1 },
+});

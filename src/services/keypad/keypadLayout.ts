@@ -1,0 +1,52 @@
+import type { WorkspaceKeyId } from '../workspace/workspaceInput';
+
+/** A key that acts on the calculation. */
+export type InputKeyId = WorkspaceKeyId | '=';
+
+/** A key that changes what the letter page shows. */
+export type ModifierKeyId = 'shift' | 'greek' | 'latin';
+
+export type KeypadKeyId = InputKeyId | ModifierKeyId;
+export type KeyRows = readonly (readonly KeypadKeyId[])[];
+
+export const KEYPAD_TABS = ['Main', 'Trig', 'More', 'abc'] as const;
+export type KeypadTab = (typeof KEYPAD_TABS)[number];
+export type KeypadPage = KeypadTab | 'Greek';
+
+export const PAGE_ROWS: Readonly<Record<KeypadPage, KeyRows>> = {
+  Main: [
+    ['s', 't', 'f', 'ω', 'j', 'π', 'e'],
+    ['sin', 'cos', 'tan', 'ln', 'log', 'eˣ', '∠'],
+    ['a/b', 'x²', 'xʸ', 'x⁻¹', '√', '(', ')'],
+  ],
+  Trig: [
+    ['sin⁻¹', 'cos⁻¹', 'tan⁻¹', 'atan2', '°', 'u(x)'],
+    ['sinh', 'cosh', 'tanh', 'sinh⁻¹', 'cosh⁻¹', 'tanh⁻¹'],
+    ['sec', 'csc', 'cot', 'floor', 'ceil', 'round'],
+  ],
+  More: [
+    ['∫', 'd/dx', 'ⁿ√', 'log_b', '10ˣ', 'n!'],
+    ['abs', 'arg', 'Re', 'Im', 'conj', '∥'],
+    ['prefix:p', 'prefix:n', 'prefix:µ', 'prefix:m', 'prefix:k', 'prefix:M', 'prefix:G'],
+  ],
+  abc: [
+    ['q', 'w', 'e', 'r', 't', 'y', 'u', 'i', 'o', 'p'],
+    ['a', 's', 'd', 'f', 'g', 'h', 'j', 'k', 'l', 'xₙ'],
+    ['shift', 'z', 'x', 'c', 'v', 'b', 'n', 'm', 'greek'],
+  ],
+  Greek: [
+    ['α', 'β', 'γ', 'δ', 'ζ'],
+    ['θ', 'λ', 'μ', 'π', 'xₙ'],
+    ['σ', 'τ', 'φ', 'ω', 'latin'],
+  ],
+};
+
+export const NUMERIC_ROWS: KeyRows = [
+  ['7', '8', '9', '⌫', 'AC'],
+  ['4', '5', '6', '×', '÷'],
+  ['1', '2', '3', '+', '−'],
+  ['0', '.', 'EXP', 'Ans', '='],
+];
+
+/** The keys beside the tabs. */
+export const ARROW_ROWS: KeyRows = [['←', '→']];

@@ -1,0 +1,41 @@
+import type { KeypadKeyId, KeypadPage, KeypadTab, ModifierKeyId } from './keypadLayout';
+import { capitalizeLetter, isLowercaseLetter } from '../editor/keys';
+
+export interface KeypadState {
+  readonly page: KeypadPage;
+  /** The next letter is a capital. */
+  readonly isShifted: boolean;
+}
+
+export function openPage(page: KeypadPage): KeypadState {
+  return { page, isShifted: false };
+}
+
+export function getPageTab(page: KeypadPage): KeypadTab {
+  return page === 'Greek' ? 'abc' : page;
+}
+
+export function isModifierKey(keyId: KeypadKeyId): keyId is ModifierKeyId {
+  return keyId === 'shift' || keyId === 'greek' || keyId === 'latin';
+}
+
+export function applyShift(keyId: KeypadKeyId, isShifted: boolean): KeypadKeyId {
+  return isShifted && isLowercaseLetter(keyId) ? capitalizeLetter(keyId) : keyId;
+}
+
+/** Returns `state` itself when `keyId` leaves the keypad as it is. */
+export function getNextKeypadState(state: KeypadState, keyId: KeypadKeyId): KeypadState {
+  switch (keyId) {
+    case 'shift':
+      return { ...state, isShifted: !state.isShifted };
+    case 'greek':
+      return openPage('Greek');
+    case 'latin':
+      return openPage('abc');
+    default:
+      if (state.page === 'Trig' || state.page === 'More') {
+        return openPage('Main');
+      }
+      return state.isShifted && keyId !== 'xₙ' ? openPage(state.page) : state;
+  }
+}
