@@ -1,15 +1,14 @@
+import { formatSubscript } from './scriptDigits';
 import { formatWithPrefix } from './siPrefix';
 import { parseSymbolId } from '../editor/symbols';
-
-const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 
 /** Shows a typed component value or a slider step in full, and hides binary rounding error. */
 const PARAMETER_SIGNIFICANT_DIGITS = 6;
 
-/** Returns "R₁" for "R_1" and "Kp" for "K_p". Unicode lacks most subscript letters. */
+/** Returns "R₁" for "R_1" and "Kp" for "K_p". */
 export function formatSymbolId(symbolId: string): string {
   const { name, subscript = '' } = parseSymbolId(symbolId);
-  return name + subscript.replace(/\d/g, (digit) => SUBSCRIPT_DIGITS[Number(digit)]);
+  return name + formatSubscript(subscript);
 }
 
 /** Returns text such as "R₁ = 4.7k". */

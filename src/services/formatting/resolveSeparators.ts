@@ -10,12 +10,12 @@ const AMBIGUOUS_COMMA = /^[1-9]\d{0,2},\d{3}$/;
 /** 1,234,567.8 and the Indian 12,34,567.8. */
 const COMMA_GROUPED = /^[1-9]\d{0,2}((,\d{3})*|(,\d{2})+),\d{3}(\.\d*)?$/;
 const POINT_GROUPED = /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/;
-/** 299 792 458, 6.626 070 15 and 1'000. */
-const SPACE_GROUPED = /^(\d+|[1-9]\d{0,2}([ ']\d{3})+)([.,](\d{3} )*\d+)?$/;
+/** 299 792 458, 6.626 070 15, 1'000 and 1_000. */
+const SPACE_GROUPED = /^(\d+|[1-9]\d{0,2}([ '_]\d{3})+)([.,](\d{3} )*\d+)?$/;
 
 function findLiteral(text: string): string | null {
   if (PLAIN_NUMBER.test(text) || SPACE_GROUPED.test(text)) {
-    return text.replace(/[ ']/g, '').replace(',', '.');
+    return text.replace(/[ '_]/g, '').replace(',', '.');
   }
   if (COMMA_GROUPED.test(text)) {
     return text.replace(/,/g, '');

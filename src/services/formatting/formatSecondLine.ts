@@ -1,0 +1,64 @@
+import { MINUS_SIGN } from './decimalDigits';
+import { dropNegligiblePart } from './formatComplex';
+import { formatNumber } from './formatNumber';
+import { findSimpleFraction } from './simpleFraction';
+import { findPrefixedForm } from './siPrefix';
+import { findConstant } from '../constants/catalogue';
+import type { Row } from '../editor/nodes';
+import { getArgument, getMagnitude, isFiniteComplex, type Complex } from '../math/complex';
+
+function formatPolar(value: Complex, significantDigits: number): string {
+  const magnitude = formatNumber(getMagnitude(value), significantDigits);
+  const angle = formatNumber((getArgument(value) * 180) / Math.PI, significantDigits);
+  return `${magnitude} ∠ ${angle}°`;
+}
+
+function formatFraction(magnitude: number): string | null {
+  const fraction = findSimpleFraction(magnitude);
+  return fraction && fraction.denominator > 1
+    ? `${fraction.numerator}/${fraction.denominator}`
+    : null;
+}
+
+function formatPiMultiple(magnitude: number): string | null {
+  const fraction = findSimpleFraction(magnitude / Math.PI);
+  if (!fraction) {
+    return null;
+  }
+  const multiple = fraction.numerator === 1 ? 'π' : `${fraction.numerator}π`;
+  return fraction.denominator === 1 ? multiple : `${multiple}/${fraction.denominator}`;
+}
+
+function formatPrefixed(magnitude: number, significantDigits: number): string | null {
+  const prefixed = findPrefixedForm(magnitude, significantDigits);
+  return prefixed && `${prefixed.mantissa} ${prefixed.prefix}`;
+}
+
+function findLoneConstantUnit(row: Row): string | undefined {
+  return row.length === 1 && row[0].type === 'constant' ? findConstant(row[0].id)?.unit : undefined;
+}
+
+/** Returns the other useful form of `value`, the result of `row`, or null if it has none. */
+export function formatSecondLine(
+  row: Row,
+  value: Complex,
+  significantDigits: number,
+): string | null {
+  const unit = findLoneConstantUnit(row);
+  if (unit) {
+    return unit;
+  }
+  const { re, im } = dropNegligiblePart(value);
+  if (!isFiniteComplex(value) || (re === 0 && im === 0)) {
+    return null;
+  }
+  if (im !== 0) {
+    return formatPolar({ re, im }, significantDigits);
+  }
+  const magnitude = Math.abs(re);
+  const text =
+    formatFraction(magnitude) ??
+    formatPiMultiple(magnitude) ??
+    formatPrefixed(magnitude, significantDigits);
+  return text && (re < 0 ? MINUS_SIGN + text : text);
+}

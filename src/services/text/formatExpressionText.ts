@@ -1,0 +1,151 @@
+import {
+  createAtom,
+  divideFragments,
+  formatOperand,
+  isFragment,
+  joinItems,
+  OPERATOR_TEXTS,
+  PRECEDENCE,
+  type Fragment,
+  type FragmentItem,
+} from './fragments';
+import { LETTERS } from './lexeme';
+import { balanceBrackets, isOpeningBracket } from '../editor/brackets';
+import {
+  isStructure,
+  type Row,
+  type Structure,
+  type SymbolToken,
+  type Token,
+} from '../editor/nodes';
+import { isNumberPart, isSuffix } from '../editor/operands';
+import type { Complex } from '../math/complex';
+
+/** A bracket group whose closing bracket has not been reached. */
+interface OpenGroup {
+  readonly openingText: string;
+  readonly items: FragmentItem[];
+}
+
+/** `String` gives the shortest digits that convert back to the same double. */
+function formatRecalledValue({ re, im }: Complex): string {
+  if (im === 0) {
+    return `(${re})`;
+  }
+  return re === 0 ? `(${im}*j)` : `(${re}${im < 0 ? '' : '+'}${im}*j)`;
+}
+
+function formatSymbol({ name, subscript }: SymbolToken): string {
+  if (!subscript) {
+    return name;
+  }
+  return /^(?:.|\d+)$/.test(subscript) ? `${name}_${subscript}` : `${name}_{${subscript}}`;
+}
+
+function formatToken(token: Token): string {
+  switch (token.type) {
+    case 'digit':
+    case 'prefix':
+    case 'postfix':
+      return token.value;
+    case 'operator':
+      return OPERATOR_TEXTS[token.value];
+    case 'exponentMarker':
+      return 'e';
+    case 'symbol':
+      return formatSymbol(token);
+    case 'constant':
+      return `const(${token.id})`;
+    case 'recalled':
+      return formatRecalledValue(token.value);
+    case 'function':
+      return `${token.name}(`;
+    case 'openBracket':
+      return '(';
+    case 'closeBracket':
+      return ')';
+  }
+}
+
+function formatCall(name: string, ...args: Fragment[]): Fragment {
+  return createAtom(`${name}(${args.map(({ text }) => text).join(',')})`);
+}
+
+function formatStructure({ type, slots }: Structure): Fragment {
+  const fragments = slots.map(formatRow);
+  switch (type) {
+    case 'fraction':
+      return fragments.reduce(divideFragments);
+    case 'power':
+      return createAtom(`^${formatOperand(fragments[0], PRECEDENCE.atom)}`);
+    case 'sqrt':
+    case 'atan2':
+      return formatCall(type, ...fragments);
+    case 'root': {
+      const [degree, radicand] = fragments;
+      return formatCall('root', radicand, degree);
+    }
+    case 'logBase': {
+      const [base, argument] = fragments;
+      return formatCall('log', argument, base);
+    }
+    case 'integral': {
+      const [lower, upper, body, variable] = fragments;
+      return formatCall('integral', body, variable, lower, upper);
+    }
+    case 'derivative': {
+      const [variable, body, point] = fragments;
+      return formatCall('derivative', body, variable, point);
+    }
+  }
+}
+
+/** Replaces the last factor of `items`, if any, with that factor followed by `text`. */
+function extendLastFactor(items: FragmentItem[], text: string, precedence: number): void {
+  const lastItem = items.at(-1);
+  if (isFragment(lastItem)) {
+    items[items.length - 1] = { text: formatOperand(lastItem, PRECEDENCE.atom) + text, precedence };
+  } else {
+    items.push({ text, precedence });
+  }
+}
+
+function formatRow(row: Row): Fragment {
+  const nodes = balanceBrackets(row);
+  const groups: OpenGroup[] = [{ openingText: '', items: [] }];
+  nodes.forEach((node, index) => {
+    const { openingText, items } = groups[groups.length - 1];
+    const fragment = isStructure(node) ? formatStructure(node) : createAtom(formatToken(node));
+    if (isOpeningBracket(node)) {
+      groups.push({ openingText: fragment.text, items: [] });
+    } else if (node.type === 'closeBracket') {
+      groups.pop();
+      groups[groups.length - 1].items.push(createAtom(`${openingText}${joinItems(items).text})`));
+    } else if (isNumberPart(nodes, index) && isNumberPart(nodes, index - 1)) {
+      extendLastFactor(items, fragment.text, PRECEDENCE.atom);
+    } else if (isSuffix(node)) {
+      extendLastFactor(items, fragment.text, PRECEDENCE.power);
+    } else {
+      items.push(node.type === 'operator' ? node.value : fragment);
+    }
+  });
+  return joinItems(groups[0].items);
+}
+
+/** Marks the parameters that `resolveSymbols` would take for j, ω or an SI prefix. */
+function escapeParameters(text: string): string {
+  const prefixLetters = (text.match(/[\d.][pnµmkMG]/g) ?? []).map((match) =>
+    match[1].normalize('NFKC'),
+  );
+  const letters = ['i', ...(/\bj\b/.test(text) ? ['w'] : []), ...prefixLetters].join('');
+  const parameter = new RegExp(
+    `(?<![${LETTERS}\\d._{]|const\\()[${letters}](?![${LETTERS}_])`,
+    'g',
+  );
+  return text.replace(parameter, '$&_').replace(/\bw_n\b/g, 'w_{n}');
+}
+
+/** Writes `row` in the plain syntax. Pasting the text gives the same value, to the last bit. */
+export function formatExpressionText(row: Row): string {
+  return escapeParameters(formatRow(row).text);
+}

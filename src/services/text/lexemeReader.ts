@@ -1,0 +1,54 @@
+import type { Lexeme } from './lexeme';
+import { TextError } from './textError';
+import { MAX_DEPTH } from '../editor/limits';
+import { quoteText } from '../formatting/quoteText';
+
+/** Bounds the recursion. Copied text has up to three brackets for each level of the editor. */
+const MAX_TEXT_DEPTH = 3 * MAX_DEPTH;
+
+/** A position in a list of lexemes. */
+export class LexemeReader {
+  index = 0;
+  private depth = 0;
+  private readonly lexemes: readonly Lexeme[];
+
+  constructor(lexemes: readonly Lexeme[]) {
+    this.lexemes = lexemes;
+  }
+
+  peekLexeme(offset = 0): Lexeme | undefined {
+    return this.lexemes[this.index + offset];
+  }
+
+  skipLexeme(): void {
+    this.index += 1;
+  }
+
+  /** Consumes the next lexeme if it is one of `candidates`. */
+  acceptPunctuation<Text extends string>(...candidates: Text[]): Text | undefined {
+    const text = candidates.find((candidate) => candidate === this.peekLexeme()?.text);
+    if (text) {
+      this.skipLexeme();
+    }
+    return text;
+  }
+
+  /** Quotes the text from the lexeme at `startIndex` through `extraCount` unread lexemes. */
+  quoteFrom(startIndex: number, extraCount: number): string {
+    const texts = this.lexemes
+      .slice(startIndex, this.index + extraCount)
+      .map(({ text, hasSpaceBefore }) => (hasSpaceBefore ? ` ${text}` : text));
+    return quoteText(texts.join('').trim());
+  }
+
+  /** Calls `read` one nesting level deeper. */
+  readNested<Result>(read: () => Result): Result {
+    if (this.depth >= MAX_TEXT_DEPTH) {
+      throw new TextError(`The text is nested too deeply: the limit is ${MAX_DEPTH} levels.`);
+    }
+    this.depth += 1;
+    const result = read();
+    this.depth -= 1;
+    return result;
+  }
+}

@@ -1,0 +1,55 @@
+import { checkAmbiguities, NOTATION_AMBIGUITIES, SOURCE_AMBIGUITIES } from './ambiguities';
+import { buildRow } from './buildRow';
+import type { BareLog } from './callTable';
+import { extractExpression } from './extractExpression';
+import { normalizeText } from './normalizeText';
+import { resolveSymbols } from './resolveSymbols';
+import { rewriteNotation } from './rewriteNotation';
+import { TextError } from './textError';
+import { tokenizeText } from './tokenizeText';
+import { findLimitError, MAX_NODE_COUNT } from '../editor/limits';
+import type { Row } from '../editor/nodes';
+
+export type TextParseResult =
+  | { readonly status: 'parsed'; readonly row: Row }
+  /** The text is readable, but has a `log` without a base and `bareLog` was not given. */
+  | { readonly status: 'ambiguousLog' }
+  | { readonly status: 'error'; readonly message: string };
+
+/** In characters. Leaves room for the editor's longest row, written with the longest names. */
+const MAX_TEXT_LENGTH = 20 * MAX_NODE_COUNT;
+
+function convertTextToRow(text: string, resolveBareLog: () => BareLog): Row {
+  if (text.length > MAX_TEXT_LENGTH) {
+    throw new TextError(`The text is too long: the limit is ${MAX_NODE_COUNT} symbols.`);
+  }
+  checkAmbiguities(text, SOURCE_AMBIGUITIES);
+  const plainText = rewriteNotation(extractExpression(normalizeText(text)));
+  checkAmbiguities(plainText, NOTATION_AMBIGUITIES);
+  const row = buildRow(resolveSymbols(tokenizeText(plainText)), resolveBareLog);
+  const limitMessage = findLimitError(row);
+  if (limitMessage) {
+    throw new TextError(limitMessage);
+  }
+  return row;
+}
+
+/** Converts the plain syntax, or text from MATLAB, Python, a PDF or a spreadsheet, to a row. */
+export function parseExpressionText(
+  text: string,
+  { bareLog }: { bareLog?: BareLog } = {},
+): TextParseResult {
+  let hasBareLog = false;
+  try {
+    const row = convertTextToRow(text, () => {
+      hasBareLog = true;
+      return bareLog ?? 'log10';
+    });
+    return hasBareLog && !bareLog ? { status: 'ambiguousLog' } : { status: 'parsed', row };
+  } catch (error) {
+    if (error instanceof TextError) {
+      return { status: 'error', message: error.message };
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,67 @@
+import type { Lexeme } from './lexeme';
+import { isPlainSymbol } from './rowBuilders';
+import { TextError } from './textError';
+import { createSymbol } from '../editor/tokens';
+import { quoteText } from '../formatting/quoteText';
+
+function isSymbol(lexeme: Lexeme | undefined, letter: string): boolean {
+  return lexeme?.kind === 'symbol' && isPlainSymbol(lexeme.nodes[0], letter);
+}
+
+function replaceSymbol(lexeme: Lexeme, name: string, subscript?: string): Lexeme {
+  return { ...lexeme, kind: 'symbol', nodes: [createSymbol(name, subscript)] };
+}
+
+/** An i is the imaginary unit unless the text has a j, binds i, or has i end a name such as ki. */
+function resolveImaginaryUnit(lexemes: readonly Lexeme[]): readonly Lexeme[] {
+  const isParameter = lexemes.some((lexeme, index) => {
+    const previous: Lexeme | undefined = lexemes[index - 1];
+    const endsName = /^[A-Za-z]$/.test(previous?.text ?? '') && !lexeme.hasSpaceBefore;
+    const isBound = previous?.text === ',' && lexemes[index + 1]?.text === ',';
+    return /^1?j$/.test(lexeme.text) || (lexeme.text === 'i' && (endsName || isBound));
+  });
+  return isParameter
+    ? lexemes
+    : lexemes.map((lexeme) => (lexeme.text === 'i' ? replaceSymbol(lexeme, 'j') : lexeme));
+}
+
+/** Every w is ω in a text that has jw, or has j*w or w*j and is not a function of time. */
+function resolveOmega(lexemes: readonly Lexeme[]): readonly Lexeme[] {
+  const hasTime = lexemes.some((lexeme) => isSymbol(lexeme, 't'));
+  const isOmega = lexemes.some((lexeme, index) => {
+    const isMultipliedByJ = (step: number): boolean =>
+      lexemes[index + step]?.text === '*' && isSymbol(lexemes[index + 2 * step], 'j');
+    const isFrequencyTerm = !hasTime && (isMultipliedByJ(-1) || isMultipliedByJ(1));
+    return lexeme.text === 'w' && (isSymbol(lexemes[index - 1], 'j') || isFrequencyTerm);
+  });
+  return lexemes.map((lexeme) => {
+    if (lexeme.text === 'w_n') {
+      return replaceSymbol(lexeme, 'ω', 'n');
+    }
+    return isOmega && lexeme.text === 'w' ? replaceSymbol(lexeme, 'ω') : lexeme;
+  });
+}
+
+/** Refuses n(2n+1), where the n of 2n is an SI prefix by the syntax and a parameter by intent. */
+function checkPrefixes(lexemes: readonly Lexeme[]): void {
+  const parameterLetters = new Set(
+    lexemes.filter(({ kind }) => kind === 'symbol').map(({ text }) => text.replace(/\d+$/, '')),
+  );
+  for (const { kind, text } of lexemes) {
+    const letter = /[pnuμmkMG]/.exec(text)?.[0];
+    if (kind === 'number' && letter && parameterLetters.has(letter)) {
+      throw new TextError(
+        `The ${letter} in ${quoteText(text)} could be a prefix or the parameter ${letter}. Put * before a parameter, or write the number in full.`,
+      );
+    }
+  }
+}
+
+/**
+ * Settles the letters whose meaning depends on the rest of the text. A trailing underscore, as in
+ * i_, keeps a letter the parameter that it is on the keypad.
+ */
+export function resolveSymbols(lexemes: readonly Lexeme[]): readonly Lexeme[] {
+  checkPrefixes(lexemes);
+  return resolveOmega(resolveImaginaryUnit(lexemes));
+}
