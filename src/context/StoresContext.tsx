@@ -1,0 +1,32 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { type AppStores, loadAppStores } from '@/src/services/storage/appStores';
+import { createWriteQueue } from '@/src/services/storage/writeQueue';
+
+import { createRequiredContext } from './createRequiredContext';
+import { useServices } from './ServicesContext';
+import { useShowToast } from './ToastContext';
+
+const [StoresContext, useStores] = createRequiredContext<AppStores>('StoresContext');
+export { useStores };
+
+/** Renders `children` once all stored data has loaded. */
+export function StoresProvider({ children }: PropsWithChildren): ReactNode {
+  const { storage } = useServices();
+  const showToast = useShowToast();
+  const [stores, setStores] = useState<AppStores | null>(null);
+
+  useEffect(() => {
+    const writeQueue = createWriteQueue(() =>
+      showToast('Could not save your changes. Check the free space on this device.'),
+    );
+    loadAppStores(storage, writeQueue).then(setStores);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') writeQueue.flushWrites();
+    });
+    return () => subscription.remove();
+  }, [storage, showToast]);
+
+  return stores && <StoresContext value={stores}>{children}</StoresContext>;
+}

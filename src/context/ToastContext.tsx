@@ -1,0 +1,52 @@
+import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useState } from 'react';
+
+import { createRequiredContext } from './createRequiredContext';
+
+export interface ToastAction {
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+export interface ToastContent {
+  readonly message: string;
+  readonly action?: ToastAction;
+}
+
+type ShowToast = (message: string, action?: ToastAction) => void;
+
+const MIN_DURATION_MS = 2000;
+const READING_DURATION_PER_CHARACTER_MS = 50;
+const ACTION_DURATION_MS = 3000;
+
+const [ToastContext, useToast] = createRequiredContext<ToastContent | null>('ToastContext');
+const [ShowToastContext, useShowToast] = createRequiredContext<ShowToast>('ShowToastContext');
+export { useShowToast, useToast };
+
+function getDurationMs({ message, action }: ToastContent): number {
+  const readingDurationMs = message.length * READING_DURATION_PER_CHARACTER_MS;
+  return MIN_DURATION_MS + readingDurationMs + (action ? ACTION_DURATION_MS : 0);
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const [toast, setToast] = useState<ToastContent | null>(null);
+
+  const showToast = useCallback<ShowToast>((message, action) => {
+    const dismissAndRunAction = (): void => {
+      setToast(null);
+      action?.onPress();
+    };
+    setToast({ message, action: action && { ...action, onPress: dismissAndRunAction } });
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timeoutId = setTimeout(() => setToast(null), getDurationMs(toast));
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={showToast}>
+      <ToastContext value={toast}>{children}</ToastContext>
+    </ShowToastContext>
+  );
+}

@@ -1,0 +1,51 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { loadValue } from './loadValue';
+import type { StorageDefinition } from './storageDefinition';
+import { createValueWriter } from './valueWriter';
+import type { WriteQueue } from './writeQueue';
+import { HISTORY_STORAGE, type HistoryEntry } from '../history/history';
+import { MEMORY_STORAGE, type StoredValue } from '../memory/memory';
+import { UNLOCKED_STORAGE } from '../purchase/unlockedStorage';
+import type { KeyValueStore } from '../services';
+import { type Settings, SETTINGS_STORAGE } from '../settings/settings';
+import type { Workspace } from '../workspace/workspace';
+import { WORKSPACE_IDS, type WorkspaceId } from '../workspace/workspaceId';
+import { ACTIVE_WORKSPACE_STORAGE, createWorkspaceStorage } from '../workspace/workspaceStorage';
+
+/** One store for each storage key. */
+export interface AppStores {
+  readonly settings: StoreApi<Settings>;
+  readonly history: StoreApi<readonly HistoryEntry[]>;
+  readonly memory: StoreApi<readonly StoredValue[]>;
+  readonly isUnlocked: StoreApi<boolean>;
+  readonly activeWorkspaceId: StoreApi<WorkspaceId>;
+  readonly workspaces: Readonly<Record<WorkspaceId, StoreApi<Workspace>>>;
+}
+
+/** Loads every store from `storage`. Each later change is saved through `writeQueue`. */
+export async function loadAppStores(
+  storage: KeyValueStore,
+  writeQueue: WriteQueue,
+): Promise<AppStores> {
+  async function loadStore<Value>(definition: StorageDefinition<Value>): Promise<StoreApi<Value>> {
+    const loadResult = await loadValue(storage, definition);
+    const store = createStore(() => loadResult.value);
+    const writeValue = createValueWriter(storage, definition, loadResult);
+    const writeCurrentValue = (): Promise<void> => writeValue(store.getState());
+    store.subscribe(() => writeQueue.scheduleWrite(writeCurrentValue));
+    return store;
+  }
+
+  const [settings, history, memory, isUnlocked, activeWorkspaceId, [first, second, third, fourth]] =
+    await Promise.all([
+      loadStore(SETTINGS_STORAGE),
+      loadStore(HISTORY_STORAGE),
+      loadStore(MEMORY_STORAGE),
+      loadStore(UNLOCKED_STORAGE),
+      loadStore(ACTIVE_WORKSPACE_STORAGE),
+      Promise.all(WORKSPACE_IDS.map((id) => loadStore(createWorkspaceStorage(id)))),
+    ]);
+  const workspaces = { 1: first, 2: second, 3: third, 4: fourth };
+  return { settings, history, memory, isUnlocked, activeWorkspaceId, workspaces };
+}
