@@ -1,0 +1,59 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '@/src/services/theme/tokens';
+
+import { SCRIM_OPACITY } from './ModalCard';
+import { SheetHeader } from './SheetHeader';
+import { SheetSurface } from './SheetSurface';
+
+interface SheetProps {
+  readonly title: string;
+  readonly isOpen: boolean;
+  readonly onClose: () => void;
+  /** The content has no side padding, and scrolls when it is taller than the screen. */
+  readonly children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel="Dismiss"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={SCRIM_OPACITY}
+    />
+  );
+}
+
+/** A modal bottom sheet. It covers its parent, so render it as a last child of `Screen`. */
+export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  if (!isOpen) return null;
+  return (
+    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <SheetSurface
+        enablePanDownToClose
+        backdropComponent={Backdrop}
+        topInset={insets.top + SPACING.sm}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView
+          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
+        >
+          <SheetHeader title={title} onClose={onClose} />
+          {children}
+        </BottomSheetScrollView>
+      </SheetSurface>
+    </View>
+  );
+}

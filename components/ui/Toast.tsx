@@ -1,0 +1,45 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import type { ToastContent } from '@/src/context/ToastContext';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/services/theme/tokens';
+
+import { AppText } from './AppText';
+import { createUseStyles } from './createUseStyles';
+import { TouchTarget } from './TouchTarget';
+
+export function Toast({ message, action }: ToastContent): ReactNode {
+  const styles = useStyles();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <View style={[styles.toast, !action && styles.passive]}>
+      <AppText role="alert" size="label" color="surface" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <TouchTarget onPress={action.onPress} style={styles.action}>
+          <AppText size="label" weight="semibold" color="accentContainer">
+            {action.label}
+          </AppText>
+        </TouchTarget>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((palette) => ({
+  toast: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.key,
+    backgroundColor: palette.text,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  action: { paddingHorizontal: SPACING.lg },
+}));
