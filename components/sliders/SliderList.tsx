@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useActiveWorkspace } from '@/src/context/workspaces';
+import { SPACING } from '@/src/services/theme/tokens';
+
+import { SliderRow } from './SliderRow';
+
+/** A row for each slider of the active workspace, for use on a `surface` background. */
+export function SliderList(): ReactNode {
+  const sliders = useActiveWorkspace((workspace) => workspace.sliders);
+  return (
+    <View style={styles.list}>
+      {sliders.map((slider) => (
+        <SliderRow key={slider.symbolId} slider={slider} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingLeft: SPACING.lg, paddingRight: SPACING.md } });

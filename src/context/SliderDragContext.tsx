@@ -1,0 +1,41 @@
+import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { ParameterValues } from '@/src/services/expression/evaluation';
+import type { SliderField } from '@/src/services/sliders/editSlider';
+import { getParameterValues, type Slider } from '@/src/services/sliders/slider';
+import { createSliderDrag, type SliderDrag } from '@/src/services/sliders/sliderDrag';
+import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
+
+import { createRequiredContext } from './createRequiredContext';
+import { useActiveWorkspaceId, useWorkspace } from './workspaces';
+
+const [SliderDragContext, useSliderDrag] = createRequiredContext<SliderDrag>('SliderDragContext');
+export { useSliderDrag };
+
+export function SliderDragProvider({ children }: PropsWithChildren): ReactNode {
+  const [sliderDrag] = useState(createSliderDrag);
+  return <SliderDragContext value={sliderDrag}>{children}</SliderDragContext>;
+}
+
+export function useIsSliderDragging(): boolean {
+  return useStore(useSliderDrag().store, (draggedSlider) => draggedSlider !== null);
+}
+
+/** Returns the slider values of a workspace, including the value of a drag in progress. */
+export function useParameterValues(workspaceId: WorkspaceId): ParameterValues {
+  const isActive = useActiveWorkspaceId() === workspaceId;
+  const sliders = useWorkspace(workspaceId, (workspace) => workspace.sliders);
+  const draggedSlider = useStore(useSliderDrag().store, (slider) => (isActive ? slider : null));
+  return useMemo(
+    () => getParameterValues(draggedSlider ? [...sliders, draggedSlider] : sliders),
+    [sliders, draggedSlider],
+  );
+}
+
+/** Returns a field of `slider`, following a drag of that slider. */
+export function useLiveSliderField(slider: Slider, field: SliderField): number {
+  return useStore(useSliderDrag().store, (draggedSlider) =>
+    draggedSlider?.symbolId === slider.symbolId ? draggedSlider[field] : slider[field],
+  );
+}
