@@ -6,3 +6,14 @@ export function runToCompletion<Result>(task: Task<Result>): Result {
   while (!step.done) step = task.next();
   return step.value;
 }
+
+/** Advances `task` until it finishes or `durationMs` has elapsed, and returns its last step. */
+export function runTimeSlice<Result>(
+  task: Task<Result>,
+  durationMs: number,
+): IteratorResult<number, Result> {
+  const deadline = performance.now() + durationMs;
+  let step = task.next();
+  while (!step.done && performance.now() < deadline) step = task.next();
+  return step;
+}

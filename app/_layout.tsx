@@ -1,0 +1,45 @@
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { RecoveryScreen } from '@/components/calculator/RecoveryScreen';
+import { SystemBars } from '@/components/themes/SystemBars';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { CalculationProvider } from '@/src/context/CalculationContext';
+import { SliderDragProvider } from '@/src/context/SliderDragContext';
+import { useTheme } from '@/src/context/ThemeContext';
+
+/** Puts the calculator under a screen that a link opens directly. */
+export const unstable_settings = { anchor: 'index' };
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return <RecoveryScreen onRetry={retry} />;
+}
+
+export default function RootLayout(): ReactNode {
+  const { palette } = useTheme();
+
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <SliderDragProvider>
+        <CalculationProvider>
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              // On iOS 26 the back swipe would take the horizontal drags of the whole screen.
+              fullScreenGestureEnabled: false,
+              contentStyle: { backgroundColor: palette.background },
+            }}
+          />
+        </CalculationProvider>
+      </SliderDragProvider>
+      <ToastHost />
+      <SystemBars />
+    </GestureHandlerRootView>
+  );
+}

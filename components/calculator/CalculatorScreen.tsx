@@ -1,0 +1,73 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ExportSheet } from '@/components/export/ExportSheet';
+import { Keypad } from '@/components/keypad/Keypad';
+import { KeypadSliderDrawer } from '@/components/sliders/SliderDrawer';
+import { Screen } from '@/components/ui/Screen';
+import { type ScreenLayout, useScreenLayout } from '@/components/ui/useScreenLayout';
+import { useActiveWorkspace } from '@/src/context/workspaces';
+import { SCREEN_MARGIN } from '@/src/services/theme/tokens';
+
+import { DisplayCard } from './DisplayCard';
+import { TopBar } from './TopBar';
+
+interface KeyHeights {
+  readonly functionKeyHeight: number;
+  readonly digitKeyHeight: number;
+}
+
+function getKeyHeights({ isTablet, isShort }: ScreenLayout): KeyHeights {
+  if (isTablet) return { functionKeyHeight: 54, digitKeyHeight: 68 };
+  if (isShort) return { functionKeyHeight: 34, digitKeyHeight: 42 };
+  return { functionKeyHeight: 42, digitKeyHeight: 50 };
+}
+
+export function CalculatorScreen(): ReactNode {
+  const layout = useScreenLayout();
+  const hasSliders = useActiveWorkspace((workspace) => workspace.sliders.length > 0);
+  const [openSheet, setOpenSheet] = useState<'sliders' | 'export' | null>(null);
+  const closeSheet = useCallback(() => setOpenSheet(null), []);
+  if (openSheet === 'sliders' && !hasSliders) setOpenSheet(null);
+
+  const { isLandscape, bottomMargin } = layout;
+  return (
+    <Screen>
+      <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
+        <View
+          style={[
+            styles.displayPane,
+            isLandscape && { paddingBottom: bottomMargin, paddingRight: 0 },
+          ]}
+        >
+          <TopBar />
+          <DisplayCard
+            onOpenSliders={() => setOpenSheet('sliders')}
+            onOpenExport={() => setOpenSheet('export')}
+          />
+        </View>
+        <View
+          style={[
+            styles.keypadPane,
+            isLandscape && styles.landscapeKeypadPane,
+            { paddingBottom: bottomMargin },
+          ]}
+        >
+          <View aria-hidden={openSheet === 'sliders'}>
+            <Keypad {...getKeyHeights(layout)} />
+          </View>
+          {openSheet === 'sliders' && <KeypadSliderDrawer onClose={closeSheet} />}
+        </View>
+      </View>
+      <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  landscapePanes: { flexDirection: 'row' },
+  displayPane: { flex: 1, paddingLeft: SCREEN_MARGIN, paddingRight: SCREEN_MARGIN },
+  keypadPane: { justifyContent: 'flex-end', paddingHorizontal: SCREEN_MARGIN },
+  landscapeKeypadPane: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+
+import { WorkspaceTabs } from './WorkspaceTabs';
+
+const DESTINATIONS = [
+  { route: '/constants', label: 'Constants', icon: 'atom' },
+  { route: '/memory', label: 'Memory', icon: 'bookmark-outline' },
+  { route: '/history', label: 'History', icon: 'history' },
+  { route: '/settings', label: 'Settings', icon: 'cog-outline' },
+] as const;
+
+export function TopBar(): ReactNode {
+  return (
+    <View style={styles.bar}>
+      <WorkspaceTabs />
+      <View style={styles.destinations}>
+        {DESTINATIONS.map(({ route, label, icon }) => (
+          <IconButton
+            key={route}
+            icon={icon}
+            label={label}
+            onPress={() => router.navigate(route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', justifyContent: 'space-between' },
+  destinations: { flexDirection: 'row', marginRight: -8 },
+});

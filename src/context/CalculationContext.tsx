@@ -1,0 +1,145 @@
+import { router } from 'expo-router';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { shallow } from 'zustand/shallow';
+
+import {
+  type CalculationInput,
+  evaluateInput,
+  getActiveInput,
+  PLOT_TITLES,
+} from '@/src/services/calculation/calculationInput';
+import { evaluateRow } from '@/src/services/expression/evaluateRow';
+import type { Evaluation } from '@/src/services/expression/evaluation';
+import { formatComplex } from '@/src/services/formatting/formatComplex';
+
+import { createRequiredContext } from './createRequiredContext';
+import { useHistoryActions } from './history';
+import { useSetting } from './settings';
+import { useIsSliderDragging, useParameterValues } from './SliderDragContext';
+import { useStores } from './StoresContext';
+import { useActiveWorkspace, useActiveWorkspaceId, useWorkspaceActions } from './workspaces';
+
+export interface Calculation {
+  readonly evaluation: Evaluation;
+  /** "=" was pressed on this input, so a value is final and unfinished input is an error. */
+  readonly isSubmitted: boolean;
+  readonly isCalculating: boolean;
+}
+
+interface CalculationActions {
+  /** The "=" key: writes history, then marks a value as final or opens a plot. */
+  readonly submitExpression: () => void;
+}
+
+/** The input of the last "=". An 'overBudget' evaluation still awaits the final budget. */
+interface Submission {
+  readonly input: CalculationInput;
+  readonly evaluation: Evaluation;
+}
+
+/** Lets the working state reach the screen before a long evaluation blocks the JS thread. */
+const FINAL_EVALUATION_DELAY_MS = 50;
+
+const [CalculationContext, useCalculation] =
+  createRequiredContext<Calculation>('CalculationContext');
+const [ActionsContext, useCalculationActions] = createRequiredContext<CalculationActions>(
+  'CalculationActionsContext',
+);
+export { useCalculation, useCalculationActions };
+
+function useActiveInput(): CalculationInput {
+  const workspaceId = useActiveWorkspaceId();
+  const row = useActiveWorkspace((workspace) => workspace.row);
+  const sliders = useActiveWorkspace((workspace) => workspace.sliders);
+  const angleUnit = useSetting('angleUnit');
+  return useMemo(
+    () => ({ workspaceId, row, sliders, angleUnit }),
+    [workspaceId, row, sliders, angleUnit],
+  );
+}
+
+/** A value follows a slider drag. A plot's evaluation is only its tree, which no drag changes. */
+function useLiveEvaluation(input: CalculationInput): Evaluation {
+  const evaluation = useMemo(() => evaluateInput(input, 'live'), [input]);
+  const parameterValues = useParameterValues(input.workspaceId);
+  const followsDrag = useIsSliderDragging() && evaluation.status !== 'plot';
+  if (!followsDrag) return evaluation;
+  return evaluateRow(input.row, { angleUnit: input.angleUnit, parameterValues, profile: 'live' });
+}
+
+function useCommitResult(): (submission: Submission) => void {
+  const { settings } = useStores();
+  const { addEntry } = useHistoryActions();
+  const { markResultFinal } = useWorkspaceActions();
+  return useCallback(
+    ({ input: { workspaceId, row, sliders }, evaluation }) => {
+      if (evaluation.status === 'value') {
+        const resultText = formatComplex(evaluation.value, settings.getState().sigDigits);
+        addEntry({ workspaceId, row, sliders, resultText, plotMode: null });
+        markResultFinal(evaluation.value);
+      } else if (evaluation.status === 'plot') {
+        const plotMode = evaluation.mode;
+        addEntry({ workspaceId, row, sliders, resultText: PLOT_TITLES[plotMode], plotMode });
+        router.navigate('/plot');
+      }
+    },
+    [settings, addEntry, markResultFinal],
+  );
+}
+
+export function CalculationProvider({ children }: PropsWithChildren): ReactNode {
+  const stores = useStores();
+  const input = useActiveInput();
+  const isFinal = useActiveWorkspace((workspace) => workspace.isFinal);
+  const isDragging = useIsSliderDragging();
+  const liveEvaluation = useLiveEvaluation(input);
+  const commitResult = useCommitResult();
+  const [lastSubmission, setLastSubmission] = useState<Submission | null>(null);
+
+  const submission = !isDragging && shallow(lastSubmission?.input, input) ? lastSubmission : null;
+  const evaluation = submission?.evaluation ?? liveEvaluation;
+  const isCalculating = submission?.evaluation.status === 'overBudget';
+  const isSubmitted = evaluation.status === 'value' ? isFinal : submission !== null;
+
+  const submitWithProfile = useCallback(
+    (profile: 'live' | 'final') => {
+      // The stores are read directly, because fast typing can press "=" before the next render.
+      const activeInput = getActiveInput(stores);
+      const nextSubmission = {
+        input: activeInput,
+        evaluation: evaluateInput(activeInput, profile),
+      };
+      setLastSubmission(nextSubmission);
+      commitResult(nextSubmission);
+    },
+    [stores, commitResult],
+  );
+
+  useEffect(() => {
+    if (!isCalculating) return undefined;
+    const timeoutId = setTimeout(() => submitWithProfile('final'), FINAL_EVALUATION_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isCalculating, submitWithProfile]);
+
+  const calculation = useMemo(
+    () => ({ evaluation, isSubmitted, isCalculating }),
+    [evaluation, isSubmitted, isCalculating],
+  );
+  const actions = useMemo(
+    () => ({ submitExpression: () => submitWithProfile('live') }),
+    [submitWithProfile],
+  );
+
+  return (
+    <ActionsContext value={actions}>
+      <CalculationContext value={calculation}>{children}</CalculationContext>
+    </ActionsContext>
+  );
+}
