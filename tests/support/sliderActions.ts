@@ -1,0 +1,36 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+
+import { THUMB_SIZE } from '@/components/sliders/SliderTrack';
+
+import { advanceTime, LAYOUT_SIZE, pressButton } from './renderApp';
+
+const FRAME_DURATION_MS = 17;
+
+/** Puts a finger on the track of a visible slider. Positions are fractions of its range. */
+export async function startSliderDrag(symbolId: string) {
+  const controller = createGestureController(`slider-${symbolId}`);
+  await act(async () => {
+    controller.begin({ x: -LAYOUT_SIZE.width });
+    controller.activate();
+  });
+  return {
+    async moveTo(fraction: number) {
+      const x = THUMB_SIZE / 2 + fraction * (LAYOUT_SIZE.width - THUMB_SIZE);
+      await act(async () => controller.update({ x }));
+      await advanceTime(FRAME_DURATION_MS);
+    },
+    async endDrag() {
+      await act(async () => controller.end());
+      await advanceTime(FRAME_DURATION_MS);
+    },
+  };
+}
+
+/** Enters `text` into the slider field with the label `fieldLabel`, such as "Value of R". */
+export async function enterSliderField(fieldLabel: string, text: string) {
+  await pressButton(fieldLabel);
+  const editor = within(screen.getByTestId('modal-card'));
+  await fireEvent.changeText(editor.getByLabelText(fieldLabel), text);
+  await pressButton('Done');
+}
