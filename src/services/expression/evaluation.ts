@@ -1,8 +1,9 @@
 import type { SyntaxNode } from './syntaxTree';
 import type { NodePath } from '../editor/nodes';
+import type { AngleUnit } from '../math/angles';
 import type { Complex } from '../math/complex';
 
-export type AngleUnit = 'rad' | 'deg';
+export type { AngleUnit };
 export type PlotMode = 'time' | 'frequency';
 
 /** Slider values by symbol id. */
@@ -22,6 +23,11 @@ export interface ExpressionError {
   readonly message: string;
   /** The node to highlight. */
   readonly path: NodePath;
+}
+
+/** Why an expression has no value, other than an indeterminate form such as 0/0. */
+export interface EvaluationFailure extends ExpressionError {
+  readonly reason: 'complexArgument' | 'noConvergence' | 'overBudget';
 }
 
 export type Evaluation =

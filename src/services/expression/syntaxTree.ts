@@ -43,3 +43,13 @@ export type SyntaxNode =
       readonly point: SyntaxNode;
       readonly path: NodePath;
     };
+
+export type CalculusNode = Extract<SyntaxNode, { type: 'integral' | 'derivative' }>;
+
+export function createBinaryNode(
+  operator: BinaryOperator,
+  left: SyntaxNode,
+  right: SyntaxNode,
+): SyntaxNode {
+  return { type: 'binary', operator, left, right };
+}

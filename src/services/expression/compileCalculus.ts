@@ -1,0 +1,111 @@
+import {
+  type Binding,
+  type CompileContext,
+  type CompiledNode,
+  type EvaluationState,
+  type Evaluator,
+  recordFailure,
+} from './compileContext';
+import { PROFILE_LIMITS } from './profiles';
+import type { CalculusNode } from './syntaxTree';
+import { isCalculusNode, listNodes } from './treeQueries';
+import { type ComplexFunction, hasImaginaryPart, isNanComplex, UNDEFINED } from '../math/complex';
+import { computeDerivative } from '../math/derivative';
+import { computeIntegral } from '../math/integral';
+
+interface CompiledSlots {
+  readonly binding: Binding;
+  readonly body: CompiledNode;
+  /** The lower and upper limit of an integral, or the point of a derivative. */
+  readonly operands: readonly CompiledNode[];
+}
+
+/** The work of the integrator or differentiator per sample, in node evaluations. */
+const SAMPLE_COST = 12;
+
+/** The work of a function call, in evaluations of an arithmetic node. */
+const CALL_COST = 4;
+
+/** Returns the body as a function of its variable, which gives UNDEFINED once the budget is spent. */
+function createBodyFunction(
+  node: CalculusNode,
+  { binding, body }: CompiledSlots,
+  state: EvaluationState,
+): ComplexFunction {
+  const cost = listNodes(node.body).reduce(
+    (sum, { type }) => sum + (type === 'call' ? CALL_COST : 1),
+    SAMPLE_COST,
+  );
+  return (x) => {
+    state.remainingBudget -= cost;
+    if (state.remainingBudget < 0) return UNDEFINED;
+    binding.value = { re: x, im: 0 };
+    return body.evaluate();
+  };
+}
+
+function compileIntegral(
+  node: CalculusNode,
+  slots: CompiledSlots,
+  { options, state, bindings }: CompileContext,
+): Evaluator {
+  const { path } = node;
+  const integrand = createBodyFunction(node, slots, state);
+  const { tolerance, panelCounts } = PROFILE_LIMITS[options.profile];
+  const nestingLevel = bindings.length + listNodes(node.body).filter(isCalculusNode).length;
+  const panelCount = panelCounts[Math.min(nestingLevel, panelCounts.length - 1)];
+
+  return () => {
+    const limits = [slots.operands[0].evaluate(), slots.operands[1].evaluate()];
+    if (limits.some(isNanComplex)) return UNDEFINED;
+    if (limits.some(hasImaginaryPart)) {
+      const message = 'The limits of an integral must be real';
+      return recordFailure(state, { reason: 'complexArgument', message, path });
+    }
+    return (
+      computeIntegral(integrand, limits[0].re, limits[1].re, { tolerance, panelCount }) ??
+      recordFailure(state, { reason: 'noConvergence', message: 'Integral did not converge', path })
+    );
+  };
+}
+
+function compileDerivative(
+  node: CalculusNode,
+  slots: CompiledSlots,
+  { options, state }: CompileContext,
+): Evaluator {
+  const bodyFunction = createBodyFunction(node, slots, state);
+  const { tolerance } = PROFILE_LIMITS[options.profile];
+
+  return () => {
+    const point = slots.operands[0].evaluate();
+    if (hasImaginaryPart(point)) {
+      const message = 'The point of a derivative must be real';
+      return recordFailure(state, { reason: 'complexArgument', message, path: node.path });
+    }
+    const earlierFailure = state.failure;
+    const slope = computeDerivative(bodyFunction, point.re, tolerance);
+    // A large trial step may leave the domain of the body without affecting the result.
+    if (!isNanComplex(slope)) state.failure = earlierFailure;
+    return slope;
+  };
+}
+
+export function compileCalculus(
+  node: CalculusNode,
+  slots: CompiledSlots,
+  context: CompileContext,
+): Evaluator {
+  const { state } = context;
+  const compile = node.type === 'integral' ? compileIntegral : compileDerivative;
+  const evaluate = compile(node, slots, context);
+  const message = `This ${node.type} takes too long to calculate`;
+
+  return () => {
+    const value = evaluate();
+    if (state.remainingBudget >= 0) return value;
+    // Replaces the failure to converge that the missing samples caused.
+    state.failure = { reason: 'overBudget', message, path: node.path };
+    return UNDEFINED;
+  };
+}

@@ -1,0 +1,44 @@
+import type { EvaluationFailure, EvaluationOptions } from './evaluation';
+import { type Complex, UNDEFINED } from '../math/complex';
+
+export type Evaluator = () => Complex;
+
+export interface CompiledNode {
+  readonly evaluate: Evaluator;
+  /** The value, if the node depends on no variable. */
+  readonly constant: Complex | null;
+  /**
+   * The depth of the outermost variable that the node reads: 0 for a plot variable, n for the
+   * variable of the nth enclosing integral or derivative, and Infinity for none.
+   */
+  readonly variableDepth: number;
+}
+
+export interface Binding {
+  readonly symbolId: string;
+  value: Complex;
+}
+
+/** The mutable state that the closures of one compiled expression share. */
+export interface EvaluationState {
+  /** t, or ω in rad/s. */
+  x: number;
+  /** jω, built once per point because a transfer function reads it many times. */
+  s: Complex;
+  /** In node evaluations. Only the bodies of integrals and derivatives consume it. */
+  remainingBudget: number;
+  failure: EvaluationFailure | null;
+}
+
+export interface CompileContext {
+  readonly options: EvaluationOptions;
+  readonly state: EvaluationState;
+  /** The variables of the enclosing integrals and derivatives, outermost first. */
+  readonly bindings: readonly Binding[];
+}
+
+/** Keeps the first failure, which is the cause of any later one, and returns UNDEFINED. */
+export function recordFailure(state: EvaluationState, failure: EvaluationFailure): Complex {
+  state.failure ??= failure;
+  return UNDEFINED;
+}

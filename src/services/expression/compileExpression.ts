@@ -1,0 +1,165 @@
+import { compileCalculus } from './compileCalculus';
+import { compileCall } from './compileCall';
+import type {
+  Binding,
+  CompileContext,
+  CompiledNode,
+  EvaluationState,
+  Evaluator,
+} from './compileContext';
+import { compileOperator } from './compileOperator';
+import type { EvaluationFailure, EvaluationOptions } from './evaluation';
+import { PROFILE_LIMITS } from './profiles';
+import type { CalculusNode, SyntaxNode } from './syntaxTree';
+import { isChildInExponent, listChildren } from './treeQueries';
+import type { PlotVariable } from '../editor/symbols';
+import { RADIANS_PER_DEGREE } from '../math/angles';
+import {
+  type Complex,
+  createComplex,
+  negateComplex,
+  scaleComplex,
+  UNDEFINED,
+  ZERO,
+} from '../math/complex';
+
+export interface CompiledExpression {
+  /** `x` is t, or ω in rad/s with s = jω and f = ω/2π. A failure gives NaN parts. */
+  readonly evaluate: (x: number) => Complex;
+  /** Returns the reason why the latest call to `evaluate` failed, if it did. */
+  readonly getFailure: () => EvaluationFailure | null;
+}
+
+type OperationNode = Extract<SyntaxNode, { type: 'negate' | 'degrees' | 'binary' | 'call' }>;
+
+const RADIANS_PER_CYCLE = 2 * Math.PI;
+
+function compileConstant(value: Complex): CompiledNode {
+  return { evaluate: () => value, constant: value, variableDepth: Infinity };
+}
+
+/** Evaluates a node now if it reads no variable. */
+function foldConstant(evaluate: Evaluator, variableDepth: number): CompiledNode {
+  if (variableDepth === Infinity) return compileConstant(evaluate());
+  return { evaluate, constant: null, variableDepth };
+}
+
+function compileVariable(name: PlotVariable, state: EvaluationState): Evaluator {
+  if (name === 's') return () => state.s;
+  if (name === 'f') return () => ({ re: state.x / RADIANS_PER_CYCLE, im: 0 });
+  return () => ({ re: state.x, im: 0 });
+}
+
+function compileBoundVariable(symbolId: string, bindings: readonly Binding[]): CompiledNode {
+  const index = bindings.map((binding) => binding.symbolId).lastIndexOf(symbolId);
+  const binding = bindings[index];
+  return { evaluate: () => binding.value, constant: null, variableDepth: index + 1 };
+}
+
+function compileOperation(
+  node: OperationNode,
+  children: readonly CompiledNode[],
+  context: CompileContext,
+  isInExponent: boolean,
+): Evaluator {
+  const { angleUnit } = context.options;
+  const evaluateOperand = children[0].evaluate;
+  switch (node.type) {
+    case 'binary':
+      return compileOperator(node.operator, children[0], children[1], angleUnit);
+    case 'call':
+      return compileCall(node, children, context);
+    case 'negate':
+      return () => negateComplex(evaluateOperand());
+    case 'degrees':
+      if (angleUnit === 'deg' && !isInExponent) return evaluateOperand;
+      return () => scaleComplex(evaluateOperand(), RADIANS_PER_DEGREE);
+  }
+}
+
+function getVariableDepth(nodes: readonly CompiledNode[]): number {
+  return nodes.reduce((depth, node) => Math.min(depth, node.variableDepth), Infinity);
+}
+
+function compileBindingNode(
+  node: CalculusNode,
+  context: CompileContext,
+  isInExponent: boolean,
+): CompiledNode {
+  const binding = { symbolId: node.symbolId, value: ZERO };
+  const bodyContext = { ...context, bindings: [...context.bindings, binding] };
+  const body = compileNode(node.body, bodyContext, isInExponent);
+  const operands =
+    node.type === 'integral'
+      ? [
+          compileNode(node.lower, context, isInExponent),
+          compileNode(node.upper, context, isInExponent),
+        ]
+      : [compileNode(node.point, context, isInExponent)];
+
+  const evaluate = compileCalculus(node, { binding, body, operands }, context);
+  const variableDepth = getVariableDepth([body, ...operands]);
+  const readsOuterVariable = variableDepth <= context.bindings.length;
+  return foldConstant(evaluate, readsOuterVariable ? variableDepth : Infinity);
+}
+
+function compileNode(
+  node: SyntaxNode,
+  context: CompileContext,
+  isInExponent: boolean,
+): CompiledNode {
+  switch (node.type) {
+    case 'number':
+      return compileConstant(node.value);
+    case 'parameter':
+      return compileConstant(createComplex(context.options.parameterValues[node.symbolId] ?? 1));
+    case 'variable':
+      return {
+        evaluate: compileVariable(node.name, context.state),
+        constant: null,
+        variableDepth: 0,
+      };
+    case 'boundVariable':
+      return compileBoundVariable(node.symbolId, context.bindings);
+    case 'integral':
+    case 'derivative':
+      return compileBindingNode(node, context, isInExponent);
+    default: {
+      // A loop costs one stack frame per level. Recursing through Array.map would add a native
+      // frame, and Hermes allows far fewer of those than a tree can have levels.
+      const children: CompiledNode[] = [];
+      for (const child of listChildren(node)) {
+        children.push(compileNode(child, context, isChildInExponent(node, child, isInExponent)));
+      }
+      const evaluate = compileOperation(node, children, context, isInExponent);
+      return foldConstant(evaluate, getVariableDepth(children));
+    }
+  }
+}
+
+/**
+ * Turns `tree` into closures, with parameters bound and constant subtrees folded. `tree` may be
+ * any subtree that is not inside the body of an integral or derivative.
+ */
+export function compileExpression(
+  tree: SyntaxNode,
+  options: EvaluationOptions,
+): CompiledExpression {
+  const { budget } = PROFILE_LIMITS[options.profile];
+  const state: EvaluationState = { x: 0, s: ZERO, remainingBudget: budget, failure: null };
+  const evaluateTree = compileNode(tree, { options, state, bindings: [] }, false).evaluate;
+  const getFailure = (): EvaluationFailure | null => state.failure;
+
+  // A constant subtree that failed makes every point fail.
+  if (state.failure) return { evaluate: () => UNDEFINED, getFailure };
+
+  function evaluate(x: number): Complex {
+    state.x = x;
+    state.s = { re: 0, im: x };
+    state.remainingBudget = budget;
+    state.failure = null;
+    const value = evaluateTree();
+    return state.failure === null ? value : UNDEFINED;
+  }
+  return { evaluate, getFailure };
+}

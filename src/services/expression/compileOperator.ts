@@ -1,0 +1,80 @@
+import type { CompiledNode, Evaluator } from './compileContext';
+import type { AngleUnit } from './evaluation';
+import type { BinaryOperator } from './syntaxTree';
+import { combineInParallel, createPhasor } from '../math/circuitOperators';
+import { type Complex, divideComplex, multiplyComplex } from '../math/complex';
+import { computeIntegerPower, computePower } from '../math/powers';
+import { addReals, addWithoutResidue, snapToAxis, subtractWithoutResidue } from '../math/residue';
+
+type Operation = (left: Complex, right: Complex, angleUnit: AngleUnit) => Complex;
+
+const OPERATIONS: Readonly<Record<BinaryOperator, Operation>> = {
+  add: addWithoutResidue,
+  subtract: subtractWithoutResidue,
+  multiply: multiplyComplex,
+  divide: divideComplex,
+  power: computePower,
+  parallel: combineInParallel,
+  phasor: createPhasor,
+};
+
+/** Returns the value of a node that is a finite, non-zero, real constant. */
+function findCoefficient({ constant }: CompiledNode): number | null {
+  return constant?.im === 0 && constant.re !== 0 && Number.isFinite(constant.re)
+    ? constant.re
+    : null;
+}
+
+/** Most operators of a transfer function have one real coefficient, which halves their work. */
+function compileWithCoefficient(
+  operator: BinaryOperator,
+  evaluateOperand: Evaluator,
+  coefficient: number | null,
+): Evaluator | null {
+  if (coefficient === null) return null;
+  switch (operator) {
+    case 'add':
+      return () => {
+        const { re, im } = evaluateOperand();
+        return { re: re === 0 ? coefficient : addReals(re, coefficient), im };
+      };
+    case 'subtract':
+      return compileWithCoefficient('add', evaluateOperand, -coefficient);
+    case 'multiply':
+      return () => {
+        const { re, im } = evaluateOperand();
+        return { re: re * coefficient, im: im * coefficient };
+      };
+    case 'divide':
+      return () => {
+        const { re, im } = evaluateOperand();
+        return { re: re / coefficient, im: im / coefficient };
+      };
+    case 'power':
+      if (!Number.isInteger(coefficient)) return null;
+      return () => computeIntegerPower(evaluateOperand(), coefficient);
+    default:
+      return null;
+  }
+}
+
+export function compileOperator(
+  operator: BinaryOperator,
+  left: CompiledNode,
+  right: CompiledNode,
+  angleUnit: AngleUnit,
+): Evaluator {
+  const operation = OPERATIONS[operator];
+  const { evaluate: evaluateLeft } = left;
+  const { evaluate: evaluateRight } = right;
+  const isCommutative = operator === 'add' || operator === 'multiply';
+  const evaluate =
+    compileWithCoefficient(operator, evaluateLeft, findCoefficient(right)) ??
+    compileWithCoefficient(operator, evaluateRight, isCommutative ? findCoefficient(left) : null) ??
+    (() => operation(evaluateLeft(), evaluateRight(), angleUnit));
+
+  // The residue of a product shows in a result, but is far below a pixel or a tolerance.
+  const isSum = operator === 'add' || operator === 'subtract';
+  const isConstantProduct = !isSum && left.constant && right.constant;
+  return isConstantProduct ? () => snapToAxis(evaluate(), evaluateLeft()) : evaluate;
+}

@@ -1,0 +1,61 @@
+import { type Complex, scaleComplex, UNDEFINED, ZERO } from './complex';
+import { addReals } from './residue';
+
+export type AngleUnit = 'rad' | 'deg';
+
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+const QUARTER_TURN_RADIANS = Math.PI / 2;
+
+/**
+ * The largest multiple of π/2 that an angle snaps to. It covers sin(10⁶π). Far beyond it a few
+ * ulps span enough of a turn to capture angles that are no multiple.
+ */
+const MAX_SNAPPED_QUARTER_TURNS = 2 ** 21;
+
+export function convertToRadians(angle: number, unit: AngleUnit): number {
+  return unit === 'rad' ? angle : angle * RADIANS_PER_DEGREE;
+}
+
+export function convertFromRadians(angle: Complex, unit: AngleUnit): Complex {
+  return unit === 'rad' ? angle : scaleComplex(angle, 180 / Math.PI);
+}
+
+/** Returns z·jⁿ exactly, where n is the integer `quarterTurns`. */
+export function rotateByQuarterTurns(z: Complex, quarterTurns: number): Complex {
+  switch (((quarterTurns % 4) + 4) % 4) {
+    case 1:
+      return { re: 0 - z.im, im: z.re };
+    case 2:
+      return { re: 0 - z.re, im: 0 - z.im };
+    case 3:
+      return { re: z.im, im: 0 - z.re };
+    default:
+      return z;
+  }
+}
+
+/** Returns cos(angle) + j·sin(angle), exact within a few ulps of a multiple of a quarter turn. */
+export function getUnitPhasor(angle: number, unit: AngleUnit): Complex {
+  if (unit === 'deg') return getUnitPhasorOfDegrees(angle);
+  const quarterTurns = Math.round(angle / QUARTER_TURN_RADIANS);
+  const isOnAxis =
+    addReals(angle, -quarterTurns * QUARTER_TURN_RADIANS) === 0 &&
+    Math.abs(quarterTurns) <= MAX_SNAPPED_QUARTER_TURNS;
+  return isOnAxis
+    ? rotateByQuarterTurns({ re: 1, im: 0 }, quarterTurns)
+    : { re: Math.cos(angle), im: Math.sin(angle) };
+}
+
+/** Reduces the angle to ±45° before converting it, since the reduction is exact in degrees. */
+function getUnitPhasorOfDegrees(degrees: number): Complex {
+  const angle = Math.abs(degrees) > 90 * MAX_SNAPPED_QUARTER_TURNS ? degrees % 360 : degrees;
+  const quarterTurns = Math.round(angle / 90);
+  const remainder = addReals(angle, -90 * quarterTurns) * RADIANS_PER_DEGREE;
+  return rotateByQuarterTurns({ re: Math.cos(remainder), im: Math.sin(remainder) }, quarterTurns);
+}
+
+export function createFromPolar(magnitude: number, angle: number, unit: AngleUnit): Complex {
+  if (magnitude > 0) return scaleComplex(getUnitPhasor(angle, unit), magnitude);
+  return magnitude === 0 ? ZERO : UNDEFINED;
+}

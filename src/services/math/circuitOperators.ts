@@ -1,0 +1,37 @@
+import { type AngleUnit, convertToRadians, createFromPolar } from './angles';
+import {
+  type Complex,
+  divideComplex,
+  getMagnitude,
+  INFINITY,
+  isFiniteComplex,
+  isNanComplex,
+  isZeroComplex,
+  multiplyComplex,
+  UNDEFINED,
+  ZERO,
+} from './complex';
+import { addWithoutResidue } from './residue';
+
+/** The smallest double with full precision. */
+const MIN_NORMAL_DOUBLE = 2 ** -1022;
+
+/** Returns a∥b = ab/(a + b). Zero is a short circuit and infinity an open circuit. */
+export function combineInParallel(a: Complex, b: Complex): Complex {
+  if (isNanComplex(a) || isNanComplex(b)) return UNDEFINED;
+  if (isZeroComplex(a) || isZeroComplex(b)) return ZERO;
+  if (!isFiniteComplex(a)) return b;
+  if (!isFiniteComplex(b)) return a;
+
+  const sum = addWithoutResidue(a, b);
+  if (isZeroComplex(sum)) return INFINITY;
+  const product = multiplyComplex(a, b);
+  const isProductInRange = isFiniteComplex(product) && getMagnitude(product) >= MIN_NORMAL_DOUBLE;
+  return isProductInRange ? divideComplex(product, sum) : multiplyComplex(a, divideComplex(b, sum));
+}
+
+/** Returns magnitude∠angle = magnitude·e^(j·angle). */
+export function createPhasor(magnitude: Complex, angle: Complex, unit: AngleUnit): Complex {
+  const attenuation = Math.exp(-convertToRadians(angle.im, unit));
+  return multiplyComplex(magnitude, createFromPolar(attenuation, angle.re, unit));
+}

@@ -1,0 +1,124 @@
+import {
+  type Complex,
+  type ComplexFunction,
+  getDistance,
+  getMagnitude,
+  isFiniteComplex,
+  UNDEFINED,
+} from './complex';
+import { roundToError, snapToShortDecimal } from './estimate';
+import { generateSlopeEstimates, type SlopeEstimate } from './richardson';
+
+/** The first step as a fraction of max(|x|, 1). It is no round number, to miss round periods. */
+const INITIAL_RELATIVE_STEP = 0.2718;
+
+/** The first step grows until f changes by this fraction of f(x), which leaves 13 digits. */
+const MIN_RELATIVE_VARIATION = 1e-3;
+const STEP_GROWTH_FACTOR = 100;
+const MAX_STEP_GROWTH_COUNT = 12;
+
+/** An estimate has converged when its discrepancy is below this fraction of the secant slope. */
+const CONVERGED_RATIO = 1e-5;
+
+/** A jump in slope that is known to this relative error is a corner at x, not a bend near x. */
+const CORNER_RATIO = 1e-9;
+
+/** The factor by which one error must exceed another to count as larger. */
+const SIGNIFICANCE_FACTOR = 100;
+
+/** A discrepancy within this multiple of the rounding error cannot be reduced by a smaller step. */
+const ROUNDING_FACTOR = 4;
+
+/** Below this step, relative to |x| or to 1 at x = 0, rounding alone can make f constant. */
+const MIN_CONSTANT_STEP = 1e-13;
+
+function findInitialStep(f: ComplexFunction, x: number, centerValue: Complex): number {
+  const minVariation = MIN_RELATIVE_VARIATION * getMagnitude(centerValue);
+  let step = INITIAL_RELATIVE_STEP * Math.max(Math.abs(x), 1);
+  for (let count = 0; count < MAX_STEP_GROWTH_COUNT; count++) {
+    const variation = getDistance(f(x + step), centerValue) + getDistance(f(x - step), centerValue);
+    if (!(variation < minVariation) || step * STEP_GROWTH_FACTOR === Infinity) break;
+    step *= STEP_GROWTH_FACTOR;
+  }
+  return step;
+}
+
+/** Tends to 0 with the step exactly where the derivative exists. */
+function getDiscrepancy({ error, slopeJump }: SlopeEstimate): number {
+  return Math.max(error, getMagnitude(slopeJump.value));
+}
+
+function isCorner({ slopeJump, roundingError, step }: SlopeEstimate, x: number): boolean {
+  // A step across the origin cannot tell a corner at 0 from one at a tiny x.
+  if (x !== 0 && step > Math.abs(x)) return false;
+  return Math.max(slopeJump.error, roundingError) < CORNER_RATIO * getMagnitude(slopeJump.value);
+}
+
+function isImprovement(estimate: SlopeEstimate, best: SlopeEstimate | null): boolean {
+  if (getDiscrepancy(estimate) > CONVERGED_RATIO * estimate.secantSlope) return false;
+  if (!best) return true;
+  const maxDistance = SIGNIFICANCE_FACTOR * (best.error + estimate.error);
+  if (getDistance(estimate.value, best.value) <= maxDistance) return estimate.error < best.error;
+  // A conflicting estimate has either resolved a fine ripple, which is curved, or fallen between
+  // two rounding steps of f, where it is straight.
+  return estimate.correction > SIGNIFICANCE_FACTOR * getDiscrepancy(estimate);
+}
+
+/** Tells whether rounding error dominates `estimate` and grows at smaller steps. */
+function isRoundingLimited(
+  estimate: SlopeEstimate,
+  previous: SlopeEstimate | undefined,
+  x: number,
+): boolean {
+  if (getDiscrepancy(estimate) > ROUNDING_FACTOR * estimate.roundingError) return false;
+  if (x === 0 || estimate.step < Math.abs(x)) return true;
+  return previous !== undefined && estimate.roundingError >= previous.roundingError;
+}
+
+/**
+ * Returns the last of `estimates` unless their discrepancy failed to shrink. This accepts a slope
+ * that is too small to converge in relative terms, such as that of x·|x| at 0 or tanh x at 18.
+ */
+function findVanishingSlope(estimates: readonly SlopeEstimate[]): SlopeEstimate | null {
+  const last = estimates.at(-1);
+  if (!last) return null;
+  const significant = estimates.filter(
+    (estimate) => getDiscrepancy(estimate) > SIGNIFICANCE_FACTOR ** 2 * estimate.roundingError,
+  );
+  const hasShrunk = significant.some(
+    (estimate) => getDiscrepancy(estimate) > SIGNIFICANCE_FACTOR * getDiscrepancy(last),
+  );
+  return significant.length === 0 || hasShrunk ? last : null;
+}
+
+function findBestEstimate(
+  estimates: Iterable<SlopeEstimate>,
+  x: number,
+  tolerance: number,
+): SlopeEstimate | null {
+  const visited: SlopeEstimate[] = [];
+  let best: SlopeEstimate | null = null;
+  for (const estimate of estimates) {
+    if (isCorner(estimate, x)) return null;
+    if (estimate.secantSlope === 0 && estimate.step < MIN_CONSTANT_STEP * (Math.abs(x) || 1)) break;
+    visited.push(estimate);
+    if (isImprovement(estimate, best)) best = estimate;
+    else if (best && getDiscrepancy(best) <= tolerance * getMagnitude(best.value)) break;
+    if (isRoundingLimited(estimate, visited.at(-2), x)) break;
+  }
+  return best ?? findVanishingSlope(visited);
+}
+
+/**
+ * Returns f′(x) without the digits that are noise, or UNDEFINED where it does not exist. The
+ * scale of f is unknown, so the step shrinks from a large one until the extrapolation converges.
+ */
+export function computeDerivative(f: ComplexFunction, x: number, tolerance: number): Complex {
+  if (!Number.isFinite(x)) return UNDEFINED;
+  const centerValue = f(x);
+  if (!isFiniteComplex(centerValue)) return UNDEFINED;
+
+  const estimates = generateSlopeEstimates(f, x, centerValue, findInitialStep(f, x, centerValue));
+  const best = findBestEstimate(estimates, x, tolerance);
+  return best ? roundToError({ value: snapToShortDecimal(best), error: best.error }) : UNDEFINED;
+}

@@ -1,0 +1,34 @@
+import type { Complex } from './complex';
+
+/** The result of a numerical method with its absolute error. */
+export interface Estimate {
+  readonly value: Complex;
+  readonly error: number;
+}
+
+/**
+ * A decimal counts as the exact result if it is this many digits shorter than the error allows.
+ * A value matches one by chance at most once in 500 times, and then moves only within its error.
+ */
+const SPARE_DIGIT_COUNT = 3;
+
+function roundToPowerOfTen(x: number, exponent: number): number {
+  const multiple = Math.round(x / 10 ** exponent);
+  return Number.isSafeInteger(multiple) ? Number(`${multiple}e${exponent}`) : x;
+}
+
+function snapPart(x: number, error: number): number {
+  const decimal = roundToPowerOfTen(x, Math.ceil(Math.log10(error)) + SPARE_DIGIT_COUNT);
+  return Math.abs(decimal - x) <= error ? decimal : x;
+}
+
+/** Replaces each part with the short decimal, such as 0 or 6, that lies within its error. */
+export function snapToShortDecimal({ value, error }: Estimate): Complex {
+  return { re: snapPart(value.re, error), im: snapPart(value.im, error) };
+}
+
+/** Drops the decimal digits that are smaller than the error. */
+export function roundToError({ value, error }: Estimate): Complex {
+  const exponent = Math.floor(Math.log10(error));
+  return { re: roundToPowerOfTen(value.re, exponent), im: roundToPowerOfTen(value.im, exponent) };
+}

@@ -1,0 +1,49 @@
+import { type Complex, createComplex, isFiniteComplex } from './complex';
+
+/** The relative size of rounding residue: a few ulps, which a short chain of operations leaves. */
+export const RESIDUE_RATIO = 4 * Number.EPSILON;
+
+const SQUARED_RESIDUE_RATIO = RESIDUE_RATIO ** 2;
+
+/** Above this magnitude a few ulps exceed 0.001, which can be a fractional part that was typed. */
+const MAX_SNAPPED_INTEGER = 1e12;
+
+/** Returns a + b, or 0 if the sum cancels to a few ulps of operands that are not both integers. */
+export function addReals(a: number, b: number): number {
+  const sum = a + b;
+  const ratio = sum / a;
+  const isCancelled = ratio * ratio <= SQUARED_RESIDUE_RATIO;
+  return isCancelled && !(Number.isInteger(a) && Number.isInteger(b)) ? 0 : sum;
+}
+
+export function addWithoutResidue(a: Complex, b: Complex): Complex {
+  return { re: addReals(a.re, b.re), im: addReals(a.im, b.im) };
+}
+
+export function subtractWithoutResidue(a: Complex, b: Complex): Complex {
+  return { re: addReals(a.re, -b.re), im: addReals(a.im, -b.im) };
+}
+
+/** Returns the nearest integer if `x` differs from it only by residue, and otherwise `x`. */
+export function snapToInteger(x: number): number {
+  const integer = Math.round(x);
+  return Math.abs(x) < MAX_SNAPPED_INTEGER && addReals(x, -integer) === 0 ? integer : x;
+}
+
+/** Returns the tangent of the angle between `z` and the nearest axis. */
+function getAxisDeviation(z: Complex): number {
+  const slope = Math.abs(z.im / z.re);
+  return Math.min(slope, 1 / slope);
+}
+
+/**
+ * Applies the rule of `addReals` to the sums inside a complex product, quotient or power. They
+ * cancel when `result` is closer to an axis than rounding the argument of `operand` allows.
+ */
+export function snapToAxis(result: Complex, operand: Complex): Complex {
+  const isCancelled = getAxisDeviation(result) < 2 * RESIDUE_RATIO * getAxisDeviation(operand);
+  if (!isCancelled || !isFiniteComplex(result)) return result;
+  return Math.abs(result.re) > Math.abs(result.im)
+    ? createComplex(result.re)
+    : createComplex(0, result.im);
+}

@@ -1,0 +1,136 @@
+import { type Complex, type ComplexFunction, getMagnitude } from './complex';
+
+/** Simpson's rule on an interval and on its two halves. */
+export interface Panel {
+  readonly start: number;
+  readonly width: number;
+  /** Five equally spaced values, both ends included. */
+  readonly samples: readonly Complex[];
+  /** The sum of the rule over the two halves. */
+  readonly value: Complex;
+  /** `value` minus the rule over the whole panel. */
+  readonly difference: Complex;
+  /** |value|. */
+  readonly magnitude: number;
+  /** |difference|. */
+  readonly error: number;
+}
+
+export interface PanelTotals {
+  /** The integral, with Richardson's correction. */
+  readonly value: Complex;
+  /** An estimate of ∫|f|. */
+  readonly magnitude: number;
+  /** The magnitude of the summed differences, in which the errors of panels may cancel. */
+  readonly netError: number;
+  readonly worstPanel: Panel;
+}
+
+function createPanel(start: number, width: number, samples: readonly Complex[]): Panel {
+  const endsRe = samples[0].re + samples[4].re;
+  const endsIm = samples[0].im + samples[4].im;
+  const quartersRe = 4 * (samples[1].re + samples[3].re);
+  const quartersIm = 4 * (samples[1].im + samples[3].im);
+  const center = samples[2];
+  const weight = width / 12;
+  const value = {
+    re: weight * (quartersRe + endsRe + 2 * center.re),
+    im: weight * (quartersIm + endsIm + 2 * center.im),
+  };
+  const difference = {
+    re: weight * (quartersRe - endsRe - 6 * center.re),
+    im: weight * (quartersIm - endsIm - 6 * center.im),
+  };
+  return {
+    start,
+    width,
+    samples,
+    value,
+    difference,
+    magnitude: getMagnitude(value),
+    error: getMagnitude(difference),
+  };
+}
+
+/** Creates a panel from its values at the start, the center and the end. */
+function samplePanel(
+  f: ComplexFunction,
+  start: number,
+  width: number,
+  first: Complex,
+  center: Complex,
+  last: Complex,
+): Panel {
+  return createPanel(start, width, [
+    first,
+    f(start + 0.25 * width),
+    center,
+    f(start + 0.75 * width),
+    last,
+  ]);
+}
+
+export function createUniformPanels(
+  f: ComplexFunction,
+  start: number,
+  end: number,
+  panelCount: number,
+): Panel[] {
+  const panels: Panel[] = [];
+  let panelStart = start;
+  let first = f(start);
+  for (let index = 1; index <= panelCount; index++) {
+    const panelEnd = start + ((end - start) * index) / panelCount;
+    const width = panelEnd - panelStart;
+    const last = f(panelEnd);
+    panels.push(samplePanel(f, panelStart, width, first, f(panelStart + width / 2), last));
+    panelStart = panelEnd;
+    first = last;
+  }
+  return panels;
+}
+
+/** Halves each panel whose error is at least `minError`, at four evaluations of `f` each. */
+export function bisectPanels(
+  f: ComplexFunction,
+  panels: readonly Panel[],
+  minError: number,
+): Panel[] {
+  const result: Panel[] = [];
+  for (const panel of panels) {
+    if (panel.error < minError) {
+      result.push(panel);
+      continue;
+    }
+    const { start, samples } = panel;
+    const width = panel.width / 2;
+    result.push(
+      samplePanel(f, start, width, samples[0], samples[1], samples[2]),
+      samplePanel(f, start + width, width, samples[2], samples[3], samples[4]),
+    );
+  }
+  return result;
+}
+
+export function sumPanels(panels: readonly Panel[]): PanelTotals {
+  let re = 0;
+  let im = 0;
+  let differenceRe = 0;
+  let differenceIm = 0;
+  let magnitude = 0;
+  let worstPanel = panels[0];
+  for (const panel of panels) {
+    re += panel.value.re;
+    im += panel.value.im;
+    differenceRe += panel.difference.re;
+    differenceIm += panel.difference.im;
+    magnitude += panel.magnitude;
+    if (panel.error > worstPanel.error) worstPanel = panel;
+  }
+  return {
+    value: { re: re + differenceRe / 15, im: im + differenceIm / 15 },
+    magnitude,
+    netError: Math.hypot(differenceRe, differenceIm),
+    worstPanel,
+  };
+}

@@ -1,0 +1,60 @@
+import { type Complex, type ComplexFunction, UNDEFINED } from './complex';
+
+/**
+ * The change of variable x = lower + (upper - lower)·(1 + tanh(π/2·sinh u))/2. It crowds samples
+ * towards the limits, and its uneven spacing cannot alias a periodic integrand.
+ */
+export interface Substitution {
+  readonly uMin: number;
+  readonly uMax: number;
+  readonly getPoint: (u: number) => number;
+  /** f(x(u))·dx/du. After a sample that is not finite it returns UNDEFINED without calling f. */
+  readonly integrand: ComplexFunction;
+  /** Returns the x of the sample that was not finite. */
+  readonly getSingularPoint: () => number | null;
+}
+
+const { exp, PI } = Math;
+
+/** `lowerGap` and `upperGap` are the distances from each limit at which the range of u ends. */
+export function createSubstitution(
+  f: ComplexFunction,
+  lower: number,
+  upper: number,
+  lowerGap: number,
+  upperGap: number,
+): Substitution {
+  const interval = upper - lower;
+  let singularPoint: number | null = null;
+
+  function invertGap(gap: number): number {
+    return Math.asinh((Math.log(interval - gap) - Math.log(gap)) / PI);
+  }
+
+  // x is measured from the nearer limit, since 1 - tanh rounds to 0 long before the gap does.
+  function mapPoint(u: number): { x: number; derivative: number } {
+    const growth = exp(u < 0 ? -u : u);
+    const decay = exp((PI / 2) * (1 / growth - growth));
+    const gap = (interval * decay) / (1 + decay);
+    return {
+      x: u < 0 ? lower + gap : upper - gap,
+      derivative: ((PI / 2) * (growth + 1 / growth) * gap) / (1 + decay),
+    };
+  }
+
+  function evaluateIntegrand(u: number): Complex {
+    if (singularPoint !== null) return UNDEFINED;
+    const { x, derivative } = mapPoint(u);
+    const { re, im } = f(x);
+    if (!Number.isFinite(re + im)) singularPoint = x;
+    return { re: re * derivative, im: im * derivative };
+  }
+
+  return {
+    uMin: -invertGap(lowerGap),
+    uMax: invertGap(upperGap),
+    getPoint: (u) => mapPoint(u).x,
+    integrand: evaluateIntegrand,
+    getSingularPoint: () => singularPoint,
+  };
+}
