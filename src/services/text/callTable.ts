@@ -1,6 +1,5 @@
 import { bracketBase, createDigits, createStructure } from './rowBuilders';
 import { TextError } from './textError';
-import { wrapInBrackets } from '../editor/brackets';
 import type { Row } from '../editor/nodes';
 import { CLOSE_BRACKET, createSymbol, DEGREE_SIGN, FACTORIAL_SIGN } from '../editor/tokens';
 import { FUNCTION_NAMES, type FunctionName } from '../expression/functionTable';
