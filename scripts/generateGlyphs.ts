@@ -1,7 +1,7 @@
 /** Extracts the outlines and metrics of STIX Two that the typesetter draws. */
-import { type Font, type Glyph as FontGlyph, openSync, type PathCommand } from 'fontkit';
+import { create, type Font, type Glyph as FontGlyph, type PathCommand } from 'fontkit';
 import range from 'lodash/range';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import type { Glyph, GlyphTable } from '@/src/services/typesetting/glyphs';
 import { MATH_STYLES, type MathStyle } from '@/src/services/typesetting/mathStyle';
@@ -33,7 +33,7 @@ const SEGMENT_COMMANDS = {
   bezierCurveTo: 'c',
 } as const;
 
-const font = openSync(require.resolve(FONT_MODULE)) as Font;
+const font = create(readFileSync(require.resolve(FONT_MODULE))) as Font;
 
 function convertCommand({ command, args }: PathCommand): PathSegment[] {
   return command === 'closePath' ? [] : [[SEGMENT_COMMANDS[command], ...args]];

@@ -41,7 +41,4 @@ export const ExpressionEditor = memo(function ExpressionEditor({
   );
 });
 
-const styles = StyleSheet.create({
-  // Mathematics runs left to right in every locale, and `left` would otherwise be mirrored.
-  editor: { flex: 1, direction: 'ltr' },
-});
+const styles = StyleSheet.create({ editor: { flex: 1 } });

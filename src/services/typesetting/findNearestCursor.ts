@@ -25,7 +25,7 @@ export function findNearestCursor(frame: RowFrame, point: Point): CursorPath {
   ];
 
   const nodeIndex = nodes.findIndex(({ box, x }) => x < offset && offset < x + box.width);
-  const slots = (nodes[nodeIndex]?.slots ?? []).map((slot, slotIndex) => {
+  const slots = (nodes[nodeIndex]?.box.slots ?? []).map((slot, slotIndex) => {
     const slotFrame = getSlotFrame(frame, nodes[nodeIndex], slot);
     const distance = getDistance(point, getSpanRectangle(slotFrame, 0, slot.box));
     return { slotIndex, slotFrame, distance };

@@ -19,7 +19,7 @@ function getFrameAtPath(rootFrame: RowFrame, path: readonly number[]): RowFrame 
   let frame = rootFrame;
   for (let offset = 0; offset + 1 < path.length; offset += 2) {
     const node = frame.box.nodes[path[offset]];
-    const slot = node?.slots?.[path[offset + 1]];
+    const slot = node?.box.slots?.[path[offset + 1]];
     if (!slot) break;
     frame = getSlotFrame(frame, node, slot);
   }
