@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 
-import { type Slider, STEP_COUNT } from './slider';
+import { removeRoundingError, type Slider, STEP_COUNT } from './slider';
 import { formatSymbolId } from '../formatting/formatSymbol';
 import { parseNumberInput } from '../formatting/parseNumberInput';
 
@@ -27,7 +27,7 @@ function setValue(slider: Slider, value: number): Slider {
   if (value === 0) return { ...slider, value: 0, min: Math.min(min, 0), max: Math.max(max, 0) };
   const fitsRange = value >= min && value <= max && Math.abs(value) >= (max - min) / STEP_COUNT;
   if (fitsRange) return { ...slider, value };
-  const limit = REFIT_FACTOR * value;
+  const limit = removeRoundingError(REFIT_FACTOR * value);
   return { ...slider, value, min: Math.min(0, limit), max: Math.max(0, limit) };
 }
 

@@ -18,14 +18,18 @@ export const sliderSchema = z
 /** The number of steps between `min` and `max`. */
 export const STEP_COUNT = 1000;
 
-/** Significant digits that keep a step's value and drop its binary rounding error. */
-const STEP_PRECISION = 12;
+/** Significant digits that keep a computed value and drop its binary rounding error. */
+const COMPUTED_PRECISION = 12;
 
 /** Significant digits that tell neighbouring steps apart. */
 const DISPLAY_PRECISION = 5;
 
 export function formatSliderNumber(value: number): string {
   return formatWithPrefix(value, DISPLAY_PRECISION);
+}
+
+export function removeRoundingError(value: number): number {
+  return Number(value.toPrecision(COMPUTED_PRECISION));
 }
 
 export function createSlider(symbolId: string): Slider {
@@ -60,5 +64,5 @@ export function getValueAtFraction({ min, max }: Slider, fraction: number): numb
   const stepIndex = Math.round(clamp(fraction, 0, 1) * STEP_COUNT);
   const value = (min * (STEP_COUNT - stepIndex) + max * stepIndex) / STEP_COUNT;
   const isResidueOfZero = Math.abs(value) < (max - min) * Number.EPSILON;
-  return clamp(isResidueOfZero ? 0 : Number(value.toPrecision(STEP_PRECISION)), min, max);
+  return clamp(isResidueOfZero ? 0 : removeRoundingError(value), min, max);
 }
