@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { runTimeSlice, type Task } from '@/src/services/scheduling/task';
 
 /** Long enough for an ordinary plot on a slow phone, and short enough not to delay a touch. */
-const TIME_SLICE_MS = 40;
+const DEFAULT_TIME_SLICE_MS = 40;
 
 interface TaskState<Result> {
   /** The result of the latest task that finished. */
@@ -17,10 +17,10 @@ interface TaskSlice<Result> extends TaskState<Result> {
 }
 
 /** Returns a function that runs one time slice of a task and remembers the latest result. */
-function createSliceRunner<Result>(): (task: Task<Result>) => TaskSlice<Result> {
+function createSliceRunner<Result>(timeSliceMs: number): (task: Task<Result>) => TaskSlice<Result> {
   let result: Result | undefined;
   return (task) => {
-    const step = runTimeSlice(task, TIME_SLICE_MS);
+    const step = runTimeSlice(task, timeSliceMs);
     if (step.done) result = step.value;
     return { task, result, progress: step.done ? null : step.value };
   };
@@ -30,8 +30,11 @@ function createSliceRunner<Result>(): (task: Task<Result>) => TaskSlice<Result> 
  * Runs the task of the memoized `createTask`. The first time slice runs during the render, so a fast
  * task needs no second render. A slow one is cancelled when `createTask` changes, and on unmount.
  */
-export function useTask<Result>(createTask: () => Task<Result>): TaskState<Result> {
-  const [runSlice] = useState(createSliceRunner<Result>);
+export function useTask<Result>(
+  createTask: () => Task<Result>,
+  timeSliceMs = DEFAULT_TIME_SLICE_MS,
+): TaskState<Result> {
+  const [runSlice] = useState(() => createSliceRunner<Result>(timeSliceMs));
   const firstSlice = useMemo(() => runSlice(createTask()), [createTask, runSlice]);
   const [laterSlice, setLaterSlice] = useState(firstSlice);
   const slice = laterSlice.task === firstSlice.task ? laterSlice : firstSlice;
