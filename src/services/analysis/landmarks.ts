@@ -1,0 +1,57 @@
+import sortBy from 'lodash/sortBy';
+import sortedUniq from 'lodash/sortedUniq';
+import sumBy from 'lodash/sumBy';
+
+import { getOrderAt, type RationalFunction } from './rationalFunction';
+import { getLog2Magnitude } from './scaledComplex';
+import { type Complex, getMagnitude, ZERO } from '../math/complex';
+
+/** rad/s. The analysis stays within these, far from where ω² overflows. */
+export const MIN_OMEGA = 1e-60;
+export const MAX_OMEGA = 1e60;
+
+function sortFrequencies(omegas: readonly number[]): number[] {
+  return sortedUniq(sortBy(omegas.filter((omega) => omega > MIN_OMEGA && omega < MAX_OMEGA)));
+}
+
+export function listRoots(rationals: readonly RationalFunction[]): Complex[] {
+  return rationals.flatMap(({ factors }) => factors.map(({ root }) => root));
+}
+
+/** Returns the damped natural frequencies, ascending. */
+export function listResonances(rationals: readonly RationalFunction[]): number[] {
+  return sortFrequencies(listRoots(rationals).map(({ im }) => im));
+}
+
+/** Returns the frequencies at which the low- and high-frequency asymptotes have unit magnitude. */
+function listUnityFrequencies(rational: RationalFunction): number[] {
+  const highLog2Gain = getLog2Magnitude(rational.gain);
+  const highSlope = sumBy(rational.factors, ({ order }) => order);
+  const lowLog2Gain =
+    highLog2Gain +
+    sumBy(rational.factors, ({ root, order }) => order * Math.log2(getMagnitude(root) || 1));
+  const lowSlope = getOrderAt(rational, ZERO);
+  return [2 ** (-lowLog2Gain / lowSlope), 2 ** (-highLog2Gain / highSlope)];
+}
+
+/** Returns the frequencies, ascending, outside of which all `rationals` are far from 1 or flat. */
+export function listScaleFrequencies(rationals: readonly RationalFunction[]): number[] {
+  const corners = listRoots(rationals).map(getMagnitude);
+  return sortFrequencies([...corners, ...rationals.flatMap(listUnityFrequencies)]);
+}
+
+/**
+ * Returns the natural frequencies, ascending. An operand without any, such as the exponent of
+ * e^(−Ts), has its corner where its magnitude is 1.
+ */
+export function listCorners(
+  rational: RationalFunction,
+  operands: readonly RationalFunction[],
+): number[] {
+  const monomials = operands.filter(({ factors }) => factors.length === 1);
+  const corners = listRoots([rational, ...operands]).map(getMagnitude);
+  const unityFrequencies = monomials
+    .filter((operand) => getOrderAt(operand, ZERO) !== 0)
+    .flatMap(listUnityFrequencies);
+  return sortFrequencies([...corners, ...unityFrequencies]);
+}

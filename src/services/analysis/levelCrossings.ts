@@ -1,0 +1,152 @@
+import sumBy from 'lodash/sumBy';
+
+import type { Quantity } from './extrema';
+import { probeResponse } from './frequencyGrid';
+import type { FrequencyResponse } from './frequencyResponse';
+import { isFinitePoint, type ResponsePoint } from './responsePoint';
+import type { Task } from '../scheduling/task';
+
+/**
+ * An interval over which a quantity is monotonic and takes `count` critical values: 0 dB, or an odd
+ * multiple of 180°. Both ends are the same point where the quantity only touches such a value.
+ */
+export interface CrossingInterval {
+  readonly left: ResponsePoint;
+  readonly right: ResponsePoint;
+  readonly quantity: Quantity;
+  /** The critical value nearest to `left`. */
+  readonly firstLevel: number;
+  readonly count: number;
+}
+
+/** dB or degrees of rounding error that one well-damped root contributes. */
+const NOISE_PER_ROOT = 3e-12;
+
+/** dB or degrees. A solution that misses its level by more is a jump, not a crossing. */
+const MAX_LEVEL_ERROR = 1e-4;
+
+/** Relative width at which an interval holds no further doubles worth trying. */
+const MIN_RELATIVE_WIDTH = 4 * Number.EPSILON;
+
+/** The solver converges in about 8 steps, and never at a jump. */
+const MAX_SOLVER_STEP_COUNT = 40;
+
+/** The error of a root's position grows by the ratio of its frequency to its distance from jω. */
+function estimateNoise({ factorization }: FrequencyResponse, omega: number): number {
+  const rootWeight = sumBy(factorization.rational.factors, ({ root, order }) => {
+    const sensitivity = Math.abs(root.im) / Math.hypot(root.re, omega - root.im);
+    return Math.abs(order) * Math.max(1, sensitivity);
+  });
+  return NOISE_PER_ROOT * (1 + rootWeight);
+}
+
+/** Returns whether `quantity` has a critical value at `point`, to within rounding error. */
+export function isOnLevel(
+  response: FrequencyResponse,
+  point: ResponsePoint,
+  quantity: Quantity,
+): boolean {
+  const value = point[quantity];
+  const error = Math.abs(quantity === 'magnitudeDb' ? value : Math.abs(value % 360) - 180);
+  return error < MAX_LEVEL_ERROR && error < estimateNoise(response, point.omega);
+}
+
+/** Numbers the bands between critical values: band n lies just above critical value n. */
+function getBandIndex(point: ResponsePoint, quantity: Quantity): number {
+  if (quantity === 'magnitudeDb') return point.magnitudeDb > 0 ? 0 : -1;
+  return Math.floor((point.phaseDeg - 180) / 360);
+}
+
+function getLevel(levelIndex: number, quantity: Quantity): number {
+  return quantity === 'magnitudeDb' ? 0 : 180 + 360 * levelIndex;
+}
+
+/**
+ * Finds where `quantity` crosses or touches a critical value. It must leave the value on both
+ * sides, so an asymptote or a trace that stays on the value has no crossing.
+ */
+export function listCrossingIntervals(
+  response: FrequencyResponse,
+  points: readonly ResponsePoint[],
+  quantity: Quantity,
+): CrossingInterval[] {
+  const intervals: CrossingInterval[] = [];
+  let leftIndex = -1;
+  let leftBand = 0;
+  points.forEach((right, rightIndex) => {
+    if (!isFinitePoint(right)) {
+      leftIndex = -1;
+      return;
+    }
+    if (isOnLevel(response, right, quantity)) return;
+
+    const rightBand = getBandIndex(right, quantity);
+    if (leftIndex >= 0 && rightBand !== leftBand) {
+      const firstLevel = getLevel(rightBand > leftBand ? leftBand + 1 : leftBand, quantity);
+      const count = Math.abs(rightBand - leftBand);
+      intervals.push({ left: points[leftIndex], right, quantity, firstLevel, count });
+    } else if (leftIndex >= 0 && rightIndex > leftIndex + 1) {
+      const point = points[Math.floor((leftIndex + rightIndex) / 2)];
+      intervals.push({
+        left: point,
+        right: point,
+        quantity,
+        firstLevel: point[quantity],
+        count: 1,
+      });
+    }
+    leftIndex = rightIndex;
+    leftBand = rightBand;
+  });
+  return intervals;
+}
+
+/**
+ * Solves for crossing number `crossingIndex` of `interval` by the Illinois method in ln ω. Returns
+ * null if the quantity jumps over the value instead.
+ */
+export function* solveCrossing(
+  response: FrequencyResponse,
+  { left, right, quantity, firstLevel }: CrossingInterval,
+  crossingIndex: number,
+): Task<ResponsePoint | null> {
+  const level = firstLevel + 360 * crossingIndex * Math.sign(right[quantity] - left[quantity]);
+  let latest = right;
+  let latestError = right[quantity] - level;
+  let oppositeOmega = left.omega;
+  let oppositeError = left[quantity] - level;
+
+  for (let stepIndex = 0; stepIndex < MAX_SOLVER_STEP_COUNT && latestError !== 0; stepIndex++) {
+    const fraction = latestError / (latestError - oppositeError);
+    const logStep = fraction * Math.log(oppositeOmega / latest.omega);
+    if (!(Math.abs(logStep) > MIN_RELATIVE_WIDTH)) break;
+
+    const probe = yield* probeResponse(response, latest.omega * Math.exp(logStep));
+    const error = probe[quantity] - level;
+    if (error * latestError < 0) {
+      oppositeOmega = latest.omega;
+      oppositeError = latestError;
+    } else {
+      oppositeError /= 2;
+    }
+    latest = probe;
+    latestError = error;
+  }
+  const isCrossing = response.kind === 'closedForm' || Math.abs(latestError) < MAX_LEVEL_ERROR;
+  return isCrossing && isFinitePoint(latest) ? latest : null;
+}
+
+/** Solves for the first `maxCount` crossings of `intervals`, ascending in ω. */
+export function* solveFirstCrossings(
+  response: FrequencyResponse,
+  intervals: readonly CrossingInterval[],
+  maxCount: number,
+): Task<ResponsePoint[]> {
+  const solutions: (ResponsePoint | null)[] = [];
+  for (const interval of intervals) {
+    for (let index = 0; index < interval.count && solutions.length < maxCount; index++) {
+      solutions.push(yield* solveCrossing(response, interval, index));
+    }
+  }
+  return solutions.filter((solution) => solution !== null);
+}

@@ -1,0 +1,99 @@
+import findLastIndex from 'lodash/findLastIndex';
+
+import { createFrequencyGrid, evaluateGrid, getFeatureRange } from './frequencyGrid';
+import type { FrequencyResponse } from './frequencyResponse';
+import {
+  collectSamples,
+  type FrequencySamples,
+  getPointValue,
+  isFinitePoint,
+  type ResponsePoint,
+} from './responsePoint';
+import { subdivideIntervals } from './subdivision';
+import { type Complex, createComplex, getDistance } from '../math/complex';
+import type { Task } from '../scheduling/task';
+
+/** A rectangle in the complex plane. */
+interface Region {
+  readonly reMin: number;
+  readonly reMax: number;
+  readonly imMin: number;
+  readonly imMax: number;
+}
+
+interface NyquistOptions {
+  readonly sampleCount: number;
+  /** The visible region, in which the curve stays smooth at any zoom. */
+  readonly region?: Region;
+}
+
+/** A resonance is a circle traced in steps of 0.1 rad, and a pole on the axis is left at 120 dB. */
+const ROOT_RESOLUTION = { relativeStep: 0.05, axisDistance: 1e-6 };
+
+/** Degrees between points. A chord of 5° misses a circle of radius 200 pt by 0.2 pt. */
+const MAX_PHASE_STEP_DEG = 5;
+
+/** The same below `SMALL_LOOP_DB`, relative to the size of the curve. */
+const MAX_SMALL_LOOP_STEP_DEG = 15;
+const SMALL_LOOP_DB = -20;
+
+/** Relative to the size of the curve. The spiral of a delay ends here, within a pixel of the origin. */
+const SPIRAL_END_DB = -48;
+
+/** The longest chord in the visible region, relative to its diagonal. */
+const MAX_CHORD_RATIO = 1 / 30;
+
+/** Returns the radius in dB that the view is scaled to: 1, or less for a curve that stays inside it. */
+function getCurveSizeDb(points: readonly ResponsePoint[]): number {
+  const peakDb = points
+    .filter(isFinitePoint)
+    .reduce((maximum, { magnitudeDb }) => Math.max(maximum, magnitudeDb), -Infinity);
+  return Math.min(0, peakDb);
+}
+
+function dropSpiralEnd(points: ResponsePoint[], endDb: number): ResponsePoint[] {
+  const lastVisibleIndex = findLastIndex(points, ({ magnitudeDb }) => magnitudeDb > endDb);
+  return points.slice(0, lastVisibleIndex + 2);
+}
+
+function isLongChordNear(region: Region, start: Complex, end: Complex): boolean {
+  const { reMin, reMax, imMin, imMax } = region;
+  const diagonal = Math.hypot(reMax - reMin, imMax - imMin);
+  const chordLength = getDistance(start, end);
+  const centreDistance = getDistance(
+    start,
+    createComplex((reMin + reMax) / 2, (imMin + imMax) / 2),
+  );
+  return chordLength > MAX_CHORD_RATIO * diagonal && centreDistance < diagonal / 2 + chordLength;
+}
+
+/**
+ * Samples H over every positive frequency that shapes its Nyquist curve, densely enough to be
+ * smooth. A curve that circles without end stops where it can no longer be drawn smoothly.
+ */
+export function* sampleNyquistCurve(
+  response: FrequencyResponse,
+  { sampleCount, region }: NyquistOptions,
+): Task<FrequencySamples> {
+  const options = { ...getFeatureRange(response), sampleCount };
+  const omegas = createFrequencyGrid(response, options, ROOT_RESOLUTION);
+  const grid = yield* evaluateGrid(response, omegas);
+  const sizeDb = getCurveSizeDb(grid);
+
+  function isStepTooWide(left: ResponsePoint, right: ResponsePoint): boolean {
+    const isSmallLoop = Math.max(left.magnitudeDb, right.magnitudeDb) < sizeDb + SMALL_LOOP_DB;
+    const maxStepDeg = isSmallLoop ? MAX_SMALL_LOOP_STEP_DEG : MAX_PHASE_STEP_DEG;
+    const isWide = Math.abs(right.phaseDeg - left.phaseDeg) > maxStepDeg;
+    return isWide && isFinitePoint(left) && isFinitePoint(right);
+  }
+
+  const visibleGrid = response.hasDelay ? dropSpiralEnd(grid, sizeDb + SPIRAL_END_DB) : grid;
+  const { points, refinedCount } = yield* subdivideIntervals(response, visibleGrid, isStepTooWide);
+  const curve = points.slice(0, refinedCount);
+  if (!region) return collectSamples(curve);
+
+  const zoomed = yield* subdivideIntervals(response, curve, (left, right) =>
+    isLongChordNear(region, getPointValue(left), getPointValue(right)),
+  );
+  return collectSamples(zoomed.points);
+}

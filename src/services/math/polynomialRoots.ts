@@ -1,0 +1,128 @@
+import {
+  type Complex,
+  conjugateComplex,
+  createComplex,
+  getDistance,
+  getMagnitude,
+  isZeroComplex,
+  ZERO,
+} from './complex';
+import { deflatePolynomial, expandRoots, type Polynomial, type Root } from './polynomial';
+import { createInitialRoots, iterateRoots, type RootEstimate } from './polynomialAberth';
+import { createCompensatedEvaluator, createPolynomialEvaluator } from './polynomialEvaluation';
+import { findRepeatedRoots, REPEATED_ROOT_TOLERANCE } from './polynomialRepeatedRoots';
+
+/** Relative error radius up to which a root needs no refinement in higher precision. */
+const WELL_CONDITIONED_RADIUS = 1e-13;
+
+/** Relative to |root|. Roots closer to each other than √ε count as one repeated root anyway. */
+const AXIS_DISTANCE = 1e-9;
+
+/** Relative error of a coefficient rebuilt from the roots; keeps a response within 1e-8 dB. */
+const RECONSTRUCTION_TOLERANCE = 1e-10;
+
+function createSimpleRoot(re: number, im = 0): Root {
+  return { value: createComplex(re, im), multiplicity: 1 };
+}
+
+/** Solves z² − 2·mean·z + product = 0 without subtracting nearly equal numbers. */
+function solveRealQuadratic(mean: number, product: number): Root[] {
+  const discriminant = mean * mean - product;
+  if (Math.abs(discriminant) <= REPEATED_ROOT_TOLERANCE * product) {
+    return [{ value: createComplex(mean), multiplicity: 2 }];
+  }
+  const offset = Math.sqrt(Math.abs(discriminant));
+  if (discriminant < 0) return [createSimpleRoot(mean, offset), createSimpleRoot(mean, -offset)];
+  const largerRoot = mean < 0 ? mean - offset : mean + offset;
+  return [createSimpleRoot(largerRoot), createSimpleRoot(product / largerRoot)];
+}
+
+/** Returns whether multiplying out `roots` gives back the coefficients of `polynomial`. */
+export function areRootsAccurate(polynomial: Polynomial, roots: readonly Root[]): boolean {
+  const expansion = expandRoots(polynomial[polynomial.length - 1], roots);
+  return polynomial.every((coefficient, power) => {
+    const error = getDistance(coefficient, expansion.polynomial[power]);
+    return error <= RECONSTRUCTION_TOLERANCE * expansion.bounds[power];
+  });
+}
+
+function estimateRoots(polynomial: Polynomial): RootEstimate[] {
+  return iterateRoots(createPolynomialEvaluator(polynomial), createInitialRoots(polynomial));
+}
+
+function isWellConditioned({ value, errorRadius }: RootEstimate): boolean {
+  return errorRadius <= WELL_CONDITIONED_RADIUS * getMagnitude(value);
+}
+
+function refineSimpleRoots(polynomial: Polynomial, estimates: readonly RootEstimate[]): Root[] {
+  const values = estimates.map(({ value }) => value);
+  const refined = estimates.every(isWellConditioned)
+    ? estimates
+    : iterateRoots(createCompensatedEvaluator(polynomial), values);
+  return refined.map(({ value }) => ({ value, multiplicity: 1 }));
+}
+
+function divideByRoots(polynomial: Polynomial, roots: readonly Root[]): Polynomial {
+  return roots
+    .flatMap(({ value, multiplicity }) => new Array<Complex>(multiplicity).fill(value))
+    .reduce(deflatePolynomial, polynomial);
+}
+
+function solveIteratively(polynomial: Polynomial): Root[] {
+  const estimates = estimateRoots(polynomial);
+  const illConditioned = estimates.filter((estimate) => !isWellConditioned(estimate));
+  const repeatedRoots = findRepeatedRoots(polynomial, illConditioned);
+  if (repeatedRoots.length > 0) {
+    const quotient = divideByRoots(polynomial, repeatedRoots);
+    const roots = [...repeatedRoots, ...refineSimpleRoots(quotient, estimateRoots(quotient))];
+    if (areRootsAccurate(polynomial, roots)) return roots;
+  }
+  return refineSimpleRoots(polynomial, estimates);
+}
+
+/** Makes the roots of a real polynomial exactly real or exactly conjugate. */
+function symmetrizeRoots(roots: Root[]): Root[] {
+  const symmetricRoots = roots.flatMap(({ value, multiplicity }) => {
+    if (Math.abs(value.im) <= AXIS_DISTANCE * Math.abs(value.re)) {
+      return [{ value: createComplex(value.re), multiplicity }];
+    }
+    const conjugate = { value: conjugateComplex(value), multiplicity };
+    return value.im > 0 ? [{ value, multiplicity }, conjugate] : [];
+  });
+  return symmetricRoots.length === roots.length ? symmetricRoots : roots;
+}
+
+/** Moves a root onto the imaginary axis when rounding could account for its real part. */
+function snapToImaginaryAxis(polynomial: Polynomial, root: Root): Root {
+  if (Math.abs(root.value.re) > AXIS_DISTANCE * Math.abs(root.value.im)) return root;
+  const projection = createComplex(0, root.value.im);
+  const { value, bound } = createPolynomialEvaluator(polynomial)(projection);
+  const isOnAxis = getMagnitude(value) <= REPEATED_ROOT_TOLERANCE * bound;
+  return isOnAxis ? { value: projection, multiplicity: root.multiplicity } : root;
+}
+
+function findNonZeroRoots(polynomial: Polynomial): Root[] {
+  const degree = polynomial.length - 1;
+  if (degree === 0) return [];
+  if (polynomial.some(({ im }) => im !== 0)) return solveIteratively(polynomial);
+
+  const constant = polynomial[0].re / polynomial[degree].re;
+  if (degree === 1) return [createSimpleRoot(-constant)];
+  if (degree === 2) return solveRealQuadratic(-polynomial[1].re / polynomial[2].re / 2, constant);
+  return symmetrizeRoots(solveIteratively(polynomial));
+}
+
+/**
+ * Returns the distinct roots, in no particular order. The coefficients must be finite and the
+ * leading one non-zero. A root within rounding error of an axis lies exactly on it. In a dense
+ * cluster of high degree the roots can be inaccurate, which `areRootsAccurate` detects.
+ */
+export function findPolynomialRoots(polynomial: Polynomial): Root[] {
+  const originMultiplicity = polynomial.findIndex((coefficient) => !isZeroComplex(coefficient));
+  const quotient = polynomial.slice(originMultiplicity);
+  const roots = findNonZeroRoots(quotient).map((root) => snapToImaginaryAxis(quotient, root));
+  if (originMultiplicity > 0) {
+    roots.push({ value: ZERO, multiplicity: originMultiplicity });
+  }
+  return roots;
+}
