@@ -29,6 +29,8 @@ export interface PlacedBox<Content extends Box = Box> {
 export interface NodeBox extends Box {
   /** The children that are a structure's slots, in slot order. */
   readonly slots?: readonly PlacedBox<RowBox>[];
+  /** The child that is a token's subscript. An exponent stacks above it. */
+  readonly subscript?: PlacedBox;
 }
 
 export interface RowBox extends Box {
@@ -100,6 +102,6 @@ export function createStructureBox(
   return { width, height, depth, children, slots };
 }
 
-export function paintBox(box: Box, paintRole: PaintRole): Box {
+export function paintBox<Content extends Box>(box: Content, paintRole: PaintRole): Content {
   return { ...box, paintRole };
 }

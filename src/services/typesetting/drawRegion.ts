@@ -4,7 +4,7 @@ import type { Drawing, PathShape, Rectangle } from '../drawing/shapes';
 import type { ColorRole } from '../theme/palettes';
 
 /** Marks placeholders and implied brackets as not typed yet, while they stay visible. */
-const FAINT_OPACITY = 0.36;
+const FAINT_OPACITY = 0.45;
 
 /** From back to front. */
 const PAINT_ORDER: readonly PaintRole[] = ['chip', 'faint', 'normal', 'accent'];

@@ -24,7 +24,9 @@ export function findNearestCursor(frame: RowFrame, point: Point): CursorPath {
     minBy(range(cursorOffsets.length), (index) => Math.abs(cursorOffsets[index] - offset)) ?? 0,
   ];
 
-  const nodeIndex = nodes.findIndex(({ box, x }) => x < offset && offset < x + box.width);
+  const nodeIndex = nodes.findIndex(
+    ({ box, x }) => box.slots && x < offset && offset < x + box.width,
+  );
   const slots = (nodes[nodeIndex]?.box.slots ?? []).map((slot, slotIndex) => {
     const slotFrame = getSlotFrame(frame, nodes[nodeIndex], slot);
     const distance = getDistance(point, getSpanRectangle(slotFrame, 0, slot.box));

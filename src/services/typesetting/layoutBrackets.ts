@@ -22,9 +22,9 @@ const BRACKET = {
 
 /** Font units at scale 1, fitted to the size variants of the font's parenthesis. */
 const PARENTHESIS = {
-  width: { base: 270, perLength: 0.095, max: 620 },
+  width: { base: 295, perLength: 0.095, max: 650 },
   thickness: { base: 72, perLength: 0.011, max: 112 },
-  outerMargin: 65,
+  outerMargin: 95,
   innerMargin: 35,
   tipSize: 24,
   /** Past twice this length the middle is straight. */
@@ -32,7 +32,7 @@ const PARENTHESIS = {
 };
 
 /** Font units at scale 1 on each side of a vertical bar. */
-const BAR_MARGIN = 110;
+const BAR_MARGIN = 130;
 
 function isPlainSize(content: VerticalExtent, { scale }: MathStyle): boolean {
   return (

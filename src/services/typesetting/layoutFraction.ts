@@ -13,10 +13,10 @@ import { layoutRule } from './rectangleBoxes';
 const FRACTION = {
   margin: 90,
   barOverhang: 70,
-  gap: 120,
-  /** Space reserved next to the bar, so that typing a bracket or descender moves no baseline. */
+  gap: 100,
+  /** Space reserved next to the bar, so that typing a bracket or a square moves no baseline. */
   minNumeratorDepth: 200,
-  minDenominatorHeight: 780,
+  minDenominatorHeight: 860,
 };
 
 interface FractionParts<Content extends Box> {

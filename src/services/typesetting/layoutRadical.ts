@@ -22,7 +22,7 @@ const RADICAL = {
   /** The thin stroke's greatest horizontal run, so that a tall sign gets steeper and not wider. */
   maxStrokeRun: 480,
   degreeMargin: 60,
-  degreeRightX: 400,
+  degreeRightX: 370,
   degreeGap: 110,
 };
 

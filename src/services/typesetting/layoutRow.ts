@@ -11,6 +11,7 @@ import {
 } from './boxes';
 import { layoutAbsoluteValueBars, layoutParentheses } from './layoutBrackets';
 import { getSlotStyle, layoutStructure } from './layoutStructure';
+import { getSubscriptOverlap } from './layoutText';
 import { layoutToken } from './layoutToken';
 import { CAP_HEIGHT, DISPLAY_STYLE, MATH_STYLES, type MathStyle } from './mathStyle';
 import { layoutPlaceholder } from './rectangleBoxes';
@@ -29,8 +30,8 @@ interface RowContent {
 
 interface CachedNode {
   readonly box: NodeBox;
-  /** A power's box is valid only over a base of this height. */
-  readonly baseHeight: number | undefined;
+  /** A power's box is valid only after this base. */
+  readonly base: NodeBox | null;
 }
 
 // One cache for each script level. An edit keeps the identity of everything off the cursor's path.
@@ -50,9 +51,9 @@ function layoutSlot(row: Row, style: MathStyle): RowBox {
   return box;
 }
 
-function layoutNode(node: EditorNode, base: Box | null, style: MathStyle): NodeBox {
+function layoutNode(node: EditorNode, base: NodeBox | null, style: MathStyle): NodeBox {
   const cached = nodeCaches[style.level].get(node);
-  if (cached && cached.baseHeight === base?.height) return cached.box;
+  if (cached && cached.base === base) return cached.box;
   const box = isStructure(node)
     ? layoutStructure(
         node,
@@ -61,14 +62,19 @@ function layoutNode(node: EditorNode, base: Box | null, style: MathStyle): NodeB
         style,
       )
     : layoutToken(node, style);
-  nodeCaches[style.level].set(node, { box, baseHeight: base?.height });
+  nodeCaches[style.level].set(node, { box, base });
   return box;
+}
+
+/** A power straight after another gets a placeholder base, so that 2² and ³ do not read as 2²³. */
+function isPowerBase(node: EditorNode | undefined): boolean {
+  return isOperandEnd(node) && node?.type !== 'power';
 }
 
 /** Extends `boxes`, which holds the first nodes of `row`, up to `endIndex`. */
 function appendNodeBoxes(boxes: NodeBox[], row: Row, endIndex: number, style: MathStyle): void {
   for (let index = boxes.length; index < endIndex; index++) {
-    const hasBase = row[index].type === 'power' && isOperandEnd(row[index - 1]);
+    const hasBase = row[index].type === 'power' && isPowerBase(row[index - 1]);
     boxes.push(layoutNode(row[index], hasBase ? boxes[index - 1] : null, style));
   }
 }
@@ -101,6 +107,8 @@ function arrangeRow(row: Row, content: RowContent, style: MathStyle): RowBox {
   let x = leading.box.width;
   for (let index = 0; index < row.length; index++) {
     const box = content.nodes[index];
+    if (index > 0 && row[index].type === 'power')
+      x -= getSubscriptOverlap(content.nodes[index - 1]);
     const space = index > 0 ? getSpaceBefore(row, index, style) : 0;
     cursorOffsets.push(x + space / 2);
     nodes.push(placeBox(box, x + space));

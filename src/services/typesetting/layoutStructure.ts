@@ -1,6 +1,6 @@
 import {
-  type Box,
   createStructureBox,
+  getRightEdge,
   groupBoxes,
   type NodeBox,
   placeAfter,
@@ -12,6 +12,7 @@ import { layoutDerivative, layoutIntegral } from './layoutCalculus';
 import { getFractionPartStyle, layoutFraction } from './layoutFraction';
 import { layoutRadical } from './layoutRadical';
 import {
+  getSubscriptOverlap,
   getSubscriptShift,
   getSuperscriptShift,
   layoutText,
@@ -48,15 +49,26 @@ export function getSlotStyle({ type }: Structure, slotIndex: number, style: Math
   }
 }
 
-/** A power without a base shows a placeholder where the base belongs. */
-function layoutPower(base: Box | null, exponent: RowBox, style: MathStyle): NodeBox {
-  const shownBase = base ?? layoutPlaceholder(style);
-  const x = (base ? 0 : shownBase.width) + SPACE_BEFORE_EXPONENT * style.scale;
+function layoutPower(base: NodeBox, exponentBox: RowBox, style: MathStyle): NodeBox {
+  const shift = getSuperscriptShift(base, exponentBox, style);
+  const exponent = placeBox(exponentBox, SPACE_BEFORE_EXPONENT * style.scale, -shift);
+  const subscriptExcess = getSubscriptOverlap(base) - getRightEdge(exponent);
   return createStructureBox(
-    [placeBox(exponent, x, -getSuperscriptShift(shownBase, exponent, style))],
-    base ? [] : [placeBox(shownBase)],
-    SPACE_AFTER_SCRIPT * style.scale,
+    [exponent],
+    [],
+    Math.max(SPACE_AFTER_SCRIPT * style.scale, subscriptExcess),
   );
+}
+
+function layoutPowerWithoutBase(exponentBox: RowBox, style: MathStyle): NodeBox {
+  const base = placeBox(layoutPlaceholder(style));
+  const exponent = placeAfter(
+    base,
+    exponentBox,
+    0,
+    -getSuperscriptShift(base.box, exponentBox, style),
+  );
+  return createStructureBox([exponent], [base], SPACE_AFTER_SCRIPT * style.scale);
 }
 
 function layoutAtan2([yBox, xBox]: readonly RowBox[], style: MathStyle): NodeBox {
@@ -82,14 +94,14 @@ function layoutLogBase([baseBox, argumentBox]: readonly RowBox[], style: MathSty
 export function layoutStructure(
   structure: Structure,
   slots: readonly RowBox[],
-  base: Box | null,
+  base: NodeBox | null,
   style: MathStyle,
 ): NodeBox {
   switch (structure.type) {
     case 'fraction':
       return layoutFraction(slots[0], slots[1], style);
     case 'power':
-      return layoutPower(base, slots[0], style);
+      return base ? layoutPower(base, slots[0], style) : layoutPowerWithoutBase(slots[0], style);
     case 'sqrt':
       return layoutRadical(null, slots[0], style);
     case 'root':

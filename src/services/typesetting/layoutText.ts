@@ -1,10 +1,18 @@
-import { type Box, concatenateBoxes, groupBoxes, placeBox, type VerticalExtent } from './boxes';
+import {
+  type Box,
+  concatenateBoxes,
+  getRightEdge,
+  groupBoxes,
+  type NodeBox,
+  placeBox,
+  type VerticalExtent,
+} from './boxes';
 import { type FontStyle, getGlyph } from './glyphs';
 import type { MathStyle } from './mathStyle';
 
 /** Font units at scale 1, after the script parameters of the font's MATH table. */
 const SCRIPT = {
-  minSuperscriptShift: 380,
+  minSuperscriptShift: 390,
   /** How far a superscript's baseline may lie below the top of its base. */
   maxSuperscriptDrop: 300,
   minSuperscriptBottom: 130,
@@ -12,6 +20,7 @@ const SCRIPT = {
   /** How far a subscript's baseline lies at least below the bottom of its base. */
   minSubscriptDrop: 20,
   maxSubscriptTop: 340,
+  minGapBetweenScripts: 130,
 };
 
 /** Font units at scale 1. */
@@ -44,14 +53,17 @@ export function getItalicCorrection(letter: string, style: MathStyle): number {
 
 /** Returns the distance from the baseline of `base` up to the baseline of `superscript`. */
 export function getSuperscriptShift(
-  base: VerticalExtent,
+  base: NodeBox,
   superscript: VerticalExtent,
   { scale }: MathStyle,
 ): number {
+  const minBottom = base.subscript
+    ? base.subscript.box.height - base.subscript.y + SCRIPT.minGapBetweenScripts * scale
+    : SCRIPT.minSuperscriptBottom * scale;
   return Math.max(
     SCRIPT.minSuperscriptShift * scale,
     base.height - SCRIPT.maxSuperscriptDrop * scale,
-    superscript.depth + SCRIPT.minSuperscriptBottom * scale,
+    superscript.depth + minBottom,
   );
 }
 
@@ -78,13 +90,19 @@ export function attachSuperscript(base: Box, superscript: Box, style: MathStyle)
 
 export function attachSubscript(
   base: Box,
-  subscript: Box,
+  script: Box,
   style: MathStyle,
   italicCorrection = 0,
-): Box {
-  const shift = getSubscriptShift(base, subscript, style);
-  return groupBoxes(
-    [placeBox(base), placeBox(subscript, base.width - italicCorrection, shift)],
-    SPACE_AFTER_SCRIPT * style.scale,
-  );
+): NodeBox {
+  const shift = getSubscriptShift(base, script, style);
+  const subscript = placeBox(script, base.width - italicCorrection, shift);
+  return {
+    ...groupBoxes([placeBox(base), subscript], SPACE_AFTER_SCRIPT * style.scale),
+    subscript,
+  };
+}
+
+/** Returns how far an exponent moves left to stand above the subscript of `base`. */
+export function getSubscriptOverlap(base: NodeBox): number {
+  return base.subscript ? base.width - getRightEdge(base.children[0]) : 0;
 }

@@ -1,4 +1,4 @@
-import { type Box, groupBoxes, paintBox } from './boxes';
+import { concatenateBoxes, groupBoxes, type NodeBox, paintBox } from './boxes';
 import {
   attachSubscript,
   attachSuperscript,
@@ -18,18 +18,24 @@ const SUBSCRIPT_SUFFIX = /[₀-₉]+$/;
 
 const EMPTY_BOX = groupBoxes([]);
 
-function layoutSymbol({ name, subscript }: SymbolToken, style: MathStyle): Box {
+function layoutSymbol(
+  { name, subscript, isSubscriptOpen }: SymbolToken,
+  style: MathStyle,
+): NodeBox {
   const letter = layoutText(name, 'italic', style);
   if (subscript === undefined) return letter;
   const scriptStyle = getScriptStyle(style);
-  const script =
-    subscript === ''
-      ? layoutPlaceholder(scriptStyle)
-      : layoutText(subscript, 'italic', scriptStyle);
-  return attachSubscript(letter, script, style, getItalicCorrection(name, style));
+  const scriptParts = [layoutText(subscript, 'italic', scriptStyle)];
+  if (subscript === '' || isSubscriptOpen) scriptParts.push(layoutPlaceholder(scriptStyle));
+  return attachSubscript(
+    letter,
+    concatenateBoxes(scriptParts),
+    style,
+    getItalicCorrection(name, style),
+  );
 }
 
-function layoutConstant(id: string, style: MathStyle): Box {
+function layoutConstant(id: string, style: MathStyle): NodeBox {
   const constant = findConstant(id);
   const symbol = layoutText(constant?.symbol ?? '?', 'upright', style);
   if (!constant?.subscript) return symbol;
@@ -41,7 +47,7 @@ function layoutConstant(id: string, style: MathStyle): Box {
 }
 
 /** Sets the Unicode scripts of a label such as "sin⁻¹" or "log₁₀" as real scripts. */
-function layoutFunctionName(name: FunctionName, style: MathStyle): Box {
+function layoutFunctionName(name: FunctionName, style: MathStyle): NodeBox {
   const { label } = FUNCTION_TABLE[name];
   const superscript = SUPERSCRIPT_SUFFIX.exec(label);
   const suffix = superscript ?? SUBSCRIPT_SUFFIX.exec(label);
@@ -54,7 +60,7 @@ function layoutFunctionName(name: FunctionName, style: MathStyle): Box {
 }
 
 /** Leaves out brackets, including a function's, because their size depends on the row. */
-export function layoutToken(token: Token, style: MathStyle): Box {
+export function layoutToken(token: Token, style: MathStyle): NodeBox {
   switch (token.type) {
     case 'digit':
     case 'prefix':

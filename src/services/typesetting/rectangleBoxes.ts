@@ -3,10 +3,10 @@ import { CAP_HEIGHT, type MathStyle } from './mathStyle';
 import { createOutline, type PathSegment } from './outline';
 
 /** Font units at scale 1. A placeholder is about as large as the digit that will replace it. */
-const PLACEHOLDER = { width: 500, margin: 90, depth: 20, cornerRadius: 110 };
+const PLACEHOLDER = { width: 540, margin: 90, depth: 20, cornerRadius: 110 };
 
 /** Font units at scale 1. The chip is centred on its digits and fits inside plain brackets. */
-const CHIP = { padding: 170, margin: 60, height: 840, depth: 200, cornerRadius: 280 };
+const CHIP = { padding: 170, margin: 60, height: 880, depth: 250, cornerRadius: 280 };
 
 /** Exchanging `top` and `bottom` reverses the contour, which cuts a hole in an enclosing one. */
 function createRoundedContour(
@@ -45,8 +45,9 @@ export function layoutPlaceholder({ scale, ruleThickness: inset }: MathStyle): B
   const height = CAP_HEIGHT * scale;
   const depth = PLACEHOLDER.depth * scale;
   const radius = PLACEHOLDER.cornerRadius * scale;
-  const outline = createOutline([
-    ...createRoundedContour(left, -height, right, depth, radius),
+  const contour = createRoundedContour(left, -height, right, depth, radius);
+  const borderOutline = createOutline([
+    ...contour,
     ...createRoundedContour(
       left + inset,
       depth - inset,
@@ -55,7 +56,11 @@ export function layoutPlaceholder({ scale, ruleThickness: inset }: MathStyle): B
       radius - inset,
     ),
   ]);
-  return { width: right + left, height, depth, children: [], outline, paintRole: 'faint' };
+  const box = { width: right + left, height, depth, children: [] };
+  return groupBoxes([
+    placeBox<Box>({ ...box, outline: createOutline(contour), paintRole: 'chip' }),
+    placeBox<Box>({ ...box, outline: borderOutline, paintRole: 'faint' }),
+  ]);
 }
 
 export function layoutChip(content: Box, { scale }: MathStyle): Box {

@@ -1,4 +1,5 @@
 import type { MathStyle } from './mathStyle';
+import { findConstant } from '../constants/catalogue';
 import type { EditorNode, Row } from '../editor/nodes';
 import { isOperandEnd } from '../editor/operands';
 import { isSign } from '../editor/tokens';
@@ -25,13 +26,19 @@ function getSurroundingSpace(row: Row, index: number): number {
   }
 }
 
+/** Tells whether `node` starts with a word or a large operator, which a factor must not touch. */
 function startsWithName(node: EditorNode): boolean {
-  return (
-    node.type === 'function' ||
-    node.type === 'atan2' ||
-    node.type === 'logBase' ||
-    node.type === 'integral'
-  );
+  switch (node.type) {
+    case 'function':
+    case 'atan2':
+    case 'logBase':
+    case 'integral':
+      return true;
+    case 'constant':
+      return findConstant(node.id)?.symbol.length !== 1;
+    default:
+      return false;
+  }
 }
 
 /** Returns the space between the nodes at `index - 1` and `index`, for `index` >= 1. */
