@@ -20,14 +20,14 @@ const MAX_TIME = 1e15;
 // The Settings screen shows the messages of these schemas beside the rejected field.
 const frequencySchema = z
   .number()
-  .positive('A frequency must be greater than 0')
-  .min(MIN_FREQUENCY, 'A frequency must be at least 1e−12')
-  .max(MAX_FREQUENCY, 'A frequency must be at most 1e15');
+  .positive('A frequency must be greater than 0.')
+  .min(MIN_FREQUENCY, 'A frequency must be at least 1e−12.')
+  .max(MAX_FREQUENCY, 'A frequency must be at most 1e15.');
 
-const timeSchema = z.number('A time must be between −1e15 and 1e15').min(-MAX_TIME).max(MAX_TIME);
+const timeSchema = z.number('A time must be between −1e15 and 1e15.').min(-MAX_TIME).max(MAX_TIME);
 
 const sampleCountSchema = z
-  .int('Samples must be a whole number from 100 to 10,000')
+  .int('Samples must be a whole number from 100 to 10000.')
   .min(MIN_SAMPLE_COUNT)
   .max(MAX_SAMPLE_COUNT);
 
@@ -61,7 +61,7 @@ export const DEFAULT_SETTINGS: Settings = {
   samples: 1000,
 };
 
-const RANGE_ORDER_MESSAGE = 'Min must be less than max';
+const RANGE_ORDER_MESSAGE = 'Min must be less than max.';
 
 const settingsSchema = fieldsSchema
   .refine(({ freqMin, freqMax }) => freqMin < freqMax, RANGE_ORDER_MESSAGE)

@@ -1,0 +1,23 @@
+import { PHYSICAL_CONSTANTS } from '@/src/services/constants/catalogue';
+import { searchConstants } from '@/src/services/constants/searchConstants';
+import { normalizeUnit } from '@/src/services/constants/units';
+
+import reference from './cases/constants.json';
+import { evaluateText } from '../support/evaluateText';
+
+it('has one catalogue entry per reference constant', () => {
+  expect(PHYSICAL_CONSTANTS).toHaveLength(reference.constants.length);
+});
+
+it.each(reference.constants.map((constant) => [constant.name, constant]))(
+  '%s',
+  (name, { value, unit }) => {
+    const [constant] = searchConstants(name);
+
+    expect(evaluateText(`const(${constant.id})`)).toEqual({
+      status: 'value',
+      value: { re: value, im: 0 },
+    });
+    expect(normalizeUnit(constant.unit)).toBe(normalizeUnit(unit));
+  },
+);
