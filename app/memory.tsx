@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+
+import { StoreBar } from '@/components/memory/StoreBar';
+import { StoredValueList } from '@/components/memory/StoredValueList';
+import { StoreSheet } from '@/components/memory/StoreSheet';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useCalculation } from '@/src/context/CalculationContext';
+import { useSetting } from '@/src/context/settings';
+import { useShowToast } from '@/src/context/ToastContext';
+import { formatComplex } from '@/src/services/formatting/formatComplex';
+import { getStorableResult } from '@/src/services/memory/storableResult';
+
+export default function MemoryScreen(): ReactNode {
+  const result = getStorableResult(useCalculation().evaluation);
+  const significantDigits = useSetting('sigDigits');
+  const showToast = useShowToast();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Memory" />
+      <StoredValueList />
+      {result.status === 'available' ? (
+        <>
+          <StoreBar
+            resultText={formatComplex(result.value, significantDigits)}
+            onStore={() => setIsSheetOpen(true)}
+          />
+          <StoreSheet
+            value={result.value}
+            isOpen={isSheetOpen}
+            onClose={() => setIsSheetOpen(false)}
+          />
+        </>
+      ) : (
+        <StoreBar resultText={null} onStore={() => showToast(result.reason)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { useListLayout } from '@/components/lists/useListLayout';
+import { createUseStyles } from '@/components/ui/createUseStyles';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { useTheme } from '@/src/context/ThemeContext';
+import {
+  FONT_FAMILIES,
+  FONT_SIZES,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+} from '@/src/services/theme/tokens';
+
+interface SearchFieldProps {
+  readonly query: string;
+  readonly onChange: (query: string) => void;
+}
+
+/** In characters: twice the longest name. Bounds the cost of searching for pasted text. */
+const MAX_QUERY_LENGTH = 100;
+
+export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  const { palette, isDark } = useTheme();
+  const { columnStyle } = useListLayout();
+  return (
+    <View style={[styles.field, columnStyle]}>
+      <Icon name="magnify" />
+      <TextInput
+        role="searchbox"
+        aria-label="Search constants"
+        placeholder="Search by name, symbol or unit"
+        placeholderTextColor={palette.secondaryText}
+        value={query}
+        onChangeText={onChange}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        cursorColor={palette.accent}
+        disableFullscreenUI
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        returnKeyType="search"
+        style={styles.input}
+      />
+      {query !== '' && (
+        <IconButton icon="close-circle" label="Clear search" onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((palette) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.xs,
+    paddingLeft: SPACING.md,
+    borderRadius: RADII.key,
+    backgroundColor: palette.surface,
+  },
+  input: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.sm,
+    color: palette.text,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: FONT_SIZES.body,
+  },
+}));

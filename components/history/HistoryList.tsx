@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { GroupedList } from '@/components/lists/GroupedList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useHistory, useHistoryActions } from '@/src/context/history';
+import { groupByDay } from '@/src/services/history/groupByDay';
+
+import { HistoryRow } from './HistoryRow';
+import { useLoadEntry } from './useLoadEntry';
+
+export function HistoryList(): ReactNode {
+  const history = useHistory();
+  const { deleteEntry } = useHistoryActions();
+  const loadEntry = useLoadEntry();
+
+  if (history.length === 0) {
+    return (
+      <EmptyState
+        icon="history"
+        title="No calculations yet"
+        message="Press = or open a plot, and the calculation is kept here."
+      />
+    );
+  }
+  const days = groupByDay(history, new Date());
+  return (
+    <GroupedList
+      sections={days.map(({ title, entries }) => ({ title, data: entries }))}
+      getKey={(entry) => entry.id}
+      renderRow={(entry) => <HistoryRow entry={entry} onLoad={loadEntry} onDelete={deleteEntry} />}
+      footnote="Tap a calculation to load it. Swipe left to delete it."
+    />
+  );
+}

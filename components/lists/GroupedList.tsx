@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SPACING } from '@/src/services/theme/tokens';
+
+import { Divider } from './Divider';
+import { useListLayout } from './useListLayout';
+
+interface ListSection<Item> {
+  /** Unique within the list. */
+  readonly title: string;
+  readonly data: readonly Item[];
+}
+
+interface GroupedListProps<Item> {
+  readonly sections: readonly ListSection<Item>[];
+  readonly getKey: (item: Item) => string;
+  readonly renderRow: (item: Item) => ReactNode;
+  /** A caption after the last section. */
+  readonly footnote?: string;
+}
+
+/** Rows and section boundaries in the first render: enough to fill a phone's screen. */
+const INITIAL_CELL_COUNT = 14;
+
+/** In viewport heights. The default of 21 would keep over 150 typeset expressions mounted. */
+const RENDER_WINDOW_SIZE = 7;
+
+/** A virtualized list that draws each section as a card under a heading. */
+export function GroupedList<Item>({
+  sections,
+  getKey,
+  renderRow,
+  footnote,
+}: GroupedListProps<Item>): ReactNode {
+  const { contentStyle } = useListLayout();
+  return (
+    <SectionList
+      sections={sections.map((section) => ({ ...section, key: section.title }))}
+      keyExtractor={getKey}
+      renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
+      renderItem={({ item, index, section }) => (
+        <Card
+          style={[
+            index > 0 && styles.squareTop,
+            index < section.data.length - 1 && styles.squareBottom,
+          ]}
+        >
+          {index > 0 && <Divider />}
+          {renderRow(item)}
+        </Card>
+      )}
+      ListFooterComponent={
+        footnote ? (
+          <AppText size="caption" color="secondaryText" style={styles.footnote}>
+            {footnote}
+          </AppText>
+        ) : undefined
+      }
+      contentContainerStyle={contentStyle}
+      initialNumToRender={INITIAL_CELL_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
+      stickySectionHeadersEnabled={false}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

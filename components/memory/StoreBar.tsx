@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useListLayout } from '@/components/lists/useListLayout';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { useScreenLayout } from '@/components/ui/useScreenLayout';
+import { SPACING } from '@/src/services/theme/tokens';
+
+interface StoreBarProps {
+  /** Null when there is no result to store. */
+  readonly resultText: string | null;
+  readonly onStore: () => void;
+}
+
+export function StoreBar({ resultText, onStore }: StoreBarProps): ReactNode {
+  const { columnStyle } = useListLayout();
+  const { bottomMargin } = useScreenLayout();
+  const hasResult = resultText !== null;
+  return (
+    <Card style={[styles.bar, columnStyle, { marginBottom: bottomMargin }]}>
+      <View accessible style={styles.result}>
+        <AppText size="caption" color="secondaryText">
+          Current result
+        </AppText>
+        <AppText size="title" weight="medium" color={hasResult ? 'text' : 'secondaryText'}>
+          {resultText ?? 'None'}
+        </AppText>
+      </View>
+      <Button label="Store" variant={hasResult ? 'primary' : 'secondary'} onPress={onStore} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  result: { flex: 1, gap: 2 },
+});

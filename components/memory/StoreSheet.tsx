@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Dialog } from '@/components/ui/Dialog';
+import { Sheet } from '@/components/ui/Sheet';
+import { useMemory, useMemoryActions } from '@/src/context/memory';
+import { useSetting } from '@/src/context/settings';
+import { formatComplex } from '@/src/services/formatting/formatComplex';
+import type { Complex } from '@/src/services/math/complex';
+import type { StoredValue } from '@/src/services/memory/memory';
+import { SPACING } from '@/src/services/theme/tokens';
+
+import { LetterGrid } from './LetterGrid';
+
+interface StoreSheetProps {
+  readonly value: Complex;
+  readonly isOpen: boolean;
+  readonly onClose: () => void;
+}
+
+/** Stores `value` under the letter that the user picks, after confirming a replacement. */
+export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNode {
+  const memory = useMemory();
+  const { storeValue } = useMemoryActions();
+  const significantDigits = useSetting('sigDigits');
+  const [valueToReplace, setValueToReplace] = useState<StoredValue | null>(null);
+  const valueText = formatComplex(value, significantDigits);
+
+  function storeAndClose(name: string): void {
+    storeValue(name, value);
+    setValueToReplace(null);
+    onClose();
+  }
+
+  function selectName(name: string): void {
+    const existingValue = memory.find((storedValue) => storedValue.name === name);
+    if (existingValue) {
+      setValueToReplace(existingValue);
+    } else {
+      storeAndClose(name);
+    }
+  }
+
+  return (
+    <>
+      <Sheet title="Store under a letter" isOpen={isOpen} onClose={onClose}>
+        <AppText color="secondaryText" style={styles.value}>
+          {valueText}
+        </AppText>
+        <LetterGrid usedNames={memory.map(({ name }) => name)} onSelect={selectName} />
+      </Sheet>
+      {valueToReplace && (
+        <Dialog
+          title={`Replace ${valueToReplace.name}?`}
+          message={`Its value ${formatComplex(valueToReplace, significantDigits)} will be replaced with ${valueText}.`}
+          actions={[
+            {
+              label: 'Replace',
+              variant: 'destructive',
+              onPress: () => storeAndClose(valueToReplace.name),
+            },
+          ]}
+          onDismiss={() => setValueToReplace(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { DeletableRow } from '@/components/lists/DeletableRow';
+import { RowBadge } from '@/components/lists/RowBadge';
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { returnToCalculator } from '@/components/ui/ScreenHeader';
+import { useMemoryActions } from '@/src/context/memory';
+import { useSetting } from '@/src/context/settings';
+import { useWorkspaceActions } from '@/src/context/workspaces';
+import { formatComplex } from '@/src/services/formatting/formatComplex';
+import type { StoredValue } from '@/src/services/memory/memory';
+
+export function StoredValueRow({ storedValue }: { readonly storedValue: StoredValue }): ReactNode {
+  const { insertNodes } = useWorkspaceActions();
+  const { deleteValue } = useMemoryActions();
+  const { name, re, im } = storedValue;
+  const valueText = formatComplex({ re, im }, useSetting('sigDigits'));
+
+  function insertValue(): void {
+    if (insertNodes([{ type: 'recalled', label: name, value: { re, im } }])) returnToCalculator();
+  }
+
+  return (
+    <DeletableRow
+      label={`${name} = ${valueText}`}
+      hint="Inserts the value"
+      onPress={insertValue}
+      onDelete={() => deleteValue(storedValue)}
+    >
+      <ListRow
+        title={valueText}
+        leading={
+          <RowBadge>
+            <AppText size="title" weight="semibold" color="accent" isControlLabel>
+              {name}
+            </AppText>
+          </RowBadge>
+        }
+      />
+    </DeletableRow>
+  );
+}
