@@ -14,7 +14,7 @@ export function createFakeFileExporter(): FakeFileExporter {
     capturedFiles: [],
     printedFiles: [],
     sharedFiles: [],
-    async capturePng(_view, fileName) {
+    async capturePng(_viewRef, fileName) {
       const uri = `${OUTPUT_DIRECTORY}/${fileName}`;
       fake.capturedFiles.push({ uri });
       return uri;

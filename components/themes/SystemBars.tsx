@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
@@ -15,5 +16,11 @@ export function SystemBars(): ReactNode {
     systemUi.setAppearance({ colorScheme, backgroundColor: palette.background });
   }, [systemUi, colorScheme, palette.background]);
 
-  return <StatusBar style={isDark ? 'light' : 'dark'} />;
+  const iconStyle = isDark ? 'light' : 'dark';
+  return (
+    <>
+      <StatusBar style={iconStyle} />
+      <NavigationBar style={iconStyle} />
+    </>
+  );
 }

@@ -28,14 +28,14 @@ export interface SystemUi {
   setAppearance(appearance: SystemAppearance): void;
 }
 
-/** A mounted native view, as a `View`'s ref holds it. */
-export interface NativeView {
-  readonly nodeType: number;
+/** The ref of a `View`, described structurally because services import no React. */
+export interface ViewRef {
+  readonly current: { readonly nodeType: number } | null;
 }
 
 export interface FileExporter {
-  /** Writes a picture of `view` to the cache and returns its file URI. */
-  capturePng(view: NativeView, fileName: string): Promise<string>;
+  /** Writes a picture of the view to the cache and returns its file URI. */
+  capturePng(viewRef: ViewRef, fileName: string): Promise<string>;
   /** Prints `html` to the cache and returns its file URI. `pageSize` is in units of 1/72 inch. */
   printPdf(html: string, pageSize: Size, fileName: string): Promise<string>;
   /** Resolves when the system share sheet closes, whether the user shared or cancelled. */

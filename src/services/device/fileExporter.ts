@@ -25,10 +25,10 @@ function prepareOutputFile(fileName: string): File {
 }
 
 export const fileExporter: FileExporter = {
-  async capturePng(view, fileName) {
+  async capturePng(viewRef, fileName) {
     // Base64 avoids the temporary file, which on iOS is a bare path outside the cache. Without
     // useRenderInContext, iOS returns a blank picture for a large view and reports success.
-    const base64 = await captureRef(view, {
+    const base64 = await captureRef(viewRef, {
       format: 'png',
       result: 'base64',
       useRenderInContext: true,

@@ -56,10 +56,11 @@ function serializeShape(shape: Shape, palette: Palette): string {
   }
 }
 
-/** Returns an `<svg>` element for an HTML document, which sets its size. */
+/** Returns an `<svg>` element that scales to fit the box given by CSS, aligned to its top. */
 export function serializeSvg(drawing: Drawing, palette: Palette): string {
   const attributes = {
     viewBox: `0 0 ${drawing.width} ${drawing.height}`,
+    preserveAspectRatio: 'xMidYMin meet',
     'font-family': FONT_FAMILY,
     'stroke-linejoin': 'round',
   };
