@@ -1,5 +1,6 @@
 import { ParseFailure } from './parseFailure';
 import { type NodePath, type Row, SI_PREFIX_EXPONENTS } from '../editor/nodes';
+import { formatSubscript, formatSuperscript } from '../formatting/scriptDigits';
 
 interface Scan<Value> {
   readonly value: Value;
@@ -13,9 +14,6 @@ const MAX_EXPONENT = 1e6;
 /** Letters that neither take digits as a subscript nor multiply them. */
 const AMBIGUOUS_LETTERS: ReadonlySet<string> = new Set(['s', 't', 'f', 'ω', 'e']);
 
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
-
 function scanDigits(row: Row, startIndex: number): Scan<string> {
   let value = '';
   for (let node = row[startIndex]; node?.type === 'digit'; node = row[startIndex + value.length]) {
@@ -26,9 +24,7 @@ function scanDigits(row: Row, startIndex: number): Scan<string> {
 
 function describeAmbiguousDigits(letter: string, digits: string): string {
   if (digits.includes('.')) return `Put × between ${letter} and the number`;
-  const convertDigits = (alphabet: string): string =>
-    digits.replace(/\d/g, (digit) => alphabet[Number(digit)]);
-  return `Did you mean ${letter}${convertDigits(SUPERSCRIPT_DIGITS)} or ${letter}${convertDigits(SUBSCRIPT_DIGITS)}?`;
+  return `Did you mean ${letter}${formatSuperscript(digits)} or ${letter}${formatSubscript(digits)}?`;
 }
 
 function scanMantissa(row: Row, startIndex: number, rowPath: NodePath): Scan<string> {

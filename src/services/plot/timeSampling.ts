@@ -1,0 +1,67 @@
+import { findEnvelope } from './timeSamplingEnvelope';
+import { refineGrid, sampleBaseGrid } from './timeSamplingGrid';
+import type { PeakSearch } from './timeSamplingPeak';
+import { measureScales } from './timeSamplingScale';
+import {
+  createSampleSource,
+  mergeSamples,
+  type Sample,
+  type SampleSource,
+  type TimeSamplingOptions,
+} from './timeSamplingSource';
+import type { ComplexFunction } from '../math/complex';
+import type { Task } from '../scheduling/task';
+
+/** Parallel arrays in ascending time. A NaN sample breaks the line. */
+export interface TimeSamples {
+  readonly times: number[];
+  readonly re: number[];
+  readonly im: number[];
+  readonly isComplex: boolean;
+}
+
+/** In columns. Samples this close to a pole carry the line off the top or bottom of the view. */
+const POLE_OFFSET = 1e-4;
+
+/** Returns a break at each pole, between a sample on either side of it. */
+function* samplePoles(source: SampleSource, poleTimes: readonly number[]): Task<Sample[]> {
+  const offset = POLE_OFFSET * source.columnWidth;
+  const samples: Sample[] = [];
+  for (const poleTime of poleTimes) {
+    samples.push({ t: poleTime, re: NaN, im: NaN, isInfinite: true });
+    for (const t of [poleTime - offset, poleTime + offset]) {
+      if (t < source.tMin || t > source.tMax) continue;
+      samples.push(source.takeSample(t));
+      if (source.isCostly) yield source.getProgress();
+    }
+  }
+  return samples;
+}
+
+/**
+ * Samples y(t) on a linear grid, refines the grid where the curve bends, and then searches each
+ * column that is still unresolved for its true minimum and maximum, or its pole.
+ */
+export function* sampleTimeFunction(
+  evaluate: ComplexFunction,
+  options: TimeSamplingOptions,
+): Task<TimeSamples> {
+  const source = createSampleSource(evaluate, options);
+  let grid: readonly Sample[] = yield* sampleBaseGrid(source);
+  for (const scale of measureScales(grid)) grid = yield* refineGrid(source, grid, scale);
+
+  // Measured again, because a base grid that matches the period of a waveform sees no range.
+  const scales = measureScales(grid);
+  const searches = scales.flatMap((scale): PeakSearch[] => [
+    { source, scale, sign: 1 },
+    { source, scale, sign: -1 },
+  ]);
+  const { peaks, poleTimes } = yield* findEnvelope(searches, grid);
+  const samples = mergeSamples(grid, [...(yield* samplePoles(source, poleTimes)), ...peaks]);
+  return {
+    times: samples.map(({ t }) => t),
+    re: samples.map(({ re }) => re),
+    im: samples.map(({ im }) => im),
+    isComplex: scales.some(({ part }) => part === 'im'),
+  };
+}
