@@ -1,4 +1,7 @@
+import omit from 'lodash/omit';
 import { z } from 'zod';
+
+import type { Interval } from './interval';
 
 /** The views of an expression in s, ω or f, in the order of the toggle. */
 export const FREQUENCY_VIEW_IDS = ['bode', 'nyquist'] as const;
@@ -6,11 +9,6 @@ const PLOT_VIEW_IDS = [...FREQUENCY_VIEW_IDS, 'time'] as const;
 
 export type FrequencyViewId = (typeof FREQUENCY_VIEW_IDS)[number];
 export type PlotViewId = (typeof PLOT_VIEW_IDS)[number];
-
-export interface Interval {
-  readonly min: number;
-  readonly max: number;
-}
 
 /**
  * The visible ranges, in coordinates that are linear on the screen. A frequency axis holds
@@ -52,4 +50,17 @@ export function resetViewports(plotState: PlotState): PlotState {
   return Object.keys(plotState.viewports).length === 0
     ? plotState
     : { ...plotState, viewports: {} };
+}
+
+/** A null `viewport` returns the view `viewId` to its default range. */
+export function setViewport(
+  plotState: PlotState,
+  viewId: PlotViewId,
+  viewport: Viewport | null,
+): PlotState {
+  const { viewports } = plotState;
+  return {
+    ...plotState,
+    viewports: viewport ? { ...viewports, [viewId]: viewport } : omit(viewports, viewId),
+  };
 }

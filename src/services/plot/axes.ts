@@ -1,0 +1,124 @@
+import type { FrequencyUnit } from './frequencyUnit';
+import {
+  createCenteredInterval,
+  getCenter,
+  getSpan,
+  padInterval,
+  widenInterval,
+  type Interval,
+} from './interval';
+import { createLinearTicks, createLogTicks, createSteppedTicks, type Ticks } from './ticks';
+
+/** The values that the centre and the span of an axis's range may take in a gesture. */
+export interface AxisLimits {
+  readonly center: Interval;
+  readonly span: Interval;
+}
+
+export interface Axis {
+  readonly title: string;
+  /** The preferred distance between labelled ticks, in points. */
+  readonly tickSpacing: number;
+  readonly createTicks: (range: Interval, tickCount: number) => Ticks;
+  /** Returns the range that shows data within `extent`, whose span may be 0. */
+  readonly frameExtent: (extent: Interval) => Interval;
+  /** Absent where the limits follow the data. */
+  readonly limits?: AxisLimits;
+}
+
+/** A fraction of the span, left free beyond the data so that a trace clears the pane's edge. */
+const EXTENT_PADDING = 0.06;
+
+/** Variation below this fraction of a value is rounding error, which must not fill a pane. */
+const FLAT_TOLERANCE = 1e-9;
+
+/** In dB. Multiples of 20 make slopes in dB per decade easy to read. */
+const MAGNITUDE_STEPS = [10, 20, 40, 100];
+/** In dB. A magnitude that varies by less is drawn as flat, on `FLAT_MAGNITUDE_SPAN`. */
+const MIN_MAGNITUDE_SPAN = 0.001;
+const FLAT_MAGNITUDE_SPAN = 40;
+
+/** In degrees. */
+const PHASE_STEPS = [15, 45, 90, 180, 360];
+/** In degrees. The phase range ends on a multiple of this, as asymptotes do. */
+const PHASE_RANGE_STEP = 45;
+/** In degrees. A phase this little past a multiple does not extend the range to the next one. */
+const PHASE_TOLERANCE = 1;
+
+/** In decades of rad/s. Covers every default range that the settings accept. */
+export const FREQUENCY_LIMITS: AxisLimits = {
+  center: { min: -12, max: 16 },
+  span: { min: 1e-6, max: 30 },
+};
+
+/** How far a time axis zooms in or out, as a multiple of its default span. */
+const MAX_TIME_ZOOM = 1e6;
+
+function frameValueExtent(extent: Interval): Interval {
+  const center = getCenter(extent);
+  const isFlat = getSpan(extent) <= FLAT_TOLERANCE * Math.abs(center);
+  const flatRange = createCenteredInterval(center, 2 * (Math.abs(center) || 1));
+  return widenInterval(padInterval(isFlat ? flatRange : extent, EXTENT_PADDING));
+}
+
+function frameMagnitudeExtent(extent: Interval): Interval {
+  const isFlat = getSpan(extent) < MIN_MAGNITUDE_SPAN;
+  const flatRange = createCenteredInterval(getCenter(extent), FLAT_MAGNITUDE_SPAN);
+  return padInterval(isFlat ? flatRange : extent, EXTENT_PADDING);
+}
+
+function framePhaseExtent(extent: Interval): Interval {
+  const min = Math.floor((extent.min + PHASE_TOLERANCE) / PHASE_RANGE_STEP) * PHASE_RANGE_STEP;
+  const max = Math.ceil((extent.max - PHASE_TOLERANCE) / PHASE_RANGE_STEP) * PHASE_RANGE_STEP;
+  const flatRange = createCenteredInterval(min, 4 * PHASE_RANGE_STEP);
+  return padInterval(min === max ? flatRange : { min, max }, EXTENT_PADDING);
+}
+
+export const MAGNITUDE_AXIS: Axis = {
+  title: 'Magnitude (dB)',
+  tickSpacing: 26,
+  createTicks: (range, tickCount) => createSteppedTicks(range, tickCount, MAGNITUDE_STEPS),
+  frameExtent: frameMagnitudeExtent,
+};
+
+export const PHASE_AXIS: Axis = {
+  title: 'Phase (°)',
+  tickSpacing: 26,
+  createTicks: (range, tickCount) => createSteppedTicks(range, tickCount, PHASE_STEPS),
+  frameExtent: framePhaseExtent,
+};
+
+export function createValueAxis(title: string): Axis {
+  return { title, tickSpacing: 52, createTicks: createLinearTicks, frameExtent: frameValueExtent };
+}
+
+export function createTimeAxis(defaultRange: Interval): Axis {
+  const span = getSpan(defaultRange);
+  return {
+    ...createValueAxis('t (s)'),
+    frameExtent: (extent) => extent,
+    limits: {
+      center: padInterval(defaultRange, MAX_TIME_ZOOM),
+      span: { min: span / MAX_TIME_ZOOM, max: span * MAX_TIME_ZOOM },
+    },
+  };
+}
+
+/** Returns an axis over log10(ω / (rad/s)) that is labelled in `unit`. */
+export function createFrequencyAxis(unit: FrequencyUnit): Axis {
+  const shift = Math.log10(unit.radiansPerSecond);
+  return {
+    title: `${unit.variable} (${unit.symbol})`,
+    tickSpacing: 44,
+    createTicks: ({ min, max }, tickCount) => {
+      const ticks = createLogTicks({ min: min - shift, max: max - shift }, tickCount);
+      return {
+        ...ticks,
+        major: ticks.major.map((tick) => ({ ...tick, position: tick.position + shift })),
+        minorPositions: ticks.minorPositions.map((position) => position + shift),
+      };
+    },
+    frameExtent: (extent) => extent,
+    limits: FREQUENCY_LIMITS,
+  };
+}

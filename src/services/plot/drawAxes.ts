@@ -1,0 +1,144 @@
+import type { Axis } from './axes';
+import { PANE_INSETS, projectX, projectY, type Pane } from './pane';
+import {
+  drawLabel,
+  estimateLabelWidth,
+  LABEL_BASELINE_OFFSET,
+  LABEL_FONT_SIZE,
+} from './paneShapes';
+import type { PlotView } from './plotView';
+import { formatPath, type Polyline } from './polylines';
+import type { Ticks } from './ticks';
+import type { Shape } from '../drawing/shapes';
+
+interface AxesShapes {
+  /** The grid of each pane. */
+  readonly grids: readonly (readonly Shape[])[];
+  /** The titles and tick labels around the panes. */
+  readonly labels: readonly Shape[];
+}
+
+/** The smallest requested tick count that gives two ticks in any range, from which a scale can be read. */
+const MIN_TICK_COUNT = 3.2;
+
+/** Multiples of an axis's tick spacing, tried in turn until the x labels do not touch. */
+const SPACING_FACTORS = [1, 1.5, 2, 3];
+
+/** In points: between labels, and from a pane's edge to the baseline or end of a label. */
+const LABEL_GAP = 6;
+const X_LABEL_OFFSET = 16;
+const X_TITLE_OFFSET = 32;
+export const PANE_TITLE_OFFSET = 10;
+
+function createXTicks(axis: Axis, pane: Pane): Ticks {
+  const createTicks = (factor: number): Ticks =>
+    axis.createTicks(
+      pane.xRange,
+      Math.max(pane.width / (axis.tickSpacing * factor), MIN_TICK_COUNT),
+    );
+  let ticks = createTicks(SPACING_FACTORS[0]);
+  for (const factor of SPACING_FACTORS.slice(1)) {
+    if (hasOverlappingLabels(ticks, pane)) ticks = createTicks(factor);
+  }
+  return ticks;
+}
+
+function hasOverlappingLabels({ major }: Ticks, pane: Pane): boolean {
+  return major.slice(1).some((tick, index) => {
+    const previous = major[index];
+    const distance = projectX(pane, tick.position) - projectX(pane, previous.position);
+    return distance < estimateLabelWidth(tick.label + previous.label) / 2 + LABEL_GAP;
+  });
+}
+
+function createYTicks(axis: Axis, pane: Pane): Ticks {
+  return axis.createTicks(pane.yRange, Math.max(pane.height / axis.tickSpacing, MIN_TICK_COUNT));
+}
+
+function drawGrid(pane: Pane, xTicks: Ticks, yTicks: Ticks): Shape[] {
+  const createColumn = (position: number): Polyline => {
+    const x = projectX(pane, position);
+    return [
+      { x, y: pane.y },
+      { x, y: pane.y + pane.height },
+    ];
+  };
+  const createRow = (position: number): Polyline => {
+    const y = projectY(pane, position);
+    return [
+      { x: pane.x, y },
+      { x: pane.x + pane.width, y },
+    ];
+  };
+  const majorLines = [
+    ...xTicks.major.map(({ position }) => createColumn(position)),
+    ...yTicks.major.map(({ position }) => createRow(position)),
+  ];
+  const minorLines = xTicks.minorPositions.map(createColumn);
+  return [
+    { kind: 'path', d: formatPath(minorLines), stroke: 'minorGrid', strokeWidth: 1 },
+    { kind: 'path', d: formatPath(majorLines), stroke: 'border', strokeWidth: 1 },
+  ];
+}
+
+function formatTitle({ title }: Axis, { offsetLabel }: Ticks): string {
+  return offsetLabel === null ? title : `${title}, relative to ${offsetLabel}`;
+}
+
+function drawXAxis(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
+  const bottom = pane.y + pane.height;
+  return [
+    ...ticks.major.map(({ position, label }) =>
+      drawLabel(
+        label,
+        { x: projectX(pane, position), y: bottom + X_LABEL_OFFSET },
+        { id: `x-tick-${label}` },
+      ),
+    ),
+    drawLabel(formatTitle(axis, ticks), { x: pane.x + pane.width / 2, y: bottom + X_TITLE_OFFSET }),
+  ];
+}
+
+/** Long labels shrink to the inset, whose width is fixed so that a zoom never moves the pane. */
+function drawYAxis(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
+  const { x, y, width, height, index } = pane;
+  const labelWidth = Math.max(1, ...ticks.major.map(({ label }) => estimateLabelWidth(label)));
+  const fontSize = LABEL_FONT_SIZE * Math.min((PANE_INSETS.left - LABEL_GAP) / labelWidth, 1);
+  return [
+    {
+      kind: 'rectangle',
+      id: `pane-${index}`,
+      x,
+      y,
+      width,
+      height,
+      stroke: 'border',
+      strokeWidth: 1,
+    },
+    drawLabel(
+      formatTitle(axis, ticks),
+      { x, y: y - PANE_TITLE_OFFSET },
+      { textAnchor: 'start', fontWeight: 'semibold' },
+    ),
+    ...ticks.major.map(({ position, label }) =>
+      drawLabel(
+        label,
+        { x: x - LABEL_GAP, y: projectY(pane, position) + LABEL_BASELINE_OFFSET },
+        { id: `y${index}-tick-${label}`, textAnchor: 'end', fontSize },
+      ),
+    ),
+  ];
+}
+
+export function drawAxes(view: PlotView, panes: readonly Pane[]): AxesShapes {
+  const bottomPane = panes[panes.length - 1];
+  const xTicks = createXTicks(view.xAxis, bottomPane);
+  const yTicks = panes.map((pane) => createYTicks(view.yAxes[pane.index], pane));
+  return {
+    grids: panes.map((pane) => drawGrid(pane, xTicks, yTicks[pane.index])),
+    labels: [
+      ...panes.flatMap((pane) => drawYAxis(view.yAxes[pane.index], pane, yTicks[pane.index])),
+      ...drawXAxis(view.xAxis, bottomPane, xTicks),
+    ],
+  };
+}

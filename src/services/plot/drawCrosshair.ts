@@ -1,0 +1,63 @@
+import clamp from 'lodash/clamp';
+
+import type { Crosshair } from './crosshair';
+import type { WorkspaceTrace } from './drawTrace';
+import { containsPoint, projectPoint, type Pane } from './pane';
+import { drawHorizontalLine, type LineStyle } from './paneShapes';
+import type { PlotView } from './plotView';
+import { formatPath } from './polylines';
+import type { CrosshairHandle } from './touchSession';
+import type { Point, Shape } from '../drawing/shapes';
+import { getWorkspaceColorRole } from '../workspace/workspaceId';
+
+interface CrosshairDrawing {
+  readonly shapes: readonly Shape[];
+  /** The crosshair's point on the first curve, in canvas coordinates and inside its pane. */
+  readonly anchor: Point;
+  readonly handle: CrosshairHandle;
+  readonly lines: readonly string[];
+}
+
+const CROSSHAIR_LINE: LineStyle = { stroke: 'text', strokeWidth: 1, opacity: 0.5 };
+
+/** In points. */
+const DOT_RADIUS = 5.5;
+
+/** Returns null when the crosshair's trace is gone or its column is out of view. */
+export function drawCrosshair(
+  view: PlotView,
+  traces: readonly WorkspaceTrace[],
+  panes: readonly Pane[],
+  { workspaceId, input }: Crosshair,
+): CrosshairDrawing | null {
+  const trace = traces.find((candidate) => candidate.workspaceId === workspaceId);
+  if (!trace) return null;
+  const { points, lines } = trace.evaluateAt(input);
+  const topPane = panes[0];
+  const bottomPane = panes[panes.length - 1];
+  const { x, y } = projectPoint(topPane, points[0]);
+  if (!containsPoint(topPane, { x, y: topPane.y })) return null;
+
+  const column = [
+    { x, y: topPane.y },
+    { x, y: bottomPane.y + bottomPane.height },
+  ];
+  const fill = getWorkspaceColorRole(workspaceId);
+  const dots = points.flatMap((point): Shape[] => {
+    const center = projectPoint(panes[point.paneIndex], point);
+    if (!containsPoint(panes[point.paneIndex], center)) return [];
+    return [
+      { kind: 'circle', ...center, radius: DOT_RADIUS, fill, stroke: 'surface', strokeWidth: 2 },
+    ];
+  });
+  return {
+    shapes: [
+      { kind: 'path', id: 'crosshair', d: formatPath([column]), ...CROSSHAIR_LINE },
+      ...(view.isParametric ? drawHorizontalLine(topPane, points[0].y, CROSSHAIR_LINE) : []),
+      ...dots,
+    ],
+    anchor: { x, y: Number.isNaN(y) ? topPane.y : clamp(y, topPane.y, topPane.y + topPane.height) },
+    handle: { x, y: view.isParametric ? y : null },
+    lines,
+  };
+}

@@ -1,0 +1,96 @@
+import sumBy from 'lodash/sumBy';
+
+import { createArrowheads } from './arrowheads';
+import { PANE_TITLE_OFFSET } from './drawAxes';
+import type { Pane } from './pane';
+import { drawLabel, LABEL_BASELINE_OFFSET, type LineStyle } from './paneShapes';
+import type { Curve, PlotView, Trace } from './plotView';
+import {
+  formatPath,
+  getPolylineLength,
+  projectGraph,
+  projectParametricCurve,
+  type Polyline,
+} from './polylines';
+import type { Shape } from '../drawing/shapes';
+import { getWorkspaceColorRole, type WorkspaceId } from '../workspace/workspaceId';
+
+export interface WorkspaceTrace extends Trace {
+  readonly workspaceId: WorkspaceId;
+}
+
+/** In points. */
+const STROKE_WIDTHS = { active: 2.25, overlaid: 1.5 } as const;
+const LEGEND_SWATCH_WIDTH = 18;
+const LEGEND_ENTRY_WIDTH = 50;
+
+const DASHED_LINE: LineStyle = { strokeDasharray: '5 5', opacity: 0.75 };
+
+/** A dashed curve that fills its pane is drawn solid and faint: thousands of dashes render slowly. */
+const DENSE_DASHED_LINE: LineStyle = { opacity: 0.4 };
+/** In points of path length. */
+const MAX_DASHED_LENGTH = 20_000;
+
+function getCurveStyle(curve: Curve, polylines: readonly Polyline[]): LineStyle {
+  if (!curve.isDashed) return {};
+  return sumBy(polylines, getPolylineLength) > MAX_DASHED_LENGTH ? DENSE_DASHED_LINE : DASHED_LINE;
+}
+
+/** Draws the curves of `trace` that belong to `pane`, with direction arrows in a parametric view. */
+export function drawTrace(
+  view: PlotView,
+  trace: WorkspaceTrace,
+  pane: Pane,
+  emphasis: keyof typeof STROKE_WIDTHS,
+): Shape[] {
+  const color = getWorkspaceColorRole(trace.workspaceId);
+  const projectCurve = view.isParametric ? projectParametricCurve : projectGraph;
+  return trace.curves
+    .filter(({ paneIndex }) => paneIndex === pane.index)
+    .flatMap((curve): Shape[] => {
+      const polylines = projectCurve(curve, pane);
+      const line: Shape = {
+        kind: 'path',
+        id: `${curve.name}-trace-${trace.workspaceId}`,
+        d: formatPath(polylines),
+        stroke: color,
+        strokeWidth: STROKE_WIDTHS[emphasis],
+        ...getCurveStyle(curve, polylines),
+      };
+      if (!view.isParametric) return [line];
+      const id = `${curve.name}-arrows-${trace.workspaceId}`;
+      return [line, { kind: 'path', id, d: formatPath(createArrowheads(polylines)), fill: color }];
+    });
+}
+
+/** Draws the key to the labelled curves of `trace`, centred above `pane`. */
+export function drawCurveLegend(trace: WorkspaceTrace, pane: Pane): Shape[] {
+  const stroke = getWorkspaceColorRole(trace.workspaceId);
+  const left = pane.x + (pane.width - trace.curves.length * LEGEND_ENTRY_WIDTH) / 2;
+  const baseline = pane.y - PANE_TITLE_OFFSET;
+  const y = baseline - LABEL_BASELINE_OFFSET;
+  return trace.curves.flatMap((curve, index): Shape[] => {
+    if (curve.legendLabel === undefined) return [];
+    const x = left + index * LEGEND_ENTRY_WIDTH;
+    const swatch = [
+      [
+        { x, y },
+        { x: x + LEGEND_SWATCH_WIDTH, y },
+      ],
+    ];
+    return [
+      {
+        kind: 'path',
+        d: formatPath(swatch),
+        stroke,
+        strokeWidth: STROKE_WIDTHS.active,
+        ...getCurveStyle(curve, swatch),
+      },
+      drawLabel(
+        curve.legendLabel,
+        { x: x + LEGEND_SWATCH_WIDTH + 5, y: baseline },
+        { textAnchor: 'start' },
+      ),
+    ];
+  });
+}

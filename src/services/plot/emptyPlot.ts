@@ -1,0 +1,24 @@
+import type { PlotSource } from './plotSource';
+import type { Trace } from './plotView';
+import { compileExpression } from '../expression/compileExpression';
+import type { AngleUnit } from '../expression/evaluation';
+import { getParameterValues } from '../sliders/slider';
+
+export const NOTHING_TO_PLOT_TEXT = 'Nothing to plot in this range';
+
+export function hasFiniteSample(traces: readonly Trace[]): boolean {
+  return traces.some(({ curves }) => curves.some(({ ys }) => ys.some(Number.isFinite)));
+}
+
+/** Returns the evaluator's reason for failing in the middle of an empty `trace`, if it has one. */
+export function findFailureMessage(
+  { tree, sliders }: PlotSource,
+  trace: Trace,
+  angleUnit: AngleUnit,
+): string | undefined {
+  const { inputs } = trace.curves[0];
+  const parameterValues = getParameterValues(sliders);
+  const expression = compileExpression(tree, { angleUnit, parameterValues, profile: 'plot' });
+  expression.evaluate(inputs[Math.floor(inputs.length / 2)]);
+  return expression.getFailure()?.message;
+}

@@ -1,0 +1,27 @@
+import type { Row } from '../editor/nodes';
+import { detectPlotMode } from '../expression/detectPlotMode';
+import type { PlotMode } from '../expression/evaluation';
+import { parseRow } from '../expression/parseRow';
+import type { SyntaxNode } from '../expression/syntaxTree';
+import type { Slider } from '../sliders/slider';
+import type { WorkspaceId } from '../workspace/workspaceId';
+
+export interface PlotExpression {
+  readonly mode: PlotMode;
+  readonly tree: SyntaxNode;
+}
+
+/** A workspace that has something to plot. */
+export interface PlotSource extends PlotExpression {
+  readonly workspaceId: WorkspaceId;
+  readonly row: Row;
+  readonly sliders: readonly Slider[];
+}
+
+/** Returns null when `row` is unfinished, invalid or has no plot variable. */
+export function parsePlotExpression(row: Row): PlotExpression | null {
+  const parseResult = parseRow(row);
+  const detection = detectPlotMode(row);
+  if (parseResult.status !== 'parsed' || detection.status !== 'detected') return null;
+  return detection.mode && { mode: detection.mode, tree: parseResult.tree };
+}

@@ -1,0 +1,107 @@
+import type { Axis } from './axes';
+import type { Interval } from './interval';
+import type { Pane } from './pane';
+import type { PlotViewId, Viewport } from './plotState';
+import type { Point, Shape } from '../drawing/shapes';
+import type { ParameterValues } from '../expression/evaluation';
+import type { SyntaxNode } from '../expression/syntaxTree';
+import type { Task } from '../scheduling/task';
+
+/**
+ * One way to plot an expression. A view supplies axes and data; scaling, drawing, gestures, the
+ * crosshair, the overlay and the export work on any view. `views/createPlotView.ts` lists them.
+ */
+export interface PlotView {
+  readonly id: PlotViewId;
+  /** The heading of an exported figure. */
+  readonly title: string;
+  readonly xAxis: Axis;
+  /** One axis for each pane, from the top. */
+  readonly yAxes: readonly Axis[];
+  /** True for a curve in the complex plane, on equal scales; false for the graph of a function. */
+  readonly isParametric: boolean;
+  /** The displayed unit of `Curve.inputs`, in which the crosshair picks round numbers: 2π for Hz. */
+  readonly inputScale: number;
+  /** Draws the reference lines that depend on no expression. */
+  readonly drawGuides: (pane: Pane) => Shape[];
+  readonly createModel: (tree: SyntaxNode, parameterValues: ParameterValues) => PlotModel;
+}
+
+/** One expression in one view, with fixed parameter values. */
+export interface PlotModel {
+  readonly sampleTrace: (request: SampleRequest) => Task<Trace>;
+  /** Returns the region that Fit frames. */
+  readonly findFitBounds: (request: SampleRequest) => Task<Bounds>;
+  /** Computes the results that do not depend on the viewport. */
+  readonly computeAnalysis: () => Task<PlotAnalysis>;
+}
+
+export interface SampleRequest {
+  /** Null for the view's default range. */
+  readonly viewport: Viewport | null;
+  readonly sampleCount: number;
+  /** The width of a pane in points. */
+  readonly columnCount: number;
+}
+
+export interface Bounds {
+  readonly xExtent: Interval;
+  /** One extent for each pane; null where no sample is finite. */
+  readonly yExtents: readonly (Interval | null)[];
+}
+
+export interface Trace {
+  readonly curves: readonly Curve[];
+  /** Returns the region that autoscaling frames. */
+  readonly findBounds: () => Bounds;
+  /** Evaluates the expression exactly at a value between `Curve.inputs`. */
+  readonly evaluateAt: (input: number) => TraceValue;
+  /** Returns the summary that a screen reader speaks. */
+  readonly getSummary: () => string;
+}
+
+/** Samples in plot coordinates, as parallel arrays. A non-finite coordinate breaks the line. */
+export interface Curve {
+  /** The first part of the id of the curve's shape: "magnitude" in "magnitude-trace-1". */
+  readonly name: string;
+  readonly paneIndex: number;
+  /** The independent variable: ω in rad/s or t in seconds, ascending. */
+  readonly inputs: readonly number[];
+  readonly xs: readonly number[];
+  readonly ys: readonly number[];
+  readonly isDashed?: boolean;
+  readonly legendLabel?: string;
+}
+
+export interface TraceValue {
+  /** In plot coordinates. */
+  readonly points: readonly (Point & { readonly paneIndex: number })[];
+  /** The input, then the values there. */
+  readonly lines: readonly string[];
+}
+
+export interface Readout {
+  readonly label: string;
+  readonly value: string;
+  readonly detail?: string;
+}
+
+export interface ReadoutSection {
+  readonly title: string;
+  readonly readouts: readonly Readout[];
+  readonly note?: string;
+}
+
+export interface StabilityVerdict {
+  readonly stability: 'stable' | 'marginal' | 'unstable';
+  readonly text: string;
+}
+
+export interface PlotAnalysis {
+  /** The tiles beside the plot. */
+  readonly readouts: readonly Readout[];
+  readonly verdict: StabilityVerdict | null;
+  readonly drawMarkers: (pane: Pane) => Shape[];
+  /** Returns the content of the sheet that a tile opens. */
+  readonly listSections: () => ReadoutSection[];
+}

@@ -1,0 +1,62 @@
+import type { Pane } from './pane';
+import type { Viewport } from './plotState';
+import { measureFingers } from './viewportMotion';
+import type { Point } from '../drawing/shapes';
+
+/** The state of a gesture since its set of fingers last changed. */
+export interface TouchSession {
+  readonly startFingers: readonly Point[];
+  readonly startViewport: Viewport;
+  /** The pane whose y range the gesture moves. */
+  readonly paneIndex: number;
+  /** False while the gesture can still be a tap. */
+  readonly hasMoved: boolean;
+  readonly isOnCrosshair: boolean;
+}
+
+/** Where a drag takes hold of the crosshair: a column when `y` is null, otherwise a point. */
+export interface CrosshairHandle {
+  readonly x: number;
+  readonly y: number | null;
+}
+
+/** In points. A finger that stays within this distance taps. */
+export const TAP_SLOP = 6;
+
+/** In points. Half of a touch target. */
+const HANDLE_RADIUS = 22;
+
+/** A touch between two panes belongs to the lower one, whose title is there. */
+function findPaneIndex(panes: readonly Pane[], { y }: Point): number {
+  'worklet';
+  const index = panes.findIndex((pane) => y <= pane.y + pane.height);
+  return index === -1 ? panes.length - 1 : index;
+}
+
+function isOnHandle({ x, y }: Point, handle: CrosshairHandle | null): boolean {
+  'worklet';
+  return handle !== null && Math.hypot(x - handle.x, y - (handle.y ?? y)) <= HANDLE_RADIUS;
+}
+
+export function startTouchSession(
+  fingers: readonly Point[],
+  viewport: Viewport,
+  panes: readonly Pane[],
+  handle: CrosshairHandle | null,
+): TouchSession {
+  'worklet';
+  return {
+    startFingers: fingers,
+    startViewport: viewport,
+    paneIndex: findPaneIndex(panes, measureFingers(fingers).focus),
+    hasMoved: fingers.length > 1,
+    isOnCrosshair: fingers.length === 1 && isOnHandle(fingers[0], handle),
+  };
+}
+
+export function isWithinTapSlop({ hasMoved, startFingers }: TouchSession, finger: Point): boolean {
+  'worklet';
+  return (
+    !hasMoved && Math.hypot(finger.x - startFingers[0].x, finger.y - startFingers[0].y) < TAP_SLOP
+  );
+}

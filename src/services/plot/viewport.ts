@@ -1,0 +1,124 @@
+import type { Axis, AxisLimits } from './axes';
+import { findExtent } from './extent';
+import {
+  createCenteredInterval,
+  getCenter,
+  getSpan,
+  uniteIntervals,
+  type Interval,
+} from './interval';
+import { createPanes, type Pane } from './pane';
+import type { Viewport } from './plotState';
+import type { Bounds, PlotView, Trace } from './plotView';
+import type { Rectangle, Size } from '../drawing/shapes';
+
+interface ViewportLimits {
+  readonly x: AxisLimits;
+  /** One entry for each pane. */
+  readonly y: readonly AxisLimits[];
+}
+
+/** Where a plot rests between gestures, and how far a gesture may move it. Plain data, for worklets. */
+export interface PlotGeometry {
+  readonly viewport: Viewport;
+  readonly panes: readonly Pane[];
+  readonly limits: ViewportLimits;
+  readonly hasEqualScales: boolean;
+}
+
+/** How far a data axis zooms, as multiples of the span that shows its data. */
+const MAX_ZOOM_IN = 1e6;
+const MAX_ZOOM_OUT = 10;
+
+/** The extent of a pane without a finite sample. */
+const EMPTY_EXTENT: Interval = { min: 0, max: 0 };
+
+function uniteExtents(extents: readonly (Interval | null)[]): Interval {
+  return uniteIntervals(extents) ?? EMPTY_EXTENT;
+}
+
+/** Returns the viewport that shows all of `boundsList`, which must not be empty. */
+export function frameBounds(view: PlotView, boundsList: readonly Bounds[]): Viewport {
+  return {
+    xRange: view.xAxis.frameExtent(uniteExtents(boundsList.map(({ xExtent }) => xExtent))),
+    yRanges: view.yAxes.map((axis, paneIndex) =>
+      axis.frameExtent(uniteExtents(boundsList.map(({ yExtents }) => yExtents[paneIndex]))),
+    ),
+  };
+}
+
+export function autoscaleViewport(view: PlotView, traces: readonly Trace[]): Viewport {
+  return frameBounds(
+    view,
+    traces.map((trace) => trace.findBounds()),
+  );
+}
+
+/** Widens one range, so that a unit is equally long on both axes. */
+function equalizeScales({ xRange, yRanges: [yRange] }: Viewport, paneSize: Size): Viewport {
+  const unitsPerPoint = Math.max(
+    getSpan(xRange) / paneSize.width,
+    getSpan(yRange) / paneSize.height,
+  );
+  return {
+    xRange: createCenteredInterval(getCenter(xRange), unitsPerPoint * paneSize.width),
+    yRanges: [createCenteredInterval(getCenter(yRange), unitsPerPoint * paneSize.height)],
+  };
+}
+
+function createDataLimits(
+  axis: Axis,
+  autoscaledRange: Interval,
+  valueLists: readonly (readonly number[])[],
+): AxisLimits {
+  if (axis.limits) return axis.limits;
+  const center = uniteExtents([autoscaledRange, ...valueLists.map(findExtent)]);
+  return {
+    center,
+    span: { min: getSpan(autoscaledRange) / MAX_ZOOM_IN, max: getSpan(center) * MAX_ZOOM_OUT },
+  };
+}
+
+/** Returns limits that keep the centre of each pane within reach of `traces`. */
+function createViewportLimits(
+  view: PlotView,
+  traces: readonly Trace[],
+  { xRange, yRanges }: Viewport,
+): ViewportLimits {
+  const curves = traces.flatMap((trace) => trace.curves);
+  return {
+    x: createDataLimits(
+      view.xAxis,
+      xRange,
+      curves.map(({ xs }) => xs),
+    ),
+    y: view.yAxes.map((axis, index) => {
+      const paneCurves = curves.filter(({ paneIndex }) => paneIndex === index);
+      return createDataLimits(
+        axis,
+        yRanges[index],
+        paneCurves.map(({ ys }) => ys),
+      );
+    }),
+  };
+}
+
+/** A null `storedViewport` autoscales to `traces`. */
+export function createPlotGeometry(
+  view: PlotView,
+  traces: readonly Trace[],
+  storedViewport: Viewport | null,
+  rectangles: readonly Rectangle[],
+): PlotGeometry {
+  const autoscaledViewport = autoscaleViewport(view, traces);
+  const requestedViewport = storedViewport ?? autoscaledViewport;
+  const viewport = view.isParametric
+    ? equalizeScales(requestedViewport, rectangles[0])
+    : requestedViewport;
+  return {
+    viewport,
+    panes: createPanes(rectangles, viewport),
+    limits: createViewportLimits(view, traces, autoscaledViewport),
+    hasEqualScales: view.isParametric,
+  };
+}

@@ -1,0 +1,109 @@
+import { evaluateResponse, type FrequencyResponse } from '../../analysis/frequencyResponse';
+import type { Margins } from '../../analysis/margins';
+import type { Shape } from '../../drawing/shapes';
+import { formatDecibels, formatDegrees } from '../formatQuantities';
+import { projectPoint, type Pane } from '../pane';
+import { DOTTED_LINE, drawMarker, drawMarkerLabel, drawSegment } from '../paneShapes';
+import { clipSegment, formatPath } from '../polylines';
+
+export const MAGNITUDE_PANE_INDEX = 0;
+export const PHASE_PANE_INDEX = 1;
+
+/** In points. A shorter bar has its label beyond the reference line, clear of the trace. */
+const MIN_BAR_LENGTH_FOR_SIDE_LABEL = 34;
+const LABEL_OFFSET = 11;
+
+/** A margin as a vertical bar from the trace to the reference level, in plot coordinates. */
+interface MarginBar {
+  readonly id: string;
+  readonly x: number;
+  readonly traceY: number;
+  readonly referenceY: number;
+  readonly label: string;
+}
+
+function drawMarginBar(pane: Pane, { id, x, traceY, referenceY, label }: MarginBar): Shape[] {
+  const bar = clipSegment(
+    projectPoint(pane, { x, y: traceY }),
+    projectPoint(pane, { x, y: referenceY }),
+    pane,
+  );
+  if (!bar) return [];
+  const [traceEnd, referenceEnd] = bar;
+  const isTraceAbove = traceY > referenceY;
+  const isLong = Math.abs(referenceEnd.y - traceEnd.y) >= MIN_BAR_LENGTH_FOR_SIDE_LABEL;
+  const y = referenceEnd.y + (isLong === isTraceAbove ? -LABEL_OFFSET : LABEL_OFFSET);
+  // Traces mostly fall with frequency, so this is the side on which they leave the reference line.
+  const side = isTraceAbove ? 'left' : 'right';
+  return [
+    { kind: 'path', id, d: formatPath([bar]), stroke: 'text', strokeWidth: 2 },
+    ...drawMarkerLabel(pane, label, { x: referenceEnd.x, y }, side),
+  ];
+}
+
+/** Draws this pane's half of the dotted line that links the two traces at `omega`. */
+function drawLink(pane: Pane, omega: number, response: FrequencyResponse): Shape[] {
+  const { magnitudeDb, phaseDeg } = evaluateResponse(response, omega);
+  const x = Math.log10(omega);
+  const [y, edgeY] =
+    pane.index === MAGNITUDE_PANE_INDEX
+      ? [magnitudeDb, pane.yRange.min]
+      : [phaseDeg, pane.yRange.max];
+  return drawSegment(pane, { x, y: edgeY }, { x, y }, DOTTED_LINE);
+}
+
+function drawPhaseMargin(
+  pane: Pane,
+  margin: Margins['phaseMargin'],
+  response: FrequencyResponse,
+): Shape[] {
+  if (!margin) return [];
+  const { omega, phaseMarginDeg } = margin;
+  const x = Math.log10(omega);
+  if (pane.index === MAGNITUDE_PANE_INDEX) return drawMarker(pane, { x, y: 0 }, 'gain-crossover');
+  const { phaseDeg } = evaluateResponse(response, omega);
+  const label = `PM ${formatDegrees(phaseMarginDeg)}`;
+  return drawMarginBar(pane, {
+    id: 'phase-margin',
+    x,
+    traceY: phaseDeg,
+    referenceY: phaseDeg - phaseMarginDeg,
+    label,
+  });
+}
+
+function drawGainMargin(
+  pane: Pane,
+  margin: Margins['gainMargin'],
+  response: FrequencyResponse,
+): Shape[] {
+  if (!margin) return [];
+  const { omega, gainMarginDb } = margin;
+  const x = Math.log10(omega);
+  if (pane.index === PHASE_PANE_INDEX) {
+    return drawMarker(
+      pane,
+      { x, y: evaluateResponse(response, omega).phaseDeg },
+      'phase-crossover',
+    );
+  }
+  const label = `GM ${formatDecibels(gainMarginDb)}`;
+  return drawMarginBar(pane, { id: 'gain-margin', x, traceY: -gainMarginDb, referenceY: 0, label });
+}
+
+/** Returns the frequencies of the margins that the tiles show, without ω = 0, which a log axis lacks. */
+export function listMarginFrequencies({ phaseMargin, gainMargin }: Margins): number[] {
+  return [phaseMargin?.omega ?? 0, gainMargin?.omega ?? 0].filter((omega) => omega > 0);
+}
+
+export function drawBodeMarkers(
+  pane: Pane,
+  margins: Margins,
+  response: FrequencyResponse,
+): Shape[] {
+  return [
+    ...listMarginFrequencies(margins).flatMap((omega) => drawLink(pane, omega, response)),
+    ...drawPhaseMargin(pane, margins.phaseMargin, response),
+    ...drawGainMargin(pane, margins.gainMargin, response),
+  ];
+}

@@ -1,0 +1,147 @@
+import {
+  drawBodeMarkers,
+  listMarginFrequencies,
+  MAGNITUDE_PANE_INDEX,
+  PHASE_PANE_INDEX,
+} from './bodeMarkers';
+import { analyzeLoop, formatResponseLines } from './frequencyReadouts';
+import {
+  createFrequencyResponse,
+  evaluateResponse,
+  listCornerFrequencies,
+  type FrequencyResponse,
+} from '../../analysis/frequencyResponse';
+import { computeMargins } from '../../analysis/margins';
+import { sampleFrequencyResponse } from '../../analysis/sampleFrequencyResponse';
+import type { SyntaxNode } from '../../expression/syntaxTree';
+import type { Task } from '../../scheduling/task';
+import type { Settings } from '../../settings/settings';
+import { createFrequencyAxis, FREQUENCY_LIMITS, MAGNITUDE_AXIS, PHASE_AXIS } from '../axes';
+import { describeValues } from '../describeValues';
+import { findExtent, findExtentWithoutPoles } from '../extent';
+import { formatDecibels, formatDegrees, formatFrequency } from '../formatQuantities';
+import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
+import { widenInterval, type Interval } from '../interval';
+import { drawHorizontalLine, REFERENCE_LINE } from '../paneShapes';
+import type { PlotView, Trace, TraceValue } from '../plotView';
+
+/** 0 dB and −180°, by pane index. */
+const REFERENCE_LEVELS = [0, -180];
+
+/** In dB. The least height or depth shown of a pole or zero on the imaginary axis. */
+const MIN_POLE_HEADROOM = 40;
+
+/** In degrees. How far the endless phase of a delay is followed from its value at the left edge. */
+const MAX_DELAY_PHASE_CHANGE = 540;
+
+/** In decades, on each side of the outermost corner or crossover. */
+const FIT_MARGIN = 1;
+
+function findPhaseExtent(phasesDeg: readonly number[], hasDelay: boolean): Interval | null {
+  const startPhase = phasesDeg.find(Number.isFinite) ?? 0;
+  const maxChange = hasDelay ? MAX_DELAY_PHASE_CHANGE : Infinity;
+  return findExtent(phasesDeg.filter((phase) => Math.abs(phase - startPhase) <= maxChange));
+}
+
+function evaluateBode(response: FrequencyResponse, unit: FrequencyUnit, omega: number): TraceValue {
+  const sample = evaluateResponse(response, omega);
+  const x = Math.log10(omega);
+  return {
+    points: [
+      { paneIndex: MAGNITUDE_PANE_INDEX, x, y: sample.magnitudeDb },
+      { paneIndex: PHASE_PANE_INDEX, x, y: sample.phaseDeg },
+    ],
+    lines: formatResponseLines(omega, sample, unit),
+  };
+}
+
+function* sampleBode(
+  response: FrequencyResponse,
+  unit: FrequencyUnit,
+  xRange: Interval,
+  sampleCount: number,
+): Task<Trace> {
+  const omegaMin = 10 ** xRange.min;
+  const omegaMax = 10 ** xRange.max;
+  const { omegas, magnitudesDb, phasesDeg } = yield* sampleFrequencyResponse(response, {
+    omegaMin,
+    omegaMax,
+    sampleCount,
+  });
+  const xs = omegas.map(Math.log10);
+  const magnitude = {
+    name: 'magnitude',
+    paneIndex: MAGNITUDE_PANE_INDEX,
+    inputs: omegas,
+    xs,
+    ys: magnitudesDb,
+  };
+  const phase = { name: 'phase', paneIndex: PHASE_PANE_INDEX, inputs: omegas, xs, ys: phasesDeg };
+  return {
+    curves: [magnitude, phase],
+    findBounds: () => ({
+      xExtent: xRange,
+      yExtents: [
+        findExtentWithoutPoles(magnitude, MIN_POLE_HEADROOM),
+        findPhaseExtent(phasesDeg, response.hasDelay),
+      ],
+    }),
+    evaluateAt: (omega) => evaluateBode(response, unit, omega),
+    getSummary: () =>
+      [
+        `From ${formatFrequency(omegaMin, unit)} to ${formatFrequency(omegaMax, unit)}.`,
+        describeValues('Magnitude', magnitudesDb, formatDecibels),
+        describeValues('Phase', phasesDeg, formatDegrees),
+      ].join(' '),
+  };
+}
+
+/** Returns the x range around the corners and crossovers, or null when there are none. */
+function* findFitRange(response: FrequencyResponse): Task<Interval | null> {
+  const margins = yield* computeMargins(response);
+  const omegas = [
+    ...listCornerFrequencies(response),
+    ...margins.gainCrossovers.map(({ omega }) => omega),
+    ...listMarginFrequencies(margins),
+  ];
+  const extent = findExtent(omegas.map(Math.log10));
+  return extent && { min: extent.min - FIT_MARGIN, max: extent.max + FIT_MARGIN };
+}
+
+/** `activeTree` selects the frequency unit, which overlaid expressions share. */
+export function createBodeView(activeTree: SyntaxNode, settings: Settings): PlotView {
+  const { angleUnit, sDefinition, freqMin, freqMax } = settings;
+  const unit = selectFrequencyUnit(activeTree, sDefinition);
+  const defaultRange = widenInterval(
+    {
+      min: Math.log10(freqMin * unit.radiansPerSecond),
+      max: Math.log10(freqMax * unit.radiansPerSecond),
+    },
+    FREQUENCY_LIMITS.span.min,
+  );
+  return {
+    id: 'bode',
+    title: 'Bode plot',
+    xAxis: createFrequencyAxis(unit),
+    yAxes: [MAGNITUDE_AXIS, PHASE_AXIS],
+    isParametric: false,
+    inputScale: unit.radiansPerSecond,
+    drawGuides: (pane) => drawHorizontalLine(pane, REFERENCE_LEVELS[pane.index], REFERENCE_LINE),
+    createModel: (tree, parameterValues) => {
+      const response = createFrequencyResponse(tree, {
+        angleUnit,
+        parameterValues,
+        profile: 'plot',
+      });
+      return {
+        sampleTrace: ({ viewport, sampleCount }) =>
+          sampleBode(response, unit, viewport?.xRange ?? defaultRange, sampleCount),
+        *findFitBounds({ sampleCount }) {
+          const xRange = (yield* findFitRange(response)) ?? defaultRange;
+          return (yield* sampleBode(response, unit, xRange, sampleCount)).findBounds();
+        },
+        computeAnalysis: () => analyzeLoop(response, unit, drawBodeMarkers),
+      };
+    },
+  };
+}
