@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useShowToast } from '@/src/context/ToastContext';
+import { useWorkspaceActions } from '@/src/context/workspaces';
+import type { Plot } from '@/src/services/plot/plot';
+import { FREQUENCY_VIEW_IDS, type FrequencyViewId } from '@/src/services/plot/plotState';
+import { FREQUENCY_VIEWS } from '@/src/services/plot/views/createPlotView';
+
+interface PlotToolbarProps {
+  readonly plot: Plot;
+  readonly onFit: () => void;
+  readonly onExport: () => void;
+}
+
+const VIEW_OPTIONS = FREQUENCY_VIEW_IDS.map((value) => ({
+  value,
+  label: FREQUENCY_VIEWS[value].label,
+}));
+
+export function PlotToolbar({ plot, onFit, onExport }: PlotToolbarProps): ReactNode {
+  const { view, activeSource, isOverlayEnabled, hasOverlayCandidates } = plot;
+  const { updatePlotState } = useWorkspaceActions();
+  const showToast = useShowToast();
+
+  function selectView(frequencyViewId: FrequencyViewId): void {
+    updatePlotState((plotState) => ({ ...plotState, frequencyViewId }));
+  }
+
+  function toggleOverlay(): void {
+    if (!isOverlayEnabled && !hasOverlayCandidates) {
+      showToast(`No other workspace has a ${activeSource.mode} plot to overlay`);
+    }
+    updatePlotState((plotState) => ({ ...plotState, isOverlayEnabled: !isOverlayEnabled }));
+  }
+
+  const title =
+    view.id === 'time' ? (
+      'Time'
+    ) : (
+      <SegmentedControl label="View" options={VIEW_OPTIONS} value={view.id} onChange={selectView} />
+    );
+  return (
+    <ScreenHeader title={title}>
+      <IconButton
+        icon="layers-outline"
+        label="Overlay"
+        isSelected={isOverlayEnabled}
+        onPress={toggleOverlay}
+      />
+      <IconButton icon="fit-to-screen-outline" label="Fit" onPress={onFit} />
+      <IconButton icon="export-variant" label="Export" onPress={onExport} />
+    </ScreenHeader>
+  );
+}
