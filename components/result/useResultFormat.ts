@@ -9,7 +9,7 @@ import {
   type NumberFormat,
   shiftDecimalPoint,
 } from '@/src/services/formatting/numberFormat';
-import { type Complex, getMagnitude, isFiniteComplex } from '@/src/services/math/complex';
+import { type Complex, isFiniteComplex, isZeroComplex } from '@/src/services/math/complex';
 
 interface ResultFormat {
   readonly format: NumberFormat;
@@ -29,7 +29,7 @@ export function useResultFormat(value: Complex): ResultFormat {
   }
 
   function moveDecimalPoint(digitCount: number): void {
-    const hasDecimalPoint = isFiniteComplex(value) && getMagnitude(value) > 0;
+    const hasDecimalPoint = isFiniteComplex(value) && !isZeroComplex(value);
     const isAtLimit =
       getPointShift(shiftDecimalPoint(format, digitCount)) === getPointShift(format);
     if (hasDecimalPoint && !isAtLimit) {

@@ -1,17 +1,15 @@
 import { MINUS_SIGN } from './decimalDigits';
 import { formatNumber, INFINITY_TEXT, UNDEFINED_TEXT } from './formatNumber';
 import type { NumberFormat } from './numberFormat';
-import type { Complex } from '../math/complex';
+import { type Complex, isNanComplex, NEGLIGIBLE_PART_RATIO } from '../math/complex';
 
-/** A part below this fraction of the other part is taken for rounding error and is not shown. */
-const MIN_PART_RATIO = 1e-12;
-
+/** Zeroes a part that is rounding error beside the other part. */
 export function dropNegligiblePart(value: Complex): Complex {
   const { re, im } = value;
-  if (Math.abs(im) < MIN_PART_RATIO * Math.abs(re)) {
+  if (Math.abs(im) < NEGLIGIBLE_PART_RATIO * Math.abs(re)) {
     return { re, im: 0 };
   }
-  return Math.abs(re) < MIN_PART_RATIO * Math.abs(im) ? { re: 0, im } : value;
+  return Math.abs(re) < NEGLIGIBLE_PART_RATIO * Math.abs(im) ? { re: 0, im } : value;
 }
 
 /** Formats a result: "14", "3j", "1 − j", "∞" or "undefined". */
@@ -23,7 +21,7 @@ export function formatComplex(
   if (Math.abs(value.re) === Infinity || Math.abs(value.im) === Infinity) {
     return INFINITY_TEXT;
   }
-  if (Number.isNaN(value.re) || Number.isNaN(value.im)) {
+  if (isNanComplex(value)) {
     return UNDEFINED_TEXT;
   }
   const { re, im } = dropNegligiblePart(value);

@@ -5,7 +5,13 @@ import { findSimpleFraction } from './simpleFraction';
 import { findPrefixedForm } from './siPrefix';
 import { findConstant } from '../constants/catalogue';
 import type { Row } from '../editor/nodes';
-import { getArgument, getMagnitude, isFiniteComplex, type Complex } from '../math/complex';
+import {
+  getArgument,
+  getMagnitude,
+  isFiniteComplex,
+  isZeroComplex,
+  type Complex,
+} from '../math/complex';
 
 function formatPolar(value: Complex, significantDigits: number): string {
   const magnitude = formatNumber(getMagnitude(value), significantDigits);
@@ -48,10 +54,10 @@ export function formatSecondLine(
   if (unit) {
     return unit;
   }
-  const { re, im } = dropNegligiblePart(value);
-  if (!isFiniteComplex(value) || (re === 0 && im === 0)) {
+  if (!isFiniteComplex(value) || isZeroComplex(value)) {
     return null;
   }
+  const { re, im } = dropNegligiblePart(value);
   if (im !== 0) {
     return formatPolar({ re, im }, significantDigits);
   }

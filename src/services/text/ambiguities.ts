@@ -7,10 +7,10 @@ interface Ambiguity {
   readonly explanation: string;
 }
 
-/** Visible only before normalization: a typeset minus sign, or a spreadsheet's leading =. */
+/** Visible only before normalization: typeset signs, and the = of an equation or a spreadsheet. */
 export const SOURCE_AMBIGUITIES: readonly Ambiguity[] = [
   {
-    pattern: /[×·⋅]\s?10[−–]\d+/,
+    pattern: /[×·⋅]\s?10[−–]\d+|\b\d\.\d+\s?×\s?10[1-9]\d?(?![\d.,])/,
     explanation: 'may have lost a superscript. Write a power of ten as 10^-3.',
   },
   {
@@ -18,11 +18,15 @@ export const SOURCE_AMBIGUITIES: readonly Ambiguity[] = [
     explanation: 'may have lost a superscript. Write a power of e as e^(-2t).',
   },
   {
+    pattern: /^[^=]+=[^=]*[\w)] \(\d+(?:\.\d+)?\)\s*$/,
+    explanation: 'may end in an equation number. Leave it out, or put * before it.',
+  },
+  {
     pattern: /^\s*=.*ATAN2/,
     explanation: 'takes x first in a spreadsheet. Write atan2(y,x).',
   },
   {
-    pattern: /^\s*=(?:.*[(,*/+-])?-[\w.]+\^/,
+    pattern: /^\s*=(?:.*[(,*/+-])?-(?:[\w.]+|\w*\([^^]{0,80}\))\^/,
     explanation: 'negates before the power in a spreadsheet. Write (-2)^2 or -(2^2).',
   },
 ];
@@ -37,8 +41,20 @@ export const NOTATION_AMBIGUITIES: readonly Ambiguity[] = [
     explanation: 'is a function that the text doesn’t define. Paste its formula instead.',
   },
   {
-    pattern: /\b\d+ ?[pnuμm]s\b/,
+    pattern: /\b\d+ ?[pnuμm]s\b(?![^{]*\})/,
     explanation: 'could be a time or a multiple of s. Write 5m for 5 ms, or 5*m*s.',
+  },
+  {
+    pattern: /\[[-\d. ]*\d +-[\d.][-\d. ]*\]/,
+    explanation: 'looks like a list. Paste one value at a time.',
+  },
+  {
+    pattern: /[A-Za-z]\[\d+\]/,
+    explanation: 'looks like an element of a list. Write a subscript as x_1.',
+  },
+  {
+    pattern: /(?<![\w.{])0[xb][\dA-Fa-f]+/,
+    explanation: 'looks like a hexadecimal or binary number. Write it in decimal.',
   },
   {
     pattern: /!!/,

@@ -1,4 +1,4 @@
-import { createStructure, isPlainSymbol, stripBrackets } from './rowBuilders';
+import { createStructure, isPlainSymbol, stripBrackets, unwrapFraction } from './rowBuilders';
 import type { EditorNode, Row } from '../editor/nodes';
 import { createOperator, isOperator } from '../editor/tokens';
 
@@ -83,13 +83,6 @@ function createFractionItem(
   return { ...firstItem, nodes: [createStructure('fraction', numerator, denominator)] };
 }
 
-function unwrapFraction(item: ProductItem): ProductItem {
-  const content = stripBrackets(item.nodes);
-  return content.length === 1 && content[0].type === 'fraction'
-    ? { ...item, nodes: content }
-    : item;
-}
-
 /**
  * Typesets a product. A / stacks the factors since the previous quotient, so a/b*c/d is two
  * fractions. A ÷ stays inline and divides by a whole fraction, as in 1/2 ÷ 3/4.
@@ -98,16 +91,17 @@ export function buildProduct(items: readonly ProductItem[]): Row {
   const stackedItems: ProductItem[] = [];
   let numeratorIndex = 0;
   let followsQuotient = false;
-  for (const item of items.map(unwrapFraction)) {
-    if (item.operator === '/') {
+  for (const { operator, signs, nodes } of items) {
+    const item = { operator, signs, nodes: unwrapFraction(nodes) };
+    if (operator === '/') {
       stackedItems.push(createFractionItem(stackedItems.splice(numeratorIndex), item));
     } else {
-      if (followsQuotient || item.operator === '÷') {
+      if (followsQuotient || operator === '÷') {
         numeratorIndex = stackedItems.length;
       }
       stackedItems.push(item);
     }
-    followsQuotient = item.operator === '/' || item.operator === '÷';
+    followsQuotient = operator === '/' || operator === '÷';
   }
   return joinItems(stackedItems);
 }

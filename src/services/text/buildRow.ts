@@ -4,7 +4,13 @@ import { buildProduct, type Operand, type ProductItem } from './buildProduct';
 import { getInverseCall, type BareLog } from './callTable';
 import { isValue, type FunctionLexeme, type Lexeme } from './lexeme';
 import { LexemeReader } from './lexemeReader';
-import { createDigits, createStructure, isPlainSymbol, stripBrackets } from './rowBuilders';
+import {
+  createDigits,
+  createStructure,
+  isPlainSymbol,
+  stripBrackets,
+  unwrapFraction,
+} from './rowBuilders';
 import {
   checkArgumentCount,
   checkBareArgumentEnd,
@@ -57,20 +63,9 @@ function readOperand(context: Context): Operand {
   const signs = readSigns(context);
   const parts = [readFactors(context)];
   while (context.reader.acceptPunctuation('∠')) {
-    parts.push([createOperator('∠')], readSigns(context), readAngle(context));
+    parts.push([createOperator('∠')], readSigns(context), unwrapFraction(readFactors(context)));
   }
   return { signs, nodes: parts.flat() };
-}
-
-/** The / of 2∠π/4 belongs to the angle, whereas that of 2∠30°/4 divides the phasor. */
-function readAngle(context: Context): Row {
-  const { reader } = context;
-  const angle = readFactors(context);
-  const hasNumericDivisor =
-    reader.peekLexeme(1)?.kind === 'number' && reader.peekLexeme(2)?.text !== '∠';
-  return isPlainSymbol(angle.at(-1), 'π') && hasNumericDivisor && reader.acceptPunctuation('/')
-    ? [createStructure('fraction', angle, readFactors(context))]
-    : angle;
 }
 
 function isFactorStart(lexeme: Lexeme | undefined): boolean {

@@ -9,8 +9,8 @@ const NAME = `\\|?[${LETTERS}][${LETTERS}\\d_{}.]*(?: ?\\([^()=]*\\))?\\|?`;
 const SURROUNDINGS: readonly Replacement[] = [
   // Console prompts.
   [/^(?:>>>?|(?:In |Out)\[\d+\]:) */gm, ''],
-  // Comments. A % after an operand is a comment only before a word; otherwise it may be a modulo.
-  [/(?:^|\s)#.*|(?:^|; *)%.*|\s% *[A-Za-z]{3}.*/gm, ''],
+  // Comments. A % after an operand needs a wide gap or two words, since it may be a modulo.
+  [/(?:^|\s)#.*|(?:^|; *)%.*|(?: {2}|\t)%.*| % ?[A-Za-z]+ [A-Za-z].*/gm, ''],
   // Declarations of the Laplace variable.
   [/^(?:s *= *(?:\w+\.)?(?:tf|zpk)\(['"]s['"]\)|syms [a-z ]+)[;,]?/gm, ''],
   // The footer under a transfer function that MATLAB prints.

@@ -1,4 +1,5 @@
 import {
+  closePhasor,
   createAtom,
   divideFragments,
   formatOperand,
@@ -12,6 +13,7 @@ import {
 import { LETTERS } from './lexeme';
 import { balanceBrackets, isOpeningBracket } from '../editor/brackets';
 import {
+  type EditorNode,
   isStructure,
   type Row,
   type Structure,
@@ -19,6 +21,7 @@ import {
   type Token,
 } from '../editor/nodes';
 import { isNumberPart, isSuffix } from '../editor/operands';
+import { isDegreeSign, isOperator } from '../editor/tokens';
 import type { Complex } from '../math/complex';
 
 /** A bracket group whose closing bracket has not been reached. */
@@ -37,7 +40,7 @@ function formatRecalledValue({ re, im }: Complex): string {
 
 function formatSymbol({ name, subscript }: SymbolToken): string {
   if (!subscript) {
-    return name;
+    return name === 'π' ? 'pi' : name;
   }
   return /^(?:.|\d+)$/.test(subscript) ? `${name}_${subscript}` : `${name}_{${subscript}}`;
 }
@@ -110,6 +113,21 @@ function extendLastFactor(items: FragmentItem[], text: string, precedence: numbe
   }
 }
 
+/** As in `parseRow`, a ° or a further ∠ ends the angle of a phasor. */
+function appendItem(items: FragmentItem[], node: EditorNode, fragment: Fragment): void {
+  if (isDegreeSign(node) && closePhasor(items, '°')) {
+    return;
+  }
+  if (isOperator(node, '∠')) {
+    closePhasor(items, '');
+  }
+  if (isSuffix(node)) {
+    extendLastFactor(items, fragment.text, PRECEDENCE.power);
+  } else {
+    items.push(node.type === 'operator' ? node.value : fragment);
+  }
+}
+
 function formatRow(row: Row): Fragment {
   const nodes = balanceBrackets(row);
   const groups: OpenGroup[] = [{ openingText: '', items: [] }];
@@ -123,10 +141,8 @@ function formatRow(row: Row): Fragment {
       groups[groups.length - 1].items.push(createAtom(`${openingText}${joinItems(items).text})`));
     } else if (isNumberPart(nodes, index) && isNumberPart(nodes, index - 1)) {
       extendLastFactor(items, fragment.text, PRECEDENCE.atom);
-    } else if (isSuffix(node)) {
-      extendLastFactor(items, fragment.text, PRECEDENCE.power);
     } else {
-      items.push(node.type === 'operator' ? node.value : fragment);
+      appendItem(items, node, fragment);
     }
   });
   return joinItems(groups[0].items);

@@ -1,3 +1,5 @@
+import dropRightWhile from 'lodash/dropRightWhile';
+
 import type { Operator } from '../editor/nodes';
 
 /** How tightly a fragment's text binds. Quotients and phasors rank as sums, to be bracketed. */
@@ -62,9 +64,13 @@ export function divideFragments(left: Fragment, right: Fragment): Fragment {
   return { text, precedence: PRECEDENCE.sum };
 }
 
+function formatSigns(items: readonly FragmentItem[]): string {
+  return items.map((item) => (isFragment(item) ? '' : OPERATOR_TEXTS[item])).join('');
+}
+
 /** Joins signs followed by juxtaposed factors. */
 function joinFactors(items: readonly FragmentItem[]): Fragment {
-  const signs = items.map((item) => (isFragment(item) ? '' : OPERATOR_TEXTS[item])).join('');
+  const signs = formatSigns(items);
   const factors = items.filter(isFragment);
   if (factors.length === 0) {
     return { text: signs, precedence: PRECEDENCE.sum };
@@ -75,10 +81,31 @@ function joinFactors(items: readonly FragmentItem[]): Fragment {
     : product;
 }
 
-function joinPhasor(items: readonly FragmentItem[]): Fragment {
-  const parts = splitItems(items, ['∠']).map((segment) => joinFactors(segment.items));
-  const text = parts.map((part) => formatOperand(part, PRECEDENCE.power)).join('∠');
-  return parts.length === 1 ? parts[0] : { text, precedence: PRECEDENCE.sum };
+/** Joins a run of factors with at most one ∠. The `unit` applies to all of the angle's factors. */
+function joinPhasor(items: readonly FragmentItem[], unit = ''): Fragment {
+  const signIndex = items.indexOf('∠');
+  if (signIndex < 0) {
+    return joinFactors(items);
+  }
+  const magnitude = formatOperand(joinFactors(items.slice(0, signIndex)), PRECEDENCE.power);
+  const angleItems = items.slice(signIndex + 1);
+  const angle = formatOperand(joinFactors(angleItems.filter(isFragment)), PRECEDENCE.atom);
+  const text = `${magnitude}∠${formatSigns(angleItems)}${angle}${unit}`;
+  return { text, precedence: PRECEDENCE.sum };
+}
+
+/** Replaces the phasor that ends `items` with one factor. Returns false if there is none. */
+export function closePhasor(items: FragmentItem[], unit: '' | '°'): boolean {
+  const beforeAngle = dropRightWhile(
+    dropRightWhile(items, isFragment),
+    (item) => item === '+' || item === '−',
+  );
+  if (beforeAngle.pop() !== '∠') {
+    return false;
+  }
+  const startIndex = dropRightWhile(beforeAngle, isFragment).length;
+  items.push(joinPhasor(items.splice(startIndex), unit));
+  return true;
 }
 
 function joinProduct(items: readonly FragmentItem[]): Fragment {

@@ -1,10 +1,6 @@
 import type { Lexeme } from './lexeme';
-import { TextError } from './textError';
-import { MAX_DEPTH } from '../editor/limits';
+import { checkDepth } from './textLimits';
 import { quoteText } from '../formatting/quoteText';
-
-/** Bounds the recursion. Copied text has up to three brackets for each level of the editor. */
-const MAX_TEXT_DEPTH = 3 * MAX_DEPTH;
 
 /** A position in a list of lexemes. */
 export class LexemeReader {
@@ -43,10 +39,8 @@ export class LexemeReader {
 
   /** Calls `read` one nesting level deeper. */
   readNested<Result>(read: () => Result): Result {
-    if (this.depth >= MAX_TEXT_DEPTH) {
-      throw new TextError(`The text is nested too deeply: the limit is ${MAX_DEPTH} levels.`);
-    }
     this.depth += 1;
+    checkDepth(this.depth);
     const result = read();
     this.depth -= 1;
     return result;

@@ -6,8 +6,9 @@ import { normalizeText } from './normalizeText';
 import { resolveSymbols } from './resolveSymbols';
 import { rewriteNotation } from './rewriteNotation';
 import { TextError } from './textError';
+import { checkLength } from './textLimits';
 import { tokenizeText } from './tokenizeText';
-import { findLimitError, MAX_NODE_COUNT } from '../editor/limits';
+import { findLimitError } from '../editor/limits';
 import type { Row } from '../editor/nodes';
 
 export type TextParseResult =
@@ -16,13 +17,8 @@ export type TextParseResult =
   | { readonly status: 'ambiguousLog' }
   | { readonly status: 'error'; readonly message: string };
 
-/** In characters. Leaves room for the editor's longest row, written with the longest names. */
-const MAX_TEXT_LENGTH = 20 * MAX_NODE_COUNT;
-
 function convertTextToRow(text: string, resolveBareLog: () => BareLog): Row {
-  if (text.length > MAX_TEXT_LENGTH) {
-    throw new TextError(`The text is too long: the limit is ${MAX_NODE_COUNT} symbols.`);
-  }
+  checkLength(text);
   checkAmbiguities(text, SOURCE_AMBIGUITIES);
   const plainText = rewriteNotation(extractExpression(normalizeText(text)));
   checkAmbiguities(plainText, NOTATION_AMBIGUITIES);

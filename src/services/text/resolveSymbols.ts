@@ -25,15 +25,20 @@ function resolveImaginaryUnit(lexemes: readonly Lexeme[]): readonly Lexeme[] {
     : lexemes.map((lexeme) => (lexeme.text === 'i' ? replaceSymbol(lexeme, 'j') : lexeme));
 }
 
-/** Every w is ω in a text that has jw, or has j*w or w*j and is not a function of time. */
+/** Tells whether j and w are factors of one term, as in j*w or w*2j. */
+function hasImaginaryW(lexemes: readonly Lexeme[]): boolean {
+  const outline = lexemes
+    .map((lexeme) => (isSymbol(lexeme, 'j') ? 'j' : lexeme.text))
+    .filter((text) => /^[-+()jw]$/.test(text));
+  return /jw|wj/.test(outline.join(''));
+}
+
+/** Every w is ω in a text that has jw, or that has j*w and is not a function of time. */
 function resolveOmega(lexemes: readonly Lexeme[]): readonly Lexeme[] {
   const hasTime = lexemes.some((lexeme) => isSymbol(lexeme, 't'));
-  const isOmega = lexemes.some((lexeme, index) => {
-    const isMultipliedByJ = (step: number): boolean =>
-      lexemes[index + step]?.text === '*' && isSymbol(lexemes[index + 2 * step], 'j');
-    const isFrequencyTerm = !hasTime && (isMultipliedByJ(-1) || isMultipliedByJ(1));
-    return lexeme.text === 'w' && (isSymbol(lexemes[index - 1], 'j') || isFrequencyTerm);
-  });
+  const isOmega =
+    lexemes.some(({ text }, index) => text === 'w' && isSymbol(lexemes[index - 1], 'j')) ||
+    (!hasTime && hasImaginaryW(lexemes));
   return lexemes.map((lexeme) => {
     if (lexeme.text === 'w_n') {
       return replaceSymbol(lexeme, 'ω', 'n');

@@ -27,6 +27,12 @@ export function stripBrackets(row: Row): Row {
   return row[0]?.type === 'openBracket' && isEnclosed(row) ? stripBrackets(row.slice(1, -1)) : row;
 }
 
+/** Removes the brackets around a lone fraction, whose bar already groups it. */
+export function unwrapFraction(row: Row): Row {
+  const content = stripBrackets(row);
+  return content.length === 1 && content[0].type === 'fraction' ? content : row;
+}
+
 /** Adds brackets unless a power or postfix operator after `row` clearly applies to all of it. */
 export function bracketBase(row: Row): Row {
   const isSingleToken = row.length === 1 && ['symbol', 'constant'].includes(row[0].type);

@@ -2,6 +2,7 @@ import type { Lexeme } from './lexeme';
 import { readNumber } from './readNumber';
 import { readWord } from './readWord';
 import { TextError } from './textError';
+import { checkDepth } from './textLimits';
 import { quoteText } from '../formatting/quoteText';
 
 const OPERATOR_CHARACTERS = '+-*×/÷^∥∠°!√∛∜,';
@@ -33,6 +34,7 @@ function readPunctuation(
   if (OPENING_BRACKETS.includes(character)) {
     const hasListSyntax = character === '[' || previous?.kind === 'function';
     openBrackets.push({ character, hasListSyntax });
+    checkDepth(openBrackets.length);
     return [{ kind: 'punctuation', text: '(' }];
   }
   if (CLOSING_BRACKETS.includes(character)) {

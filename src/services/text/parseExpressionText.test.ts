@@ -1,0 +1,206 @@
+import fc from 'fast-check';
+
+import { evaluateText } from '@/tests/support/evaluateText';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { parseText } from '@/tests/support/parseText';
+import { getPasteError, serializePastedText } from '@/tests/support/pasteText';
+import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
+
+import { parseExpressionText } from './parseExpressionText';
+import { MAX_DEPTH, MAX_NODE_COUNT } from '../editor/limits';
+import { rowSchema } from '../editor/rowSchema';
+import { formatComplex } from '../formatting/formatComplex';
+
+describe('MATLAB', () => {
+  it.each([
+    ['>> y = 2.^t  % growth', '2^[t]'],
+    ["s = tf('s');\nG = 1/s; % plant", '[1/s]'],
+    ['H = @(s) 1./(s+1);', '[1/s+1]'],
+    ['1 ...\n  -2', '1−2'],
+    ['ans =\n\n   3.0000 + 4.0000i\n', '3.0000+4.0000j'],
+    [
+      'G =\r\n \r\n     s + 2\r\n  --------------\r\n  s^2 + 2 s + 10\r\n \r\nContinuous-time transfer function.\r\n',
+      '[s+2/s^[2]+2s+10]',
+    ],
+    ['G = tf([1 2],[1 0 -3 1e-3]);', '[s+2/s^[3]−3s+1E−3]'],
+    ['tf(wn^2,[1 2*zeta*wn wn^2])', '[ω_[n]^[2]/s^[2]+2ζω_[n]s+ω_[n]^[2]]'],
+    ['tf(K,[-1 a+b 0])', '[K/−s^[2]+(a+b)s]'],
+  ])('reads %j', (text, expected) => {
+    expect(serializePastedText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['K = 5; G = K/s', '“;”'],
+    ['tf(num,den)', 'coefficients “num”'],
+    ['tf(1,[1 a + b])', 'coefficients “[1 a + b]”'],
+    ['tf(1,[1 2, 3])', 'coefficients “[1 2, 3]”'],
+    ['tf(1,[1 2],0.1)', '“tf”'],
+    ["x'", "“'”"],
+  ])('refuses %j', (text, expected) => {
+    expect(getPasteError(text)).toContain(expected);
+  });
+});
+
+describe('Python', () => {
+  it.each([
+    ['>>> -2**-2  # a quarter', '−2^[−2]'],
+    ['cmath.exp(1j*math.pi)', 'e^[jπ]'],
+    ['numpy.log(2)', 'ln(2)'],
+    ['math.log(8, 2)', 'logBase[2,8]'],
+    ['np.log10(2)', 'log10(2)'],
+    ['math.tau', '(2π)'],
+    ['sp.E**sp.I', 'e^[j]'],
+    ['np.float64(0.25)', '(0.25)'],
+    ['y = (1\n     + 2\n     - 3)', '(1+2−3)'],
+    ['np.arctan2(\n  1,\n  2\n)', 'atan2[1,2]'],
+    ['ct.tf([1], [1, 2, 10])', '[1/s^[2]+2s+10]'],
+  ])('reads %j', (text, expected) => {
+    expect(serializePastedText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['7 % 3', '“%”'],
+    ['x % period', '“%”'],
+    ['x == 1', 'equation'],
+    ['x += 1', 'equation'],
+    ['x[1]', '“x[1]”'],
+    ['0x10', '“0x10”'],
+    ['np.inf', '“inf”'],
+  ])('refuses %j', (text, expected) => {
+    expect(getPasteError(text)).toContain(expected);
+  });
+});
+
+describe('PDFs', () => {
+  it.each([
+    ['𝐻(𝑠) = 𝐾/(𝜏𝑠 + 1)', '[K/τs+1]'],
+    ['1.6 × 10⁻¹⁹', '1.6×10^[−19]'],
+    ['e⁻²ᵗ', 'e^[−2t]'],
+    ['2⁰·⁵', '2^[0.5]'],
+    ['R₁₂∥R₂', 'R_[12]∥R_[2]'],
+    ['5 – 3 — 1 ‐ 1', '5−3−1−1'],
+    ['2·3⋅4∗5', '2×3×4×5'],
+    ['\uFEFF1\u200B+\u20032\u202C', '1+2'],
+    ['（１＋２）／３', '[1+2/3]'],
+    ['5∠30º', '5∠30°'],
+    ['2{1+[3(s+1)]}', '2(1+(3(s+1)))'],
+    ['G(s) = Y(s)/U(s) = 1/(s + 1).', '[1/s+1]'],
+    ['G(s) = 1/(s + 1), (3.12)', '[1/s+1]'],
+    ['G(s) = 1/(s + 1)     (7)', '[1/s+1]'],
+    ['s + 1 +\n2', 's+1+2'],
+  ])('reads %j', (text, expected) => {
+    expect(serializePastedText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['1.6 × 10−19', 'lost a superscript'],
+    ['6.022 × 1023', 'lost a superscript'],
+    ['5e−2t', 'lost a superscript'],
+    ['1 − 𝑒−𝑡', 'lost a superscript'],
+    ['G(s) = 1/(s + 1) (3.12)', 'equation number'],
+    ['G(s) = 10\ns + 1', 'several lines'],
+    ['s^2 + 1 = 0', 'equation'],
+    ['1 ± 2', '“±”'],
+    ['2😀', '“😀”'],
+    ['2\uF070', 'unprintable'],
+    ['\\frac{1}{2}', '“\\”'],
+  ])('refuses %j', (text, expected) => {
+    expect(getPasteError(text)).toContain(expected);
+  });
+});
+
+describe('spreadsheets', () => {
+  it.each([
+    ['=2*PI()*POWER(A1,2)', '2πA_[1]^[2]'],
+    ['=EXP(1)+LN(2)+FACT(3)', 'e^[1]+ln(2)+3!'],
+    ['=1-2^2', '1−2^[2]'],
+    ['1,5E-03\t\r\n', '1.5E−3'],
+  ])('reads %j', (text, expected) => {
+    expect(serializePastedText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['1\t200', 'several lines or cells'],
+    ['1\n-2', 'several lines or cells'],
+    ['=-2^2', 'negates before the power'],
+    ['=EXP(-(A1-1)^2)', 'negates before the power'],
+    ['=ATAN2(1,2)', 'takes x first'],
+    ['=POWER(2,5;2)', '“;”'],
+  ])('refuses %j', (text, expected) => {
+    expect(getPasteError(text)).toContain(expected);
+  });
+});
+
+describe('a bare log', () => {
+  it('is reported as ambiguous', () => {
+    expect(parseExpressionText('20*LOG(2)')).toEqual({ status: 'ambiguousLog' });
+  });
+
+  it.each(['ln', 'log10'] as const)('becomes %s when that is chosen', (bareLog) => {
+    expect(parseExpressionText('log(2)', { bareLog })).toEqual({
+      status: 'parsed',
+      row: parseText(`${bareLog}(2)`),
+    });
+  });
+
+  it('is not asked about in text that is refused anyway', () => {
+    expect(getPasteError('log(2)+*3')).toContain('missing');
+  });
+});
+
+describe('size limits', () => {
+  it.each([
+    ['1 MB of digits', '1'.repeat(1e6), 'too long'],
+    ['10,000 open brackets', '('.repeat(1e4), 'nested too deeply'],
+    ['5,000 bracket pairs', `${'('.repeat(5e3)}1${')'.repeat(5e3)}`, 'nested too deeply'],
+    ['a tower of 5,000 powers', `${'2^'.repeat(5e3)}2`, 'nested too deeply'],
+    ['10,000 root signs', `${'√'.repeat(1e4)}2`, 'nested too deeply'],
+    ['9,000 divisions', `${'1/'.repeat(9e3)}1`, 'nested too deeply'],
+    ['one node too many', '1'.repeat(MAX_NODE_COUNT + 1), 'too long'],
+    ['one level too many', `${'√'.repeat(MAX_DEPTH + 1)}2`, 'nested too deeply'],
+  ])('refuses %s', (_title, text, expected) => {
+    expect(getPasteError(text)).toContain(expected);
+  });
+
+  it.each([
+    ['node count', '1'.repeat(MAX_NODE_COUNT)],
+    ['depth', `${'1/('.repeat(MAX_DEPTH)}2${')'.repeat(MAX_DEPTH)}`],
+  ])('accepts the maximum %s', (_title, text) => {
+    expect(getPasteError(text)).toBeNull();
+  });
+
+  it.each([' \n', '# only a comment', 'y ='])('refuses %j as empty', (text) => {
+    expect(getPasteError(text)).toContain('no expression');
+  });
+});
+
+describe('properties', () => {
+  const fragmentArbitrary = fc.constantFrom(
+    ...'0129.,+-*/^()()[]{}|_ ijewstkuR=;\n!°∠√²₁½÷×',
+    ...['sin', 'log', 'sqrt(', 'pow(', 'integral(', 'const(', 'tf(', 'np.', 'pi', '**', '||'],
+  );
+
+  it.each([
+    ['Unicode text', fc.string({ unit: 'binary' })],
+    ['text made of mathematical fragments', fc.string({ unit: fragmentArbitrary })],
+  ])('refuses arbitrary %s or turns it into a valid row', (_title, textArbitrary) => {
+    fc.assert(
+      fc.property(textArbitrary, (text) => {
+        const result = parseExpressionText(text);
+        return result.status !== 'parsed' || rowSchema.safeParse(result.row).success;
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('reads a copied result back to its displayed precision', () => {
+    const partArbitrary = fc.double({ min: -1e300, max: 1e300, noNaN: true });
+    fc.assert(
+      fc.property(partArbitrary, partArbitrary, (re, im) => {
+        const { value } = evaluateText(formatComplex({ re, im }, 10));
+        expectCloseTo(value, { re, im }, { relative: 1e-9 });
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});

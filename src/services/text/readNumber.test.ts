@@ -1,0 +1,54 @@
+import { getPasteError, serializePastedText } from '@/tests/support/pasteText';
+
+it.each([
+  ['5.+.5', '5.+.5'],
+  ['1.23E+05', '1.23E5'],
+  ['1.0000e-03', '1.0000E−3'],
+  ['1e0', '1E0'],
+  ['2e', '2e'],
+  ['1,5+0,125', '1.5+0.125'],
+  ['1/(0,5s+1)', '[1/0.5s+1]'],
+  ['1,234.5', '1234.5'],
+  ['1.234,5', '1234.5'],
+  ['299\u2009792\u202F458', '299792458'],
+  ['1_000_000', '1000000'],
+  ['1’000', '1000'],
+  ['atan2(1,000)', 'atan2[1,000]'],
+  ['10u+10µ+10μ', '10{µ}+10{µ}+10{µ}'],
+  ['4k7||2M2', '4.7{k}∥2.2{M}'],
+  ['2u(t)', '2u(t)'],
+  ['4kT', '4kT'],
+  ['2k_1', '2k_[1]'],
+  ['2pi', '2π'],
+  ['4.7 kΩ*100nF', '4.7{k}×100{n}'],
+  ['10KΩ+50 ohms', '10{k}+50'],
+  ['2*pi*50 Hz', '2π×50'],
+  ['sin(30 deg)', 'sin(30°)'],
+  ['0.5000 - 0.8660i', '0.5000−0.8660j'],
+  ['1e3j', '1E3j'],
+  ['2*1j', '2j'],
+  ['1i^2', 'j^[2]'],
+  ['2½', '(2+[1/2])'],
+  ['¾', '[3/4]'],
+])('reads %s as %s', (text, expected) => {
+  expect(serializePastedText(text)).toBe(expected);
+});
+
+it.each([
+  ['12,500*2', '“12,500” could mean 12500 or 12.5'],
+  ['1.2.3', '“1.2.3” is not a number'],
+  ['1,2,3', '“1,2,3” is not a number'],
+  ['2 1/2', '“2 1” is not a number'],
+  ['1   200', 'An operator is missing'],
+  ['4.7k7', '“4.7k7” is not a number'],
+  ['2e-0.5', 'An operator is missing'],
+  ['2j**2', '“2j”'],
+  ['n(2n+1)', 'could be a prefix or the parameter n'],
+  ['k1+2k2', 'could be a prefix or the parameter k'],
+  ['1/5ms', '“5ms” could be a time'],
+  ['[1,2]', 'list'],
+  ['[1 -2]', 'list'],
+  ['50%', '“%”'],
+])('refuses %s', (text, expected) => {
+  expect(getPasteError(text)).toContain(expected);
+});

@@ -1,0 +1,103 @@
+import { getPasteError, serializePastedText } from '@/tests/support/pasteText';
+
+describe('symbols', () => {
+  it.each([
+    ['Rf', 'R_[f]'],
+    ['Re+Im', 'R_[e]+I_[m]'],
+    ['Ts+1', 'Ts+1'],
+    ['Vout/Vin', '[V_[out]/V_[in]]'],
+    ['sR1C12', 'sR_[1]C_[12]'],
+    ['R_fC_f', 'R_[f]C_[f]'],
+    ['V_{gs}+V_in', 'V_[gs]+V_[in]'],
+    ['2*zeta*wn*s+w_n^2', '2ζω_[n]s+ω_[n]^[2]'],
+    ['2ζωns', '2ζω_[n]s'],
+    ['2ζωₙs', '2ζω_[n]s'],
+    ['2pift', '2πft'],
+    ['omega_0+omega2+Omega', 'ω_[0]+ω_[2]+Ω'],
+    ['f/f0', '[f/f_[0]]'],
+    ['j2πf', 'j2πf'],
+    ['abcd', 'abcd'],
+    ['const(c)', '{c}'],
+  ])('reads %s as %s', (text, expected) => {
+    expect(serializePastedText(text)).toBe(expected);
+  });
+});
+
+describe('i and w', () => {
+  it.each([
+    ['exp(i*pi)', 'e^[jπ]'],
+    ['cos x + i sin x', 'cos(x)+jsin(x)'],
+    ['i*(R+j)', 'i(R+j)'],
+    ['ki/s', '[ki/s]'],
+    ['integral(i,i,0,1)', 'integral[0,1,i,i]'],
+    ['i_*R', 'iR'],
+    ['1-w^2+1j*w', '1−ω^[2]+jω'],
+    ['w*1i', 'ωj'],
+    ['1/(1+j*2*w)', '[1/1+j×2×ω]'],
+    ['exp(j*w*t)', 'e^[jwt]'],
+    ['sin(wt)', 'sin(wt)'],
+    ['w+j', 'w+j'],
+  ])('reads %s as %s', (text, expected) => {
+    expect(serializePastedText(text)).toBe(expected);
+  });
+});
+
+describe('a word before a bracket', () => {
+  it.each([
+    ['sRC(s+1)', 'sRC(s+1)'],
+    ['Kp(s+1)', 'K_[p](s+1)'],
+    ['jw(jw+1)', 'jω(jω+1)'],
+    ['tau(s+1)', 'τ(s+1)'],
+    ['U(s+1)', 'U(s+1)'],
+    ['tu(t)', 'tu(t)'],
+    ['jsin(x)', 'jsin(x)'],
+    ['Bcos(t)', 'Bcos(t)'],
+    ['Asin(0.5)', 'asin(0.5)'],
+    ['np.arctan2(1, 2)', 'atan2[1,2]'],
+    ['real(x)+imag(x)+angle(x)', 're(x)+im(x)+arg(x)'],
+    ['heaviside(t-1)', 'u(t−1)'],
+    ['nthroot(-8,3)', 'root[3,−8]'],
+    ['sind(30)+cosd(2*x)', 'sin(30°)+cos((2x)°)'],
+  ])('reads %s as %s', (text, expected) => {
+    expect(serializePastedText(text)).toBe(expected);
+  });
+
+  it.each([
+    'sinc',
+    'asec',
+    'Erf',
+    'SUM',
+    'BesselJ',
+    'gamma',
+    'gammaln',
+    'δ',
+    'log1p',
+    'expm1',
+    'exp2',
+    'deg2rad',
+    'my_function',
+    'constructor',
+  ])('refuses the unknown function %s', (name) => {
+    expect(getPasteError(`2*${name}(3)`)).toContain(`Unknown function “${name}”`);
+  });
+});
+
+describe('refusals', () => {
+  it.each(['gain', 'freq', 'Hello', 'Inf', 'NaN', 'ans', 'undefined', 'dB', 'distance'])(
+    'refuses the word %s',
+    (word) => {
+      expect(getPasteError(`2*${word}`)).toContain(`Unknown word “${word}”`);
+    },
+  );
+
+  it.each([
+    ['t3', 't³ or t₃'],
+    ['ω2', 'ω² or ω₂'],
+    ['K_ds', 'K_d*s or K_{ds}'],
+    ['const(zz)', 'Unknown constant “zz”'],
+    ['G(s)/(1+G(s))', '“G(s)” is a function'],
+    ['Asin(2t)', '“Asin” could be an amplitude'],
+  ])('refuses %s', (text, expected) => {
+    expect(getPasteError(text)).toContain(expected);
+  });
+});
