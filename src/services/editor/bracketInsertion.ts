@@ -26,12 +26,19 @@ export function insertOpeningBracket(state: EditorState, token: Token): EditorSt
   return insertAtCursor(state, [token], isAtAngleEnd(state) ? [CLOSE_BRACKET] : []);
 }
 
-/** Types over the next closing bracket, unless an opening one still lacks its partner. */
+/** Tells whether the next node already is the closing bracket that the key would insert. */
+function isClosedByNextNode(state: EditorState): boolean {
+  if (getNextNode(state)?.type !== 'closeBracket') {
+    return false;
+  }
+  const row = getRowAtPath(state.row, state.cursor);
+  return isAtAngleEnd(offsetCursor(state, 1)) || !hasUnclosedBracket(row, getCursorIndex(state));
+}
+
 function closeBracketInRow(state: EditorState): EditorState {
-  const isAlreadyClosed =
-    getNextNode(state)?.type === 'closeBracket' &&
-    !hasUnclosedBracket(getRowAtPath(state.row, state.cursor), getCursorIndex(state));
-  return isAlreadyClosed ? offsetCursor(state, 1) : insertAtCursor(state, [CLOSE_BRACKET]);
+  return isClosedByNextNode(state)
+    ? offsetCursor(state, 1)
+    : insertAtCursor(state, [CLOSE_BRACKET]);
 }
 
 /** Returns null when no bracket is open in the cursor's row or in any row around it. */

@@ -88,8 +88,8 @@ function moveInEnclosingStructure(
   if (targetIndex >= 0 && targetIndex !== slotIndex) {
     // Stacked rows are centred on each other, so the cursor keeps its distance from the centre.
     const targetLength = structure.slots[targetIndex].length;
-    const centreOffset = getCursorIndex(state) - structure.slots[slotIndex].length / 2;
-    const index = clamp(Math.round(targetLength / 2 + centreOffset), 0, targetLength);
+    const centerOffset = getCursorIndex(state) - structure.slots[slotIndex].length / 2;
+    const index = Math.round(clamp(targetLength / 2 + centerOffset, 0, targetLength));
     return enterSlot(moveBeforeStructure(state), targetIndex, index);
   }
   const isTowardBaseline = STACKED_SLOTS[direction === 'up' ? 'down' : 'up'].includes(slotName);

@@ -44,11 +44,14 @@ export function insertFraction(state: EditorState): EditorState {
   const { before, after } = splitAtCursor(leaveAngle(state));
   const startIndex = findOperandStart(before, before.length);
   const numerator = before.slice(startIndex);
-  const denominator = isNumberPart(before, before.length - 1)
+  const isInsideNumber = before.at(-1)?.type === 'digit' && after.at(0)?.type === 'digit';
+  const denominator = isInsideNumber
     ? takeWhile(after, (_node, index) => isNumberPart(after, index))
     : [];
-  const fraction: EditorNode = { type: 'fraction', slots: [numerator, denominator] };
-  const nextState = joinAtCursor(state, before.slice(0, startIndex), [fraction, ...after]);
+  const nextState = joinAtCursor(state, before.slice(0, startIndex), [
+    { type: 'fraction', slots: [numerator, denominator] },
+    ...after.slice(denominator.length),
+  ]);
   return enterSlot(nextState, numerator.length === 0 ? 0 : 1);
 }
 

@@ -33,7 +33,7 @@ export function createKeypadController({
 
   function pressKey(unshiftedKeyId: KeypadKeyId): void {
     const keyId = applyShift(unshiftedKeyId, store.getState().isShifted);
-    updateStore(store, (state) => getNextKeypadState(state, keyId));
+    updateStore(store, (state) => getNextKeypadState(state, unshiftedKeyId));
     if (!isModifierKey(keyId)) {
       onInput(keyId);
     }

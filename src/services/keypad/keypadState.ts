@@ -1,4 +1,10 @@
-import type { KeypadKeyId, KeypadPage, KeypadTab, ModifierKeyId } from './keypadLayout';
+import {
+  type KeypadKeyId,
+  type KeypadPage,
+  type KeypadTab,
+  type ModifierKeyId,
+  PAGE_ROWS,
+} from './keypadLayout';
 import { capitalizeLetter, isLowercaseLetter } from '../editor/keys';
 
 export interface KeypadState {
@@ -23,7 +29,12 @@ export function applyShift(keyId: KeypadKeyId, isShifted: boolean): KeypadKeyId 
   return isShifted && isLowercaseLetter(keyId) ? capitalizeLetter(keyId) : keyId;
 }
 
-/** Returns `state` itself when `keyId` leaves the keypad as it is. */
+/** Trig and More close after one of their own keys, so that digits can be typed before a prefix. */
+function isClosedByKey(page: KeypadPage, keyId: KeypadKeyId): boolean {
+  return (page === 'Trig' || page === 'More') && PAGE_ROWS[page].flat().includes(keyId);
+}
+
+/** Returns `state` itself when the unshifted `keyId` leaves the keypad as it is. */
 export function getNextKeypadState(state: KeypadState, keyId: KeypadKeyId): KeypadState {
   switch (keyId) {
     case 'shift':
@@ -33,9 +44,9 @@ export function getNextKeypadState(state: KeypadState, keyId: KeypadKeyId): Keyp
     case 'latin':
       return openPage('abc');
     default:
-      if (state.page === 'Trig' || state.page === 'More') {
+      if (isClosedByKey(state.page, keyId)) {
         return openPage('Main');
       }
-      return state.isShifted && keyId !== 'xₙ' ? openPage(state.page) : state;
+      return state.isShifted && isLowercaseLetter(keyId) ? openPage(state.page) : state;
   }
 }

@@ -39,6 +39,7 @@ const workspaceShape = {
 /** Like `workspaceShape`, but each array drops its invalid items instead of failing. */
 const recoveryShape = {
   ...workspaceShape,
+  cursor: workspaceShape.cursor.catch([]),
   sliders: z.transform((data) => recoverItems(sliderSchema, data)),
   undoStack: z.transform((data) => recoverItems(snapshotSchema, data)),
   redoStack: z.transform((data) => recoverItems(snapshotSchema, data)),
