@@ -2,6 +2,7 @@ import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RecoveryScreen } from '@/components/calculator/RecoveryScreen';
 import { SystemBars } from '@/components/themes/SystemBars';
@@ -26,20 +27,22 @@ export default function RootLayout(): ReactNode {
 
   return (
     <GestureHandlerRootView>
-      <SliderDragProvider>
-        <CalculationProvider>
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              // On iOS 26 the back swipe would take the horizontal drags of the whole screen.
-              fullScreenGestureEnabled: false,
-              contentStyle: { backgroundColor: palette.background },
-            }}
-          />
-        </CalculationProvider>
-      </SliderDragProvider>
-      <ToastHost />
-      <SystemBars />
+      <SafeAreaProvider>
+        <SliderDragProvider>
+          <CalculationProvider>
+            <Stack
+              screenOptions={{
+                headerShown: false,
+                // On iOS 26 the back swipe would take the horizontal drags of the whole screen.
+                fullScreenGestureEnabled: false,
+                contentStyle: { backgroundColor: palette.background },
+              }}
+            />
+          </CalculationProvider>
+        </SliderDragProvider>
+        <ToastHost />
+        <SystemBars />
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -54,8 +54,8 @@ export function DisplayCard({ onOpenSliders, onOpenExport }: DisplayCardProps): 
 }
 
 const useStyles = createUseStyles((palette) => ({
-  card: { flex: 1 },
-  spacedCard: { marginVertical: 6 },
+  card: { flex: 1, marginBottom: SPACING.xs },
+  spacedCard: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
   editor: { flex: 1 },
   output: { marginHorizontal: SPACING.lg, borderTopWidth: 1, borderColor: palette.border },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { SPACING } from '@/src/services/theme/tokens';
 
 import { WorkspaceTabs } from './WorkspaceTabs';
 
@@ -32,6 +33,7 @@ export function TopBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'space-between' },
-  destinations: { flexDirection: 'row', marginRight: -8 },
+  // Eight touch targets need 352 pt, so on a 360 pt screen the bar also uses both screen margins.
+  bar: { flexDirection: 'row', justifyContent: 'flex-end', marginRight: -SPACING.sm },
+  destinations: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -78,7 +78,8 @@ export function SliderEditor({ symbolId, field, onClose }: SliderEditorProps): R
       </View>
       <NumberPad
         onEditText={setText}
-        onNext={sliderIndex < sliders.length - 1 ? () => commitText(showNextSlider) : undefined}
+        hasNext={sliderIndex < sliders.length - 1}
+        onNext={() => commitText(showNextSlider)}
         onDone={() => commitText(onClose)}
       />
     </ModalCard>

@@ -38,7 +38,11 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.control}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.control, isDense && styles.denseControl]}
+    >
       <View style={styles.track} />
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -50,7 +54,13 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
           >
-            <View style={[styles.segment, isDense && styles.dense, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isDense && styles.denseSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               <AppText
                 size="label"
                 weight={isSelected ? 'semibold' : 'medium'}
@@ -70,6 +80,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createUseStyles((palette) => ({
   control: { flexDirection: 'row', paddingHorizontal: INSET },
+  denseControl: { paddingHorizontal: 0 },
   track: {
     position: 'absolute',
     top: INSET,
@@ -88,6 +99,6 @@ const useStyles = createUseStyles((palette) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.key - INSET,
   },
-  dense: { paddingHorizontal: SPACING.sm },
+  denseSegment: { marginHorizontal: INSET, paddingHorizontal: 0 },
   selected: { backgroundColor: palette.digitKey },
 }));
