@@ -1,3 +1,5 @@
+const { transform } = require('jest-expo/ios/jest-preset');
+
 /** Name prefixes of the packages that publish untranspiled source or ES modules only. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -14,6 +16,8 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', '/tests/e2e/'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setUpJest.ts'],
+  // d3-array is published as .mjs, which the preset's pattern omits.
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',

@@ -68,7 +68,7 @@ const leafArbitrary = fc.oneof(
 
 const createRowArbitrary: fc.Memo<Row> = fc.memo((depth) => {
   const row = depth > 1 ? createRowArbitrary() : leafArbitrary;
-  const variable = chooseNode([...'xikw'].map((name) => createSymbol(name)));
+  const variable = chooseNode([...'xikwjeπ'].map((name) => createSymbol(name)));
   const functionToken = chooseNode(
     Object.values(FUNCTION_KEYS).map((name) => ({ type: 'function', name })),
   );

@@ -1,0 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
+/** `text` is what a screen reader says, such as "1 plus". */
+export function expectExpression(text: string | RegExp) {
+  expect(screen.getByLabelText('Expression')).toHaveAccessibilityValue({ text });
+}
+
+export function expectResult(text: string | RegExp) {
+  expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text });
+}

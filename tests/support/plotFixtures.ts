@@ -1,0 +1,52 @@
+import type { Pane } from '@/src/services/plot/pane';
+import { layoutPanes } from '@/src/services/plot/pane';
+import { createPlot, sampleSources } from '@/src/services/plot/plot';
+import { parsePlotExpression } from '@/src/services/plot/plotSource';
+import { DEFAULT_PLOT_STATE, type PlotState } from '@/src/services/plot/plotState';
+import { createPlotGeometry } from '@/src/services/plot/viewport';
+import { runToCompletion } from '@/src/services/scheduling/task';
+import { DEFAULT_SETTINGS, type Settings } from '@/src/services/settings/settings';
+import { WORKSPACE_IDS } from '@/src/services/workspace/workspaceId';
+
+import { parseText } from './parseText';
+
+export const CANVAS_SIZE = { width: 364, height: 440 };
+
+/** A pane on which plot coordinates from 0 to 10 span 100 pt. */
+export const SQUARE_PANE: Pane = {
+  index: 0,
+  x: 0,
+  y: 0,
+  width: 100,
+  height: 100,
+  xRange: { min: 0, max: 10 },
+  yRange: { min: 0, max: 10 },
+};
+
+type PlotOptions = Partial<PlotState> & { settings?: Partial<Settings> };
+
+/** Plots the first of `texts`, overlaid with the others, through the functions that the screen calls. */
+export function createTestPlot(texts: string[], { settings, ...plotState }: PlotOptions = {}) {
+  const sources = texts.map((text, index) => {
+    const row = parseText(text);
+    const expression = parsePlotExpression(row);
+    return expression && { ...expression, workspaceId: WORKSPACE_IDS[index], row, sliders: [] };
+  });
+  const plot = createPlot(
+    sources,
+    1,
+    { ...DEFAULT_PLOT_STATE, isOverlayEnabled: true, ...plotState },
+    { ...DEFAULT_SETTINGS, ...settings },
+  )!;
+  const { view, viewport, activeSource, overlaySources } = plot;
+  const rectangles = layoutPanes(CANVAS_SIZE, view.yAxes.length);
+  const request = {
+    viewport,
+    sampleCount: DEFAULT_SETTINGS.samples,
+    columnCount: rectangles[0].width,
+  };
+  const traces = runToCompletion(sampleSources(view, [activeSource, ...overlaySources], request));
+  const geometry = createPlotGeometry(view, traces, viewport, rectangles);
+  const analysis = runToCompletion(view.createModel(activeSource.tree, {}).computeAnalysis());
+  return { plot, view, traces, geometry, panes: geometry.panes, analysis };
+}
