@@ -83,11 +83,7 @@ function compileDerivative(
       const message = 'The point of a derivative must be real';
       return recordFailure(state, { reason: 'complexArgument', message, path: node.path });
     }
-    const earlierFailure = state.failure;
-    const slope = computeDerivative(bodyFunction, point.re, tolerance);
-    // A large trial step may leave the domain of the body without affecting the result.
-    if (!isNanComplex(slope)) state.failure = earlierFailure;
-    return slope;
+    return computeDerivative(bodyFunction, point.re, { tolerance, hasSteps: slots.body.hasSteps });
   };
 }
 
@@ -102,10 +98,15 @@ export function compileCalculus(
   const message = `This ${node.type} takes too long to calculate`;
 
   return () => {
+    const earlierFailure = state.failure;
     const value = evaluate();
-    if (state.remainingBudget >= 0) return value;
-    // Replaces the failure to converge that the missing samples caused.
-    state.failure = { reason: 'overBudget', message, path: node.path };
-    return UNDEFINED;
+    if (state.remainingBudget < 0) {
+      // Replaces the failure to converge that the missing samples caused.
+      state.failure = { reason: 'overBudget', message, path: node.path };
+      return UNDEFINED;
+    }
+    // The body may fail at a limit or at a large trial step without affecting the result.
+    if (!isNanComplex(value)) state.failure = earlierFailure;
+    return value;
   };
 }

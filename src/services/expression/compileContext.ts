@@ -12,6 +12,8 @@ export interface CompiledNode {
    * variable of the nth enclosing integral or derivative, and Infinity for none.
    */
   readonly variableDepth: number;
+  /** True if the node contains a piecewise constant function such as u or floor. */
+  readonly hasSteps: boolean;
 }
 
 export interface Binding {

@@ -9,6 +9,7 @@ import type {
 } from './compileContext';
 import { compileOperator } from './compileOperator';
 import type { EvaluationFailure, EvaluationOptions } from './evaluation';
+import { FUNCTION_TABLE } from './functionTable';
 import { PROFILE_LIMITS } from './profiles';
 import type { CalculusNode, SyntaxNode } from './syntaxTree';
 import { isChildInExponent, listChildren } from './treeQueries';
@@ -34,14 +35,18 @@ type OperationNode = Extract<SyntaxNode, { type: 'negate' | 'degrees' | 'binary'
 
 const RADIANS_PER_CYCLE = 2 * Math.PI;
 
-function compileConstant(value: Complex): CompiledNode {
-  return { evaluate: () => value, constant: value, variableDepth: Infinity };
+function compileConstant(value: Complex, hasSteps = false): CompiledNode {
+  return { evaluate: () => value, constant: value, variableDepth: Infinity, hasSteps };
 }
 
-/** Evaluates a node now if it reads no variable. */
-function foldConstant(evaluate: Evaluator, variableDepth: number): CompiledNode {
-  if (variableDepth === Infinity) return compileConstant(evaluate());
-  return { evaluate, constant: null, variableDepth };
+/** Folds the node into a constant if it reads no variable. */
+function createCompiledNode(
+  evaluate: Evaluator,
+  variableDepth: number,
+  hasSteps = false,
+): CompiledNode {
+  if (variableDepth === Infinity) return compileConstant(evaluate(), hasSteps);
+  return { evaluate, constant: null, variableDepth, hasSteps };
 }
 
 function compileVariable(name: PlotVariable, state: EvaluationState): Evaluator {
@@ -53,7 +58,7 @@ function compileVariable(name: PlotVariable, state: EvaluationState): Evaluator 
 function compileBoundVariable(symbolId: string, bindings: readonly Binding[]): CompiledNode {
   const index = bindings.map((binding) => binding.symbolId).lastIndexOf(symbolId);
   const binding = bindings[index];
-  return { evaluate: () => binding.value, constant: null, variableDepth: index + 1 };
+  return createCompiledNode(() => binding.value, index + 1);
 }
 
 function compileOperation(
@@ -75,6 +80,10 @@ function compileOperation(
       if (angleUnit === 'deg' && !isInExponent) return evaluateOperand;
       return () => scaleComplex(evaluateOperand(), RADIANS_PER_DEGREE);
   }
+}
+
+function isStepFunction(node: SyntaxNode): boolean {
+  return node.type === 'call' && FUNCTION_TABLE[node.name].isPiecewiseConstant === true;
 }
 
 function getVariableDepth(nodes: readonly CompiledNode[]): number {
@@ -100,7 +109,7 @@ function compileBindingNode(
   const evaluate = compileCalculus(node, { binding, body, operands }, context);
   const variableDepth = getVariableDepth([body, ...operands]);
   const readsOuterVariable = variableDepth <= context.bindings.length;
-  return foldConstant(evaluate, readsOuterVariable ? variableDepth : Infinity);
+  return createCompiledNode(evaluate, readsOuterVariable ? variableDepth : Infinity);
 }
 
 function compileNode(
@@ -114,11 +123,7 @@ function compileNode(
     case 'parameter':
       return compileConstant(createComplex(context.options.parameterValues[node.symbolId] ?? 1));
     case 'variable':
-      return {
-        evaluate: compileVariable(node.name, context.state),
-        constant: null,
-        variableDepth: 0,
-      };
+      return createCompiledNode(compileVariable(node.name, context.state), 0);
     case 'boundVariable':
       return compileBoundVariable(node.symbolId, context.bindings);
     case 'integral':
@@ -132,7 +137,8 @@ function compileNode(
         children.push(compileNode(child, context, isChildInExponent(node, child, isInExponent)));
       }
       const evaluate = compileOperation(node, children, context, isInExponent);
-      return foldConstant(evaluate, getVariableDepth(children));
+      const hasSteps = isStepFunction(node) || children.some((child) => child.hasSteps);
+      return createCompiledNode(evaluate, getVariableDepth(children), hasSteps);
     }
   }
 }

@@ -2,7 +2,7 @@ import type { CompiledNode, Evaluator } from './compileContext';
 import type { AngleUnit } from './evaluation';
 import type { BinaryOperator } from './syntaxTree';
 import { combineInParallel, createPhasor } from '../math/circuitOperators';
-import { type Complex, divideComplex, multiplyComplex } from '../math/complex';
+import { type Complex, divideComplex, isZeroComplex, multiplyComplex, ZERO } from '../math/complex';
 import { computeIntegerPower, computePower } from '../math/powers';
 import { addReals, addWithoutResidue, snapToAxis, subtractWithoutResidue } from '../math/residue';
 
@@ -58,12 +58,27 @@ function compileWithCoefficient(
   }
 }
 
+/** A step that is 0 cancels an overflow, so that u(t - 1)·e^(-1000(t - 1)) is 0 at t = 0. */
+function compileGatedProduct(left: CompiledNode, right: CompiledNode): Evaluator {
+  return () => {
+    const leftValue = left.evaluate();
+    const rightValue = right.evaluate();
+    const isGatedOff =
+      (left.hasSteps && isZeroComplex(leftValue)) || (right.hasSteps && isZeroComplex(rightValue));
+    return isGatedOff ? ZERO : multiplyComplex(leftValue, rightValue);
+  };
+}
+
 export function compileOperator(
   operator: BinaryOperator,
   left: CompiledNode,
   right: CompiledNode,
   angleUnit: AngleUnit,
 ): Evaluator {
+  const isConstant = left.constant !== null && right.constant !== null;
+  if (operator === 'multiply' && !isConstant && (left.hasSteps || right.hasSteps)) {
+    return compileGatedProduct(left, right);
+  }
   const operation = OPERATIONS[operator];
   const { evaluate: evaluateLeft } = left;
   const { evaluate: evaluateRight } = right;
@@ -75,6 +90,5 @@ export function compileOperator(
 
   // The residue of a product shows in a result, but is far below a pixel or a tolerance.
   const isSum = operator === 'add' || operator === 'subtract';
-  const isConstantProduct = !isSum && left.constant && right.constant;
-  return isConstantProduct ? () => snapToAxis(evaluate(), evaluateLeft()) : evaluate;
+  return isConstant && !isSum ? () => snapToAxis(evaluate(), evaluateLeft()) : evaluate;
 }

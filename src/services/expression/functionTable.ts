@@ -78,6 +78,7 @@ interface FunctionTraits {
   readonly angleRole?: 'argument' | 'result';
   /** True if the function has no meaning for a complex argument. */
   readonly isRealOnly?: boolean;
+  readonly isPiecewiseConstant?: boolean;
 }
 
 interface FunctionDescription extends FunctionTraits {
@@ -128,7 +129,7 @@ const getImaginaryPart = wrapRealResult((z) => z.im);
 
 const TAKES_ANGLE: FunctionTraits = { angleRole: 'argument' };
 const RETURNS_ANGLE: FunctionTraits = { angleRole: 'result' };
-const REAL_ONLY: FunctionTraits = { isRealOnly: true };
+const STEP_FUNCTION: FunctionTraits = { isRealOnly: true, isPiecewiseConstant: true };
 
 export const FUNCTION_TABLE: Readonly<Record<FunctionName, UnaryFunction | BinaryFunction>> = {
   sin: defineUnary('sin', 'sine', computeSin, TAKES_ANGLE),
@@ -142,7 +143,7 @@ export const FUNCTION_TABLE: Readonly<Record<FunctionName, UnaryFunction | Binar
   atan: defineUnary('tan⁻¹', 'inverse tangent', computeAtan, RETURNS_ANGLE),
   atan2: defineBinary('atan2', 'two-argument arctangent', computeAtan2, {
     ...RETURNS_ANGLE,
-    ...REAL_ONLY,
+    isRealOnly: true,
   }),
   sinh: defineUnary('sinh', 'hyperbolic sine', computeSinh),
   cosh: defineUnary('cosh', 'hyperbolic cosine', computeCosh),
@@ -163,10 +164,10 @@ export const FUNCTION_TABLE: Readonly<Record<FunctionName, UnaryFunction | Binar
   re: defineUnary('Re', 'real part', getRealPart),
   im: defineUnary('Im', 'imaginary part', getImaginaryPart),
   conj: defineUnary('conj', 'conjugate', conjugateComplex),
-  floor: defineUnary('floor', 'floor', computeFloor, REAL_ONLY),
-  ceil: defineUnary('ceil', 'ceiling', computeCeil, REAL_ONLY),
-  round: defineUnary('round', 'round', computeRound, REAL_ONLY),
-  u: defineUnary('u', 'unit step', computeUnitStep, REAL_ONLY),
+  floor: defineUnary('floor', 'floor', computeFloor, STEP_FUNCTION),
+  ceil: defineUnary('ceil', 'ceiling', computeCeil, STEP_FUNCTION),
+  round: defineUnary('round', 'round', computeRound, STEP_FUNCTION),
+  u: defineUnary('u', 'unit step', computeUnitStep, STEP_FUNCTION),
 };
 
 export const FUNCTION_NAMES = Object.keys(FUNCTION_TABLE) as readonly FunctionName[];

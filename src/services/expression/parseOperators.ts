@@ -75,6 +75,9 @@ function applySuffix(operand: SyntaxNode, item: RowItem | undefined): SyntaxNode
 function parseSuffixes(stream: ItemStream, operand: SyntaxNode, terminator?: '°'): SyntaxNode {
   let tree = operand;
   for (let item = peekItem(stream); item?.kind !== terminator; item = peekItem(stream)) {
+    if (item?.kind === 'exponent' && stream.items[stream.index - 1].kind === 'exponent') {
+      throw createMissingOperandFailure(stream);
+    }
     const suffixed = applySuffix(tree, item);
     if (!suffixed) break;
     tree = suffixed;

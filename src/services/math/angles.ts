@@ -1,11 +1,9 @@
 import { type Complex, scaleComplex, UNDEFINED, ZERO } from './complex';
-import { addReals } from './residue';
+import { addReals, isResidue } from './residue';
 
 export type AngleUnit = 'rad' | 'deg';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
-
-const QUARTER_TURN_RADIANS = Math.PI / 2;
 
 /**
  * The largest multiple of π/2 that an angle snaps to. It covers sin(10⁶π). Far beyond it a few
@@ -38,13 +36,12 @@ export function rotateByQuarterTurns(z: Complex, quarterTurns: number): Complex 
 /** Returns cos(angle) + j·sin(angle), exact within a few ulps of a multiple of a quarter turn. */
 export function getUnitPhasor(angle: number, unit: AngleUnit): Complex {
   if (unit === 'deg') return getUnitPhasorOfDegrees(angle);
-  const quarterTurns = Math.round(angle / QUARTER_TURN_RADIANS);
+  const re = Math.cos(angle);
+  const im = Math.sin(angle);
+  // Near an axis, sin·cos is the distance to it.
   const isOnAxis =
-    addReals(angle, -quarterTurns * QUARTER_TURN_RADIANS) === 0 &&
-    Math.abs(quarterTurns) <= MAX_SNAPPED_QUARTER_TURNS;
-  return isOnAxis
-    ? rotateByQuarterTurns({ re: 1, im: 0 }, quarterTurns)
-    : { re: Math.cos(angle), im: Math.sin(angle) };
+    isResidue(re * im, angle) && Math.abs(angle) <= MAX_SNAPPED_QUARTER_TURNS * (Math.PI / 2);
+  return isOnAxis ? { re: Math.round(re), im: Math.round(im) } : { re, im };
 }
 
 /** Reduces the angle to ±45° before converting it, since the reduction is exact in degrees. */

@@ -9,6 +9,13 @@ import {
 import { roundToError, snapToShortDecimal } from './estimate';
 import { generateSlopeEstimates, type SlopeEstimate } from './richardson';
 
+interface DerivativeOptions {
+  /** Relative to the derivative. */
+  readonly tolerance: number;
+  /** True if f can have steps of its own, as opposed to those of rounding. */
+  readonly hasSteps: boolean;
+}
+
 /** The first step as a fraction of max(|x|, 1). It is no round number, to miss round periods. */
 const INITIAL_RELATIVE_STEP = 0.2718;
 
@@ -54,14 +61,21 @@ function isCorner({ slopeJump, roundingError, step }: SlopeEstimate, x: number):
   return Math.max(slopeJump.error, roundingError) < CORNER_RATIO * getMagnitude(slopeJump.value);
 }
 
-function isImprovement(estimate: SlopeEstimate, best: SlopeEstimate | null): boolean {
-  if (getDiscrepancy(estimate) > CONVERGED_RATIO * estimate.secantSlope) return false;
+function isImprovement(
+  estimate: SlopeEstimate,
+  best: SlopeEstimate | null,
+  hasSteps: boolean,
+): boolean {
+  const discrepancy = getDiscrepancy(estimate);
+  if (discrepancy > CONVERGED_RATIO * estimate.secantSlope) return false;
   if (!best) return true;
-  const maxDistance = SIGNIFICANCE_FACTOR * (best.error + estimate.error);
-  if (getDistance(estimate.value, best.value) <= maxDistance) return estimate.error < best.error;
+  const maxDistance = SIGNIFICANCE_FACTOR * (getDiscrepancy(best) + discrepancy);
+  if (getDistance(estimate.value, best.value) <= maxDistance) {
+    return estimate.secantSlope > 0 && discrepancy < getDiscrepancy(best);
+  }
   // A conflicting estimate has either resolved a fine ripple, which is curved, or fallen between
   // two rounding steps of f, where it is straight.
-  return estimate.correction > SIGNIFICANCE_FACTOR * getDiscrepancy(estimate);
+  return hasSteps || estimate.correction > SIGNIFICANCE_FACTOR * discrepancy;
 }
 
 /** Tells whether rounding error dominates `estimate` and grows at smaller steps. */
@@ -70,7 +84,7 @@ function isRoundingLimited(
   previous: SlopeEstimate | undefined,
   x: number,
 ): boolean {
-  if (getDiscrepancy(estimate) > ROUNDING_FACTOR * estimate.roundingError) return false;
+  if (getDiscrepancy(estimate) >= ROUNDING_FACTOR * estimate.roundingError) return false;
   if (x === 0 || estimate.step < Math.abs(x)) return true;
   return previous !== undefined && estimate.roundingError >= previous.roundingError;
 }
@@ -94,31 +108,47 @@ function findVanishingSlope(estimates: readonly SlopeEstimate[]): SlopeEstimate 
 function findBestEstimate(
   estimates: Iterable<SlopeEstimate>,
   x: number,
-  tolerance: number,
+  { tolerance, hasSteps }: DerivativeOptions,
 ): SlopeEstimate | null {
   const visited: SlopeEstimate[] = [];
   let best: SlopeEstimate | null = null;
   for (const estimate of estimates) {
     if (isCorner(estimate, x)) return null;
-    if (estimate.secantSlope === 0 && estimate.step < MIN_CONSTANT_STEP * (Math.abs(x) || 1)) break;
+    if (estimate.secantSlope === 0 && estimate.step < MIN_CONSTANT_STEP * (Math.abs(x) || 1))
+      continue;
     visited.push(estimate);
-    if (isImprovement(estimate, best)) best = estimate;
-    else if (best && getDiscrepancy(best) <= tolerance * getMagnitude(best.value)) break;
+    if (isImprovement(estimate, best, hasSteps)) best = estimate;
+    else if (best && getDiscrepancy(best) < tolerance * getMagnitude(best.value)) break;
     if (isRoundingLimited(estimate, visited.at(-2), x)) break;
   }
   return best ?? findVanishingSlope(visited);
+}
+
+function removeNoise(estimate: SlopeEstimate, x: number): Complex {
+  const error = getDiscrepancy(estimate);
+  // A point such as 101π/2 is itself rounded, which moves the derivative by about f″·ulp(x).
+  const pointError = estimate.curvature * Math.abs(x) * Number.EPSILON;
+  const maxError = ROUNDING_FACTOR * error + pointError;
+  return roundToError({
+    value: snapToShortDecimal({ value: estimate.value, error: maxError }),
+    error,
+  });
 }
 
 /**
  * Returns f′(x) without the digits that are noise, or UNDEFINED where it does not exist. The
  * scale of f is unknown, so the step shrinks from a large one until the extrapolation converges.
  */
-export function computeDerivative(f: ComplexFunction, x: number, tolerance: number): Complex {
+export function computeDerivative(
+  f: ComplexFunction,
+  x: number,
+  options: DerivativeOptions,
+): Complex {
   if (!Number.isFinite(x)) return UNDEFINED;
   const centerValue = f(x);
   if (!isFiniteComplex(centerValue)) return UNDEFINED;
 
   const estimates = generateSlopeEstimates(f, x, centerValue, findInitialStep(f, x, centerValue));
-  const best = findBestEstimate(estimates, x, tolerance);
-  return best ? roundToError({ value: snapToShortDecimal(best), error: best.error }) : UNDEFINED;
+  const best = findBestEstimate(estimates, x, options);
+  return best ? removeNoise(best, x) : UNDEFINED;
 }

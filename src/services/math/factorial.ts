@@ -35,6 +35,9 @@ const STIRLING_COEFFICIENTS = [
 /** From this real part on, the first omitted term of Stirling's series is below one ulp. */
 const MIN_STIRLING_ARGUMENT = 10;
 
+/** sin(πz) overflows from an imaginary part of 226. */
+const MAX_REFLECTED_IMAGINARY_PART = 200;
+
 /** Multiplies exactly and rounds once; a product of doubles drifts in the 15th digit. */
 const computeIntegerFactorial = memoize((n: number): number => {
   let product = BigInt(1);
@@ -82,5 +85,7 @@ export function computeFactorial(z: Complex): Complex {
   if (z.im === 0 && Number.isInteger(z.re)) {
     return z.re < 0 ? INFINITY : createComplex(computeIntegerFactorial(z.re));
   }
-  return z.re < 0 ? computeReflectedFactorial(z) : computeShiftedFactorial(z);
+  if (z.re < 0 && Math.abs(z.im) < MAX_REFLECTED_IMAGINARY_PART)
+    return computeReflectedFactorial(z);
+  return z.re < -MIN_OVERFLOWING_INTEGER ? ZERO : computeShiftedFactorial(z);
 }

@@ -9,6 +9,7 @@ import {
   ZERO,
 } from './complex';
 import { type Estimate, snapToShortDecimal } from './estimate';
+import { findMissedPeak, findSingularity } from './integralPeaks';
 import { computeTail } from './integralTail';
 import { bisectPanels, createUniformPanels, type Panel, sumPanels } from './simpsonPanels';
 import { createSubstitution, type Substitution } from './tanhSinh';
@@ -46,8 +47,8 @@ const ZERO_SEARCH_DEPTH = 2;
 /** The worst panel is searched for a singularity after every this many bisections. */
 const PEAK_SEARCH_PERIOD = 8;
 
-/** A peak is singular if |f| exceeds its value one panel away by this factor, as ln|x| does. */
-const MIN_PEAK_RATIO = 1.5;
+/** The smallest absolute tolerance. Subnormal samples have too few digits for a relative one. */
+const MIN_ABSOLUTE_TOLERANCE = 1e-310;
 
 /** The error of a tail compares two fits and overstates that of the better one by about this factor. */
 const TAIL_ERROR_FACTOR = 10;
@@ -55,25 +56,8 @@ const TAIL_ERROR_FACTOR = 10;
 /** The rounding error of a sum of panels, relative to ∫|f|. */
 const SUMMATION_ERROR = 16 * Number.EPSILON;
 
-/** Returns the point in or next to `panel` at which |f| has a peak narrower than the panel. */
-function findSharpPeak(
-  f: ComplexFunction,
-  { getPoint, uMin, uMax }: Substitution,
-  panel: Panel,
-): number | null {
-  const start = getPoint(Math.max(panel.start - panel.width, uMin));
-  const end = getPoint(Math.min(panel.start + 2 * panel.width, uMax));
-  const resolution = Number.EPSILON * Math.max(Math.abs(start), Math.abs(end));
-  let point = (start + end) / 2;
-  let height = getMagnitude(f(point));
-  for (let radius = (end - start) / 4; radius > resolution; radius /= 2) {
-    for (const candidate of [point - radius, point + radius]) {
-      const candidateHeight = getMagnitude(f(candidate));
-      if (candidateHeight > height) [point, height] = [candidate, candidateHeight];
-    }
-  }
-  const baseHeight = Math.max(getMagnitude(f(start)), getMagnitude(f(end)));
-  return height > MIN_PEAK_RATIO * baseHeight ? point : null;
+function getMaxError(tolerance: number, magnitude: number): number {
+  return Math.max(tolerance * magnitude, MIN_ABSOLUTE_TOLERANCE);
 }
 
 /** Adaptive Simpson, breadth first, so that the tolerance follows the best estimate of ∫|f|. */
@@ -92,8 +76,12 @@ function refinePanels(
     const { value, magnitude, netError, worstPanel } = sumPanels(panels);
     if (!Number.isFinite(magnitude)) return { status: 'overflow' };
 
-    const maxError = tolerance * magnitude;
+    const maxError = getMaxError(tolerance, magnitude);
     const maxPanelError = PANEL_TOLERANCE_SHARE * maxError;
+    if (depth === 0) {
+      const point = findMissedPeak(f, substitution, panels, maxPanelError);
+      if (point !== null) return { status: 'singular', point };
+    }
     if (magnitude > 0 || depth >= ZERO_SEARCH_DEPTH) {
       if (isUniform && netError <= NET_TOLERANCE_SHARE * maxError) {
         return { status: 'converged', value, magnitude, error: netError };
@@ -103,7 +91,7 @@ function refinePanels(
       }
     }
     if (depth > 0 && depth % PEAK_SEARCH_PERIOD === 0) {
-      const point = findSharpPeak(f, substitution, worstPanel);
+      const point = findSingularity(f, substitution, worstPanel);
       if (point !== null) return { status: 'singular', point };
     }
 
@@ -133,7 +121,7 @@ function integrateFiniteInterval(
   const tailError = lowerTail.error + upperTail.error;
   const tailMagnitude = getMagnitude(lowerTail.value) + getMagnitude(upperTail.value);
   const magnitude = interior.magnitude + tailMagnitude;
-  if (tailError > TAIL_ERROR_FACTOR * options.tolerance * magnitude) return null;
+  if (tailError > TAIL_ERROR_FACTOR * getMaxError(options.tolerance, magnitude)) return null;
 
   // A limit such as 100π is itself rounded, which moves the integral by about f·ulp(limit).
   const limitError = Number.EPSILON * (Math.max(-lower, upper) / (upper - lower));

@@ -39,6 +39,12 @@ const FIT_TOLERANCE = 1e-4;
 /** An infinite limit value needs |f| to grow by this factor per trial; ln x does down to 10⁻⁴⁰. */
 const MIN_SINGULAR_GROWTH = 1.01;
 
+/** Relative to the limit: the rounding of x beside the tail, of which averaging leaves about 5%. */
+const SAMPLE_ROUNDING = 0.05 * Number.EPSILON;
+
+/** f has levelled off once it changes by less than this factor per trial. */
+const MAX_LEVEL_GROWTH = 1 + 1e-6;
+
 interface TailSample {
   readonly width: number;
   /** width·f(limit ± width). */
@@ -55,11 +61,16 @@ function fitExponent(outer: TailSample, inner: TailSample): Complex {
   return exponent.re > FIT_TOLERANCE && isFiniteComplex(exponent) ? exponent : UNDEFINED;
 }
 
-/** Extrapolates three samples, outermost first, or returns null if no power law fits them. */
-function extrapolateTail([outer, middle, inner]: readonly TailSample[]): Tail | null {
-  const value = divideComplex(inner.area, fitExponent(middle, inner));
-  const error = getDistance(value, divideComplex(inner.area, fitExponent(outer, middle)));
-  return error < FIT_TOLERANCE * getMagnitude(value) ? { width: inner.width, value, error } : null;
+/** Extrapolates three samples, outermost first, or returns null if they diverge. */
+function extrapolateTail(
+  [outer, middle, inner]: readonly TailSample[],
+  limit: number,
+): Tail | null {
+  const { width, area } = inner;
+  const value = divideComplex(area, fitExponent(middle, inner));
+  const fitError = getDistance(value, divideComplex(area, fitExponent(outer, middle)));
+  const roundingError = (getMagnitude(area) * SAMPLE_ROUNDING * Math.abs(limit)) / width;
+  return Number.isNaN(fitError) ? null : { width, value, error: fitError + roundingError };
 }
 
 function isGrowing([, middle, inner]: readonly TailSample[]): boolean {
@@ -94,36 +105,54 @@ function* generateSampleWindows(
  */
 function findSingularTail(
   windows: Iterable<readonly TailSample[]>,
+  limit: number,
   isUnbounded: boolean,
 ): Tail | null {
-  let best: Tail | null = null;
-  let zeroTail: Tail | null = null;
+  let previous: Tail | null = null;
+  let isPreviousReliable = false;
   let maxArea = 0;
   for (const samples of windows) {
-    const tail = isUnbounded && !isGrowing(samples) ? null : extrapolateTail(samples);
-    if (best && !(tail && tail.error < best.error)) return best;
-    best = tail;
-
     const area = Math.max(...samples.map((sample) => getMagnitude(sample.area)));
-    if (!Number.isFinite(area)) return null;
+    if (!Number.isFinite(area)) return maxArea > 0 ? previous : null;
     maxArea = Math.max(maxArea, area);
-    zeroTail = { width: samples[2].width, value: ZERO, error: area };
-    if (area < Number.EPSILON * maxArea && !isUnbounded) return best ?? zeroTail;
+
+    const emptyTail = { width: samples[2].width, value: ZERO, error: area };
+    const tail = area === 0 ? emptyTail : extrapolateTail(samples, limit);
+    if (previous && isPreviousReliable && !(tail && tail.error < previous.error)) return previous;
+    if (area < Number.EPSILON * maxArea && !isUnbounded) return tail ?? emptyTail;
+
+    previous = tail;
+    const hasGoodFit = tail !== null && tail.error < FIT_TOLERANCE * getMagnitude(tail.value);
+    isPreviousReliable = hasGoodFit && (!isUnbounded || isGrowing(samples));
   }
-  return maxArea === 0 ? zeroTail : best;
+  return previous;
+}
+
+/** Returns a tail one ulp wide or, at 0, narrow enough for f to have levelled off within it. */
+function findRegularTail(f: ComplexFunction, limit: number, otherLimit: number): Tail {
+  const interval = Math.abs(otherLimit - limit);
+  const sampleAt = (distance: number): Complex =>
+    f(limit + Math.sign(otherLimit - limit) * distance);
+  let width = Math.min(interval, Math.abs(limit)) * Number.EPSILON;
+  if (limit === 0) {
+    width = Math.min(interval, 1) * MIN_RELATIVE_WIDTH;
+    const hasSteepRise = (distance: number): boolean =>
+      getMagnitude(sampleAt(distance)) >
+      MAX_LEVEL_GROWTH * getMagnitude(sampleAt(distance * WIDTH_RATIO));
+    while (hasSteepRise(width)) width /= WIDTH_RATIO;
+  }
+  width = Math.max(width, Number.MIN_VALUE);
+  const value = scaleComplex(sampleAt(width), width);
+  return { width, value: isFiniteComplex(value) ? value : ZERO, error: 0 };
 }
 
 /** Returns the tail of the integral of `f` at `limit`, or null if it diverges there. */
 export function computeTail(f: ComplexFunction, limit: number, otherLimit: number): Tail | null {
   const limitValue = f(limit);
-  if (!isFiniteComplex(limitValue)) {
-    return findSingularTail(generateSampleWindows(f, limit, otherLimit), !isNanComplex(limitValue));
-  }
-  const interval = Math.abs(otherLimit - limit);
-  const width = Math.max(
-    Math.min(interval, 1) * MIN_RELATIVE_WIDTH,
-    Math.min(interval, Math.abs(limit)) * Number.EPSILON,
-    Number.MIN_VALUE,
+  if (isFiniteComplex(limitValue)) return findRegularTail(f, limit, otherLimit);
+  return findSingularTail(
+    generateSampleWindows(f, limit, otherLimit),
+    limit,
+    !isNanComplex(limitValue),
   );
-  return { width, value: scaleComplex(limitValue, width), error: 0 };
 }

@@ -13,6 +13,7 @@ import {
   multiplyComplex,
   negateComplex,
   ONE,
+  scaleComplex,
   subtractComplex,
 } from './complex';
 import { getLogMagnitude } from './exponentials';
@@ -22,13 +23,21 @@ function isInUnitInterval(z: Complex): boolean {
   return z.im === 0 && Math.abs(z.re) <= 1;
 }
 
+/** Returns asinh of one part of conj(a)·b, even if the product overflows. */
+function computeAsinhOfProduct(a: Complex, b: Complex, part: keyof Complex): number {
+  const product = multiplyComplex(conjugateComplex(a), b)[part];
+  if (Number.isFinite(product)) return Math.asinh(product);
+  const half = multiplyComplex(conjugateComplex(a), scaleComplex(b, 1 / 2))[part];
+  return Math.asinh(half) + Math.sign(half) * Math.LN2;
+}
+
 export function computeAsin(z: Complex): Complex {
   if (isInUnitInterval(z)) return createComplex(Math.asin(z.re));
   const differenceRoot = computeSqrt(subtractComplex(ONE, z));
   const sumRoot = computeSqrt(addComplex(ONE, z));
   return {
     re: Math.atan2(z.re, Math.abs(multiplyComplex(differenceRoot, sumRoot).re)),
-    im: Math.asinh(multiplyComplex(conjugateComplex(differenceRoot), sumRoot).im),
+    im: computeAsinhOfProduct(differenceRoot, sumRoot, 'im'),
   };
 }
 
@@ -38,7 +47,7 @@ export function computeAcos(z: Complex): Complex {
   const sumRoot = computeSqrt(addComplex(ONE, z));
   return {
     re: 2 * Math.atan2(differenceRoot.re, sumRoot.re),
-    im: Math.asinh(multiplyComplex(conjugateComplex(sumRoot), differenceRoot).im),
+    im: computeAsinhOfProduct(sumRoot, differenceRoot, 'im'),
   };
 }
 
@@ -46,7 +55,7 @@ export function computeAcosh(z: Complex): Complex {
   const differenceRoot = computeSqrt(subtractComplex(z, ONE));
   const sumRoot = computeSqrt(addComplex(z, ONE));
   return {
-    re: Math.asinh(multiplyComplex(conjugateComplex(differenceRoot), sumRoot).re),
+    re: computeAsinhOfProduct(differenceRoot, sumRoot, 're'),
     im: 2 * Math.atan2(differenceRoot.im, sumRoot.re),
   };
 }

@@ -28,13 +28,21 @@ export function computeSqrt(z: Complex): Complex {
   return re < 0 ? { re: smaller, im: sign * larger } : { re: larger, im: sign * smaller };
 }
 
+/** Returns (jy)ⁿ for an integer n > 0, the form of every power of s. */
+function computeImaginaryPower(y: number, exponent: number): Complex {
+  const power = exponent === 2 ? y * y : y ** exponent;
+  const part = exponent % 4 < 2 ? power : -power;
+  return exponent % 2 === 0 ? { re: part, im: 0 } : { re: 0, im: part };
+}
+
 /** Uses repeated squaring, which is exact while the parts are integers below 2⁵³. */
 export function computeIntegerPower(base: Complex, exponent: number): Complex {
-  if (exponent === 2) return multiplyComplex(base, base);
-  if (exponent === 1) return base;
   if (exponent === 0) return isNanComplex(base) ? UNDEFINED : ONE;
   if (exponent < 0) return divideComplex(ONE, computeIntegerPower(base, -exponent));
-  if (base.im === 0) return { re: base.re ** exponent, im: 0 };
+  const { re, im } = base;
+  if (re === 0) return computeImaginaryPower(im, exponent);
+  if (im === 0) return { re: re ** exponent, im: 0 };
+  if (exponent === 1) return base;
 
   const remainder = exponent % 2;
   const evenPower = computeIntegerPower(multiplyComplex(base, base), (exponent - remainder) / 2);

@@ -1,18 +1,23 @@
 import { type Complex, createComplex, isFiniteComplex } from './complex';
 
 /** The relative size of rounding residue: a few ulps, which a short chain of operations leaves. */
-export const RESIDUE_RATIO = 4 * Number.EPSILON;
-
-const SQUARED_RESIDUE_RATIO = RESIDUE_RATIO ** 2;
+const RESIDUE_RATIO = 4 * Number.EPSILON;
 
 /** Above this magnitude a few ulps exceed 0.001, which can be a fractional part that was typed. */
 const MAX_SNAPPED_INTEGER = 1e12;
 
+/** Tells whether `difference` is within a few ulps of `operand`. */
+export function isResidue(difference: number, operand: number): boolean {
+  const ratio = difference / operand;
+  return ratio <= RESIDUE_RATIO && ratio >= -RESIDUE_RATIO;
+}
+
 /** Returns a + b, or 0 if the sum cancels to a few ulps of operands that are not both integers. */
 export function addReals(a: number, b: number): number {
+  if (a === 0) return b;
+  if (b === 0) return a;
   const sum = a + b;
-  const ratio = sum / a;
-  const isCancelled = ratio * ratio <= SQUARED_RESIDUE_RATIO;
+  const isCancelled = a < 0 !== b < 0 && isResidue(sum, a);
   return isCancelled && !(Number.isInteger(a) && Number.isInteger(b)) ? 0 : sum;
 }
 

@@ -17,6 +17,8 @@ export interface SlopeEstimate extends Estimate {
   readonly roundingError: number;
   /** The magnitude of the steeper one-sided difference quotient. */
   readonly secantSlope: number;
+  /** An estimate of |f″|. */
+  readonly curvature: number;
   /** How far the extrapolation moved the central difference. */
   readonly correction: number;
   /** The right derivative minus the left one, which is 0 where the derivative exists. */
@@ -103,6 +105,7 @@ export function* generateSlopeEstimates(
       step,
       roundingError,
       secantSlope,
+      curvature: getDistance(rightSlope, leftSlope) / step,
       correction: getDistance(slopes.limit.value, centralSlope),
       slopeJump: jumps.limit,
     };

@@ -34,11 +34,12 @@ export function createSubstitution(
   // x is measured from the nearer limit, since 1 - tanh rounds to 0 long before the gap does.
   function mapPoint(u: number): { x: number; derivative: number } {
     const growth = exp(u < 0 ? -u : u);
-    const decay = exp((PI / 2) * (1 / growth - growth));
-    const gap = (interval * decay) / (1 + decay);
+    const decay = exp((PI / 4) * (1 / growth - growth));
+    const divisor = 1 + decay * decay;
+    const gap = (interval * decay * decay) / divisor;
     return {
       x: u < 0 ? lower + gap : upper - gap,
-      derivative: ((PI / 2) * (growth + 1 / growth) * gap) / (1 + decay),
+      derivative: ((PI / 2) * (growth + 1 / growth) * gap) / divisor,
     };
   }
 
