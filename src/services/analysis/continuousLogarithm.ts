@@ -2,8 +2,8 @@ import sumBy from 'lodash/sumBy';
 
 import type { RationalFunction } from './rationalFunction';
 import { getLog2Magnitude } from './scaledComplex';
+import type { Steps } from './steps';
 import { type Complex, type ComplexFunction, getArgument, negateComplex } from '../math/complex';
-import type { Task } from '../scheduling/task';
 
 export const FULL_TURN = 2 * Math.PI;
 
@@ -14,7 +14,7 @@ const BRANCH_TOLERANCE = 1e-2;
 export interface ContinuousLogarithm {
   readonly evaluate: ComplexFunction;
   /** Does in slices the work that `evaluate` would otherwise do at once for ω ≤ `omegaMax`. */
-  readonly prepare?: (omegaMax: number) => Task<void>;
+  readonly prepare?: (omegaMax: number) => Steps<void>;
   /** Returns arg K as included in the phase. */
   readonly getGainPhase?: () => number;
 }

@@ -1,8 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
-import { insertExtrema, type Quantity } from './extrema';
+import { findExtrema } from './extrema';
 import { createFrequencyGrid, getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
+import { probeResponse } from './gridEvaluation';
 import { MIN_OMEGA } from './landmarks';
 import {
   type CrossingInterval,
@@ -12,8 +13,8 @@ import {
   solveFirstCrossings,
 } from './levelCrossings';
 import { insertPoints, type ResponsePoint } from './responsePoint';
-import { traceResponse } from './subdivision';
-import type { Task } from '../scheduling/task';
+import type { Steps } from './steps';
+import { traceResponse } from './traceResponse';
 
 /** Both lists ascend in ω. Of endless crossovers they hold the first ones and the critical one. */
 export interface Crossovers {
@@ -41,39 +42,40 @@ const DELAY_CROSSOVER_COUNT = 3;
 /** Intervals searched for the critical phase crossover, most promising first. */
 const MAX_CANDIDATE_COUNT = 8;
 
-/** Two gain margins that differ by less read the same, and the lower frequency is preferred. */
-export const MARGIN_RESOLUTION_DB = 1e-4;
+/** dB or degrees. Margins that differ by less read the same, so the lower frequency wins. */
+const MARGIN_RESOLUTION = 1e-4;
 
-/** Relative. The accuracy to which a tangency is located. */
-const SAME_CROSSOVER_DISTANCE = 1e-6;
+/** Ratio of frequencies over which a crossing or a tangency leaves −180°, and a band does not. */
+const MIN_BAND_RATIO = 1.001;
 
-/** Returns points, over all frequencies, between which magnitude and phase are both monotonic. */
-function* scanResponse(response: FrequencyResponse): Task<ResponsePoint[]> {
+/** Enough for the first 20 zeros or poles on the axis. */
+const MAX_REFINEMENT_COUNT = 640;
+
+/** Traces H over all frequencies, densely enough to bracket every extremum. */
+function scanResponse(response: FrequencyResponse): Steps<ResponsePoint[]> {
   const { omegaMin, omegaMax } = getFeatureRange(response);
-  const sampleCount = Math.ceil(
-    SAMPLES_PER_DECADE[response.kind] * Math.log10(omegaMax / omegaMin),
-  );
+  const decadeCount = Math.log10(omegaMax / omegaMin);
+  const sampleCount = Math.ceil(SAMPLES_PER_DECADE[response.kind] * decadeCount);
   const tailRatios = TAIL_RATIOS[response.kind];
-  const points = yield* traceResponse(response, [
+  const omegas = [
     ...tailRatios.map((ratio) => omegaMin / ratio).reverse(),
     ...createFrequencyGrid(response, { omegaMin, omegaMax, sampleCount }, ROOT_RESOLUTION),
     ...tailRatios.map((ratio) => omegaMax * ratio),
-  ]);
-  const pointsWithPeaks = yield* insertExtrema(response, points, 'magnitudeDb');
-  return yield* insertExtrema(response, pointsWithPeaks, 'phaseDeg');
+  ];
+  return traceResponse(response, omegas, MAX_REFINEMENT_COUNT);
 }
 
 /** Returns the point at ω = 0 if H tends to a finite negative number there. */
 function listDcCrossovers(response: FrequencyResponse): ResponsePoint[] {
   const limit = response.evaluatePoint(MIN_OMEGA ** 2);
   const drift = limit.magnitudeDb - response.evaluatePoint(MIN_OMEGA).magnitudeDb;
-  const isFinite = Math.abs(drift) < MARGIN_RESOLUTION_DB;
+  const isFinite = Math.abs(drift) < MARGIN_RESOLUTION;
   return isFinite && isOnLevel(response, limit, 'phaseDeg') ? [{ ...limit, omega: 0 }] : [];
 }
 
-/** Orders phase crossovers: the lowest gain margin with a delay, else the one closest to 0 dB. */
-export function rankGainMargin({ hasDelay }: FrequencyResponse, point: ResponsePoint): number {
-  return hasDelay ? -point.magnitudeDb : Math.abs(point.magnitudeDb);
+/** Orders margins, most critical first: the lowest with a delay, else the one closest to 0. */
+export function rankMargin({ hasDelay }: FrequencyResponse, margin: number): number {
+  return Math.round((hasDelay ? margin : Math.abs(margin)) / MARGIN_RESOLUTION);
 }
 
 /** Searches `intervals`, over which the rank is monotonic, for a crossover that outranks `known`. */
@@ -81,18 +83,18 @@ function* listCriticalCrossover(
   response: FrequencyResponse,
   intervals: readonly CrossingInterval[],
   known: readonly ResponsePoint[],
-): Task<ResponsePoint[]> {
-  const getRank = (point: ResponsePoint): number => rankGainMargin(response, point);
+): Steps<ResponsePoint[]> {
+  const getRank = (point: ResponsePoint): number => rankMargin(response, -point.magnitudeDb);
   const getBound = ({ left, right }: CrossingInterval): number =>
     Math.min(getRank(left), getRank(right));
 
   let bestRank = Math.min(...known.map(getRank));
   let best: ResponsePoint[] = [];
   for (const interval of sortBy(intervals, getBound).slice(0, MAX_CANDIDATE_COUNT)) {
-    if (getBound(interval) > bestRank - MARGIN_RESOLUTION_DB) break;
+    if (getBound(interval) >= bestRank) break;
     const index = getRank(interval.left) <= getRank(interval.right) ? 0 : interval.count - 1;
     const point = yield* solveCrossing(response, interval, index);
-    if (point && getRank(point) < bestRank - MARGIN_RESOLUTION_DB) {
+    if (point && getRank(point) < bestRank) {
       bestRank = getRank(point);
       best = [point];
     }
@@ -103,7 +105,7 @@ function* listCriticalCrossover(
 function* findPhasePoints(
   response: FrequencyResponse,
   points: readonly ResponsePoint[],
-): Task<ResponsePoint[]> {
+): Steps<ResponsePoint[]> {
   const intervals = listCrossingIntervals(response, points, 'phaseDeg');
   const maxCount = response.hasDelay ? DELAY_CROSSOVER_COUNT : MAX_CROSSOVER_COUNTS[response.kind];
   const first = listDcCrossovers(response);
@@ -112,33 +114,46 @@ function* findPhasePoints(
   return [...first, ...critical];
 }
 
-/** Adds to `crossovers` those `candidates` at which `quantity` has a critical value as well. */
-function addPointsOnLevel(
+/** Where H is negative over a whole band, as 1/s² is, its critical points stand for the band. */
+function* listBandCrossovers(
   response: FrequencyResponse,
-  crossovers: readonly ResponsePoint[],
-  candidates: readonly ResponsePoint[],
-  quantity: Quantity,
-): ResponsePoint[] {
-  const isListed = (omega: number): boolean =>
-    crossovers.some((point) => Math.abs(point.omega - omega) <= SAME_CROSSOVER_DISTANCE * omega);
-  const additions = candidates.filter(
-    (point) => point.omega > 0 && isOnLevel(response, point, quantity) && !isListed(point.omega),
-  );
-  return insertPoints(crossovers, additions);
+  criticalPoints: readonly ResponsePoint[],
+): Steps<ResponsePoint[]> {
+  const isNegative = (point: ResponsePoint): boolean => isOnLevel(response, point, 'phaseDeg');
+  const bandPoints: ResponsePoint[] = [];
+  for (const point of criticalPoints.filter(isNegative)) {
+    const below = yield* probeResponse(response, point.omega / MIN_BAND_RATIO);
+    const above = yield* probeResponse(response, point.omega * MIN_BAND_RATIO);
+    if (isNegative(below) || isNegative(above)) bandPoints.push(point);
+  }
+  return bandPoints;
 }
 
-export function* findCrossovers(response: FrequencyResponse): Task<Crossovers> {
-  const points = yield* scanResponse(response);
+/** An all-pass has |H| = 1 throughout, so its gain crossovers are where it passes through −1. */
+function listAllPassCrossovers(
+  { hasDelay }: FrequencyResponse,
+  phasePoints: readonly ResponsePoint[],
+): ResponsePoint[] {
+  const crossovers = phasePoints.filter(({ omega }) => omega > 0);
+  return hasDelay ? crossovers.slice(0, 1) : crossovers;
+}
+
+export function* findCrossovers(response: FrequencyResponse): Steps<Crossovers> {
+  const trace = yield* scanResponse(response);
+  const peaks = yield* findExtrema(response, trace, 'magnitudeDb');
+  const phaseExtrema = yield* findExtrema(response, trace, 'phaseDeg');
+  const points = insertPoints(trace, [...peaks, ...phaseExtrema]);
+
   const gainPoints = yield* solveFirstCrossings(
     response,
     listCrossingIntervals(response, points, 'magnitudeDb'),
     MAX_CROSSOVER_COUNTS[response.kind],
   );
   const phasePoints = yield* findPhasePoints(response, insertPoints(points, gainPoints));
-
-  // An all-pass has |H| = 1 and 1/s² is negative over a whole band, in which only −1 is critical.
+  const bandPoints = yield* listBandCrossovers(response, [...gainPoints, ...peaks]);
+  const isAllPass = points.every((point) => isOnLevel(response, point, 'magnitudeDb'));
   return {
-    gainPoints: addPointsOnLevel(response, gainPoints, phasePoints, 'magnitudeDb'),
-    phasePoints: addPointsOnLevel(response, phasePoints, gainPoints, 'phaseDeg'),
+    gainPoints: isAllPass ? listAllPassCrossovers(response, phasePoints) : gainPoints,
+    phasePoints: insertPoints(phasePoints, bandPoints),
   };
 }

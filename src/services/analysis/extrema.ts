@@ -1,7 +1,7 @@
-import { probeResponse } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
-import { insertPoints, type ResponsePoint } from './responsePoint';
-import type { Task } from '../scheduling/task';
+import { probeResponse } from './gridEvaluation';
+import type { ResponsePoint } from './responsePoint';
+import type { Steps } from './steps';
 
 export type Quantity = 'magnitudeDb' | 'phaseDeg';
 
@@ -17,7 +17,7 @@ const GOLDEN_STEP_COUNT = 14;
 const MIN_PROMINENCE = 1e-10;
 
 /** A comb filter has extrema without end, and past these they share pixels. */
-const MAX_EXTREMUM_COUNTS = { closedForm: 256, irrational: 96, calculus: 8 };
+const MAX_EXTREMUM_COUNTS = { closedForm: 256, irrational: 24, calculus: 4 };
 
 function getParabolaVertex([left, middle, right]: Bracket, quantity: Quantity): number {
   const leftWidth = middle.omega - left.omega;
@@ -32,7 +32,7 @@ function* locateExtremum(
   response: FrequencyResponse,
   bracket: Bracket,
   quantity: Quantity,
-): Task<ResponsePoint> {
+): Steps<ResponsePoint> {
   let [left, best, right] = bracket;
   const sign = Math.sign(best[quantity] - left[quantity]);
   for (let stepIndex = 0; stepIndex <= GOLDEN_STEP_COUNT; stepIndex++) {
@@ -67,14 +67,14 @@ function listBrackets(points: readonly ResponsePoint[], quantity: Quantity): Bra
   return brackets;
 }
 
-/** Returns `points` with the local extrema of `quantity` added, so that it is monotonic between them. */
-export function* insertExtrema(
+/** Locates the local extrema of `quantity` that `points` bracket. */
+export function* findExtrema(
   response: FrequencyResponse,
   points: readonly ResponsePoint[],
   quantity: Quantity,
-): Task<ResponsePoint[]> {
+): Steps<ResponsePoint[]> {
   const brackets = listBrackets(points, quantity).slice(0, MAX_EXTREMUM_COUNTS[response.kind]);
   const extrema: ResponsePoint[] = [];
   for (const bracket of brackets) extrema.push(yield* locateExtremum(response, bracket, quantity));
-  return insertPoints(points, extrema);
+  return extrema;
 }

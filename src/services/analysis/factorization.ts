@@ -12,8 +12,8 @@ import {
   raiseRational,
   type RationalFunction,
 } from './rationalFunction';
+import type { Steps } from './steps';
 import { type Complex, ONE } from '../math/complex';
-import type { Task } from '../scheduling/task';
 
 export interface IrrationalFactor {
   readonly logarithm: ContinuousLogarithm;
@@ -90,7 +90,7 @@ export function createProductLogarithm(factorization: Factorization): Continuous
     return { re, im };
   }
 
-  function* prepare(omegaMax: number): Task<void> {
+  function* prepare(omegaMax: number): Steps<void> {
     for (const { logarithm } of factors) {
       if (logarithm.prepare) yield* logarithm.prepare(omegaMax);
     }

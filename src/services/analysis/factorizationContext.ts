@@ -16,6 +16,8 @@ export interface FactorizationContext {
   /** Results by node. A rewritten tan(x) holds x four times. */
   readonly factorizations: Map<SyntaxNode, Factorization>;
   readonly frequencyDependence: Map<SyntaxNode, boolean>;
+  /** The number of factors so far whose phase is unwrapped numerically. */
+  unwrappedFactorCount: number;
 }
 
 /** Sum of squared degrees: two polynomials of the highest degree, or a ladder of 20 sections. */
@@ -28,6 +30,7 @@ export function createFactorizationContext(options: EvaluationOptions): Factoriz
     operands: new Set(),
     factorizations: new Map(),
     frequencyDependence: new Map(),
+    unwrappedFactorCount: 0,
   };
 }
 

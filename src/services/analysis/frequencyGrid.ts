@@ -1,8 +1,6 @@
 import type { FrequencyResponse } from './frequencyResponse';
 import { listRoots, listScaleFrequencies } from './landmarks';
-import type { ResponsePoint } from './responsePoint';
 import type { Complex } from '../math/complex';
-import type { Task } from '../scheduling/task';
 
 /** rad/s, with 0 < omegaMin < omegaMax. */
 export interface FrequencyRange {
@@ -31,8 +29,8 @@ const ASYMPTOTE_RATIO = 1e3;
 /** rad/s. Where features are searched for when the expression does not reveal all of them. */
 const SEARCH_SCALES = { closedForm: [], irrational: [1e-2, 1e4], calculus: [1e-1, 1e2] };
 
-/** The progress of a task once its grid is evaluated; the length of the refinement is unknown. */
-const GRID_PROGRESS = 0.9;
+/** One sample in every two points of a phone's width. */
+const MAX_CALCULUS_SAMPLE_COUNT = 200;
 
 /** Returns the range outside of which H follows its asymptotes. */
 export function getFeatureRange(response: FrequencyResponse): FrequencyRange {
@@ -45,6 +43,11 @@ export function getFeatureRange(response: FrequencyResponse): FrequencyRange {
     omegaMin: Math.min(...scales) / ASYMPTOTE_RATIO,
     omegaMax: Math.max(...scales) * ASYMPTOTE_RATIO,
   };
+}
+
+/** Thins the base grid of a response that is slow to evaluate; refinement restores its detail. */
+export function getBaseSampleCount({ kind }: FrequencyResponse, sampleCount: number): number {
+  return kind === 'calculus' ? Math.min(sampleCount, MAX_CALCULUS_SAMPLE_COUNT) : sampleCount;
 }
 
 /** Returns the spacing of the base grid in ln ω. */
@@ -96,25 +99,4 @@ export function createFrequencyGrid(
       omega - omegas[index - 1] > DUPLICATE_DISTANCE * omega ||
       (omega > omegas[index - 1] && roots.some(({ im }) => im === omega)),
   );
-}
-
-export function* evaluateGrid(
-  response: FrequencyResponse,
-  omegas: readonly number[],
-): Task<ResponsePoint[]> {
-  if (response.kind === 'closedForm') return omegas.map(response.evaluatePoint);
-
-  yield* response.prepare(omegas[omegas.length - 1]);
-  const points: ResponsePoint[] = [];
-  for (const omega of omegas) {
-    points.push(response.evaluatePoint(omega));
-    yield (GRID_PROGRESS * points.length) / omegas.length;
-  }
-  return points;
-}
-
-/** Evaluates one further frequency inside a grid that `evaluateGrid` has evaluated. */
-export function* probeResponse(response: FrequencyResponse, omega: number): Task<ResponsePoint> {
-  if (response.kind !== 'closedForm') yield GRID_PROGRESS;
-  return response.evaluatePoint(omega);
 }

@@ -10,11 +10,11 @@ import {
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
+import type { Steps } from './steps';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
 import { isCalculusNode, listNodes, listVariables } from '../expression/treeQueries';
 import { type Complex, ZERO } from '../math/complex';
-import type { Task } from '../scheduling/task';
 
 /** H(jω) for one set of parameter values. */
 export interface FrequencyResponse {
@@ -30,7 +30,7 @@ export interface FrequencyResponse {
   readonly hasDelay: boolean;
   readonly evaluatePoint: (omega: number) => ResponsePoint;
   /** Unwraps the phase up to `omegaMax` in slices, so that `evaluatePoint` never blocks there. */
-  readonly prepare: (omegaMax: number) => Task<void>;
+  readonly prepare: (omegaMax: number) => Steps<void>;
 }
 
 function hasVariableExponent(node: SyntaxNode): boolean {

@@ -25,6 +25,9 @@ const ASYMPTOTE_RATIO = 1e-6;
 const MAX_STEP_COUNT = 3000;
 const MAX_CALCULUS_STEP_COUNT = 600;
 
+/** Factors that follow their terms. Nested ones unwrap each level, at a cost cubic in the depth. */
+const MAX_FOLLOWING_FACTOR_COUNT = 16;
+
 /** Compiles on first use, since most factors of a nested expression are never evaluated. */
 function compileLazily(node: SyntaxNode, options: EvaluationOptions): ComplexFunction {
   const getCompiled = once(() => compileExpression(node, options));
@@ -65,10 +68,12 @@ export function createUnwrappedFactor(
   context: FactorizationContext,
 ): Factorization {
   const operands = [...context.operands];
+  context.unwrappedFactorCount++;
+  const followedTerms = context.unwrappedFactorCount > MAX_FOLLOWING_FACTOR_COUNT ? [] : terms;
   return createIrrationalFactorization(
     createUnwrappedLogarithm({
       evaluateValue: compileLazily(node, context.options),
-      terms: sortBy(terms, 'delay').map(createProductLogarithm),
+      terms: sortBy(followedTerms, 'delay').map(createProductLogarithm),
       omegaMin: ASYMPTOTE_RATIO * (listScaleFrequencies(operands)[0] ?? 1),
       resonances: listResonances(operands),
       maxStepCount: containsCalculus(node) ? MAX_CALCULUS_STEP_COUNT : MAX_STEP_COUNT,

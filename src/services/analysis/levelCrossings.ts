@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
 import type { Quantity } from './extrema';
-import { probeResponse } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
+import { probeResponse } from './gridEvaluation';
 import { isFinitePoint, type ResponsePoint } from './responsePoint';
-import type { Task } from '../scheduling/task';
+import type { Steps } from './steps';
 
 /**
  * An interval over which a quantity is monotonic and takes `count` critical values: 0 dB, or an odd
@@ -24,6 +24,10 @@ const NOISE_PER_ROOT = 3e-12;
 
 /** dB or degrees. A solution that misses its level by more is a jump, not a crossing. */
 const MAX_LEVEL_ERROR = 1e-4;
+
+/** Over this relative distance in ω, only a zero or a pole changes the magnitude by so many dB. */
+const NEIGHBOUR_DISTANCE = 1e-6;
+const MAX_NEIGHBOUR_CHANGE_DB = 3;
 
 /** Relative width at which an interval holds no further doubles worth trying. */
 const MIN_RELATIVE_WIDTH = 4 * Number.EPSILON;
@@ -101,6 +105,18 @@ export function listCrossingIntervals(
   return intervals;
 }
 
+/** Rejects a solution that is a jump, or a zero or pole at which the phase ends on the level. */
+function* isContinuousCrossing(
+  response: FrequencyResponse,
+  solution: ResponsePoint,
+  error: number,
+): Steps<boolean> {
+  if (response.kind === 'closedForm') return isFinitePoint(solution);
+  const neighbour = yield* probeResponse(response, solution.omega * (1 - NEIGHBOUR_DISTANCE));
+  const magnitudeChangeDb = Math.abs(neighbour.magnitudeDb - solution.magnitudeDb);
+  return Math.abs(error) < MAX_LEVEL_ERROR && magnitudeChangeDb < MAX_NEIGHBOUR_CHANGE_DB;
+}
+
 /**
  * Solves for crossing number `crossingIndex` of `interval` by the Illinois method in ln ω. Returns
  * null if the quantity jumps over the value instead.
@@ -109,7 +125,7 @@ export function* solveCrossing(
   response: FrequencyResponse,
   { left, right, quantity, firstLevel }: CrossingInterval,
   crossingIndex: number,
-): Task<ResponsePoint | null> {
+): Steps<ResponsePoint | null> {
   const level = firstLevel + 360 * crossingIndex * Math.sign(right[quantity] - left[quantity]);
   let latest = right;
   let latestError = right[quantity] - level;
@@ -132,8 +148,7 @@ export function* solveCrossing(
     latest = probe;
     latestError = error;
   }
-  const isCrossing = response.kind === 'closedForm' || Math.abs(latestError) < MAX_LEVEL_ERROR;
-  return isCrossing && isFinitePoint(latest) ? latest : null;
+  return (yield* isContinuousCrossing(response, latest, latestError)) ? latest : null;
 }
 
 /** Solves for the first `maxCount` crossings of `intervals`, ascending in ω. */
@@ -141,7 +156,7 @@ export function* solveFirstCrossings(
   response: FrequencyResponse,
   intervals: readonly CrossingInterval[],
   maxCount: number,
-): Task<ResponsePoint[]> {
+): Steps<ResponsePoint[]> {
   const solutions: (ResponsePoint | null)[] = [];
   for (const interval of intervals) {
     for (let index = 0; index < interval.count && solutions.length < maxCount; index++) {

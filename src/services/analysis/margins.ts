@@ -1,8 +1,9 @@
 import minBy from 'lodash/minBy';
 
-import { findCrossovers, MARGIN_RESOLUTION_DB, rankGainMargin } from './crossovers';
+import { findCrossovers, rankMargin } from './crossovers';
 import type { FrequencyResponse } from './frequencyResponse';
 import type { ResponsePoint } from './responsePoint';
+import { estimateProgress } from './steps';
 import type { Task } from '../scheduling/task';
 
 export interface GainCrossover {
@@ -32,6 +33,12 @@ export interface Margins {
 /** A margin below this many dB or degrees is the error of solving for its crossover. */
 const RESIDUE_THRESHOLD = 1e-9;
 
+/** Crossovers of each kind that are listed for a response without a closed form. */
+const MAX_LISTED_COUNT = 8;
+
+/** Evaluations that the search takes for a typical response without a closed form. */
+const EXPECTED_STEP_COUNT = 600;
+
 function removeResidue(margin: number): number {
   return Math.abs(margin) < RESIDUE_THRESHOLD ? 0 : margin;
 }
@@ -49,21 +56,34 @@ function createPhaseCrossover({ omega, magnitudeDb }: ResponsePoint): PhaseCross
   return { omega, gainMarginDb: removeResidue(-magnitudeDb) };
 }
 
+/** A factor such as tanh(s) has crossovers without end; keeps the first few and `critical`. */
+function shortenList<Crossover extends { readonly omega: number }>(
+  response: FrequencyResponse,
+  crossovers: readonly Crossover[],
+  critical: Crossover | null,
+): readonly Crossover[] {
+  if (response.kind === 'closedForm') return crossovers;
+  return crossovers.filter(
+    ({ omega }, index) => index < MAX_LISTED_COUNT || omega === critical?.omega,
+  );
+}
+
 /** Finds the crossovers over all frequencies, whatever range is plotted. */
 export function* computeMargins(response: FrequencyResponse): Task<Margins> {
-  const { gainPoints, phasePoints } = yield* findCrossovers(response);
-  const unwrappedCrossovers = gainPoints.map(createUnwrappedCrossover);
+  const crossovers = yield* estimateProgress(findCrossovers(response), EXPECTED_STEP_COUNT);
+  const unwrappedCrossovers = crossovers.gainPoints.map(createUnwrappedCrossover);
   const gainCrossovers = unwrappedCrossovers.map(wrapCrossover);
-  const phaseMargin = response.hasDelay
-    ? minBy(unwrappedCrossovers, ({ phaseMarginDeg }) => phaseMarginDeg)
-    : minBy(gainCrossovers, ({ phaseMarginDeg }) => Math.abs(phaseMarginDeg));
-  const criticalPoint = minBy(phasePoints, (point) =>
-    Math.round(rankGainMargin(response, point) / MARGIN_RESOLUTION_DB),
-  );
+  const phaseCrossovers = crossovers.phasePoints.map(createPhaseCrossover);
+
+  const candidates = response.hasDelay ? unwrappedCrossovers : gainCrossovers;
+  const phaseMargin =
+    minBy(candidates, ({ phaseMarginDeg }) => rankMargin(response, phaseMarginDeg)) ?? null;
+  const gainMargin =
+    minBy(phaseCrossovers, ({ gainMarginDb }) => rankMargin(response, gainMarginDb)) ?? null;
   return {
-    gainCrossovers,
-    phaseCrossovers: phasePoints.map(createPhaseCrossover),
-    phaseMargin: phaseMargin ?? null,
-    gainMargin: criticalPoint ? createPhaseCrossover(criticalPoint) : null,
+    gainCrossovers: shortenList(response, gainCrossovers, phaseMargin),
+    phaseCrossovers: shortenList(response, phaseCrossovers, gainMargin),
+    phaseMargin,
+    gainMargin,
   };
 }

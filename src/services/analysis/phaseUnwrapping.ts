@@ -1,11 +1,11 @@
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+import sortedLastIndex from 'lodash/sortedLastIndex';
 import sumBy from 'lodash/sumBy';
 
 import { type ContinuousLogarithm, FULL_TURN, getBranchOffset } from './continuousLogarithm';
 import { findLowFrequencyAsymptote } from './lowFrequencyAsymptote';
+import { runSteps, type Steps } from './steps';
 import { type Complex, type ComplexFunction, isFiniteComplex } from '../math/complex';
 import { computeLn } from '../math/exponentials';
-import { runToCompletion, type Task } from '../scheduling/task';
 
 export interface UnwrappingOptions {
   readonly evaluateValue: ComplexFunction;
@@ -74,9 +74,11 @@ function continuePhase(previous: PhaseNode, next: PhaseNode): number | null {
 export function createUnwrappedLogarithm(options: UnwrappingOptions): ContinuousLogarithm {
   const { evaluateValue, terms, omegaMin, resonances, maxStepCount } = options;
   const nodes: PhaseNode[] = [];
+  const nodeOmegas: number[] = [];
   let gainPhase = 0;
   let stepSize = Infinity;
   let stepCount = 0;
+  let latest: { omega: number; logarithm: Complex } | null = null;
 
   function evaluatePrincipal(omega: number): Complex {
     const value = evaluateValue(omega);
@@ -94,9 +96,14 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
     return { omega, logMagnitude: re, phase: im, termPhases, dominantIndex };
   }
 
+  function appendNode(node: PhaseNode, phase: number): void {
+    nodes.push({ ...node, phase });
+    nodeOmegas.push(node.omega);
+  }
+
   /** Returns the index of the last node at or below `omega`, or 0. */
   function findNodeIndex(omega: number): number {
-    return Math.max(0, sortedLastIndexBy<{ omega: number }>(nodes, { omega }, 'omega') - 1);
+    return Math.max(0, sortedLastIndex(nodeOmegas, omega) - 1);
   }
 
   /** A zero on the axis leads by π and a pole lags, as in the limit from the left half-plane. */
@@ -115,7 +122,7 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
 
     let phase = Number.isFinite(next.logMagnitude) ? continuePhase(previous, next) : previous.phase;
     if (phase === null && isShortest) phase = crossAxisRoot(previous, next);
-    if (phase !== null) nodes.push({ ...next, phase });
+    if (phase !== null) appendNode(next, phase);
     stepSize = phase === null ? (next.omega - previous.omega) / 2 : stepSize * 2;
     stepCount++;
   }
@@ -124,7 +131,7 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
     return nodes.length > 0 && (nodes[nodes.length - 1].omega > omega || stepCount >= maxStepCount);
   }
 
-  function* prepare(omegaMax: number): Task<void> {
+  function* prepare(omegaMax: number): Steps<void> {
     if (isPrepared(omegaMax)) return;
     for (const term of terms) {
       if (term.prepare) yield* term.prepare(omegaMax * (1 + MAX_RELATIVE_STEP));
@@ -132,11 +139,12 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
     if (nodes.length === 0) {
       const asymptote = yield* findLowFrequencyAsymptote(evaluatePrincipal, omegaMin);
       gainPhase = asymptote.gainPhase;
-      nodes[0] = { ...createNode(asymptote.omega), phase: asymptote.phase };
+      // Another task on the same response may have got here while this one was paused.
+      if (nodes.length === 0) appendNode(createNode(asymptote.omega), asymptote.phase);
     }
     while (!isPrepared(omegaMax)) {
       attemptStep();
-      yield 0;
+      yield;
     }
   }
 
@@ -156,13 +164,16 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
   }
 
   function evaluate(omega: number): Complex {
-    if (!isPrepared(omega)) runToCompletion(prepare(omega));
+    // An enclosing sum can ask twice, which would double the cost at each level of nesting.
+    if (latest?.omega === omega) return latest.logarithm;
+    if (!isPrepared(omega)) runSteps(prepare(omega));
     const { re, im } = evaluatePrincipal(omega);
-    return { re, im: im + getBranchOffset(im, predictPhase(omega)) };
+    latest = { omega, logarithm: { re, im: im + getBranchOffset(im, predictPhase(omega)) } };
+    return latest.logarithm;
   }
 
   function getGainPhase(): number {
-    runToCompletion(prepare(0));
+    runSteps(prepare(0));
     return gainPhase;
   }
 

@@ -23,6 +23,10 @@ export interface FrequencySamples {
 export const DECIBELS_PER_NEPER = 20 / Math.LN10;
 export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
+export function createBreak(omega: number): ResponsePoint {
+  return { omega, magnitudeDb: NaN, phaseDeg: NaN };
+}
+
 export function isFinitePoint({ magnitudeDb, phaseDeg }: ResponsePoint): boolean {
   return Number.isFinite(magnitudeDb + phaseDeg);
 }

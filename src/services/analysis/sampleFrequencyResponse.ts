@@ -1,13 +1,20 @@
-import { insertExtrema } from './extrema';
-import { createFrequencyGrid, getLogStep, type GridOptions } from './frequencyGrid';
+import { findExtrema } from './extrema';
+import {
+  createFrequencyGrid,
+  getBaseSampleCount,
+  getLogStep,
+  type GridOptions,
+} from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
 import {
   collectSamples,
   type FrequencySamples,
+  insertPoints,
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
-import { traceResponse } from './subdivision';
+import { estimateProgress, type Steps } from './steps';
+import { traceResponse } from './traceResponse';
 import type { Task } from '../scheduling/task';
 
 export type { FrequencySamples };
@@ -20,6 +27,9 @@ const ROOT_STEP = 0.25;
  * a pole from depending on how close a sample happens to fall.
  */
 const BREAK_CLEARANCE = 1 / 32;
+
+/** Enough for 50 poles on the axis; more than that share pixels. */
+const MAX_REFINEMENT_COUNT = 1600;
 
 function removeNearBreaks(points: ResponsePoint[], relativeDistance: number): ResponsePoint[] {
   const breaks = points.filter((point) => !isFinitePoint(point));
@@ -35,14 +45,26 @@ function removeNearBreaks(points: ResponsePoint[], relativeDistance: number): Re
   });
 }
 
-/** Samples H for a Bode plot: the base grid, every sharp feature, and the true peaks and notches. */
-export function* sampleFrequencyResponse(
+function* sampleBodeTraces(
+  response: FrequencyResponse,
+  options: GridOptions,
+): Steps<FrequencySamples> {
+  const clearance = BREAK_CLEARANCE * Math.min(1, getLogStep(options));
+  const resolution = { relativeStep: ROOT_STEP, axisDistance: clearance / 2 };
+  const omegas = createFrequencyGrid(response, options, resolution);
+  const trace = yield* traceResponse(response, omegas, MAX_REFINEMENT_COUNT);
+  const points = removeNearBreaks(trace, clearance);
+  return collectSamples(insertPoints(points, yield* findExtrema(response, points, 'magnitudeDb')));
+}
+
+/** Samples H for a Bode plot: the base grid, every sharp feature, and true peaks and notches. */
+export function sampleFrequencyResponse(
   response: FrequencyResponse,
   options: GridOptions,
 ): Task<FrequencySamples> {
-  const clearance = BREAK_CLEARANCE * Math.min(1, getLogStep(options));
-  const resolution = { relativeStep: ROOT_STEP, axisDistance: clearance / 2 };
-  const points = yield* traceResponse(response, createFrequencyGrid(response, options, resolution));
-  const drawnPoints = removeNearBreaks(points, clearance);
-  return collectSamples(yield* insertExtrema(response, drawnPoints, 'magnitudeDb'));
+  const sampleCount = getBaseSampleCount(response, options.sampleCount);
+  return estimateProgress(
+    sampleBodeTraces(response, { ...options, sampleCount }),
+    options.sampleCount,
+  );
 }

@@ -1,7 +1,9 @@
+import clamp from 'lodash/clamp';
 import findLastIndex from 'lodash/findLastIndex';
 
-import { createFrequencyGrid, evaluateGrid, getFeatureRange } from './frequencyGrid';
+import { createFrequencyGrid, getBaseSampleCount, getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
+import { evaluateGrid } from './gridEvaluation';
 import {
   collectSamples,
   type FrequencySamples,
@@ -9,7 +11,8 @@ import {
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
-import { subdivideIntervals } from './subdivision';
+import { estimateProgress, type Steps } from './steps';
+import { type SampleInterval, subdivideIntervals } from './subdivision';
 import { type Complex, createComplex, getDistance } from '../math/complex';
 import type { Task } from '../scheduling/task';
 
@@ -31,10 +34,17 @@ interface NyquistOptions {
 const ROOT_RESOLUTION = { relativeStep: 0.05, axisDistance: 1e-6 };
 
 /** Degrees between points. A chord of 5° misses a circle of radius 200 pt by 0.2 pt. */
-const MAX_PHASE_STEP_DEG = 5;
+const PHASE_STEP_DEG = 5;
+
+/** About 30 turns at that step, after which an endless curve is cut off. */
+const MAX_REFINEMENT_COUNT = 3000;
+
+/** The part outside the unit circle gets this many steps, each of at most this many degrees. */
+const OUTER_STEP_COUNT = 1500;
+const MAX_PHASE_STEP_DEG = 40;
 
 /** The same below `SMALL_LOOP_DB`, relative to the size of the curve. */
-const MAX_SMALL_LOOP_STEP_DEG = 15;
+const SMALL_LOOP_STEP_DEG = 15;
 const SMALL_LOOP_DB = -20;
 
 /** Relative to the size of the curve. The spiral of a delay ends here, within a pixel of the origin. */
@@ -67,33 +77,59 @@ function isLongChordNear(region: Region, start: Complex, end: Complex): boolean 
   return chordLength > MAX_CHORD_RATIO * diagonal && centreDistance < diagonal / 2 + chordLength;
 }
 
-/**
- * Samples H over every positive frequency that shapes its Nyquist curve, densely enough to be
- * smooth. A curve that circles without end stops where it can no longer be drawn smoothly.
- */
-export function* sampleNyquistCurve(
+/** Widens the step if the curve takes so many turns to the unit circle that it would not arrive. */
+function choosePhaseStepDeg(grid: readonly ResponsePoint[]): number {
+  const outerPoints = grid.filter((point) => point.magnitudeDb > 0 && isFinitePoint(point));
+  const endsInside = grid[grid.length - 1].magnitudeDb < SMALL_LOOP_DB;
+  if (outerPoints.length === 0 || !endsInside) return PHASE_STEP_DEG;
+  const sweepDeg = Math.abs(outerPoints[outerPoints.length - 1].phaseDeg - outerPoints[0].phaseDeg);
+  return clamp(sweepDeg / OUTER_STEP_COUNT, PHASE_STEP_DEG, MAX_PHASE_STEP_DEG);
+}
+
+function* sampleCurve(
   response: FrequencyResponse,
   { sampleCount, region }: NyquistOptions,
-): Task<FrequencySamples> {
+): Steps<FrequencySamples> {
   const options = { ...getFeatureRange(response), sampleCount };
   const omegas = createFrequencyGrid(response, options, ROOT_RESOLUTION);
   const grid = yield* evaluateGrid(response, omegas);
   const sizeDb = getCurveSizeDb(grid);
+  const phaseStepDeg = choosePhaseStepDeg(grid);
 
-  function isStepTooWide(left: ResponsePoint, right: ResponsePoint): boolean {
+  function isStepTooWide({ left, right }: SampleInterval): boolean {
+    const stepDeg = Math.abs(right.phaseDeg - left.phaseDeg);
+    if (!(stepDeg > phaseStepDeg && isFinitePoint(left) && isFinitePoint(right))) return false;
     const isSmallLoop = Math.max(left.magnitudeDb, right.magnitudeDb) < sizeDb + SMALL_LOOP_DB;
-    const maxStepDeg = isSmallLoop ? MAX_SMALL_LOOP_STEP_DEG : MAX_PHASE_STEP_DEG;
-    const isWide = Math.abs(right.phaseDeg - left.phaseDeg) > maxStepDeg;
-    return isWide && isFinitePoint(left) && isFinitePoint(right);
+    return !isSmallLoop || stepDeg > SMALL_LOOP_STEP_DEG;
   }
 
   const visibleGrid = response.hasDelay ? dropSpiralEnd(grid, sizeDb + SPIRAL_END_DB) : grid;
-  const { points, refinedCount } = yield* subdivideIntervals(response, visibleGrid, isStepTooWide);
+  const { points, refinedCount } = yield* subdivideIntervals(
+    response,
+    visibleGrid,
+    MAX_REFINEMENT_COUNT,
+    isStepTooWide,
+  );
   const curve = points.slice(0, refinedCount);
   if (!region) return collectSamples(curve);
 
-  const zoomed = yield* subdivideIntervals(response, curve, (left, right) =>
-    isLongChordNear(region, getPointValue(left), getPointValue(right)),
+  const zoomed = yield* subdivideIntervals(
+    response,
+    curve,
+    MAX_REFINEMENT_COUNT,
+    ({ left, right }) => isLongChordNear(region, getPointValue(left), getPointValue(right)),
   );
   return collectSamples(zoomed.points);
+}
+
+/**
+ * Samples H over every positive frequency that shapes its Nyquist curve, densely enough to be
+ * smooth. A curve that circles without end stops where it can no longer be drawn smoothly.
+ */
+export function sampleNyquistCurve(
+  response: FrequencyResponse,
+  options: NyquistOptions,
+): Task<FrequencySamples> {
+  const sampleCount = getBaseSampleCount(response, options.sampleCount);
+  return estimateProgress(sampleCurve(response, { ...options, sampleCount }), options.sampleCount);
 }

@@ -1,0 +1,53 @@
+import type { FrequencyResponse } from './frequencyResponse';
+import { evaluateGrid } from './gridEvaluation';
+import type { ResponsePoint } from './responsePoint';
+import type { Steps } from './steps';
+import { type SampleInterval, subdivideIntervals } from './subdivision';
+
+/** How far a neighbour may miss the line through an interval; the chord's error is an eighth. */
+const BEND_TOLERANCE_DB = 1;
+const BEND_TOLERANCE_DEG = 5;
+
+/** The same as a share of the change over the interval, for a trace that is steep but smooth. */
+const RELATIVE_BEND_TOLERANCE = 0.25;
+
+/** From this depth an interval is far below a pixel, and only a jump of the phase is followed. */
+const SUBPIXEL_DEPTH = 3;
+const MIN_PHASE_JUMP_DEG = 20;
+
+/** Takes the changes from the left end to the right end and to the neighbour at `position`. */
+function getBend(change: number, neighbourChange: number, position: number): number {
+  return Math.abs(position * change - neighbourChange) - RELATIVE_BEND_TOLERANCE * Math.abs(change);
+}
+
+/** Returns whether the magnitude bends against ln ω, or the phase against ω. */
+function isTraceBent({ left, right, neighbour, depth }: SampleInterval): boolean {
+  const bendDb = getBend(
+    right.magnitudeDb - left.magnitudeDb,
+    neighbour.magnitudeDb - left.magnitudeDb,
+    Math.log(neighbour.omega / left.omega) / Math.log(right.omega / left.omega),
+  );
+  const phaseChangeDeg = right.phaseDeg - left.phaseDeg;
+  const bendDeg = getBend(
+    phaseChangeDeg,
+    neighbour.phaseDeg - left.phaseDeg,
+    (neighbour.omega - left.omega) / (right.omega - left.omega),
+  );
+  if (depth < SUBPIXEL_DEPTH) return bendDb > BEND_TOLERANCE_DB || bendDeg > BEND_TOLERANCE_DEG;
+  return Math.min(bendDeg, Math.abs(phaseChangeDeg)) > MIN_PHASE_JUMP_DEG;
+}
+
+/**
+ * Evaluates H at `omegas` and, where the roots do not reveal its shape, at up to `maxExtraCount`
+ * frequencies where it bends. Locating one zero or pole on the axis takes about 30.
+ */
+export function* traceResponse(
+  response: FrequencyResponse,
+  omegas: readonly number[],
+  maxExtraCount: number,
+): Steps<ResponsePoint[]> {
+  const grid = yield* evaluateGrid(response, omegas);
+  if (response.kind === 'closedForm') return grid;
+  const { points } = yield* subdivideIntervals(response, grid, maxExtraCount, isTraceBent);
+  return points;
+}
