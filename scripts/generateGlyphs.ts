@@ -10,7 +10,7 @@ import { createOutline, type PathSegment } from '@/src/services/typesetting/outl
 const FONT_MODULE = '@expo-google-fonts/stix-two-math/400Regular/STIXTwoMath_400Regular.ttf';
 const OUTPUT_PATH = 'src/services/typesetting/glyphs.generated.json';
 
-const UPRIGHT_SYMBOLS = '0123456789 .,+−×÷=/∥∠°!?()∫∞ħℏµ';
+const UPRIGHT_SYMBOLS = '0123456789 .,+−×÷=/∥∠°!?()∫√∞ħℏµ';
 
 /** Each alphabet's first and last letter, and the first letter of its mathematical italic. */
 const ALPHABETS = [

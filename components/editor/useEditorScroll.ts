@@ -14,13 +14,16 @@ import type { Point, Rectangle } from '@/src/services/drawing/shapes';
 import {
   type EditorLayout,
   getOffsetToReveal,
-  TILE_SIZE,
+  OVERSCAN,
 } from '@/src/services/typesetting/editorLayout';
+
+/** Points of scrolling between renders. Most of the overscan remains to cover a render's delay. */
+const TILE_OFFSET_STEP = OVERSCAN / 2;
 
 interface EditorScroll {
   readonly offsetX: SharedValue<number>;
   readonly offsetY: SharedValue<number>;
-  /** The offset rounded to whole tiles, so that scrolling renders only when it needs new ones. */
+  /** The offset that selects the tiles, rounded to `TILE_OFFSET_STEP`. */
   readonly tileOffset: Point;
   readonly panGesture: PanGesture;
   readonly scrollIntoView: (target: Rectangle) => void;
@@ -29,7 +32,7 @@ interface EditorScroll {
 function useTileOffset(offset: SharedValue<number>): number {
   const [tileOffset, setTileOffset] = useState(0);
   useAnimatedReaction(
-    () => Math.round(offset.get() / TILE_SIZE) * TILE_SIZE,
+    () => Math.round(offset.get() / TILE_OFFSET_STEP) * TILE_OFFSET_STEP,
     (current, previous) => {
       if (current !== (previous ?? 0)) scheduleOnRN(setTileOffset, current);
     },

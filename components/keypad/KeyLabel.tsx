@@ -19,6 +19,7 @@ interface KeyLabelProps {
   readonly color: ColorRole;
 }
 
+/** Like a system keyboard's, the label ignores the text size setting: a key has no room to grow. */
 export function KeyLabel({ keyId, color }: KeyLabelProps): ReactNode {
   const label = getKeyLabel(keyId);
   switch (label.kind) {
@@ -35,18 +36,23 @@ export function KeyLabel({ keyId, color }: KeyLabelProps): ReactNode {
       );
     case 'largeText':
       return (
-        <AppText color={color} isControlLabel style={styles.largeText}>
+        <AppText color={color} allowFontScaling={false} style={styles.largeText}>
           {label.text}
         </AppText>
       );
     case 'text':
       return (
         <View style={styles.textRow}>
-          <AppText weight="medium" color={color} isControlLabel style={styles.text}>
+          <AppText weight="medium" color={color} size="label" allowFontScaling={false}>
             {label.text}
           </AppText>
           {label.subscript !== undefined && (
-            <AppText weight="medium" color={color} isControlLabel style={styles.subscript}>
+            <AppText
+              weight="medium"
+              color={color}
+              allowFontScaling={false}
+              style={styles.subscript}
+            >
               {label.subscript}
             </AppText>
           )}
@@ -58,6 +64,5 @@ export function KeyLabel({ keyId, color }: KeyLabelProps): ReactNode {
 const styles = StyleSheet.create({
   largeText: { fontSize: 24 },
   textRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  text: { fontSize: 15 },
   subscript: { fontSize: 11, top: 2 },
 });

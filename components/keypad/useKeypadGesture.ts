@@ -38,6 +38,7 @@ export function useKeypadGesture(
   const { beginTouch, moveTouch, endTouch, releaseTarget, cancelTarget } = touchTracker;
   const isPressed = useSharedValue(false);
   const gesture = useManualGesture({
+    testID: keyId ? `key-${keyId}` : undefined,
     onTouchesDown: (event) => {
       'worklet';
       isPressed.set(true);

@@ -1,7 +1,7 @@
 import { type CursorPath, isStructure, type Row, type Structure } from './nodes';
 
 /** Pairs of (node index, slot index) from the root row down to a nested row. */
-export type RowPath = readonly number[];
+type RowPath = readonly number[];
 
 function findRowAtPath(root: Row, path: readonly number[]): Row | undefined {
   let row: Row | undefined = root;
@@ -23,15 +23,20 @@ export function getRowAtPath(root: Row, path: readonly number[]): Row {
 
 /** Returns a copy of `root` with `row` at `rowPath`. Nodes off the path keep their identity. */
 export function replaceRowAtPath(root: Row, rowPath: RowPath, row: Row): Row {
-  if (rowPath.length === 0) {
-    return row;
+  function rebuildRow(currentRow: Row, offset: number): Row {
+    if (offset === rowPath.length) {
+      return row;
+    }
+    const nodeIndex = rowPath[offset];
+    const slotIndex = rowPath[offset + 1];
+    const structure = currentRow[nodeIndex] as Structure;
+    const slots = structure.slots.slice();
+    slots[slotIndex] = rebuildRow(slots[slotIndex], offset + 2);
+    const nodes = currentRow.slice();
+    nodes[nodeIndex] = { type: structure.type, slots };
+    return nodes;
   }
-  const [nodeIndex, slotIndex, ...nestedPath] = rowPath;
-  const structure = root[nodeIndex] as Structure;
-  const slots = structure.slots.map((slot, index) =>
-    index === slotIndex ? replaceRowAtPath(slot, nestedPath, row) : slot,
-  );
-  return root.map((node, index) => (index === nodeIndex ? { ...structure, slots } : node));
+  return rebuildRow(root, 0);
 }
 
 export function isValidCursor(root: Row, cursor: CursorPath): boolean {

@@ -29,6 +29,8 @@ export interface PlacedBox<Content extends Box = Box> {
 export interface NodeBox extends Box {
   /** The children that are a structure's slots, in slot order. */
   readonly slots?: readonly PlacedBox<RowBox>[];
+  /** True when every slot counts as spanning the box's full width for a tap. */
+  readonly hasStackedSlots?: boolean;
   /** The child that is a token's subscript. An exponent stacks above it. */
   readonly subscript?: PlacedBox;
 }
@@ -63,7 +65,8 @@ export function groupBoxes(children: readonly PlacedBox[], rightPadding = 0): Bo
   let width = 0;
   let height = 0;
   let depth = 0;
-  for (const { box, x, y } of children) {
+  for (let index = 0; index < children.length; index++) {
+    const { box, x, y } = children[index];
     if (x + box.width > width) width = x + box.width;
     if (box.height - y > height) height = box.height - y;
     if (box.depth + y > depth) depth = box.depth + y;

@@ -22,12 +22,13 @@ function collectPathData(frame: RowFrame, region: Rectangle): Record<PaintRole, 
   const bottom = region.height / pointsPerUnit;
 
   function visitChildren(
-    parent: Box,
+    { children }: Box,
     parentX: number,
     parentY: number,
     parentRole: PaintRole,
   ): void {
-    for (const child of parent.children) {
+    for (let index = 0; index < children.length; index++) {
+      const child = children[index];
       const { box } = child;
       const x = parentX + child.x;
       const y = parentY + child.y;

@@ -9,14 +9,17 @@ import type { Row } from '../editor/nodes';
 import { SPACING } from '../theme/tokens';
 
 /** Points. At the minimum, a script of a script is still 10 pt. */
-export const MAX_EDITOR_FONT_SIZE = 32;
-export const MIN_EDITOR_FONT_SIZE = 20;
+const MAX_EDITOR_FONT_SIZE = 32;
+const MIN_EDITOR_FONT_SIZE = 20;
 
 /**
  * Points. Android draws each Svg into one bitmap, so a large expression is drawn in tiles. A
  * multiple of 160 is a whole number of pixels at every density, so that tiles meet without a seam.
  */
-export const TILE_SIZE = 320;
+const TILE_SIZE = 320;
+
+/** Points beyond the viewport that are drawn ahead of a scroll. */
+export const OVERSCAN = 200;
 
 const PADDING: Point = { x: SPACING.lg, y: SPACING.xs };
 
@@ -61,6 +64,17 @@ function clampScrollOffset({ maxScrollOffset }: EditorLayout, { x, y }: Point): 
   return { x: clamp(x, 0, maxScrollOffset.x), y: clamp(y, 0, maxScrollOffset.y) };
 }
 
+/** `freeLength` is the viewport's length less the target's. */
+function getAxisOffset(
+  offset: number,
+  targetStart: number,
+  freeLength: number,
+  maxMargin: number,
+): number {
+  const margin = Math.min(maxMargin, freeLength / 2);
+  return clamp(offset, targetStart + margin - freeLength, targetStart - margin);
+}
+
 /** Returns the scroll offset nearest to `scrollOffset` at which `target` is in view. */
 export function getOffsetToReveal(
   layout: EditorLayout,
@@ -69,26 +83,18 @@ export function getOffsetToReveal(
 ): Point {
   const { width, height } = layout.viewportSize;
   return clampScrollOffset(layout, {
-    x: clamp(
-      scrollOffset.x,
-      target.x + target.width + SCROLL_MARGIN.x - width,
-      target.x - SCROLL_MARGIN.x,
-    ),
-    y: clamp(
-      scrollOffset.y,
-      target.y + target.height + SCROLL_MARGIN.y - height,
-      target.y - SCROLL_MARGIN.y,
-    ),
+    x: getAxisOffset(scrollOffset.x, target.x, width - target.width, SCROLL_MARGIN.x),
+    y: getAxisOffset(scrollOffset.y, target.y, height - target.height, SCROLL_MARGIN.y),
   });
 }
 
 /** Returns the starts of the tiles along one axis, in points from the start of the expression. */
 function listTileStarts(viewportStart: number, viewportLength: number, length: number): number[] {
-  const firstStart = Math.max(0, Math.floor(viewportStart / TILE_SIZE) - 1) * TILE_SIZE;
-  return range(firstStart, Math.min(length, viewportStart + viewportLength + TILE_SIZE), TILE_SIZE);
+  const firstStart = Math.max(0, Math.floor((viewportStart - OVERSCAN) / TILE_SIZE)) * TILE_SIZE;
+  return range(firstStart, Math.min(length, viewportStart + viewportLength + OVERSCAN), TILE_SIZE);
 }
 
-/** Lists the tiles within `TILE_SIZE` of the viewport, so that scrolling finds them drawn. */
+/** Lists the tiles of the expression that lie within `OVERSCAN` of the viewport. */
 export function listVisibleTiles(layout: EditorLayout, scrollOffset: Point): Rectangle[] {
   const { bounds, viewportSize } = layout;
   const { x, y } = clampScrollOffset(layout, scrollOffset);

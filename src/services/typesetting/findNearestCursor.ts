@@ -1,16 +1,37 @@
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 
+import type { NodeBox, PlacedBox } from './boxes';
 import type { RowFrame } from './frame';
 import { getCursorRectangle, getSlotFrame, getSpanRectangle } from './geometry';
 import type { Point, Rectangle } from '../drawing/shapes';
 import type { CursorPath } from '../editor/nodes';
+
+interface SlotMatch {
+  readonly slotIndex: number;
+  readonly slotFrame: RowFrame;
+  readonly distance: number;
+}
 
 function getDistance(point: Point, { x, y, width, height }: Rectangle): number {
   return Math.hypot(
     Math.max(x - point.x, 0, point.x - x - width),
     Math.max(y - point.y, 0, point.y - y - height),
   );
+}
+
+function findNearestSlot(
+  frame: RowFrame,
+  node: PlacedBox<NodeBox>,
+  point: Point,
+): SlotMatch | undefined {
+  const matches = node.box.slots?.map((slot, slotIndex) => {
+    const slotFrame = getSlotFrame(frame, node, slot);
+    const rectangle = getSpanRectangle(slotFrame, 0, slot.box);
+    const x = node.box.hasStackedSlots ? rectangle.x : point.x;
+    return { slotIndex, slotFrame, distance: getDistance({ x, y: point.y }, rectangle) };
+  });
+  return minBy(matches, 'distance');
 }
 
 /**
@@ -27,12 +48,7 @@ export function findNearestCursor(frame: RowFrame, point: Point): CursorPath {
   const nodeIndex = nodes.findIndex(
     ({ box, x }) => box.slots && x < offset && offset < x + box.width,
   );
-  const slots = (nodes[nodeIndex]?.box.slots ?? []).map((slot, slotIndex) => {
-    const slotFrame = getSlotFrame(frame, nodes[nodeIndex], slot);
-    const distance = getDistance(point, getSpanRectangle(slotFrame, 0, slot.box));
-    return { slotIndex, slotFrame, distance };
-  });
-  const nearest = minBy(slots, 'distance');
+  const nearest = nodeIndex >= 0 && findNearestSlot(frame, nodes[nodeIndex], point);
   return nearest && nearest.distance < getDistance(point, getCursorRectangle(frame, cursor))
     ? [nodeIndex, nearest.slotIndex, ...findNearestCursor(nearest.slotFrame, point)]
     : cursor;

@@ -60,9 +60,7 @@ export function placeFractionParts<Content extends Box>(
 
 export function layoutFraction(numerator: RowBox, denominator: RowBox, style: MathStyle): NodeBox {
   const parts = placeFractionParts(numerator, denominator, style);
-  return createStructureBox(
-    [parts.numerator, parts.denominator],
-    [parts.bar],
-    FRACTION.margin * style.scale,
-  );
+  const slots = [parts.numerator, parts.denominator];
+  const box = createStructureBox(slots, [parts.bar], FRACTION.margin * style.scale);
+  return Object.assign(box, { hasStackedSlots: true });
 }

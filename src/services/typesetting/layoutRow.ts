@@ -101,23 +101,28 @@ function layoutContent(row: Row, style: MathStyle): RowContent {
 }
 
 function arrangeRow(row: Row, content: RowContent, style: MathStyle): RowBox {
-  const leading = placeBox(concatenateBoxes(content.leading));
+  const { leading, trailing } = content;
+  const edges = leading.length > 0 ? [placeBox(concatenateBoxes(leading))] : [];
   const nodes: PlacedBox<NodeBox>[] = [];
   const cursorOffsets: number[] = [];
-  let x = leading.box.width;
+  let x = edges[0]?.box.width ?? 0;
   for (let index = 0; index < row.length; index++) {
     const box = content.nodes[index];
-    if (index > 0 && row[index].type === 'power')
-      x -= getSubscriptOverlap(content.nodes[index - 1]);
-    const space = index > 0 ? getSpaceBefore(row, index, style) : 0;
+    let space = 0;
+    if (index > 0) {
+      space = getSpaceBefore(row, index, style);
+      if (row[index].type === 'power') x -= getSubscriptOverlap(content.nodes[index - 1]);
+    }
     cursorOffsets.push(x + space / 2);
-    nodes.push(placeBox(box, x + space));
+    nodes.push({ box, x: x + space, y: 0 });
     x += space + box.width;
   }
   cursorOffsets.push(x);
+  if (trailing.length > 0) edges.push(placeBox(concatenateBoxes(trailing), x));
 
-  const trailing = placeBox(concatenateBoxes(content.trailing), x);
-  const { width, height, depth, children } = groupBoxes(nodes.concat(leading, trailing));
+  const { width, height, depth, children } = groupBoxes(
+    edges.length > 0 ? edges.concat(nodes) : nodes,
+  );
   // The minimum height gives √x and √2 the same bar, and keeps the cursor inside its row.
   const minHeight = CAP_HEIGHT * style.scale;
   return {

@@ -11,6 +11,7 @@ import { formatRecalledValue } from './recalledValue';
 import { layoutChip, layoutPlaceholder } from './rectangleBoxes';
 import { findConstant } from '../constants/catalogue';
 import type { SymbolToken, Token } from '../editor/nodes';
+import { hasOpenSubscript } from '../editor/subscripts';
 import { FUNCTION_TABLE, type FunctionName } from '../expression/functionTable';
 
 const SUPERSCRIPT_SUFFIX = /⁻¹$/;
@@ -18,15 +19,13 @@ const SUBSCRIPT_SUFFIX = /[₀-₉]+$/;
 
 const EMPTY_BOX = groupBoxes([]);
 
-function layoutSymbol(
-  { name, subscript, isSubscriptOpen }: SymbolToken,
-  style: MathStyle,
-): NodeBox {
+function layoutSymbol(symbol: SymbolToken, style: MathStyle): NodeBox {
+  const { name, subscript } = symbol;
   const letter = layoutText(name, 'italic', style);
   if (subscript === undefined) return letter;
   const scriptStyle = getScriptStyle(style);
   const scriptParts = [layoutText(subscript, 'italic', scriptStyle)];
-  if (subscript === '' || isSubscriptOpen) scriptParts.push(layoutPlaceholder(scriptStyle));
+  if (hasOpenSubscript(symbol)) scriptParts.push(layoutPlaceholder(scriptStyle));
   return attachSubscript(
     letter,
     concatenateBoxes(scriptParts),

@@ -30,12 +30,8 @@ function createRoundedContour(
 }
 
 export function layoutRule(width: number, height: number, depth: number): Box {
-  const outline = createOutline([
-    ['m', 0, -height],
-    ['l', width, -height],
-    ['l', width, depth],
-    ['l', 0, depth],
-  ]);
+  const length = Math.round(width);
+  const outline = `m0 ${-Math.round(height)}l${length} 0l0 ${Math.round(height + depth)}l${-length} 0`;
   return { width, height, depth, children: [], outline };
 }
 

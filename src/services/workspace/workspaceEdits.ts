@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import { MAX_UNDO_DEPTH, type Workspace, type WorkspaceSnapshot } from './workspace';
+import { isSameRow } from '../editor/isSameRow';
 import type { CursorPath, Row } from '../editor/nodes';
 import { isValidCursor } from '../editor/paths';
 import { listParameters } from '../expression/listParameters';
@@ -27,7 +28,7 @@ export function setCursor(workspace: Workspace, cursor: CursorPath): Workspace {
 /** Records one undo step, unless only the cursor changes. Sliders follow the row's parameters. */
 export function commitEdit(workspace: Workspace, edit: WorkspaceSnapshot): Workspace {
   const { row, cursor } = edit;
-  if (isEqual(row, workspace.row) && isEqual(edit.sliders, workspace.sliders)) {
+  if (isSameRow(row, workspace.row) && isEqual(edit.sliders, workspace.sliders)) {
     return setCursor(workspace, cursor);
   }
   const sliders = syncSliders(listParameters(row), edit.sliders);
