@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/AppText';
 import { useSetting } from '@/src/context/settings';
+import { replaceMinusSigns } from '@/src/services/formatting/decimalDigits';
 import { fitResult } from '@/src/services/formatting/fitText';
 import { formatComplex } from '@/src/services/formatting/formatComplex';
 import type { Complex } from '@/src/services/math/complex';
@@ -40,7 +41,7 @@ export function ResultValue({ value, isFinal, isCompact, width }: ResultValuePro
   );
   useAnnouncement(isFinal ? `Equals ${text}` : null);
 
-  const copyResult = (): Promise<void> => copyText(text, 'Result copied');
+  const copyResult = (): Promise<void> => copyText(replaceMinusSigns(text), 'Result copied');
   const { gesture, isPressed } = useResultGesture({
     onTap: cycleNotation,
     onLongPress: copyResult,

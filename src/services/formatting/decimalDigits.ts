@@ -1,5 +1,10 @@
 export const MINUS_SIGN = '−';
 
+/** Prepares a result for the clipboard: spreadsheets and code reject the true minus sign. */
+export function replaceMinusSigns(text: string): string {
+  return text.replaceAll(MINUS_SIGN, '-');
+}
+
 /** The number ±d.ddd × 10^exponent. Moving its decimal point involves no arithmetic. */
 export interface DecimalDigits {
   readonly isNegative: boolean;

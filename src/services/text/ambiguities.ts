@@ -45,7 +45,7 @@ export const NOTATION_AMBIGUITIES: readonly Ambiguity[] = [
     explanation: 'could be a time or a multiple of s. Write 5m for 5 ms, or 5*m*s.',
   },
   {
-    pattern: /\[[-\d. ]*\d +-[\d.][-\d. ]*\]/,
+    pattern: /\[-?[\d.]+(?: +-[\d.]+)+\]/,
     explanation: 'looks like a list. Paste one value at a time.',
   },
   {

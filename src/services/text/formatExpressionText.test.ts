@@ -57,8 +57,8 @@ it.each([
 
 it.each([
   [{ re: 0.1 + 0.2, im: 0 }, '(0.30000000000000004)'],
-  [{ re: 0, im: -2 }, '(-2*j)'],
-  [{ re: -1e-7, im: 1 / 3 }, '(-1e-7+0.3333333333333333*j)'],
+  [{ re: 0, im: -2 }, '(-2j)'],
+  [{ re: -1e-7, im: 1 / 3 }, '(-1e-7+0.3333333333333333j)'],
 ])('writes the recalled value %j in brackets at full precision', (value, expected) => {
   expect(formatExpressionText([{ type: 'recalled', label: 'Ans', value }])).toBe(expected);
 });

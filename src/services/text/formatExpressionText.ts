@@ -35,7 +35,7 @@ function formatRecalledValue({ re, im }: Complex): string {
   if (im === 0) {
     return `(${re})`;
   }
-  return re === 0 ? `(${im}*j)` : `(${re}${im < 0 ? '' : '+'}${im}*j)`;
+  return re === 0 ? `(${im}j)` : `(${re}${im < 0 ? '' : '+'}${im}j)`;
 }
 
 function formatSymbol({ name, subscript }: SymbolToken): string {
@@ -153,7 +153,7 @@ function escapeParameters(text: string): string {
   const prefixLetters = (text.match(/[\d.][pnµmkMG]/g) ?? []).map((match) =>
     match[1].normalize('NFKC'),
   );
-  const letters = ['i', ...(/\bj\b/.test(text) ? ['w'] : []), ...prefixLetters].join('');
+  const letters = ['i', ...(text.includes('j') ? ['w'] : []), ...prefixLetters].join('');
   const parameter = new RegExp(
     `(?<![${LETTERS}\\d._{]|const\\()[${letters}](?![${LETTERS}_])`,
     'g',
@@ -161,7 +161,12 @@ function escapeParameters(text: string): string {
   return text.replace(parameter, '$&_').replace(/\bw_n\b/g, 'w_{n}');
 }
 
+/** Keeps the j of a recalled value, the only j after a digit, apart from a bound variable j. */
+function escapeImaginaryUnit(text: string): string {
+  return text.includes(',j,') ? text.replace(/(\d)j\)/g, '$1*sqrt(-1))') : text;
+}
+
 /** Writes `row` in the plain syntax. Pasting the text gives the same value, to the last bit. */
 export function formatExpressionText(row: Row): string {
-  return escapeParameters(formatRow(row).text);
+  return escapeParameters(escapeImaginaryUnit(formatRow(row).text));
 }

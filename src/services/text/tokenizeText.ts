@@ -2,7 +2,7 @@ import type { Lexeme } from './lexeme';
 import { readNumber } from './readNumber';
 import { readWord } from './readWord';
 import { TextError } from './textError';
-import { checkDepth } from './textLimits';
+import { checkDepth, checkLexemeCount } from './textLimits';
 import { quoteText } from '../formatting/quoteText';
 
 const OPERATOR_CHARACTERS = '+-*×/÷^∥∠°!√∛∜,';
@@ -68,6 +68,7 @@ export function tokenizeText(text: string): Lexeme[] {
     }
     for (const lexeme of nextLexemes) {
       lexemes.push({ ...lexeme, hasSpaceBefore: text[index - 1] === ' ' });
+      checkLexemeCount(lexemes.length);
       index += lexeme.text.length;
     }
   }

@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+
+import { evaluateText } from '@/tests/support/evaluateText';
+import { parseText } from '@/tests/support/parseText';
+import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
+
+import { formatSecondLine } from './formatSecondLine';
+import { findSimpleFraction } from './simpleFraction';
+
+function getSecondLine(text: string) {
+  return formatSecondLine(parseText(text), evaluateText(text).value, 10);
+}
+
+it.each([
+  ['10∠30°/(3+4j)', '2 ∠ −23.13010235°'],
+  ['sqrt(-9)', '3 ∠ 90°'],
+  ['1/3+1/4', '7/12'],
+  ['-0.1-0.2', '−3/10'],
+  ['355/113', '355/113'],
+  ['integral(x^2,x,0,1)', '1/3'],
+  ['pi', 'π'],
+  ['100*pi', '100π'],
+  ['asin(0.5)', 'π/6'],
+  ['atan2(-1,-1)', '−3π/4'],
+  ['sqrt(4*const(k_B)*300*4.7k)', '8.824318875 n'],
+  ['-4700', '−4.7 k'],
+  ['0.001', '1 m'],
+  ['const(c)', 'm/s'],
+  ['2*const(c)', '599.584916 M'],
+])('gives %s the second line %s', (text, expected) => {
+  expect(getSecondLine(text)).toBe(expected);
+});
+
+it.each(['0', '14', 'sqrt(2)', '0.3333333333', '3.141592654', '1e-30', '1+1e-13j', '1/0', '0/0'])(
+  'gives %s no second line',
+  (text) => {
+    expect(getSecondLine(text)).toBeNull();
+  },
+);
+
+it('finds every fraction within the limits', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 9999 }),
+      fc.integer({ min: 1, max: 999 }),
+      (numerator, denominator) => {
+        const fraction = findSimpleFraction(numerator / denominator);
+        return fraction.numerator * denominator === numerator * fraction.denominator;
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
