@@ -42,7 +42,7 @@ export function PlotCaption({ plot, isCompact }: PlotCaptionProps): ReactNode {
     dependsOnAngleUnit(tree),
   );
   return (
-    <View style={styles.caption}>
+    <View style={[styles.caption, !isCompact && styles.spaciousCaption]}>
       <View
         accessible
         aria-label={`Plot of ${describeRow(activeSource.row)}`}
@@ -67,6 +67,7 @@ export function PlotCaption({ plot, isCompact }: PlotCaptionProps): ReactNode {
 
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.sm },
+  spaciousCaption: { paddingVertical: SPACING.xs },
   expression: { flex: 1, minHeight: 32, justifyContent: 'center', overflow: 'hidden' },
   legend: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.xs },
   /** Two chips a row, which leaves the expression its width. */

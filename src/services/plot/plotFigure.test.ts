@@ -1,0 +1,134 @@
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { CANVAS_SIZE, createTestPlot } from '@/tests/support/plotFixtures';
+import { parsePath } from '@/tests/support/plotPaths';
+
+import { projectPoint } from './pane';
+import { createPlotFigure } from './plotFigure';
+import { getDistance } from './polylines';
+import { runToCompletion } from '../scheduling/task';
+
+const NYQUIST = { frequencyViewId: 'nyquist' };
+
+function createFigure(texts, options) {
+  const { plot, panes } = createTestPlot(texts, options);
+  const figure = runToCompletion(createPlotFigure(plot, CANVAS_SIZE, 1000));
+  const { shapes } = figure.drawing;
+  return { ...figure, panes, shapes, findShape: (id) => shapes.find((shape) => shape.id === id) };
+}
+
+function expectAt(canvasPoint, pane, plotPoint) {
+  expectCloseTo(getDistance(canvasPoint, projectPoint(pane, plotPoint)), 0, { absolute: 0.1 });
+}
+
+describe('the readouts', () => {
+  it.each([
+    ['4/(s+1)^3', '27.1° at 1.23 rad/s', '6.02 dB at 1.73 rad/s', 'Closed loop is stable'],
+    ['8/(s+1)^3', '0° at 1.73 rad/s', '0 dB at 1.73 rad/s', 'Closed loop is marginally stable'],
+    ['0.5/(s-1)', '∞ no crossover', '6.02 dB at 0 rad/s', 'Closed loop is unstable'],
+    ['3/(s-1)', '70.5° at 2.83 rad/s', '−9.54 dB at 0 rad/s', 'Closed loop is stable'],
+    ['7*exp(-s)/s', '−311° at 7 rad/s', '−13 dB at 1.57 rad/s', null],
+    ['48000/(j*f)', '90° at 48 kHz', '∞ no crossover', 'Closed loop is stable'],
+  ])('of %s are %s and %s', (text, phaseMargin, gainMargin, stabilityText) => {
+    const figure = createFigure([text]);
+
+    expect(figure.readouts.map(({ value, detail }) => `${value} ${detail}`)).toEqual([
+      phaseMargin,
+      gainMargin,
+    ]);
+    expect(figure.stabilityText).toBe(stabilityText);
+  });
+});
+
+describe('the Bode figure', () => {
+  const { findShape, panes } = createFigure(['4/(s+1)^3']);
+
+  it('marks the gain margin from the trace to 0 dB', () => {
+    const [[start, end]] = parsePath(findShape('gain-margin').d);
+
+    const x = Math.log10(Math.sqrt(3));
+    expectAt(start, panes[0], { x, y: -6.0206 });
+    expectAt(end, panes[0], { x, y: 0 });
+  });
+
+  it('marks the phase margin from the trace to −180°', () => {
+    const [[start, end]] = parsePath(findShape('phase-margin').d);
+
+    const x = Math.log10(1.23282);
+    expectAt(start, panes[1], { x, y: -152.858 });
+    expectAt(end, panes[1], { x, y: -180 });
+  });
+
+  it('draws a sharp resonance at its true height', () => {
+    const figure = createFigure(['1/(s^2+0.002*s+1)']);
+
+    const points = parsePath(figure.findShape('magnitude-trace-1').d).flat();
+
+    const peak = points.reduce((highest, point) => (point.y < highest.y ? point : highest));
+    expectAt(peak, figure.panes[0], { x: 0, y: 53.979 });
+  });
+});
+
+describe('the Nyquist figure', () => {
+  it('marks both crossovers', () => {
+    const { findShape, panes } = createFigure(['4/(s+1)^3'], NYQUIST);
+
+    expectAt(findShape('phase-crossover'), panes[0], { x: -0.5, y: 0 });
+    expectAt(findShape('gain-crossover'), panes[0], { x: -0.88988, y: -0.45619 });
+  });
+
+  it.each([
+    ['nyquist', -1],
+    ['conjugate', 1],
+  ])('points the arrow of the %s half of 1/(s+1) clockwise', (name, expectedSign) => {
+    const [[tip, corner]] = parsePath(
+      createFigure(['1/(s+1)'], NYQUIST).findShape(`${name}-arrows-1`).d,
+    );
+
+    expect(Math.sign(tip.x - corner.x)).toBe(expectedSign);
+  });
+});
+
+describe('the time figure', () => {
+  it('draws the imaginary part dashed, with a legend', () => {
+    const { findShape, shapes } = createFigure(['exp(j*t)']);
+
+    expect(findShape('imaginary-trace-1').strokeDasharray).toBeDefined();
+    expect(shapes.map(({ text }) => text)).toEqual(expect.arrayContaining(['Re', 'Im']));
+  });
+
+  it('draws no dashes in an envelope', () => {
+    expect(
+      createFigure(['exp(5000*j*t)']).findShape('imaginary-trace-1').strokeDasharray,
+    ).toBeUndefined();
+  });
+
+  it('breaks tan(t) into its four branches', () => {
+    expect(parsePath(createFigure(['tan(t)']).findShape('real-trace-1').d)).toHaveLength(4);
+  });
+
+  it('says when there is nothing to plot', () => {
+    expect(createFigure(['t/0']).shapes.map(({ text }) => text)).toContain(
+      'Nothing to plot in this range',
+    );
+  });
+});
+
+it.each([
+  ['exp(1000*t)', {}],
+  ['-1e308+0*t', {}],
+  ['1e-320*t', {}],
+  ['t', { settings: { tMin: 1e15 - 0.25, tMax: 1e15 } }],
+  ['1/s', { settings: { freqMin: 1e10, freqMax: 1e10 + 1e-5 } }],
+  ['0*s', {}],
+  ['0*s', NYQUIST],
+  ['s/0', {}],
+  ['s/0', NYQUIST],
+  ['3/(s-1)', {}],
+  ['exp(s^2)', {}],
+  ['exp(-s^2)', NYQUIST],
+  ['s^200', NYQUIST],
+])('draws %s with finite coordinates only (%j)', (text, options) => {
+  expect(JSON.stringify(createFigure([text], options).shapes)).not.toMatch(
+    /NaN|Infinity|null|undefined/,
+  );
+});
