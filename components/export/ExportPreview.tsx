@@ -40,7 +40,7 @@ function ExportCard({ report, availableSize, cardRef }: ExportCardProps): ReactN
     availableSize.height / drawing.height,
   );
   return (
-    <View style={{ transform: [{ scale: previewScale / cardScale }] }}>
+    <View style={[styles.outline, { transform: [{ scale: previewScale / cardScale }] }]}>
       <View
         ref={cardRef}
         testID="export-card"
@@ -88,5 +88,6 @@ const useStyles = createUseStyles((palette) => ({
     overflow: 'hidden',
   },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  outline: { borderWidth: 2, borderColor: palette.border },
   card: { backgroundColor: palette.surface },
 }));

@@ -2,11 +2,10 @@ import chunk from 'lodash/chunk';
 
 import { arrangeInColumns, combineDrawings, drawText, stackDrawings } from './composeDrawings';
 import { drawWrappedExpression } from './drawWrappedExpression';
-import type { ReportExpression } from './report';
+import { formatParameterValue, type ReportExpression } from './report';
 import { REPORT_WIDTH, TEXT_STYLES } from './reportStyle';
 import type { Drawing } from '../drawing/shapes';
 import { parseSymbolId } from '../editor/symbols';
-import { formatWithPrefix } from '../formatting/siPrefix';
 import type { Slider } from '../sliders/slider';
 import { SPACING } from '../theme/tokens';
 import { drawExpression } from '../typesetting/drawExpression';
@@ -14,17 +13,13 @@ import { getWorkspaceColorRole, type WorkspaceId } from '../workspace/workspaceI
 
 const SINGLE_EXPRESSION_FONT_SIZE = 24;
 const OVERLAID_EXPRESSION_FONT_SIZE = 17;
-const SYMBOL_FONT_SIZE = 16;
+const SYMBOL_FONT_SIZE = 15;
 const SWATCH_SIZE = { width: 24, height: 3 };
 const TRACE_KEY_WIDTH = 56;
 
-/** Shows a typed value in full, so that a reader can reproduce the result, but no binary residue. */
-const PARAMETER_SIGNIFICANT_DIGITS = 12;
-
 function drawParameter({ symbolId, value }: Slider): Drawing {
   const symbol = drawExpression([parseSymbolId(symbolId)], { fontSize: SYMBOL_FONT_SIZE });
-  const valueText = formatWithPrefix(value, PARAMETER_SIGNIFICANT_DIGITS);
-  const text = drawText(`= ${valueText}`, TEXT_STYLES.body);
+  const text = drawText(`= ${formatParameterValue(value)}`, TEXT_STYLES.body);
   return combineDrawings([
     { drawing: symbol, x: 0, y: 0 },
     { drawing: text, x: symbol.width + SPACING.xs, y: symbol.baseline - text.baseline },
@@ -33,11 +28,11 @@ function drawParameter({ symbolId, value }: Slider): Drawing {
 
 function drawParameterGrid(sliders: readonly Slider[], maxWidth: number): Drawing {
   const cells = sliders.map(drawParameter);
-  const columnWidth = Math.max(0, ...cells.map((cell) => cell.width)) + SPACING.sm;
+  const columnWidth = Math.max(0, ...cells.map((cell) => cell.width)) + SPACING.xs;
   const rows = chunk(cells, Math.floor(maxWidth / columnWidth));
   return stackDrawings(
     rows.map((rowCells) => arrangeInColumns(rowCells, columnWidth)),
-    0,
+    SPACING.xs,
   );
 }
 
@@ -59,7 +54,7 @@ function drawOverlayEntry({ workspaceId, row, sliders }: ReportExpression): Draw
   const maxWidth = REPORT_WIDTH - TRACE_KEY_WIDTH;
   const key = drawTraceKey(workspaceId);
   const expression = drawWrappedExpression(row, OVERLAID_EXPRESSION_FONT_SIZE, maxWidth);
-  const definition = stackDrawings([expression, drawParameterGrid(sliders, maxWidth)], SPACING.xs);
+  const definition = stackDrawings([expression, drawParameterGrid(sliders, maxWidth)], SPACING.sm);
   return combineDrawings([
     { drawing: key, x: 0, y: Math.max(0, (expression.height - key.height) / 2) },
     { drawing: definition, x: TRACE_KEY_WIDTH, y: 0 },
@@ -68,7 +63,7 @@ function drawOverlayEntry({ workspaceId, row, sliders }: ReportExpression): Draw
 
 /** Draws each expression above its parameter values. Several get the keys of their traces. */
 export function drawLegend(expressions: readonly ReportExpression[]): Drawing {
-  if (expressions.length > 1) return stackDrawings(expressions.map(drawOverlayEntry), SPACING.md);
+  if (expressions.length > 1) return stackDrawings(expressions.map(drawOverlayEntry), SPACING.lg);
 
   const [{ row, sliders }] = expressions;
   const expression = drawWrappedExpression(row, SINGLE_EXPRESSION_FONT_SIZE, REPORT_WIDTH);

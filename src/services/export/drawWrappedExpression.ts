@@ -2,12 +2,12 @@ import { stackDrawings } from './composeDrawings';
 import type { Drawing } from '../drawing/shapes';
 import { matchBrackets } from '../editor/brackets';
 import type { EditorNode, Row } from '../editor/nodes';
+import { isOperandEnd } from '../editor/operands';
 import { drawExpression } from '../typesetting/drawExpression';
-import { isOperandEnd } from '../typesetting/spacing';
 
 /** Points. An expression shrinks to this size before it is broken into lines. */
 const WRAPPED_FONT_SIZE = 14;
-const LINE_GAP = 6;
+const LINE_GAP = 10;
 /** Points. The space after an operator, which a term measured alone lacks. */
 const TERM_GAP = 3;
 

@@ -7,7 +7,8 @@ import { parseRow } from '../expression/parseRow';
 import { dependsOnAngleUnit } from '../expression/treeQueries';
 import { formatComplex } from '../formatting/formatComplex';
 import { formatSecondLine } from '../formatting/formatSecondLine';
-import { formatParameter } from '../formatting/formatSymbol';
+import { formatSymbolId } from '../formatting/formatSymbol';
+import { formatWithPrefix } from '../formatting/siPrefix';
 import type { Complex } from '../math/complex';
 import type { PlotFigure } from '../plot/plotFigure';
 import type { Readout } from '../plot/plotView';
@@ -28,6 +29,9 @@ export interface Report {
   readonly notes: readonly string[];
   readonly clipboardText: string;
 }
+
+/** Shows a typed value in full, so that a reader can reproduce the result, but no binary residue. */
+const PARAMETER_SIGNIFICANT_DIGITS = 12;
 
 const ANGLE_UNIT_NOTES: Record<AngleUnit, string> = {
   rad: 'Angles in the expression are in radians.',
@@ -52,19 +56,26 @@ function findMarginNote({ readouts, traces }: PlotFigure): string | null {
     : 'Margins assume unity negative feedback.';
 }
 
-function formatPlotText({
-  traces: [{ row, sliders }],
-  readouts,
-  stabilityText,
-}: PlotFigure): string {
-  return compact([
+export function formatParameterValue(value: number): string {
+  return formatWithPrefix(value, PARAMETER_SIGNIFICANT_DIGITS);
+}
+
+function formatReadout({ label, value, detail }: Readout): string {
+  return detail ? `${label}: ${value} (${detail})` : `${label}: ${value}`;
+}
+
+function formatPlotText({ traces, readouts, stabilityText }: PlotFigure): string {
+  const [{ row, sliders }] = traces;
+  const parameters = sliders.map(
+    ({ symbolId, value }) => `${formatSymbolId(symbolId)} = ${formatParameterValue(value)}`,
+  );
+  const lines = [
     formatExpressionText(row),
-    sliders.map(({ symbolId, value }) => formatParameter(symbolId, value)).join(', '),
-    ...readouts.map(({ label, value, detail }) =>
-      compact([`${label}:`, value, detail && `(${detail})`]).join(' '),
-    ),
+    parameters.join(', '),
+    ...readouts.map(formatReadout),
     stabilityText,
-  ]).join('\n');
+  ];
+  return compact(lines).join('\n');
 }
 
 export function createCalculationReport(
