@@ -89,7 +89,7 @@ export const HistoryRow = memo(function HistoryRow({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: SPACING.xs },
   caption: { flex: 1 },
   resultLine: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { Icon } from '@/components/ui/Icon';
@@ -25,6 +25,17 @@ const SPRING_OPTIONS = { mass: 1, stiffness: 2500 };
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
+/** Transparent at rest, or its colour would fringe the anti-aliased edges of the row above it. */
+function DeleteBackground({ progress }: { readonly progress: SharedValue<number> }): ReactNode {
+  const styles = useStyles();
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
+  return (
+    <Animated.View style={[styles.deleteBackground, opacityStyle]}>
+      <Icon name="trash-can-outline" color="surface" />
+    </Animated.View>
+  );
+}
+
 /** A pressable row that a swipe to the left, or a screen reader's Delete action, deletes. */
 export function DeletableRow({
   label,
@@ -40,11 +51,7 @@ export function DeletableRow({
       animationOptions={SPRING_OPTIONS}
       onSwipeableOpen={onDelete}
       childrenContainerStyle={styles.row}
-      renderRightActions={() => (
-        <View style={styles.deleteBackground}>
-          <Icon name="trash-can-outline" color="surface" />
-        </View>
-      )}
+      renderRightActions={(progress) => <DeleteBackground progress={progress} />}
     >
       <TouchTarget
         aria-label={label}

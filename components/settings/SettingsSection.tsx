@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SPACING } from '@/src/services/theme/tokens';
 
 interface SettingsSectionProps {
   readonly title: string;
@@ -12,7 +14,9 @@ export function SettingsSection({ title, children }: SettingsSectionProps): Reac
   return (
     <>
       <SectionHeader title={title} />
-      <Card>{children}</Card>
+      <Card style={styles.card}>{children}</Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACING.xs } });

@@ -1,0 +1,63 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { openApp } from './support/openApp';
+import { tapKeys } from './support/tapKeys';
+import { getCenter, swipeBy } from './support/touch';
+
+const WIDE_EXPRESSION = `${'123+'.repeat(240)}4`;
+const TALL_EXPRESSION = `${'1+1/('.repeat(30)}2${')'.repeat(30)}`;
+
+const getEditor = (page: Page) => page.getByLabel('Expression', { exact: true });
+const getCursor = (page: Page) => page.getByTestId('editor-cursor');
+
+test('a tap into a denominator edits it', async ({ page }) => {
+  await openApp(page);
+  await tapKeys(page, '1 a/b 2');
+  const positionAfterTwo = await getCenter(getCursor(page));
+  await tapKeys(page, '0 → + 3');
+
+  await page.touchscreen.tap(positionAfterTwo.x + 3, positionAfterTwo.y + 3);
+  await tapKeys(page, '5');
+
+  await expect(getEditor(page)).toHaveAttribute(
+    'aria-valuetext',
+    'fraction 1 over 250, end fraction plus 3',
+  );
+});
+
+test('a long expression keeps its cursor in view', async ({ page }) => {
+  await openApp(page, { expressions: [WIDE_EXPRESSION] });
+  await tapKeys(page, '+ 5 6 7 8 9');
+  await expect(getCursor(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('a tall expression keeps its cursor in view', async ({ page }) => {
+  await openApp(page, { expressions: [TALL_EXPRESSION], device: '360x640' });
+  await tapKeys(page, '+ 1 a/b 1 a/b 1 a/b 1 a/b 1 a/b 2');
+  await expect(getCursor(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe scrolls without moving the cursor, and the next key scrolls back', async ({
+  page,
+}) => {
+  await openApp(page, { expressions: [WIDE_EXPRESSION] });
+  await swipeBy(page, await getCenter(getEditor(page)), { x: 150 });
+  await expect(getCursor(page)).not.toBeInViewport();
+
+  await tapKeys(page, '5');
+
+  await expect(getCursor(page)).toBeInViewport({ ratio: 1 });
+  await expect(getEditor(page)).toHaveAttribute('aria-valuetext', /plus 45$/);
+});
+
+test('a tap in a scrolled expression puts the cursor under the finger', async ({ page }) => {
+  await openApp(page, { expressions: [WIDE_EXPRESSION] });
+  await expect(getCursor(page)).toBeInViewport();
+  const { x, y } = await getCenter(getEditor(page));
+
+  await page.touchscreen.tap(x, y);
+
+  await expect
+    .poll(async () => Math.abs((await getCenter(getCursor(page))).x - x))
+    .toBeLessThan(10);
+});

@@ -1,0 +1,96 @@
+import { expect, test, type Locator, type Page } from '@playwright/test';
+
+import { DEVICES, openApp } from './support/openApp';
+import { getCenter, swipeBy } from './support/touch';
+import { buildHistory } from '../support/historyFixtures';
+
+const STORED_VALUE = { name: 'A', re: 5, im: 0, createdAt: '2027-03-10T09:00:00.000Z' };
+
+function locateHistoryRow(page: Page, index: number) {
+  return page.getByRole('button', { name: new RegExp(`^${index} gives`) });
+}
+
+async function getBottom(locator: Locator) {
+  const { y, height } = (await locator.boundingBox())!;
+  return y + height;
+}
+
+test.describe('a history row', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { expressions: ['6*7'], data: { history: buildHistory(30) } });
+    await page.getByRole('button', { name: 'History' }).tap();
+  });
+
+  test('is deleted, and not loaded, by a swipe to the left', async ({ page }) => {
+    await swipeBy(page, await getCenter(locateHistoryRow(page, 1)), { x: -150 });
+
+    await expect(page.getByRole('alert')).toHaveText('Calculation deleted');
+    await expect(locateHistoryRow(page, 1)).toHaveCount(0);
+    await page.getByRole('button', { name: 'Back', exact: true }).tap();
+    await expect(page.getByLabel('Result', { exact: true })).toContainText('42');
+  });
+
+  test('is visible again after Undo', async ({ page }) => {
+    const center = await getCenter(locateHistoryRow(page, 1));
+    await swipeBy(page, center, { x: -150 });
+
+    await page.getByRole('button', { name: 'Undo' }).tap();
+
+    await expect.poll(() => getCenter(locateHistoryRow(page, 1))).toEqual(center);
+  });
+
+  test('springs back after a short swipe', async ({ page }) => {
+    const center = await getCenter(locateHistoryRow(page, 1));
+
+    await swipeBy(page, center, { x: -50 });
+
+    await expect.poll(() => getCenter(locateHistoryRow(page, 1))).toEqual(center);
+  });
+
+  test('scrolls with the list in a vertical swipe', async ({ page }) => {
+    await swipeBy(page, await getCenter(locateHistoryRow(page, 5)), { x: -20, y: -300 });
+
+    await expect(locateHistoryRow(page, 0)).not.toBeInViewport();
+    await expect(locateHistoryRow(page, 5)).toHaveCount(1);
+  });
+});
+
+test('a swipe to the left deletes a stored value', async ({ page }) => {
+  await openApp(page, { path: '/memory', data: { memory: [STORED_VALUE] } });
+
+  await swipeBy(page, await getCenter(page.getByRole('button', { name: 'A = 5' })), { x: -150 });
+
+  await expect(page.getByText('No stored values')).toBeVisible();
+});
+
+test('a focused setting stays in view when a keyboard reduces the viewport', async ({ page }) => {
+  await openApp(page, { path: '/settings' });
+  const field = page.getByRole('textbox', { name: 'Samples' });
+  await field.tap();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(field).toBeInViewport({ ratio: 1 });
+});
+
+for (const [device, { height, insets }] of Object.entries(DEVICES)) {
+  const safeBottom = height - (insets.bottom ?? 0);
+
+  test(`the Store button is above the home bar at ${device}`, async ({ page }) => {
+    await openApp(page, { device, path: '/memory' });
+
+    expect(await getBottom(page.getByRole('button', { name: 'Store' }))).toBeLessThan(safeBottom);
+  });
+
+  test(`the last constant scrolls above the home bar at ${device}`, async ({ page }) => {
+    await openApp(page, { device, path: '/constants' });
+    const lastRow = page.getByRole('button', { name: /^Electron volt/ });
+    await page.getByText('Speed of light in vacuum').hover();
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 2000);
+      await expect(lastRow).toBeInViewport({ timeout: 200 });
+      expect(await getBottom(lastRow)).toBeLessThanOrEqual(safeBottom);
+    }).toPass();
+  });
+}

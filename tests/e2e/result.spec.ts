@@ -1,0 +1,79 @@
+import { expect, type Locator, type Page, test } from '@playwright/test';
+
+import { openApp } from './support/openApp';
+import { getCenter, startTouch, swipeBy } from './support/touch';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+function getResult(page: Page) {
+  return page.getByLabel('Result', { exact: true });
+}
+
+/** Holds a finger on `target` until `outcome` is visible. */
+async function longPress(target: Locator, outcome: Locator) {
+  const touch = await startTouch(target.page(), await getCenter(target));
+  await outcome.waitFor();
+  await touch.endTouch();
+}
+
+/** Returns how far, in points, the content of `locator` reaches past its box on any side. */
+function measureOverflow(locator: Locator) {
+  return locator.evaluate((element) => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    const content = range.getBoundingClientRect();
+    const box = element.getBoundingClientRect();
+    return Math.max(
+      box.left - content.left,
+      content.right - box.right,
+      box.top - content.top,
+      content.bottom - box.bottom,
+    );
+  });
+}
+
+test('check 9: a 40 pt swipe to the right turns 1.2345e6 into 123.45e4', async ({ page }) => {
+  await openApp(page, { expressions: ['1.2345e6'] });
+
+  await swipeBy(page, await getCenter(getResult(page)), { x: 40 });
+
+  await expect(getResult(page)).toHaveText('123.45e4');
+});
+
+test('a tap on the result changes its notation', async ({ page }) => {
+  await openApp(page, { expressions: ['47000'] });
+
+  await getResult(page).tap();
+
+  await expect(getResult(page)).toHaveText('4.7e4');
+});
+
+test('a result copied by a long press pastes into another workspace', async ({ page }) => {
+  await openApp(page, { expressions: ['(1+j)^3', '5+'] });
+  const pasteButton = page.getByRole('button', { name: 'Paste' });
+
+  await longPress(getResult(page), page.getByText('Result copied'));
+  await page.getByRole('tab', { name: /Workspace 2/ }).tap();
+  await longPress(page.getByLabel('Expression', { exact: true }), pasteButton);
+  await pasteButton.tap();
+
+  await expect(getResult(page)).toHaveText('3 + 2j');
+});
+
+for (const expression of ['-pi', '-pi*1e-300', '-pi-e*j', '-(pi+e*j)*1e-300']) {
+  test(`15 digits of ${expression} fit on a 360 pt screen`, async ({ page }) => {
+    await openApp(page, {
+      expressions: [expression],
+      settings: { sigDigits: 15 },
+      device: '360x640',
+    });
+
+    expect(await measureOverflow(getResult(page))).toBeLessThanOrEqual(0);
+  });
+}
+
+test('the longest second line fits', async ({ page }) => {
+  await openApp(page, { expressions: ['(pi-e*1e-9j)*1e-290'], settings: { sigDigits: 15 } });
+
+  expect(await measureOverflow(page.getByLabel('Other form'))).toBeLessThanOrEqual(0);
+});

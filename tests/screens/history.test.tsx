@@ -1,0 +1,171 @@
+import { screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
+
+import { buildHistory, buildHistoryEntry } from '../support/historyFixtures';
+import { deleteRow } from '../support/listActions';
+import { pressKeys } from '../support/pressKeys';
+import { pressButton, readStoredData, renderApp, restartApp } from '../support/renderApp';
+
+function renderHistoryScreen(history: unknown[], options = {}) {
+  return renderApp({ initialUrl: '/history', data: { history }, ...options });
+}
+
+/** Returns each row's label up to its workspace and time, such as "2 plus 3 gives 5". */
+function listRowLabels() {
+  return screen
+    .queryAllByHintText('Loads the calculation')
+    .map((row) => row.props.accessibilityLabel.split(', Workspace')[0]);
+}
+
+describe('the list', () => {
+  it('shows the empty state, without "Clear all"', async () => {
+    await renderHistoryScreen([]);
+
+    expect(screen.getByText('No calculations yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Clear all' })).toBeNull();
+  });
+
+  it('puts the newest calculation first', async () => {
+    await renderApp();
+    await pressKeys('1 = 2 =');
+
+    await pressButton('History');
+
+    expect(listRowLabels()).toEqual(['2 gives 2', '1 gives 1']);
+  });
+
+  it('skips an identical consecutive calculation', async () => {
+    await renderApp();
+    await pressKeys('7 = = 7 =');
+
+    await pressButton('History');
+
+    expect(listRowLabels()).toEqual(['7 gives 7']);
+  });
+
+  it('shows an opened plot with its parameters', async () => {
+    await renderApp({ expressions: ['K/s'], sliders: { K: { value: 3 } } });
+    await pressButton('Open plot');
+    await pressButton('Back');
+
+    await pressButton('History');
+
+    expect(screen.getByText('Bode plot')).toBeOnTheScreen();
+    expect(screen.getByText('K = 3')).toBeOnTheScreen();
+  });
+
+  it('groups the entries by day', async () => {
+    const createdAt = subDays(new Date(), 1).toISOString();
+
+    await renderHistoryScreen([buildHistoryEntry('1'), buildHistoryEntry('2', { createdAt })]);
+
+    const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+    expect(headings).toEqual(['History', 'Today', 'Yesterday']);
+  });
+
+  it('mounts no more rows for 500 entries than fill the screen', async () => {
+    await renderHistoryScreen(buildHistory(500));
+
+    expect(listRowLabels()[0]).toBe('0 gives 0');
+    expect(listRowLabels().length).toBeLessThan(15);
+  });
+});
+
+describe('a tapped entry', () => {
+  const slider = { symbolId: 'R', value: 4700, min: 1000, max: 9000 };
+  const entry = buildHistoryEntry('2*R', { workspaceId: 3, sliders: [slider], resultText: '9400' });
+
+  it('loads into the active workspace with its sliders', async () => {
+    const services = await renderHistoryScreen([entry]);
+
+    await pressButton(/gives 9400/);
+
+    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '9400' });
+    expect((await readStoredData(services, 'workspace:1')).sliders).toEqual([slider]);
+  });
+
+  it('is undone in one step, sliders included', async () => {
+    await renderHistoryScreen([entry], { expressions: ['R+1'], sliders: { R: { value: 5 } } });
+    await pressButton(/gives 9400/);
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '6' });
+  });
+
+  it('offers its angle unit when the current one differs', async () => {
+    await renderHistoryScreen([
+      buildHistoryEntry('sin(30)', { resultText: '0.5', angleUnit: 'deg' }),
+    ]);
+    await pressButton(/gives 0.5/);
+
+    await pressButton('Use degrees');
+
+    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '0.5' });
+  });
+});
+
+describe('deletion', () => {
+  beforeEach(() => renderHistoryScreen(buildHistory(3)));
+
+  it('removes one entry by the Delete action', async () => {
+    await deleteRow(/^1 gives/);
+
+    expect(listRowLabels()).toEqual(['0 gives 0', '2 gives 2']);
+  });
+
+  it('restores the entry at its index by Undo in the toast', async () => {
+    await deleteRow(/^1 gives/);
+
+    await pressButton('Undo');
+
+    expect(listRowLabels()).toEqual(['0 gives 0', '1 gives 1', '2 gives 2']);
+  });
+
+  it('removes all entries when "Clear all" is confirmed', async () => {
+    await pressButton('Clear all');
+    await pressButton('Clear history');
+
+    expect(screen.getByText('No calculations yet')).toBeOnTheScreen();
+  });
+
+  it('keeps all entries when "Clear all" is cancelled', async () => {
+    await pressButton('Clear all');
+    await pressButton('Cancel');
+
+    expect(listRowLabels()).toHaveLength(3);
+  });
+});
+
+describe('the stored history', () => {
+  it('survives a restart', async () => {
+    const services = await renderApp({ expressions: ['2+a'], sliders: { a: { value: 3 } } });
+    await pressKeys('=');
+
+    await restartApp(services, '/history');
+
+    expect(listRowLabels()).toEqual(['2 plus a gives 5, a = 3']);
+  });
+
+  it('drops the oldest of 500 entries for a new calculation', async () => {
+    const history = buildHistory(500);
+    const services = await renderApp({ data: { history } });
+
+    await pressKeys('6 × 7 =');
+
+    const [newEntry, ...olderEntries] = await readStoredData(services, 'history');
+    expect(newEntry.resultText).toBe('42');
+    expect(olderEntries).toEqual(history.slice(0, 499));
+  });
+
+  it('keeps the other 499 entries when one of 500 is damaged', async () => {
+    const history = buildHistory(500);
+    const damagedEntry = { ...history[250], row: [{ type: 'fraction', slots: [] }] };
+    const services = await renderApp({ data: { history: history.with(250, damagedEntry) } });
+
+    await pressKeys('6 × 7 =');
+
+    const olderEntries = (await readStoredData(services, 'history')).slice(1);
+    expect(olderEntries).toEqual(history.toSpliced(250, 1));
+  });
+});

@@ -1,0 +1,228 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { GRAPHITE_LIGHT } from '@/src/services/theme/palettes';
+import { pressKeys } from '@/tests/support/pressKeys';
+import { advanceTime, readStoredData, renderApp } from '@/tests/support/renderApp';
+import {
+  fireGesture,
+  getResultText,
+  querySecondLineText,
+  swipeResult,
+} from '@/tests/support/resultActions';
+
+const DOUBLE_INTEGRAL = 'integral(integral(x*y,y,0,x),x,0,2)';
+
+async function fireAccessibilityAction(label: string) {
+  const result = screen.getByLabelText('Result');
+  const { name } = result.props.accessibilityActions.find((action) => action.label === label);
+  await fireEvent(result, 'accessibilityAction', { nativeEvent: { actionName: name } });
+}
+
+describe('the result line', () => {
+  it('shows the number of significant digits in the settings', async () => {
+    await renderApp({ expressions: ['pi'], settings: { sigDigits: 5 } });
+
+    expect(screen.getByText('3.1416')).toBeVisible();
+  });
+
+  it('shows a complex value in polar form on its second line', async () => {
+    await renderApp();
+
+    await pressKeys('1 0 ∠ 3 0 a/b 3 + 4 j');
+
+    expect(querySecondLineText()).toBe('2 ∠ −23.13010235°');
+  });
+
+  it('has no second line on a short screen', async () => {
+    await renderApp({ expressions: ['1/3'], windowSize: { width: 360, height: 640 } });
+
+    expect(getResultText()).toBe('0.3333333333');
+    expect(querySecondLineText()).toBeUndefined();
+  });
+
+  it('is quiet while the expression is unfinished', async () => {
+    await renderApp({ expressions: ['1+'] });
+
+    expect(screen.queryByLabelText('Result')).toBeNull();
+    expect(screen.queryByText(/Enter a value/)).toBeNull();
+  });
+
+  it('says what is missing after "="', async () => {
+    await renderApp({ expressions: ['1+'] });
+
+    await pressKeys('=');
+
+    expect(screen.getByText('Enter a value after +')).toBeVisible();
+  });
+
+  it('shows invalid input as an error at once', async () => {
+    await renderApp();
+
+    await pressKeys('1 . 2 . 3');
+
+    expect(screen.getByText(/only one decimal point/)).toBeVisible();
+  });
+
+  it('turns to the accent colour when it is final', async () => {
+    await renderApp({ expressions: ['6*7'] });
+    expect(screen.getByText('42')).toHaveStyle({ color: GRAPHITE_LIGHT.text });
+
+    await pressKeys('=');
+
+    expect(screen.getByText('42')).toHaveStyle({ color: GRAPHITE_LIGHT.accent });
+  });
+
+  it('announces a final result to a screen reader', async () => {
+    await renderApp({ expressions: ['6*9'] });
+
+    await pressKeys('=');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Equals 54');
+  });
+
+  it('asks for "=" when the expression is costly', async () => {
+    await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+
+    expect(screen.getByText('Press = to calculate')).toBeVisible();
+  });
+
+  it('shows that it is working before a costly result', async () => {
+    await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+
+    await pressKeys('=');
+    expect(screen.getByText('Calculating…')).toBeVisible();
+
+    await advanceTime(100);
+    expect(getResultText()).toBe('2');
+  });
+});
+
+describe('a tap', () => {
+  it('cycles through scientific, engineering and automatic notation', async () => {
+    await renderApp({ expressions: ['47000'] });
+    const texts = [];
+
+    for (let tapIndex = 0; tapIndex < 3; tapIndex += 1) {
+      await fireGesture('result-tap');
+      texts.push(getResultText());
+    }
+
+    expect(texts).toEqual(['4.7e4', '47e3', '47000']);
+  });
+});
+
+describe('a long press', () => {
+  it('copies the result and confirms it', async () => {
+    const { clipboard } = await renderApp({ expressions: ['(1+j)^3'] });
+
+    await fireGesture('result-long-press');
+
+    expect(clipboard.text).toBe('-2 + 2j');
+    expect(screen.getByRole('alert')).toHaveTextContent('Result copied');
+  });
+
+  it('reports a clipboard failure', async () => {
+    const { clipboard } = await renderApp({ expressions: ['1+1'] });
+    jest.spyOn(clipboard, 'setText').mockRejectedValue(new Error('clipboard unavailable'));
+
+    await fireGesture('result-long-press');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t copy to the clipboard');
+  });
+});
+
+describe('a swipe', () => {
+  it.each([
+    [[19], '1234500'],
+    [[20], '12.345e5'],
+    [[39.7], '123.45e4'],
+    [[-40], '0.012345e8'],
+    [[60, 20], '12.345e5'],
+    [[20, 0], '1.2345e6'],
+    [[2000], '1234500000000e−6'],
+  ])('through %j pt shows 1.2345e6 as %s', async (distances, expected) => {
+    await renderApp({ expressions: ['1.2345e6'] });
+
+    await swipeResult(...distances);
+
+    expect(getResultText()).toBe(expected);
+  });
+
+  it('continues from the previous swipe', async () => {
+    await renderApp({ expressions: ['1.2345e6'] });
+
+    await swipeResult(40);
+    await swipeResult(20);
+
+    expect(getResultText()).toBe('1234.5e3');
+  });
+
+  it('ticks once for each step', async () => {
+    const { haptics } = await renderApp({ expressions: ['1.2345e6'] });
+
+    await swipeResult(18, 22, 30, 41, 45);
+
+    expect(haptics.tickCount).toBe(2);
+  });
+
+  it('stops ticking at the limit', async () => {
+    const { haptics } = await renderApp({ expressions: ['1.2345e6'] });
+
+    await swipeResult(1000, 2000);
+
+    expect(haptics.tickCount).toBe(1);
+  });
+
+  it.each([
+    ['1-1', '0'],
+    ['1/0', '∞'],
+  ])('does nothing to %s', async (expression, expected) => {
+    const { haptics } = await renderApp({ expressions: [expression] });
+
+    await swipeResult(40);
+
+    expect(getResultText()).toBe(expected);
+    expect(haptics.tickCount).toBe(0);
+  });
+
+  it('is reset by a new value', async () => {
+    await renderApp({ expressions: ['1.2345e6'] });
+    await swipeResult(40);
+
+    await pressKeys('x²');
+
+    expect(getResultText()).toBe('1.52399025e12');
+  });
+
+  it('leaves the value for Ans unchanged', async () => {
+    const services = await renderApp({ expressions: ['1.2345e6'] });
+    await swipeResult(40);
+
+    await pressKeys('=');
+
+    expect((await readStoredData(services, 'workspace:1')).ans).toEqual({ re: 1234500, im: 0 });
+  });
+});
+
+describe('a screen reader', () => {
+  it.each([
+    ['Change notation', '4.7e4'],
+    ['Move decimal point right', '47e3'],
+    ['Move decimal point left', '0.47e5'],
+  ])('has the action "%s"', async (label, expected) => {
+    await renderApp({ expressions: ['47000'] });
+
+    await fireAccessibilityAction(label);
+
+    expect(getResultText()).toBe(expected);
+  });
+
+  it('has the action "Copy"', async () => {
+    const { clipboard } = await renderApp({ expressions: ['47000'] });
+
+    await fireAccessibilityAction('Copy');
+
+    expect(clipboard.text).toBe('47000');
+  });
+});

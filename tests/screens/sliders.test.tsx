@@ -1,0 +1,149 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { pressAndroidBack } from '../support/pressAndroidBack';
+import { pressKeys } from '../support/pressKeys';
+import {
+  pressButton,
+  readStoredData,
+  renderApp,
+  restartApp,
+  waitForWrites,
+} from '../support/renderApp';
+import { enterSliderField, startSliderDrag } from '../support/sliderActions';
+
+function expectResult(text: string | RegExp) {
+  expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text });
+}
+
+async function pressPadKeys(labels: string) {
+  for (const name of labels.split(' ')) {
+    await fireEvent.press(within(screen.getByTestId('modal-card')).getByRole('button', { name }));
+  }
+}
+
+describe('the slider row', () => {
+  it('appears with the value 1 as soon as a parameter is typed', async () => {
+    await renderApp();
+    await pressKeys('2 a +');
+    expect(screen.getByRole('adjustable', { name: 'a' })).toHaveAccessibilityValue({ text: '1' });
+  });
+
+  it('is removed with its symbol', async () => {
+    await renderApp({ expressions: ['2a'] });
+    await pressKeys('⌫');
+    expect(screen.queryByRole('adjustable', { name: 'a' })).toBeNull();
+  });
+
+  it('returns with its value on undo', async () => {
+    await renderApp({ expressions: ['2a'] });
+    await enterSliderField('Value of a', '7');
+    await pressKeys('⌫');
+    await pressButton('Undo');
+    expectResult('14');
+  });
+
+  it('shows the parameter whose chip is tapped', async () => {
+    await renderApp({ expressions: ['R*C'] });
+    await pressButton('C = 1');
+    expect(screen.getByRole('adjustable', { name: 'C' })).toBeOnTheScreen();
+  });
+
+  it('moves by a screen reader adjustment', async () => {
+    await renderApp({ expressions: ['2a'] });
+    await fireEvent(screen.getByRole('adjustable', { name: 'a' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+    expectResult('3');
+  });
+});
+
+describe('a drag', () => {
+  it('updates the result before it ends', async () => {
+    await renderApp({ expressions: ['2a'] });
+    const drag = await startSliderDrag('a');
+    await drag.moveTo(0.5);
+    expectResult('10');
+  });
+
+  it('writes nothing before it ends', async () => {
+    const { storage } = await renderApp({ expressions: ['2a'] });
+    const setItem = jest.spyOn(storage, 'setItem');
+    const drag = await startSliderDrag('a');
+    await drag.moveTo(0.5);
+    await waitForWrites();
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  it('is stored on release', async () => {
+    const services = await renderApp({ expressions: ['2a'] });
+    const drag = await startSliderDrag('a');
+    await drag.moveTo(0.5);
+    await drag.endDrag();
+    await restartApp(services);
+    expectResult('10');
+  });
+});
+
+describe('the number pad', () => {
+  it('gives 338.63 for 1/(2πRC) with R = 4.7k and C = 100n', async () => {
+    await renderApp();
+    await pressKeys('1 a/b 2 π R C');
+    await pressButton('Value of R');
+    await pressPadKeys('4 . 7 k Next 1 0 0 n Done');
+    expectResult('338.6275385');
+  });
+
+  it('types a negative number with an exponent', async () => {
+    await renderApp({ expressions: ['a'] });
+    await pressButton('Value of a');
+    await pressPadKeys('− 2 9 Backspace EXP − 2 Done');
+    expectResult('−0.02');
+  });
+
+  it('keeps the value when nothing is typed', async () => {
+    await renderApp({ expressions: ['a'], sliders: { a: { value: 4 } } });
+    await pressButton('Value of a');
+    await pressPadKeys('Done');
+    expectResult('4');
+  });
+
+  it('opens from the selected chip on a short screen', async () => {
+    await renderApp({ expressions: ['R*C'], windowSize: { width: 360, height: 640 } });
+    await pressButton('R = 1');
+    await pressPadKeys('8 Done');
+    expectResult('8');
+  });
+
+  it('names the rule that min >= max violates', async () => {
+    await renderApp({ expressions: ['a'] });
+    await enterSliderField('Minimum of a', '10');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'The minimum must be less than the maximum',
+    );
+  });
+
+  it.each([
+    ['Minimum of a', '10'],
+    ['Value of a', '1.2.3'],
+  ])('changes nothing when %s is rejected as %s', async (fieldLabel, text) => {
+    const services = await renderApp({ expressions: ['a'] });
+    await enterSliderField(fieldLabel, text);
+    const { sliders } = await readStoredData(services, 'workspace:1');
+    expect(sliders).toEqual([{ symbolId: 'a', value: 1, min: 0, max: 10 }]);
+  });
+});
+
+describe('the drawer', () => {
+  it('lists twelve parameters', async () => {
+    await renderApp({ expressions: ['a+b+c+d+g+h+k+m+n+p+q+r'] });
+    await pressButton('All sliders');
+    expect(screen.getByRole('adjustable', { name: 'r' })).toBeOnTheScreen();
+  });
+
+  it("is closed by Android's back button", async () => {
+    await renderApp({ expressions: ['a+b'] });
+    await pressButton('All sliders');
+    await pressAndroidBack();
+    expect(screen.queryByRole('heading', { name: 'Sliders' })).toBeNull();
+  });
+});
