@@ -1,3 +1,4 @@
+import { findBreakpoints } from './breakpoints';
 import {
   type Binding,
   type CompileContext,
@@ -18,6 +19,8 @@ interface CompiledSlots {
   readonly body: CompiledNode;
   /** The lower and upper limit of an integral, or the point of a derivative. */
   readonly operands: readonly CompiledNode[];
+  /** The terms of the body whose zeros are its breakpoints. */
+  readonly linearTerms: readonly CompiledNode[];
 }
 
 /** The work of the integrator or differentiator per sample, in node evaluations. */
@@ -54,6 +57,10 @@ function compileIntegral(
   const { tolerance, panelCounts } = PROFILE_LIMITS[options.profile];
   const nestingLevel = bindings.length + listNodes(node.body).filter(isCalculusNode).length;
   const panelCount = panelCounts[Math.min(nestingLevel, panelCounts.length - 1)];
+  const linearTerms = slots.linearTerms.map(({ evaluate }) => (x: number) => {
+    slots.binding.value = { re: x, im: 0 };
+    return evaluate();
+  });
 
   return () => {
     const limits = [slots.operands[0].evaluate(), slots.operands[1].evaluate()];
@@ -62,8 +69,9 @@ function compileIntegral(
       const message = 'The limits of an integral must be real';
       return recordFailure(state, { reason: 'complexArgument', message, path });
     }
+    const integralOptions = { tolerance, panelCount, breakpoints: findBreakpoints(linearTerms) };
     return (
-      computeIntegral(integrand, limits[0].re, limits[1].re, { tolerance, panelCount }) ??
+      computeIntegral(integrand, limits[0].re, limits[1].re, integralOptions) ??
       recordFailure(state, { reason: 'noConvergence', message: 'Integral did not converge', path })
     );
   };

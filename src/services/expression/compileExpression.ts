@@ -1,3 +1,4 @@
+import { findBreakpoints, listLinearTerms } from './breakpoints';
 import { compileCalculus } from './compileCalculus';
 import { compileCall } from './compileCall';
 import type {
@@ -23,6 +24,7 @@ import {
   UNDEFINED,
   ZERO,
 } from '../math/complex';
+import { snapToInteger } from '../math/residue';
 
 export interface CompiledExpression {
   /** `x` is t, or ω in rad/s with s = jω and f = ω/2π. A failure gives NaN parts. */
@@ -39,14 +41,18 @@ function compileConstant(value: Complex, hasSteps = false): CompiledNode {
   return { evaluate: () => value, constant: value, variableDepth: Infinity, hasSteps };
 }
 
-/** Folds the node into a constant if it reads no variable. */
+/**
+ * Folds the node into a constant if it reads no variable. Residue beside an integer is removed,
+ * because it would move the argument of ln or acos off the zero or branch point at 1.
+ */
 function createCompiledNode(
   evaluate: Evaluator,
   variableDepth: number,
   hasSteps = false,
 ): CompiledNode {
-  if (variableDepth === Infinity) return compileConstant(evaluate(), hasSteps);
-  return { evaluate, constant: null, variableDepth, hasSteps };
+  if (variableDepth < Infinity) return { evaluate, constant: null, variableDepth, hasSteps };
+  const { re, im } = evaluate();
+  return compileConstant({ re: snapToInteger(re), im: snapToInteger(im) }, hasSteps);
 }
 
 function compileVariable(name: PlotVariable, state: EvaluationState): Evaluator {
@@ -105,8 +111,12 @@ function compileBindingNode(
           compileNode(node.upper, context, isInExponent),
         ]
       : [compileNode(node.point, context, isInExponent)];
+  const linearTerms = listLinearTerms(
+    node.body,
+    (leaf) => leaf.type === 'boundVariable' && leaf.symbolId === node.symbolId,
+  ).map((term) => compileNode(term, bodyContext, isInExponent));
 
-  const evaluate = compileCalculus(node, { binding, body, operands }, context);
+  const evaluate = compileCalculus(node, { binding, body, operands, linearTerms }, context);
   const variableDepth = getVariableDepth([body, ...operands]);
   const readsOuterVariable = variableDepth <= context.bindings.length;
   return createCompiledNode(evaluate, readsOuterVariable ? variableDepth : Infinity);
@@ -168,4 +178,10 @@ export function compileExpression(
     return state.failure === null ? value : UNDEFINED;
   }
   return { evaluate, getFailure };
+}
+
+/** Returns the values of the plot variable at which `tree` may have a step, a pole or a pulse. */
+export function listPlotBreakpoints(tree: SyntaxNode, options: EvaluationOptions): number[] {
+  const terms = listLinearTerms(tree, ({ type }) => type === 'variable');
+  return findBreakpoints(terms.map((term) => compileExpression(term, options).evaluate));
 }

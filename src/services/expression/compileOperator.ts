@@ -4,7 +4,13 @@ import type { BinaryOperator } from './syntaxTree';
 import { combineInParallel, createPhasor } from '../math/circuitOperators';
 import { type Complex, divideComplex, isZeroComplex, multiplyComplex, ZERO } from '../math/complex';
 import { computeIntegerPower, computePower } from '../math/powers';
-import { addReals, addWithoutResidue, snapToAxis, subtractWithoutResidue } from '../math/residue';
+import {
+  addReals,
+  addWithoutResidue,
+  snapCancelledSum,
+  snapToAxis,
+  subtractWithoutResidue,
+} from '../math/residue';
 
 type Operation = (left: Complex, right: Complex, angleUnit: AngleUnit) => Complex;
 
@@ -88,7 +94,9 @@ export function compileOperator(
     compileWithCoefficient(operator, evaluateRight, isCommutative ? findCoefficient(left) : null) ??
     (() => operation(evaluateLeft(), evaluateRight(), angleUnit));
 
-  // The residue of a product shows in a result, but is far below a pixel or a tolerance.
-  const isSum = operator === 'add' || operator === 'subtract';
-  return isConstant && !isSum ? () => snapToAxis(evaluate(), evaluateLeft()) : evaluate;
+  // The remaining residue shows in a result, but is far below a pixel or a tolerance.
+  if (!isConstant) return evaluate;
+  const removeResidue =
+    operator === 'add' || operator === 'subtract' ? snapCancelledSum : snapToAxis;
+  return () => removeResidue(evaluate(), evaluateLeft());
 }

@@ -11,8 +11,8 @@ import {
   type NodePath,
   type Row,
   SLOT_NAMES,
+  type SlotName,
   type Structure,
-  type StructureType,
   type SymbolToken,
 } from '../editor/nodes';
 import { getSymbolId, PLOT_VARIABLES } from '../editor/symbols';
@@ -22,8 +22,6 @@ export type ParseResult =
   | { readonly status: 'parsed'; readonly tree: SyntaxNode }
   | { readonly status: 'empty' }
   | { readonly status: 'incomplete' | 'error'; readonly error: ExpressionError };
-
-type SlotName = (typeof SLOT_NAMES)[StructureType][number];
 
 /** The symbol ids that the enclosing integrals and derivatives bind. */
 type BoundIds = readonly string[];
@@ -88,18 +86,23 @@ function parseStructure(structure: Structure, path: NodePath, boundIds: BoundIds
   function parseSlot(name: SlotName, slotBoundIds = boundIds): SyntaxNode {
     const slotIndex = slotNames.indexOf(name);
     if (slots[slotIndex].length === 0) {
-      throw new ParseFailure('incomplete', `Enter ${SLOT_DESCRIPTIONS[name]}`, path);
+      throw new ParseFailure('incomplete', `Enter ${SLOT_DESCRIPTIONS[name]}`, [
+        ...path,
+        slotIndex,
+        0,
+      ]);
     }
     return parseNodes(slots[slotIndex], [...path, slotIndex], slotBoundIds);
   }
 
   function parseBinding(): { symbolId: string; body: SyntaxNode } {
     const symbolId = findBoundSymbolId(structure);
-    const slotIndex = slotNames.indexOf('variable');
     if (symbolId) return { symbolId, body: parseSlot('body', [...boundIds, symbolId]) };
+    const slotIndex = slotNames.indexOf('variable');
+    const variablePath = [...path, slotIndex, 0];
     throw slots[slotIndex].length === 0
-      ? new ParseFailure('incomplete', `Enter ${SLOT_DESCRIPTIONS.variable}`, path)
-      : new ParseFailure('error', 'The variable must be a single letter', [...path, slotIndex, 0]);
+      ? new ParseFailure('incomplete', `Enter ${SLOT_DESCRIPTIONS.variable}`, variablePath)
+      : new ParseFailure('error', 'The variable must be a single letter', variablePath);
   }
 
   switch (type) {

@@ -21,5 +21,5 @@ const RESULT_ACCURACY = { tolerance: 1e-10, panelCounts: [512, 64, 32] };
 export const PROFILE_LIMITS: Readonly<Record<EvaluationProfile, ProfileLimits>> = {
   live: { ...RESULT_ACCURACY, budget: 3e5 },
   final: { ...RESULT_ACCURACY, budget: 6e7 },
-  plot: { tolerance: 1e-5, panelCounts: [32], budget: 6e5 },
+  plot: { tolerance: 1e-5, panelCounts: [32], budget: 3e6 },
 };

@@ -17,14 +17,17 @@ function roundToPowerOfTen(x: number, exponent: number): number {
   return Number.isSafeInteger(multiple) ? Number(`${multiple}e${exponent}`) : x;
 }
 
-function snapPart(x: number, error: number): number {
+/** Returns the short decimal, such as 0 or 6, that lies within `error` of `x`, or else `x`. */
+export function snapRealToShortDecimal(x: number, error: number): number {
   const decimal = roundToPowerOfTen(x, Math.ceil(Math.log10(error)) + SPARE_DIGIT_COUNT);
   return Math.abs(decimal - x) <= error ? decimal : x;
 }
 
-/** Replaces each part with the short decimal, such as 0 or 6, that lies within its error. */
 export function snapToShortDecimal({ value, error }: Estimate): Complex {
-  return { re: snapPart(value.re, error), im: snapPart(value.im, error) };
+  return {
+    re: snapRealToShortDecimal(value.re, error),
+    im: snapRealToShortDecimal(value.im, error),
+  };
 }
 
 /** Drops the decimal digits that are smaller than the error. */

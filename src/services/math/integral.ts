@@ -1,51 +1,28 @@
+import sumBy from 'lodash/sumBy';
+
 import {
   addComplex,
   type Complex,
   type ComplexFunction,
-  getMagnitude,
   negateComplex,
-  scaleComplex,
   UNDEFINED,
   ZERO,
 } from './complex';
 import { type Estimate, snapToShortDecimal } from './estimate';
-import { findMissedPeak, findSingularity } from './integralPeaks';
-import { computeTail } from './integralTail';
-import { bisectPanels, createUniformPanels, type Panel, sumPanels } from './simpsonPanels';
-import { createSubstitution, type Substitution } from './tanhSinh';
+import { refineSegment } from './integralRefinement';
+import { createSegments, listSplitPoints, type Segment } from './integralSegments';
 
 interface IntegralOptions {
   /** Relative to ∫|f|. */
   readonly tolerance: number;
   /** The number of Simpson panels before any refinement. */
   readonly panelCount: number;
+  /** Points at which f may have a step, a corner, a pole or a narrow peak. */
+  readonly breakpoints: readonly number[];
 }
 
-type Refinement =
-  | (Estimate & { readonly status: 'converged'; readonly magnitude: number })
-  /** f is singular or sharply peaked at `point`, which must become a limit. */
-  | { readonly status: 'singular'; readonly point: number }
-  | { readonly status: 'overflow' };
-
+/** An integral that needs more evaluations of f than this does not converge. */
 const MAX_EVALUATION_COUNT = 1e5;
-
-/** The share of the tolerance that the error of one panel may take. */
-const PANEL_TOLERANCE_SHARE = 0.05;
-
-/**
- * On equal panels the errors of a smooth integrand cancel almost exactly. A net error below this
- * share of the tolerance is too small to be a coincidence.
- */
-const NET_TOLERANCE_SHARE = 1e-3;
-
-/** Panels stay equal while more than this fraction of them needs refinement. */
-const UNIFORM_REFINEMENT_FRACTION = 0.2;
-
-/** The number of bisections spent on looking for a pulse when every sample is zero. */
-const ZERO_SEARCH_DEPTH = 2;
-
-/** The worst panel is searched for a singularity after every this many bisections. */
-const PEAK_SEARCH_PERIOD = 8;
 
 /** The smallest absolute tolerance. Subnormal samples have too few digits for a relative one. */
 const MIN_ABSOLUTE_TOLERANCE = 1e-310;
@@ -56,116 +33,54 @@ const TAIL_ERROR_FACTOR = 10;
 /** The rounding error of a sum of panels, relative to ∫|f|. */
 const SUMMATION_ERROR = 16 * Number.EPSILON;
 
-function getMaxError(tolerance: number, magnitude: number): number {
-  return Math.max(tolerance * magnitude, MIN_ABSOLUTE_TOLERANCE);
-}
+/** `totalMagnitude` estimates ∫|f| over the whole range, of which `segment` may be a tiny part. */
+function integrateSegment(
+  segment: Segment,
+  tolerance: number,
+  totalMagnitude: number,
+): Estimate | null {
+  const { f, lower, upper, tails, panels } = segment;
+  // One ulp of x as a fraction of the segment. It limits the accuracy on a very narrow segment,
+  // and it is the error that a rounded limit such as 100π causes.
+  const resolution = Number.EPSILON * (Math.max(-lower, upper) / (upper - lower));
+  const minError = Math.max(tolerance * totalMagnitude, MIN_ABSOLUTE_TOLERANCE);
+  const getMaxError = (magnitude: number): number =>
+    Math.max(tolerance * magnitude, resolution * magnitude, minError);
 
-/** Adaptive Simpson, breadth first, so that the tolerance follows the best estimate of ∫|f|. */
-function refinePanels(
-  f: ComplexFunction,
-  substitution: Substitution,
-  { tolerance, panelCount }: IntegralOptions,
-): Refinement {
-  const { integrand, uMin, uMax } = substitution;
-  let panels = createUniformPanels(integrand, uMin, uMax, panelCount);
-  let isUniform = true;
-
-  for (let depth = 0; ; depth++) {
-    const singularPoint = substitution.getSingularPoint();
-    if (singularPoint !== null) return { status: 'singular', point: singularPoint };
-    const { value, magnitude, netError, worstPanel } = sumPanels(panels);
-    if (!Number.isFinite(magnitude)) return { status: 'overflow' };
-
-    const maxError = getMaxError(tolerance, magnitude);
-    const maxPanelError = PANEL_TOLERANCE_SHARE * maxError;
-    if (depth === 0) {
-      const point = findMissedPeak(f, substitution, panels, maxPanelError);
-      if (point !== null) return { status: 'singular', point };
+  const interior = refineSegment(segment, getMaxError);
+  switch (interior.status) {
+    case 'overflow':
+      return null;
+    case 'singular': {
+      if (interior.point <= lower || interior.point >= upper) return null;
+      const sides = createSegments(f, [lower, interior.point, upper], panels.length);
+      return sides && integrateSegments(sides, tolerance, totalMagnitude);
     }
-    if (magnitude > 0 || depth >= ZERO_SEARCH_DEPTH) {
-      if (isUniform && netError <= NET_TOLERANCE_SHARE * maxError) {
-        return { status: 'converged', value, magnitude, error: netError };
-      }
-      if (worstPanel.error <= maxPanelError) {
-        return { status: 'converged', value, magnitude, error: maxError };
-      }
+    case 'converged': {
+      if (tails.error > TAIL_ERROR_FACTOR * getMaxError(interior.magnitude)) return null;
+      const roundingError =
+        (SUMMATION_ERROR + Math.min(resolution, tolerance)) * interior.magnitude;
+      return {
+        value: addComplex(interior.value, tails.value),
+        error: interior.error + tails.error + roundingError,
+      };
     }
-    if (depth > 0 && depth % PEAK_SEARCH_PERIOD === 0) {
-      const point = findSingularity(f, substitution, worstPanel);
-      if (point !== null) return { status: 'singular', point };
-    }
-
-    isUniform &&=
-      panels.filter(({ error }) => error >= maxPanelError).length >
-      UNIFORM_REFINEMENT_FRACTION * panels.length;
-    panels = bisectPanels(integrand, panels, isUniform ? 0 : maxPanelError);
   }
 }
 
-function integrateFiniteInterval(
-  f: ComplexFunction,
-  lower: number,
-  upper: number,
-  options: IntegralOptions,
+function integrateSegments(
+  segments: readonly Segment[],
+  tolerance: number,
+  minMagnitude = 0,
 ): Estimate | null {
-  const lowerTail = computeTail(f, lower, upper);
-  const upperTail = lowerTail && computeTail(f, upper, lower);
-  if (!lowerTail || !upperTail) return null;
-
-  const substitution = createSubstitution(f, lower, upper, lowerTail.width, upperTail.width);
-  const interior = refinePanels(f, substitution, options);
-  if (interior.status === 'overflow') return null;
-  if (interior.status === 'singular')
-    return integrateBothSides(f, lower, interior.point, upper, options);
-
-  const tailError = lowerTail.error + upperTail.error;
-  const tailMagnitude = getMagnitude(lowerTail.value) + getMagnitude(upperTail.value);
-  const magnitude = interior.magnitude + tailMagnitude;
-  if (tailError > TAIL_ERROR_FACTOR * getMaxError(options.tolerance, magnitude)) return null;
-
-  // A limit such as 100π is itself rounded, which moves the integral by about f·ulp(limit).
-  const limitError = Number.EPSILON * (Math.max(-lower, upper) / (upper - lower));
-  return {
-    value: addComplex(interior.value, addComplex(lowerTail.value, upperTail.value)),
-    error:
-      interior.error +
-      tailError +
-      (SUMMATION_ERROR + Math.min(limitError, options.tolerance)) * magnitude,
-  };
-}
-
-function integrateBothSides(
-  f: ComplexFunction,
-  lower: number,
-  point: number,
-  upper: number,
-  options: IntegralOptions,
-): Estimate | null {
-  if (point <= lower || point >= upper) return null;
-  const left = integrateInterval(f, lower, point, options);
-  const right = left && integrateInterval(f, point, upper, options);
-  return (
-    left && right && { value: addComplex(left.value, right.value), error: left.error + right.error }
-  );
-}
-
-/** Requires lower < upper. */
-function integrateInterval(
-  f: ComplexFunction,
-  lower: number,
-  upper: number,
-  options: IntegralOptions,
-): Estimate | null {
-  // Peaks, steps and poles lie at 0 more often than anywhere else, and samples crowd at a limit.
-  if (lower < 0 && upper > 0) return integrateBothSides(f, lower, 0, upper, options);
-  if (lower === -Infinity) return integrateInterval((x) => f(-x), -upper, Infinity, options);
-  if (upper < Infinity) return integrateFiniteInterval(f, lower, upper, options);
-  if (lower < 1) return integrateBothSides(f, lower, 1, upper, options);
-
-  // x = 1/v maps [lower, ∞) to (0, 1/lower].
-  const inverted: ComplexFunction = (v) =>
-    v === 0 ? UNDEFINED : scaleComplex(f(1 / v), 1 / v / v);
-  return integrateFiniteInterval(inverted, 0, 1 / lower, options);
+  const totalMagnitude = Math.max(sumBy(segments, 'magnitude'), minMagnitude);
+  let total: Estimate = { value: ZERO, error: 0 };
+  for (const segment of segments) {
+    const part = integrateSegment(segment, tolerance, totalMagnitude);
+    if (!part) return null;
+    total = { value: addComplex(total.value, part.value), error: total.error + part.error };
+  }
+  return total;
 }
 
 /**
@@ -176,19 +91,16 @@ export function computeIntegral(
   f: ComplexFunction,
   lower: number,
   upper: number,
-  options: IntegralOptions,
+  { tolerance, panelCount, breakpoints }: IntegralOptions,
 ): Complex | null {
   if (lower === upper) return ZERO;
   let evaluationCount = 0;
   const limited: ComplexFunction = (x) =>
     ++evaluationCount > MAX_EVALUATION_COUNT ? UNDEFINED : f(x);
 
-  const estimate = integrateInterval(
-    limited,
-    Math.min(lower, upper),
-    Math.max(lower, upper),
-    options,
-  );
+  const points = listSplitPoints(Math.min(lower, upper), Math.max(lower, upper), breakpoints);
+  const segments = createSegments(limited, points, panelCount);
+  const estimate = segments && integrateSegments(segments, tolerance);
   if (!estimate) return null;
   const value = snapToShortDecimal(estimate);
   return lower < upper ? value : negateComplex(value);

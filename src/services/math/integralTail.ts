@@ -110,9 +110,10 @@ function findSingularTail(
 ): Tail | null {
   let previous: Tail | null = null;
   let isPreviousReliable = false;
+  let area = 0;
   let maxArea = 0;
   for (const samples of windows) {
-    const area = Math.max(...samples.map((sample) => getMagnitude(sample.area)));
+    area = Math.max(...samples.map((sample) => getMagnitude(sample.area)));
     if (!Number.isFinite(area)) return maxArea > 0 ? previous : null;
     maxArea = Math.max(maxArea, area);
 
@@ -125,7 +126,8 @@ function findSingularTail(
     const hasGoodFit = tail !== null && tail.error < FIT_TOLERANCE * getMagnitude(tail.value);
     isPreviousReliable = hasGoodFit && (!isUnbounded || isGrowing(samples));
   }
-  return previous;
+  // Beside a simple pole the area is constant, and only rounding makes a fit seem to converge.
+  return isPreviousReliable || area <= maxArea / 2 ? previous : null;
 }
 
 /** Returns a tail one ulp wide or, at 0, narrow enough for f to have levelled off within it. */

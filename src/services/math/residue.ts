@@ -1,4 +1,5 @@
 import { type Complex, createComplex, isFiniteComplex } from './complex';
+import { snapRealToShortDecimal } from './estimate';
 
 /** The relative size of rounding residue: a few ulps, which a short chain of operations leaves. */
 const RESIDUE_RATIO = 4 * Number.EPSILON;
@@ -29,10 +30,20 @@ export function subtractWithoutResidue(a: Complex, b: Complex): Complex {
   return { re: addReals(a.re, -b.re), im: addReals(a.im, -b.im) };
 }
 
+function snapCancelledPart(sum: number, operand: number): number {
+  const hasLostDigits = Math.abs(sum) < Math.abs(operand) / 2 && !Number.isInteger(sum);
+  return hasLostDigits ? snapRealToShortDecimal(sum, Number.EPSILON * Math.abs(operand)) : sum;
+}
+
+/** Removes the rounding error of `operand` that cancellation exposes, so 100.1 - 100 is 0.1. */
+export function snapCancelledSum(sum: Complex, operand: Complex): Complex {
+  return { re: snapCancelledPart(sum.re, operand.re), im: snapCancelledPart(sum.im, operand.im) };
+}
+
 /** Returns the nearest integer if `x` differs from it only by residue, and otherwise `x`. */
 export function snapToInteger(x: number): number {
   const integer = Math.round(x);
-  return Math.abs(x) < MAX_SNAPPED_INTEGER && addReals(x, -integer) === 0 ? integer : x;
+  return isResidue(x - integer, x) && Math.abs(x) < MAX_SNAPPED_INTEGER ? integer : x;
 }
 
 /** Returns the tangent of the angle between `z` and the nearest axis. */

@@ -14,8 +14,10 @@ interface Envelope {
 interface Column extends TimeBounds {
   /** The highest sample so far. */
   best: Sample | null;
-  /** True if the grid has a sharp local maximum in or right beside the column. */
-  hasSharpPeak: boolean;
+  /** The number of sharp local maxima of the grid in the column. */
+  sharpPeakCount: number;
+  /** True if a sharp local maximum is in or right beside the column. */
+  needsSearch: boolean;
   /** The radius of the flat top of the latest peak found, or Infinity before a search. */
   peakRadius: number;
   poleTime: number | null;
@@ -28,10 +30,10 @@ const FULL_RADIUS = 0.5772;
 const HALF_PERIOD_RADII = 32;
 
 /** In columns. A peak with a flat top this narrow can recur in every column. */
-const FAST_PEAK_RADIUS = 1 / 64;
+const FAST_PEAK_RADIUS = 1 / 128;
 
 /** The number of columns on each side that a column is compared with. */
-const NEIGHBOR_COUNT = 4;
+const NEIGHBOR_COUNT = 8;
 
 /** A dip in the envelope that survives this many searches is real. */
 const MAX_RETRY_COUNT = 8;
@@ -45,7 +47,8 @@ function createColumns(search: PeakSearch, samples: readonly Sample[]): Column[]
     startTime: tMin + index * columnWidth,
     endTime: Math.min(tMin + (index + 1) * columnWidth, tMax),
     best: null,
-    hasSharpPeak: false,
+    sharpPeakCount: 0,
+    needsSearch: false,
     peakRadius: Infinity,
     poleTime: null,
   }));
@@ -65,20 +68,19 @@ function recordSample(search: PeakSearch, column: Column, sample: Sample): void 
   column.best = selectHigher(search, column.best, sample);
 }
 
-/** Returns the time of each local maximum that is a bend, and those of its two neighbors. */
-function listSharpPeakTimes({ scale, sign }: PeakSearch, samples: readonly Sample[]): number[] {
+/** Returns the index of each local maximum that is a bend. */
+function listSharpPeakIndexes({ scale, sign }: PeakSearch, samples: readonly Sample[]): number[] {
   const { part } = scale;
-  const times: number[] = [];
+  const indexes: number[] = [];
   for (let index = 1; index < samples.length - 1; index++) {
     const previous = samples[index - 1];
     const sample = samples[index];
     const next = samples[index + 1];
     const isBelowNeighbor =
       sign * (previous[part] - sample[part]) > 0 || sign * (next[part] - sample[part]) > 0;
-    if (!isBelowNeighbor && isBend(scale, previous, sample, next))
-      times.push(previous.t, sample.t, next.t);
+    if (!isBelowNeighbor && isBend(scale, previous, sample, next)) indexes.push(index);
   }
-  return times;
+  return indexes;
 }
 
 /** `nearbyPeakRadius` gives the scale of the waveform, which saves the halvings down to it. */
@@ -102,11 +104,13 @@ function* searchColumn(
   }
 }
 
-/** Returns the highest of `columns` that has a peak far narrower than itself. */
+/** Returns the highest of `columns` that has several peaks, or one far narrower than itself. */
 function findHighestFastColumn(search: PeakSearch, columns: readonly Column[]): Column | undefined {
   const maxRadius = FAST_PEAK_RADIUS * search.source.columnWidth;
   return maxBy(
-    columns.filter(({ peakRadius }) => peakRadius < maxRadius),
+    columns.filter(
+      ({ peakRadius, sharpPeakCount }) => peakRadius < maxRadius || sharpPeakCount > 1,
+    ),
     (column) => getColumnHeight(search, column),
   );
 }
@@ -171,14 +175,19 @@ function* retryDips(search: PeakSearch, columns: readonly Column[]): Task<boolea
 }
 
 function* searchSharpPeaks(search: PeakSearch, samples: readonly Sample[]): Task<Column[]> {
-  const peakTimes = listSharpPeakTimes(search, samples);
-  if (peakTimes.length === 0) return [];
+  const peakIndexes = listSharpPeakIndexes(search, samples);
+  if (peakIndexes.length === 0) return [];
   const columns = createColumns(search, samples);
-  for (const t of peakTimes) findColumn(search, columns, t).hasSharpPeak = true;
+  for (const index of peakIndexes) {
+    findColumn(search, columns, samples[index].t).sharpPeakCount++;
+    for (const { t } of samples.slice(index - 1, index + 2)) {
+      findColumn(search, columns, t).needsSearch = true;
+    }
+  }
 
   let nearbyPeakRadius = Infinity;
   for (const column of columns) {
-    if (column.hasSharpPeak && search.source.hasBudget())
+    if (column.needsSearch && search.source.hasBudget())
       yield* searchColumn(search, column, column.best, nearbyPeakRadius);
     nearbyPeakRadius = column.peakRadius;
   }

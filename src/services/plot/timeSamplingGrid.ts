@@ -5,6 +5,12 @@ import type { Task } from '../scheduling/task';
 /** In columns. Refinement stops at intervals this narrow, where a step is vertical. */
 const MIN_INTERVAL = 1 / 5;
 
+/**
+ * In samples. A bend that remains at the finest spacing may belong to a fast waveform whose other
+ * samples line up by chance, so the grid is refined this far around it.
+ */
+const UNRESOLVED_BEND_REACH = 64;
+
 /** In columns. The distance from a 0/0 at which its limit is sampled, clear of cancellation. */
 const REMOVABLE_POINT_OFFSET = 1 / 32;
 
@@ -39,6 +45,12 @@ function* listOriginTimes(source: SampleSource): Task<number[]> {
   return Array.from({ length }, (_, index) => columnWidth / 2 ** (length - index));
 }
 
+/** Returns the breakpoints in range and the midpoints between them, which hit every pulse. */
+function listBreakpointTimes({ tMin, tMax, breakpoints = [] }: SampleSource): number[] {
+  const midpoints = breakpoints.slice(1).map((t, index) => (breakpoints[index] + t) / 2);
+  return [...breakpoints, ...midpoints].filter((t) => t > tMin && t < tMax);
+}
+
 /** Samples the linear grid, and random times between, which no periodic function can match. */
 export function* sampleBaseGrid(source: SampleSource): Task<Sample[]> {
   const { tMin, tMax, sampleCount, columnCount } = source;
@@ -48,7 +60,7 @@ export function* sampleBaseGrid(source: SampleSource): Task<Sample[]> {
   }
   gridTimes.push(tMax);
 
-  const probeTimes = yield* listOriginTimes(source);
+  const probeTimes = [...(yield* listOriginTimes(source)), ...listBreakpointTimes(source)];
   const probeCount = Math.ceil(Math.min(columnCount, sampleCount) / 2);
   for (let index = 0; index < probeCount; index++) {
     probeTimes.push(tMin + ((tMax - tMin) * (index + source.getRandom())) / probeCount);
@@ -59,7 +71,15 @@ export function* sampleBaseGrid(source: SampleSource): Task<Sample[]> {
   );
 }
 
-/** Returns a time near the middle of each wide interval that ends at a bend. */
+function listBendIndexes(samples: readonly Sample[], scale: PartScale): number[] {
+  const indexes: number[] = [];
+  for (let index = 1; index < samples.length - 1; index++) {
+    if (isBend(scale, samples[index - 1], samples[index], samples[index + 1])) indexes.push(index);
+  }
+  return indexes;
+}
+
+/** Returns a time near the middle of each wide interval that is within reach of a bend. */
 function listRefinementTimes(
   source: SampleSource,
   samples: readonly Sample[],
@@ -67,15 +87,17 @@ function listRefinementTimes(
 ): number[] {
   const minInterval = MIN_INTERVAL * source.columnWidth;
   const times: number[] = [];
-  let startsAtBend = false;
-  for (let index = 1; index < samples.length; index++) {
-    const start = samples[index - 1];
-    const end = samples[index];
-    const endsAtBend = index + 1 < samples.length && isBend(scale, start, end, samples[index + 1]);
-    if ((startsAtBend || endsAtBend) && end.t - start.t > minInterval) {
-      times.push(start.t + (end.t - start.t) * (0.4 + 0.2 * source.getRandom()));
+  let index = 0;
+  for (const bendIndex of listBendIndexes(samples, scale)) {
+    const isUnresolved = samples[bendIndex + 1].t - samples[bendIndex - 1].t <= 2 * minInterval;
+    const reach = isUnresolved && !source.isCostly ? UNRESOLVED_BEND_REACH : 1;
+    const endIndex = Math.min(bendIndex + reach, samples.length - 1);
+    for (index = Math.max(index, bendIndex - reach); index < endIndex; index++) {
+      const interval = samples[index + 1].t - samples[index].t;
+      if (interval > minInterval) {
+        times.push(samples[index].t + interval * (0.4 + 0.2 * source.getRandom()));
+      }
     }
-    startsAtBend = endsAtBend;
   }
   return times;
 }

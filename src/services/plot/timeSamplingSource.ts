@@ -9,6 +9,8 @@ export interface TimeSamplingOptions {
   readonly columnCount: number;
   /** True if each sample evaluates an integral or a derivative. */
   readonly isCostly: boolean;
+  /** Ascending times at which the function may have a step, a pole or a pulse. */
+  readonly breakpoints?: readonly number[];
 }
 
 export type Part = 're' | 'im';

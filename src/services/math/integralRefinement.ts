@@ -1,0 +1,72 @@
+import type { Estimate } from './estimate';
+import { findMissedPeak, findSingularity } from './integralPeaks';
+import type { Segment } from './integralSegments';
+import { bisectPanels, sumPanels } from './simpsonPanels';
+
+type Refinement =
+  | (Estimate & { readonly status: 'converged'; readonly magnitude: number })
+  /** f is singular or sharply peaked at `point`, where the segment must be split. */
+  | { readonly status: 'singular'; readonly point: number }
+  | { readonly status: 'overflow' };
+
+/** The share of the tolerance that the error of one panel may take. */
+const PANEL_TOLERANCE_SHARE = 0.05;
+
+/**
+ * On equal panels the errors of a smooth integrand cancel almost exactly. A net error below this
+ * share of the tolerance is too small to be a coincidence.
+ */
+const NET_TOLERANCE_SHARE = 1e-3;
+
+/** Panels stay equal while more than this fraction of them needs refinement. */
+const UNIFORM_REFINEMENT_FRACTION = 0.2;
+
+/** The number of bisections spent on looking for a pulse when every sample is zero. */
+const ZERO_SEARCH_DEPTH = 2;
+
+/** The worst panel is searched for a singularity after every this many bisections. */
+const PEAK_SEARCH_PERIOD = 8;
+
+/**
+ * Adaptive Simpson on the panels of `segment`. It runs breadth first, so that `getMaxError` always
+ * receives the best estimate of ∫|f|.
+ */
+export function refineSegment(
+  segment: Segment,
+  getMaxError: (magnitude: number) => number,
+): Refinement {
+  const { f, substitution } = segment;
+  let { panels } = segment;
+  let isUniform = true;
+
+  for (let depth = 0; ; depth++) {
+    const singularPoint = substitution.getSingularPoint();
+    if (singularPoint !== null) return { status: 'singular', point: singularPoint };
+    const { value, magnitude, netError, worstPanel } = sumPanels(panels);
+    if (!Number.isFinite(magnitude)) return { status: 'overflow' };
+
+    const maxError = getMaxError(magnitude);
+    const maxPanelError = PANEL_TOLERANCE_SHARE * maxError;
+    if (depth === 0) {
+      const point = findMissedPeak(f, substitution, panels, maxPanelError);
+      if (point !== null) return { status: 'singular', point };
+    }
+    if (magnitude > 0 || depth >= ZERO_SEARCH_DEPTH) {
+      if (isUniform && netError <= NET_TOLERANCE_SHARE * maxError) {
+        return { status: 'converged', value, magnitude, error: netError };
+      }
+      if (worstPanel.error <= maxPanelError) {
+        return { status: 'converged', value, magnitude, error: maxError };
+      }
+    }
+    if (depth > 0 && depth % PEAK_SEARCH_PERIOD === 0) {
+      const point = findSingularity(f, substitution, worstPanel);
+      if (point !== null) return { status: 'singular', point };
+    }
+
+    isUniform &&=
+      panels.filter(({ error }) => error >= maxPanelError).length >
+      UNIFORM_REFINEMENT_FRACTION * panels.length;
+    panels = bisectPanels(substitution.integrand, panels, isUniform ? 0 : maxPanelError);
+  }
+}
