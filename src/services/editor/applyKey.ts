@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
-import { insertClosingBracket, insertOpeningBracket } from './bracketInsertion';
+import { insertDegreeSign, removeSuppliedDegreeSign } from './angles';
+import { insertClosingBracket, insertFunction, insertOpeningBracket } from './bracketInsertion';
 import { createRecord } from './createRecord';
 import { insertAtCursor } from './cursor';
 import { deleteBackward } from './deletion';
@@ -8,10 +9,10 @@ import { leaveName } from './implicitMoves';
 import { FUNCTION_KEYS, type KeyId, LETTERS, PREFIX_KEYS } from './keys';
 import { moveHorizontally, moveVertically } from './movement';
 import { DIGITS, type EditorState, EMPTY_EDITOR_STATE, OPERATORS } from './nodes';
-import { enterExponent, insertFraction, insertPower, insertTemplate } from './structureInsertion';
+import { enterExponent, insertPower } from './powerInsertion';
+import { insertFraction, insertTemplate } from './structureInsertion';
 import { toggleSubscript } from './subscripts';
 import {
-  insertDegreeSign,
   insertDigit,
   insertExponentMarker,
   insertImpliedNumber,
@@ -25,10 +26,7 @@ type Command = (state: EditorState) => EditorState;
 /** The keys that insert something that cannot be part of a name. */
 const SYNTAX_COMMANDS = {
   ...createRecord(OPERATORS, (operator) => (state: EditorState) => insertOperator(state, operator)),
-  ...mapValues(
-    FUNCTION_KEYS,
-    (name) => (state: EditorState) => insertOpeningBracket(state, { type: 'function', name }),
-  ),
+  ...mapValues(FUNCTION_KEYS, (name) => (state: EditorState) => insertFunction(state, name)),
   ...mapValues(
     PREFIX_KEYS,
     (value) => (state: EditorState) => insertAtCursor(state, [{ type: 'prefix', value }]),
@@ -46,7 +44,7 @@ const SYNTAX_COMMANDS = {
   'a/b': insertFraction,
   '√': (state) => insertTemplate(state, 'sqrt'),
   'ⁿ√': (state) => insertTemplate(state, 'root'),
-  atan2: (state) => insertTemplate(state, 'atan2'),
+  atan2: (state) => insertTemplate(removeSuppliedDegreeSign(state), 'atan2'),
   log_b: (state) => insertTemplate(state, 'logBase'),
   '∫': (state) => insertTemplate(state, 'integral'),
   'd/dx': (state) => insertTemplate(state, 'derivative'),

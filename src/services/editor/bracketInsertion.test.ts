@@ -30,7 +30,11 @@ it.each([
 it.each([
   ['√ 9 ) + 7', 'sqrt[9]+7|'],
   ['ⁿ√ 3 → 8 )', 'root[3,8]|'],
-])(') with no open bracket ends a root: %s gives %s', (keys, expected) => {
+  ['ⁿ√ 3 ) 8', 'root[3,8|]'],
+  ['2 xʸ 3 ) × 2', '2^[3]×2|'],
+  ['log_b 2 ) 8', 'logBase[2,8|]'],
+  ['√ 4 ∠ 6 0 ) + 1', 'sqrt[4∠60°]+1|'],
+])(') with no open bracket ends a root or a script: %s gives %s', (keys, expected) => {
   expect(serializeTypedKeys(keys)).toBe(expected);
 });
 

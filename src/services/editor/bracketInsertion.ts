@@ -1,3 +1,4 @@
+import { isAtAngleEnd, leaveAngle, removeSuppliedDegreeSign } from './angles';
 import { hasUnclosedBracket } from './brackets';
 import {
   findEnclosingSlot,
@@ -8,11 +9,11 @@ import {
   offsetCursor,
   splitAtCursor,
 } from './cursor';
-import { isAtAngleEnd, leaveAngle } from './implicitMoves';
 import { leaveSlot } from './movement';
 import type { EditorState, SlotName, StructureType, Token } from './nodes';
 import { getRowAtPath } from './paths';
 import { CLOSE_BRACKET } from './tokens';
+import type { FunctionName } from '../expression/functionTable';
 
 /** The slots that a structure draws inside brackets of its own. */
 const BRACKETED_SLOTS: Partial<Record<StructureType, readonly SlotName[]>> = {
@@ -21,9 +22,25 @@ const BRACKETED_SLOTS: Partial<Record<StructureType, readonly SlotName[]>> = {
   derivative: ['body'],
 };
 
+/** A one-line calculator opens a bracket for these slots, so `√ 9 )` and `2 xʸ 3 )` end them. */
+const SLOTS_ENDED_BY_BRACKET: readonly (SlotName | undefined)[] = [
+  'radicand',
+  'exponent',
+  'degree',
+  'base',
+];
+
+/** These return an angle in the current angle unit. */
+const ANGLE_FUNCTIONS: readonly FunctionName[] = ['asin', 'acos', 'atan', 'arg'];
+
 /** In a phasor's angle the partner is inserted too: an implied one would enclose the °. */
 export function insertOpeningBracket(state: EditorState, token: Token): EditorState {
   return insertAtCursor(state, [token], isAtAngleEnd(state) ? [CLOSE_BRACKET] : []);
+}
+
+export function insertFunction(state: EditorState, name: FunctionName): EditorState {
+  const targetState = ANGLE_FUNCTIONS.includes(name) ? removeSuppliedDegreeSign(state) : state;
+  return insertOpeningBracket(targetState, { type: 'function', name });
 }
 
 /** Tells whether the next node already is the closing bracket that the key would insert. */
@@ -55,15 +72,12 @@ function closeNearestBracket(state: EditorState): EditorState | null {
     : closeNearestBracket(moveAfterStructure(state));
 }
 
-/** On a one-line calculator √ opens a bracket, so `√ 9 )` ends the root. */
 function insertUnmatchedBracket(state: EditorState): EditorState {
-  const isAtRadicandEnd =
-    findEnclosingSlot(state)?.slotName === 'radicand' && getNextNode(state) === undefined;
-  return isAtRadicandEnd
-    ? moveAfterStructure(state)
-    : insertAtCursor(leaveAngle(state), [CLOSE_BRACKET]);
+  const endsSlot =
+    SLOTS_ENDED_BY_BRACKET.includes(findEnclosingSlot(state)?.slotName) && !getNextNode(state);
+  return endsSlot ? leaveSlot(state, 'right') : insertAtCursor(state, [CLOSE_BRACKET]);
 }
 
 export function insertClosingBracket(state: EditorState): EditorState {
-  return closeNearestBracket(state) ?? insertUnmatchedBracket(state);
+  return closeNearestBracket(state) ?? insertUnmatchedBracket(leaveAngle(state));
 }

@@ -16,15 +16,15 @@ export function isOpeningBracket(node: EditorNode | undefined): boolean {
 export function matchBrackets(row: Row): BracketPair[] {
   const pairs: BracketPair[] = [];
   const openIndices: number[] = [];
-  row.forEach((node, index) => {
-    if (isOpeningBracket(node)) {
-      openIndices.push(index);
-    } else if (node.type === 'closeBracket') {
+  for (let index = 0; index < row.length; index++) {
+    if (row[index].type === 'closeBracket') {
       pairs.push({ openIndex: openIndices.pop() ?? null, closeIndex: index });
+    } else if (isOpeningBracket(row[index])) {
+      openIndices.push(index);
     }
-  });
-  for (const openIndex of openIndices.reverse()) {
-    pairs.push({ openIndex, closeIndex: null });
+  }
+  for (let index = openIndices.length - 1; index >= 0; index--) {
+    pairs.push({ openIndex: openIndices[index], closeIndex: null });
   }
   return pairs;
 }

@@ -1,3 +1,4 @@
+import { isAtCompleteAngleEnd } from './angles';
 import { isOpeningBracket } from './brackets';
 import {
   type EnclosingSlot,
@@ -7,6 +8,7 @@ import {
   insertAtCursor,
   joinAtCursor,
   moveAfterStructure,
+  offsetCursor,
   replacePreviousNode,
   splitAtCursor,
 } from './cursor';
@@ -77,13 +79,17 @@ function selectMethodAtSlotStart({
 
 function selectDeletionMethod(state: EditorState): DeletionMethod {
   const previous = getPreviousNode(state);
-  if (previous) {
-    return isEmptyPair(previous, getNextNode(state))
-      ? { type: 'removePair' }
-      : selectMethodAfterNode(previous);
+  if (!previous) {
+    const slot = findEnclosingSlot(state);
+    return slot ? selectMethodAtSlotStart(slot) : { type: 'moveLeft' };
   }
-  const slot = findEnclosingSlot(state);
-  return slot ? selectMethodAtSlotStart(slot) : { type: 'moveLeft' };
+  // A filled angle is entered like a structure. Without its °, a corrected angle would be radians.
+  if (isAtCompleteAngleEnd(offsetCursor(state, -1))) {
+    return { type: 'moveLeft' };
+  }
+  return isEmptyPair(previous, getNextNode(state))
+    ? { type: 'removePair' }
+    : selectMethodAfterNode(previous);
 }
 
 export function deleteBackward(state: EditorState): EditorState {

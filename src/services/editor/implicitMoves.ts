@@ -1,18 +1,11 @@
+import { leaveAngle } from './angles';
 import { hasUnclosedBracket } from './brackets';
-import {
-  findEnclosingSlot,
-  getCursorIndex,
-  getNextNode,
-  getPreviousNode,
-  moveAfterStructure,
-  offsetCursor,
-} from './cursor';
+import { findEnclosingSlot, getNextNode, getPreviousNode, moveAfterStructure } from './cursor';
 import { leaveSlot } from './movement';
 import type { EditorState } from './nodes';
-import { findAngleSignIndex, isOperandEnd } from './operands';
+import { isOperandEnd } from './operands';
 import { getRowAtPath } from './paths';
 import { closeSubscript } from './subscripts';
-import { isDegreeSign } from './tokens';
 
 export function isInVariableSlot(state: EditorState): boolean {
   return findEnclosingSlot(state)?.slotName === 'variable';
@@ -22,21 +15,6 @@ export function isInVariableSlot(state: EditorState): boolean {
 export function leaveName(state: EditorState): EditorState {
   const closedState = closeSubscript(state);
   return isInVariableSlot(closedState) ? leaveSlot(closedState, 'right') : closedState;
-}
-
-/** Tells whether the cursor is just before the ° of a phasor. */
-export function isAtAngleEnd(state: EditorState): boolean {
-  return (
-    isDegreeSign(getNextNode(state)) &&
-    findAngleSignIndex(getRowAtPath(state.row, state.cursor), getCursorIndex(state)) !== null
-  );
-}
-
-/** Steps past the ° that follows a phasor's complete angle. */
-export function leaveAngle(state: EditorState): EditorState {
-  return isAtAngleEnd(state) && isOperandEnd(getPreviousNode(state))
-    ? offsetCursor(state, 1)
-    : state;
 }
 
 function isAtCompleteExponentEnd(state: EditorState): boolean {

@@ -1,4 +1,3 @@
-import { isOpeningBracket } from './brackets';
 import { isStructure, type Row } from './nodes';
 
 /** Nodes per expression, counting each subscript character. Bounds the cost of a key press. */
@@ -18,21 +17,31 @@ function measureRow(row: Row, structureDepth: number): RowSize {
   let level = 0;
   let minLevel = 0;
   let maxLevel = 0;
-  for (const node of row) {
-    if (node.type === 'symbol') {
-      nodeCount += node.subscript?.length ?? 0;
-    } else if (node.type === 'closeBracket') {
-      level -= 1;
-      minLevel = Math.min(minLevel, level);
-    } else if (isOpeningBracket(node)) {
-      level += 1;
-      maxLevel = Math.max(maxLevel, level);
-    } else if (isStructure(node) && structureDepth <= MAX_DEPTH) {
-      for (const slot of node.slots) {
-        const slotSize = measureRow(slot, structureDepth + 1);
-        nodeCount += slotSize.nodeCount;
-        maxLevel = Math.max(maxLevel, level + 1 + slotSize.depth);
-      }
+  for (let index = 0; index < row.length; index++) {
+    const node = row[index];
+    switch (node.type) {
+      case 'digit':
+      case 'operator':
+        break;
+      case 'symbol':
+        nodeCount += node.subscript?.length ?? 0;
+        break;
+      case 'closeBracket':
+        level -= 1;
+        minLevel = Math.min(minLevel, level);
+        break;
+      case 'openBracket':
+      case 'function':
+        level += 1;
+        maxLevel = Math.max(maxLevel, level);
+        break;
+      default:
+        if (!isStructure(node) || structureDepth > MAX_DEPTH) break;
+        for (const slot of node.slots) {
+          const slotSize = measureRow(slot, structureDepth + 1);
+          nodeCount += slotSize.nodeCount;
+          maxLevel = Math.max(maxLevel, level + 1 + slotSize.depth);
+        }
     }
   }
   // A negative `minLevel` counts the opening brackets that are implied at the row's start.

@@ -1,3 +1,5 @@
+import takeWhile from 'lodash/takeWhile';
+
 import { isOpeningBracket, matchBrackets } from './brackets';
 import type { EditorNode, Row } from './nodes';
 import { isOperator, isSign } from './tokens';
@@ -24,6 +26,11 @@ export function isNumberPart(row: Row, index: number): boolean {
   const type = row[index]?.type;
   const isExponentSign = isSign(row[index]) && row[index - 1]?.type === 'exponentMarker';
   return type === 'digit' || type === 'prefix' || type === 'exponentMarker' || isExponentSign;
+}
+
+/** Returns the nodes of the number at the start of `row`, if there is one. */
+export function takeLeadingNumber(row: Row): Row {
+  return takeWhile(row, (_node, index) => isNumberPart(row, index));
 }
 
 /** A primary is a number, a bracket group with its function name, or any other single node. */

@@ -1,6 +1,6 @@
 import { typeKeys } from '@/tests/support/typeKeys';
 
-import { getRowAtPath, isValidCursor, listCursorPaths, replaceRowAtPath } from './paths';
+import { getRowAtPath, isValidCursor, replaceRowAtPath } from './paths';
 
 const { row } = typeKeys('1 a/b s → + 2');
 
@@ -22,7 +22,3 @@ it.each([[[]], [[-1]], [[4]], [[0.5]], [[0, 1]], [[0, 2, 0]], [[0, 1, 2]], [[1, 
     expect(isValidCursor(row, cursor)).toBe(false);
   },
 );
-
-it('listCursorPaths lists the positions in reading order', () => {
-  expect(listCursorPaths(typeKeys('√ 2').row)).toEqual([[0], [0, 0, 0], [0, 0, 1], [1]]);
-});

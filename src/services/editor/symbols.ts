@@ -3,7 +3,9 @@ import type { SymbolToken } from './nodes';
 export const PLOT_VARIABLES = ['s', 't', 'f', 'ω'] as const;
 export type PlotVariable = (typeof PLOT_VARIABLES)[number];
 
-const RESERVED_NAMES: ReadonlySet<string> = new Set(['j', 'e', 'π', ...PLOT_VARIABLES]);
+export const CONSTANT_LETTERS: readonly string[] = ['j', 'e', 'π'];
+
+const RESERVED_NAMES: ReadonlySet<string> = new Set([...CONSTANT_LETTERS, ...PLOT_VARIABLES]);
 
 export function isParameterSymbol(symbol: SymbolToken): boolean {
   return symbol.subscript !== undefined || !RESERVED_NAMES.has(symbol.name);

@@ -1,25 +1,12 @@
-import {
-  getNextNode,
-  getPreviousNode,
-  insertAtCursor,
-  joinAtCursor,
-  offsetCursor,
-  replacePreviousNode,
-} from './cursor';
-import { isInVariableSlot, leaveAngle, leaveName, leaveTerm } from './implicitMoves';
+import { insertAngleSign, leaveAngle, removeSuppliedDegreeSign } from './angles';
+import { getPreviousNode, insertAtCursor, joinAtCursor, replacePreviousNode } from './cursor';
+import { isInVariableSlot, leaveName, leaveTerm } from './implicitMoves';
 import type { Letter } from './keys';
 import type { Digit, EditorState, Operator } from './nodes';
 import { isOperandEnd } from './operands';
 import { extendSubscript, findPreviousSymbol, hasOpenSubscript } from './subscripts';
-import { isParameterSymbol } from './symbols';
-import {
-  createDigit,
-  createOperator,
-  createSymbol,
-  DEGREE_SIGN,
-  isDegreeSign,
-  isSign,
-} from './tokens';
+import { CONSTANT_LETTERS, isParameterSymbol } from './symbols';
+import { createDigit, createOperator, createSymbol, isSign } from './tokens';
 
 export function insertDigit(state: EditorState, digit: Digit): EditorState {
   const symbol = findPreviousSymbol(state);
@@ -34,25 +21,22 @@ export function insertLetter(state: EditorState, letter: Letter): EditorState {
   if (previous?.type === 'symbol' && hasOpenSubscript(previous)) {
     return replacePreviousNode(state, [extendSubscript(previous, letter)]);
   }
-  if (isInVariableSlot(state)) {
+  if (isInVariableSlot(state) && !CONSTANT_LETTERS.includes(letter)) {
     return joinAtCursor(state, [createSymbol(letter)], []);
   }
+  const targetState = leaveName(letter === 'π' ? removeSuppliedDegreeSign(state) : state);
   const isAfterNumber = previous?.type === 'digit' || previous?.type === 'prefix';
-  return insertAtCursor(state, [createSymbol(letter === 'i' && isAfterNumber ? 'j' : letter)]);
+  return insertAtCursor(targetState, [
+    createSymbol(letter === 'i' && isAfterNumber ? 'j' : letter),
+  ]);
 }
 
 export function insertOperator(state: EditorState, operator: Operator): EditorState {
-  const token = createOperator(operator);
-  const targetState = isSign(token) ? leaveTerm(state) : leaveAngle(state);
-  return insertAtCursor(targetState, [token], operator === '∠' ? [DEGREE_SIGN] : []);
-}
-
-/** Types over the ° that the ∠ key supplied, because a second one would scale the angle again. */
-export function insertDegreeSign(state: EditorState): EditorState {
-  if (isDegreeSign(getNextNode(state))) {
-    return offsetCursor(state, 1);
+  if (operator === '∠') {
+    return insertAngleSign(state);
   }
-  return isDegreeSign(getPreviousNode(state)) ? state : insertAtCursor(state, [DEGREE_SIGN]);
+  const token = createOperator(operator);
+  return insertAtCursor(isSign(token) ? leaveTerm(state) : leaveAngle(state), [token]);
 }
 
 /** Inserts digits that a key implies, after a × where they would join the preceding operand. */

@@ -1,4 +1,4 @@
-import type { Digit, EditorNode, Operator, SymbolToken, Token } from './nodes';
+import type { Digit, EditorNode, Operator, Row, Structure, SymbolToken, Token } from './nodes';
 
 export const OPEN_BRACKET: Token = { type: 'openBracket' };
 export const CLOSE_BRACKET: Token = { type: 'closeBracket' };
@@ -15,6 +15,10 @@ export function createOperator(value: Operator): Token {
 
 export function createSymbol(name: string, subscript?: string): SymbolToken {
   return subscript ? { type: 'symbol', name, subscript } : { type: 'symbol', name };
+}
+
+export function createPower(exponent: Row): Structure {
+  return { type: 'power', slots: [exponent] };
 }
 
 export function isOperator(node: EditorNode | undefined, value: Operator): boolean {

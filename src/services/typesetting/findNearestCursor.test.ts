@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 
 import { editorStateArbitrary } from '@/tests/support/arbitraries';
+import { listCursorPaths } from '@/tests/support/listCursorPaths';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 import { typeKeys } from '@/tests/support/typeKeys';
 
 import { layoutEditor } from './editorLayout';
 import { findNearestCursor } from './findNearestCursor';
 import { getCursorRectangle } from './geometry';
-import { isValidCursor, listCursorPaths } from '../editor/paths';
+import { isValidCursor } from '../editor/paths';
 
 const VIEWPORT_SIZE = { width: 366, height: 170 };
 
