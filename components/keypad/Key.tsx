@@ -7,7 +7,7 @@ import { useTheme } from '@/src/context/ThemeContext';
 import { describeKey } from '@/src/services/keypad/describeKey';
 import type { KeypadController } from '@/src/services/keypad/keypadController';
 import type { KeypadKeyId } from '@/src/services/keypad/keypadLayout';
-import { applyShift } from '@/src/services/keypad/keypadState';
+import { applyShift, type ShiftMode } from '@/src/services/keypad/keypadState';
 import { DISABLED_OPACITY, RADII } from '@/src/services/theme/tokens';
 
 import { KeyButton } from './KeyButton';
@@ -21,14 +21,14 @@ const HIGHLIGHT_OPACITY = 0.16;
 interface KeyProps {
   readonly keyId: KeypadKeyId;
   readonly controller: KeypadController;
-  readonly isShifted: boolean;
+  readonly shiftMode: ShiftMode;
   readonly isDisabled: boolean;
 }
 
 export const Key = memo(function Key({
   keyId,
   controller,
-  isShifted,
+  shiftMode,
   isDisabled,
 }: KeyProps): ReactNode {
   const { palette } = useTheme();
@@ -40,8 +40,8 @@ export const Key = memo(function Key({
     opacity: isPressed.get() && !isDisabled ? HIGHLIGHT_OPACITY : 0,
   }));
 
-  const shownKeyId = applyShift(keyId, isShifted);
-  const isSelected = keyId === 'shift' && isShifted;
+  const shownKeyId = applyShift(keyId, shiftMode);
+  const isSelected = keyId === 'shift' && shiftMode !== 'off';
   const colors = getKeyColors(shownKeyId, isSelected);
 
   return (

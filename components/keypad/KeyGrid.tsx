@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { KeypadController } from '@/src/services/keypad/keypadController';
 import type { KeypadKeyId, KeyRows } from '@/src/services/keypad/keypadLayout';
+import type { ShiftMode } from '@/src/services/keypad/keypadState';
 import { KEY_GAP } from '@/src/services/theme/tokens';
 
 import { Key } from './Key';
@@ -11,7 +12,7 @@ interface KeyGridProps {
   readonly rows: KeyRows;
   readonly keyHeight: number;
   readonly controller: KeypadController;
-  readonly isShifted?: boolean;
+  readonly shiftMode?: ShiftMode;
   readonly disabledKeyId?: KeypadKeyId;
 }
 
@@ -19,7 +20,7 @@ export function KeyGrid({
   rows,
   keyHeight,
   controller,
-  isShifted = false,
+  shiftMode = 'off',
   disabledKeyId,
 }: KeyGridProps): ReactNode {
   return rows.map((keyIds, rowIndex) => (
@@ -29,7 +30,7 @@ export function KeyGrid({
           key={keyId}
           keyId={keyId}
           controller={controller}
-          isShifted={isShifted}
+          shiftMode={shiftMode}
           isDisabled={keyId === disabledKeyId}
         />
       ))}

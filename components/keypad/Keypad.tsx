@@ -11,7 +11,7 @@ import {
   NUMERIC_ROWS,
   PAGE_ROWS,
 } from '@/src/services/keypad/keypadLayout';
-import { getPageTab } from '@/src/services/keypad/keypadState';
+import { getActiveShiftMode, getPageTab } from '@/src/services/keypad/keypadState';
 import { KEY_GAP, MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
 import { KeyGrid } from './KeyGrid';
@@ -19,6 +19,9 @@ import { useKeypadController } from './useKeypadController';
 import { useKeypadGesture } from './useKeypadGesture';
 
 const TAB_OPTIONS = KEYPAD_TABS.map((tab) => ({ value: tab, label: tab }));
+
+/** Points. Keeps both arrows under one thumb on a wide screen. */
+const MAX_ARROWS_WIDTH = 160;
 
 interface KeypadProps {
   readonly functionKeyHeight: number;
@@ -30,7 +33,8 @@ export const Keypad = memo(function Keypad({
   digitKeyHeight,
 }: KeypadProps): ReactNode {
   const controller = useKeypadController();
-  const { page, isShifted } = useStore(controller.store);
+  const page = useStore(controller.store, (state) => state.page);
+  const shiftMode = useStore(controller.store, getActiveShiftMode);
   const hasAns = useActiveWorkspace((workspace) => workspace.ans !== null);
   const { gesture: swipeGesture } = useKeypadGesture(controller.touchTracker, null);
 
@@ -55,7 +59,7 @@ export const Keypad = memo(function Keypad({
         rows={PAGE_ROWS[page]}
         keyHeight={functionKeyHeight}
         controller={controller}
-        isShifted={isShifted}
+        shiftMode={shiftMode}
       />
       <KeyGrid
         rows={NUMERIC_ROWS}
@@ -70,6 +74,11 @@ export const Keypad = memo(function Keypad({
 const styles = StyleSheet.create({
   // Each key pads itself by half a gap, which the outer keys take from the screen margin.
   keypad: { margin: -KEY_GAP / 2 },
-  tabRow: { flexDirection: 'row', gap: KEY_GAP / 2, paddingLeft: KEY_GAP / 2 },
-  arrows: { flex: 1 },
+  tabRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: KEY_GAP / 2,
+    paddingLeft: KEY_GAP / 2,
+  },
+  arrows: { flex: 1, maxWidth: MAX_ARROWS_WIDTH },
 });

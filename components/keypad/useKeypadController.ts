@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useCalculationActions } from '@/src/context/CalculationContext';
 import { useServices } from '@/src/context/ServicesContext';
@@ -8,19 +9,30 @@ import {
   createKeypadController,
   type KeypadController,
 } from '@/src/services/keypad/keypadController';
+import { CURSOR_KEYS, type InputKeyId } from '@/src/services/keypad/keypadLayout';
+import { describeCursor } from '@/src/services/typesetting/describeCursor';
 
 export function useKeypadController(): KeypadController {
   const { haptics } = useServices();
-  const { settings } = useStores();
+  const stores = useStores();
   const { pressKey } = useWorkspaceActions();
   const { submitExpression } = useCalculationActions();
-  return useMemo(
-    () =>
-      createKeypadController({
-        onInput: (keyId) => (keyId === '=' ? submitExpression() : pressKey(keyId)),
-        playTick: () => haptics.playTick(),
-        isJoystickEnabled: () => settings.getState().joystick,
-      }),
-    [haptics, settings, pressKey, submitExpression],
-  );
+
+  return useMemo(() => {
+    function handleInput(keyId: InputKeyId): void {
+      if (keyId === '=') submitExpression();
+      else pressKey(keyId);
+
+      if (CURSOR_KEYS.includes(keyId)) {
+        const workspace = stores.workspaces[stores.activeWorkspaceId.getState()].getState();
+        AccessibilityInfo.announceForAccessibility(describeCursor(workspace));
+      }
+    }
+
+    return createKeypadController({
+      onInput: handleInput,
+      playTick: () => haptics.playTick(),
+      isJoystickEnabled: () => stores.settings.getState().joystick,
+    });
+  }, [haptics, stores, pressKey, submitExpression]);
 }

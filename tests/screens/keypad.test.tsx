@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { GestureStateManager } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -6,7 +7,7 @@ import * as keyColors from '@/components/keypad/keyColors';
 import { REPEAT_DELAY_MS, REPEAT_INTERVAL_MS } from '@/src/services/keypad/touchTracker';
 import { expectExpression, expectResult } from '@/tests/support/expectDisplay';
 import { pressKeys } from '@/tests/support/pressKeys';
-import { advanceTime, pressTab, renderApp } from '@/tests/support/renderApp';
+import { advanceTime, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
 
 /** Calls a touch callback of a key's gesture, since `fireGestureHandler` sends no touch events. */
 async function fireKeyTouch(keyId, callbackName, { x = 0, y = 0 } = {}) {
@@ -49,6 +50,14 @@ describe('pages', () => {
     await pressKeys('K xₙ p ζ ω xₙ n');
     expectExpression('K sub p ζ ω sub n');
   });
+
+  it('keeps the capitals after two presses of shift', async () => {
+    await pressTab('abc');
+    for (const name of ['Shift', 'Shift', 'Capital R', 'Capital C', 'Caps lock', 's']) {
+      await pressButton(name);
+    }
+    expectExpression('R C s');
+  });
 });
 
 describe('a key', () => {
@@ -56,6 +65,14 @@ describe('a key', () => {
     await renderApp();
     await fireEvent(screen.getByRole('button', { name: '7' }), eventName);
     expectExpression('7');
+  });
+
+  it('has a screen reader say where an arrow puts the cursor', async () => {
+    await renderApp({ expressions: ['1/2'] });
+    await pressKeys('←');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'After 2, in the denominator',
+    );
   });
 
   it('plays one haptic tick', async () => {

@@ -26,7 +26,7 @@ export function getKeyControl(keyId: KeypadKeyId): KeypadControl {
 /** Lists the controls that bring `keyId` on screen from any page. */
 export function listControlsToShowKey(keyId: InputKeyId): KeypadControl[] {
   if (
-    PAGE_ROWS.abc.flat().some((letter) => letter !== keyId && applyShift(letter, true) === keyId)
+    PAGE_ROWS.abc.flat().some((letter) => letter !== keyId && applyShift(letter, 'once') === keyId)
   ) {
     return [{ role: 'tab', name: 'abc' }, getKeyControl('shift')];
   }

@@ -44,6 +44,7 @@ const SPOKEN_LABELS: Partial<Record<KeypadKeyId, string>> = {
   Ans: 'Last answer',
   '=': 'Equals',
   shift: 'Shift',
+  capsLock: 'Caps lock',
   greek: 'Greek letters',
   latin: 'Latin letters',
 };

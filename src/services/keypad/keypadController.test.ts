@@ -1,5 +1,7 @@
 import { createKeypadController } from './keypadController';
+import { KEYPAD_TABS } from './keypadLayout';
 
+/** `keys` may name tabs as well as keys. */
 function pressKeysOnTab(tab, keys) {
   const inputKeyIds = [];
   const controller = createKeypadController({
@@ -7,8 +9,10 @@ function pressKeysOnTab(tab, keys) {
     playTick: () => {},
     isJoystickEnabled: () => false,
   });
-  controller.selectTab(tab);
-  keys.split(' ').forEach(controller.pressKey);
+  for (const name of [tab, ...keys.split(' ')]) {
+    if (KEYPAD_TABS.includes(name)) controller.selectTab(name);
+    else controller.pressKey(name);
+  }
   return { input: inputKeyIds.join(' '), page: controller.store.getState().page };
 }
 
@@ -25,9 +29,17 @@ it.each([
 
 it.each([
   ['shift r c', 'R c'],
-  ['shift shift r', 'r'],
   ['shift 2 r', '2 R'],
+  ['shift Main abc r', 'r'],
   ['shift v shift xₙ t', 'V xₙ T'],
 ])('shift capitalizes one letter: "%s" types "%s"', (keys, expected) => {
+  expect(pressKeysOnTab('abc', keys).input).toBe(expected);
+});
+
+it.each([
+  ['shift shift r 1 c 1', 'R 1 C 1'],
+  ['shift shift r Main s abc c', 'R s C'],
+  ['shift shift r shift c', 'R c'],
+])('a second shift locks the capitals of the letter page: "%s" types "%s"', (keys, expected) => {
   expect(pressKeysOnTab('abc', keys).input).toBe(expected);
 });

@@ -3,7 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { InputKeyId, KeypadKeyId, KeypadTab } from './keypadLayout';
 import {
   applyShift,
+  getActiveShiftMode,
   getNextKeypadState,
+  INITIAL_KEYPAD_STATE,
   isModifierKey,
   type KeypadState,
   openPage,
@@ -29,10 +31,10 @@ export function createKeypadController({
   onInput,
   ...touchOptions
 }: KeypadOptions): KeypadController {
-  const store = createStore(() => openPage('Main'));
+  const store = createStore(() => INITIAL_KEYPAD_STATE);
 
   function pressKey(unshiftedKeyId: KeypadKeyId): void {
-    const keyId = applyShift(unshiftedKeyId, store.getState().isShifted);
+    const keyId = applyShift(unshiftedKeyId, getActiveShiftMode(store.getState()));
     updateStore(store, (state) => getNextKeypadState(state, unshiftedKeyId));
     if (!isModifierKey(keyId)) {
       onInput(keyId);
@@ -43,6 +45,6 @@ export function createKeypadController({
     store,
     touchTracker: createTouchTracker({ pressKey, ...touchOptions }),
     pressKey,
-    selectTab: (tab) => updateStore(store, () => openPage(tab)),
+    selectTab: (tab) => updateStore(store, (state) => openPage(state, tab)),
   };
 }

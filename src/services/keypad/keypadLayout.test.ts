@@ -9,7 +9,7 @@ import { KEY_IDS } from '../editor/keys';
 const keypadKeyIds = uniq(
   [...Object.values(PAGE_ROWS), NUMERIC_ROWS, ARROW_ROWS]
     .flat(2)
-    .flatMap((keyId) => [keyId, applyShift(keyId, true)]),
+    .flatMap((keyId) => [keyId, applyShift(keyId, 'locked')]),
 );
 
 it('has a key for every editor command except the vertical moves of the joystick', () => {

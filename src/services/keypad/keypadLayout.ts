@@ -4,7 +4,7 @@ import type { WorkspaceKeyId } from '../workspace/workspaceInput';
 export type InputKeyId = WorkspaceKeyId | '=';
 
 /** A key that changes what the letter page shows. */
-export type ModifierKeyId = 'shift' | 'greek' | 'latin';
+export type ModifierKeyId = 'shift' | 'capsLock' | 'greek' | 'latin';
 
 export type KeypadKeyId = InputKeyId | ModifierKeyId;
 export type KeyRows = readonly (readonly KeypadKeyId[])[];
@@ -50,3 +50,6 @@ export const NUMERIC_ROWS: KeyRows = [
 
 /** The keys beside the tabs. */
 export const ARROW_ROWS: KeyRows = [['←', '→']];
+
+/** The keys that step through the expression. They repeat while they are held. */
+export const CURSOR_KEYS: readonly KeypadKeyId[] = ['←', '→', '⌫'];

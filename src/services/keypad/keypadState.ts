@@ -7,14 +7,25 @@ import {
 } from './keypadLayout';
 import { capitalizeLetter, isLowercaseLetter } from '../editor/keys';
 
+/** 'once' capitalizes the next letter, and 'locked' every letter until shift is pressed again. */
+export type ShiftMode = 'off' | 'once' | 'locked';
+
 export interface KeypadState {
   readonly page: KeypadPage;
-  /** The next letter is a capital. */
-  readonly isShifted: boolean;
+  readonly shiftMode: ShiftMode;
 }
 
-export function openPage(page: KeypadPage): KeypadState {
-  return { page, isShifted: false };
+export const INITIAL_KEYPAD_STATE: KeypadState = { page: 'Main', shiftMode: 'off' };
+
+const NEXT_SHIFT_MODES: Record<ShiftMode, ShiftMode> = {
+  off: 'once',
+  once: 'locked',
+  locked: 'off',
+};
+
+/** A lock outlasts the page, since the R and C of a circuit alternate with brackets from Main. */
+export function openPage({ shiftMode }: KeypadState, page: KeypadPage): KeypadState {
+  return { page, shiftMode: shiftMode === 'locked' ? shiftMode : 'off' };
 }
 
 export function getPageTab(page: KeypadPage): KeypadTab {
@@ -22,11 +33,20 @@ export function getPageTab(page: KeypadPage): KeypadTab {
 }
 
 export function isModifierKey(keyId: KeypadKeyId): keyId is ModifierKeyId {
-  return keyId === 'shift' || keyId === 'greek' || keyId === 'latin';
+  return keyId === 'shift' || keyId === 'capsLock' || keyId === 'greek' || keyId === 'latin';
 }
 
-export function applyShift(keyId: KeypadKeyId, isShifted: boolean): KeypadKeyId {
-  return isShifted && isLowercaseLetter(keyId) ? capitalizeLetter(keyId) : keyId;
+/** Shift acts only on the letter page, so that a lock leaves the s, t and f of Main as they are. */
+export function getActiveShiftMode({ page, shiftMode }: KeypadState): ShiftMode {
+  return page === 'abc' ? shiftMode : 'off';
+}
+
+/** Returns the key that takes the position of `keyId` in `shiftMode`. */
+export function applyShift(keyId: KeypadKeyId, shiftMode: ShiftMode): KeypadKeyId {
+  if (keyId === 'shift' && shiftMode === 'locked') {
+    return 'capsLock';
+  }
+  return shiftMode !== 'off' && isLowercaseLetter(keyId) ? capitalizeLetter(keyId) : keyId;
 }
 
 /** Trig and More close after one of their own keys, so that digits can be typed before a prefix. */
@@ -38,15 +58,17 @@ function isClosedByKey(page: KeypadPage, keyId: KeypadKeyId): boolean {
 export function getNextKeypadState(state: KeypadState, keyId: KeypadKeyId): KeypadState {
   switch (keyId) {
     case 'shift':
-      return { ...state, isShifted: !state.isShifted };
+      return { ...state, shiftMode: NEXT_SHIFT_MODES[state.shiftMode] };
     case 'greek':
-      return openPage('Greek');
+      return openPage(state, 'Greek');
     case 'latin':
-      return openPage('abc');
+      return openPage(state, 'abc');
     default:
       if (isClosedByKey(state.page, keyId)) {
-        return openPage('Main');
+        return openPage(state, 'Main');
       }
-      return state.isShifted && isLowercaseLetter(keyId) ? openPage(state.page) : state;
+      return state.shiftMode === 'once' && isLowercaseLetter(keyId)
+        ? { ...state, shiftMode: 'off' }
+        : state;
   }
 }

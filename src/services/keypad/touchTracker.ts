@@ -1,4 +1,4 @@
-import type { KeypadKeyId } from './keypadLayout';
+import { CURSOR_KEYS, type KeypadKeyId } from './keypadLayout';
 import type { Point } from '../drawing/shapes';
 import type { ArrowKeyId } from '../editor/keys';
 
@@ -6,12 +6,11 @@ import type { ArrowKeyId } from '../editor/keys';
 const JOYSTICK_STEP = 24;
 
 /** Points of travel at which a touch stops being a tap. A fast thumb slides on a key as it lifts. */
-const MAX_TAP_DISTANCE = 48;
+const MAX_TAP_DISTANCE = 32;
 const MAX_JOYSTICK_TAP_DISTANCE = JOYSTICK_STEP / 2;
 
 export const REPEAT_DELAY_MS = 400;
 export const REPEAT_INTERVAL_MS = 70;
-const REPEATING_KEYS: readonly KeypadKeyId[] = ['←', '→', '⌫'];
 
 /** A pointer's position in the window. `pointerId` is unique among the pointers on one target. */
 export interface KeypadTouch extends Point {
@@ -114,7 +113,7 @@ export function createTouchTracker({
     activeTouch = { start, anchor: start, pendingKeyId: keyId };
     if (keyId) {
       playTick();
-      if (REPEATING_KEYS.includes(keyId)) {
+      if (CURSOR_KEYS.includes(keyId)) {
         scheduleRepeat(activeTouch, keyId, REPEAT_DELAY_MS);
       }
     }
