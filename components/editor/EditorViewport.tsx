@@ -1,23 +1,18 @@
 import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  useLongPressGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/workspaces';
+import { useActiveWorkspace } from '@/src/context/workspaces';
 import type { NodePath } from '@/src/services/editor/nodes';
 import { type EditorLayout, listVisibleTiles } from '@/src/services/typesetting/editorLayout';
-import { findNearestCursor } from '@/src/services/typesetting/findNearestCursor';
 import { getCursorRectangle, getNodeRectangle } from '@/src/services/typesetting/geometry';
 
 import { EditorCursor } from './EditorCursor';
 import { ErrorHighlight } from './ErrorHighlight';
 import { ExpressionTile } from './ExpressionTile';
 import { ScrollIndicator } from './ScrollIndicator';
+import { useEditorGesture } from './useEditorGesture';
 import { useEditorScroll } from './useEditorScroll';
 
 interface EditorViewportProps {
@@ -31,8 +26,9 @@ export function EditorViewport({ layout, errorPath, onLongPress }: EditorViewpor
   const { frame, viewportSize, maxScrollOffset } = layout;
   const cursor = useActiveWorkspace((workspace) => workspace.cursor);
   const isFinal = useActiveWorkspace((workspace) => workspace.isFinal);
-  const { setCursor } = useWorkspaceActions();
-  const { offsetX, offsetY, tileOffset, panGesture, scrollIntoView } = useEditorScroll(layout);
+  const scroll = useEditorScroll(layout);
+  const gesture = useEditorGesture(frame, scroll, onLongPress);
+  const { offsetX, offsetY, tileOffset, scrollIntoView } = scroll;
 
   const cursorRectangle = useMemo(() => getCursorRectangle(frame, cursor), [frame, cursor]);
   const errorRectangle = useMemo(
@@ -45,19 +41,6 @@ export function EditorViewport({ layout, errorPath, onLongPress }: EditorViewpor
     if (errorRectangle) scrollIntoView(errorRectangle);
   }, [scrollIntoView, errorRectangle]);
   useLayoutEffect(() => scrollIntoView(cursorRectangle), [scrollIntoView, cursorRectangle]);
-
-  const tapGesture = useTapGesture({
-    testID: 'editor-tap',
-    runOnJS: true,
-    onActivate: ({ x, y }) =>
-      setCursor(findNearestCursor(frame, { x: x + offsetX.get(), y: y + offsetY.get() })),
-  });
-  const longPressGesture = useLongPressGesture({
-    testID: 'editor-long-press',
-    runOnJS: true,
-    onActivate: () => onLongPress(),
-  });
-  const gesture = useCompetingGestures(panGesture, longPressGesture, tapGesture);
 
   const translation = useAnimatedStyle(() => ({
     transform: [{ translateX: -offsetX.get() }, { translateY: -offsetY.get() }],

@@ -20,12 +20,13 @@ import {
 /** Points of scrolling between renders. Most of the overscan remains to cover a render's delay. */
 const TILE_OFFSET_STEP = OVERSCAN / 2;
 
-interface EditorScroll {
+export interface EditorScroll {
   readonly offsetX: SharedValue<number>;
   readonly offsetY: SharedValue<number>;
   /** The offset that selects the tiles, rounded to `TILE_OFFSET_STEP`. */
   readonly tileOffset: Point;
-  readonly panGesture: PanGesture;
+  readonly isScrollable: boolean;
+  readonly scrollGesture: PanGesture;
   readonly scrollIntoView: (target: Rectangle) => void;
 }
 
@@ -47,10 +48,10 @@ export function useEditorScroll(layout: EditorLayout): EditorScroll {
   const tileOffset = { x: useTileOffset(offsetX), y: useTileOffset(offsetY) };
   // A worklet copies what it captures, so it captures two numbers and not the layout.
   const { x: maxX, y: maxY } = layout.maxScrollOffset;
+  const isScrollable = maxX > 0 || maxY > 0;
 
-  const panGesture = usePanGesture({
-    testID: 'editor-pan',
-    enabled: maxX > 0 || maxY > 0,
+  const scrollGesture = usePanGesture({
+    enabled: isScrollable,
     onBegin: () => {
       'worklet';
       cancelAnimation(offsetX);
@@ -77,5 +78,5 @@ export function useEditorScroll(layout: EditorLayout): EditorScroll {
     [layout, offsetX, offsetY],
   );
 
-  return { offsetX, offsetY, tileOffset, panGesture, scrollIntoView };
+  return { offsetX, offsetY, tileOffset, isScrollable, scrollGesture, scrollIntoView };
 }

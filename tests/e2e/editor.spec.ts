@@ -25,6 +25,30 @@ test('a tap into a denominator edits it', async ({ page }) => {
   );
 });
 
+test('a typo deep in a nested fraction is corrected on the smallest screen', async ({ page }) => {
+  await openApp(page, { device: '360x640' });
+  await tapKeys(page, 'K a/b 1 + 1 a/b 7 s + 2 ← ← ←');
+  const positionAfterTypo = await getCenter(getCursor(page));
+  await page.touchscreen.tap(320, positionAfterTypo.y);
+
+  await page.touchscreen.tap(positionAfterTypo.x + 2, positionAfterTypo.y + 4);
+  await tapKeys(page, '⌫ 3');
+
+  await expect(getEditor(page)).toHaveAttribute('aria-valuetext', /over 3 s plus 2, end/);
+});
+
+test('a drag moves the cursor through an expression that fits', async ({ page }) => {
+  await openApp(page, { expressions: ['123456'] });
+  const endPosition = await getCenter(getCursor(page));
+  await tapKeys(page, '← ← ← ←');
+  const startPosition = await getCenter(getCursor(page));
+
+  await swipeBy(page, startPosition, { x: (endPosition.x - startPosition.x) / 2 });
+  await tapKeys(page, '+');
+
+  await expect(getEditor(page)).toHaveAttribute('aria-valuetext', '1234 plus 56');
+});
+
 test('a long expression keeps its cursor in view', async ({ page }) => {
   await openApp(page, { expressions: [WIDE_EXPRESSION] });
   await tapKeys(page, '+ 5 6 7 8 9');

@@ -26,6 +26,11 @@ describe('layoutEditor', () => {
     expect(y + height / 2).toBe(VIEWPORT_SIZE.height / 2);
   });
 
+  it('sets a short expression larger on a tablet', () => {
+    const layout = layoutEditor(typeKeys('1').row, { width: 796, height: 400 });
+    expect(getFontSize(layout)).toBeGreaterThan(getFontSize(layoutKeys('1')));
+  });
+
   it('shrinks a longer expression instead of scrolling it', () => {
     const layout = layoutKeys('1 '.repeat(28));
     expect(getFontSize(layout)).toBeLessThan(getFontSize(layoutKeys('1')));
@@ -35,9 +40,9 @@ describe('layoutEditor', () => {
   it.each([
     ['x', '1 '.repeat(100)],
     ['y', '1 a/b '.repeat(20)],
-  ])('scrolls along %s once it has shrunk to 20 pt', (axis, keys) => {
+  ])('scrolls along %s once it has shrunk to 16 pt', (axis, keys) => {
     const layout = layoutKeys(keys);
-    expect(getFontSize(layout)).toBe(20);
+    expect(getFontSize(layout)).toBe(16);
     expect(layout.maxScrollOffset[axis]).toBeGreaterThan(0);
   });
 });

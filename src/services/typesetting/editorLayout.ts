@@ -1,16 +1,19 @@
 import clamp from 'lodash/clamp';
-import range from 'lodash/range';
 
 import { fitFontSize, getLineExtent, type RowFrame } from './frame';
 import { layoutRow } from './layoutRow';
-import { UNITS_PER_EM } from './mathStyle';
+import { LINE_DEPTH, UNITS_PER_EM } from './mathStyle';
 import type { Point, Rectangle, Size } from '../drawing/shapes';
 import type { Row } from '../editor/nodes';
 import { SPACING } from '../theme/tokens';
 
-/** Points. At the minimum, a script of a script is still 10 pt. */
-const MAX_EDITOR_FONT_SIZE = 32;
-const MIN_EDITOR_FONT_SIZE = 20;
+/** Points. At this size an exponent is 11 pt, and a digit is still wide enough to tap beside. */
+const MIN_FONT_SIZE = 16;
+
+/** Points, for a short expression. Between these it grows with the editor, which suits a tablet. */
+const PHONE_FONT_SIZE = 32;
+const TABLET_FONT_SIZE = 48;
+const EMS_PER_LINE = 12;
 
 /**
  * Points. Android draws each Svg into one bitmap, so a large expression is drawn in tiles. A
@@ -21,7 +24,7 @@ const TILE_SIZE = 320;
 /** Points beyond the viewport that are drawn ahead of a scroll. */
 export const OVERSCAN = 200;
 
-const PADDING: Point = { x: SPACING.lg, y: SPACING.xs };
+const HORIZONTAL_PADDING = SPACING.lg;
 
 /** Points of context that stay in view around the cursor. */
 const SCROLL_MARGIN: Point = { x: 48, y: 20 };
@@ -38,20 +41,23 @@ export interface EditorLayout {
 /** Sets `row` left-aligned and vertically centred, as large as fits within the font size limits. */
 export function layoutEditor(row: Row, viewportSize: Size): EditorLayout {
   const box = layoutRow(row);
+  const maxFontSize = clamp(viewportSize.width / EMS_PER_LINE, PHONE_FONT_SIZE, TABLET_FONT_SIZE);
+  // A cursor in the lowest row reaches this far below the glyphs.
+  const verticalPadding = Math.ceil((LINE_DEPTH / UNITS_PER_EM) * maxFontSize);
   const innerSize = {
-    width: viewportSize.width - 2 * PADDING.x,
-    height: viewportSize.height - 2 * PADDING.y,
+    width: viewportSize.width - 2 * HORIZONTAL_PADDING,
+    height: viewportSize.height - 2 * verticalPadding,
   };
-  const fontSize = fitFontSize(box, innerSize, MIN_EDITOR_FONT_SIZE, MAX_EDITOR_FONT_SIZE);
+  const fontSize = fitFontSize(box, innerSize, MIN_FONT_SIZE, maxFontSize);
   const pointsPerUnit = fontSize / UNITS_PER_EM;
 
   const extent = getLineExtent(box);
   const width = box.width * pointsPerUnit;
   const height = (extent.height + extent.depth) * pointsPerUnit;
-  const top = PADDING.y + Math.max(0, Math.floor((innerSize.height - height) / 2));
+  const top = verticalPadding + Math.max(0, Math.floor((innerSize.height - height) / 2));
   return {
-    frame: { box, pointsPerUnit, x: PADDING.x, y: top + extent.height * pointsPerUnit },
-    bounds: { x: PADDING.x, y: top, width: Math.ceil(width), height: Math.ceil(height) },
+    frame: { box, pointsPerUnit, x: HORIZONTAL_PADDING, y: top + extent.height * pointsPerUnit },
+    bounds: { x: HORIZONTAL_PADDING, y: top, width: Math.ceil(width), height: Math.ceil(height) },
     viewportSize,
     maxScrollOffset: {
       x: Math.max(0, Math.round(width - innerSize.width)),
@@ -88,24 +94,27 @@ export function getOffsetToReveal(
   });
 }
 
-/** Returns the starts of the tiles along one axis, in points from the start of the expression. */
-function listTileStarts(viewportStart: number, viewportLength: number, length: number): number[] {
-  const firstStart = Math.max(0, Math.floor((viewportStart - OVERSCAN) / TILE_SIZE)) * TILE_SIZE;
-  return range(firstStart, Math.min(length, viewportStart + viewportLength + OVERSCAN), TILE_SIZE);
+/** Returns the start of the first tile to draw, in points from the start of the expression. */
+function getFirstTileStart(viewportStart: number): number {
+  return Math.max(0, Math.floor((viewportStart - OVERSCAN) / TILE_SIZE)) * TILE_SIZE;
 }
 
 /** Lists the tiles of the expression that lie within `OVERSCAN` of the viewport. */
 export function listVisibleTiles(layout: EditorLayout, scrollOffset: Point): Rectangle[] {
   const { bounds, viewportSize } = layout;
   const { x, y } = clampScrollOffset(layout, scrollOffset);
-  const lefts = listTileStarts(x - bounds.x, viewportSize.width, bounds.width);
-  const tops = listTileStarts(y - bounds.y, viewportSize.height, bounds.height);
-  return tops.flatMap((top) =>
-    lefts.map((left) => ({
-      x: bounds.x + left,
-      y: bounds.y + top,
-      width: Math.min(TILE_SIZE, bounds.width - left),
-      height: Math.min(TILE_SIZE, bounds.height - top),
-    })),
-  );
+  const right = Math.min(bounds.width, x - bounds.x + viewportSize.width + OVERSCAN);
+  const bottom = Math.min(bounds.height, y - bounds.y + viewportSize.height + OVERSCAN);
+  const tiles: Rectangle[] = [];
+  for (let top = getFirstTileStart(y - bounds.y); top < bottom; top += TILE_SIZE) {
+    for (let left = getFirstTileStart(x - bounds.x); left < right; left += TILE_SIZE) {
+      tiles.push({
+        x: bounds.x + left,
+        y: bounds.y + top,
+        width: Math.min(TILE_SIZE, bounds.width - left),
+        height: Math.min(TILE_SIZE, bounds.height - top),
+      });
+    }
+  }
+  return tiles;
 }

@@ -1,6 +1,6 @@
 import type { MathStyle } from './mathStyle';
 import { findConstant } from '../constants/catalogue';
-import type { EditorNode, Row } from '../editor/nodes';
+import { type EditorNode, isStructure, type Row } from '../editor/nodes';
 import { isOperandEnd } from '../editor/operands';
 import { isSign } from '../editor/tokens';
 
@@ -41,9 +41,21 @@ function startsWithName(node: EditorNode): boolean {
   }
 }
 
+/** Tells whether a digit straight after `node` would seem to continue it, as in 2²3. */
+function needsSpaceBeforeDigit(node: EditorNode): boolean {
+  return isStructure(node) || (node.type === 'symbol' && node.subscript !== undefined);
+}
+
 /** Returns the space between the nodes at `index - 1` and `index`, for `index` >= 1. */
 export function getSpaceBefore(row: Row, index: number, style: MathStyle): number {
-  if (startsWithName(row[index]) && isOperandEnd(row[index - 1])) return THIN_SPACE * style.scale;
+  const previous = row[index - 1];
+  const node = row[index];
+  if (node.type === 'digit' && previous.type === 'digit') return 0;
   const space = Math.max(getSurroundingSpace(row, index - 1), getSurroundingSpace(row, index));
-  return style.level === 0 ? space : space * SCRIPT_SPACE_RATIO * style.scale;
+  if (space > 0) return style.level === 0 ? space : space * SCRIPT_SPACE_RATIO * style.scale;
+  const needsThinSpace =
+    node.type === 'digit'
+      ? needsSpaceBeforeDigit(previous)
+      : startsWithName(node) && isOperandEnd(previous);
+  return needsThinSpace ? THIN_SPACE * style.scale : 0;
 }

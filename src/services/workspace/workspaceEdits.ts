@@ -13,8 +13,21 @@ function takeSnapshot({ row, cursor, sliders }: Workspace): WorkspaceSnapshot {
   return { row, cursor, sliders };
 }
 
-function applySnapshot(workspace: Workspace, snapshot: WorkspaceSnapshot): Workspace {
-  return { ...workspace, ...snapshot, isFinal: false, plot: resetViewports(workspace.plot) };
+function applySnapshot(
+  { ans, plot }: Workspace,
+  { row, cursor, sliders }: WorkspaceSnapshot,
+  { undoStack, redoStack }: Pick<Workspace, 'undoStack' | 'redoStack'>,
+): Workspace {
+  return {
+    row,
+    cursor,
+    sliders,
+    undoStack,
+    redoStack,
+    ans,
+    isFinal: false,
+    plot: resetViewports(plot),
+  };
 }
 
 /** Ignores an invalid `cursor`: a tap can be resolved against the layout of an earlier row. */
@@ -32,11 +45,9 @@ export function commitEdit(workspace: Workspace, edit: WorkspaceSnapshot): Works
     return setCursor(workspace, cursor);
   }
   const sliders = syncSliders(listParameters(row), edit.sliders);
-  return {
-    ...applySnapshot(workspace, { row, cursor, sliders }),
-    undoStack: [takeSnapshot(workspace), ...workspace.undoStack].slice(0, MAX_UNDO_DEPTH),
-    redoStack: [],
-  };
+  const undoStack = workspace.undoStack.slice(0, MAX_UNDO_DEPTH - 1);
+  undoStack.unshift(takeSnapshot(workspace));
+  return applySnapshot(workspace, { row, cursor, sliders }, { undoStack, redoStack: [] });
 }
 
 /** Replaces the expression and its sliders in one undo step. */
@@ -54,7 +65,7 @@ export function undoEdit(workspace: Workspace): Workspace {
     return workspace;
   }
   const redoStack = [takeSnapshot(workspace), ...workspace.redoStack];
-  return { ...applySnapshot(workspace, snapshot), undoStack, redoStack };
+  return applySnapshot(workspace, snapshot, { undoStack, redoStack });
 }
 
 export function redoEdit(workspace: Workspace): Workspace {
@@ -63,7 +74,7 @@ export function redoEdit(workspace: Workspace): Workspace {
     return workspace;
   }
   const undoStack = [takeSnapshot(workspace), ...workspace.undoStack];
-  return { ...applySnapshot(workspace, snapshot), undoStack, redoStack };
+  return applySnapshot(workspace, snapshot, { undoStack, redoStack });
 }
 
 /** Replaces the slider that has the same `symbolId`. It is not an undo step. */
