@@ -47,11 +47,19 @@ const ShapeElement = memo(function ShapeElement({ shape }: { readonly shape: Sha
   }
 });
 
+/** On iOS a reused SVG view keeps a dash pattern or a transform that its new props omit. */
+function getShapeKey(shape: Shape, index: number): string {
+  const hasTransform = shape.kind === 'path' && shape.transform !== undefined;
+  return [index, shape.strokeDasharray, hasTransform].join();
+}
+
 /** Draws `shapes` in the theme's colours, inside an `Svg`. */
 export const ShapeLayer = memo(function ShapeLayer({
   shapes,
 }: {
   readonly shapes: readonly Shape[];
 }): ReactNode {
-  return shapes.map((shape, index) => <ShapeElement key={index} shape={shape} />);
+  return shapes.map((shape, index) => (
+    <ShapeElement key={getShapeKey(shape, index)} shape={shape} />
+  ));
 });
