@@ -1,5 +1,7 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
+import type { Point } from '@/src/services/drawing/shapes';
+
 import { DEVICES, openApp } from './support/openApp';
 import { getCenter, swipeBy } from './support/touch';
 import { buildHistory } from '../support/historyFixtures';
@@ -13,6 +15,17 @@ function locateHistoryRow(page: Page, index: number) {
 async function getBottom(locator: Locator) {
   const { y, height } = (await locator.boundingBox())!;
   return y + height;
+}
+
+/** Swipes horizontally by `offsetX`, then cancels the touch as Android's back gesture does. */
+async function cancelSwipe(page: Page, { x, y }: Point, offsetX: number) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
+    const touchPoints = [{ x: x + fraction * offsetX, y }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
 }
 
 test.describe('a history row', () => {
@@ -45,6 +58,20 @@ test.describe('a history row', () => {
     await swipeBy(page, center, { x: -50 });
 
     await expect.poll(() => getCenter(locateHistoryRow(page, 1))).toEqual(center);
+  });
+
+  test('springs back when the system cancels the swipe', async ({ page }) => {
+    const center = await getCenter(locateHistoryRow(page, 1));
+
+    await cancelSwipe(page, center, -150);
+
+    await expect.poll(() => getCenter(locateHistoryRow(page, 1))).toEqual(center);
+  });
+
+  test('is loaded by a tap', async ({ page }) => {
+    await locateHistoryRow(page, 3).tap();
+
+    await expect(page.getByLabel('Result', { exact: true })).toContainText('3');
   });
 
   test('scrolls with the list in a vertical swipe', async ({ page }) => {
