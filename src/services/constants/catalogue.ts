@@ -13,6 +13,8 @@ export interface PhysicalConstant {
   readonly category: string;
   /** Alternative names and symbols, used only for search. */
   readonly aliases: readonly string[];
+  /** Another common form of `unit`, used only for search. */
+  readonly equivalentUnit?: string;
 }
 
 /** In display order, with the constants of one category adjacent. */

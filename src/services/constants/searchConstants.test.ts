@@ -45,6 +45,8 @@ describe('searchConstants', () => {
     ['phi', 'Phi_0'],
     ['e', 'q_e'],
     ['Na', 'N_A'],
+    ['g', 'g_n'],
+    ['k', 'k_B'],
   ])('ranks the symbol "%s" as %s', (query, expectedId) => {
     expect(searchIds(query)[0]).toBe(expectedId);
   });
@@ -56,12 +58,19 @@ describe('searchConstants', () => {
     ['J*s', ['h', 'hbar']],
     ['1/mol', ['N_A']],
     ['J/mo', ['R']],
+    ['N m^2/kg^2', ['G']],
+    ['H/m', ['mu_0']],
+    ['henry', ['mu_0']],
     ['ohm', ['Z_0', 'R_K']],
     ['Ohms', ['Z_0', 'R_K']],
     ['\u2126', ['Z_0', 'R_K']],
     ['tesla', ['mu_B', 'mu_N', 'gamma_p']],
   ])('finds the unit "%s" in %j', (query, expectedIds) => {
     expect(searchIds(query)).toEqual(expectedIds);
+  });
+
+  it('finds the constants of a category', () => {
+    expect(searchIds('Thermal')).toEqual(expect.arrayContaining(['k_B', 'R', 'sigma']));
   });
 
   it('finds every symbol that starts with a spelled-out Greek letter', () => {

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import { formatConstantSymbol, PHYSICAL_CONSTANTS, type PhysicalConstant } from './catalogue';
@@ -28,8 +29,13 @@ function listSymbolSpellings(constant: PhysicalConstant): string[] {
   return [formatConstantSymbol(constant), constant.id];
 }
 
+function listUnits({ unit, equivalentUnit }: PhysicalConstant): string[] {
+  return compact([unit, equivalentUnit]);
+}
+
 function matchesSymbolAndCase(constant: PhysicalConstant, query: string): boolean {
-  return listSymbolSpellings(constant).map(removeSeparators).includes(removeSeparators(query));
+  const symbols = [...listSymbolSpellings(constant), ...constant.aliases];
+  return symbols.map(removeSeparators).includes(removeSeparators(query));
 }
 
 function matchesWholeField(constant: PhysicalConstant, query: string): boolean {
@@ -44,7 +50,7 @@ function matchesSymbolPrefix(constant: PhysicalConstant, query: string): boolean
 }
 
 function matchesUnit(constant: PhysicalConstant, query: string): boolean {
-  return constant.unit !== '' && normalizeUnit(constant.unit) === normalizeUnit(query);
+  return listUnits(constant).map(normalizeUnit).includes(normalizeUnit(query));
 }
 
 /** The appended "s" accepts plurals and possessives, such as "ohms" and "Planck's". */
@@ -59,14 +65,25 @@ function matchesNameWords(constant: PhysicalConstant, query: string): boolean {
 }
 
 function matchesAnyWords(constant: PhysicalConstant, query: string): boolean {
-  const { name, aliases, unit } = constant;
-  const texts = [name, ...aliases, ...listSymbolSpellings(constant), ...listUnitTerms(unit)];
+  const unitTerms = listUnits(constant).flatMap(listUnitTerms);
+  const texts = [
+    constant.name,
+    ...constant.aliases,
+    ...listSymbolSpellings(constant),
+    ...unitTerms,
+  ];
   return hasWordPrefixes(texts, query);
 }
 
 /** Keeps a constant listed while its unit is partly typed, as in "J/mo". */
 function matchesUnitPrefix(constant: PhysicalConstant, query: string): boolean {
-  return normalizeSymbol(constant.unit).startsWith(normalizeSymbol(query).replaceAll('^', ''));
+  const prefix = normalizeSymbol(query).replaceAll('^', '');
+  return listUnits(constant).some((unit) => normalizeSymbol(unit).startsWith(prefix));
+}
+
+/** Requires a whole word, since a prefix such as "e" would list an entire category. */
+function matchesCategory(constant: PhysicalConstant, query: string): boolean {
+  return splitWords(constant.category.toLowerCase()).includes(normalizeSymbol(query));
 }
 
 /** From the most to the least specific. */
@@ -78,9 +95,10 @@ const MATCHERS: readonly Matcher[] = [
   matchesNameWords,
   matchesAnyWords,
   matchesUnitPrefix,
+  matchesCategory,
 ];
 
-/** Returns the constants whose symbol, name or unit matches `query`, best match first. */
+/** Returns the constants whose symbol, name, unit or category matches `query`, best match first. */
 export function searchConstants(query: string): PhysicalConstant[] {
   return uniq(
     MATCHERS.flatMap((matches) =>

@@ -3,6 +3,7 @@ const UNIT_NAMES: Readonly<Record<string, readonly string[]>> = {
   A: ['ampere'],
   C: ['coulomb'],
   F: ['farad'],
+  H: ['henry'],
   Hz: ['hertz'],
   J: ['joule'],
   K: ['kelvin'],
