@@ -8,9 +8,7 @@ import { searchConstants } from '@/src/services/constants/searchConstants';
 
 import { ConstantRow } from './ConstantRow';
 
-const CATEGORY_SECTIONS = Object.entries(groupBy(PHYSICAL_CONSTANTS, 'category')).map(
-  ([title, data]) => ({ title, data }),
-);
+const CONSTANTS_BY_CATEGORY = groupBy(PHYSICAL_CONSTANTS, 'category');
 
 /** Lists the matches of `query`, best first, or the whole catalogue by category when it is blank. */
 export function ConstantList({ query }: { readonly query: string }): ReactNode {
@@ -29,7 +27,7 @@ export function ConstantList({ query }: { readonly query: string }): ReactNode {
     <GroupedList
       // Remounting resets the scroll offset, so that the best match is in view.
       key={query}
-      sections={matches ? [{ title: 'Results', data: matches }] : CATEGORY_SECTIONS}
+      sections={matches ? { Results: matches } : CONSTANTS_BY_CATEGORY}
       getKey={(constant) => constant.id}
       renderRow={(constant) => <ConstantRow constant={constant} />}
     />

@@ -1,18 +1,12 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useListLayout } from '@/components/lists/useListLayout';
+import { AppTextInput } from '@/components/ui/AppTextInput';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { useTheme } from '@/src/context/ThemeContext';
-import {
-  FONT_FAMILIES,
-  FONT_SIZES,
-  MIN_TOUCH_SIZE,
-  RADII,
-  SPACING,
-} from '@/src/services/theme/tokens';
+import { RADII, SPACING } from '@/src/services/theme/tokens';
 
 interface SearchFieldProps {
   readonly query: string;
@@ -24,25 +18,17 @@ const MAX_QUERY_LENGTH = 100;
 
 export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
   const styles = useStyles();
-  const { palette, isDark } = useTheme();
   const { columnStyle } = useListLayout();
   return (
     <View style={[styles.field, columnStyle]}>
       <Icon name="magnify" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label="Search constants"
         placeholder="Search by name, symbol or unit"
-        placeholderTextColor={palette.secondaryText}
         value={query}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        cursorColor={palette.accent}
-        disableFullscreenUI
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         returnKeyType="search"
         style={styles.input}
       />
@@ -62,12 +48,5 @@ const useStyles = createUseStyles((palette) => ({
     borderRadius: RADII.key,
     backgroundColor: palette.surface,
   },
-  input: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.sm,
-    color: palette.text,
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: FONT_SIZES.body,
-  },
+  input: { flex: 1, paddingHorizontal: SPACING.sm },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { GroupedList } from '@/components/lists/GroupedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useHistory, useHistoryActions } from '@/src/context/history';
-import { groupByDay } from '@/src/services/history/groupByDay';
+import { formatDay, groupByDay } from '@/src/services/history/groupByDay';
 
 import { HistoryRow } from './HistoryRow';
 import { useLoadEntry } from './useLoadEntry';
@@ -22,10 +22,10 @@ export function HistoryList(): ReactNode {
       />
     );
   }
-  const days = groupByDay(history, new Date());
   return (
     <GroupedList
-      sections={days.map(({ title, entries }) => ({ title, data: entries }))}
+      sections={groupByDay(history)}
+      formatTitle={({ createdAt }) => formatDay(createdAt, new Date())}
       getKey={(entry) => entry.id}
       renderRow={(entry) => <HistoryRow entry={entry} onLoad={loadEntry} onDelete={deleteEntry} />}
       footnote="Tap a calculation to load it. Swipe left to delete it."

@@ -4,12 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MathView } from '@/components/editor/MathView';
 import { DeletableRow } from '@/components/lists/DeletableRow';
+import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign';
 import { useListLayout } from '@/components/lists/useListLayout';
 import { AppText } from '@/components/ui/AppText';
 import { WorkspaceDot } from '@/components/ui/WorkspaceDot';
 import { formatParameter } from '@/src/services/formatting/formatSymbol';
 import type { HistoryEntry } from '@/src/services/history/history';
-import { ANGLE_UNIT_NAMES } from '@/src/services/settings/angleUnitNames';
+import { ANGLE_UNIT_NAMES } from '@/src/services/settings/unitNames';
 import { SPACING } from '@/src/services/theme/tokens';
 import { describeRow } from '@/src/services/typesetting/describeRow';
 
@@ -68,19 +69,19 @@ export const HistoryRow = memo(function HistoryRow({
           maxHeight={MAX_EXPRESSION_HEIGHT * fontScale}
         />
         <View style={styles.resultLine}>
+          {parameters.map((parameter) => (
+            <AppText key={parameter} size="caption" color="secondaryText">
+              {parameter}
+            </AppText>
+          ))}
           <AppText
             weight="medium"
             color={entry.plotMode ? 'accent' : 'text'}
             isTabular
             style={styles.result}
           >
-            {entry.resultText}
+            {preventBreakAfterSign(entry.resultText)}
           </AppText>
-          {parameters.map((parameter) => (
-            <AppText key={parameter} size="caption" color="secondaryText">
-              {parameter}
-            </AppText>
-          ))}
         </View>
       </View>
     </DeletableRow>
@@ -88,16 +89,15 @@ export const HistoryRow = memo(function HistoryRow({
 });
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: SPACING.xs },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   caption: { flex: 1 },
   resultLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'flex-end',
     columnGap: SPACING.md,
     rowGap: 2,
   },
-  result: { flexShrink: 1, textAlign: 'right' },
+  result: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -5,7 +5,7 @@ import { useSetting, useUpdateSettings } from '@/src/context/settings';
 import { useShowToast } from '@/src/context/ToastContext';
 import { useWorkspaceActions } from '@/src/context/workspaces';
 import type { HistoryEntry } from '@/src/services/history/history';
-import { ANGLE_UNIT_NAMES } from '@/src/services/settings/angleUnitNames';
+import { ANGLE_UNIT_NAMES } from '@/src/services/settings/unitNames';
 
 /**
  * Returns a function that loads an entry into the active workspace and shows the calculator.

@@ -9,14 +9,11 @@ import { SPACING } from '@/src/services/theme/tokens';
 import { Divider } from './Divider';
 import { useListLayout } from './useListLayout';
 
-interface ListSection<Item> {
-  /** Unique within the list. */
-  readonly title: string;
-  readonly data: readonly Item[];
-}
-
 interface GroupedListProps<Item> {
-  readonly sections: readonly ListSection<Item>[];
+  /** The items of each section by its key, in display order. No section is empty. */
+  readonly sections: Readonly<Record<string, readonly Item[]>>;
+  /** Called only for mounted sections. When absent, a section's key is its title. */
+  readonly formatTitle?: (firstItem: Item) => string;
   readonly getKey: (item: Item) => string;
   readonly renderRow: (item: Item) => ReactNode;
   /** A caption after the last section. */
@@ -32,6 +29,7 @@ const RENDER_WINDOW_SIZE = 7;
 /** A virtualized list that draws each section as a card under a heading. */
 export function GroupedList<Item>({
   sections,
+  formatTitle,
   getKey,
   renderRow,
   footnote,
@@ -39,9 +37,11 @@ export function GroupedList<Item>({
   const { contentStyle } = useListLayout();
   return (
     <SectionList
-      sections={sections.map((section) => ({ ...section, key: section.title }))}
+      sections={Object.entries(sections).map(([key, data]) => ({ key, data }))}
       keyExtractor={getKey}
-      renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader title={formatTitle?.(section.data[0]) ?? section.key} />
+      )}
       renderItem={({ item, index, section }) => (
         <Card
           style={[

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign';
 import { useListLayout } from '@/components/lists/useListLayout';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -25,7 +26,7 @@ export function StoreBar({ resultText, onStore }: StoreBarProps): ReactNode {
           Current result
         </AppText>
         <AppText size="title" weight="medium" color={hasResult ? 'text' : 'secondaryText'}>
-          {resultText ?? 'None'}
+          {hasResult ? preventBreakAfterSign(resultText) : 'None'}
         </AppText>
       </View>
       <Button label="Store" variant={hasResult ? 'primary' : 'secondary'} onPress={onStore} />

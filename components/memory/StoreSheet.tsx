@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign';
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
 import { Sheet } from '@/components/ui/Sheet';
@@ -25,7 +26,10 @@ export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNo
   const { storeValue } = useMemoryActions();
   const significantDigits = useSetting('sigDigits');
   const [valueToReplace, setValueToReplace] = useState<StoredValue | null>(null);
-  const valueText = formatComplex(value, significantDigits);
+
+  function formatValue(complex: Complex): string {
+    return preventBreakAfterSign(formatComplex(complex, significantDigits));
+  }
 
   function storeAndClose(name: string): void {
     storeValue(name, value);
@@ -43,17 +47,15 @@ export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNo
   }
 
   return (
-    <>
-      <Sheet title="Store under a letter" isOpen={isOpen} onClose={onClose}>
-        <AppText color="secondaryText" style={styles.value}>
-          {valueText}
-        </AppText>
-        <LetterGrid usedNames={memory.map(({ name }) => name)} onSelect={selectName} />
-      </Sheet>
+    <Sheet title="Store under a letter" isOpen={isOpen} onClose={onClose}>
+      <AppText color="secondaryText" style={styles.value}>
+        {formatValue(value)}
+      </AppText>
+      <LetterGrid usedNames={memory.map(({ name }) => name)} onSelect={selectName} />
       {valueToReplace && (
         <Dialog
           title={`Replace ${valueToReplace.name}?`}
-          message={`Its value ${formatComplex(valueToReplace, significantDigits)} will be replaced with ${valueText}.`}
+          message={`Its value ${formatValue(valueToReplace)} will be replaced with ${formatValue(value)}.`}
           actions={[
             {
               label: 'Replace',
@@ -64,7 +66,7 @@ export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNo
           onDismiss={() => setValueToReplace(null)}
         />
       )}
-    </>
+    </Sheet>
   );
 }
 

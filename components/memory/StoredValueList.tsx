@@ -20,7 +20,7 @@ export function StoredValueList(): ReactNode {
   }
   return (
     <GroupedList
-      sections={[{ title: 'Stored values', data: memory }]}
+      sections={{ 'Stored values': memory }}
       getKey={(storedValue) => storedValue.name}
       renderRow={(storedValue) => <StoredValueRow storedValue={storedValue} />}
       footnote="Tap a value to insert it. Swipe left to delete it."

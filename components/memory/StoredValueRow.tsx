@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DeletableRow } from '@/components/lists/DeletableRow';
+import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign';
 import { RowBadge } from '@/components/lists/RowBadge';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
@@ -29,7 +30,7 @@ export function StoredValueRow({ storedValue }: { readonly storedValue: StoredVa
       onDelete={() => deleteValue(storedValue)}
     >
       <ListRow
-        title={valueText}
+        title={preventBreakAfterSign(valueText)}
         leading={
           <RowBadge>
             <AppText size="title" weight="semibold" color="accent" isControlLabel>

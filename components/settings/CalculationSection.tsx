@@ -6,6 +6,7 @@ import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedC
 import { useSettings, useUpdateSettings } from '@/src/context/settings';
 import type { AngleUnit } from '@/src/services/expression/evaluation';
 import type { SDefinition } from '@/src/services/settings/settings';
+import { FREQUENCY_UNIT_NAMES } from '@/src/services/settings/unitNames';
 
 import { SettingsSection } from './SettingsSection';
 import { SignificantDigitsRow } from './SignificantDigitsRow';
@@ -27,7 +28,7 @@ export function CalculationSection(): ReactNode {
     <SettingsSection title="Calculation">
       <ListRow
         title="Definition of s"
-        subtitle={`Plots of s are in ${settings.sDefinition === 'jw' ? 'rad/s' : 'Hz'}`}
+        subtitle={`Plots of s are in ${FREQUENCY_UNIT_NAMES[settings.sDefinition]}`}
         trailing={
           <SegmentedControl
             label="Definition of s"

@@ -18,7 +18,7 @@ export function KeypadSection(): ReactNode {
         aria-label="Joystick mode (beta)"
         aria-checked={joystick}
         title="Joystick mode (beta)"
-        subtitle="Swipe across the keypad to move the cursor"
+        subtitle="Swipe the keypad to move the cursor"
         onPress={() => updateSettings({ joystick: !joystick })}
         trailing={
           // The whole row is the control, because the switch alone is under 44 pt tall.

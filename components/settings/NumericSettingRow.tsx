@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
 import { NumberField } from '@/components/ui/NumberField';
 import { useSettings } from '@/src/context/settings';
 import type { NumericSettingName } from '@/src/services/settings/parseSettingDrafts';
@@ -33,33 +34,38 @@ export function NumericSettingRow({
 }: NumericSettingRowProps): ReactNode {
   const settings = useSettings();
   const { drafts, errorMessage, setDraft, submitDrafts } = useSettingDrafts(title);
+
+  function renderField({ name, label, caption }: FieldDefinition): ReactNode {
+    return (
+      <View key={name} style={styles.field}>
+        {caption && (
+          <AppText size="label" color="secondaryText" isControlLabel aria-hidden>
+            {caption}
+          </AppText>
+        )}
+        <NumberField
+          label={label}
+          value={drafts[name] ?? formatValue(settings[name])}
+          isInvalid={errorMessage !== null && name in drafts}
+          onChangeText={(text) => setDraft(name, text)}
+          onBlur={submitDrafts}
+          style={styles.input}
+        />
+      </View>
+    );
+  }
+
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
-        <AppText>{title}</AppText>
-        <AppText size="caption" color="secondaryText">
-          {subtitle}
-        </AppText>
-      </View>
-      <View style={fields.length > 1 ? styles.rangeFields : styles.singleField}>
-        {fields.map(({ name, label, caption }) => (
-          <View key={name} style={styles.field}>
-            {caption && (
-              <AppText size="label" color="secondaryText" isControlLabel aria-hidden>
-                {caption}
-              </AppText>
-            )}
-            <NumberField
-              label={label}
-              value={drafts[name] ?? formatValue(settings[name])}
-              isInvalid={errorMessage !== null && name in drafts}
-              onChangeText={(text) => setDraft(name, text)}
-              onBlur={submitDrafts}
-              style={styles.input}
-            />
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <View style={fields.length > 1 ? styles.rangeFields : styles.singleField}>
+            {fields.map(renderField)}
           </View>
-        ))}
-      </View>
+        }
+      />
       {errorMessage !== null && (
         <AppText role="alert" size="caption" color="error" style={styles.error}>
           {errorMessage}
@@ -70,19 +76,11 @@ export function NumericSettingRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  text: { flexGrow: 4, flexBasis: 160, gap: 2 },
+  row: { paddingVertical: SPACING.xs },
   // On a phone in portrait, this basis wraps the two fields onto a line of their own.
   rangeFields: { flexGrow: 1, flexBasis: 260, flexDirection: 'row', gap: SPACING.lg },
   singleField: { width: 114, flexDirection: 'row' },
   field: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   input: { flex: 1, minWidth: 0 },
-  error: { width: '100%' },
+  error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

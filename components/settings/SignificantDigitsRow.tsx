@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
@@ -10,10 +10,20 @@ import { formatNumber } from '@/src/services/formatting/formatNumber';
 import { MAX_SIGNIFICANT_DIGITS, MIN_SIGNIFICANT_DIGITS } from '@/src/services/settings/settings';
 import { RADII } from '@/src/services/theme/tokens';
 
+function describeDigitCount(digitCount: number): string {
+  return `${digitCount} significant digits`;
+}
+
 export function SignificantDigitsRow(): ReactNode {
   const styles = useStyles();
   const sigDigits = useSetting('sigDigits');
   const updateSettings = useUpdateSettings();
+
+  function setDigitCount(digitCount: number): void {
+    updateSettings({ sigDigits: digitCount });
+    AccessibilityInfo.announceForAccessibility(describeDigitCount(digitCount));
+  }
+
   return (
     <ListRow
       title="Significant digits"
@@ -25,11 +35,10 @@ export function SignificantDigitsRow(): ReactNode {
             label="Fewer significant digits"
             color="accent"
             isDisabled={sigDigits <= MIN_SIGNIFICANT_DIGITS}
-            onPress={() => updateSettings({ sigDigits: sigDigits - 1 })}
+            onPress={() => setDigitCount(sigDigits - 1)}
           />
           <AppText
-            aria-label={`${sigDigits} significant digits`}
-            aria-live="polite"
+            aria-label={describeDigitCount(sigDigits)}
             weight="semibold"
             isTabular
             isControlLabel
@@ -42,7 +51,7 @@ export function SignificantDigitsRow(): ReactNode {
             label="More significant digits"
             color="accent"
             isDisabled={sigDigits >= MAX_SIGNIFICANT_DIGITS}
-            onPress={() => updateSettings({ sigDigits: sigDigits + 1 })}
+            onPress={() => setDigitCount(sigDigits + 1)}
           />
         </View>
       }

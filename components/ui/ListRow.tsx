@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View, type ViewProps } from 'react-native';
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { AppText } from './AppText';
 import { TouchTarget } from './TouchTarget';
 
-interface ListRowProps extends AccessibilityProps, Pick<ViewProps, 'onAccessibilityAction'> {
+interface ListRowProps extends AccessibilityProps {
   readonly title: string;
   readonly subtitle?: string;
   readonly leading?: ReactNode;
@@ -15,6 +15,9 @@ interface ListRowProps extends AccessibilityProps, Pick<ViewProps, 'onAccessibil
   readonly onPress?: () => void;
   readonly isDisabled?: boolean;
 }
+
+/** In points at the default text size. Narrower text would break words, so the row wraps instead. */
+const MIN_TEXT_WIDTH = 120;
 
 export function ListRow({
   title,
@@ -25,10 +28,11 @@ export function ListRow({
   isDisabled,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText>{title}</AppText>
         {subtitle !== undefined && (
           <AppText size="caption" color="secondaryText">
@@ -39,12 +43,13 @@ export function ListRow({
       {trailing}
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View {...accessibilityProps} style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <TouchTarget {...accessibilityProps} disabled={isDisabled} onPress={onPress} style={styles.row}>
       {content}
@@ -56,10 +61,13 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 60,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -1,22 +1,16 @@
 import type { ReactNode } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
-import { useTheme } from '@/src/context/ThemeContext';
-import {
-  FONT_FAMILIES,
-  FONT_SIZES,
-  MIN_TOUCH_SIZE,
-  RADII,
-  SPACING,
-} from '@/src/services/theme/tokens';
+import { FONT_FAMILIES, RADII, SPACING } from '@/src/services/theme/tokens';
 
 import { MAX_CONTROL_FONT_SCALE } from './AppText';
+import { AppTextInput } from './AppTextInput';
 import { createUseStyles } from './createUseStyles';
 
 interface NumberFieldProps extends TextInputProps {
   /** The accessibility label. */
   readonly label: string;
-  readonly isInvalid?: boolean;
+  readonly isInvalid: boolean;
 }
 
 /** The numeric keyboards lack the letters of 4.7k and 1e-7, and on iOS the minus sign too. */
@@ -25,24 +19,16 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visib
 /** A text input for the notation that `parseNumberInput` reads. */
 export function NumberField({
   label,
-  isInvalid = false,
+  isInvalid,
   style,
   ...inputProps
 }: NumberFieldProps): ReactNode {
-  const { palette, isDark } = useTheme();
   const styles = useStyles();
   return (
-    <TextInput
+    <AppTextInput
       aria-label={label}
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      cursorColor={palette.accent}
-      disableFullscreenUI
-      keyboardAppearance={isDark ? 'dark' : 'light'}
       keyboardType={KEYBOARD_TYPE}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      placeholderTextColor={palette.secondaryText}
       returnKeyType="done"
       selectTextOnFocus
       {...inputProps}
@@ -53,15 +39,12 @@ export function NumberField({
 
 const useStyles = createUseStyles((palette) => ({
   field: {
-    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.field,
     borderWidth: 1,
     borderColor: palette.background,
     backgroundColor: palette.background,
-    color: palette.text,
     fontFamily: FONT_FAMILIES.medium,
-    fontSize: FONT_SIZES.body,
   },
   invalid: { borderColor: palette.error },
 }));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { expectExpression, expectResult } from '../support/expectDisplay';
 import { pressKeys } from '../support/pressKeys';
 import { pressButton, renderApp } from '../support/renderApp';
 
@@ -21,9 +22,7 @@ it('check 10: the speed of light from the catalogue evaluates to 299792458 m/s',
   await pressButton(/^Speed of light/);
   await pressKeys('=');
 
-  expect(screen.getByLabelText('Expression')).toHaveAccessibilityValue({
-    text: 'Speed of light in vacuum',
-  });
-  expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '299792458' });
+  expectExpression('Speed of light in vacuum');
+  expectResult('299792458');
   expect(screen.getByText('m/s')).toBeOnTheScreen();
 });

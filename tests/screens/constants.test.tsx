@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_NODE_COUNT } from '@/src/services/editor/limits';
 
+import { expectExpression, expectResult } from '../support/expectDisplay';
 import { enterSearchQuery, insertConstant } from '../support/listActions';
 import { pressKeys } from '../support/pressKeys';
 import { pressButton, renderApp, restartApp } from '../support/renderApp';
@@ -49,9 +50,7 @@ describe('a tapped constant', () => {
 
     await insertConstant('Standard gravity');
 
-    expect(screen.getByLabelText('Expression')).toHaveAccessibilityValue({
-      text: '2 Standard gravity plus 1',
-    });
+    expectExpression('2 Standard gravity plus 1');
   });
 
   it('is distinct from a typed letter with its symbol', async () => {
@@ -59,11 +58,11 @@ describe('a tapped constant', () => {
 
     await insertConstant('Speed of light in vacuum');
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '599584916' });
+    expectResult('599584916');
   });
 
   it('is refused with a toast when the expression is at its size limit', async () => {
-    await renderApp({ expressions: ['a'.repeat(MAX_NODE_COUNT)] });
+    await renderApp({ expressions: ['1'.repeat(MAX_NODE_COUNT)] });
 
     await insertConstant('Planck constant');
 
@@ -77,7 +76,7 @@ describe('a tapped constant', () => {
 
     await restartApp(services);
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '101325' });
+    expectResult('101325');
   });
 
   it('gives 1.820e−6 for √(4·k_B·T·R·B) with T = 300, R = 10k and B = 20k', async () => {
@@ -86,12 +85,12 @@ describe('a tapped constant', () => {
     await pressKeys('√ 4 ×');
     await insertConstant('Boltzmann constant');
     await pressKeys('× T × R × B');
-    await pressButton('All sliders');
     await enterSliderField('Value of T', '300');
+    await pressButton('R = 1');
     await enterSliderField('Value of R', '10k');
+    await pressButton('B = 1');
     await enterSliderField('Value of B', '20k');
-    await pressButton('Close');
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '1.820317994e−6' });
+    expectResult('1.820317994e−6');
   });
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
+import { expectResult } from '../support/expectDisplay';
 import { buildHistory, buildHistoryEntry } from '../support/historyFixtures';
 import { deleteRow } from '../support/listActions';
 import { pressKeys } from '../support/pressKeys';
@@ -80,7 +81,7 @@ describe('a tapped entry', () => {
 
     await pressButton(/gives 9400/);
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '9400' });
+    expectResult('9400');
     expect((await readStoredData(services, 'workspace:1')).sliders).toEqual([slider]);
   });
 
@@ -90,7 +91,7 @@ describe('a tapped entry', () => {
 
     await pressButton('Undo');
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '6' });
+    expectResult('6');
   });
 
   it('offers its angle unit when the current one differs', async () => {
@@ -101,7 +102,7 @@ describe('a tapped entry', () => {
 
     await pressButton('Use degrees');
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '0.5' });
+    expectResult('0.5');
   });
 });
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { expectResult } from '../support/expectDisplay';
 import { deleteRow } from '../support/listActions';
 import { pressKeys } from '../support/pressKeys';
 import { pressButton, renderApp, restartApp } from '../support/renderApp';
@@ -96,7 +97,7 @@ describe('a stored value', () => {
     await pressButton('Memory');
     await pressButton('A = 0.3333 + 0.6667j');
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '0' });
+    expectResult('0');
   });
 
   it('stays in the expression after it is deleted', async () => {
@@ -107,7 +108,7 @@ describe('a stored value', () => {
     await deleteRow('A = 5');
     await pressButton('Back');
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '10' });
+    expectResult('10');
   });
 
   it('is removed by the Delete action', async () => {

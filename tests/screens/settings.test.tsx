@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '@/src/services/settings/settings';
 
+import { expectResult } from '../support/expectDisplay';
 import {
   LAYOUT_SIZE,
   pressButton,
@@ -28,7 +29,7 @@ describe('calculation settings', () => {
     await pressTab('Degrees');
     await pressButton('Back');
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '0.5' });
+    expectResult('0.5');
   });
 
   it('applies the significant digits to the result', async () => {
@@ -37,7 +38,7 @@ describe('calculation settings', () => {
     await pressButton('Fewer significant digits');
     await pressButton('Back');
 
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '0.6667' });
+    expectResult('0.6667');
   });
 
   it.each([
@@ -47,6 +48,16 @@ describe('calculation settings', () => {
     await renderSettingsScreen({ settings: { sigDigits } });
 
     expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
+  it('announces the new number of significant digits to a screen reader', async () => {
+    await renderSettingsScreen();
+
+    await pressButton('More significant digits');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      '11 significant digits',
+    );
   });
 
   it('gives the frequency range in Hz when s is j2πf', async () => {
