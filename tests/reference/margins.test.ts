@@ -23,13 +23,14 @@ it.each(reference.cases.map((testCase) => [testCase.id, testCase]))(
   '%s',
   (_id, { expression, expected, tolerance }) => {
     const response = createResponse(expression);
-    const { gainCrossovers, phaseCrossovers } = runToCompletion(computeMargins(response));
+    const margins = runToCompletion(computeMargins(response));
+    const { gainCrossovers, phaseCrossovers } = margins;
     const hasDelay = expected.closedLoopUnstablePoleCount === null;
     const listedCrossovers = phaseCrossovers.slice(0, hasDelay ? DELAY_CROSSOVER_COUNT : undefined);
 
     expectCrossovers(gainCrossovers, expected.gainCrossovers, 'phaseMarginDeg', tolerance);
     expectCrossovers(listedCrossovers, expected.phaseCrossovers, 'gainMarginDb', tolerance);
-    expect(assessClosedLoop(response)?.unstablePoleCount ?? null).toBe(
+    expect(assessClosedLoop(response, margins)?.unstablePoleCount ?? null).toBe(
       expected.closedLoopUnstablePoleCount,
     );
   },

@@ -2,8 +2,8 @@ import sumBy from 'lodash/sumBy';
 
 import type { RationalFunction } from './rationalFunction';
 import { getLog2Magnitude } from './scaledComplex';
-import type { Steps } from './steps';
 import { type Complex, type ComplexFunction, getArgument, negateComplex } from '../math/complex';
+import type { Task } from '../scheduling/task';
 
 export const FULL_TURN = 2 * Math.PI;
 
@@ -14,7 +14,7 @@ const BRANCH_TOLERANCE = 1e-2;
 export interface ContinuousLogarithm {
   readonly evaluate: ComplexFunction;
   /** Does in slices the work that `evaluate` would otherwise do at once for ω ≤ `omegaMax`. */
-  readonly prepare?: (omegaMax: number) => Steps<void>;
+  readonly prepare?: (omegaMax: number) => Task<void>;
   /** Returns arg K as included in the phase. */
   readonly getGainPhase?: () => number;
 }
@@ -29,24 +29,27 @@ export function wrapGainPhase(phase: number): number {
   return phase + getBranchOffset(phase, -BRANCH_TOLERANCE);
 }
 
+/** Returns arg K, in [−π, π), of the asymptote K·sⁿ at ω → 0. */
+export function getRationalGainPhase({ gain, factors }: RationalFunction): number {
+  const rootPhase = sumBy(factors, ({ root, order }) => order * getArgument(negateComplex(root)));
+  return wrapGainPhase(getArgument(gain.mantissa) + rootPhase);
+}
+
 /** Returns the logarithm of rational(s)·e^(−delay·s) as a sum over the roots, free of overflow. */
 export function createRationalLogarithm(
-  { gain, factors }: RationalFunction,
+  rational: RationalFunction,
   delay: number,
 ): ContinuousLogarithm {
   // A root on the imaginary axis turns the phase as the limit from the left half-plane does.
-  const terms = factors.map(({ root, order }) => ({
+  const terms = rational.factors.map(({ root, order }) => ({
     centre: root.im,
     width: Math.abs(root.re),
     squaredWidth: root.re * root.re,
     magnitudeWeight: order / 2,
     phaseWeight: root.re > 0 ? -order : order,
   }));
-  const gainPhase = wrapGainPhase(
-    getArgument(gain.mantissa) +
-      sumBy(factors, ({ root, order }) => order * getArgument(negateComplex(root))),
-  );
-  const logGain = getLog2Magnitude(gain) * Math.LN2;
+  const gainPhase = getRationalGainPhase(rational);
+  const logGain = getLog2Magnitude(rational.gain) * Math.LN2;
   const phaseOffset =
     gainPhase + sumBy(terms, (term) => term.phaseWeight * Math.atan2(term.centre, term.width));
 

@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
 
 import { findExtrema } from './extrema';
+import { MIN_OMEGA } from './featureFrequencies';
 import { createFrequencyGrid, getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
 import { probeResponse } from './gridEvaluation';
-import { MIN_OMEGA } from './landmarks';
 import {
   type CrossingInterval,
   isOnLevel,
@@ -13,13 +13,14 @@ import {
   solveFirstCrossings,
 } from './levelCrossings';
 import { insertPoints, type ResponsePoint } from './responsePoint';
-import type { Steps } from './steps';
 import { traceResponse } from './traceResponse';
+import type { Task } from '../scheduling/task';
 
 /** Both lists ascend in ω. Of endless crossovers they hold the first ones and the critical one. */
 export interface Crossovers {
   /** Where |H| = 1. */
   readonly gainPoints: readonly ResponsePoint[];
+  readonly hasAllGainPoints: boolean;
   /** Where H is real and negative. */
   readonly phasePoints: readonly ResponsePoint[];
 }
@@ -52,7 +53,7 @@ const MIN_BAND_RATIO = 1.001;
 const MAX_REFINEMENT_COUNT = 640;
 
 /** Traces H over all frequencies, densely enough to bracket every extremum. */
-function scanResponse(response: FrequencyResponse): Steps<ResponsePoint[]> {
+function scanResponse(response: FrequencyResponse): Task<ResponsePoint[]> {
   const { omegaMin, omegaMax } = getFeatureRange(response);
   const decadeCount = Math.log10(omegaMax / omegaMin);
   const sampleCount = Math.ceil(SAMPLES_PER_DECADE[response.kind] * decadeCount);
@@ -83,7 +84,7 @@ function* listCriticalCrossover(
   response: FrequencyResponse,
   intervals: readonly CrossingInterval[],
   known: readonly ResponsePoint[],
-): Steps<ResponsePoint[]> {
+): Task<ResponsePoint[]> {
   const getRank = (point: ResponsePoint): number => rankMargin(response, -point.magnitudeDb);
   const getBound = ({ left, right }: CrossingInterval): number =>
     Math.min(getRank(left), getRank(right));
@@ -105,7 +106,7 @@ function* listCriticalCrossover(
 function* findPhasePoints(
   response: FrequencyResponse,
   points: readonly ResponsePoint[],
-): Steps<ResponsePoint[]> {
+): Task<ResponsePoint[]> {
   const intervals = listCrossingIntervals(response, points, 'phaseDeg');
   const maxCount = response.hasDelay ? DELAY_CROSSOVER_COUNT : MAX_CROSSOVER_COUNTS[response.kind];
   const first = listDcCrossovers(response);
@@ -118,7 +119,7 @@ function* findPhasePoints(
 function* listBandCrossovers(
   response: FrequencyResponse,
   criticalPoints: readonly ResponsePoint[],
-): Steps<ResponsePoint[]> {
+): Task<ResponsePoint[]> {
   const isNegative = (point: ResponsePoint): boolean => isOnLevel(response, point, 'phaseDeg');
   const bandPoints: ResponsePoint[] = [];
   for (const point of criticalPoints.filter(isNegative)) {
@@ -138,22 +139,21 @@ function listAllPassCrossovers(
   return hasDelay ? crossovers.slice(0, 1) : crossovers;
 }
 
-export function* findCrossovers(response: FrequencyResponse): Steps<Crossovers> {
+export function* findCrossovers(response: FrequencyResponse): Task<Crossovers> {
   const trace = yield* scanResponse(response);
   const peaks = yield* findExtrema(response, trace, 'magnitudeDb');
   const phaseExtrema = yield* findExtrema(response, trace, 'phaseDeg');
   const points = insertPoints(trace, [...peaks, ...phaseExtrema]);
 
-  const gainPoints = yield* solveFirstCrossings(
-    response,
-    listCrossingIntervals(response, points, 'magnitudeDb'),
-    MAX_CROSSOVER_COUNTS[response.kind],
-  );
+  const maxCount = MAX_CROSSOVER_COUNTS[response.kind];
+  const gainIntervals = listCrossingIntervals(response, points, 'magnitudeDb');
+  const gainPoints = yield* solveFirstCrossings(response, gainIntervals, maxCount);
   const phasePoints = yield* findPhasePoints(response, insertPoints(points, gainPoints));
   const bandPoints = yield* listBandCrossovers(response, [...gainPoints, ...peaks]);
   const isAllPass = points.every((point) => isOnLevel(response, point, 'magnitudeDb'));
   return {
     gainPoints: isAllPass ? listAllPassCrossovers(response, phasePoints) : gainPoints,
+    hasAllGainPoints: gainIntervals.length <= maxCount,
     phasePoints: insertPoints(phasePoints, bandPoints),
   };
 }

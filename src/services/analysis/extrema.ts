@@ -1,7 +1,7 @@
 import type { FrequencyResponse } from './frequencyResponse';
 import { probeResponse } from './gridEvaluation';
 import type { ResponsePoint } from './responsePoint';
-import type { Steps } from './steps';
+import type { Task } from '../scheduling/task';
 
 export type Quantity = 'magnitudeDb' | 'phaseDeg';
 
@@ -32,7 +32,7 @@ function* locateExtremum(
   response: FrequencyResponse,
   bracket: Bracket,
   quantity: Quantity,
-): Steps<ResponsePoint> {
+): Task<ResponsePoint> {
   let [left, best, right] = bracket;
   const sign = Math.sign(best[quantity] - left[quantity]);
   for (let stepIndex = 0; stepIndex <= GOLDEN_STEP_COUNT; stepIndex++) {
@@ -72,7 +72,7 @@ export function* findExtrema(
   response: FrequencyResponse,
   points: readonly ResponsePoint[],
   quantity: Quantity,
-): Steps<ResponsePoint[]> {
+): Task<ResponsePoint[]> {
   const brackets = listBrackets(points, quantity).slice(0, MAX_EXTREMUM_COUNTS[response.kind]);
   const extrema: ResponsePoint[] = [];
   for (const bracket of brackets) extrema.push(yield* locateExtremum(response, bracket, quantity));

@@ -8,12 +8,13 @@ import {
 } from './continuousLogarithm';
 import {
   createMonomial,
+  isZeroFunction,
   multiplyRationals,
   raiseRational,
   type RationalFunction,
 } from './rationalFunction';
-import type { Steps } from './steps';
-import { type Complex, ONE } from '../math/complex';
+import { type Complex, INFINITY, ONE, ZERO } from '../math/complex';
+import type { Task } from '../scheduling/task';
 
 export interface IrrationalFactor {
   readonly logarithm: ContinuousLogarithm;
@@ -40,6 +41,22 @@ export function createIrrationalFactorization(logarithm: ContinuousLogarithm): F
   };
 }
 
+const INFINITE_LOGARITHM: ContinuousLogarithm = { evaluate: () => INFINITY };
+
+/** x/0, such as the impedance 1/(sC) with the slider C at 0. */
+export const INFINITE_FACTORIZATION = createIrrationalFactorization(INFINITE_LOGARITHM);
+
+export function isNonZero({ rational }: Factorization): boolean {
+  return !isZeroFunction(rational);
+}
+
+export function isInfinite(factorization: Factorization): boolean {
+  const hasInfiniteFactor = factorization.irrationalFactors.some(
+    ({ logarithm }) => logarithm === INFINITE_LOGARITHM,
+  );
+  return hasInfiniteFactor && isNonZero(factorization);
+}
+
 /** Returns whether the roots and the delay describe H completely. */
 export function hasClosedForm({ irrationalFactors }: Factorization): boolean {
   return irrationalFactors.length === 0;
@@ -57,8 +74,10 @@ export function multiplyFactorizations(left: Factorization, right: Factorization
   };
 }
 
-/** `power` is a non-zero integer, and positive if `base` is zero. */
+/** `power` is a non-zero integer. */
 export function raiseFactorization(base: Factorization, power: number): Factorization {
+  if (power < 0 && !isNonZero(base)) return INFINITE_FACTORIZATION;
+  if (power < 0 && isInfinite(base)) return createRationalFactorization(createMonomial(ZERO, 0));
   return {
     rational: raiseRational(base.rational, power),
     delay: base.delay * power,
@@ -90,7 +109,7 @@ export function createProductLogarithm(factorization: Factorization): Continuous
     return { re, im };
   }
 
-  function* prepare(omegaMax: number): Steps<void> {
+  function* prepare(omegaMax: number): Task<void> {
     for (const { logarithm } of factors) {
       if (logarithm.prepare) yield* logarithm.prepare(omegaMax);
     }

@@ -4,6 +4,9 @@ import {
   createRationalFactorization,
   type Factorization,
   hasClosedForm,
+  INFINITE_FACTORIZATION,
+  isInfinite,
+  isNonZero,
   isRational,
   multiplyFactorizations,
   raiseFactorization,
@@ -19,12 +22,13 @@ import {
   createModulusFactor,
   createUnwrappedFactor,
 } from './irrationalFactors';
-import { createMonomial, isZeroFunction, type RationalFunction } from './rationalFunction';
+import { createMonomial, type RationalFunction } from './rationalFunction';
 import { addRationals } from './rationalSum';
 import {
   type BinaryNode,
   type CallNode,
   listExponentialTerms,
+  listFactors,
   listTerms,
   resolveDegrees,
   rewriteCall,
@@ -35,7 +39,14 @@ import {
 import type { PlotVariable } from '../editor/symbols';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
-import { type Complex, createComplex, isFiniteComplex, ONE, ZERO } from '../math/complex';
+import {
+  type Complex,
+  createComplex,
+  isFiniteComplex,
+  isNanComplex,
+  ONE,
+  ZERO,
+} from '../math/complex';
 
 /** Each variable as a multiple of s = jω. */
 const VARIABLE_COEFFICIENTS: Readonly<Record<PlotVariable, Complex>> = {
@@ -49,11 +60,19 @@ function factorizeMonomial(coefficient: Complex, power = 0): Factorization {
   return createRationalFactorization(createMonomial(coefficient, power));
 }
 
-/** Factorizes an operand of an irrational factor, and records its roots as features of H. */
-function factorizeOperand(node: SyntaxNode, context: FactorizationContext): Factorization {
-  const operand = factorizeNode(node, context);
-  context.operands.add(operand.rational);
-  return operand;
+/** Recursion through `Array.map` would add a native frame per level, of which Hermes allows few. */
+function factorizeNodes(
+  nodes: readonly SyntaxNode[],
+  context: FactorizationContext,
+): Factorization[] {
+  const factorizations: Factorization[] = [];
+  for (const node of nodes) factorizations.push(factorizeNode(node, context));
+  return factorizations;
+}
+
+/** Records the roots inside an irrational factor as features of H. */
+function recordOperands(operands: readonly Factorization[], context: FactorizationContext): void {
+  for (const { rational } of operands) context.operands.add(rational);
 }
 
 /** Adds up the closed-form terms that share a delay, and keeps every other term as it is. */
@@ -67,22 +86,30 @@ function combineTerms(terms: Factorization[], context: FactorizationContext): Fa
   return combinedTerms.concat(terms.filter((term) => !hasClosedForm(term)));
 }
 
-function isNonZero({ rational }: Factorization): boolean {
-  return !isZeroFunction(rational);
-}
-
 function factorizeSum(node: BinaryNode, context: FactorizationContext): Factorization {
-  const writtenTerms = listTerms(node).map((term) => factorizeNode(term, context));
+  const writtenTerms = factorizeNodes(listTerms(node), context);
+  if (writtenTerms.some(isInfinite)) return INFINITE_FACTORIZATION;
   const terms = combineTerms(writtenTerms.filter(isNonZero), context).filter(isNonZero);
   if (terms.length <= 1) return terms[0] ?? factorizeMonomial(ZERO);
-  for (const { rational } of terms) context.operands.add(rational);
+  recordOperands(terms, context);
   return createUnwrappedFactor(node, terms, context);
 }
 
+/** The product 0·∞ is left to the evaluator of `node`, which finds it undefined. */
+function multiplyFactors(
+  node: BinaryNode,
+  factors: readonly Factorization[],
+  context: FactorizationContext,
+): Factorization {
+  const isIndeterminate = factors.some(isInfinite) && !factors.every(isNonZero);
+  return isIndeterminate
+    ? createUnwrappedFactor(node, [], context)
+    : factors.reduce(multiplyFactorizations);
+}
+
 function factorizeQuotient(node: BinaryNode, context: FactorizationContext): Factorization {
-  const divisor = factorizeNode(node.right, context);
-  if (!isNonZero(divisor)) return createUnwrappedFactor(node, [], context);
-  return multiplyFactorizations(factorizeNode(node.left, context), raiseFactorization(divisor, -1));
+  const [dividend, divisor] = factorizeNodes([node.left, node.right], context);
+  return multiplyFactors(node, [dividend, raiseFactorization(divisor, -1)], context);
 }
 
 function factorizePower(node: BinaryNode, context: FactorizationContext): Factorization {
@@ -90,17 +117,16 @@ function factorizePower(node: BinaryNode, context: FactorizationContext): Factor
   if (power?.re === 0 && power.im === 0) return factorizeMonomial(ONE);
 
   const base = factorizeNode(node.left, context);
-  if (power?.im === 0 && Number.isSafeInteger(power.re) && (power.re > 0 || isNonZero(base))) {
-    return raiseFactorization(base, power.re);
-  }
+  if (power?.im === 0 && Number.isSafeInteger(power.re)) return raiseFactorization(base, power.re);
   if (!isNonZero(base)) return createUnwrappedFactor(node, [], context);
-  context.operands.add(base.rational);
+  recordOperands([base], context);
   return factorizeNode(rewritePower(node.left, node.right), context);
 }
 
 function factorizeExponential(argument: SyntaxNode, context: FactorizationContext): Factorization {
   const exponentNode = resolveDegrees(argument, 'rad');
-  const exponent = factorizeOperand(exponentNode, context);
+  const exponent = factorizeNode(exponentNode, context);
+  recordOperands([exponent], context);
   if (!isNonZero(exponent)) return factorizeMonomial(ONE);
   const delay = isRational(exponent) ? createDelayFactor(exponent.rational) : null;
   return delay ?? createExponentialFactor(exponentNode, context);
@@ -111,11 +137,11 @@ function factorizeCall(node: CallNode, context: FactorizationContext): Factoriza
   const rewrittenNode = rewriteCall(node);
   if (rewrittenNode) return factorizeNode(rewrittenNode, context);
 
-  const operands = node.args.map((argument) => factorizeOperand(argument, context));
+  const operands = factorizeNodes(node.args, context);
+  recordOperands(operands, context);
   if (node.name === 'abs') return createModulusFactor(operands[0]);
   const termNodes = listExponentialTerms(node, context.options.angleUnit);
-  const terms = termNodes.map((term) => factorizeNode(term, context));
-  return createUnwrappedFactor(node, terms, context);
+  return createUnwrappedFactor(node, factorizeNodes(termNodes, context), context);
 }
 
 function factorizeBinary(node: BinaryNode, context: FactorizationContext): Factorization {
@@ -124,10 +150,7 @@ function factorizeBinary(node: BinaryNode, context: FactorizationContext): Facto
     case 'subtract':
       return factorizeSum(node, context);
     case 'multiply':
-      return multiplyFactorizations(
-        factorizeNode(node.left, context),
-        factorizeNode(node.right, context),
-      );
+      return multiplyFactors(node, factorizeNodes(listFactors(node), context), context);
     case 'divide':
       return factorizeQuotient(node, context);
     case 'power':
@@ -135,9 +158,7 @@ function factorizeBinary(node: BinaryNode, context: FactorizationContext): Facto
     case 'phasor':
       return factorizeNode(rewritePhasor(node, context.options.angleUnit), context);
     case 'parallel':
-      return [node.left, node.right].every((branch) => isNonZero(factorizeNode(branch, context)))
-        ? factorizeNode(rewriteParallel(node), context)
-        : factorizeMonomial(ZERO);
+      return factorizeNode(rewriteParallel(node), context);
   }
 }
 
@@ -145,9 +166,8 @@ function computeFactorization(node: SyntaxNode, context: FactorizationContext): 
   if (node.type === 'variable') return factorizeMonomial(VARIABLE_COEFFICIENTS[node.name], 1);
   const constant = evaluateConstant(node, context);
   if (constant) {
-    return isFiniteComplex(constant)
-      ? factorizeMonomial(constant)
-      : createUnwrappedFactor(node, [], context);
+    if (isNanComplex(constant)) return createUnwrappedFactor(node, [], context);
+    return isFiniteComplex(constant) ? factorizeMonomial(constant) : INFINITE_FACTORIZATION;
   }
   switch (node.type) {
     case 'negate':

@@ -1,5 +1,5 @@
+import { listRoots, listScaleFrequencies } from './featureFrequencies';
 import type { FrequencyResponse } from './frequencyResponse';
-import { listRoots, listScaleFrequencies } from './landmarks';
 import type { Complex } from '../math/complex';
 
 /** rad/s, with 0 < omegaMin < omegaMax. */

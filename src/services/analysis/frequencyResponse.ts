@@ -1,7 +1,7 @@
-import { wrapGainPhase } from './continuousLogarithm';
+import { getRationalGainPhase, wrapGainPhase } from './continuousLogarithm';
 import { createProductLogarithm, type Factorization, hasClosedForm } from './factorization';
 import { factorizeTree } from './factorizeTree';
-import { listCorners } from './landmarks';
+import { listCorners } from './featureFrequencies';
 import { getOrderAt, type RationalFunction } from './rationalFunction';
 import {
   DECIBELS_PER_NEPER,
@@ -10,11 +10,12 @@ import {
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
-import type { Steps } from './steps';
 import type { EvaluationOptions } from '../expression/evaluation';
+import type { FunctionName } from '../expression/functionTable';
 import type { SyntaxNode } from '../expression/syntaxTree';
 import { isCalculusNode, listNodes, listVariables } from '../expression/treeQueries';
 import { type Complex, ZERO } from '../math/complex';
+import type { Task } from '../scheduling/task';
 
 /** H(jω) for one set of parameter values. */
 export interface FrequencyResponse {
@@ -28,10 +29,25 @@ export interface FrequencyResponse {
   readonly kind: 'closedForm' | 'irrational' | 'calculus';
   /** Whether a dead time, lumped or distributed, occurs anywhere in H. */
   readonly hasDelay: boolean;
+  /** False for an expression such as |H| or 1/√(1 + ω⁴), which is no analytic function of s. */
+  readonly isTransferFunction: boolean;
   readonly evaluatePoint: (omega: number) => ResponsePoint;
   /** Unwraps the phase up to `omegaMax` in slices, so that `evaluatePoint` never blocks there. */
-  readonly prepare: (omegaMax: number) => Steps<void>;
+  readonly prepare: (omegaMax: number) => Task<void>;
 }
+
+const NON_ANALYTIC_FUNCTIONS = new Set<FunctionName>([
+  'abs',
+  'arg',
+  'atan2',
+  're',
+  'im',
+  'conj',
+  'floor',
+  'ceil',
+  'round',
+  'u',
+]);
 
 function hasVariableExponent(node: SyntaxNode): boolean {
   if (node.type === 'call' && node.name === 'exp') return listVariables(node).size > 0;
@@ -43,6 +59,18 @@ function isComplexNotation(node: SyntaxNode): boolean {
   return node.type === 'number' && node.value.im !== 0;
 }
 
+function isNonAnalyticCall(node: SyntaxNode): boolean {
+  return (
+    node.type === 'call' && NON_ANALYTIC_FUNCTIONS.has(node.name) && listVariables(node).size > 0
+  );
+}
+
+/** Written without s or j, 1/ω² is a positive number at 0°, and not −1/s² at −360°. */
+function getRealNotationOffset(rational: RationalFunction): number {
+  const phase = getRationalGainPhase(rational) + (getOrderAt(rational, ZERO) * Math.PI) / 2;
+  return wrapGainPhase(phase) - phase;
+}
+
 export function createFrequencyResponse(
   tree: SyntaxNode,
   options: EvaluationOptions,
@@ -52,18 +80,15 @@ export function createFrequencyResponse(
   const nodes = listNodes(tree);
   const isClosedForm = hasClosedForm(factorization);
   const irrationalKind = nodes.some(isCalculusNode) ? 'calculus' : 'irrational';
-
-  // Written without s or j, 1/ω² is a positive number at 0°, and not −1/s² at −360°.
-  const powerPhase = (getOrderAt(factorization.rational, ZERO) * Math.PI) / 2;
-  const phaseOffset = nodes.some(isComplexNotation)
-    ? 0
-    : -(powerPhase + wrapGainPhase(-powerPhase));
+  const hasComplexNotation = nodes.some(isComplexNotation);
+  const phaseOffset = hasComplexNotation ? 0 : getRealNotationOffset(factorization.rational);
 
   return {
     factorization,
     operands,
     kind: isClosedForm ? 'closedForm' : irrationalKind,
     hasDelay: factorization.delay !== 0 || (!isClosedForm && nodes.some(hasVariableExponent)),
+    isTransferFunction: hasComplexNotation && !nodes.some(isNonAnalyticCall),
     evaluatePoint(omega) {
       const { re, im } = logarithm.evaluate(omega);
       const phaseDeg = (im + phaseOffset) * DEGREES_PER_RADIAN;

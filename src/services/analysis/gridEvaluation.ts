@@ -1,6 +1,7 @@
 import type { FrequencyResponse } from './frequencyResponse';
+import { UNKNOWN_PROGRESS } from './progress';
 import { createBreak, type ResponsePoint } from './responsePoint';
-import type { Steps } from './steps';
+import type { Task } from '../scheduling/task';
 
 /**
  * An integral that oscillates too fast uses up its whole budget before it fails. After this many
@@ -9,8 +10,8 @@ import type { Steps } from './steps';
 const FAILURE_STRIDE = 6;
 
 /** Evaluates a frequency up to which `response` is prepared. */
-export function* probeResponse(response: FrequencyResponse, omega: number): Steps<ResponsePoint> {
-  if (response.kind !== 'closedForm') yield;
+export function* probeResponse(response: FrequencyResponse, omega: number): Task<ResponsePoint> {
+  if (response.kind !== 'closedForm') yield UNKNOWN_PROGRESS;
   return response.evaluatePoint(omega);
 }
 
@@ -18,7 +19,7 @@ export function* probeResponse(response: FrequencyResponse, omega: number): Step
 export function* evaluateGrid(
   response: FrequencyResponse,
   omegas: readonly number[],
-): Steps<ResponsePoint[]> {
+): Task<ResponsePoint[]> {
   if (response.kind === 'closedForm') return omegas.map(response.evaluatePoint);
 
   yield* response.prepare(omegas[omegas.length - 1]);

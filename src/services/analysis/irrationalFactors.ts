@@ -8,7 +8,7 @@ import {
   type Factorization,
 } from './factorization';
 import type { FactorizationContext } from './factorizationContext';
-import { listResonances, listScaleFrequencies } from './landmarks';
+import { listResonances, listScaleFrequencies } from './featureFrequencies';
 import { createUnwrappedLogarithm } from './phaseUnwrapping';
 import { hasRealGain, type RationalFunction } from './rationalFunction';
 import { createScaledExponential, shiftComplex } from './scaledComplex';

@@ -4,7 +4,7 @@ import type { Quantity } from './extrema';
 import type { FrequencyResponse } from './frequencyResponse';
 import { probeResponse } from './gridEvaluation';
 import { isFinitePoint, type ResponsePoint } from './responsePoint';
-import type { Steps } from './steps';
+import type { Task } from '../scheduling/task';
 
 /**
  * An interval over which a quantity is monotonic and takes `count` critical values: 0 dB, or an odd
@@ -110,7 +110,7 @@ function* isContinuousCrossing(
   response: FrequencyResponse,
   solution: ResponsePoint,
   error: number,
-): Steps<boolean> {
+): Task<boolean> {
   if (response.kind === 'closedForm') return isFinitePoint(solution);
   const neighbour = yield* probeResponse(response, solution.omega * (1 - NEIGHBOUR_DISTANCE));
   const magnitudeChangeDb = Math.abs(neighbour.magnitudeDb - solution.magnitudeDb);
@@ -125,7 +125,7 @@ export function* solveCrossing(
   response: FrequencyResponse,
   { left, right, quantity, firstLevel }: CrossingInterval,
   crossingIndex: number,
-): Steps<ResponsePoint | null> {
+): Task<ResponsePoint | null> {
   const level = firstLevel + 360 * crossingIndex * Math.sign(right[quantity] - left[quantity]);
   let latest = right;
   let latestError = right[quantity] - level;
@@ -156,7 +156,7 @@ export function* solveFirstCrossings(
   response: FrequencyResponse,
   intervals: readonly CrossingInterval[],
   maxCount: number,
-): Steps<ResponsePoint[]> {
+): Task<ResponsePoint[]> {
   const solutions: (ResponsePoint | null)[] = [];
   for (const interval of intervals) {
     for (let index = 0; index < interval.count && solutions.length < maxCount; index++) {

@@ -1,6 +1,7 @@
 import { getBranchOffset, wrapGainPhase } from './continuousLogarithm';
-import type { Steps } from './steps';
+import { UNKNOWN_PROGRESS } from './progress';
 import { type Complex, type ComplexFunction, isFiniteComplex } from '../math/complex';
+import type { Task } from '../scheduling/task';
 
 /** A point at which a function follows K·sⁿ. */
 export interface Asymptote {
@@ -24,14 +25,14 @@ const SEARCH_DECADE_COUNT = 16;
 export function* findLowFrequencyAsymptote(
   evaluatePrincipalLogarithm: ComplexFunction,
   omegaMin: number,
-): Steps<Asymptote> {
+): Task<Asymptote> {
   let fallback: Asymptote | null = null;
   for (let decade = 0; decade < SEARCH_DECADE_COUNT; decade++) {
     const omega = omegaMin * 10 ** decade;
     const octaves: Complex[] = [];
     for (const ratio of [1, 2, 4]) {
       octaves.push(evaluatePrincipalLogarithm(omega * ratio));
-      yield;
+      yield UNKNOWN_PROGRESS;
     }
     if (!octaves.every(isFiniteComplex)) continue;
 

@@ -2,8 +2,9 @@ import minBy from 'lodash/minBy';
 
 import { findCrossovers, rankMargin } from './crossovers';
 import type { FrequencyResponse } from './frequencyResponse';
+import { getCriticalPhaseDeg } from './nyquistCriterion';
+import { estimateProgress } from './progress';
 import type { ResponsePoint } from './responsePoint';
-import { estimateProgress } from './steps';
 import type { Task } from '../scheduling/task';
 
 export interface GainCrossover {
@@ -22,6 +23,8 @@ export interface PhaseCrossover {
 export interface Margins {
   /** Where |H| = 1, ascending, with margins in (−180°, 180°]. */
   readonly gainCrossovers: readonly GainCrossover[];
+  /** False if `gainCrossovers` holds only the first few of many. */
+  readonly hasAllGainCrossovers: boolean;
   /** Where H is real and negative, ascending. With a delay: the first three and `gainMargin`. */
   readonly phaseCrossovers: readonly PhaseCrossover[];
   /** The margin closest to 0°. With a delay, the lowest one without wrapping. */
@@ -43,8 +46,15 @@ function removeResidue(margin: number): number {
   return Math.abs(margin) < RESIDUE_THRESHOLD ? 0 : margin;
 }
 
-function createUnwrappedCrossover({ omega, phaseDeg }: ResponsePoint): GainCrossover {
-  return { omega, phaseMarginDeg: removeResidue(phaseDeg + 180) };
+function listUnwrappedCrossovers(
+  response: FrequencyResponse,
+  gainPoints: readonly ResponsePoint[],
+): GainCrossover[] {
+  const criticalPhaseDeg = response.hasDelay ? getCriticalPhaseDeg(response) : -180;
+  return gainPoints.map(({ omega, phaseDeg }) => ({
+    omega,
+    phaseMarginDeg: removeResidue(phaseDeg - criticalPhaseDeg),
+  }));
 }
 
 function wrapCrossover({ omega, phaseMarginDeg }: GainCrossover): GainCrossover {
@@ -71,7 +81,7 @@ function shortenList<Crossover extends { readonly omega: number }>(
 /** Finds the crossovers over all frequencies, whatever range is plotted. */
 export function* computeMargins(response: FrequencyResponse): Task<Margins> {
   const crossovers = yield* estimateProgress(findCrossovers(response), EXPECTED_STEP_COUNT);
-  const unwrappedCrossovers = crossovers.gainPoints.map(createUnwrappedCrossover);
+  const unwrappedCrossovers = listUnwrappedCrossovers(response, crossovers.gainPoints);
   const gainCrossovers = unwrappedCrossovers.map(wrapCrossover);
   const phaseCrossovers = crossovers.phasePoints.map(createPhaseCrossover);
 
@@ -80,8 +90,11 @@ export function* computeMargins(response: FrequencyResponse): Task<Margins> {
     minBy(candidates, ({ phaseMarginDeg }) => rankMargin(response, phaseMarginDeg)) ?? null;
   const gainMargin =
     minBy(phaseCrossovers, ({ gainMarginDb }) => rankMargin(response, gainMarginDb)) ?? null;
+  const listedGainCrossovers = shortenList(response, gainCrossovers, phaseMargin);
   return {
-    gainCrossovers: shortenList(response, gainCrossovers, phaseMargin),
+    gainCrossovers: listedGainCrossovers,
+    hasAllGainCrossovers:
+      crossovers.hasAllGainPoints && listedGainCrossovers.length === gainCrossovers.length,
     phaseCrossovers: shortenList(response, phaseCrossovers, gainMargin),
     phaseMargin,
     gainMargin,

@@ -3,9 +3,10 @@ import sumBy from 'lodash/sumBy';
 
 import { type ContinuousLogarithm, FULL_TURN, getBranchOffset } from './continuousLogarithm';
 import { findLowFrequencyAsymptote } from './lowFrequencyAsymptote';
-import { runSteps, type Steps } from './steps';
+import { UNKNOWN_PROGRESS } from './progress';
 import { type Complex, type ComplexFunction, isFiniteComplex } from '../math/complex';
 import { computeLn } from '../math/exponentials';
+import { runToCompletion, type Task } from '../scheduling/task';
 
 export interface UnwrappingOptions {
   readonly evaluateValue: ComplexFunction;
@@ -131,7 +132,7 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
     return nodes.length > 0 && (nodes[nodes.length - 1].omega > omega || stepCount >= maxStepCount);
   }
 
-  function* prepare(omegaMax: number): Steps<void> {
+  function* prepare(omegaMax: number): Task<void> {
     if (isPrepared(omegaMax)) return;
     for (const term of terms) {
       if (term.prepare) yield* term.prepare(omegaMax * (1 + MAX_RELATIVE_STEP));
@@ -144,7 +145,7 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
     }
     while (!isPrepared(omegaMax)) {
       attemptStep();
-      yield;
+      yield UNKNOWN_PROGRESS;
     }
   }
 
@@ -166,14 +167,14 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
   function evaluate(omega: number): Complex {
     // An enclosing sum can ask twice, which would double the cost at each level of nesting.
     if (latest?.omega === omega) return latest.logarithm;
-    if (!isPrepared(omega)) runSteps(prepare(omega));
+    if (!isPrepared(omega)) runToCompletion(prepare(omega));
     const { re, im } = evaluatePrincipal(omega);
     latest = { omega, logarithm: { re, im: im + getBranchOffset(im, predictPhase(omega)) } };
     return latest.logarithm;
   }
 
   function getGainPhase(): number {
-    runSteps(prepare(0));
+    runToCompletion(prepare(0));
     return gainPhase;
   }
 

@@ -6,6 +6,7 @@ import {
   type GridOptions,
 } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
+import { estimateProgress } from './progress';
 import {
   collectSamples,
   type FrequencySamples,
@@ -13,7 +14,6 @@ import {
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
-import { estimateProgress, type Steps } from './steps';
 import { traceResponse } from './traceResponse';
 import type { Task } from '../scheduling/task';
 
@@ -48,13 +48,13 @@ function removeNearBreaks(points: ResponsePoint[], relativeDistance: number): Re
 function* sampleBodeTraces(
   response: FrequencyResponse,
   options: GridOptions,
-): Steps<FrequencySamples> {
+): Task<FrequencySamples> {
   const clearance = BREAK_CLEARANCE * Math.min(1, getLogStep(options));
   const resolution = { relativeStep: ROOT_STEP, axisDistance: clearance / 2 };
   const omegas = createFrequencyGrid(response, options, resolution);
   const trace = yield* traceResponse(response, omegas, MAX_REFINEMENT_COUNT);
-  const points = removeNearBreaks(trace, clearance);
-  return collectSamples(insertPoints(points, yield* findExtrema(response, points, 'magnitudeDb')));
+  const peaks = yield* findExtrema(response, trace, 'magnitudeDb');
+  return collectSamples(insertPoints(removeNearBreaks(trace, clearance), peaks));
 }
 
 /** Samples H for a Bode plot: the base grid, every sharp feature, and true peaks and notches. */

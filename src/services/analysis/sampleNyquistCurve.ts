@@ -4,6 +4,7 @@ import findLastIndex from 'lodash/findLastIndex';
 import { createFrequencyGrid, getBaseSampleCount, getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
 import { evaluateGrid } from './gridEvaluation';
+import { estimateProgress } from './progress';
 import {
   collectSamples,
   type FrequencySamples,
@@ -11,7 +12,6 @@ import {
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
-import { estimateProgress, type Steps } from './steps';
 import { type SampleInterval, subdivideIntervals } from './subdivision';
 import { type Complex, createComplex, getDistance } from '../math/complex';
 import type { Task } from '../scheduling/task';
@@ -89,7 +89,7 @@ function choosePhaseStepDeg(grid: readonly ResponsePoint[]): number {
 function* sampleCurve(
   response: FrequencyResponse,
   { sampleCount, region }: NyquistOptions,
-): Steps<FrequencySamples> {
+): Task<FrequencySamples> {
   const options = { ...getFeatureRange(response), sampleCount };
   const omegas = createFrequencyGrid(response, options, ROOT_RESOLUTION);
   const grid = yield* evaluateGrid(response, omegas);

@@ -1,45 +1,75 @@
-import sumBy from 'lodash/sumBy';
-
 import { isRational } from './factorization';
 import type { FrequencyResponse } from './frequencyResponse';
+import type { Margins } from './margins';
+import { countClosedLoopUnstablePoles, countUnstableRoots } from './nyquistCriterion';
 import { solveProductSum } from './productSum';
-import { createMonomial, hasRealCoefficients } from './rationalFunction';
+import { createMonomial, hasRealCoefficients, type RationalFunction } from './rationalFunction';
 import { collectTerms } from './rationalSum';
 import { ONE } from '../math/complex';
 
-export interface ClosedLoopAssessment {
+interface ClosedLoopAssessment {
   readonly stability: 'stable' | 'marginal' | 'unstable';
   /**
-   * Poles in the open right half-plane. It is 0 for a loop that is unstable through a repeated pole
-   * on the imaginary axis, or because H = −1.
+   * Poles in the open right half-plane, or null if the poles were not solved for. It is 0 for a loop
+   * that is unstable through a repeated pole on the imaginary axis, or because H = −1.
    */
-  readonly unstablePoleCount: number;
+  readonly unstablePoleCount: number | null;
 }
 
-/**
- * Judges H/(1 + H) from the roots of numerator plus denominator. Returns null unless H is rational
- * with real coefficients and of a degree whose roots can be found.
- */
-export function assessClosedLoop({
-  factorization,
-}: FrequencyResponse): ClosedLoopAssessment | null {
-  const { rational } = factorization;
-  if (!isRational(factorization) || !hasRealCoefficients(rational)) return null;
-
+/** Solves numerator + denominator = 0. Returns null if its degree is too high. */
+function assessByRoots(rational: RationalFunction): ClosedLoopAssessment | null {
   const { products, degree } = collectTerms([createMonomial(ONE, 0), rational]);
   const characteristic = solveProductSum(products);
   if (characteristic.status === 'outOfRange') return null;
   if (characteristic.status === 'zero') return { stability: 'unstable', unstablePoleCount: 0 };
 
-  const unstablePoleCount = sumBy(
-    [...characteristic.roots, ...rational.cancelledPoles],
-    ({ value, multiplicity }) => (value.re > 0 ? multiplicity : 0),
-  );
-  const axisPoles = characteristic.roots.filter(({ value }) => value.re === 0);
+  const { roots } = characteristic;
+  const unstablePoleCount = countUnstableRoots([...roots, ...rational.cancelledPoles]);
+  const axisPoles = roots.filter(({ value }) => value.re === 0);
   if (unstablePoleCount > 0 || axisPoles.some(({ multiplicity }) => multiplicity > 1)) {
     return { stability: 'unstable', unstablePoleCount };
   }
   // The degree drops when H(∞) = −1: a pole at infinity is on the boundary, like one on the axis.
   const isMarginal = axisPoles.length > 0 || characteristic.degree < degree;
   return { stability: isMarginal ? 'marginal' : 'stable', unstablePoleCount };
+}
+
+/** Without a closed form only 'unstable' is certain, since H may have further unstable poles. */
+function assessByEncirclements(
+  response: FrequencyResponse,
+  { gainCrossovers, hasAllGainCrossovers, gainMargin }: Margins,
+): ClosedLoopAssessment | null {
+  if (countUnstableRoots(response.factorization.rational.cancelledPoles) > 0) {
+    return { stability: 'unstable', unstablePoleCount: null };
+  }
+  // The encirclements are undefined for a curve that passes through −1.
+  if (!hasAllGainCrossovers || gainMargin?.gainMarginDb === 0) return null;
+  const crossoverOmegas = gainCrossovers.map(({ omega }) => omega);
+  const poleCount = countClosedLoopUnstablePoles(response, crossoverOmegas);
+  if (poleCount === null) return null;
+  return { stability: poleCount > 0 ? 'unstable' : 'stable', unstablePoleCount: null };
+}
+
+/** A negative gain margin beside a positive phase margin is normal for an unstable plant. */
+function doMarginsShowInstability({ phaseMargin, gainMargin }: Margins): boolean {
+  return (phaseMargin?.phaseMarginDeg ?? gainMargin?.gainMarginDb ?? Infinity) <= 0;
+}
+
+/**
+ * Judges H/(1 + H) for a rational H with real coefficients. For any other H it returns null, unless
+ * the loop is unstable and its `margins` would suggest otherwise.
+ */
+export function assessClosedLoop(
+  response: FrequencyResponse,
+  margins?: Margins,
+): ClosedLoopAssessment | null {
+  const { factorization } = response;
+  const rational = isRational(factorization) ? factorization.rational : null;
+  const assessment =
+    (rational && assessByRoots(rational)) ??
+    (margins ? assessByEncirclements(response, margins) : null);
+  if (rational && hasRealCoefficients(rational)) return assessment;
+
+  const isUnstable = response.isTransferFunction && assessment?.stability === 'unstable';
+  return isUnstable && margins && !doMarginsShowInstability(margins) ? assessment : null;
 }

@@ -1,7 +1,7 @@
 import type { FrequencyResponse } from './frequencyResponse';
 import { probeResponse } from './gridEvaluation';
 import { createBreak, type ResponsePoint } from './responsePoint';
-import type { Steps } from './steps';
+import type { Task } from '../scheduling/task';
 
 export interface SampleInterval {
   readonly left: ResponsePoint;
@@ -33,7 +33,7 @@ export function* subdivideIntervals(
   grid: readonly ResponsePoint[],
   maxEvaluationCount: number,
   shouldSplit: (interval: SampleInterval) => boolean,
-): Steps<Subdivision> {
+): Task<Subdivision> {
   const points = grid.slice(0, 1);
   const share = response.kind === 'calculus' ? CALCULUS_EVALUATION_SHARE : 1;
   let remainingCount = share * maxEvaluationCount;

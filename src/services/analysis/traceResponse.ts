@@ -1,8 +1,8 @@
 import type { FrequencyResponse } from './frequencyResponse';
 import { evaluateGrid } from './gridEvaluation';
 import type { ResponsePoint } from './responsePoint';
-import type { Steps } from './steps';
 import { type SampleInterval, subdivideIntervals } from './subdivision';
+import type { Task } from '../scheduling/task';
 
 /** How far a neighbour may miss the line through an interval; the chord's error is an eighth. */
 const BEND_TOLERANCE_DB = 1;
@@ -45,7 +45,7 @@ export function* traceResponse(
   response: FrequencyResponse,
   omegas: readonly number[],
   maxExtraCount: number,
-): Steps<ResponsePoint[]> {
+): Task<ResponsePoint[]> {
   const grid = yield* evaluateGrid(response, omegas);
   if (response.kind === 'closedForm') return grid;
   const { points } = yield* subdivideIntervals(response, grid, maxExtraCount, isTraceBent);

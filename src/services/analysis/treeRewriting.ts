@@ -1,6 +1,6 @@
 import type { AngleUnit } from '../expression/evaluation';
 import type { FunctionName } from '../expression/functionTable';
-import { createBinaryNode, type SyntaxNode } from '../expression/syntaxTree';
+import { type BinaryOperator, createBinaryNode, type SyntaxNode } from '../expression/syntaxTree';
 import { convertToRadians, RADIANS_PER_DEGREE } from '../math/angles';
 import { createComplex } from '../math/complex';
 
@@ -23,12 +23,25 @@ function createReciprocal(node: SyntaxNode): SyntaxNode {
   return createBinaryNode('divide', createNumber(1), node);
 }
 
+/** Flattens a chain of `operators` without recursion, since it can be 1,000 levels deep. */
+function listChainOperands(chain: SyntaxNode, operators: readonly BinaryOperator[]): SyntaxNode[] {
+  const operands: SyntaxNode[] = [];
+  let node = chain;
+  while (node.type === 'binary' && operators.includes(node.operator)) {
+    const { operator, left, right } = node;
+    operands.push(operator === 'subtract' ? { type: 'negate', operand: right } : right);
+    node = left;
+  }
+  return [node, ...operands.reverse()];
+}
+
 /** Returns the terms of a chain of + and −, each with its sign. */
-export function listTerms(node: SyntaxNode): SyntaxNode[] {
-  if (node.type !== 'binary') return [node];
-  if (node.operator === 'add') return [...listTerms(node.left), node.right];
-  if (node.operator !== 'subtract') return [node];
-  return [...listTerms(node.left), { type: 'negate', operand: node.right }];
+export function listTerms(sum: BinaryNode): SyntaxNode[] {
+  return listChainOperands(sum, ['add', 'subtract']);
+}
+
+export function listFactors(product: BinaryNode): SyntaxNode[] {
+  return listChainOperands(product, ['multiply']);
 }
 
 /**
@@ -65,9 +78,10 @@ export function rewritePhasor({ left, right }: BinaryNode, angleUnit: AngleUnit)
   return createBinaryNode('multiply', left, createCall('exp', exponent));
 }
 
-/** a∥b = 1/(1/a + 1/b). */
-export function rewriteParallel({ left, right }: BinaryNode): SyntaxNode {
-  return createReciprocal(createBinaryNode('add', createReciprocal(left), createReciprocal(right)));
+/** a∥b∥… = 1/(1/a + 1/b + …). */
+export function rewriteParallel(node: BinaryNode): SyntaxNode {
+  const admittances = listChainOperands(node, ['parallel']).map(createReciprocal);
+  return createReciprocal(admittances.reduce((sum, term) => createBinaryNode('add', sum, term)));
 }
 
 /** Expresses a call through powers, sines and cosines, or returns null. */
