@@ -16,6 +16,7 @@ export function SystemBars(): ReactNode {
     systemUi.setAppearance({ colorScheme, backgroundColor: palette.background });
   }, [systemUi, colorScheme, palette.background]);
 
+  // On both bars `style` is the colour of the icons, although NavigationBar's type says otherwise.
   const iconStyle = isDark ? 'light' : 'dark';
   return (
     <>

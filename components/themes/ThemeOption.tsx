@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { Icon } from '@/components/ui/Icon';
 import { TouchTarget } from '@/components/ui/TouchTarget';
+import { useTheme } from '@/src/context/ThemeContext';
 import { THEMES, type ThemeId } from '@/src/services/theme/themes';
 import { RADII, SPACING } from '@/src/services/theme/tokens';
 
@@ -14,6 +15,8 @@ interface ThemeOptionProps {
   readonly themeId: ThemeId;
   readonly isSelected: boolean;
   readonly isLocked: boolean;
+  /** Shows a spinner over the preview. */
+  readonly isBusy: boolean;
   readonly onPress: () => void;
 }
 
@@ -23,15 +26,18 @@ export function ThemeOption({
   themeId,
   isSelected,
   isLocked,
+  isBusy,
   onPress,
 }: ThemeOptionProps): ReactNode {
   const styles = useStyles();
+  const { palette } = useTheme();
   const { name } = THEMES[themeId];
   return (
     <TouchTarget
       role="radio"
       aria-label={isLocked ? `${name}, locked` : name}
       aria-checked={isSelected}
+      aria-busy={isBusy}
       accessibilityHint={isLocked ? 'Starts the purchase that unlocks all themes' : undefined}
       onPress={onPress}
       style={styles.option}
@@ -39,6 +45,12 @@ export function ThemeOption({
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={styles.preview}>
           <ThemePreview themeId={themeId} />
+          {isBusy && (
+            <ActivityIndicator
+              color={palette.accent}
+              style={[StyleSheet.absoluteFill, styles.spinner]}
+            />
+          )}
         </View>
       </View>
       <View style={styles.caption}>
@@ -58,7 +70,7 @@ export function ThemeOption({
 }
 
 const useStyles = createUseStyles((palette) => ({
-  option: { flex: 1, gap: SPACING.xs },
+  option: { gap: SPACING.xs },
   ring: {
     padding: RING_WIDTH,
     borderWidth: RING_WIDTH,
@@ -74,6 +86,7 @@ const useStyles = createUseStyles((palette) => ({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
+  spinner: { backgroundColor: palette.surface, opacity: 0.8 },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

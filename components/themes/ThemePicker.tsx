@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +17,8 @@ export function ThemePicker(): ReactNode {
   const updateSettings = useUpdateSettings();
   const { isUnlocked, pendingRequest, purchaseThemes, restorePurchase } = usePurchase();
   const { isLandscape, isTablet } = useScreenLayout();
-  const columnCount = isLandscape || isTablet ? 6 : 3;
+  // Six or three columns, rounded down so that rounding error cannot wrap the last one.
+  const cellWidth = isLandscape || isTablet ? '16.6%' : '33.3%';
 
   function selectTheme(themeId: ThemeId): void {
     if (isThemeLocked(themeId, isUnlocked)) purchaseThemes(themeId);
@@ -28,36 +28,34 @@ export function ThemePicker(): ReactNode {
   return (
     <View style={styles.picker}>
       <View role="radiogroup" aria-label="Theme" style={styles.grid}>
-        {chunk(THEME_IDS, columnCount).map((themeIds) => (
-          <View key={themeIds[0]} style={styles.gridRow}>
-            {themeIds.map((themeId) => (
-              <ThemeOption
-                key={themeId}
-                themeId={themeId}
-                isSelected={themeId === activeThemeId}
-                isLocked={isThemeLocked(themeId, isUnlocked)}
-                onPress={() => selectTheme(themeId)}
-              />
-            ))}
+        {THEME_IDS.map((themeId) => (
+          <View key={themeId} style={[styles.cell, { width: cellWidth }]}>
+            <ThemeOption
+              themeId={themeId}
+              isSelected={themeId === activeThemeId}
+              isLocked={isThemeLocked(themeId, isUnlocked)}
+              isBusy={themeId === pendingRequest?.themeId}
+              onPress={() => selectTheme(themeId)}
+            />
           </View>
         ))}
       </View>
       {!isUnlocked && (
         <View style={styles.offer}>
           <AppText size="caption" color="secondaryText" style={styles.offerText}>
-            One purchase unlocks all five extra themes. Every calculation is free.
+            {'One purchase unlocks every theme.\nCalculations and plots are always free.'}
           </AppText>
           <Button
             label="Unlock all themes"
-            isBusy={pendingRequest === 'purchase'}
-            isDisabled={pendingRequest === 'restore'}
+            isBusy={pendingRequest?.type === 'purchase'}
+            isDisabled={pendingRequest?.type === 'restore'}
             onPress={() => purchaseThemes()}
           />
           <Button
             label="Restore purchase"
             variant="plain"
-            isBusy={pendingRequest === 'restore'}
-            isDisabled={pendingRequest === 'purchase'}
+            isBusy={pendingRequest?.type === 'restore'}
+            isDisabled={pendingRequest?.type === 'purchase'}
             onPress={restorePurchase}
           />
         </View>
@@ -68,8 +66,8 @@ export function ThemePicker(): ReactNode {
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.lg, padding: SPACING.md },
-  grid: { gap: SPACING.md },
-  gridRow: { flexDirection: 'row', gap: SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  cell: { paddingHorizontal: SPACING.xs / 2 },
   offer: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   offerText: { marginBottom: SPACING.sm, textAlign: 'center' },
 });

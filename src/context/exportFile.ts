@@ -29,7 +29,7 @@ const FAILURE_MESSAGES: Record<FileFormat, string> = {
 export function useFileExport(cardRef: ViewRef): FileExport {
   const { fileExporter } = useServices();
   const showToast = useShowToast();
-  const { pendingAction, runAction } = useExclusiveAction<FileFormat>();
+  const { pendingRequest, runAction } = useExclusiveAction<FileFormat>();
   const isMountedRef = useRef(false);
   useEffect(() => {
     isMountedRef.current = true;
@@ -44,7 +44,7 @@ export function useFileExport(cardRef: ViewRef): FileExport {
     if (fileFormat === 'png') return fileExporter.capturePng(cardRef, fileName);
 
     const pageSize = selectPageSize(new Intl.DateTimeFormat().resolvedOptions().locale);
-    return fileExporter.printPdf(createReportHtml(report, date), pageSize, fileName);
+    return fileExporter.printPdf(createReportHtml(report, date, pageSize), pageSize, fileName);
   }
 
   async function writeAndShareFile(report: Report, fileFormat: FileFormat): Promise<void> {
@@ -57,7 +57,7 @@ export function useFileExport(cardRef: ViewRef): FileExport {
   }
 
   return {
-    pendingFormat: pendingAction,
+    pendingFormat: pendingRequest,
     exportFile: (report, fileFormat) =>
       runAction(fileFormat, () => writeAndShareFile(report, fileFormat)),
   };

@@ -16,7 +16,11 @@ import { useStores } from './StoresContext';
 import { useShowToast } from './ToastContext';
 import { useExclusiveAction } from './useExclusiveAction';
 
-type StoreRequest = 'purchase' | 'restore';
+interface StoreRequest {
+  readonly type: 'purchase' | 'restore';
+  /** The locked theme whose tap started a purchase. */
+  readonly themeId?: ThemeId;
+}
 
 interface Purchase {
   readonly isUnlocked: boolean;
@@ -52,7 +56,7 @@ export function usePurchase(): Purchase {
   const isUnlocked = useStore(unlockedStore);
   const updateSettings = useUpdateSettings();
   const showToast = useShowToast();
-  const { pendingAction, runAction } = useExclusiveAction<StoreRequest>();
+  const { pendingRequest, runAction } = useExclusiveAction<StoreRequest>();
   useEntitlementSync();
 
   function applyOutcome(outcome: StoreOutcome): void {
@@ -62,14 +66,14 @@ export function usePurchase(): Purchase {
 
   return {
     isUnlocked,
-    pendingRequest: pendingAction,
+    pendingRequest,
     purchaseThemes: (themeId) =>
-      runAction('purchase', async () => {
+      runAction({ type: 'purchase', themeId }, async () => {
         const outcome = await requestPurchase(entitlements);
         applyOutcome(outcome);
         if (outcome === 'unlocked' && themeId) updateSettings({ theme: themeId });
       }),
     restorePurchase: () =>
-      runAction('restore', async () => applyOutcome(await requestRestore(entitlements))),
+      runAction({ type: 'restore' }, async () => applyOutcome(await requestRestore(entitlements))),
   };
 }

@@ -1,28 +1,28 @@
 import { useCallback, useRef, useState } from 'react';
 
-interface ExclusiveAction<Name> {
-  /** The name of the running action, or null. */
-  readonly pendingAction: Name | null;
+interface ExclusiveAction<Request> {
+  /** The request of the running action, or null. */
+  readonly pendingRequest: Request | null;
   /** Does nothing while another action is running. */
-  readonly runAction: (name: Name, action: () => Promise<void>) => Promise<void>;
+  readonly runAction: (request: Request, action: () => Promise<void>) => Promise<void>;
 }
 
-export function useExclusiveAction<Name extends string>(): ExclusiveAction<Name> {
-  const [pendingAction, setPendingAction] = useState<Name | null>(null);
+export function useExclusiveAction<Request>(): ExclusiveAction<Request> {
+  const [pendingRequest, setPendingRequest] = useState<Request | null>(null);
   // The second tap of a double tap can arrive before the state above has rendered.
   const isRunningRef = useRef(false);
 
-  const runAction = useCallback(async (name: Name, action: () => Promise<void>) => {
+  const runAction = useCallback(async (request: Request, action: () => Promise<void>) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setPendingAction(name);
+    setPendingRequest(request);
     try {
       await action();
     } finally {
       isRunningRef.current = false;
-      setPendingAction(null);
+      setPendingRequest(null);
     }
   }, []);
 
-  return { pendingAction, runAction };
+  return { pendingRequest, runAction };
 }

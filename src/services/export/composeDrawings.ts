@@ -1,7 +1,12 @@
 import type { Drawing, Point, Shape, TextShape } from '../drawing/shapes';
 
-export interface PlacedDrawing extends Point {
+interface PositionedDrawing extends Point {
   readonly drawing: Drawing;
+}
+
+export interface LineDrawing extends Drawing {
+  /** The y of the first line's baseline. */
+  readonly baseline: number;
 }
 
 export type TextStyle = Pick<TextShape, 'fontSize' | 'fontWeight' | 'fill'>;
@@ -19,7 +24,7 @@ function translateShape(shape: Shape, offset: Point): Shape {
 }
 
 /** Returns one drawing that reaches from the origin to the far corner of every part. */
-export function combineDrawings(parts: readonly PlacedDrawing[]): Drawing {
+function combineDrawings(parts: readonly PositionedDrawing[]): Drawing {
   return {
     width: Math.max(0, ...parts.map(({ x, drawing }) => x + drawing.width)),
     height: Math.max(0, ...parts.map(({ y, drawing }) => y + drawing.height)),
@@ -31,7 +36,7 @@ export function combineDrawings(parts: readonly PlacedDrawing[]): Drawing {
 
 /** Stacks `drawings` downwards, aligned left. An empty drawing takes no `gap`. */
 export function stackDrawings(drawings: readonly Drawing[], gap: number): Drawing {
-  const parts: PlacedDrawing[] = [];
+  const parts: PositionedDrawing[] = [];
   let y = 0;
   for (const drawing of drawings) {
     if (drawing.height === 0) continue;
@@ -41,11 +46,43 @@ export function stackDrawings(drawings: readonly Drawing[], gap: number): Drawin
   return combineDrawings(parts);
 }
 
+export function stackLines(lines: readonly LineDrawing[], gap: number): LineDrawing {
+  return { ...stackDrawings(lines, gap), baseline: lines[0].baseline };
+}
+
 /** Places `drawings` side by side, each at the start of a column of `columnWidth`. */
 export function arrangeInColumns(drawings: readonly Drawing[], columnWidth: number): Drawing {
   return combineDrawings(
     drawings.map((drawing, index) => ({ drawing, x: index * columnWidth, y: 0 })),
   );
+}
+
+/** Puts `right` beside `left`, on the same baseline. */
+export function alignBaselines(left: LineDrawing, right: LineDrawing, gap: number): LineDrawing {
+  const baseline = Math.max(left.baseline, right.baseline);
+  const drawing = combineDrawings([
+    { drawing: left, x: 0, y: baseline - left.baseline },
+    { drawing: right, x: left.width + gap, y: baseline - right.baseline },
+  ]);
+  return { ...drawing, baseline };
+}
+
+/** Sets `drawings` as words are set: `gap` apart, in lines of at most `maxWidth`. */
+export function wrapDrawings(
+  drawings: readonly LineDrawing[],
+  gap: number,
+  maxWidth: number,
+): LineDrawing[] {
+  const lines: LineDrawing[] = [];
+  for (const drawing of drawings) {
+    const lastLine = lines.at(-1);
+    if (lastLine && lastLine.width + gap + drawing.width <= maxWidth) {
+      lines[lines.length - 1] = alignBaselines(lastLine, drawing, gap);
+    } else {
+      lines.push(drawing);
+    }
+  }
+  return lines;
 }
 
 export function padDrawing(drawing: Drawing, padding: number): Drawing {
@@ -54,11 +91,7 @@ export function padDrawing(drawing: Drawing, padding: number): Drawing {
 }
 
 /** Draws one line of text, in a smaller font if its estimated width exceeds `maxWidth`. */
-export function drawText(
-  text: string,
-  style: TextStyle,
-  maxWidth = Infinity,
-): Drawing & { readonly baseline: number } {
+export function drawText(text: string, style: TextStyle, maxWidth = Infinity): LineDrawing {
   const widthInEms = text.length * CHARACTER_WIDTH;
   const fontSize = Math.min(style.fontSize, maxWidth / widthInEms);
   const baseline = LINE_ASCENT * fontSize;

@@ -1,61 +1,60 @@
-import { stackDrawings } from './composeDrawings';
-import type { Drawing } from '../drawing/shapes';
-import { matchBrackets } from '../editor/brackets';
-import type { EditorNode, Row } from '../editor/nodes';
-import { isOperandEnd } from '../editor/operands';
+import { abbreviateRow, type Abbreviation } from './abbreviateRow';
+import { alignBaselines, drawText, type LineDrawing, stackLines } from './composeDrawings';
+import { breakIntoLines, measureRow } from './lineBreaking';
+import { TEXT_STYLES } from './reportStyle';
+import { balanceBrackets } from '../editor/brackets';
+import { isStructure, type Row } from '../editor/nodes';
+import { SPACING } from '../theme/tokens';
 import { drawExpression } from '../typesetting/drawExpression';
 
 /** Points. An expression shrinks to this size before it is broken into lines. */
 const WRAPPED_FONT_SIZE = 14;
-const LINE_GAP = 10;
-/** Points. The space after an operator, which a term measured alone lacks. */
-const TERM_GAP = 3;
+/** Points. A part that cannot be broken shrinks to this size before it is abbreviated. */
+const MIN_FONT_SIZE = 11;
 
-/** Splits `row` after each binary operator outside brackets. A phasor r∠θ stays whole. */
-function splitAfterOperators(row: Row): Row[] {
-  const bracketPairs = matchBrackets(row);
-  const isInBrackets = (index: number): boolean =>
-    bracketPairs.some(
-      ({ openIndex, closeIndex }) => index > (openIndex ?? -1) && index < (closeIndex ?? Infinity),
-    );
-
-  const terms: EditorNode[][] = [[]];
-  row.forEach((node, index) => {
-    terms[terms.length - 1].push(node);
-    const isBinary = node.type === 'operator' && node.value !== '∠' && isOperandEnd(row[index - 1]);
-    if (isBinary && !isInBrackets(index)) terms.push([]);
-  });
-  return terms;
+/** The editor draws an implied bracket faintly, which in print would look like a defect. */
+function addImpliedBrackets(row: Row): Row {
+  return balanceBrackets(row).map((node) =>
+    isStructure(node) ? { ...node, slots: node.slots.map(addImpliedBrackets) } : node,
+  );
 }
 
-/** Returns lines of at most `maxWidth`. A term that is wider gets a line of its own. */
-export function breakIntoLines(row: Row, maxWidth: number): Row[] {
-  const lines: EditorNode[][] = [];
-  let remainingWidth = 0;
-  for (const term of splitAfterOperators(row)) {
-    const { width } = drawExpression(term, { fontSize: WRAPPED_FONT_SIZE });
-    if (width > remainingWidth) {
-      lines.push([]);
-      remainingWidth = maxWidth;
-    }
-    lines[lines.length - 1].push(...term);
-    remainingWidth -= width + TERM_GAP;
-  }
-  return lines;
+function drawFittedLine(row: Row, maxFontSize: number, maxWidth: number): LineDrawing {
+  const fontSize = Math.min(maxFontSize, Math.floor(maxWidth) / measureRow(row));
+  return drawExpression(row, { fontSize });
 }
 
-function fitFontSize(row: Row, maxFontSize: number, maxWidth: number): number {
-  const { width } = drawExpression(row, { fontSize: maxFontSize });
-  return maxFontSize * Math.min(1, maxWidth / width);
+function drawLines(row: Row, maxWidth: number): LineDrawing {
+  const lines = breakIntoLines(row, maxWidth / WRAPPED_FONT_SIZE);
+  return stackLines(
+    lines.map((line) => drawFittedLine(line, WRAPPED_FONT_SIZE, maxWidth)),
+    SPACING.sm,
+  );
+}
+
+function drawAbbreviation({ symbol, definition }: Abbreviation, maxWidth: number): LineDrawing {
+  const name = drawExpression([symbol], { fontSize: WRAPPED_FONT_SIZE });
+  const label = alignBaselines(name, drawText('=', TEXT_STYLES.body), SPACING.xs);
+  const lines = drawLines(definition, maxWidth - label.width - SPACING.xs);
+  return alignBaselines(label, lines, SPACING.xs);
 }
 
 /** Draws all of `row` within `maxWidth`. Unlike a list on screen, an export never crops it. */
-export function drawWrappedExpression(row: Row, maxFontSize: number, maxWidth: number): Drawing {
-  const fontSize = fitFontSize(row, maxFontSize, maxWidth);
-  if (fontSize >= WRAPPED_FONT_SIZE) return drawExpression(row, { fontSize });
-
-  const lineDrawings = breakIntoLines(row, maxWidth).map((line) =>
-    drawExpression(line, { fontSize: fitFontSize(line, WRAPPED_FONT_SIZE, maxWidth) }),
+export function drawWrappedExpression(
+  row: Row,
+  maxFontSize: number,
+  maxWidth: number,
+): LineDrawing {
+  const { mainRow, abbreviations } = abbreviateRow(
+    addImpliedBrackets(row),
+    maxWidth / MIN_FONT_SIZE,
   );
-  return stackDrawings(lineDrawings, LINE_GAP);
+  const fitsOneLine = measureRow(mainRow) * WRAPPED_FONT_SIZE <= maxWidth;
+  return stackLines(
+    [
+      fitsOneLine ? drawFittedLine(mainRow, maxFontSize, maxWidth) : drawLines(mainRow, maxWidth),
+      ...abbreviations.map((abbreviation) => drawAbbreviation(abbreviation, maxWidth)),
+    ],
+    SPACING.md,
+  );
 }

@@ -1,14 +1,15 @@
 import compact from 'lodash/compact';
 
+import { formatParameterValue, sortSliders } from './symbolValues';
 import type { CalculationInput } from '../calculation/calculationInput';
 import type { Drawing } from '../drawing/shapes';
 import type { AngleUnit } from '../expression/evaluation';
 import { parseRow } from '../expression/parseRow';
 import { dependsOnAngleUnit } from '../expression/treeQueries';
+import { replaceMinusSigns } from '../formatting/decimalDigits';
 import { formatComplex } from '../formatting/formatComplex';
 import { formatSecondLine } from '../formatting/formatSecondLine';
 import { formatSymbolId } from '../formatting/formatSymbol';
-import { formatWithPrefix } from '../formatting/siPrefix';
 import type { Complex } from '../math/complex';
 import type { PlotFigure } from '../plot/plotFigure';
 import type { Readout } from '../plot/plotView';
@@ -29,9 +30,6 @@ export interface Report {
   readonly notes: readonly string[];
   readonly clipboardText: string;
 }
-
-/** Shows a typed value in full, so that a reader can reproduce the result, but no binary residue. */
-const PARAMETER_SIGNIFICANT_DIGITS = 12;
 
 const ANGLE_UNIT_NOTES: Record<AngleUnit, string> = {
   rad: 'Angles in the expression are in radians.',
@@ -56,17 +54,13 @@ function findMarginNote({ readouts, traces }: PlotFigure): string | null {
     : 'Margins assume unity negative feedback.';
 }
 
-export function formatParameterValue(value: number): string {
-  return formatWithPrefix(value, PARAMETER_SIGNIFICANT_DIGITS);
-}
-
 function formatReadout({ label, value, detail }: Readout): string {
   return detail ? `${label}: ${value} (${detail})` : `${label}: ${value}`;
 }
 
 function formatPlotText({ traces, readouts, stabilityText }: PlotFigure): string {
   const [{ row, sliders }] = traces;
-  const parameters = sliders.map(
+  const parameters = sortSliders(sliders).map(
     ({ symbolId, value }) => `${formatSymbolId(symbolId)} = ${formatParameterValue(value)}`,
   );
   const lines = [
@@ -75,7 +69,7 @@ function formatPlotText({ traces, readouts, stabilityText }: PlotFigure): string
     ...readouts.map(formatReadout),
     stabilityText,
   ];
-  return compact(lines).join('\n');
+  return replaceMinusSigns(compact(lines).join('\n'));
 }
 
 export function createCalculationReport(
@@ -92,7 +86,7 @@ export function createCalculationReport(
     readouts: [{ label: 'Result', value: resultText, detail: secondLine ?? undefined }],
     stabilityText: null,
     notes: compact([findAngleUnitNote([input], input.angleUnit)]),
-    clipboardText: resultText,
+    clipboardText: replaceMinusSigns(resultText),
   };
 }
 

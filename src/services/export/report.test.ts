@@ -1,0 +1,38 @@
+import { createTestCalculationReport, createTestPlotReport } from '@/tests/support/reportFixtures';
+
+it('gives a complex result in both forms', () => {
+  const [{ value, detail }] = createTestCalculationReport('sqrt(-4)').readouts;
+
+  expect(value).toBe('2j');
+  expect(detail).toMatch(/^2\s∠\s90°$/);
+});
+
+it('states the angle unit when the result depends on it', () => {
+  expect(createTestCalculationReport('sin(1)').notes).toEqual([
+    'Angles in the expression are in radians.',
+  ]);
+});
+
+it('omits the angle unit when the result does not depend on it', () => {
+  expect(createTestCalculationReport('sin(30°)').notes).toEqual([]);
+});
+
+it('states the assumption behind the margins', () => {
+  expect(createTestPlotReport(['1/s']).notes).toEqual(['Margins assume unity negative feedback.']);
+});
+
+it('names the curve that the margins of an overlay belong to', () => {
+  expect(createTestPlotReport(['1/s', '2/s']).notes).toEqual([
+    'Margins are those of curve 1, with unity negative feedback.',
+  ]);
+});
+
+it('does not mention margins under a time plot', () => {
+  expect(createTestPlotReport(['exp(-t)']).notes).toEqual([]);
+});
+
+it('copies a time plot as its expression and parameters', () => {
+  expect(createTestPlotReport(['b+t^a'], { a: 2, b: -0.5 }).clipboardText).toBe(
+    'b+t^a\na = 2, b = -0.5',
+  );
+});

@@ -1,0 +1,53 @@
+import sortBy from 'lodash/sortBy';
+
+import { PHYSICAL_CONSTANTS } from '../constants/catalogue';
+import { isStructure, type Row, type Token } from '../editor/nodes';
+import { parseSymbolId } from '../editor/symbols';
+import { formatNumber } from '../formatting/formatNumber';
+import { formatWithPrefix } from '../formatting/siPrefix';
+import type { Slider } from '../sliders/slider';
+
+export interface SymbolValue {
+  readonly token: Token;
+  readonly valueText: string;
+}
+
+/** Shows a typed value or a constant in full, so that a reader can reproduce the result. */
+const SIGNIFICANT_DIGITS = 14;
+
+export function formatParameterValue(value: number): string {
+  return formatWithPrefix(value, SIGNIFICANT_DIGITS);
+}
+
+/** Sorts as a parts list does: C₁, C₂, R₁, R₂, R₁₀. */
+export function sortSliders(sliders: readonly Slider[]): Slider[] {
+  return sortBy(
+    sliders,
+    ({ symbolId }) => parseSymbolId(symbolId).name,
+    ({ symbolId }) => symbolId.length,
+    ({ symbolId }) => symbolId,
+  );
+}
+
+function listConstantIds(row: Row): string[] {
+  return row.flatMap((node) => {
+    if (isStructure(node)) return node.slots.flatMap(listConstantIds);
+    return node.type === 'constant' ? [node.id] : [];
+  });
+}
+
+/** Lists the parameters in `sliders`, then the physical constants in `row`. */
+export function listSymbolValues(row: Row, sliders: readonly Slider[]): SymbolValue[] {
+  const constantIds = listConstantIds(row);
+  const constants = PHYSICAL_CONSTANTS.filter(({ id }) => constantIds.includes(id));
+  return [
+    ...sortSliders(sliders).map(({ symbolId, value }) => ({
+      token: parseSymbolId(symbolId),
+      valueText: formatParameterValue(value),
+    })),
+    ...constants.map(({ id, value, unit }) => ({
+      token: { type: 'constant', id } as const,
+      valueText: `${formatNumber(value, SIGNIFICANT_DIGITS)} ${unit}`.trim(),
+    })),
+  ];
+}
