@@ -5,8 +5,8 @@ import { Appearance } from 'react-native';
 import type { SystemAppearance, SystemUi } from '../services';
 
 async function applyAppearance({ colorScheme, backgroundColor }: SystemAppearance): Promise<void> {
-  await setBackgroundColorAsync(backgroundColor);
   Appearance.setColorScheme(colorScheme);
+  await setBackgroundColorAsync(backgroundColor);
 }
 
 export const systemUi: SystemUi = {

@@ -1,0 +1,23 @@
+import resolveConfig from '@/app.config';
+import appConfig from '@/app.json';
+import easConfig from '@/eas.json';
+
+function listBlockedPermissions(environment) {
+  jest.replaceProperty(process, 'env', environment);
+  return resolveConfig({ config: appConfig.expo }).android.blockedPermissions;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each(['INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'])(
+  'removes the %s permission from a release build',
+  (name) => {
+    expect(listBlockedPermissions({})).toContain(`android.permission.${name}`);
+  },
+);
+
+it('lets a development build reach Metro', () => {
+  expect(listBlockedPermissions(easConfig.build.development.env)).not.toContain(
+    'android.permission.INTERNET',
+  );
+});
