@@ -3,23 +3,20 @@ import { View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
-import type { Point, Size } from '@/src/services/drawing/shapes';
+import type { Size } from '@/src/services/drawing/shapes';
+import type { ReadoutAnchor } from '@/src/services/plot/readoutAnchor';
 import { RADII, SPACING } from '@/src/services/theme/tokens';
 
 interface CrosshairReadoutProps {
   readonly lines: readonly string[];
-  readonly anchor: Point;
+  readonly anchor: ReadoutAnchor;
   readonly canvasSize: Size;
 }
 
-/** In points. The room that the readout needs above its anchor, where no finger covers it. */
-const MIN_ROOM_ABOVE = 110;
-
-/** Puts the readout diagonally beside `anchor`, on the side with more room. */
-function getPosition({ x, y }: Point, { width, height }: Size): ViewStyle {
+function getPosition({ x, y, extendsLeft, extendsUp }: ReadoutAnchor, canvasSize: Size): ViewStyle {
   return {
-    ...(x > width / 2 ? { right: width - x + SPACING.sm } : { left: x + SPACING.sm }),
-    ...(y > MIN_ROOM_ABOVE ? { bottom: height - y + SPACING.md } : { top: y + SPACING.md }),
+    ...(extendsLeft ? { right: canvasSize.width - x + SPACING.sm } : { left: x + SPACING.sm }),
+    ...(extendsUp ? { bottom: canvasSize.height - y + SPACING.xs } : { top: y + SPACING.xs }),
   };
 }
 

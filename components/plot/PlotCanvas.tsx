@@ -92,7 +92,7 @@ export const PlotCanvas = memo(function PlotCanvas(props: PlotCanvasProps): Reac
       {crosshairDrawing && (
         <CrosshairReadout
           lines={crosshairDrawing.lines}
-          anchor={crosshairDrawing.anchor}
+          anchor={crosshairDrawing.readoutAnchor}
           canvasSize={size}
         />
       )}

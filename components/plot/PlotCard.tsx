@@ -1,54 +1,28 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { useSetViewport } from '@/src/context/plot';
+import { useFitViewport, useSetViewport } from '@/src/context/plot';
 import { usePlotModel, usePlotTraces } from '@/src/context/plotModel';
 import type { Size } from '@/src/services/drawing/shapes';
 import { hasFiniteSample } from '@/src/services/plot/emptyPlot';
 import { layoutPanes } from '@/src/services/plot/pane';
 import type { Plot } from '@/src/services/plot/plot';
 import type { Viewport } from '@/src/services/plot/plotState';
-import { SPACING } from '@/src/services/theme/tokens';
 
 import { PlotCanvas } from './PlotCanvas';
 import { EmptyPlotNotice, PlotNotice } from './PlotNotice';
 import { PlotProgressBar } from './PlotProgressBar';
+import { ViewportButtons } from './ViewportButtons';
 
-interface PlotCardProps {
+interface SampledPlotProps {
   readonly plot: Plot;
   readonly fitProgress: number | null;
+  readonly size: Size;
 }
 
-function ResetButton({ plot }: { readonly plot: Plot }): ReactNode {
-  const storeViewport = useSetViewport(plot.view.id);
-  const color = plot.viewport ? 'accent' : 'secondaryText';
-  return (
-    <TouchTarget
-      aria-label="Reset view"
-      disabled={!plot.viewport}
-      onPress={() => storeViewport(null)}
-      style={styles.reset}
-    >
-      <View style={styles.resetContent}>
-        <Icon name="restore" size={16} color={color} />
-        <AppText size="caption" weight="medium" color={color} isControlLabel>
-          Reset
-        </AppText>
-      </View>
-    </TouchTarget>
-  );
-}
-
-function SampledPlot({
-  plot,
-  fitProgress,
-  size,
-}: PlotCardProps & { readonly size: Size }): ReactNode {
+function SampledPlot({ plot, fitProgress, size }: SampledPlotProps): ReactNode {
   const [draftViewport, setDraftViewport] = useState<Viewport | null>(null);
   const storeViewport = useSetViewport(plot.view.id);
   const commitViewport = useCallback(
@@ -92,25 +66,16 @@ function SampledPlot({
   );
 }
 
-export function PlotCard({ plot, fitProgress }: PlotCardProps): ReactNode {
+export function PlotCard({ plot }: { readonly plot: Plot }): ReactNode {
+  const { startFit, fitProgress } = useFitViewport(plot);
   const { size, onLayout } = useLayoutSize();
   return (
     <Card onLayout={onLayout} style={styles.card}>
       {/* The key discards the samples and the crosshair of the previous view. */}
       {size && <SampledPlot key={plot.view.id} plot={plot} fitProgress={fitProgress} size={size} />}
-      <ResetButton plot={plot} />
+      <ViewportButtons plot={plot} onFit={startFit} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-  reset: { position: 'absolute', top: 0, right: 0, justifyContent: 'flex-start' },
-  resetContent: {
-    height: 32,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingRight: SPACING.lg + 2,
-  },
-});
+const styles = StyleSheet.create({ card: { flex: 1 } });

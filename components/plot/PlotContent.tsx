@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 
 import { ExportSheet } from '@/components/export/ExportSheet';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { useFitViewport } from '@/src/context/plot';
 import { PlotModelProvider } from '@/src/context/plotModel';
 import type { Plot } from '@/src/services/plot/plot';
 
@@ -15,19 +14,18 @@ import { PlotToolbar } from './PlotToolbar';
 
 export function PlotContent({ plot }: { readonly plot: Plot }): ReactNode {
   const { isShort } = useScreenLayout();
-  const { startFit, fitProgress } = useFitViewport(plot);
   const [openSheet, setOpenSheet] = useState<'crossovers' | 'export' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <PlotModelProvider plot={plot}>
       <PlotLayout
-        toolbar={
-          <PlotToolbar plot={plot} onFit={startFit} onExport={() => setOpenSheet('export')} />
-        }
-        caption={<PlotCaption plot={plot} isCompact={isShort} />}
-        card={<PlotCard plot={plot} fitProgress={fitProgress} />}
+        toolbar={<PlotToolbar plot={plot} onExport={() => setOpenSheet('export')} />}
+        caption={<PlotCaption plot={plot} />}
+        card={<PlotCard plot={plot} />}
         readouts={
-          <PlotReadouts isCompact={isShort} onTilePress={() => setOpenSheet('crossovers')} />
+          plot.activeSource.mode === 'time' ? null : (
+            <PlotReadouts isCompact={isShort} onTilePress={() => setOpenSheet('crossovers')} />
+          )
         }
       />
       <CrossoverSheet isOpen={openSheet === 'crossovers'} onClose={closeSheet} />

@@ -13,11 +13,19 @@ interface PlotLayoutProps {
   readonly toolbar: ReactNode;
   readonly caption: ReactNode;
   readonly card: ReactNode;
+  /** Null for a view without readouts. */
   readonly readouts: ReactNode;
 }
 
-/** In points. The least width that holds the toolbar. */
-const SIDE_COLUMN_WIDTH = 336;
+/** In points. The width of the narrowest phone, for which the toolbar and a slider row are made. */
+const SIDE_COLUMN_WIDTH = 360;
+
+/** Leaves a phone of 640 pt a plot that holds its title and buttons. */
+const MAX_SIDE_COLUMN_WIDTH = '52%';
+
+function useHasSliders(): boolean {
+  return useActiveWorkspace((workspace) => workspace.sliders.length > 0);
+}
 
 /** The plot takes the height that the drawer leaves. */
 function PortraitLayout({ toolbar, caption, card, readouts }: PlotLayoutProps): ReactNode {
@@ -38,46 +46,67 @@ function PortraitLayout({ toolbar, caption, card, readouts }: PlotLayoutProps): 
   );
 }
 
-/** The plot takes the whole height, beside a column with everything else. */
-function LandscapeLayout({ toolbar, caption, card, readouts }: PlotLayoutProps): ReactNode {
+/** The plot takes the whole height, beside a column in which only the sliders scroll. */
+function SideColumnLayout({ toolbar, caption, card, readouts }: PlotLayoutProps): ReactNode {
   const { bottomMargin } = useScreenLayout();
-  const hasSliders = useActiveWorkspace((workspace) => workspace.sliders.length > 0);
+  const hasSliders = useHasSliders();
   return (
-    <View style={styles.columns}>
+    <View style={[styles.columns, { paddingBottom: bottomMargin }]}>
       <View style={styles.sideColumn}>
         {toolbar}
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="always"
-          contentContainerStyle={[styles.sideContent, { paddingBottom: bottomMargin }]}
-        >
+        <View style={[styles.stack, styles.sideContent]}>
           {caption}
           {readouts}
           {hasSliders && (
             <Card style={styles.sliders}>
-              <SliderList />
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="always"
+                contentContainerStyle={styles.sliderList}
+              >
+                <SliderList />
+              </ScrollView>
             </Card>
           )}
-        </ScrollView>
+        </View>
       </View>
-      <View style={[styles.plotColumn, { paddingBottom: bottomMargin }]}>{card}</View>
+      <View style={styles.plotColumn}>{card}</View>
     </View>
   );
 }
 
+/** With nothing to fill a side column, the plot takes the whole width. */
+function FullWidthLayout({ toolbar, caption, card }: PlotLayoutProps): ReactNode {
+  const { bottomMargin } = useScreenLayout();
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.sideColumn}>{toolbar}</View>
+        <View style={styles.stack}>{caption}</View>
+      </View>
+      <View style={[styles.stack, { paddingBottom: bottomMargin }]}>{card}</View>
+    </>
+  );
+}
+
 export function PlotLayout(props: PlotLayoutProps): ReactNode {
-  return useScreenLayout().isLandscape ? (
-    <LandscapeLayout {...props} />
+  const { isLandscape } = useScreenLayout();
+  const hasSliders = useHasSliders();
+  if (!isLandscape) return <PortraitLayout {...props} />;
+  return hasSliders || props.readouts ? (
+    <SideColumnLayout {...props} />
   ) : (
-    <PortraitLayout {...props} />
+    <FullWidthLayout {...props} />
   );
 }
 
 const styles = StyleSheet.create({
   stack: { flex: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   columns: { flex: 1, flexDirection: 'row' },
-  sideColumn: { width: SIDE_COLUMN_WIDTH },
-  sideContent: { gap: SPACING.sm, paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.sm },
-  sliders: { paddingVertical: SPACING.xs },
+  sideColumn: { width: SIDE_COLUMN_WIDTH, maxWidth: MAX_SIDE_COLUMN_WIDTH },
+  sideContent: { paddingRight: SPACING.sm },
+  sliders: { flexShrink: 1 },
+  sliderList: { paddingVertical: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center' },
   plotColumn: { flex: 1, paddingTop: SPACING.sm, paddingRight: SCREEN_MARGIN },
 });

@@ -3,26 +3,17 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { usePlotModel } from '@/src/context/plotModel';
-import { useIsSliderDragging } from '@/src/context/SliderDragContext';
-import type { Readout, StabilityVerdict } from '@/src/services/plot/plotView';
-import type { ColorRole } from '@/src/services/theme/palettes';
+import type { Readout } from '@/src/services/plot/plotView';
 import { RADII, SPACING } from '@/src/services/theme/tokens';
 
-import { useHeldValue } from './useHeldValue';
+import { PlotVerdict } from './PlotVerdict';
 
 interface PlotReadoutsProps {
   readonly isCompact: boolean;
   readonly onTilePress: () => void;
 }
-
-const VERDICT_ICONS: Record<StabilityVerdict['stability'], { name: IconName; color: ColorRole }> = {
-  stable: { name: 'check-circle-outline', color: 'success' },
-  marginal: { name: 'alert-outline', color: 'text' },
-  unstable: { name: 'close-circle-outline', color: 'error' },
-};
 
 function Tile({
   readout: { label, value, detail },
@@ -51,39 +42,18 @@ function Tile({
   );
 }
 
-function VerdictLine({ verdict }: { readonly verdict: StabilityVerdict | null }): ReactNode {
-  const styles = useStyles();
-  // A line that came or went during a drag would resize the plot.
-  const hasLine = useHeldValue(verdict !== null, useIsSliderDragging());
-  if (!hasLine) return null;
-  return (
-    <View style={styles.verdict}>
-      {verdict && <Icon {...VERDICT_ICONS[verdict.stability]} size={20} />}
-      <AppText
-        size="label"
-        weight="medium"
-        color={verdict?.stability === 'unstable' ? 'error' : 'text'}
-        isControlLabel
-        aria-live="polite"
-      >
-        {verdict?.text}
-      </AppText>
-    </View>
-  );
-}
-
 export function PlotReadouts(props: PlotReadoutsProps): ReactNode {
   const styles = useStyles();
   const { analysis } = usePlotModel();
   if (!analysis || analysis.readouts.length === 0) return null;
   return (
-    <View style={styles.readouts}>
-      <View style={styles.tiles}>
+    <View style={[styles.readouts, props.isCompact && styles.compactReadouts]}>
+      <View style={[styles.tiles, props.isCompact && styles.compactTiles]}>
         {analysis.readouts.map((readout) => (
           <Tile key={readout.label} readout={readout} {...props} />
         ))}
       </View>
-      <VerdictLine verdict={analysis.verdict} />
+      <PlotVerdict verdict={analysis.verdict} isCompact={props.isCompact} />
     </View>
   );
 }
@@ -91,6 +61,8 @@ export function PlotReadouts(props: PlotReadoutsProps): ReactNode {
 const useStyles = createUseStyles((palette) => ({
   readouts: { gap: SPACING.sm - 2 },
   tiles: { flexDirection: 'row', gap: SPACING.sm },
+  compactReadouts: { flexDirection: 'row', alignItems: 'center' },
+  compactTiles: { flex: 1, gap: SPACING.sm - 2 },
   tile: {
     flex: 1,
     gap: 2,
@@ -99,13 +71,11 @@ const useStyles = createUseStyles((palette) => ({
     borderRadius: RADII.card,
     backgroundColor: palette.surface,
   },
-  compactTile: { gap: 0, paddingVertical: SPACING.xs, borderRadius: RADII.key + 2 },
-  compactCaption: { fontSize: 11 },
-  verdict: {
-    height: 22,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+  compactTile: {
+    gap: 0,
+    paddingHorizontal: SPACING.sm + 2,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.key + 2,
   },
+  compactCaption: { fontSize: 11 },
 }));

@@ -11,7 +11,6 @@ import { FREQUENCY_VIEWS } from '@/src/services/plot/views/createPlotView';
 
 interface PlotToolbarProps {
   readonly plot: Plot;
-  readonly onFit: () => void;
   readonly onExport: () => void;
 }
 
@@ -20,7 +19,7 @@ const VIEW_OPTIONS = FREQUENCY_VIEW_IDS.map((value) => ({
   label: FREQUENCY_VIEWS[value].label,
 }));
 
-export function PlotToolbar({ plot, onFit, onExport }: PlotToolbarProps): ReactNode {
+export function PlotToolbar({ plot, onExport }: PlotToolbarProps): ReactNode {
   const { view, activeSource, isOverlayEnabled, hasOverlayCandidates } = plot;
   const { updatePlotState } = useWorkspaceActions();
   const showToast = useShowToast();
@@ -32,6 +31,7 @@ export function PlotToolbar({ plot, onFit, onExport }: PlotToolbarProps): ReactN
   function toggleOverlay(): void {
     if (!isOverlayEnabled && !hasOverlayCandidates) {
       showToast(`No other workspace has a ${activeSource.mode} plot to overlay`);
+      return;
     }
     updatePlotState((plotState) => ({ ...plotState, isOverlayEnabled: !isOverlayEnabled }));
   }
@@ -50,7 +50,6 @@ export function PlotToolbar({ plot, onFit, onExport }: PlotToolbarProps): ReactN
         isSelected={isOverlayEnabled}
         onPress={toggleOverlay}
       />
-      <IconButton icon="fit-to-screen-outline" label="Fit" onPress={onFit} />
       <IconButton icon="export-variant" label="Export" onPress={onExport} />
     </ScreenHeader>
   );

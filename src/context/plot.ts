@@ -48,6 +48,16 @@ export function useSetViewport(viewId: PlotViewId): (viewport: Viewport | null) 
   );
 }
 
+/** Returns a function that activates an overlaid workspace and keeps the view as it is. */
+export function useSelectTrace(): (workspaceId: WorkspaceId) => void {
+  const plotState = useActiveWorkspace((workspace) => workspace.plot);
+  const { selectWorkspace, updatePlotState } = useWorkspaceActions();
+  return (workspaceId) => {
+    selectWorkspace(workspaceId);
+    updatePlotState(() => plotState);
+  };
+}
+
 /** Any change to `plot` cancels a fit in progress. */
 export function useFitViewport(plot: Plot): { startFit: () => void; fitProgress: number | null } {
   const storeViewport = useSetViewport(plot.view.id);

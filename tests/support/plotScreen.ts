@@ -8,7 +8,7 @@ import type { Point } from '@/src/services/drawing/shapes';
 import { LABEL_BASELINE_OFFSET } from '@/src/services/plot/paneShapes';
 
 import { createAxisReader, parsePath, type DrawnTick } from './plotPaths';
-import { advanceTime } from './renderApp';
+import { advanceTime, renderApp } from './renderApp';
 
 const FRAME_DURATION_MS = 17;
 
@@ -17,7 +17,12 @@ type AxisName = 'x' | 'y0' | 'y1';
 /** The values of the gesture handler's `TouchEventType`, which it does not export. */
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3 };
 
-export function listTicks(axis: AxisName): DrawnTick[] {
+/** Opens the plot screen on the first of `expressions`. */
+export function renderPlot(expressions: string[], options: Parameters<typeof renderApp>[0] = {}) {
+  return renderApp({ initialUrl: '/plot', expressions, ...options });
+}
+
+function listTicks(axis: AxisName): DrawnTick[] {
   const prefix = `${axis}-tick-`;
   return screen.getAllByTestId(new RegExp(`^${prefix}`)).map(({ props }) => ({
     label: props.testID.slice(prefix.length),

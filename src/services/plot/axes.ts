@@ -33,17 +33,22 @@ const EXTENT_PADDING = 0.06;
 const FLAT_TOLERANCE = 1e-9;
 
 /** In dB. Multiples of 20 make slopes in dB per decade easy to read. */
-const MAGNITUDE_STEPS = [10, 20, 40, 100];
+const MAGNITUDE_STEPS = [10, 20, 40, 60, 100];
 /** In dB. A magnitude that varies by less is drawn as flat, on `FLAT_MAGNITUDE_SPAN`. */
 const MIN_MAGNITUDE_SPAN = 0.001;
 const FLAT_MAGNITUDE_SPAN = 40;
 
 /** In degrees. */
 const PHASE_STEPS = [15, 45, 90, 180, 360];
-/** In degrees. The phase range ends on a multiple of this, as asymptotes do. */
+
+/**
+ * In dB and degrees. Autoscaled ranges end on multiples of these, so that a small change to a slider
+ * leaves the axes where they were.
+ */
+const MAGNITUDE_RANGE_STEP = 20;
 const PHASE_RANGE_STEP = 45;
-/** In degrees. A phase this little past a multiple does not extend the range to the next one. */
-const PHASE_TOLERANCE = 1;
+/** In dB or degrees. A value this little past a multiple does not extend the range to the next. */
+const RANGE_STEP_TOLERANCE = 1;
 
 /** In decades of rad/s. Covers every default range that the settings accept. */
 export const FREQUENCY_LIMITS: AxisLimits = {
@@ -51,8 +56,9 @@ export const FREQUENCY_LIMITS: AxisLimits = {
   span: { min: 1e-6, max: 30 },
 };
 
-/** How far a time axis zooms in or out, as a multiple of its default span. */
-const MAX_TIME_ZOOM = 1e6;
+/** How far a time axis zooms from its default span: from seconds to picoseconds, or to weeks. */
+const MAX_TIME_ZOOM_IN = 1e12;
+const MAX_TIME_ZOOM_OUT = 1e6;
 
 function frameValueExtent(extent: Interval): Interval {
   const center = getCenter(extent);
@@ -61,17 +67,24 @@ function frameValueExtent(extent: Interval): Interval {
   return widenInterval(padInterval(isFlat ? flatRange : extent, EXTENT_PADDING));
 }
 
+function roundOutwards({ min, max }: Interval, step: number): Interval {
+  return {
+    min: Math.floor((min + RANGE_STEP_TOLERANCE) / step) * step,
+    max: Math.ceil((max - RANGE_STEP_TOLERANCE) / step) * step,
+  };
+}
+
 function frameMagnitudeExtent(extent: Interval): Interval {
-  const isFlat = getSpan(extent) < MIN_MAGNITUDE_SPAN;
+  const span = getSpan(extent);
   const flatRange = createCenteredInterval(getCenter(extent), FLAT_MAGNITUDE_SPAN);
-  return padInterval(isFlat ? flatRange : extent, EXTENT_PADDING);
+  const range = span > FLAT_MAGNITUDE_SPAN ? roundOutwards(extent, MAGNITUDE_RANGE_STEP) : extent;
+  return padInterval(span < MIN_MAGNITUDE_SPAN ? flatRange : range, EXTENT_PADDING);
 }
 
 function framePhaseExtent(extent: Interval): Interval {
-  const min = Math.floor((extent.min + PHASE_TOLERANCE) / PHASE_RANGE_STEP) * PHASE_RANGE_STEP;
-  const max = Math.ceil((extent.max - PHASE_TOLERANCE) / PHASE_RANGE_STEP) * PHASE_RANGE_STEP;
-  const flatRange = createCenteredInterval(min, 4 * PHASE_RANGE_STEP);
-  return padInterval(min === max ? flatRange : { min, max }, EXTENT_PADDING);
+  const range = roundOutwards(extent, PHASE_RANGE_STEP);
+  const flatRange = createCenteredInterval(range.min, 4 * PHASE_RANGE_STEP);
+  return padInterval(getSpan(range) === 0 ? flatRange : range, EXTENT_PADDING);
 }
 
 export const MAGNITUDE_AXIS: Axis = {
@@ -98,8 +111,8 @@ export function createTimeAxis(defaultRange: Interval): Axis {
     ...createValueAxis('t (s)'),
     frameExtent: (extent) => extent,
     limits: {
-      center: padInterval(defaultRange, MAX_TIME_ZOOM),
-      span: { min: span / MAX_TIME_ZOOM, max: span * MAX_TIME_ZOOM },
+      center: padInterval(defaultRange, MAX_TIME_ZOOM_OUT),
+      span: { min: span / MAX_TIME_ZOOM_IN, max: span * MAX_TIME_ZOOM_OUT },
     },
   };
 }

@@ -21,9 +21,14 @@ describe('a tap', () => {
       'a round frequency',
       '1/(s+1)',
       { x: 0.005, y: -3 },
-      ['ω = 1 rad/s', '−3.01 dB, −45°', '0.5 − 0.5j'],
+      ['ω = 1 rad/s', '−3.010 dB, −45.00°', '0.5 − 0.5j'],
     ],
-    ['a round frequency in Hz', '1000/(j*f)', { x: 3.8, y: 0 }, ['f = 1 kHz', '0 dB, −90°', '−j']],
+    [
+      'a round frequency in Hz',
+      '1000/(j*f)',
+      { x: 3.8, y: 0 },
+      ['f = 1 kHz', '0 dB, −90.00°', '−j'],
+    ],
     ['a pole', '1/(s^2+1)', { x: 0, y: 0 }, ['ω = 1 rad/s', '∞']],
     [
       'a complex value in time',
@@ -42,8 +47,8 @@ describe('a tap', () => {
   });
 
   it.each([
-    ['the curve', -0.5, ['ω = 1 rad/s', '−3.01 dB, −45°', '0.5 − 0.5j']],
-    ['the conjugate', 0.5, ['ω = −1 rad/s', '−3.01 dB, 45°', '0.5 + 0.5j']],
+    ['the curve', -0.5, ['ω = 1 rad/s', '−3.010 dB, −45.00°', '0.5 − 0.5j']],
+    ['the conjugate', 0.5, ['ω = −1 rad/s', '−3.010 dB, 45.00°', '0.5 + 0.5j']],
   ])('reads %s of a Nyquist plot', (_title, y, expected) => {
     expect(
       readTap(createTarget(['1/(s+1)'], { frequencyViewId: 'nyquist' }), { x: 0.5, y }),
@@ -91,4 +96,14 @@ describe('drawCrosshair', () => {
   ])('draws nothing when the crosshair %s', (_title, crosshair) => {
     expect(drawCrosshair(view, traces, panes, crosshair)).toBeNull();
   });
+});
+
+it.each([
+  ['under a passband', -1.5, { extendsLeft: false, extendsUp: true }],
+  ['over the end of a roll-off', 4.9, { extendsLeft: true, extendsUp: false }],
+])('puts the readout %s', (_title, exponent, expected) => {
+  const { view, traces, panes } = createTarget(['1/(s+1)']);
+  const crosshair = { workspaceId: 1, input: 10 ** exponent };
+
+  expect(drawCrosshair(view, traces, panes, crosshair).readoutAnchor).toMatchObject(expected);
 });

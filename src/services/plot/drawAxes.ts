@@ -22,23 +22,29 @@ interface AxesShapes {
 const MIN_TICK_COUNT = 3.2;
 
 /** Multiples of an axis's tick spacing, tried in turn until the x labels do not touch. */
-const SPACING_FACTORS = [1, 1.5, 2, 3];
+const SPACING_FACTORS = [1.5, 2, 3];
 
 /** In points: between labels, and from a pane's edge to the baseline or end of a label. */
 const LABEL_GAP = 6;
-const X_LABEL_OFFSET = 16;
-const X_TITLE_OFFSET = 32;
-export const PANE_TITLE_OFFSET = 10;
+const X_LABEL_OFFSET = 15;
+const X_TITLE_OFFSET = 29;
+export const PANE_TITLE_OFFSET = 9;
+
+/** In points. On a wider pane the ticks spread out, so that a tablet is not covered in labels. */
+const MAX_UNSCALED_PANE_WIDTH = 460;
+
+/** Returns how many ticks to request for the `length` of one side of `pane`. */
+function getTickCount(axis: Axis, pane: Pane, length: number): number {
+  const spacing = axis.tickSpacing * Math.max(pane.width / MAX_UNSCALED_PANE_WIDTH, 1);
+  return Math.max(length / spacing, MIN_TICK_COUNT);
+}
 
 function createXTicks(axis: Axis, pane: Pane): Ticks {
-  const createTicks = (factor: number): Ticks =>
-    axis.createTicks(
-      pane.xRange,
-      Math.max(pane.width / (axis.tickSpacing * factor), MIN_TICK_COUNT),
-    );
-  let ticks = createTicks(SPACING_FACTORS[0]);
-  for (const factor of SPACING_FACTORS.slice(1)) {
-    if (hasOverlappingLabels(ticks, pane)) ticks = createTicks(factor);
+  const createTicks = (spacingFactor: number): Ticks =>
+    axis.createTicks(pane.xRange, getTickCount(axis, pane, pane.width / spacingFactor));
+  let ticks = createTicks(1);
+  for (const spacingFactor of SPACING_FACTORS) {
+    if (hasOverlappingLabels(ticks, pane)) ticks = createTicks(spacingFactor);
   }
   return ticks;
 }
@@ -52,7 +58,7 @@ function hasOverlappingLabels({ major }: Ticks, pane: Pane): boolean {
 }
 
 function createYTicks(axis: Axis, pane: Pane): Ticks {
-  return axis.createTicks(pane.yRange, Math.max(pane.height / axis.tickSpacing, MIN_TICK_COUNT));
+  return axis.createTicks(pane.yRange, getTickCount(axis, pane, pane.height));
 }
 
 function drawGrid(pane: Pane, xTicks: Ticks, yTicks: Ticks): Shape[] {
@@ -81,8 +87,15 @@ function drawGrid(pane: Pane, xTicks: Ticks, yTicks: Ticks): Shape[] {
   ];
 }
 
-function formatTitle({ title }: Axis, { offsetLabel }: Ticks): string {
+function formatXTitle({ title }: Axis, { offsetLabel }: Ticks): string {
   return offsetLabel === null ? title : `${title}, relative to ${offsetLabel}`;
+}
+
+/** Draws inside the pane, because the legend and the card's buttons share the line of the title. */
+function drawYOffset(pane: Pane, { offsetLabel }: Ticks): Shape[] {
+  if (offsetLabel === null) return [];
+  const position = { x: pane.x + LABEL_GAP, y: pane.y + LABEL_GAP + LABEL_FONT_SIZE };
+  return [drawLabel(`relative to ${offsetLabel}`, position, { textAnchor: 'start' })];
 }
 
 function drawXAxis(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
@@ -95,7 +108,10 @@ function drawXAxis(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
         { id: `x-tick-${label}` },
       ),
     ),
-    drawLabel(formatTitle(axis, ticks), { x: pane.x + pane.width / 2, y: bottom + X_TITLE_OFFSET }),
+    drawLabel(formatXTitle(axis, ticks), {
+      x: pane.x + pane.width / 2,
+      y: bottom + X_TITLE_OFFSET,
+    }),
   ];
 }
 
@@ -116,10 +132,11 @@ function drawYAxis(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
       strokeWidth: 1,
     },
     drawLabel(
-      formatTitle(axis, ticks),
+      axis.title,
       { x, y: y - PANE_TITLE_OFFSET },
       { textAnchor: 'start', fontWeight: 'semibold' },
     ),
+    ...drawYOffset(pane, ticks),
     ...ticks.major.map(({ position, label }) =>
       drawLabel(
         label,

@@ -1,19 +1,17 @@
-import clamp from 'lodash/clamp';
-
 import type { Crosshair } from './crosshair';
 import type { WorkspaceTrace } from './drawTrace';
 import { containsPoint, projectPoint, type Pane } from './pane';
 import { drawHorizontalLine, type LineStyle } from './paneShapes';
 import type { PlotView } from './plotView';
 import { formatPath } from './polylines';
+import { findReadoutAnchor, type ReadoutAnchor } from './readoutAnchor';
 import type { CrosshairHandle } from './touchSession';
-import type { Point, Shape } from '../drawing/shapes';
+import type { Shape } from '../drawing/shapes';
 import { getWorkspaceColorRole } from '../workspace/workspaceId';
 
 interface CrosshairDrawing {
   readonly shapes: readonly Shape[];
-  /** The crosshair's point on the first curve, in canvas coordinates and inside its pane. */
-  readonly anchor: Point;
+  readonly readoutAnchor: ReadoutAnchor;
   readonly handle: CrosshairHandle;
   readonly lines: readonly string[];
 }
@@ -56,8 +54,8 @@ export function drawCrosshair(
       ...(view.isParametric ? drawHorizontalLine(topPane, points[0].y, CROSSHAIR_LINE) : []),
       ...dots,
     ],
-    anchor: { x, y: Number.isNaN(y) ? topPane.y : clamp(y, topPane.y, topPane.y + topPane.height) },
+    readoutAnchor: findReadoutAnchor(trace.curves, topPane, x),
     handle: { x, y: view.isParametric ? y : null },
-    lines,
+    lines: traces.length > 1 ? [...lines, `Workspace ${workspaceId}`] : lines,
   };
 }

@@ -22,7 +22,8 @@ export interface WorkspaceTrace extends Trace {
 /** In points. */
 const STROKE_WIDTHS = { active: 2.25, overlaid: 1.5 } as const;
 const LEGEND_SWATCH_WIDTH = 18;
-const LEGEND_ENTRY_WIDTH = 50;
+const LEGEND_ENTRY_WIDTH = 48;
+const LEGEND_INDENT = 36;
 
 const DASHED_LINE: LineStyle = { strokeDasharray: '5 5', opacity: 0.75 };
 
@@ -63,15 +64,14 @@ export function drawTrace(
     });
 }
 
-/** Draws the key to the labelled curves of `trace`, centred above `pane`. */
+/** Draws the key to the labelled curves of `trace`, after the title of `pane`. */
 export function drawCurveLegend(trace: WorkspaceTrace, pane: Pane): Shape[] {
   const stroke = getWorkspaceColorRole(trace.workspaceId);
-  const left = pane.x + (pane.width - trace.curves.length * LEGEND_ENTRY_WIDTH) / 2;
   const baseline = pane.y - PANE_TITLE_OFFSET;
   const y = baseline - LABEL_BASELINE_OFFSET;
   return trace.curves.flatMap((curve, index): Shape[] => {
     if (curve.legendLabel === undefined) return [];
-    const x = left + index * LEGEND_ENTRY_WIDTH;
+    const x = pane.x + LEGEND_INDENT + index * LEGEND_ENTRY_WIDTH;
     const swatch = [
       [
         { x, y },

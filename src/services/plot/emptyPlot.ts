@@ -10,15 +10,16 @@ export function hasFiniteSample(traces: readonly Trace[]): boolean {
   return traces.some(({ curves }) => curves.some(({ ys }) => ys.some(Number.isFinite)));
 }
 
-/** Returns the evaluator's reason for failing in the middle of an empty `trace`, if it has one. */
+/** Returns the reason that the middle of an empty `trace` cannot be drawn, if one is known. */
 export function findFailureMessage(
-  { tree, sliders }: PlotSource,
+  { mode, tree, sliders }: PlotSource,
   trace: Trace,
   angleUnit: AngleUnit,
 ): string | undefined {
   const { inputs } = trace.curves[0];
   const parameterValues = getParameterValues(sliders);
   const expression = compileExpression(tree, { angleUnit, parameterValues, profile: 'plot' });
-  expression.evaluate(inputs[Math.floor(inputs.length / 2)]);
+  const { re, im } = expression.evaluate(inputs[Math.floor(inputs.length / 2)]);
+  if (mode !== 'time' && re === 0 && im === 0) return 'The value is 0, which is −∞ dB';
   return expression.getFailure()?.message;
 }

@@ -5,37 +5,51 @@ import { findPrefixedForm } from '../formatting/siPrefix';
 /** Significant digits of tiles, marker labels and spoken summaries. */
 export const READOUT_DIGITS = 3;
 
-/** Significant digits of the crosshair. Its input is a round number, which is shown in full. */
-export const CROSSHAIR_VALUE_DIGITS = 4;
-export const CROSSHAIR_INPUT_DIGITS = 13;
+/** Significant digits of the values under the crosshair. */
+export const CROSSHAIR_DIGITS = 4;
+
+/** Resolves the deepest zoom, and hides the rounding error of a conversion to Hz. */
+const MAX_DIGITS = 13;
 
 /** In dB or degrees. Anything smaller is the rounding error of 0, as in an all-pass's magnitude. */
 const MIN_LEVEL = 1e-11;
 
+/** Restores the trailing zeros of a formatted non-zero number, which keep a live readout steady. */
+function padDigits(text: string, significantDigits: number): string {
+  const digits = text.replace('.', '').match(/^−?0*([1-9]\d*)$/)?.[1];
+  if (!digits || digits.length >= significantDigits) return text;
+  return `${text}${text.includes('.') ? '' : '.'}${'0'.repeat(significantDigits - digits.length)}`;
+}
+
+/** Never rounds away an integer digit: a delay's phase reads −5729°, and not −5730°. */
 function formatLevel(value: number, significantDigits: number): string {
   const integerDigits = Math.ceil(Math.log10(Math.abs(value)));
-  const digits = Math.min(Math.max(significantDigits, integerDigits), CROSSHAIR_INPUT_DIGITS);
-  return formatNumber(Math.abs(value) < MIN_LEVEL ? 0 : value, digits);
+  const digits = Math.min(Math.max(significantDigits, integerDigits), MAX_DIGITS);
+  return padDigits(formatNumber(Math.abs(value) < MIN_LEVEL ? 0 : value, digits), digits);
 }
 
-/** Attaches an SI prefix to the unit: "48.1 kHz". */
-export function formatQuantity(
+function splitPrefix(
   value: number,
-  unitSymbol: string,
-  significantDigits = READOUT_DIGITS,
-): string {
+  significantDigits: number,
+): { mantissa: string; prefix: string } {
   const prefixed = findPrefixedForm(value, significantDigits);
-  return prefixed
-    ? `${prefixed.mantissa} ${prefixed.prefix}${unitSymbol}`
-    : `${formatNumber(value, significantDigits)} ${unitSymbol}`;
+  return prefixed ?? { mantissa: formatNumber(value, significantDigits), prefix: '' };
 }
 
-export function formatFrequency(
-  omega: number,
-  unit: FrequencyUnit,
-  significantDigits = READOUT_DIGITS,
-): string {
-  return formatQuantity(omega / unit.radiansPerSecond, unit.symbol, significantDigits);
+/** Formats a round number in full, with an SI prefix on the unit: "2.5 ms". */
+export function formatExactQuantity(value: number, unitSymbol: string): string {
+  const { mantissa, prefix } = splitPrefix(value, MAX_DIGITS);
+  return `${mantissa} ${prefix}${unitSymbol}`;
+}
+
+/** Formats to `READOUT_DIGITS`, with an SI prefix on the unit: "48.0 kHz". */
+export function formatQuantity(value: number, unitSymbol: string): string {
+  const { mantissa, prefix } = splitPrefix(value, READOUT_DIGITS);
+  return `${padDigits(mantissa, READOUT_DIGITS)} ${prefix}${unitSymbol}`;
+}
+
+export function formatFrequency(omega: number, unit: FrequencyUnit): string {
+  return formatQuantity(omega / unit.radiansPerSecond, unit.symbol);
 }
 
 export function formatDecibels(value: number, significantDigits = READOUT_DIGITS): string {

@@ -11,7 +11,7 @@ export interface Pane extends Rectangle {
 }
 
 /** In points. `top` is above every pane and holds its title; `left` and `bottom` hold tick labels. */
-export const PANE_INSETS = { top: 30, left: 46, right: 18, bottom: 40 } as const;
+export const PANE_INSETS = { top: 28, left: 46, right: 18, bottom: 36 } as const;
 
 /** In points. Absorbs the rounding error of a value that lies exactly on a pane's edge. */
 const EDGE_TOLERANCE = 0.01;

@@ -20,8 +20,12 @@ const MARKER_RADIUS = 4;
 const MARKER_LABEL_GAP = 6;
 const MARKER_LABEL_HEIGHT = 16;
 
+/** In points. A marker's label this far above or below a line is clear of it. */
+export const MARKER_LABEL_OFFSET = 11;
+
 export const REFERENCE_LINE: LineStyle = { stroke: 'secondaryText', strokeWidth: 1, opacity: 0.8 };
 export const DOTTED_LINE: LineStyle = { ...REFERENCE_LINE, strokeDasharray: '1.5 4' };
+export const MARGIN_LINE: LineStyle = { stroke: 'text', strokeWidth: 2 };
 
 export function estimateLabelWidth(text: string): number {
   return text.length * CHARACTER_WIDTH * LABEL_FONT_SIZE;

@@ -36,7 +36,7 @@ describe('the overlay', () => {
 
     expect(traces[1].evaluateAt(2 * Math.PI).lines.slice(0, 2)).toEqual([
       'f = 1 Hz',
-      '−18.97 dB, −45°',
+      '−18.97 dB, −45.00°',
     ]);
   });
 });
@@ -73,6 +73,22 @@ describe('fitViewport', () => {
     expectCloseTo(fitPlot(['0.001/(s+1)'], { frequencyViewId: 'nyquist' }).xRange.max, 0.001, {
       relative: 0.1,
     });
+  });
+
+  it.each([
+    ['a transient of microseconds', '1-exp(-t/1e-6)', 5e-6, 2e-5],
+    ['a damped ringing', 'exp(-50*t)*sin(400*t)', 0.05, 0.3],
+    ['a short pulse', 'u(t-0.001)-u(t-0.002)', 0.002, 0.007],
+    ['a few cycles of 1 kHz', 'sin(2*pi*1000*t)', 0.003, 0.02],
+    ['a few cycles of 100 MHz', 'sin(2*pi*1e8*t)', 3e-8, 2e-7],
+    ['all of a slow waveform', 'sin(2*pi*t)', 10, 10],
+    ['all of a curve with a pole', '1/t^4', 10, 10],
+    ['all of a constant with rounding error', 'sin(t)^2+cos(t)^2', 10, 10],
+  ])('frames %s in time', (_title, text, minEndTime, maxEndTime) => {
+    const { xRange } = fitPlot([text]);
+
+    expect(xRange.max).toBeGreaterThanOrEqual(minEndTime);
+    expect(xRange.max).toBeLessThanOrEqual(maxEndTime);
   });
 
   it('fits y to the visible times', () => {

@@ -1,3 +1,5 @@
+import minBy from 'lodash/minBy';
+
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { CANVAS_SIZE, createTestPlot } from '@/tests/support/plotFixtures';
 import { parsePath } from '@/tests/support/plotPaths';
@@ -26,8 +28,8 @@ describe('the readouts', () => {
     ['8/(s+1)^3', '0° at 1.73 rad/s', '0 dB at 1.73 rad/s', 'Closed loop is marginally stable'],
     ['0.5/(s-1)', '∞ no crossover', '6.02 dB at 0 rad/s', 'Closed loop is unstable'],
     ['3/(s-1)', '70.5° at 2.83 rad/s', '−9.54 dB at 0 rad/s', 'Closed loop is stable'],
-    ['7*exp(-s)/s', '−311° at 7 rad/s', '−13 dB at 1.57 rad/s', null],
-    ['48000/(j*f)', '90° at 48 kHz', '∞ no crossover', 'Closed loop is stable'],
+    ['7*exp(-s)/s', '−311° at 7.00 rad/s', '−13.0 dB at 1.57 rad/s', null],
+    ['48000/(j*f)', '90.0° at 48.0 kHz', '∞ no crossover', 'Closed loop is stable'],
   ])('of %s are %s and %s', (text, phaseMargin, gainMargin, stabilityText) => {
     const figure = createFigure([text]);
 
@@ -58,12 +60,23 @@ describe('the Bode figure', () => {
     expectAt(end, panes[1], { x, y: -180 });
   });
 
+  it.each([
+    ['top', '1/(s^2+1)', 0],
+    ['bottom', '(s^2+1)/(s+1)^4', 1],
+  ])('breaks the line at the %s edge for %s', (_title, text, heightFraction) => {
+    const figure = createFigure([text]);
+
+    const [left, right] = parsePath(figure.findShape('magnitude-trace-1').d);
+
+    const edgeY = figure.panes[0].y + heightFraction * figure.panes[0].height;
+    expect([left.at(-1).y, right[0].y]).toEqual([edgeY, edgeY]);
+  });
+
   it('draws a sharp resonance at its true height', () => {
     const figure = createFigure(['1/(s^2+0.002*s+1)']);
 
-    const points = parsePath(figure.findShape('magnitude-trace-1').d).flat();
+    const peak = minBy(parsePath(figure.findShape('magnitude-trace-1').d).flat(), 'y');
 
-    const peak = points.reduce((highest, point) => (point.y < highest.y ? point : highest));
     expectAt(peak, figure.panes[0], { x: 0, y: 53.979 });
   });
 });
@@ -74,6 +87,28 @@ describe('the Nyquist figure', () => {
 
     expectAt(findShape('phase-crossover'), panes[0], { x: -0.5, y: 0 });
     expectAt(findShape('gain-crossover'), panes[0], { x: -0.88988, y: -0.45619 });
+  });
+
+  it('marks the phase margin along the unit circle from −1', () => {
+    const { findShape, panes } = createFigure(['4/(s*(s+1))'], NYQUIST);
+
+    const [arc] = parsePath(findShape('phase-margin').d);
+
+    expectAt(arc[0], panes[0], { x: -1, y: 0 });
+    expectAt(arc.at(-1), panes[0], { x: -0.88278, y: -0.46978 });
+  });
+
+  it('marks the gain margin along the real axis to −1', () => {
+    const { findShape, panes } = createFigure(['3/(s*(s+1)*(s+2))'], NYQUIST);
+
+    const [[start, end]] = parsePath(findShape('gain-margin').d);
+
+    expectAt(start, panes[0], { x: -0.5, y: 0 });
+    expectAt(end, panes[0], { x: -1, y: 0 });
+  });
+
+  it('leaves the margins unlabelled when the unit circle is tiny', () => {
+    expect(createFigure(['100/(s+1)^3'], NYQUIST).findShape('phase-margin')).toBeUndefined();
   });
 
   it.each([
@@ -104,6 +139,14 @@ describe('the time figure', () => {
 
   it('breaks tan(t) into its four branches', () => {
     expect(parsePath(createFigure(['tan(t)']).findShape('real-trace-1').d)).toHaveLength(4);
+  });
+
+  it('draws a pulse that is narrower than the sample spacing', () => {
+    const { findShape, panes } = createFigure(['u(t-2.003)-u(t-2.004)']);
+
+    const peak = minBy(parsePath(findShape('real-trace-1').d).flat(), 'y');
+
+    expectAt(peak, panes[0], { x: 2.0035, y: 1 });
   });
 
   it('says when there is nothing to plot', () => {

@@ -12,10 +12,10 @@ describe('projectGraph', () => {
     ['puts larger values higher', [0, 5, 10], [0, 10, 5], 'M0 100L50 0L100 50'],
     ['breaks the line at NaN', [0, 1, 2, 3, 4], [1, 1, NaN, 2, 2], 'M0 90L10 90M30 80L40 80'],
     [
-      'breaks the line at infinity',
+      'leaves the pane towards infinity',
       [0, 1, 2, 3, 4],
       [1, 1, Infinity, 2, 2],
-      'M0 90L10 90M30 80L40 80',
+      'M0 90L10 90L10 0M30 0L30 80L40 80',
     ],
     ['cuts a peak at the top edge', [0, 4, 8], [0, 20, 0], 'M0 100L20 0M60 0L80 100'],
     ['keeps a segment with both ends outside', [0, 3], [-10, 20], 'M10 100L20 0'],

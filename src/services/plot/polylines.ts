@@ -28,7 +28,7 @@ function selectColumnExtremes({ xs, ys }: Coordinates, pane: Pane): number[] {
   let index = 0;
   while (index < xs.length) {
     if (!isFinite(ys[index])) {
-      indices.push(BREAK_INDEX);
+      indices.push(Number.isNaN(ys[index]) ? BREAK_INDEX : index);
       index++;
       continue;
     }
@@ -136,7 +136,10 @@ function projectSamples(
   return polylines;
 }
 
-/** Returns the visible parts of a curve with ascending `xs`, at two points a column at most. */
+/**
+ * Returns the visible parts of a curve with ascending `xs`, at two points a column at most. The line
+ * leaves the pane towards an infinite y.
+ */
 export function projectGraph(curve: Coordinates, pane: Pane): Polyline[] {
   return projectSamples(curve, selectColumnExtremes(curve, pane), pane);
 }

@@ -3,7 +3,14 @@ import type { Margins } from '../../analysis/margins';
 import type { Shape } from '../../drawing/shapes';
 import { formatDecibels, formatDegrees } from '../formatQuantities';
 import { projectPoint, type Pane } from '../pane';
-import { DOTTED_LINE, drawMarker, drawMarkerLabel, drawSegment } from '../paneShapes';
+import {
+  DOTTED_LINE,
+  drawMarker,
+  drawMarkerLabel,
+  drawSegment,
+  MARGIN_LINE,
+  MARKER_LABEL_OFFSET,
+} from '../paneShapes';
 import { clipSegment, formatPath } from '../polylines';
 
 export const MAGNITUDE_PANE_INDEX = 0;
@@ -11,7 +18,6 @@ export const PHASE_PANE_INDEX = 1;
 
 /** In points. A shorter bar has its label beyond the reference line, clear of the trace. */
 const MIN_BAR_LENGTH_FOR_SIDE_LABEL = 34;
-const LABEL_OFFSET = 11;
 
 /** A margin as a vertical bar from the trace to the reference level, in plot coordinates. */
 interface MarginBar {
@@ -32,11 +38,11 @@ function drawMarginBar(pane: Pane, { id, x, traceY, referenceY, label }: MarginB
   const [traceEnd, referenceEnd] = bar;
   const isTraceAbove = traceY > referenceY;
   const isLong = Math.abs(referenceEnd.y - traceEnd.y) >= MIN_BAR_LENGTH_FOR_SIDE_LABEL;
-  const y = referenceEnd.y + (isLong === isTraceAbove ? -LABEL_OFFSET : LABEL_OFFSET);
+  const y = referenceEnd.y + (isLong === isTraceAbove ? -MARKER_LABEL_OFFSET : MARKER_LABEL_OFFSET);
   // Traces mostly fall with frequency, so this is the side on which they leave the reference line.
   const side = isTraceAbove ? 'left' : 'right';
   return [
-    { kind: 'path', id, d: formatPath([bar]), stroke: 'text', strokeWidth: 2 },
+    { kind: 'path', id, d: formatPath([bar]), ...MARGIN_LINE },
     ...drawMarkerLabel(pane, label, { x: referenceEnd.x, y }, side),
   ];
 }

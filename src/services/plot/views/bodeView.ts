@@ -12,7 +12,10 @@ import {
   type FrequencyResponse,
 } from '../../analysis/frequencyResponse';
 import { computeMargins } from '../../analysis/margins';
-import { sampleFrequencyResponse } from '../../analysis/sampleFrequencyResponse';
+import {
+  sampleFrequencyResponse,
+  type FrequencySamples,
+} from '../../analysis/sampleFrequencyResponse';
 import type { SyntaxNode } from '../../expression/syntaxTree';
 import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
@@ -55,6 +58,20 @@ function evaluateBode(response: FrequencyResponse, unit: FrequencyUnit, omega: n
   };
 }
 
+/** Puts ±∞ at each pole or zero on the axis, so that neither is drawn as a finite peak or notch. */
+function restoreInfinities(
+  response: FrequencyResponse,
+  { omegas, magnitudesDb }: FrequencySamples,
+): number[] {
+  // Only a closed form has its breaks exactly on the roots.
+  if (response.kind !== 'closedForm') return magnitudesDb;
+  return magnitudesDb.map((magnitudeDb, index) => {
+    if (!Number.isNaN(magnitudeDb)) return magnitudeDb;
+    const limitDb = evaluateResponse(response, omegas[index]).magnitudeDb;
+    return Number.isFinite(limitDb) ? NaN : limitDb;
+  });
+}
+
 function* sampleBode(
   response: FrequencyResponse,
   unit: FrequencyUnit,
@@ -63,18 +80,15 @@ function* sampleBode(
 ): Task<Trace> {
   const omegaMin = 10 ** xRange.min;
   const omegaMax = 10 ** xRange.max;
-  const { omegas, magnitudesDb, phasesDeg } = yield* sampleFrequencyResponse(response, {
-    omegaMin,
-    omegaMax,
-    sampleCount,
-  });
+  const samples = yield* sampleFrequencyResponse(response, { omegaMin, omegaMax, sampleCount });
+  const { omegas, magnitudesDb, phasesDeg } = samples;
   const xs = omegas.map(Math.log10);
   const magnitude = {
     name: 'magnitude',
     paneIndex: MAGNITUDE_PANE_INDEX,
     inputs: omegas,
     xs,
-    ys: magnitudesDb,
+    ys: restoreInfinities(response, samples),
   };
   const phase = { name: 'phase', paneIndex: PHASE_PANE_INDEX, inputs: omegas, xs, ys: phasesDeg };
   return {

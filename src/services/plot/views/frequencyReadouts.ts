@@ -6,10 +6,10 @@ import { formatComplex } from '../../formatting/formatComplex';
 import { INFINITY_TEXT } from '../../formatting/formatNumber';
 import type { Task } from '../../scheduling/task';
 import {
-  CROSSHAIR_INPUT_DIGITS,
-  CROSSHAIR_VALUE_DIGITS,
+  CROSSHAIR_DIGITS,
   formatDecibels,
   formatDegrees,
+  formatExactQuantity,
   formatFrequency,
 } from '../formatQuantities';
 import type { FrequencyUnit } from '../frequencyUnit';
@@ -30,11 +30,11 @@ export function formatResponseLines(
   { value, magnitudeDb, phaseDeg }: ReturnType<typeof evaluateResponse>,
   unit: FrequencyUnit,
 ): string[] {
-  const frequencyLine = `${unit.variable} = ${formatFrequency(omega, unit, CROSSHAIR_INPUT_DIGITS)}`;
-  const valueLine = formatComplex(value, CROSSHAIR_VALUE_DIGITS);
+  const frequencyLine = `${unit.variable} = ${formatExactQuantity(omega / unit.radiansPerSecond, unit.symbol)}`;
+  const valueLine = formatComplex(value, CROSSHAIR_DIGITS);
   if (!Number.isFinite(magnitudeDb)) return [frequencyLine, valueLine];
-  const magnitude = formatDecibels(magnitudeDb, CROSSHAIR_VALUE_DIGITS);
-  const phase = formatDegrees(phaseDeg, CROSSHAIR_VALUE_DIGITS);
+  const magnitude = formatDecibels(magnitudeDb, CROSSHAIR_DIGITS);
+  const phase = formatDegrees(phaseDeg, CROSSHAIR_DIGITS);
   return [frequencyLine, `${magnitude}, ${phase}`, valueLine];
 }
 
@@ -90,8 +90,8 @@ function listCrossoverSections(
   ];
 }
 
-function createVerdict(response: FrequencyResponse): StabilityVerdict | null {
-  const closedLoop = assessClosedLoop(response);
+function createVerdict(response: FrequencyResponse, margins: Margins): StabilityVerdict | null {
+  const closedLoop = assessClosedLoop(response, margins);
   return (
     closedLoop && { stability: closedLoop.stability, text: VERDICT_TEXTS[closedLoop.stability] }
   );
@@ -109,7 +109,7 @@ export function* analyzeLoop(
       createPhaseMarginReadout(margins.phaseMargin, unit),
       createGainMarginReadout(margins.gainMargin, unit),
     ],
-    verdict: createVerdict(response),
+    verdict: createVerdict(response, margins),
     drawMarkers: (pane) => drawMarkers(pane, margins, response),
     listSections: () => listCrossoverSections(margins, unit, response.hasDelay),
   };

@@ -1,8 +1,10 @@
+import clamp from 'lodash/clamp';
+import compact from 'lodash/compact';
 import range from 'lodash/range';
 
-import { evaluateResponse, type FrequencyResponse } from '../../analysis/frequencyResponse';
-import type { Margins } from '../../analysis/margins';
+import type { GainCrossover, Margins, PhaseCrossover } from '../../analysis/margins';
 import type { Point, Shape } from '../../drawing/shapes';
+import { formatDecibels, formatDegrees } from '../formatQuantities';
 import { getCenter, getSpan } from '../interval';
 import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
@@ -10,35 +12,45 @@ import {
   drawHorizontalLine,
   drawLabel,
   drawMarker,
+  drawMarkerLabel,
+  drawSegment,
   drawVerticalLine,
+  MARGIN_LINE,
+  MARKER_LABEL_OFFSET,
   REFERENCE_LINE,
 } from '../paneShapes';
 import { formatPath, projectParametricCurve } from '../polylines';
 
-const CIRCLE_SEGMENT_COUNT = 180;
+const ARC_SEGMENT_COUNT = 180;
 
 /** In points. */
 const CROSS_RADIUS = 5.5;
 
+/** In points. On a smaller unit circle the margins' lines and labels would hide the curve. */
+const MIN_ANNOTATED_RADIUS = 56;
+
+const CRITICAL_POINT: Point = { x: -1, y: 0 };
+
+/** Returns the path data of an arc of the unit circle. Angles are in radians. */
+function formatUnitArc(pane: Pane, startAngle: number, sweepAngle: number): string {
+  const angles = range(ARC_SEGMENT_COUNT + 1).map(
+    (index) => startAngle + (index / ARC_SEGMENT_COUNT) * sweepAngle,
+  );
+  const arc = { xs: angles.map(Math.cos), ys: angles.map(Math.sin) };
+  return formatPath(projectParametricCurve(arc, pane));
+}
+
 /** Samples only the arc near the pane, so that the circle stays round at any zoom. */
 function drawUnitCircle(pane: Pane): Shape {
   const centerAngle = Math.atan2(getCenter(pane.yRange), getCenter(pane.xRange));
-  const arcAngle = Math.min(
-    4 * Math.hypot(getSpan(pane.xRange), getSpan(pane.yRange)),
-    2 * Math.PI,
-  );
-  const angles = range(CIRCLE_SEGMENT_COUNT + 1).map(
-    (index) => centerAngle + (index / CIRCLE_SEGMENT_COUNT - 0.5) * arcAngle,
-  );
-  const polylines = projectParametricCurve(
-    { xs: angles.map(Math.cos), ys: angles.map(Math.sin) },
-    pane,
-  );
-  return { kind: 'path', id: 'unit-circle', d: formatPath(polylines), ...DOTTED_LINE };
+  const diagonal = Math.hypot(getSpan(pane.xRange), getSpan(pane.yRange));
+  const sweepAngle = Math.min(4 * diagonal, 2 * Math.PI);
+  const d = formatUnitArc(pane, centerAngle - sweepAngle / 2, sweepAngle);
+  return { kind: 'path', id: 'unit-circle', d, ...DOTTED_LINE };
 }
 
 function drawCriticalPoint(pane: Pane): Shape[] {
-  const { x, y } = projectPoint(pane, { x: -1, y: 0 });
+  const { x, y } = projectPoint(pane, CRITICAL_POINT);
   if (!containsPoint(pane, { x, y })) return [];
   const cross = [
     [
@@ -65,30 +77,69 @@ export function drawNyquistGuides(pane: Pane): Shape[] {
     ...drawHorizontalLine(pane, 0, REFERENCE_LINE),
     ...drawVerticalLine(pane, 0, REFERENCE_LINE),
     drawUnitCircle(pane),
-    ...drawCriticalPoint(pane),
   ];
 }
 
-/** Returns the points of the complex plane at which the tiles' margins are measured. */
-export function listMarginPoints(
-  { phaseMargin, gainMargin }: Margins,
-  response: FrequencyResponse,
-): (Point & { readonly id: string })[] {
-  const points = [];
-  if (phaseMargin) {
-    const { re, im } = evaluateResponse(response, phaseMargin.omega).value;
-    points.push({ id: 'gain-crossover', x: re, y: im });
-  }
-  if (gainMargin) {
-    points.push({ id: 'phase-crossover', x: -(10 ** (-gainMargin.gainMarginDb / 20)), y: 0 });
-  }
-  return points;
+function getGainCrossoverPoint({ phaseMarginDeg }: GainCrossover): Point {
+  const angle = (phaseMarginDeg * Math.PI) / 180;
+  return { x: -Math.cos(angle), y: -Math.sin(angle) };
 }
 
-export function drawNyquistMarkers(
-  pane: Pane,
-  margins: Margins,
-  response: FrequencyResponse,
-): Shape[] {
-  return listMarginPoints(margins, response).flatMap((point) => drawMarker(pane, point, point.id));
+function getPhaseCrossoverPoint({ gainMarginDb }: PhaseCrossover): Point {
+  return { x: -(10 ** (-gainMarginDb / 20)), y: 0 };
+}
+
+/** Returns the points of the complex plane at which the tiles' margins are measured. */
+export function listMarginPoints({ phaseMargin, gainMargin }: Margins): (Point & { id: string })[] {
+  return compact([
+    phaseMargin && { id: 'gain-crossover', ...getGainCrossoverPoint(phaseMargin) },
+    gainMargin && { id: 'phase-crossover', ...getPhaseCrossoverPoint(gainMargin) },
+  ]);
+}
+
+/** Draws `text` diagonally beside `point`, away from the real axis, if that point is visible. */
+function drawPointLabel(pane: Pane, text: string, point: Point, side: 'left' | 'right'): Shape[] {
+  const { x, y } = projectPoint(pane, point);
+  if (!containsPoint(pane, { x, y })) return [];
+  const offset = point.y > 0 ? -MARKER_LABEL_OFFSET : MARKER_LABEL_OFFSET;
+  return drawMarkerLabel(pane, text, { x, y: y + offset }, side);
+}
+
+/** Draws the arc of the unit circle from −1 to the crossover. */
+function drawPhaseMargin(pane: Pane, crossover: GainCrossover): Shape[] {
+  const { phaseMarginDeg } = crossover;
+  const point = getGainCrossoverPoint(crossover);
+  const sweepAngle = (clamp(phaseMarginDeg, -360, 360) * Math.PI) / 180;
+  const label = `PM ${formatDegrees(phaseMarginDeg)}`;
+  return [
+    ...drawPointLabel(pane, label, point, point.x < 0 ? 'right' : 'left'),
+    {
+      kind: 'path',
+      id: 'phase-margin',
+      d: formatUnitArc(pane, Math.PI, sweepAngle),
+      ...MARGIN_LINE,
+    },
+  ];
+}
+
+/** Draws the part of the real axis from the crossover to −1. */
+function drawGainMargin(pane: Pane, crossover: PhaseCrossover): Shape[] {
+  const point = getPhaseCrossoverPoint(crossover);
+  const label = `GM ${formatDecibels(crossover.gainMarginDb)}`;
+  return [
+    ...drawPointLabel(pane, label, CRITICAL_POINT, 'left'),
+    ...drawSegment(pane, point, CRITICAL_POINT, { id: 'gain-margin', ...MARGIN_LINE }),
+  ];
+}
+
+/** Draws −1 too, so that it lies over the curve and the margins. */
+export function drawNyquistMarkers(pane: Pane, margins: Margins): Shape[] {
+  const { phaseMargin, gainMargin } = margins;
+  const hasRoom = pane.width / getSpan(pane.xRange) >= MIN_ANNOTATED_RADIUS;
+  return [
+    ...(hasRoom && gainMargin ? drawGainMargin(pane, gainMargin) : []),
+    ...(hasRoom && phaseMargin ? drawPhaseMargin(pane, phaseMargin) : []),
+    ...drawCriticalPoint(pane),
+    ...listMarginPoints(margins).flatMap((point) => drawMarker(pane, point, point.id)),
+  ];
 }

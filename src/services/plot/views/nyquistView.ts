@@ -129,7 +129,7 @@ function* sampleNyquist(
 
 /** Frames the crossovers with −1 or, without any, the curve alone. */
 function* findFitBounds(response: FrequencyResponse, request: SampleRequest): Task<Bounds> {
-  const points = listMarginPoints(yield* computeMargins(response), response);
+  const points = listMarginPoints(yield* computeMargins(response));
   if (points.length > 0) {
     return encloseCoordinates(
       [-1, ...points.map(({ x }) => x)],

@@ -1,4 +1,5 @@
-import { compileExpression } from '../../expression/compileExpression';
+import { findTimeFitBounds } from './timeFit';
+import { compileExpression, listPlotBreakpoints } from '../../expression/compileExpression';
 import type { SyntaxNode } from '../../expression/syntaxTree';
 import { containsCalculus } from '../../expression/treeQueries';
 import { formatComplex } from '../../formatting/formatComplex';
@@ -10,8 +11,8 @@ import { createTimeAxis, createValueAxis } from '../axes';
 import { describeValues } from '../describeValues';
 import { findExtentWithoutPoles } from '../extent';
 import {
-  CROSSHAIR_INPUT_DIGITS,
-  CROSSHAIR_VALUE_DIGITS,
+  CROSSHAIR_DIGITS,
+  formatExactQuantity,
   formatQuantity,
   READOUT_DIGITS,
 } from '../formatQuantities';
@@ -58,8 +59,8 @@ function createTimeTrace(
       return {
         points: parts.map((y) => ({ paneIndex: 0, x: t, y })),
         lines: [
-          `t = ${formatQuantity(t, 's', CROSSHAIR_INPUT_DIGITS)}`,
-          `y = ${formatComplex(value, CROSSHAIR_VALUE_DIGITS)}`,
+          `t = ${formatExactQuantity(t, 's')}`,
+          `y = ${formatComplex(value, CROSSHAIR_DIGITS)}`,
         ],
       };
     },
@@ -73,6 +74,7 @@ function createTimeTrace(
 
 export function createTimeView({ angleUnit, tMin, tMax }: Settings): PlotView {
   const defaultRange = widenInterval({ min: tMin, max: tMax });
+  const getTimeRange = ({ viewport }: SampleRequest): Interval => viewport?.xRange ?? defaultRange;
   return {
     id: 'time',
     title: 'Time plot',
@@ -82,20 +84,24 @@ export function createTimeView({ angleUnit, tMin, tMax }: Settings): PlotView {
     inputScale: 1,
     drawGuides: (pane) => drawHorizontalLine(pane, 0, REFERENCE_LINE),
     createModel: (tree, parameterValues) => {
-      const { evaluate } = compileExpression(tree, { angleUnit, parameterValues, profile: 'plot' });
+      const evaluationOptions = { angleUnit, parameterValues, profile: 'plot' } as const;
+      const { evaluate } = compileExpression(tree, evaluationOptions);
+      const breakpoints = listPlotBreakpoints(tree, evaluationOptions);
       const isCostly = containsCalculus(tree);
 
-      function* sampleTrace({ viewport, sampleCount, columnCount }: SampleRequest): Task<Trace> {
-        const xRange = viewport?.xRange ?? defaultRange;
-        const options = { tMin: xRange.min, tMax: xRange.max, sampleCount, columnCount, isCostly };
+      function* sampleRange(
+        xRange: Interval,
+        { sampleCount, columnCount }: SampleRequest,
+      ): Task<Trace> {
+        const { min: tMin, max: tMax } = xRange;
+        const options = { tMin, tMax, sampleCount, columnCount, isCostly, breakpoints };
         return createTimeTrace(yield* sampleTimeFunction(evaluate, options), xRange, evaluate);
       }
 
       return {
-        sampleTrace,
-        *findFitBounds(request) {
-          return (yield* sampleTrace(request)).findBounds();
-        },
+        sampleTrace: (request) => sampleRange(getTimeRange(request), request),
+        findFitBounds: (request) =>
+          findTimeFitBounds((xRange) => sampleRange(xRange, request), getTimeRange(request)),
         *computeAnalysis() {
           return EMPTY_ANALYSIS;
         },

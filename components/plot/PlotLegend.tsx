@@ -1,0 +1,36 @@
+import sortBy from 'lodash/sortBy';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { WorkspaceDot } from '@/components/ui/WorkspaceDot';
+import { useSelectTrace } from '@/src/context/plot';
+import type { Plot } from '@/src/services/plot/plot';
+import { describeRow } from '@/src/services/typesetting/describeRow';
+
+/** A chip for each workspace in the overlay. A tap brings up its expression, readouts and sliders. */
+export function PlotLegend({
+  plot: { activeSource, overlaySources },
+}: {
+  readonly plot: Plot;
+}): ReactNode {
+  const selectTrace = useSelectTrace();
+  if (overlaySources.length === 0) return <Chip label="Nothing to overlay" />;
+  return (
+    <View style={styles.legend}>
+      {sortBy([activeSource, ...overlaySources], 'workspaceId').map(({ workspaceId, row }) => (
+        <Chip
+          key={workspaceId}
+          label={String(workspaceId)}
+          accessibilityLabel={`Trace ${workspaceId}: ${describeRow(row)}`}
+          accessibilityHint="Switches to this workspace"
+          leading={<WorkspaceDot workspaceId={workspaceId} />}
+          isSelected={workspaceId === activeSource.workspaceId}
+          onPress={() => selectTrace(workspaceId)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ legend: { flexDirection: 'row', gap: 2 } });

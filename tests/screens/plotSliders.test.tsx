@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { expectCloseTo } from '../support/expectCloseTo';
+import { findCrossing } from '../support/plotPaths';
+import {
+  getGridPoint,
+  listTickLabels,
+  readCurve,
+  renderPlot,
+  tapPlot,
+} from '../support/plotScreen';
+import { pressButton, waitForWrites } from '../support/renderApp';
+import { startSliderDrag } from '../support/sliderActions';
+
+describe('during a slider drag', () => {
+  it('the margins follow', async () => {
+    await renderPlot(['K/s']);
+
+    await (await startSliderDrag('K')).moveTo(0.5);
+
+    expect(
+      screen.getByRole('button', { name: 'Phase margin 90.0° at 5.00 rad/s' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('the crosshair follows', async () => {
+    await renderPlot(['K*t']);
+    await tapPlot(getGridPoint('4', '4'));
+
+    await (await startSliderDrag('K')).moveTo(0.2);
+
+    expect(screen.getByLabelText('Crosshair: t = 4 s, y = 8')).toBeOnTheScreen();
+  });
+
+  it('the axes hold still', async () => {
+    await renderPlot(['K*t']);
+    const gridPoint = getGridPoint('10', '10');
+
+    await (await startSliderDrag('K')).moveTo(1);
+
+    expect(getGridPoint('10', '10')).toEqual(gridPoint);
+  });
+
+  it('an overlaid workspace keeps its own value of the parameter', async () => {
+    await renderPlot(['K/s', '2*K/s']);
+    await pressButton('Overlay');
+
+    await (await startSliderDrag('K')).moveTo(1);
+
+    expectCloseTo(findCrossing(readCurve('magnitude', 2)[0], 'y', 0).x, 2, { relative: 0.03 });
+  });
+
+  it('nothing is written to storage', async () => {
+    const { storage } = await renderPlot(['K/s']);
+    const setItem = jest.spyOn(storage, 'setItem');
+
+    await (await startSliderDrag('K')).moveTo(0.5);
+    await waitForWrites();
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  it('only the active traces, markers and readouts re-render', async () => {
+    await renderPlot(['K/(s*(s+1)*(s+2))', '1/s']);
+    await pressButton('Overlay');
+    const drag = await startSliderDrag('K');
+    await drag.moveTo(0.2);
+    const getName = ({ props }) => props.testID ?? props.accessibilityLabel ?? props['aria-label'];
+    const elements = screen.container.queryAll(getName);
+    const previousProps = elements.map(({ props }) => props);
+
+    await drag.moveTo(0.3);
+
+    // A host element gets a new props object each time that it renders.
+    const renderedElements = elements.filter(({ props }, index) => props !== previousProps[index]);
+    expect(new Set(renderedElements.map(getName))).toEqual(
+      new Set([
+        'magnitude-trace-1',
+        'gain-crossover',
+        'gain-margin',
+        'phase-trace-1',
+        'phase-margin',
+        'phase-crossover',
+        'Phase margin 20.0° at 0.969 rad/s',
+        'Gain margin 6.02 dB at 1.41 rad/s',
+        'Value of K',
+      ]),
+    );
+  });
+});
+
+it('rescales the axes when the slider is released', async () => {
+  await renderPlot(['K*t']);
+  const drag = await startSliderDrag('K');
+  await drag.moveTo(1);
+
+  await drag.endDrag();
+
+  expect(listTickLabels('y0')).toContain('100');
+});
