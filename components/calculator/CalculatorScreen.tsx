@@ -17,7 +17,12 @@ interface KeyHeights {
   readonly digitKeyHeight: number;
 }
 
-function getKeyHeights({ isTablet, isShort }: ScreenLayout): KeyHeights {
+/** The safe height in points that a short screen's keys need. Android's button bar leaves less. */
+const MIN_SHORT_HEIGHT = { portrait: 610, landscape: 360 };
+
+function getKeyHeights({ isTablet, isShort, isLandscape, safeHeight }: ScreenLayout): KeyHeights {
+  const isVeryShort = safeHeight < MIN_SHORT_HEIGHT[isLandscape ? 'landscape' : 'portrait'];
+  if (isVeryShort) return { functionKeyHeight: 30, digitKeyHeight: 36 };
   if (isTablet) return { functionKeyHeight: 54, digitKeyHeight: 68 };
   if (isShort) return { functionKeyHeight: 34, digitKeyHeight: 42 };
   return { functionKeyHeight: 42, digitKeyHeight: 50 };

@@ -10,7 +10,7 @@ import { createUseStyles } from '@/components/ui/createUseStyles';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { type Calculation, useCalculation } from '@/src/context/CalculationContext';
 import type { NodePath } from '@/src/services/editor/nodes';
-import { SPACING } from '@/src/services/theme/tokens';
+import { KEY_GAP, SPACING } from '@/src/services/theme/tokens';
 
 import { EditorToolbar } from './EditorToolbar';
 import { Examples } from './Examples';
@@ -34,7 +34,8 @@ export function DisplayCard({ onOpenSliders, onOpenExport }: DisplayCardProps): 
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = useCallback(() => setIsMenuOpen(true), []);
   const closeMenu = useCallback(() => setIsMenuOpen(false), []);
-  const { status } = calculation.evaluation;
+  const { evaluation } = calculation;
+  const { status } = evaluation;
 
   return (
     <Card style={[styles.card, !isShort && styles.spacedCard]}>
@@ -45,7 +46,7 @@ export function DisplayCard({ onOpenSliders, onOpenExport }: DisplayCardProps): 
       </View>
       <View style={styles.output}>
         {status === 'empty' && <Examples isCompact={isShort} />}
-        {status === 'plot' && <PlotPreview isCompact={isShort} />}
+        {status === 'plot' && <PlotPreview mode={evaluation.mode} />}
         {status !== 'empty' && status !== 'plot' && <ResultView isCompact={isShort} />}
       </View>
       <SliderPanel isCompact={isShort} onOpenDrawer={onOpenSliders} />
@@ -54,7 +55,7 @@ export function DisplayCard({ onOpenSliders, onOpenExport }: DisplayCardProps): 
 }
 
 const useStyles = createUseStyles((palette) => ({
-  card: { flex: 1, marginBottom: SPACING.xs },
+  card: { flex: 1, marginBottom: KEY_GAP / 2 },
   spacedCard: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
   editor: { flex: 1 },
   output: { marginHorizontal: SPACING.lg, borderTopWidth: 1, borderColor: palette.border },

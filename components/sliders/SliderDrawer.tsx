@@ -5,7 +5,7 @@ import { SheetHeader } from '@/components/ui/SheetHeader';
 import { SHEET_HANDLE_HEIGHT, SheetSurface } from '@/components/ui/SheetSurface';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useActiveWorkspace } from '@/src/context/workspaces';
-import { MIN_TOUCH_SIZE, SPACING } from '@/src/services/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
 import { SliderList } from './SliderList';
 
@@ -35,7 +35,6 @@ export function KeypadSliderDrawer({ onClose }: { readonly onClose: () => void }
       enablePanDownToClose
       enableDynamicSizing={false}
       snapPoints={FULL_HEIGHT}
-      topInset={SPACING.xs}
       onClose={onClose}
     >
       <SheetHeader title="Sliders" onClose={onClose} />

@@ -48,6 +48,10 @@ export function SliderEditor({ symbolId, field, onClose }: SliderEditorProps): R
     return onCommitted();
   }
 
+  function commitAndClose(): void {
+    commitText(onClose);
+  }
+
   function showNextSlider(): void {
     setSliderIndex(sliderIndex + 1);
     setText('');
@@ -55,7 +59,7 @@ export function SliderEditor({ symbolId, field, onClose }: SliderEditorProps): R
   }
 
   return (
-    <ModalCard position="bottom" onDismiss={onClose}>
+    <ModalCard position="keypad" onDismiss={isRejected ? onClose : commitAndClose}>
       {isRejected && <Toast message={rejection.message} />}
       <View style={styles.header}>
         <ParameterName symbolId={slider.symbolId} fontSize={26} />
@@ -71,7 +75,7 @@ export function SliderEditor({ symbolId, field, onClose }: SliderEditorProps): R
           selectTextOnFocus={false}
           showSoftInputOnFocus={false}
           onChangeText={setText}
-          onSubmitEditing={() => commitText(onClose)}
+          onSubmitEditing={commitAndClose}
           style={styles.field}
         />
         <IconButton icon="close" label="Cancel" onPress={onClose} />
@@ -80,7 +84,7 @@ export function SliderEditor({ symbolId, field, onClose }: SliderEditorProps): R
         onEditText={setText}
         hasNext={sliderIndex < sliders.length - 1}
         onNext={() => commitText(showNextSlider)}
-        onDone={() => commitText(onClose)}
+        onDone={commitAndClose}
       />
     </ModalCard>
   );

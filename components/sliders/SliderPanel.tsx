@@ -37,23 +37,16 @@ export const SliderPanel = memo(function SliderPanel({
   const chips = (
     <ParameterChips sliders={sliders} selectedSymbolId={slider.symbolId} onPress={selectOrEdit} />
   );
+  const sliderRow = <SliderRow key={slider.symbolId} slider={slider} />;
 
   return (
-    <View style={[styles.panel, !isCompact && styles.spacedPanel]}>
-      {hasChips && !isCompact && <View style={styles.chipRow}>{chips}</View>}
-      <View style={styles.row}>
-        {hasChips && isCompact ? (
-          <>
-            <View style={styles.inlineChips}>{chips}</View>
-            <SliderTrack key={slider.symbolId} slider={slider} />
-          </>
-        ) : (
-          <View style={styles.slider}>
-            <SliderRow key={slider.symbolId} slider={slider} />
-          </View>
-        )}
+    <View style={[styles.panel, isCompact ? styles.compactPanel : styles.spacedPanel]}>
+      <View style={styles.firstRow}>
+        <View style={styles.firstColumn}>{hasChips ? chips : sliderRow}</View>
+        {hasChips && isCompact && <SliderTrack key={slider.symbolId} slider={slider} />}
         <IconButton icon="tune-variant" label="All sliders" onPress={onOpenDrawer} />
       </View>
+      {hasChips && !isCompact && <View style={styles.secondRow}>{sliderRow}</View>}
       {isEditing && (
         <SliderEditor
           symbolId={slider.symbolId}
@@ -67,9 +60,9 @@ export const SliderPanel = memo(function SliderPanel({
 
 const styles = StyleSheet.create({
   panel: { paddingLeft: SPACING.lg },
+  compactPanel: { marginTop: -SPACING.xs },
   spacedPanel: { paddingBottom: SPACING.xs },
-  chipRow: { marginVertical: -SPACING.xs },
-  row: { flexDirection: 'row', paddingRight: SPACING.xs },
-  inlineChips: { flex: 1.4 },
-  slider: { flex: 1 },
+  firstRow: { flexDirection: 'row', gap: SPACING.xs, paddingRight: SPACING.xs },
+  firstColumn: { flex: 1.3 },
+  secondRow: { marginTop: -SPACING.xs, paddingRight: SPACING.md },
 });

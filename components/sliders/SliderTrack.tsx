@@ -22,7 +22,7 @@ import {
 } from '@/src/services/sliders/slider';
 import { MIN_TOUCH_SIZE, RADII } from '@/src/services/theme/tokens';
 
-export const THUMB_SIZE = 24;
+export const THUMB_SIZE = 20;
 const RAIL_HEIGHT = 4;
 
 /** In points. A vertical drag is left to the drawer and its list. */
@@ -139,8 +139,6 @@ const useStyles = createUseStyles((palette) => ({
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: RADII.pill,
-    borderWidth: 3,
-    borderColor: palette.surface,
     backgroundColor: palette.accent,
   },
 }));

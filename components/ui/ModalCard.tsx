@@ -6,13 +6,15 @@ import { SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
 
 import { Card } from './Card';
 import { createUseStyles } from './createUseStyles';
+import { useScreenLayout } from './useScreenLayout';
 
 export const SCRIM_OPACITY = 0.5;
 
 interface ModalCardProps {
   /** Called by a tap outside the card and by Android's back button. */
   readonly onDismiss: () => void;
-  readonly position?: 'center' | 'bottom';
+  /** 'keypad' covers the keypad's part of the screen and leaves the result in view. */
+  readonly position?: 'center' | 'keypad';
   readonly children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ interface ModalCardProps {
 export function ModalCard({ onDismiss, position = 'center', children }: ModalCardProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isLandscape, bottomMargin } = useScreenLayout();
   return (
     <Modal
       transparent
@@ -33,8 +36,14 @@ export function ModalCard({ onDismiss, position = 'center', children }: ModalCar
       <View
         style={[
           styles.frame,
-          position === 'bottom' && styles.bottom,
-          { marginTop: insets.top, marginBottom: insets.bottom },
+          position === 'keypad' && styles.bottom,
+          position === 'keypad' && isLandscape && styles.right,
+          {
+            marginTop: insets.top,
+            paddingBottom: bottomMargin,
+            marginLeft: insets.left,
+            marginRight: insets.right,
+          },
         ]}
       >
         <Card testID="modal-card" style={styles.card} onAccessibilityEscape={onDismiss}>
@@ -61,6 +70,7 @@ const useStyles = createUseStyles((palette) => ({
     pointerEvents: 'box-none',
   },
   bottom: { justifyContent: 'flex-end' },
+  right: { alignItems: 'flex-end' },
   card: {
     width: '100%',
     maxWidth: 400,

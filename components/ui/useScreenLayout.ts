@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN } from '@/src/services/theme/tokens';
+import { KEY_GAP, SCREEN_MARGIN } from '@/src/services/theme/tokens';
 
 /** Below this safe height in points, full-size keys would leave the editor too little room. */
 const SHORT_SCREEN_HEIGHT = 740;
@@ -23,11 +23,12 @@ export function useScreenLayout(): ScreenLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const safeHeight = height - insets.top - insets.bottom;
+  const isShort = safeHeight < SHORT_SCREEN_HEIGHT;
   return {
     isLandscape: width > height,
-    isShort: safeHeight < SHORT_SCREEN_HEIGHT,
+    isShort,
     isTablet: Math.min(width, height) >= TABLET_SIZE,
     safeHeight,
-    bottomMargin: Math.max(insets.bottom, SCREEN_MARGIN),
+    bottomMargin: Math.max(insets.bottom, isShort ? KEY_GAP : SCREEN_MARGIN),
   };
 }

@@ -107,6 +107,21 @@ describe('the number pad', () => {
     expectResult('4');
   });
 
+  it('applies the typed number on a tap outside', async () => {
+    await renderApp({ expressions: ['a'] });
+    await pressButton('Value of a');
+    await pressPadKeys('8');
+    await pressButton('Dismiss');
+    expectResult('8');
+  });
+
+  it('discards the typed number on Cancel', async () => {
+    await renderApp({ expressions: ['a'] });
+    await pressButton('Value of a');
+    await pressPadKeys('8 Cancel');
+    expectResult('1');
+  });
+
   it('opens from the selected chip on a short screen', async () => {
     await renderApp({ expressions: ['R*C'], windowSize: { width: 360, height: 640 } });
     await pressButton('R = 1');

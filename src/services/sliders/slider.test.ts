@@ -11,6 +11,14 @@ describe('syncSliders', () => {
     expect(syncSliders(['R'], [createSlider('a'), RESISTOR])).toEqual([RESISTOR]);
   });
 
+  it.each([
+    ['R_2 C_1 R_10 R_1', 'R_1 R_2 R_10 C_1'],
+    ['K_p K_i K_d', 'K_p K_i K_d'],
+  ])('orders %s as %s', (symbolIds, expected) => {
+    const sliders = syncSliders(symbolIds.split(' '), []);
+    expect(sliders.map(({ symbolId }) => symbolId).join(' ')).toBe(expected);
+  });
+
   it('returns the same array when the symbols are unchanged', () => {
     const sliders = [RESISTOR];
     expect(syncSliders(['R'], sliders)).toBe(sliders);

@@ -1,6 +1,8 @@
 import clamp from 'lodash/clamp';
 import { z } from 'zod';
 
+import type { SymbolToken } from '../editor/nodes';
+import { getSymbolId, parseSymbolId } from '../editor/symbols';
 import type { ParameterValues } from '../expression/evaluation';
 import { formatWithPrefix } from '../formatting/siPrefix';
 
@@ -36,12 +38,29 @@ export function createSlider(symbolId: string): Slider {
   return { symbolId, value: 1, min: 0, max: 10 };
 }
 
+function getNumericSubscript({ subscript }: SymbolToken): number {
+  return Number(subscript) || 0;
+}
+
+/** Groups ids by letter and orders numeric subscripts, as a parts list does: R₁ R₂ R₁₀ C₁ C₂. */
+function sortSymbolIds(symbolIds: readonly string[]): string[] {
+  const symbols = symbolIds.map(parseSymbolId);
+  const names = symbols.map(({ name }) => name);
+  return symbols
+    .sort(
+      (first, second) =>
+        names.indexOf(first.name) - names.indexOf(second.name) ||
+        getNumericSubscript(first) - getNumericSubscript(second),
+    )
+    .map(getSymbolId);
+}
+
 /** Returns one slider for each of `symbolIds`, or `sliders` itself when it already matches. */
 export function syncSliders(
   symbolIds: readonly string[],
   sliders: readonly Slider[],
 ): readonly Slider[] {
-  const syncedSliders = symbolIds.map(
+  const syncedSliders = sortSymbolIds(symbolIds).map(
     (symbolId) => sliders.find((slider) => slider.symbolId === symbolId) ?? createSlider(symbolId),
   );
   const isUnchanged =
