@@ -48,5 +48,5 @@ const useStyles = createUseStyles((palette) => ({
     borderRadius: RADII.key,
     backgroundColor: palette.surface,
   },
-  input: { flex: 1, paddingHorizontal: SPACING.sm },
+  input: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.sm },
 }));

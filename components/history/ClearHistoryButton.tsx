@@ -22,7 +22,7 @@ export function ClearHistoryButton(): ReactNode {
       {isDialogOpen && (
         <Dialog
           title="Clear all history?"
-          message="This can’t be undone. Your workspaces and stored values are kept."
+          message="This can’t be undone. Workspaces and stored values are kept."
           actions={[{ label: 'Clear history', variant: 'destructive', onPress: confirmClear }]}
           onDismiss={() => setIsDialogOpen(false)}
         />

@@ -24,15 +24,21 @@ const BACK_GESTURE_INSET = 20;
 
 const ANIMATION_OPTIONS = { duration: 180 };
 
+/**
+ * Lets a browser scroll the list by touch; native handlers ignore it. The hook's type omits this
+ * option, but Gesture Handler 3.3 resets the `touchAction` prop of `GestureDetector` after mounting.
+ */
+const VERTICAL_SCROLL_CONFIG = { touchAction: 'pan-y' };
+
 /** Tracks a swipe on the UI thread, and calls `onDelete` once the row has left its card. */
 export function useSwipeToDelete(onDelete: () => void): SwipeToDelete {
   const { columnWidth } = useListLayout();
   const offset = useSharedValue(0);
 
   const gesture = usePanGesture({
+    ...VERTICAL_SCROLL_CONFIG,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     hitSlop: { left: -BACK_GESTURE_INSET },
-    touchAction: 'pan-y',
     onUpdate: ({ translationX }) => {
       'worklet';
       offset.set(Math.min(0, translationX));

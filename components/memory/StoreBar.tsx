@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign';
 import { useListLayout } from '@/components/lists/useListLayout';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_CONTROL_FONT_SCALE } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
@@ -15,6 +15,7 @@ interface StoreBarProps {
   readonly onStore: () => void;
 }
 
+/** The bar does not scroll, so its text size is limited to leave room for the list. */
 export function StoreBar({ resultText, onStore }: StoreBarProps): ReactNode {
   const { columnStyle } = useListLayout();
   const { bottomMargin } = useScreenLayout();
@@ -22,10 +23,15 @@ export function StoreBar({ resultText, onStore }: StoreBarProps): ReactNode {
   return (
     <Card style={[styles.bar, columnStyle, { marginBottom: bottomMargin }]}>
       <View accessible style={styles.result}>
-        <AppText size="caption" color="secondaryText">
+        <AppText size="caption" color="secondaryText" isControlLabel>
           Current result
         </AppText>
-        <AppText size="title" weight="medium" color={hasResult ? 'text' : 'secondaryText'}>
+        <AppText
+          size="title"
+          weight="medium"
+          color={hasResult ? 'text' : 'secondaryText'}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {hasResult ? preventBreakAfterSign(resultText) : 'None'}
         </AppText>
       </View>

@@ -19,7 +19,7 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps): ReactNod
       disableFullscreenUI
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={palette.secondaryText}
-      // iOS derives the cursor and a translucent highlight from this colour. Android paints it opaque.
+      // iOS uses this colour for the cursor and a translucent highlight. Android's is opaque.
       selectionColor={Platform.OS === 'ios' ? palette.accent : palette.accentContainer}
       selectionHandleColor={palette.accent}
       {...inputProps}
@@ -31,6 +31,8 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps): ReactNod
 const useStyles = createUseStyles((palette) => ({
   input: {
     minHeight: MIN_TOUCH_SIZE,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     color: palette.text,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: FONT_SIZES.body,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, RADII, SPACING } from '@/src/services/theme/tokens';
@@ -7,7 +7,7 @@ import { MAX_CONTROL_FONT_SCALE } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { createUseStyles } from './createUseStyles';
 
-interface NumberFieldProps extends TextInputProps {
+interface NumberFieldProps extends Omit<TextInputProps, 'onFocus'> {
   /** The accessibility label. */
   readonly label: string;
   readonly isInvalid: boolean;
@@ -20,10 +20,12 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visib
 export function NumberField({
   label,
   isInvalid,
+  onBlur,
   style,
   ...inputProps
 }: NumberFieldProps): ReactNode {
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <AppTextInput
       aria-label={label}
@@ -32,7 +34,12 @@ export function NumberField({
       returnKeyType="done"
       selectTextOnFocus
       {...inputProps}
-      style={[styles.field, isInvalid && styles.invalid, style]}
+      onFocus={() => setIsFocused(true)}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+      style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid, style]}
     />
   );
 }
@@ -46,5 +53,6 @@ const useStyles = createUseStyles((palette) => ({
     backgroundColor: palette.background,
     fontFamily: FONT_FAMILIES.medium,
   },
+  focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.error },
 }));

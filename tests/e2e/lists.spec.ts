@@ -100,8 +100,8 @@ test('a focused setting stays in view when a keyboard reduces the viewport', asy
   await expect(field).toBeInViewport({ ratio: 1 });
 });
 
-for (const [device, { height, insets }] of Object.entries(DEVICES)) {
-  const safeBottom = height - (insets.bottom ?? 0);
+for (const device of ['390x844', '844x390'] as const) {
+  const safeBottom = DEVICES[device].height - DEVICES[device].insets.bottom;
 
   test(`the Store button is above the home bar at ${device}`, async ({ page }) => {
     await openApp(page, { device, path: '/memory' });

@@ -148,6 +148,15 @@ describe('the stored history', () => {
     expect(listRowLabels()).toEqual(['2 plus a gives 5, a = 3']);
   });
 
+  it('does not bring a deleted entry back after a restart', async () => {
+    const services = await renderHistoryScreen(buildHistory(2));
+    await deleteRow(/^0 gives/);
+
+    await restartApp(services, '/history');
+
+    expect(listRowLabels()).toEqual(['1 gives 1']);
+  });
+
   it('drops the oldest of 500 entries for a new calculation', async () => {
     const history = buildHistory(500);
     const services = await renderApp({ data: { history } });

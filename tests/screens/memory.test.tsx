@@ -68,7 +68,7 @@ describe('Store', () => {
   });
 
   it.each([
-    ['AC', 'Nothing to store yet. Calculate something first.'],
+    ['AC', 'Calculate a result first, then store it.'],
     ['1 +', 'Finish the expression to store its result.'],
     ['1 ÷ s', 'A plot has no single value to store.'],
     ['1 ÷ 0', 'An infinite or undefined result can’t be stored.'],

@@ -13,7 +13,7 @@ describe('getStorableResult', () => {
   });
 
   it.each([
-    ['Nothing to store yet. Calculate something first.', { status: 'empty' }],
+    ['Calculate a result first, then store it.', { status: 'empty' }],
     ['Finish the expression to store its result.', { status: 'incomplete', error: ERROR }],
     [`No result to store. ${ERROR.message}`, { status: 'error', error: ERROR }],
     ['Press = to calculate the result first.', { status: 'overBudget' }],

@@ -18,7 +18,7 @@ export function getStorableResult(evaluation: Evaluation): StorableResult {
         ? { status: 'available', value: evaluation.value }
         : createUnavailableResult('An infinite or undefined result can’t be stored.');
     case 'empty':
-      return createUnavailableResult('Nothing to store yet. Calculate something first.');
+      return createUnavailableResult('Calculate a result first, then store it.');
     case 'incomplete':
       return createUnavailableResult('Finish the expression to store its result.');
     case 'error':
