@@ -1,4 +1,8 @@
-import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  usePanGesture,
+  type PanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -9,6 +13,12 @@ interface SwipeToDelete {
   /** The row's horizontal offset in points: 0 at rest, otherwise negative. */
   readonly offset: SharedValue<number>;
 }
+
+/**
+ * `touchAction` lets a browser scroll the list, and native handlers ignore it. It is set here
+ * because Gesture Handler 3.3 resets the `GestureDetector` prop of that name after mounting.
+ */
+type SwipeConfig = PanGestureConfig & { readonly touchAction: 'pan-y' };
 
 /** In points. A swipe to the right activates too, which cancels the row's press. */
 const ACTIVATION_DISTANCE = 10;
@@ -24,19 +34,13 @@ const BACK_GESTURE_INSET = 20;
 
 const ANIMATION_OPTIONS = { duration: 180 };
 
-/**
- * Lets a browser scroll the list by touch; native handlers ignore it. The hook's type omits this
- * option, but Gesture Handler 3.3 resets the `touchAction` prop of `GestureDetector` after mounting.
- */
-const VERTICAL_SCROLL_CONFIG = { touchAction: 'pan-y' };
-
 /** Tracks a swipe on the UI thread, and calls `onDelete` once the row has left its card. */
 export function useSwipeToDelete(onDelete: () => void): SwipeToDelete {
   const { columnWidth } = useListLayout();
   const offset = useSharedValue(0);
 
-  const gesture = usePanGesture({
-    ...VERTICAL_SCROLL_CONFIG,
+  const config: SwipeConfig = {
+    touchAction: 'pan-y',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     hitSlop: { left: -BACK_GESTURE_INSET },
     onUpdate: ({ translationX }) => {
@@ -57,7 +61,7 @@ export function useSwipeToDelete(onDelete: () => void): SwipeToDelete {
         }),
       );
     },
-  });
+  };
 
-  return { gesture, offset };
+  return { gesture: usePanGesture(config), offset };
 }
