@@ -64,6 +64,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  // fast-check's documented usage is `import fc from 'fast-check'` with `fc.assert`.
+  { files: TEST_FILES, rules: { 'import/no-named-as-default-member': 'off' } },
   {
     files: SHIPPED_FILES,
     ignores: TEST_FILES,

@@ -1,6 +1,7 @@
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -26,7 +27,7 @@ export default function RootLayout(): ReactNode {
   }, []);
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <SliderDragProvider>
           <CalculationProvider>
@@ -46,3 +47,6 @@ export default function RootLayout(): ReactNode {
     </GestureHandlerRootView>
   );
 }
+
+// Mathematics, the keypad and the sliders read left to right in every system language.
+const styles = StyleSheet.create({ root: { flex: 1, direction: 'ltr' } });

@@ -64,6 +64,7 @@ const useStyles = createUseStyles((palette) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim, opacity: SCRIM_OPACITY },
   frame: {
     flex: 1,
+    direction: 'ltr',
     alignItems: 'center',
     justifyContent: 'center',
     padding: SCREEN_MARGIN,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/src/services/theme/tokens';
 
@@ -88,6 +88,8 @@ const useStyles = createUseStyles((palette) => ({
     left: 0,
     right: 0,
     borderRadius: RADII.key,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.border,
     backgroundColor: palette.functionKey,
   },
   segment: {
