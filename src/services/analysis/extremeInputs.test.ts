@@ -1,0 +1,44 @@
+import range from 'lodash/range';
+
+import { createResponse } from '@/tests/support/createResponse';
+
+import { computeMargins } from './margins';
+import { sampleFrequencyResponse } from './sampleFrequencyResponse';
+import { sampleNyquistCurve } from './sampleNyquistCurve';
+import { assessClosedLoop } from './stability';
+import { runToCompletion } from '../scheduling/task';
+
+const GRID = { omegaMin: 0.01, omegaMax: 1e5, sampleCount: 100 };
+const MAX_POINT_COUNT = 10_000;
+
+function joinOperands(count, operator, createOperand) {
+  return range(1, count + 1)
+    .map(createOperand)
+    .join(operator);
+}
+
+it.each([
+  ['a huge integer power', '(s+1)^1e15'],
+  ['a power beyond the safe integers', 's^1e300'],
+  ['a sum of degree 200', '1/(s^200+s+1)'],
+  ['an overflowing gain', '1e300*1e300/(s+1)'],
+  ['a huge delay', 'exp(-1e300*s)/s'],
+  ['a division by zero', 's/0'],
+  ['an indeterminate form', '0/(s-s)'],
+  ['endless poles on the axis', 'tanh(s)'],
+  ['a staircase', 'floor(ω)'],
+  ['490 factors', joinOperands(490, '*', () => 's')],
+  ['490 parallel branches', joinOperands(490, '||', () => 's')],
+  ['80 partial fractions', joinOperands(80, '+', (index) => `1/(s+${index})`)],
+  ['90 nested tangents', `${'tan('.repeat(90)}s${')'.repeat(90)}`],
+])('analyses %s with a bounded number of points', (_title, text) => {
+  const response = createResponse(text);
+  const margins = runToCompletion(computeMargins(response));
+
+  expect(() => assessClosedLoop(response, margins)).not.toThrow();
+  for (const sampleResponse of [sampleFrequencyResponse, sampleNyquistCurve]) {
+    expect(runToCompletion(sampleResponse(response, GRID)).omegas.length).toBeLessThan(
+      MAX_POINT_COUNT,
+    );
+  }
+});

@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+
+import { createResponse } from '@/tests/support/createResponse';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { loopArbitrary } from '@/tests/support/loopArbitrary';
+import { parseTextToTree } from '@/tests/support/parseText';
+import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
+
+import { evaluateResponse, listCornerFrequencies } from './frequencyResponse';
+import { DEGREES_PER_RADIAN } from './responsePoint';
+import { compileExpression } from '../expression/compileExpression';
+
+function expectEvaluatorValue(text, omega, angleUnit = 'rad') {
+  const options = { angleUnit, parameterValues: {}, profile: 'plot' };
+  const expected = compileExpression(parseTextToTree(text), options).evaluate(omega);
+  const { value } = evaluateResponse(createResponse(text, options), omega);
+
+  expectCloseTo(value, expected, { relative: 1e-7 });
+}
+
+describe('value', () => {
+  it.each([
+    '1000||(1/(1e-6*s))||(0.1*s)',
+    '1/(1+j*f/50)',
+    '1/(s+1-5*j)',
+    '2^(-s)*exp(3-s)',
+    'tanh(sqrt(s))/s^1.5',
+    'abs(1/(s+1))',
+    'integral(exp(-s*x),x,0,1)',
+  ])('equals that of the evaluator for %s', (text) => expectEvaluatorValue(text, 3.7));
+
+  it.each(['cos(ω)/s', '2∠(10*ω)', 'e^(j*30°)/s'])('follows degree mode in %s', (text) =>
+    expectEvaluatorValue(text, 3.7, 'deg'),
+  );
+
+  it('equals that of the evaluator for sums and feedback connections of random loops', () => {
+    fc.assert(
+      fc.property(loopArbitrary, loopArbitrary, (forward, feedback) =>
+        expectEvaluatorValue(`${forward}/(1+${forward}*${feedback})+${feedback}`, 0.73),
+      ),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('has a finite magnitude in dB where |H| underflows', () => {
+    const { magnitudeDb } = evaluateResponse(createResponse('1/(1e4*s+1)^100'), 1e4);
+
+    expect(magnitudeDb).toBeCloseTo(-16000, 6);
+  });
+
+  it('is infinite and has no phase at a pole on the axis', () => {
+    expect(evaluateResponse(createResponse('1/(s^2+4)'), 2)).toMatchObject({
+      magnitudeDb: Infinity,
+      phaseDeg: NaN,
+    });
+  });
+});
+
+describe('phase', () => {
+  it.each([
+    ['starts at 90° for each power of s', '1/s^5', 1, -450],
+    ['lags by 180° for a negative gain', '-1/s', 1, -270],
+    ['lags through a right-half-plane zero', '1-s', 1, -45],
+    ['lags by 180° past each undamped pole pair', '1/(s^4+2*s^2+1)', 2, -360],
+    ['leads by 180° past an undamped zero pair', 's^2+1', 2, 180],
+    ['counts every turn of a delay', 'exp(-2*s)', 1e5, -2e5 * DEGREES_PER_RADIAN],
+    ['counts the turns of a delay inside a loop', 'exp(-s)/(2+exp(-s))', 1000 * Math.PI, -180000],
+    ['follows the larger of two delayed terms', '1+2*exp(-s)', 20 * Math.PI, -3600],
+    ['passes -180° for a fractional power', '1/s^2.5', 1, -225],
+    ['is 0° for a positive formula without s or j', '1/ω^2', 1, 0],
+    ['is -180° for a negative formula without s or j', '-ω', 1, -180],
+  ])('%s', (_title, text, omega, expectedDeg) => {
+    expect(evaluateResponse(createResponse(text), omega).phaseDeg).toBeCloseTo(expectedDeg, 5);
+  });
+
+  it('does not depend on the frequencies evaluated before', () => {
+    const text = '5*exp(-s)/(s+5*exp(-s))';
+    const response = createResponse(text);
+    evaluateResponse(response, 1e4);
+
+    expect(evaluateResponse(response, 6)).toEqual(evaluateResponse(createResponse(text), 6));
+  });
+});
+
+describe('with the slider C at 0', () => {
+  const options = { parameterValues: { C: 0 } };
+
+  it.each([
+    ['drops a delay', '5*exp(-C*s)'],
+    ['drops a leading coefficient', '5/(C*s+1)'],
+    ['drops an open-circuit branch', '5||(10+1/(C*s))'],
+    ['shorts a parallel connection', '5+(C*s)||(1/s)'],
+    ['drops a term with an infinite divisor', '5+1/(1+s/C)'],
+  ])('%s and keeps the closed form', (_title, text) => {
+    const response = createResponse(text, options);
+
+    expect(response).toMatchObject({ kind: 'closedForm', hasDelay: false });
+    expectCloseTo(evaluateResponse(response, 3).value, 5, { relative: 1e-12 });
+  });
+
+  it.each(['(C*s)/(C*s)', '(s/C)/(1+s/C)', '5+1/(C*(s/C))'])('leaves %s undefined', (text) => {
+    expect(evaluateResponse(createResponse(text, options), 3).magnitudeDb).toBeNaN();
+  });
+});
+
+describe('listCornerFrequencies', () => {
+  it.each([
+    ['(s+2)/(s*(s^2+6*s+25))', [2, 5]],
+    ['exp(-s/8)/(s+1)', [1, 8]],
+    ['10/s', []],
+  ])('lists the corners of %s', (text, expected) => {
+    expect(listCornerFrequencies(createResponse(text))).toEqual(expected);
+  });
+});

@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+
+import { createResponse } from '@/tests/support/createResponse';
+import { loopArbitrary } from '@/tests/support/loopArbitrary';
+import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
+
+import { computeMargins } from './margins';
+import { countClosedLoopUnstablePoles } from './nyquistCriterion';
+import { assessClosedLoop } from './stability';
+import { runToCompletion } from '../scheduling/task';
+
+function assessText(text) {
+  const response = createResponse(text);
+  return assessClosedLoop(response, runToCompletion(computeMargins(response)));
+}
+
+describe('a rational loop', () => {
+  it.each([
+    ['stable', 'with enough gain around an unstable plant', '3/(s-1)'],
+    ['stable', 'just below its critical gain', '7.999999/(s+1)^3'],
+    ['stable', 'with a cancelled stable pole', '(s+1)/(s*(s+1))'],
+    ['stable', 'around an inner loop that stabilizes its plant', '(3/(s-1))/(1+3/(s-1))'],
+    ['stable', 'with an integral gain of 0', '(2*s+0)/s/(s+1)'],
+    ['stable', 'at order 100 with a low gain', '1.01/(s+1)^100'],
+    ['marginal', 'at its critical gain', '8/(s+1)^3'],
+    ['marginal', 'with a closed-loop pole at the origin', '-1/(s+1)'],
+    ['marginal', 'when H tends to -1', '(1-s)/(1+s)'],
+    ['unstable', 'just above its critical gain', '8.000001/(s+1)^3'],
+    ['unstable', 'when written in f', '10/(1+j*f/1000)^3'],
+    ['unstable', 'with a gain of 0 around an unstable plant', '0/(s-1)'],
+    ['unstable', 'with a cancelled unstable pole', '(s-1)/(s^2+s-2)'],
+    ['unstable', 'with a repeated closed-loop pole on the axis', '1/(s^4+2*s^2)'],
+    ['unstable', 'when H is -1 throughout', '-s/s'],
+    ['unstable', 'at order 100 with a high gain', '2/(s+1)^100'],
+  ])('is %s %s', (expected, _condition, text) => {
+    expect(assessText(text).stability).toBe(expected);
+  });
+
+  it('has as many unstable poles by the Nyquist criterion as by its roots', () => {
+    fc.assert(
+      fc.property(loopArbitrary, (text) => {
+        const response = createResponse(text);
+        const margins = runToCompletion(computeMargins(response));
+        const omegas = margins.gainCrossovers.map(({ omega }) => omega);
+
+        expect(countClosedLoopUnstablePoles(response, omegas)).toBe(
+          assessClosedLoop(response, margins).unstablePoleCount,
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+describe('any other loop', () => {
+  it.each([
+    ['too little gain around an unstable plant', '0.5*exp(-s)/(s-1)'],
+    ['a cancelled unstable pole', 'exp(-0.1*s)*(s-1)/(s*(s-1))'],
+    ['a delay and a high-frequency gain above 1', 'exp(-s)*(2*s+1)/(s+3)'],
+    ['a zero-order hold before an unstable plant', '0.5*(1-exp(-s))/(s*(s-1))'],
+    ['an unstable inner loop', '0.01*exp(-s)/(s+2*exp(-s))'],
+    ['an unstable fractional plant', '0.1/(s^2.5+1)'],
+    ['a lag of more than a turn at its crossover', '1e4/(s+1)^6.5'],
+    ['an unstable pole without a conjugate', '0.5/(s-1-5*j)'],
+  ])('is unstable despite its margins with %s', (_condition, text) => {
+    expect(assessText(text).stability).toBe('unstable');
+  });
+
+  it.each([
+    ['it is stable', '2*exp(-s)/(5*s+1)'],
+    ['it stabilizes an unstable plant', '2*exp(-0.2*s)/(s-1)'],
+    ['an inner loop stabilizes the plant', '(0.5/(s-1))/(1+3*exp(-0.05*s)/(s-1))'],
+    ['its phase margin is negative', '7*exp(-s)/s'],
+    ['it is a modulus', 'abs(1/(s+1)^2)'],
+    ['it is a magnitude formula', '1/sqrt(1+ω^4)'],
+  ])('has no verdict when %s', (_condition, text) => {
+    expect(assessText(text)).toBeNull();
+  });
+});
