@@ -45,7 +45,7 @@ const numberArbitrary = concatenateRows(
 );
 
 const subscriptArbitrary = fc.string({
-  unit: fc.constantFrom(...'012nsmFω'),
+  unit: fc.constantFrom(...'012nsmixFIω'),
   minLength: 1,
   maxLength: 3,
 });
@@ -55,7 +55,7 @@ const partArbitrary = fc.oneof(fc.constant(0), fc.double({ noNaN: true, noDefaul
 const leafArbitrary = fc.oneof(
   { arbitrary: numberArbitrary, weight: 5 },
   // The letters that text gives a second meaning.
-  { arbitrary: chooseNode([...'jeπiwkmuμEx'].map((name) => createSymbol(name))), weight: 3 },
+  { arbitrary: chooseNode([...'jeπiwkmuμEIKx'].map((name) => createSymbol(name))), weight: 3 },
   chooseNode(
     LETTERS.filter((name) => !PLOT_VARIABLES.includes(name)).map((name) => createSymbol(name)),
   ),

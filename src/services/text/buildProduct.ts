@@ -1,4 +1,4 @@
-import { createStructure, isPlainSymbol, stripBrackets, unwrapFraction } from './rowBuilders';
+import { createStructure, isPlainSymbol, stripBrackets } from './rowBuilders';
 import type { EditorNode, Row } from '../editor/nodes';
 import { createOperator, isOperator } from '../editor/tokens';
 
@@ -91,8 +91,8 @@ export function buildProduct(items: readonly ProductItem[]): Row {
   const stackedItems: ProductItem[] = [];
   let numeratorIndex = 0;
   let followsQuotient = false;
-  for (const { operator, signs, nodes } of items) {
-    const item = { operator, signs, nodes: unwrapFraction(nodes) };
+  for (const item of items) {
+    const { operator } = item;
     if (operator === '/') {
       stackedItems.push(createFractionItem(stackedItems.splice(numeratorIndex), item));
     } else {

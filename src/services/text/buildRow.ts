@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 import { buildProduct, type Operand, type ProductItem } from './buildProduct';
 import { getInverseCall, type BareLog } from './callTable';
-import { isValue, type FunctionLexeme, type Lexeme } from './lexeme';
+import { isFactorStart, isValue, type FunctionLexeme, type Lexeme } from './lexeme';
 import { LexemeReader } from './lexemeReader';
 import {
   createDigits,
@@ -14,6 +14,7 @@ import {
 import {
   checkArgumentCount,
   checkBareArgumentEnd,
+  checkDivisorEnd,
   checkExponentEnd,
   checkJuxtaposedNumber,
   checkMissingOperand,
@@ -45,7 +46,8 @@ function readProduct(context: Context): Row {
   const items: ProductItem[] = [{ operator: '*', ...readOperand(context) }];
   let operator;
   while ((operator = context.reader.acceptPunctuation('*', '×', '/', '÷'))) {
-    items.push({ operator, ...readOperand(context) });
+    const operand = operator === '/' ? readDivisor(context) : readOperand(context);
+    items.push({ operator, ...operand });
   }
   return buildProduct(items);
 }
@@ -59,17 +61,40 @@ function readSigns({ reader }: Context): Row {
   return signs;
 }
 
-function readOperand(context: Context): Operand {
+function readOperand(context: Context, canContinue = isFactorStart): Operand {
   const signs = readSigns(context);
-  const parts = [readFactors(context)];
+  const parts = [readFactors(context, canContinue)];
   while (context.reader.acceptPunctuation('∠')) {
-    parts.push([createOperator('∠')], readSigns(context), unwrapFraction(readFactors(context)));
+    parts.push([createOperator('∠')], readSigns(context), readFactors(context));
   }
   return { signs, nodes: parts.flat() };
 }
 
-function isFactorStart(lexeme: Lexeme | undefined): boolean {
-  return lexeme !== undefined && (lexeme.kind !== 'punctuation' || '(√∛∜'.includes(lexeme.text));
+/** A divisor may contain spaces only if a space also sets it off from the slash. */
+function readDivisor(context: Context): Operand {
+  const { reader } = context;
+  if (reader.peekLexeme()?.hasSpaceBefore) {
+    return readOperand(context);
+  }
+  const slashIndex = reader.index - 1;
+  const divisor = readOperand(context, (next) => isFactorStart(next) && !next?.hasSpaceBefore);
+  checkDivisorEnd(reader, slashIndex);
+  return divisor;
+}
+
+/** A number may start a run of factors, or follow j or π as in j2πf. */
+function canPrecedeDigit(node: EditorNode | undefined): boolean {
+  return !node || isPlainSymbol(node, 'jπ');
+}
+
+/** Adds or removes the brackets around `factor`, so that it has them only where it needs them. */
+function adjustBrackets(factor: Row, previousNode: EditorNode | undefined): Row {
+  // The row of a call such as pow(3,2) starts with a digit, which must not join the one before.
+  if (factor[0].type === 'digit' && !canPrecedeDigit(previousNode)) {
+    return wrapInBrackets(factor);
+  }
+  const followsNumeral = previousNode?.type === 'digit' || previousNode?.type === 'fraction';
+  return followsNumeral ? factor : unwrapFraction(factor);
 }
 
 /** Reads juxtaposed factors for as long as `canContinue` accepts the next lexeme. */
@@ -78,13 +103,11 @@ function readFactors(context: Context, canContinue = isFactorStart): Row {
   const factors: Row[] = [];
   while (canContinue(reader.peekLexeme())) {
     const previousNode = factors.at(-1)?.at(-1);
-    const acceptsDigit = !previousNode || isPlainSymbol(previousNode, 'jπ');
-    if (!acceptsDigit) {
+    if (!canPrecedeDigit(previousNode)) {
       checkJuxtaposedNumber(reader);
     }
     const factor = reader.readNested(() => readFactor(context));
-    // The row of a call such as pow(3,2) starts with a digit, which must not join the one before.
-    factors.push(!acceptsDigit && factor[0].type === 'digit' ? wrapInBrackets(factor) : factor);
+    factors.push(adjustBrackets(factor, previousNode));
   }
   if (factors.length === 0) {
     checkMissingOperand(reader);

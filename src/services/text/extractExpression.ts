@@ -5,42 +5,53 @@ import { TextError } from './textError';
 /** G, V_out, H(s) or |H(jω)|. */
 const NAME = `\\|?[${LETTERS}][${LETTERS}\\d_{}.]*(?: ?\\([^()=]*\\))?\\|?`;
 
+/** A name, or a ratio of two, which LaTeX puts in brackets. */
+const LEFT_HAND_SIDE = `[({]{0,3}${NAME}(?:\\}? ?/ ?\\{?${NAME})?[)}]{0,3}`;
+
 /** What surrounds an expression in a script, a console or a paper, in the order of removal. */
 const SURROUNDINGS: readonly Replacement[] = [
+  // The quotation marks of a string, and Markdown's code marks.
+  [/^(?:```\w*\n|[`"“])([^`"”]*)(?:```|[`"”])$/, '$1'],
   // Console prompts.
-  [/^(?:>>>?|(?:In |Out)\[\d+\]:) */gm, ''],
+  [/^(?:>>>?|octave:\d+>|(?:In ?|Out)\[\d+\](?::?=|:)) */gm, ''],
+  [/^(?:import|from [\w.]+ import|pkg load) .*/gm, ''],
   // Comments. A % after an operand needs a wide gap or two words, since it may be a modulo.
   [/(?:^|\s)#.*|(?:^|; *)%.*|(?: {2}|\t)%.*| % ?[A-Za-z]+ [A-Za-z].*/gm, ''],
   // Declarations of the Laplace variable.
-  [/^(?:s *= *(?:\w+\.)?(?:tf|zpk)\(['"]s['"]\)|syms [a-z ]+)[;,]?/gm, ''],
-  // The footer under a transfer function that MATLAB prints.
+  [/^(?:s *= *[\w.]+(?:\(['"]s['"]\)|\.s$)|syms [a-z ]+)[;,]?/gm, ''],
+  // The header and footer of a transfer function that MATLAB, Octave or python-control prints.
+  [/^(?:Transfer function\b|<TransferFunction>|(?:In|Out)puts \(1\)).*/gm, ''],
   [/^(?:Continuous-time .*|Model Properties)$/gm, ''],
   // Line continuations.
   [/(?:\.\.\.|\\)\n/g, ' '],
   [/^\s+/, ''],
   // Left-hand sides, such as "H(s) = Y(s)/U(s) =", or the = of a spreadsheet formula.
-  [new RegExp(`^(?:(?:${NAME}(?: ?/ ?${NAME})?\\s*:?=\\s*)+|=)`), ''],
-  // The parameters of an anonymous function.
-  [/^(?:@\([\w, ]*\)|lambda [\w, ]+:)/, ''],
+  [new RegExp(`^(?:(?:${LEFT_HAND_SIDE}\\s*:?=\\s*)+|=)`), ''],
+  // What precedes the body of a function.
+  [/^(?:@\([\w, ]*\)|lambda [\w, ]+:|return )/, ''],
   // An equation number.
   [/(?:[.,]\s+| {2}|\t)\(\d+(?:\.\d+)?[a-z]?\)$/, ''],
+  // The dots after a long decimal. A short one, such as 0.33..., is too imprecise to cut off.
+  [/(\.\d{10,})\.\.\./g, '$1'],
   // The end of a statement, a sentence or an exercise.
-  [/[;,.=]\s*$/, ''],
+  [/(?:[;,.=]|= ?\?)\s*$/, ''],
 ];
 
-/** A transfer function as MATLAB and python-control print it: two lines around a rule of dashes. */
-const PRINTED_FRACTION = /^(.+)\n-+\n(.+)$/;
-
-/** A line break or tab next to an infix operator or inside a bracket's edge. "-2" starts a value. */
-const WRAPPED_LINE = /([-+*/^×÷∥∠([{])[\n\t]|[\n\t](?=[+*/^×÷∥∠)\]}]|- )/g;
+/** Expressions that span several lines. */
+const LINE_JOINS: readonly Replacement[] = [
+  // A printed transfer function. Before the rule come Octave's output name or MATLAB's delay.
+  [/^(.+)\n(?:y1: +|(exp\([^()]*\) \* ))?-+\n(.+)$/, '$2(($1)/($3))'],
+  // MATLAB's common scale factor, which applies to both parts of a complex value.
+  [/^(1\.0e[-+]\d+) \*\n(.+)$/, '$1*($2)'],
+  // A break next to an infix operator or inside a bracket's edge. "-2" starts a new value.
+  [/([-+*/^×÷∥∠([{])[\n\t]|[\n\t](?=[+*/^×÷∥∠)\]}]|- )/g, '$1 '],
+  [/,[\n\t]/g, ', '],
+];
 
 /** Returns the one expression in normalized `text`, on one line. */
 export function extractExpression(text: string): string {
-  const expression = applyReplacements(text, SURROUNDINGS)
-    .trim()
-    .replace(PRINTED_FRACTION, '($1)/($2)')
-    .replace(WRAPPED_LINE, '$1 ')
-    .replace(/,[\n\t]/g, ', ');
+  const lines = applyReplacements(text, SURROUNDINGS).trim();
+  const expression = applyReplacements(lines, LINE_JOINS);
   if (expression === '') {
     throw new TextError('The text has no expression in it.');
   }

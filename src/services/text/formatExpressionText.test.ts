@@ -36,6 +36,9 @@ it.each([
   ['log_b 2 → 8', 'log(8,2)'],
   ['i R', 'i_*R'],
   ['j w', 'j*w_'],
+  ['2 I', '2*I_'],
+  ['I R', 'I*R'],
+  ['E xʸ x', 'E_^x'],
   ['w t', 'w*t'],
   ['2 prefix:k + k', '2k+k_'],
   ['1 +', '1+'],
@@ -51,6 +54,7 @@ it.each([
   'derivative(x^3,x,2)',
   'atan2(1,-1)',
   'V_{in}/R_12',
+  'C_{1nF}*t_{5ms}',
 ])('writes %s as it was pasted', (text) => {
   expect(formatExpressionText(parseText(text))).toBe(text);
 });

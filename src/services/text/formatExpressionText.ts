@@ -1,3 +1,4 @@
+import { replaceCapitalConstants } from './capitalConstants';
 import {
   closePhasor,
   createAtom,
@@ -148,12 +149,12 @@ function formatRow(row: Row): Fragment {
   return joinItems(groups[0].items);
 }
 
-/** Marks the parameters that `resolveSymbols` would take for j, ω or an SI prefix. */
+/** Marks the parameters that Paste would take for j, ω or an SI prefix. */
 function escapeParameters(text: string): string {
   const prefixLetters = (text.match(/[\d.][pnµmkMG]/g) ?? []).map((match) =>
     match[1].normalize('NFKC'),
   );
-  const letters = ['i', ...(text.includes('j') ? ['w'] : []), ...prefixLetters].join('');
+  const letters = ['i', ...(/[jI]/.test(text) ? ['w'] : []), ...prefixLetters].join('');
   const parameter = new RegExp(
     `(?<![${LETTERS}\\d._{]|const\\()[${letters}](?![${LETTERS}_])`,
     'g',
@@ -168,5 +169,6 @@ function escapeImaginaryUnit(text: string): string {
 
 /** Writes `row` in the plain syntax. Pasting the text gives the same value, to the last bit. */
 export function formatExpressionText(row: Row): string {
-  return escapeParameters(escapeImaginaryUnit(formatRow(row).text));
+  const text = escapeParameters(escapeImaginaryUnit(formatRow(row).text));
+  return replaceCapitalConstants(text, { E: 'E_', I: 'I_' });
 }

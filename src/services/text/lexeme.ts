@@ -4,6 +4,15 @@ import type { Row } from '../editor/nodes';
 /** A character class body: the Latin and Greek letters that can name a symbol. */
 export const LETTERS = 'A-Za-zΑ-ΡΣ-Ωα-ρσ-ω';
 
+/** A lookahead for the end of a name, since \b takes a Greek letter for a boundary. */
+export const WORD_END = `(?![${LETTERS}\\d_])`;
+
+/** A lookbehind that fails inside a braced subscript, so that C_{1nF} keeps its name. */
+export const OUTSIDE_SUBSCRIPT = `(?<!_\\{[${LETTERS}\\d]*)`;
+
+/** A lookahead for an exponent that is more than an integer: ^(-t), but not ^2 or ^(-1). */
+export const SYMBOLIC_EXPONENT = '(?=\\^(?!-?\\d|\\(-?\\d+\\)))';
+
 export interface FunctionLexeme {
   readonly kind: 'function';
   readonly text: string;
@@ -23,6 +32,10 @@ export type Lexeme = (
 export function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
   pattern.lastIndex = index;
   return pattern.exec(text);
+}
+
+export function isFactorStart(lexeme: Lexeme | undefined): boolean {
+  return lexeme !== undefined && (lexeme.kind !== 'punctuation' || '(√∛∜'.includes(lexeme.text));
 }
 
 export function isValue(lexeme: Lexeme | undefined): boolean {

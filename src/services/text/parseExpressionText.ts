@@ -1,9 +1,16 @@
-import { checkAmbiguities, NOTATION_AMBIGUITIES, SOURCE_AMBIGUITIES } from './ambiguities';
+import {
+  checkAmbiguities,
+  checkVariableSuffix,
+  NOTATION_AMBIGUITIES,
+  SOURCE_AMBIGUITIES,
+} from './ambiguities';
 import { buildRow } from './buildRow';
 import type { BareLog } from './callTable';
 import { extractExpression } from './extractExpression';
 import { normalizeText } from './normalizeText';
+import { checkNumbers } from './numberChecks';
 import { resolveSymbols } from './resolveSymbols';
+import { rewriteLatex } from './rewriteLatex';
 import { rewriteNotation } from './rewriteNotation';
 import { TextError } from './textError';
 import { checkLength } from './textLimits';
@@ -20,9 +27,12 @@ export type TextParseResult =
 function convertTextToRow(text: string, resolveBareLog: () => BareLog): Row {
   checkLength(text);
   checkAmbiguities(text, SOURCE_AMBIGUITIES);
-  const plainText = rewriteNotation(extractExpression(normalizeText(text)));
+  const plainText = rewriteNotation(extractExpression(rewriteLatex(normalizeText(text))));
   checkAmbiguities(plainText, NOTATION_AMBIGUITIES);
-  const row = buildRow(resolveSymbols(tokenizeText(plainText)), resolveBareLog);
+  checkVariableSuffix(plainText);
+  const lexemes = tokenizeText(plainText);
+  checkNumbers(lexemes);
+  const row = buildRow(resolveSymbols(lexemes), resolveBareLog);
   const limitMessage = findLimitError(row);
   if (limitMessage) {
     throw new TextError(limitMessage);
@@ -30,7 +40,7 @@ function convertTextToRow(text: string, resolveBareLog: () => BareLog): Row {
   return row;
 }
 
-/** Converts the plain syntax, or text from MATLAB, Python, a PDF or a spreadsheet, to a row. */
+/** Converts the plain syntax, or text from code, LaTeX, a PDF or a spreadsheet, to a row. */
 export function parseExpressionText(
   text: string,
   { bareLog }: { bareLog?: BareLog } = {},

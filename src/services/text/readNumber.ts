@@ -1,4 +1,4 @@
-import { LETTERS, matchAt, type Lexeme } from './lexeme';
+import { matchAt, WORD_END, type Lexeme } from './lexeme';
 import { createDigits } from './rowBuilders';
 import { TextError } from './textError';
 import { SI_PREFIXES, type Row } from '../editor/nodes';
@@ -10,8 +10,8 @@ const MANTISSA = /\.?\d(?:[\d.]|[ '_](?=\d))*/y;
 const MANTISSA_WITH_COMMAS = /\.?\d(?:[\d.]|[ '_,](?=\d))*/y;
 const EXPONENT = /[eE]([+-]?)0*(\d+)/y;
 /** An SI prefix, and the digits after it in the resistor code 4k7. u( is the unit step. */
-const PREFIX = new RegExp(`([pnμmkMG]|u(?!\\())(\\d*)(?![${LETTERS}\\d_])`, 'y');
-const IMAGINARY_SUFFIX = new RegExp(`[ij](?![${LETTERS}\\d_])`, 'y');
+const PREFIX = new RegExp(`([pnμmkMG]|u(?!\\())(\\d*)${WORD_END}`, 'y');
+const IMAGINARY_SUFFIX = new RegExp(`[ij]${WORD_END}`, 'y');
 const POWER_OPERATOR = / *\^/y;
 
 function createExponent([, sign, digits]: RegExpExecArray): Row {

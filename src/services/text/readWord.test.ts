@@ -6,6 +6,12 @@ describe('symbols', () => {
     ['Re+Im', 'R_[e]+I_[m]'],
     ['Ts+1', 'Ts+1'],
     ['Vout/Vin', '[V_[out]/V_[in]]'],
+    ['Vcc/2', '[V_[cc]/2]'],
+    ['kp+ki/s+kd*s', 'k_[p]+[k_[i]/s]+k_[d]s'],
+    ['f/fc+s/wz', '[f/f_[c]]+[s/w_[z]]'],
+    ['Ke^(-s)', 'Ke^[−s]'],
+    ['K_pe^(-s)', 'K_[p]e^[−s]'],
+    ['Re^2', 'R_[e]^[2]'],
     ['sR1C12', 'sR_[1]C_[12]'],
     ['R_fC_f', 'R_[f]C_[f]'],
     ['V_{gs}+V_in', 'V_[gs]+V_[in]'],
@@ -28,7 +34,8 @@ describe('i and w', () => {
     ['exp(i*pi)', 'e^[jπ]'],
     ['cos x + i sin x', 'cos(x)+jsin(x)'],
     ['i*(R+j)', 'i(R+j)'],
-    ['ki/s', '[ki/s]'],
+    ['vi/2', '[vi/2]'],
+    ['a+bi', 'a+bj'],
     ['integral(i,i,0,1)', 'integral[0,1,i,i]'],
     ['i_*R', 'iR'],
     ['1-w^2+1j*w', '1−ω^[2]+jω'],
@@ -49,6 +56,7 @@ describe('a word before a bracket', () => {
     ['jw(jw+1)', 'jω(jω+1)'],
     ['tau(s+1)', 'τ(s+1)'],
     ['U(s+1)', 'U(s+1)'],
+    ['Vu(t-1)', 'Vu(t−1)'],
     ['tu(t)', 'tu(t)'],
     ['jsin(x)', 'jsin(x)'],
     ['Bcos(t)', 'Bcos(t)'],
@@ -83,7 +91,7 @@ describe('a word before a bracket', () => {
 });
 
 describe('refusals', () => {
-  it.each(['gain', 'freq', 'Hello', 'Inf', 'NaN', 'ans', 'undefined', 'dB', 'distance'])(
+  it.each(['gain', 'freq', 'Hello', 'Inf', 'NaN', 'oo', 'ans', 'undefined', 'dB', 'distance'])(
     'refuses the word %s',
     (word) => {
       expect(getPasteError(`2*${word}`)).toContain(`Unknown word “${word}”`);
@@ -96,6 +104,10 @@ describe('refusals', () => {
     ['K_ds', 'K_d*s or K_{ds}'],
     ['const(zz)', 'Unknown constant “zz”'],
     ['G(s)/(1+G(s))', '“G(s)” is a function'],
+    ['2*Gc(s)', '“Gc(s)” is a function'],
+    ['2*x(0)', '“x(0)” is a function'],
+    ['1/(L*s+Rs)', 'R*s or R_s'],
+    ['L*di/dt', '“di/dt” looks like a derivative'],
     ['Asin(2t)', '“Asin” could be an amplitude'],
   ])('refuses %s', (text, expected) => {
     expect(getPasteError(text)).toContain(expected);

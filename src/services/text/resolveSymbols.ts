@@ -1,8 +1,6 @@
 import type { Lexeme } from './lexeme';
 import { isPlainSymbol } from './rowBuilders';
-import { TextError } from './textError';
 import { createSymbol } from '../editor/tokens';
-import { quoteText } from '../formatting/quoteText';
 
 function isSymbol(lexeme: Lexeme | undefined, letter: string): boolean {
   return lexeme?.kind === 'symbol' && isPlainSymbol(lexeme.nodes[0], letter);
@@ -12,11 +10,12 @@ function replaceSymbol(lexeme: Lexeme, name: string, subscript?: string): Lexeme
   return { ...lexeme, kind: 'symbol', nodes: [createSymbol(name, subscript)] };
 }
 
-/** An i is the imaginary unit unless the text has a j, binds i, or has i end a name such as ki. */
+/** An i is the imaginary unit unless the text has a j, binds i, or has i end a name such as vi. */
 function resolveImaginaryUnit(lexemes: readonly Lexeme[]): readonly Lexeme[] {
   const isParameter = lexemes.some((lexeme, index) => {
     const previous: Lexeme | undefined = lexemes[index - 1];
-    const endsName = /^[A-Za-z]$/.test(previous?.text ?? '') && !lexeme.hasSpaceBefore;
+    // The i of a+bi and x+yi ends no name.
+    const endsName = /^(?![by])[A-Za-z]$/.test(previous?.text ?? '') && !lexeme.hasSpaceBefore;
     const isBound = previous?.text === ',' && lexemes[index + 1]?.text === ',';
     return /^1?j$/.test(lexeme.text) || (lexeme.text === 'i' && (endsName || isBound));
   });
@@ -47,26 +46,10 @@ function resolveOmega(lexemes: readonly Lexeme[]): readonly Lexeme[] {
   });
 }
 
-/** Refuses n(2n+1), where the n of 2n is an SI prefix by the syntax and a parameter by intent. */
-function checkPrefixes(lexemes: readonly Lexeme[]): void {
-  const parameterLetters = new Set(
-    lexemes.filter(({ kind }) => kind === 'symbol').map(({ text }) => text.replace(/\d+$/, '')),
-  );
-  for (const { kind, text } of lexemes) {
-    const letter = /[pnuμmkMG]/.exec(text)?.[0];
-    if (kind === 'number' && letter && parameterLetters.has(letter)) {
-      throw new TextError(
-        `The ${letter} in ${quoteText(text)} could be a prefix or the parameter ${letter}. Put * before a parameter, or write the number in full.`,
-      );
-    }
-  }
-}
-
 /**
  * Settles the letters whose meaning depends on the rest of the text. A trailing underscore, as in
  * i_, keeps a letter the parameter that it is on the keypad.
  */
 export function resolveSymbols(lexemes: readonly Lexeme[]): readonly Lexeme[] {
-  checkPrefixes(lexemes);
   return resolveOmega(resolveImaginaryUnit(lexemes));
 }

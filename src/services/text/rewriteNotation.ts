@@ -1,11 +1,12 @@
-import { LETTERS } from './lexeme';
+import { replaceCapitalConstants } from './capitalConstants';
+import { OUTSIDE_SUBSCRIPT, SYMBOLIC_EXPONENT } from './lexeme';
 import { applyReplacements, type Replacement } from './replacements';
 import { rewriteTransferFunctions } from './rewriteTransferFunctions';
+import { rewriteUnits } from './rewriteUnits';
 
 const MODULE = '\\b(?:(?:np|numpy|c?math|Math|mp|mpmath|sp|sym|sympy|scipy)\\.|std::)';
-const WORD_END = `(?![${LETTERS}\\d_])`;
 
-const REWRITES: readonly Replacement[] = [
+const CODE_NOTATION: readonly Replacement[] = [
   [/\*\*/g, '^'],
   // MATLAB's element-wise operators.
   [/\.([*/^])/g, '$1'],
@@ -16,17 +17,30 @@ const REWRITES: readonly Replacement[] = [
   // NumPy prints a scalar as np.float64(0.25).
   [new RegExp(`${MODULE}(?:(?:float|int|complex)\\d+)?`, 'g'), ''],
   [/\bM_PI\b|\bPI\(\)|\bpi\(\)/g, 'pi'],
+  // Mathematica's Log is natural, and takes a base first.
+  [/\bLog\[([^,[\]]+),([^,[\]]+)\]/g, 'log($2,$1)'],
+  [/\bLog\[/g, 'loge['],
+  // Mathematica's 1.5*^-3.
+  [/([\d.])\*\^/g, '$1e'],
+  // Julia's 4im.
+  [new RegExp(`(\\d)im\\b(?!\\()${OUTSIDE_SUBSCRIPT}`, 'g'), '$1j'],
+];
+
+const TEXTBOOK_NOTATION: readonly Replacement[] = [
+  // The letter x as a multiplication sign: 3 x 4 and 1.6x10^-19.
+  [/(\d)(?: [xX] (?=\d)| ?[xX] ?(?=10\^))/g, '$1×'],
+  // The uncertainty in 6.67430(15)×10^-11.
+  [/(\.\d{3}[\d ]*)\(\d\d?\)(?= ?(?:[×*] ?10\^|e-?\d))/g, '$1'],
+  // An exponent after a space: 2.5 e-3.
+  [/(\d) ([eE][-+]\d+)\b/g, '$1$2'],
+  // In Ke^(-s) and Vu(t), the small letter is no subscript.
+  [new RegExp(`(\\b[A-Z][dip]?|_[a-z])(e${SYMBOLIC_EXPONENT}|u(?=\\(t\\b))`, 'g'), '$1 $2'],
+  // WolframAlpha's coefficient in 1/2 sin(t). 1/2 πf and 1/4.7 k stay ambiguous.
+  [/([\d)]\/[\d.]+) (?!π|pi|[pnuμmkKMG](?![A-Za-z]))(?=[A-Za-zΑ-ω(√])/g, '$1*'],
   // The / of 2∠3π/4 belongs to the angle, whereas that of 2∠30°/4 divides the phasor.
   [/∠ ?(-?)((?:\d+\*?)?(?:π|pi) ?\/ ?\d+)(?= *(?:[-+*×/÷),]|$))/g, '∠$1($2)'],
-  // Units. Without a prefix, the letter in 2A or 5V is a parameter.
-  [/(\d) ?K(?=Ω|Hz|[Oo]hm)/g, '$1k'],
-  [new RegExp(`(\\d) ?([pnuμmkMG]?)(?:Ω|Hz|[Oo]hms?)${WORD_END}`, 'g'), '$1$2 '],
-  [new RegExp(`(\\d) ?([pnuμmkMG])[FHVAW]${WORD_END}`, 'g'), '$1$2 '],
-  [new RegExp(`(\\d) ?deg(?:rees?)?${WORD_END}`, 'g'), '$1°'],
   // In log|x| the bars also enclose the argument.
   [/((?:ln|log[\d_{}]*) ?)(\|[^|]+\|)/g, '$1($2)'],
-  // A lone value such as "8.8 n". In a longer text a spaced letter is a factor.
-  [/^(-?[\d.,]+) ([pnμmkMG])$/, '$1$2'],
 ];
 
 /** Bars pair up as absolute values only in a text that does not use || for parallel. */
@@ -38,5 +52,7 @@ function rewriteBars(text: string): string {
 
 /** Translates the notation of programming languages and data sheets into the plain syntax. */
 export function rewriteNotation(text: string): string {
-  return rewriteBars(rewriteTransferFunctions(applyReplacements(text, REWRITES)));
+  const withoutCode = rewriteTransferFunctions(applyReplacements(text, CODE_NOTATION));
+  const withoutUnits = rewriteUnits(replaceCapitalConstants(withoutCode, { E: 'e', I: 'j' }));
+  return rewriteBars(applyReplacements(withoutUnits, TEXTBOOK_NOTATION));
 }

@@ -5,7 +5,10 @@ import type { SymbolToken } from '../editor/nodes';
 import { quoteText } from '../formatting/quoteText';
 
 /** Kp, Rf or Vout. A small s, t or j after a capital is a factor, as in Ts. */
-const SUBSCRIPTED_CAPITAL = /^[A-Z](?:[a-ik-ru-z]|in|out|ref|min|max|rms|load)$/;
+const SUBSCRIPTED_CAPITAL = /^[A-Z](?:[a-ik-ru-z]|in|out|ref|min|max|rms|load|cc|dd|ee|pp|ss)$/;
+
+/** The customary names of corner frequencies, times, PID gains and transconductance. */
+const SUBSCRIPTED_SMALL_LETTER = /^(?:[fw][cdnopz]|fs|t[dprs]|k[dip]|gm)$/;
 
 /** The functions that textbooks run together with their neighbours, as in Asinωt. */
 const INLINE_FUNCTION = '(?:arc)?(?:sin|cos|tan)h?|exp|sqrt|ln|log';
@@ -15,7 +18,7 @@ const WORD_PART = new RegExp(
 );
 
 /** Words that have a meaning elsewhere, so that the product of their letters is never intended. */
-const RESERVED_WORD = /^(?:[Ii]nf|NaN|nan|[Aa]ns|eps|dB|deg|rad|mod)$/;
+const RESERVED_WORD = /^(?:[Ii]nf|NaN|nan|[Aa]ns|z?oo|eps|dB|deg|rad|mod|min|max|rpm|kWh)$/;
 
 /** Four or more small letters with a vowel inside are a word, such as gain, unlike abcd. */
 const MIN_WORD_LENGTH = 4;
@@ -70,7 +73,8 @@ function isUnknownWord(word: string, parts: readonly string[]): boolean {
  * identifier that starts with `word` when a bracket follows it, and otherwise undefined.
  */
 export function splitWord(word: string, calledName: string | undefined): string[] {
-  const isSingleName = isBareFunction(word) || SUBSCRIPTED_CAPITAL.test(word);
+  const isSingleName =
+    isBareFunction(word) || SUBSCRIPTED_CAPITAL.test(word) || SUBSCRIPTED_SMALL_LETTER.test(word);
   const parts = isSingleName ? [word] : (word.match(WORD_PART) ?? []);
   if (calledName && (isBareFunction(word) || isUnknownFunction(word, parts))) {
     throw new TextError(

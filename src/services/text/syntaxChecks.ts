@@ -1,4 +1,4 @@
-import { isValue, type FunctionLexeme } from './lexeme';
+import { isFactorStart, isValue, type FunctionLexeme } from './lexeme';
 import type { LexemeReader } from './lexemeReader';
 import { isPlainSymbol } from './rowBuilders';
 import { TextError } from './textError';
@@ -45,6 +45,15 @@ export function checkRadicandEnd(reader: LexemeReader, radicalIndex: number): vo
   if (isInsideRun(reader)) {
     throw new TextError(
       `It’s unclear where the root ${reader.quoteFrom(radicalIndex, 1)} ends. Put brackets after the root sign.`,
+    );
+  }
+}
+
+/** Refuses 1/s e^(-s), where the factor after the space may be above or below the bar. */
+export function checkDivisorEnd(reader: LexemeReader, slashIndex: number): void {
+  if (isFactorStart(reader.peekLexeme())) {
+    throw new TextError(
+      `It’s unclear where the denominator of ${reader.quoteFrom(slashIndex, 1)} ends. Put brackets around it, or * after it.`,
     );
   }
 }
