@@ -18,6 +18,7 @@ export function ResultError({ message }: { readonly message: string }): ReactNod
         weight="medium"
         color="error"
         numberOfLines={2}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.message}
       >

@@ -18,14 +18,13 @@ interface SecondLineProps {
   readonly width: number;
 }
 
-/** Inter has no ∠. The square includes the space on each side of the sign. */
+/** Inter has no ∠. The drawing includes the space on each side of the sign. */
 function AngleSign({ fontSize }: { readonly fontSize: number }): ReactNode {
   const { palette } = useTheme();
-  const size = 1.2 * fontSize;
   return (
-    <Svg width={size} height={size} viewBox="0 0 18 18">
+    <Svg width={1.4 * fontSize} height={1.2 * fontSize} viewBox="0 0 21 18">
       <Path
-        d="M12 4.5L4.5 13.5H14"
+        d="M13.5 4.5L6 13.5H15.5"
         fill="none"
         stroke={palette.secondaryText}
         strokeWidth={1.2}

@@ -9,6 +9,7 @@ const CHARACTER_WIDTHS: Readonly<Partial<Record<string, number>>> = {
   '.': 0.27,
   j: 0.27,
   '∞': 0.97,
+  '∠': 0.86,
 };
 
 /** Leaves room for a platform that rounds each advance up to a whole pixel. */

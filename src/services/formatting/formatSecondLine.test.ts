@@ -16,6 +16,7 @@ it.each([
   ['sqrt(-9)', '3 ∠ 90°'],
   ['1/3+1/4', '7/12'],
   ['-0.1-0.2', '−3/10'],
+  ['0.35', '7/20'],
   ['355/113', '355/113'],
   ['integral(x^2,x,0,1)', '1/3'],
   ['pi', 'π'],
@@ -38,13 +39,20 @@ it.each(['0', '14', 'sqrt(2)', '0.3333333333', '3.141592654', '1e-30', '1+1e-13j
   },
 );
 
+it.each(['0.333333333333333', '-0.666666666666667', '3.14159265358979', '1/3+1e-15'])(
+  'claims no exact form for the approximation %s',
+  (text) => {
+    expect(getSecondLine(text)).toBeNull();
+  },
+);
+
 it('finds every fraction within the limits', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: 1, max: 9999 }),
       fc.integer({ min: 1, max: 999 }),
       (numerator, denominator) => {
-        const fraction = findSimpleFraction(numerator / denominator);
+        const fraction = findSimpleFraction(numerator / denominator, Number.EPSILON);
         return fraction.numerator * denominator === numerator * fraction.denominator;
       },
     ),

@@ -5,6 +5,7 @@ import { findSimpleFraction } from './simpleFraction';
 import { findPrefixedForm } from './siPrefix';
 import { findConstant } from '../constants/catalogue';
 import type { Row } from '../editor/nodes';
+import { isOperator } from '../editor/tokens';
 import {
   getArgument,
   getMagnitude,
@@ -13,21 +14,27 @@ import {
   type Complex,
 } from '../math/complex';
 
+/** Relative: the rounding error of a short calculation or a smooth integral. */
+const CALCULATION_TOLERANCE = 8 * Number.EPSILON;
+
+/** Relative. A typed number is rounded only once, so 3.14159265358979 is not π. */
+const LITERAL_TOLERANCE = Number.EPSILON;
+
 function formatPolar(value: Complex, significantDigits: number): string {
   const magnitude = formatNumber(getMagnitude(value), significantDigits);
   const angle = formatNumber((getArgument(value) * 180) / Math.PI, significantDigits);
   return `${magnitude} ∠ ${angle}°`;
 }
 
-function formatFraction(magnitude: number): string | null {
-  const fraction = findSimpleFraction(magnitude);
+function formatFraction(magnitude: number, tolerance: number): string | null {
+  const fraction = findSimpleFraction(magnitude, tolerance);
   return fraction && fraction.denominator > 1
     ? `${fraction.numerator}/${fraction.denominator}`
     : null;
 }
 
-function formatPiMultiple(magnitude: number): string | null {
-  const fraction = findSimpleFraction(magnitude / Math.PI);
+function formatPiMultiple(magnitude: number, tolerance: number): string | null {
+  const fraction = findSimpleFraction(magnitude / Math.PI, tolerance);
   if (!fraction) {
     return null;
   }
@@ -62,9 +69,13 @@ export function formatSecondLine(
     return formatPolar({ re, im }, significantDigits);
   }
   const magnitude = Math.abs(re);
+  const isLiteral = row.every(
+    (node, index) => node.type === 'digit' || (index === 0 && isOperator(node, '−')),
+  );
+  const tolerance = isLiteral ? LITERAL_TOLERANCE : CALCULATION_TOLERANCE;
   const text =
-    formatFraction(magnitude) ??
-    formatPiMultiple(magnitude) ??
+    formatFraction(magnitude, tolerance) ??
+    formatPiMultiple(magnitude, tolerance) ??
     formatPrefixed(magnitude, significantDigits);
   return text && (re < 0 ? MINUS_SIGN + text : text);
 }

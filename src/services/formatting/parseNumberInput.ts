@@ -24,29 +24,36 @@ const SUFFIX_EXPONENTS: Readonly<Record<string, number>> = {
 const SUFFIX = Object.keys(SUFFIX_EXPONENTS).join('|');
 /** Hz is absent, because a field in rad/s would take it for a different frequency. */
 const UNIT = '[ΩFHVAWs]|[Oo]hms?';
+const EXPONENT_MARKER = ' ?(?:[eE]|[×·⋅*x] ?10\\^)';
 const NUMBER_INPUT = new RegExp(
-  `^([+-]?) ?([\\d.,][\\d.,' ]*?)(?:[eE]([+-]?\\d+))? ?(${SUFFIX})?(?:${UNIT})?$`,
+  `^([+-]?) ?([\\d.,][\\d.,' _]*?)(?:${EXPONENT_MARKER}([+-]?\\d+))? ?(${SUFFIX})? ?(?:${UNIT})?$`,
 );
 /** The resistor code, in which the prefix stands for the decimal point: 4k7. */
 const INFIX_PREFIX = new RegExp(`^([+-]?\\d+)(${SUFFIX})(\\d+)`);
-const SCRIPT_DIGIT = /[¹²³⁰-₉]/;
+const SUPERSCRIPT_RUN = /[¹²³⁰-⁻]+/g;
+const SUBSCRIPT_DIGIT = /[₀-₉]/;
 
 function createError(message: string): NumberInputResult {
   return { status: 'error', message };
 }
 
-/** Reads a number field: 4.7k, 1e-7, 0,5, −3, 10u, 4k7 or 100 nF. */
+/** Reads a number field: 4.7k, 1e-7, 0,5, −3, 10u, 4k7, 2×10³ or 100 nF. */
 export function parseNumberInput(text: string): NumberInputResult {
   if (text.length > MAX_INPUT_LENGTH) {
     return createError('That number is too long.');
   }
-  const plainText = normalizeCharacters(text).trim();
+  const plainText = normalizeCharacters(text.replace(SUPERSCRIPT_RUN, '^$&'))
+    .replace(/ +/g, ' ')
+    .trim();
   if (plainText === '') {
     return createError('Enter a number.');
   }
   const quotedText = quoteText(text.trim());
+  if (/\d.*(?:Hz|rad\/s)$/.test(plainText)) {
+    return createError(`Enter ${quotedText} without its unit.`);
+  }
   const match = NUMBER_INPUT.exec(plainText.replace(INFIX_PREFIX, '$1.$3$2'));
-  if (!match || SCRIPT_DIGIT.test(text)) {
+  if (!match || SUBSCRIPT_DIGIT.test(text)) {
     return createError(`${quotedText} is not a number. Try 0.5, 4.7k or 1e-7.`);
   }
   const [, sign, mantissaText, exponentText = '0', suffix] = match;

@@ -2,22 +2,19 @@
 const MAX_NUMERATOR = 9999;
 const MAX_DENOMINATOR = 999;
 
-/** Relative. Allows the rounding error of a short calculation, and no typed approximation. */
-const MATCH_TOLERANCE = 16 * Number.EPSILON;
-
-export interface Fraction {
+interface Fraction {
   readonly numerator: number;
   readonly denominator: number;
 }
 
-/** Returns the small fraction in lowest terms that equals a positive `value`, or null. */
-export function findSimpleFraction(value: number): Fraction | null {
+/** Returns the small fraction in lowest terms that is close to a positive `value`, or null. */
+export function findSimpleFraction(value: number, relativeTolerance: number): Fraction | null {
   // Any fraction this close to `value` is a convergent of its continued fraction.
   let previous: Fraction = { numerator: 1, denominator: 0 };
   let current: Fraction = { numerator: Math.floor(value), denominator: 1 };
   let remainder = value % 1;
   while (current.numerator <= MAX_NUMERATOR && current.denominator <= MAX_DENOMINATOR) {
-    if (Math.abs(current.numerator / current.denominator - value) <= MATCH_TOLERANCE * value) {
+    if (Math.abs(current.numerator / current.denominator - value) <= relativeTolerance * value) {
       return current;
     }
     const term = Math.floor(1 / remainder);
