@@ -20,7 +20,7 @@ interface ToolbarButtonProps {
 interface ClipboardToolbarProps {
   readonly onCopy: (row: Row) => void;
   readonly onPaste: () => void;
-  /** Called by a tap beside the toolbar, Android's back button and any change of workspace state. */
+  /** Called by a touch beside the toolbar, Android's back button and any change of workspace state. */
   readonly onClose: () => void;
 }
 
@@ -49,10 +49,12 @@ export function ClipboardToolbar({ onCopy, onPaste, onClose }: ClipboardToolbarP
 
   return (
     <View style={styles.overlay} onAccessibilityEscape={onClose}>
+      {/* Closes on touch-down, so that lifting the finger of the long press cannot close it. */}
       <Pressable
-        role="button"
-        aria-label="Close menu"
-        onPress={onClose}
+        testID="clipboard-backdrop"
+        accessible={false}
+        importantForAccessibility="no"
+        onPressIn={onClose}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.toolbar}>
@@ -70,8 +72,16 @@ export function ClipboardToolbar({ onCopy, onPaste, onClose }: ClipboardToolbarP
 }
 
 const useStyles = createUseStyles((palette) => ({
-  overlay: { ...StyleSheet.absoluteFill, alignItems: 'center' },
-  toolbar: { flexDirection: 'row', borderRadius: RADII.key, backgroundColor: palette.text },
+  overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', paddingTop: SPACING.xs },
+  toolbar: {
+    flexDirection: 'row',
+    borderRadius: RADII.key,
+    backgroundColor: palette.text,
+    // Separates the toolbar from the glyphs behind it, which have the same colour.
+    outlineWidth: SPACING.xs,
+    outlineStyle: 'solid',
+    outlineColor: palette.surface,
+  },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
