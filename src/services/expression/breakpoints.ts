@@ -6,7 +6,19 @@ import sortedUniq from 'lodash/sortedUniq';
 
 import type { SyntaxNode } from './syntaxTree';
 import { isCalculusNode, listChildren } from './treeQueries';
-import { type ComplexFunction, divideComplex, subtractComplex } from '../math/complex';
+import {
+  type ComplexFunction,
+  createComplex,
+  divideComplex,
+  scaleComplex,
+  subtractComplex,
+} from '../math/complex';
+
+export interface LinearTerm {
+  readonly node: SyntaxNode;
+  /** The nonlinear node of which it is an operand. */
+  readonly parent: SyntaxNode;
+}
 
 /** A power of two far beyond any zero, so that the secant to it has exactly the slope of the term. */
 const SECANT_LENGTH = 2 ** 300;
@@ -33,8 +45,8 @@ function combineDegrees(node: SyntaxNode, childDegrees: readonly number[]): numb
 export function listLinearTerms(
   tree: SyntaxNode,
   isVariable: (node: SyntaxNode) => boolean,
-): SyntaxNode[] {
-  const terms: SyntaxNode[] = [];
+): LinearTerm[] {
+  const terms: LinearTerm[] = [];
 
   function visitNode(node: SyntaxNode): number {
     if (isVariable(node)) return 1;
@@ -43,7 +55,9 @@ export function listLinearTerms(
     const childDegrees: number[] = [];
     for (const child of children) childDegrees.push(visitNode(child));
     const degree = combineDegrees(node, childDegrees);
-    if (degree > 1) terms.push(...children.filter((_, index) => childDegrees[index] === 1));
+    children.forEach((child, index) => {
+      if (degree > 1 && childDegrees[index] === 1) terms.push({ node: child, parent: node });
+    });
     return degree;
   }
 
@@ -51,15 +65,15 @@ export function listLinearTerms(
   return terms;
 }
 
-/** Returns the real part of the zero of the linear function `term`. */
-function findZero(term: ComplexFunction): number {
+/** Returns a function that gives the real part of the x at which the linear `term` has a value. */
+export function invertLinearTerm(term: ComplexFunction): (value: number) => number {
   const intercept = term(0);
-  const drop = subtractComplex(intercept, term(SECANT_LENGTH));
-  return SECANT_LENGTH * divideComplex(intercept, drop).re;
+  const slope = scaleComplex(subtractComplex(term(SECANT_LENGTH), intercept), 1 / SECANT_LENGTH);
+  return (value) => divideComplex(subtractComplex(createComplex(value), intercept), slope).re;
 }
 
 /** Returns the distinct zeros of the linear functions `terms`, ascending. */
 export function findBreakpoints(terms: readonly ComplexFunction[]): number[] {
-  const zeros = terms.map(findZero).filter(Number.isFinite);
+  const zeros = terms.map((term) => invertLinearTerm(term)(0)).filter(Number.isFinite);
   return sortedUniq(zeros.sort((left, right) => left - right));
 }

@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { findBreakpoints } from './breakpoints';
 import {
   type Binding,
@@ -7,8 +9,9 @@ import {
   type Evaluator,
   recordFailure,
 } from './compileContext';
+import { listProbePoints, type ProbeGrid } from './probePoints';
 import { PROFILE_LIMITS } from './profiles';
-import type { CalculusNode } from './syntaxTree';
+import type { CalculusNode, SyntaxNode } from './syntaxTree';
 import { isCalculusNode, listNodes } from './treeQueries';
 import { type ComplexFunction, hasImaginaryPart, isNanComplex, UNDEFINED } from '../math/complex';
 import { computeDerivative } from '../math/derivative';
@@ -19,15 +22,21 @@ interface CompiledSlots {
   readonly body: CompiledNode;
   /** The lower and upper limit of an integral, or the point of a derivative. */
   readonly operands: readonly CompiledNode[];
-  /** The terms of the body whose zeros are its breakpoints. */
-  readonly linearTerms: readonly CompiledNode[];
+  /** The terms of the body that are linear in its variable. */
+  readonly linearTerms: readonly { evaluate: Evaluator; probeGrid: ProbeGrid | null }[];
 }
 
 /** The work of the integrator or differentiator per sample, in node evaluations. */
 const SAMPLE_COST = 12;
 
-/** The work of a function call, in evaluations of an arithmetic node. */
+/** The work of a function call or a power, and of a factorial, in evaluations of a sum. */
 const CALL_COST = 4;
+const FACTORIAL_COST = 64;
+
+function getNodeCost(node: SyntaxNode): number {
+  if (node.type === 'call') return node.name === 'factorial' ? FACTORIAL_COST : CALL_COST;
+  return node.type === 'binary' && node.operator === 'power' ? CALL_COST : 1;
+}
 
 /** Returns the body as a function of its variable, which gives UNDEFINED once the budget is spent. */
 function createBodyFunction(
@@ -35,15 +44,33 @@ function createBodyFunction(
   { binding, body }: CompiledSlots,
   state: EvaluationState,
 ): ComplexFunction {
-  const cost = listNodes(node.body).reduce(
-    (sum, { type }) => sum + (type === 'call' ? CALL_COST : 1),
-    SAMPLE_COST,
-  );
+  const cost = SAMPLE_COST + sumBy(listNodes(node.body), getNodeCost);
   return (x) => {
     state.remainingBudget -= cost;
     if (state.remainingBudget < 0) return UNDEFINED;
     binding.value = { re: x, im: 0 };
     return body.evaluate();
+  };
+}
+
+/** Locates the narrow features of the body, which move with the variables of outer integrals. */
+function locateFeatures(
+  { binding, linearTerms }: CompiledSlots,
+  limits: readonly number[],
+): { breakpoints: number[]; probePoints: number[] } {
+  const terms = linearTerms.map(({ evaluate, probeGrid }) => ({
+    probeGrid,
+    evaluate: (x: number) => {
+      binding.value = { re: x, im: 0 };
+      return evaluate();
+    },
+  }));
+  const periodicTerms = terms.flatMap(({ evaluate, probeGrid }) =>
+    probeGrid ? [{ evaluate, probeGrid }] : [],
+  );
+  return {
+    breakpoints: findBreakpoints(terms.map(({ evaluate }) => evaluate)),
+    probePoints: listProbePoints(periodicTerms, limits),
   };
 }
 
@@ -57,10 +84,6 @@ function compileIntegral(
   const { tolerance, panelCounts } = PROFILE_LIMITS[options.profile];
   const nestingLevel = bindings.length + listNodes(node.body).filter(isCalculusNode).length;
   const panelCount = panelCounts[Math.min(nestingLevel, panelCounts.length - 1)];
-  const linearTerms = slots.linearTerms.map(({ evaluate }) => (x: number) => {
-    slots.binding.value = { re: x, im: 0 };
-    return evaluate();
-  });
 
   return () => {
     const limits = [slots.operands[0].evaluate(), slots.operands[1].evaluate()];
@@ -69,9 +92,10 @@ function compileIntegral(
       const message = 'The limits of an integral must be real';
       return recordFailure(state, { reason: 'complexArgument', message, path });
     }
-    const integralOptions = { tolerance, panelCount, breakpoints: findBreakpoints(linearTerms) };
+    const [lower, upper] = limits.map(({ re }) => re);
+    const integralOptions = { tolerance, panelCount, ...locateFeatures(slots, [lower, upper]) };
     return (
-      computeIntegral(integrand, limits[0].re, limits[1].re, integralOptions) ??
+      computeIntegral(integrand, lower, upper, integralOptions) ??
       recordFailure(state, { reason: 'noConvergence', message: 'Integral did not converge', path })
     );
   };
@@ -107,7 +131,7 @@ export function compileCalculus(
 
   return () => {
     const earlierFailure = state.failure;
-    const value = evaluate();
+    const value = state.remainingBudget < 0 ? UNDEFINED : evaluate();
     if (state.remainingBudget < 0) {
       // Replaces the failure to converge that the missing samples caused.
       state.failure = { reason: 'overBudget', message, path: node.path };

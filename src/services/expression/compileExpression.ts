@@ -1,4 +1,4 @@
-import { findBreakpoints, listLinearTerms } from './breakpoints';
+import { listLinearTerms } from './breakpoints';
 import { compileCalculus } from './compileCalculus';
 import { compileCall } from './compileCall';
 import type {
@@ -11,6 +11,7 @@ import type {
 import { compileOperator } from './compileOperator';
 import type { EvaluationFailure, EvaluationOptions } from './evaluation';
 import { FUNCTION_TABLE } from './functionTable';
+import { findProbeGrid } from './probePoints';
 import { PROFILE_LIMITS } from './profiles';
 import type { CalculusNode, SyntaxNode } from './syntaxTree';
 import { isChildInExponent, listChildren } from './treeQueries';
@@ -92,10 +93,6 @@ function isStepFunction(node: SyntaxNode): boolean {
   return node.type === 'call' && FUNCTION_TABLE[node.name].isPiecewiseConstant === true;
 }
 
-function getVariableDepth(nodes: readonly CompiledNode[]): number {
-  return nodes.reduce((depth, node) => Math.min(depth, node.variableDepth), Infinity);
-}
-
 function compileBindingNode(
   node: CalculusNode,
   context: CompileContext,
@@ -114,10 +111,13 @@ function compileBindingNode(
   const linearTerms = listLinearTerms(
     node.body,
     (leaf) => leaf.type === 'boundVariable' && leaf.symbolId === node.symbolId,
-  ).map((term) => compileNode(term, bodyContext, isInExponent));
+  ).map((term) => ({
+    evaluate: compileNode(term.node, bodyContext, isInExponent).evaluate,
+    probeGrid: findProbeGrid(term.parent, context.options.angleUnit),
+  }));
 
   const evaluate = compileCalculus(node, { binding, body, operands, linearTerms }, context);
-  const variableDepth = getVariableDepth([body, ...operands]);
+  const variableDepth = Math.min(...[body, ...operands].map((slot) => slot.variableDepth));
   const readsOuterVariable = variableDepth <= context.bindings.length;
   return createCompiledNode(evaluate, readsOuterVariable ? variableDepth : Infinity);
 }
@@ -142,13 +142,23 @@ function compileNode(
     default: {
       // A loop costs one stack frame per level. Recursing through Array.map would add a native
       // frame, and Hermes allows far fewer of those than a tree can have levels.
+      const childNodes = listChildren(node);
       const children: CompiledNode[] = [];
-      for (const child of listChildren(node)) {
-        children.push(compileNode(child, context, isChildInExponent(node, child, isInExponent)));
+      let variableDepth = Infinity;
+      let hasSteps = isStepFunction(node);
+      for (let index = 0; index < childNodes.length; index++) {
+        const childNode = childNodes[index];
+        const child = compileNode(
+          childNode,
+          context,
+          isChildInExponent(node, childNode, isInExponent),
+        );
+        children.push(child);
+        variableDepth = Math.min(variableDepth, child.variableDepth);
+        hasSteps ||= child.hasSteps;
       }
       const evaluate = compileOperation(node, children, context, isInExponent);
-      const hasSteps = isStepFunction(node) || children.some((child) => child.hasSteps);
-      return createCompiledNode(evaluate, getVariableDepth(children), hasSteps);
+      return createCompiledNode(evaluate, variableDepth, hasSteps);
     }
   }
 }
@@ -178,10 +188,4 @@ export function compileExpression(
     return state.failure === null ? value : UNDEFINED;
   }
   return { evaluate, getFailure };
-}
-
-/** Returns the values of the plot variable at which `tree` may have a step, a pole or a pulse. */
-export function listPlotBreakpoints(tree: SyntaxNode, options: EvaluationOptions): number[] {
-  const terms = listLinearTerms(tree, ({ type }) => type === 'variable');
-  return findBreakpoints(terms.map((term) => compileExpression(term, options).evaluate));
 }

@@ -75,28 +75,37 @@ function compileGatedProduct(left: CompiledNode, right: CompiledNode): Evaluator
   };
 }
 
+/** Removes residue that shows in a result, but is far below a pixel or a tolerance. */
+function foldConstants(
+  operator: BinaryOperator,
+  left: Complex,
+  right: Complex,
+  angleUnit: AngleUnit,
+): Complex {
+  const result = OPERATIONS[operator](left, right, angleUnit);
+  const isSum = operator === 'add' || operator === 'subtract';
+  return isSum ? snapCancelledSum(result, left) : snapToAxis(result, left);
+}
+
 export function compileOperator(
   operator: BinaryOperator,
   left: CompiledNode,
   right: CompiledNode,
   angleUnit: AngleUnit,
 ): Evaluator {
-  const isConstant = left.constant !== null && right.constant !== null;
-  if (operator === 'multiply' && !isConstant && (left.hasSteps || right.hasSteps)) {
+  const { evaluate: evaluateLeft, constant: leftConstant } = left;
+  const { evaluate: evaluateRight, constant: rightConstant } = right;
+  if (leftConstant && rightConstant) {
+    return () => foldConstants(operator, leftConstant, rightConstant, angleUnit);
+  }
+  if (operator === 'multiply' && (left.hasSteps || right.hasSteps)) {
     return compileGatedProduct(left, right);
   }
   const operation = OPERATIONS[operator];
-  const { evaluate: evaluateLeft } = left;
-  const { evaluate: evaluateRight } = right;
   const isCommutative = operator === 'add' || operator === 'multiply';
-  const evaluate =
+  return (
     compileWithCoefficient(operator, evaluateLeft, findCoefficient(right)) ??
     compileWithCoefficient(operator, evaluateRight, isCommutative ? findCoefficient(left) : null) ??
-    (() => operation(evaluateLeft(), evaluateRight(), angleUnit));
-
-  // The remaining residue shows in a result, but is far below a pixel or a tolerance.
-  if (!isConstant) return evaluate;
-  const removeResidue =
-    operator === 'add' || operator === 'subtract' ? snapCancelledSum : snapToAxis;
-  return () => removeResidue(evaluate(), evaluateLeft());
+    (() => operation(evaluateLeft(), evaluateRight(), angleUnit))
+  );
 }

@@ -72,7 +72,8 @@ export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Sc
   const exponent = scanExponent(row, mantissa.endIndex, rowPath);
   const prefix = row[exponent.endIndex];
   if (prefix?.type !== 'prefix') {
-    return { value: Number(`${mantissa.value}e${exponent.value}`), endIndex: exponent.endIndex };
+    const text = exponent.value === 0 ? mantissa.value : `${mantissa.value}e${exponent.value}`;
+    return { value: Number(text), endIndex: exponent.endIndex };
   }
 
   const decimals = scanDigits(row, exponent.endIndex + 1);

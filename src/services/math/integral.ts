@@ -19,6 +19,8 @@ interface IntegralOptions {
   readonly panelCount: number;
   /** Points at which f may have a step, a corner, a pole or a narrow peak. */
   readonly breakpoints: readonly number[];
+  /** Ascending points, too many to split at, where the samples must not miss a peak of f. */
+  readonly probePoints: readonly number[];
 }
 
 /** An integral that needs more evaluations of f than this does not converge. */
@@ -36,9 +38,10 @@ const SUMMATION_ERROR = 16 * Number.EPSILON;
 /** `totalMagnitude` estimates ∫|f| over the whole range, of which `segment` may be a tiny part. */
 function integrateSegment(
   segment: Segment,
-  tolerance: number,
+  options: IntegralOptions,
   totalMagnitude: number,
 ): Estimate | null {
+  const { tolerance, probePoints } = options;
   const { f, lower, upper, tails, panels } = segment;
   // One ulp of x as a fraction of the segment. It limits the accuracy on a very narrow segment,
   // and it is the error that a rounded limit such as 100π causes.
@@ -53,8 +56,8 @@ function integrateSegment(
       return null;
     case 'singular': {
       if (interior.point <= lower || interior.point >= upper) return null;
-      const sides = createSegments(f, [lower, interior.point, upper], panels.length);
-      return sides && integrateSegments(sides, tolerance, totalMagnitude);
+      const sides = createSegments(f, [lower, interior.point, upper], panels.length, probePoints);
+      return sides && integrateSegments(sides, options, totalMagnitude);
     }
     case 'converged': {
       if (tails.error > TAIL_ERROR_FACTOR * getMaxError(interior.magnitude)) return null;
@@ -70,13 +73,13 @@ function integrateSegment(
 
 function integrateSegments(
   segments: readonly Segment[],
-  tolerance: number,
+  options: IntegralOptions,
   minMagnitude = 0,
 ): Estimate | null {
   const totalMagnitude = Math.max(sumBy(segments, 'magnitude'), minMagnitude);
   let total: Estimate = { value: ZERO, error: 0 };
   for (const segment of segments) {
-    const part = integrateSegment(segment, tolerance, totalMagnitude);
+    const part = integrateSegment(segment, options, totalMagnitude);
     if (!part) return null;
     total = { value: addComplex(total.value, part.value), error: total.error + part.error };
   }
@@ -91,16 +94,20 @@ export function computeIntegral(
   f: ComplexFunction,
   lower: number,
   upper: number,
-  { tolerance, panelCount, breakpoints }: IntegralOptions,
+  options: IntegralOptions,
 ): Complex | null {
   if (lower === upper) return ZERO;
   let evaluationCount = 0;
   const limited: ComplexFunction = (x) =>
     ++evaluationCount > MAX_EVALUATION_COUNT ? UNDEFINED : f(x);
 
-  const points = listSplitPoints(Math.min(lower, upper), Math.max(lower, upper), breakpoints);
-  const segments = createSegments(limited, points, panelCount);
-  const estimate = segments && integrateSegments(segments, tolerance);
+  const points = listSplitPoints(
+    Math.min(lower, upper),
+    Math.max(lower, upper),
+    options.breakpoints,
+  );
+  const segments = createSegments(limited, points, options.panelCount, options.probePoints);
+  const estimate = segments && integrateSegments(segments, options);
   if (!estimate) return null;
   const value = snapToShortDecimal(estimate);
   return lower < upper ? value : negateComplex(value);

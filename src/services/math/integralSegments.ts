@@ -1,4 +1,11 @@
-import { addComplex, type ComplexFunction, getMagnitude, scaleComplex, UNDEFINED } from './complex';
+import {
+  addComplex,
+  type ComplexFunction,
+  getMagnitude,
+  isFiniteComplex,
+  scaleComplex,
+  UNDEFINED,
+} from './complex';
 import type { Estimate } from './estimate';
 import { computeTail } from './integralTail';
 import { createUniformPanels, type Panel, sumPanels } from './simpsonPanels';
@@ -28,6 +35,7 @@ function createSegment(
   lower: number,
   upper: number,
   panelCount: number,
+  probePoints: readonly number[] = [],
 ): Segment | null {
   if (lower === -Infinity) return createSegment((x) => f(-x), -upper, Infinity, panelCount);
   if (upper === Infinity) {
@@ -45,8 +53,12 @@ function createSegment(
     error: lowerTail.error + upperTail.error,
   };
   const substitution = createSubstitution(f, lower, upper, lowerTail.width, upperTail.width);
-  const { integrand, uMin, uMax } = substitution;
-  const panels = createUniformPanels(integrand, uMin, uMax, panelCount);
+  const { integrand, uMin, uMax, takeProbe } = substitution;
+  const probes = probePoints
+    .filter((x) => x > lower && x < upper)
+    .map(takeProbe)
+    .filter(({ value }) => isFiniteComplex(value));
+  const panels = createUniformPanels(integrand, uMin, uMax, panelCount, probes);
   const total = sumPanels(panels).magnitude + getMagnitude(tails.value);
   const magnitude = Number.isFinite(total) ? total : 0;
   return { f, lower, upper, tails, substitution, panels, magnitude };
@@ -57,6 +69,7 @@ export function createSegments(
   f: ComplexFunction,
   points: readonly number[],
   totalPanelCount: number,
+  probePoints: readonly number[],
 ): Segment[] | null {
   const panelCount = Math.max(
     Math.ceil(totalPanelCount / (points.length - 1)),
@@ -64,7 +77,7 @@ export function createSegments(
   );
   const segments: Segment[] = [];
   for (let index = 1; index < points.length; index++) {
-    const segment = createSegment(f, points[index - 1], points[index], panelCount);
+    const segment = createSegment(f, points[index - 1], points[index], panelCount, probePoints);
     if (!segment) return null;
     segments.push(segment);
   }

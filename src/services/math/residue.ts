@@ -15,15 +15,14 @@ export function isResidue(difference: number, operand: number): boolean {
 
 /** Returns a + b, or 0 if the sum cancels to a few ulps of operands that are not both integers. */
 export function addReals(a: number, b: number): number {
-  if (a === 0) return b;
-  if (b === 0) return a;
   const sum = a + b;
   const isCancelled = a < 0 !== b < 0 && isResidue(sum, a);
   return isCancelled && !(Number.isInteger(a) && Number.isInteger(b)) ? 0 : sum;
 }
 
-export function addWithoutResidue(a: Complex, b: Complex): Complex {
-  return { re: addReals(a.re, b.re), im: addReals(a.im, b.im) };
+export function addWithoutResidue(a: Complex, { re, im }: Complex): Complex {
+  // Every term of a polynomial in s has a zero part, and a call costs more than the sum.
+  return { re: re === 0 ? a.re : addReals(a.re, re), im: im === 0 ? a.im : addReals(a.im, im) };
 }
 
 export function subtractWithoutResidue(a: Complex, b: Complex): Complex {
@@ -43,7 +42,9 @@ export function snapCancelledSum(sum: Complex, operand: Complex): Complex {
 /** Returns the nearest integer if `x` differs from it only by residue, and otherwise `x`. */
 export function snapToInteger(x: number): number {
   const integer = Math.round(x);
-  return isResidue(x - integer, x) && Math.abs(x) < MAX_SNAPPED_INTEGER ? integer : x;
+  return x !== integer && isResidue(x - integer, x) && Math.abs(x) < MAX_SNAPPED_INTEGER
+    ? integer
+    : x;
 }
 
 /** Returns the tangent of the angle between `z` and the nearest axis. */
@@ -57,6 +58,7 @@ function getAxisDeviation(z: Complex): number {
  * cancel when `result` is closer to an axis than rounding the argument of `operand` allows.
  */
 export function snapToAxis(result: Complex, operand: Complex): Complex {
+  if (result.re === 0 || result.im === 0) return result;
   const isCancelled = getAxisDeviation(result) < 2 * RESIDUE_RATIO * getAxisDeviation(operand);
   if (!isCancelled || !isFiniteComplex(result)) return result;
   return Math.abs(result.re) > Math.abs(result.im)

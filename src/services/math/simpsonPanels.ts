@@ -1,4 +1,7 @@
+import groupBy from 'lodash/groupBy';
+
 import { type Complex, type ComplexFunction, getMagnitude } from './complex';
+import { getMissedHeight, type Probe } from './simpsonProbes';
 
 /** Simpson's rule on an interval and on its two halves. */
 export interface Panel {
@@ -12,7 +15,10 @@ export interface Panel {
   readonly difference: Complex;
   /** |value|. */
   readonly magnitude: number;
-  /** |difference|. */
+  readonly probes: readonly Probe[];
+  /** A bound on the area of a peak that only a probe has hit. */
+  readonly missedArea: number;
+  /** |difference| + missedArea. */
   readonly error: number;
 }
 
@@ -21,12 +27,17 @@ export interface PanelTotals {
   readonly value: Complex;
   /** An estimate of ∫|f|. */
   readonly magnitude: number;
-  /** The magnitude of the summed differences, in which the errors of panels may cancel. */
+  /** The magnitude of the summed differences, which may cancel, plus every missed area. */
   readonly netError: number;
   readonly worstPanel: Panel;
 }
 
-function createPanel(start: number, width: number, samples: readonly Complex[]): Panel {
+function createPanel(
+  start: number,
+  width: number,
+  samples: readonly Complex[],
+  probes: readonly Probe[],
+): Panel {
   const endsRe = samples[0].re + samples[4].re;
   const endsIm = samples[0].im + samples[4].im;
   const quartersRe = 4 * (samples[1].re + samples[3].re);
@@ -41,6 +52,8 @@ function createPanel(start: number, width: number, samples: readonly Complex[]):
     re: weight * (quartersRe - endsRe - 6 * center.re),
     im: weight * (quartersIm - endsIm - 6 * center.im),
   };
+  const missedArea =
+    probes.length === 0 ? 0 : width * getMissedHeight(probes, start, width, samples);
   return {
     start,
     width,
@@ -48,7 +61,9 @@ function createPanel(start: number, width: number, samples: readonly Complex[]):
     value,
     difference,
     magnitude: getMagnitude(value),
-    error: getMagnitude(difference),
+    probes,
+    missedArea,
+    error: getMagnitude(difference) + missedArea,
   };
 }
 
@@ -60,14 +75,13 @@ function samplePanel(
   first: Complex,
   center: Complex,
   last: Complex,
+  nearbyProbes: readonly Probe[] = [],
 ): Panel {
-  return createPanel(start, width, [
-    first,
-    f(start + 0.25 * width),
-    center,
-    f(start + 0.75 * width),
-    last,
-  ]);
+  const samples = [first, f(start + 0.25 * width), center, f(start + 0.75 * width), last];
+  const probes = nearbyProbes.filter(
+    ({ position }) => position > start && position < start + width,
+  );
+  return createPanel(start, width, samples, probes);
 }
 
 export function createUniformPanels(
@@ -75,7 +89,11 @@ export function createUniformPanels(
   start: number,
   end: number,
   panelCount: number,
+  probes: readonly Probe[],
 ): Panel[] {
+  const probesByIndex = groupBy(probes, ({ position }) =>
+    Math.ceil((panelCount * (position - start)) / (end - start)),
+  );
   const panels: Panel[] = [];
   let panelStart = start;
   let first = f(start);
@@ -83,7 +101,17 @@ export function createUniformPanels(
     const panelEnd = start + ((end - start) * index) / panelCount;
     const width = panelEnd - panelStart;
     const last = f(panelEnd);
-    panels.push(samplePanel(f, panelStart, width, first, f(panelStart + width / 2), last));
+    panels.push(
+      samplePanel(
+        f,
+        panelStart,
+        width,
+        first,
+        f(panelStart + width / 2),
+        last,
+        probesByIndex[index],
+      ),
+    );
     panelStart = panelEnd;
     first = last;
   }
@@ -102,11 +130,11 @@ export function bisectPanels(
       result.push(panel);
       continue;
     }
-    const { start, samples } = panel;
+    const { start, samples, probes } = panel;
     const width = panel.width / 2;
     result.push(
-      samplePanel(f, start, width, samples[0], samples[1], samples[2]),
-      samplePanel(f, start + width, width, samples[2], samples[3], samples[4]),
+      samplePanel(f, start, width, samples[0], samples[1], samples[2], probes),
+      samplePanel(f, start + width, width, samples[2], samples[3], samples[4], probes),
     );
   }
   return result;
@@ -118,6 +146,7 @@ export function sumPanels(panels: readonly Panel[]): PanelTotals {
   let differenceRe = 0;
   let differenceIm = 0;
   let magnitude = 0;
+  let missedArea = 0;
   let worstPanel = panels[0];
   for (const panel of panels) {
     re += panel.value.re;
@@ -125,12 +154,13 @@ export function sumPanels(panels: readonly Panel[]): PanelTotals {
     differenceRe += panel.difference.re;
     differenceIm += panel.difference.im;
     magnitude += panel.magnitude;
+    missedArea += panel.missedArea;
     if (panel.error > worstPanel.error) worstPanel = panel;
   }
   return {
     value: { re: re + differenceRe / 15, im: im + differenceIm / 15 },
     magnitude,
-    netError: Math.hypot(differenceRe, differenceIm),
+    netError: Math.hypot(differenceRe, differenceIm) + missedArea,
     worstPanel,
   };
 }

@@ -1,4 +1,5 @@
-import { type Complex, type ComplexFunction, UNDEFINED } from './complex';
+import { type Complex, type ComplexFunction, scaleComplex, UNDEFINED } from './complex';
+import type { Probe } from './simpsonProbes';
 
 /**
  * The change of variable x = lower + (upper - lower)·(1 + tanh(π/2·sinh u))/2. It crowds samples
@@ -10,6 +11,8 @@ export interface Substitution {
   readonly getPoint: (u: number) => number;
   /** f(x(u))·dx/du. After a sample that is not finite it returns UNDEFINED without calling f. */
   readonly integrand: ComplexFunction;
+  /** Samples the integrand at exactly `x`. */
+  readonly takeProbe: (x: number) => Probe;
   /** Returns the x of the sample that was not finite. */
   readonly getSingularPoint: () => number | null;
 }
@@ -51,11 +54,17 @@ export function createSubstitution(
     return { re: re * derivative, im: im * derivative };
   }
 
+  function takeProbe(x: number): Probe {
+    const position = -invertGap(x - lower);
+    return { position, value: scaleComplex(f(x), mapPoint(position).derivative) };
+  }
+
   return {
     uMin: -invertGap(lowerGap),
     uMax: invertGap(upperGap),
     getPoint: (u) => mapPoint(u).x,
     integrand: evaluateIntegrand,
+    takeProbe,
     getSingularPoint: () => singularPoint,
   };
 }

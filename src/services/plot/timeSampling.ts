@@ -1,6 +1,7 @@
 import { findEnvelope } from './timeSamplingEnvelope';
 import { refineGrid, sampleBaseGrid } from './timeSamplingGrid';
 import type { PeakSearch } from './timeSamplingPeak';
+import { findPulseTimes } from './timeSamplingPulses';
 import { measureScales } from './timeSamplingScale';
 import {
   createSampleSource,
@@ -32,7 +33,7 @@ function* samplePoles(source: SampleSource, poleTimes: readonly number[]): Task<
     for (const t of [poleTime - offset, poleTime + offset]) {
       if (t < source.tMin || t > source.tMax) continue;
       samples.push(source.takeSample(t));
-      if (source.isCostly) yield source.getProgress();
+      if (source.isYieldDue()) yield source.getProgress();
     }
   }
   return samples;
@@ -42,26 +43,42 @@ function* samplePoles(source: SampleSource, poleTimes: readonly number[]): Task<
  * Samples y(t) on a linear grid, refines the grid where the curve bends, and then searches each
  * column that is still unresolved for its true minimum and maximum, or its pole.
  */
-export function* sampleTimeFunction(
-  evaluate: ComplexFunction,
-  options: TimeSamplingOptions,
-): Task<TimeSamples> {
-  const source = createSampleSource(evaluate, options);
-  let grid: readonly Sample[] = yield* sampleBaseGrid(source);
+function* sampleCurve(source: SampleSource, pulseTimes: readonly number[]): Task<Sample[]> {
+  let grid: readonly Sample[] = yield* sampleBaseGrid(source, pulseTimes);
   for (const scale of measureScales(grid)) grid = yield* refineGrid(source, grid, scale);
 
   // Measured again, because a base grid that matches the period of a waveform sees no range.
-  const scales = measureScales(grid);
-  const searches = scales.flatMap((scale): PeakSearch[] => [
+  const searches = measureScales(grid).flatMap((scale): PeakSearch[] => [
     { source, scale, sign: 1 },
     { source, scale, sign: -1 },
   ]);
   const { peaks, poleTimes } = yield* findEnvelope(searches, grid);
-  const samples = mergeSamples(grid, [...(yield* samplePoles(source, poleTimes)), ...peaks]);
+  return mergeSamples(grid, [...(yield* samplePoles(source, poleTimes)), ...peaks]);
+}
+
+/** Runs preparatory work, during which the progress stays at 0. */
+function* suppressProgress<Result>(task: Task<Result>): Task<Result> {
+  let step = task.next();
+  for (; !step.done; step = task.next()) yield 0;
+  return step.value;
+}
+
+/** Samples y(t) finely enough that a line through the samples shows every step, pole and peak. */
+export function* sampleTimeFunction(
+  evaluate: ComplexFunction,
+  options: TimeSamplingOptions,
+): Task<TimeSamples> {
+  const pulseTimes: number[][] = [];
+  for (const stepArgument of options.stepArguments) {
+    const source = createSampleSource(stepArgument, options);
+    const argumentSamples = yield* suppressProgress(sampleCurve(source, []));
+    pulseTimes.push(yield* suppressProgress(findPulseTimes(source, argumentSamples)));
+  }
+  const samples = yield* sampleCurve(createSampleSource(evaluate, options), pulseTimes.flat());
   return {
     times: samples.map(({ t }) => t),
     re: samples.map(({ re }) => re),
     im: samples.map(({ im }) => im),
-    isComplex: scales.some(({ part }) => part === 'im'),
+    isComplex: measureScales(samples).some(({ part }) => part === 'im'),
   };
 }

@@ -33,7 +33,7 @@ const HALF_PERIOD_RADII = 32;
 const FAST_PEAK_RADIUS = 1 / 128;
 
 /** The number of columns on each side that a column is compared with. */
-const NEIGHBOR_COUNT = 8;
+const NEIGHBOR_COUNT = 4;
 
 /** A dip in the envelope that survives this many searches is real. */
 const MAX_RETRY_COUNT = 8;
@@ -91,11 +91,15 @@ function* searchColumn(
   nearbyPeakRadius: number,
 ): Task<void> {
   if (!start) return;
-  const radius = Math.min(
-    FULL_RADIUS * search.source.columnWidth,
-    HALF_PERIOD_RADII * nearbyPeakRadius,
-  );
-  const peak = yield* findPeak(search, column, start, radius);
+  const fullRadius = FULL_RADIUS * search.source.columnWidth;
+  const radius = Math.min(fullRadius, HALF_PERIOD_RADII * nearbyPeakRadius);
+  let peak = yield* findPeak(search, column, start, radius);
+  if (peak.type === 'finite' && radius < fullRadius) {
+    // The radius was too small if the curve was level at once or kept rising to the end of its reach.
+    const isBracketed =
+      peak.radius < radius / 2 && Math.abs(peak.sample.t - start.t) < 1.5 * radius;
+    if (!isBracketed) peak = yield* findPeak(search, column, peak.sample, fullRadius);
+  }
   if (peak.type === 'pole') {
     column.poleTime = peak.t;
   } else {
@@ -119,7 +123,12 @@ function getColumnHeight(search: PeakSearch, { best }: Column): number {
   return best ? getHeight(search, best) : -Infinity;
 }
 
-/** Returns the lower of the fast peaks on either side, if the column is visibly below both. */
+/** Returns the height above which a sample is visibly higher than the column. */
+function getVisibleHeight(search: PeakSearch, { best }: Column): number {
+  return best ? getHeight(search, best) + getTolerance(search.scale, best) : Infinity;
+}
+
+/** Returns a nearby fast column, if the column is visibly below a fast one on each side. */
 function findDipEdge(search: PeakSearch, columns: readonly Column[], index: number): Column | null {
   const { best, poleTime } = columns[index];
   if (!best || poleTime !== null) return null;
@@ -127,7 +136,7 @@ function findDipEdge(search: PeakSearch, columns: readonly Column[], index: numb
     columns.slice(Math.max(index - NEIGHBOR_COUNT, 0), index),
     columns.slice(index + 1, index + 1 + NEIGHBOR_COUNT),
   ];
-  const minHeight = getHeight(search, best) + getTolerance(search.scale, best);
+  const minHeight = getVisibleHeight(search, columns[index]);
   let edge: Column | undefined;
   for (const side of sides.filter(({ length }) => length > 0)) {
     edge = findHighestFastColumn(search, side);
@@ -155,23 +164,25 @@ function chooseSeedTime(
   return t > startTime && t < endTime ? t : startTime + source.getRandom() * (endTime - startTime);
 }
 
-/** Searches again where a search may have ended on a lesser peak. Returns whether it found a dip. */
+/** Searches again where a search may have ended on a lesser peak. Returns whether a dip rose. */
 function* retryDips(search: PeakSearch, columns: readonly Column[]): Task<boolean> {
   const { source } = search;
-  let hasDip = false;
+  let hasRisen = false;
   for (let index = 0; index < columns.length && source.hasBudget(); index++) {
     const edge = findDipEdge(search, columns, index);
     if (!edge) continue;
-    hasDip = true;
+    const column = columns[index];
+    const visibleHeight = getVisibleHeight(search, column);
     let start: Sample | null = null;
     for (let seedIndex = 0; seedIndex < SEED_COUNT; seedIndex++) {
-      const seed = source.takeSample(chooseSeedTime(search, columns, columns[index], edge));
-      if (source.isCostly) yield source.getProgress();
+      const seed = source.takeSample(chooseSeedTime(search, columns, column, edge));
+      if (source.isYieldDue()) yield source.getProgress();
       start = selectHigher(search, start, seed);
     }
-    yield* searchColumn(search, columns[index], start, edge.peakRadius);
+    yield* searchColumn(search, column, start, edge.peakRadius);
+    hasRisen ||= getColumnHeight(search, column) > visibleHeight;
   }
-  return hasDip;
+  return hasRisen;
 }
 
 function* searchSharpPeaks(search: PeakSearch, samples: readonly Sample[]): Task<Column[]> {
@@ -191,7 +202,6 @@ function* searchSharpPeaks(search: PeakSearch, samples: readonly Sample[]): Task
       yield* searchColumn(search, column, column.best, nearbyPeakRadius);
     nearbyPeakRadius = column.peakRadius;
   }
-  yield search.source.getProgress();
   return columns;
 }
 
@@ -200,15 +210,14 @@ export function* findEnvelope(
   searches: readonly PeakSearch[],
   samples: readonly Sample[],
 ): Task<Envelope> {
-  const results: { search: PeakSearch; columns: Column[]; hasDip: boolean }[] = [];
+  const results: { search: PeakSearch; columns: Column[]; isRising: boolean }[] = [];
   for (const search of searches) {
-    results.push({ search, columns: yield* searchSharpPeaks(search, samples), hasDip: true });
+    results.push({ search, columns: yield* searchSharpPeaks(search, samples), isRising: true });
   }
   // The searches take turns, so that they share what is left of the budget.
   for (let retryCount = 0; retryCount < MAX_RETRY_COUNT; retryCount++) {
-    for (const result of results.filter(({ hasDip }) => hasDip)) {
-      result.hasDip = yield* retryDips(result.search, result.columns);
-      if (result.hasDip) yield result.search.source.getProgress();
+    for (const result of results.filter(({ isRising }) => isRising)) {
+      result.isRising = yield* retryDips(result.search, result.columns);
     }
   }
   const columns = results.flatMap((result) => result.columns);

@@ -23,12 +23,12 @@ function* sampleTimes(source: SampleSource, times: readonly number[]): Task<Samp
   for (let index = 0; index < times.length; index++) {
     const t = times[index];
     let sample = source.takeSample(t);
-    if (source.isCostly) yield source.getProgress();
+    if (source.isYieldDue()) yield source.getProgress();
     if (Number.isNaN(sample.re) && !sample.isInfinite && !Number.isNaN(samples.at(-1)?.re)) {
       const spacing = (times[index + 1] ?? times[index - 1] ?? t) - t;
       const offset = Math.min(Math.abs(spacing) / 2, REMOVABLE_POINT_OFFSET * source.columnWidth);
       sample = source.takeSample(t + Math.sign(spacing) * offset);
-      if (source.isCostly) yield source.getProgress();
+      if (source.isYieldDue()) yield source.getProgress();
     }
     samples.push(sample);
   }
@@ -40,19 +40,22 @@ function* listOriginTimes(source: SampleSource): Task<number[]> {
   const { tMin, tMax, columnWidth } = source;
   if (tMin > 0 || tMax < columnWidth) return [];
   const isFiniteAtOrigin = !Number.isNaN(source.takeSample(0).re);
-  if (source.isCostly) yield source.getProgress();
+  if (source.isYieldDue()) yield source.getProgress();
   const length = isFiniteAtOrigin ? ORIGIN_SAMPLE_COUNT : 0;
   return Array.from({ length }, (_, index) => columnWidth / 2 ** (length - index));
 }
 
 /** Returns the breakpoints in range and the midpoints between them, which hit every pulse. */
-function listBreakpointTimes({ tMin, tMax, breakpoints = [] }: SampleSource): number[] {
+function listBreakpointTimes({ tMin, tMax, breakpoints }: SampleSource): number[] {
   const midpoints = breakpoints.slice(1).map((t, index) => (breakpoints[index] + t) / 2);
   return [...breakpoints, ...midpoints].filter((t) => t > tMin && t < tMax);
 }
 
 /** Samples the linear grid, and random times between, which no periodic function can match. */
-export function* sampleBaseGrid(source: SampleSource): Task<Sample[]> {
+export function* sampleBaseGrid(
+  source: SampleSource,
+  pulseTimes: readonly number[],
+): Task<Sample[]> {
   const { tMin, tMax, sampleCount, columnCount } = source;
   const gridTimes: number[] = [];
   for (let index = 0; index < sampleCount - 1; index++) {
@@ -60,7 +63,11 @@ export function* sampleBaseGrid(source: SampleSource): Task<Sample[]> {
   }
   gridTimes.push(tMax);
 
-  const probeTimes = [...(yield* listOriginTimes(source)), ...listBreakpointTimes(source)];
+  const probeTimes = [
+    ...(yield* listOriginTimes(source)),
+    ...listBreakpointTimes(source),
+    ...pulseTimes,
+  ];
   const probeCount = Math.ceil(Math.min(columnCount, sampleCount) / 2);
   for (let index = 0; index < probeCount; index++) {
     probeTimes.push(tMin + ((tMax - tMin) * (index + source.getRandom())) / probeCount);
@@ -113,7 +120,6 @@ export function* refineGrid(
     const times = listRefinementTimes(source, samples, scale);
     if (times.length === 0) break;
     samples = mergeSamples(samples, yield* sampleTimes(source, times));
-    yield source.getProgress();
   }
   return samples;
 }

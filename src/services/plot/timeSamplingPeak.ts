@@ -22,47 +22,66 @@ export type Peak =
 /** Relative to t. A search ends at this radius, a few ulps. */
 const MIN_RELATIVE_RADIUS = 4 * Number.EPSILON;
 
-/** Relative to t. Only a pole still rises visibly within this radius; the edge of a step does not. */
+/** Relative to t. Beside a pole the curve still changes visibly within this distance, on both sides. */
 const POLE_RELATIVE_RADIUS = 1e-12;
 
 export function getHeight({ scale, sign }: PeakSearch, sample: Sample): number {
   return sign * sample[scale.part];
 }
 
-/** Moves to the highest of three points and halves their spacing, until all three are level. */
+/** Tells a pole from the edge of a step, which is level on one side. */
+function* isPole({ source, scale }: PeakSearch, peak: Sample, distance: number): Task<boolean> {
+  for (const t of [peak.t - distance, peak.t + distance]) {
+    const difference = source.takeSample(t)[scale.part] - peak[scale.part];
+    if (source.isYieldDue()) yield source.getProgress();
+    if (Math.abs(difference) <= getTolerance(scale, peak)) return false;
+  }
+  return true;
+}
+
+/**
+ * Moves to the highest of three points and halves their spacing. It ends when all three are level,
+ * or at the edge of a step, where one side is level twice in a row.
+ */
 export function* findPeak(
-  { source, scale, sign }: PeakSearch,
+  search: PeakSearch,
   { startTime, endTime }: TimeBounds,
   initialSample: Sample,
   initialRadius: number,
 ): Task<Peak> {
+  const { source, scale, sign } = search;
   const { part } = scale;
   const timeScale = Math.max(Math.abs(startTime), Math.abs(endTime));
-  const minRadius = MIN_RELATIVE_RADIUS * timeScale;
   let best = initialSample;
-  let coarseBest = best;
   let radius = initialRadius;
+  let hadLevelSide = false;
 
-  for (; radius > minRadius; radius /= 2) {
+  for (; radius > MIN_RELATIVE_RADIUS * timeScale; radius /= 2) {
     const left = source.takeSample(Math.max(best.t - radius, startTime));
-    if (source.isCostly) yield source.getProgress();
+    if (source.isYieldDue()) yield source.getProgress();
     const right = source.takeSample(Math.min(best.t + radius, endTime));
-    if (source.isCostly) yield source.getProgress();
-    if (left.isInfinite || right.isInfinite)
-      return { type: 'pole', t: left.isInfinite ? left.t : right.t };
+    if (source.isYieldDue()) yield source.getProgress();
+    if (left.isInfinite) return { type: 'pole', t: left.t };
+    if (right.isInfinite) return { type: 'pole', t: right.t };
 
     const leftRise = sign * (left[part] - best[part]);
     const rightRise = sign * (right[part] - best[part]);
-    if (leftRise > 0 || rightRise > 0)
-      best = rightRise > 0 && !(leftRise > rightRise) ? right : left;
-    // An indeterminate neighbor has a NaN rise, and does not keep the search going.
+    if (leftRise > 0) best = left;
+    if (sign * (right[part] - best[part]) > 0) best = right;
+
+    // An indeterminate neighbor has a NaN rise, and counts as level.
     const tolerance = getTolerance(scale, best);
-    if (!(Math.abs(leftRise) > tolerance || Math.abs(rightRise) > tolerance)) {
+    const isLeftLevel = !(Math.abs(leftRise) > tolerance);
+    const isRightLevel = !(Math.abs(rightRise) > tolerance);
+    const hasLevelSide =
+      (isLeftLevel && left.t > startTime && rightRise < 0) ||
+      (isRightLevel && right.t < endTime && leftRise < 0);
+    if ((isLeftLevel && isRightLevel) || (hasLevelSide && hadLevelSide)) {
       return { type: 'finite', sample: best, radius };
     }
-    if (radius > POLE_RELATIVE_RADIUS * timeScale) coarseBest = best;
+    hadLevelSide = hasLevelSide;
   }
 
-  const isUnbounded = Math.abs(best[part] - coarseBest[part]) > getTolerance(scale, best);
+  const isUnbounded = yield* isPole(search, best, POLE_RELATIVE_RADIUS * timeScale);
   return isUnbounded ? { type: 'pole', t: best.t } : { type: 'finite', sample: best, radius };
 }

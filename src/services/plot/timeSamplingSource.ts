@@ -1,16 +1,13 @@
+import type { TimeFeatures } from './timeSamplingFeatures';
 import { type ComplexFunction, isNanComplex } from '../math/complex';
 
-export interface TimeSamplingOptions {
+export interface TimeSamplingOptions extends TimeFeatures {
   readonly tMin: number;
   readonly tMax: number;
   /** The size of the linear base grid. */
   readonly sampleCount: number;
   /** The width of the plot, in columns of one point. */
   readonly columnCount: number;
-  /** True if each sample evaluates an integral or a derivative. */
-  readonly isCostly: boolean;
-  /** Ascending times at which the function may have a step, a pole or a pulse. */
-  readonly breakpoints?: readonly number[];
 }
 
 export type Part = 're' | 'im';
@@ -28,6 +25,8 @@ export interface SampleSource extends TimeSamplingOptions {
   readonly columnWidth: number;
   readonly takeSample: (t: number) => Sample;
   readonly hasBudget: () => boolean;
+  /** Tells whether the task should yield after the latest sample. */
+  readonly isYieldDue: () => boolean;
   readonly getProgress: () => number;
   /** Returns the next number in (0, 1) of a fixed sequence, so that a plot is reproducible. */
   readonly getRandom: () => number;
@@ -36,6 +35,9 @@ export interface SampleSource extends TimeSamplingOptions {
 /** Evaluations beyond the base grid. The envelope of a fast complex waveform takes about 70. */
 const EVALUATIONS_PER_COLUMN = 100;
 const COSTLY_EVALUATIONS_PER_COLUMN = 8;
+
+/** This many evaluations of a long expression without calculus take about one frame. */
+const EVALUATIONS_PER_YIELD = 256;
 
 /** The spacing of a costly base grid, in columns. */
 const COSTLY_GRID_SPACING = 4;
@@ -74,6 +76,7 @@ export function createSampleSource(
         : { t, re: NaN, im: NaN, isInfinite: !isNanComplex(value) };
     },
     hasBudget: () => evaluationCount < budget,
+    isYieldDue: () => isCostly || evaluationCount % EVALUATIONS_PER_YIELD === 0,
     getProgress: () =>
       evaluationCount < sampleCount
         ? (GRID_PROGRESS * evaluationCount) / sampleCount

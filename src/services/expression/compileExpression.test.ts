@@ -1,0 +1,72 @@
+import { evaluateValue } from '@/tests/support/evaluateValue';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { parseTextToTree } from '@/tests/support/parseText';
+
+import { compileExpression } from './compileExpression';
+
+const TOLERANCE = { relative: 1e-14 };
+
+function compileText(text, parameterValues = {}) {
+  return compileExpression(parseTextToTree(text), {
+    angleUnit: 'rad',
+    parameterValues,
+    profile: 'plot',
+  });
+}
+
+it.each([
+  ['t', 3],
+  ['ω', 3],
+  ['s', { re: 0, im: 3 }],
+  ['f', 3 / (2 * Math.PI)],
+])('binds the plot variable %s', (text, expected) => {
+  expectCloseTo(compileText(text).evaluate(3), expected, TOLERANCE);
+});
+
+it('binds parameter values', () => {
+  expect(compileText('R_1*t', { R_1: 5 }).evaluate(2).re).toBe(10);
+});
+
+it.each(['(2-s)/(s-3)', '1/(s^5+2*s^4-s^3/7+s^2*3+1)', '(s+1)^-3*s^-2', '2^s*s^0.5', '3||(1/s)'])(
+  'evaluates %s at a variable as at the same constant',
+  (text) => {
+    const expected = evaluateValue(text.replaceAll('s', '(1.7*j)'));
+    expectCloseTo(compileText(text).evaluate(1.7), expected, TOLERANCE);
+  },
+);
+
+it('is 0 before a step whose other factor overflows', () => {
+  expect(compileText('u(t-1)*exp(-1000*(t-1))').evaluate(0)).toEqual({ re: 0, im: 0 });
+});
+
+it('reports the failure of the latest point only', () => {
+  const { evaluate, getFailure } = compileText('floor(sqrt(t))');
+  evaluate(-1);
+  expect(getFailure().reason).toBe('complexArgument');
+  evaluate(1);
+  expect(getFailure()).toBeNull();
+});
+
+it('evaluates a sum of 500 terms', () => {
+  expect(compileText(Array(500).fill('t').join('+')).evaluate(2).re).toBe(1000);
+});
+
+describe('in degree mode', () => {
+  it.each(['sin(30°)', '2∠30°', 'e^(j*30°)', '2^sin(30°)', 'ln(j)', 'cosh(j)'])(
+    'evaluates %s as in radian mode',
+    (text) => {
+      expectCloseTo(evaluateValue(text, { angleUnit: 'deg' }), evaluateValue(text), TOLERANCE);
+    },
+  );
+
+  it.each([
+    ['tan(45)', 1],
+    ['sec(60)', 2],
+    ['cot(180)', Infinity],
+    ['acos(-0.5)', 120],
+    ['arg(-j)', -90],
+    ['atan2(1,-1)', 135],
+  ])('evaluates %s to %p', (text, expected) => {
+    expect(evaluateValue(text, { angleUnit: 'deg' })).toEqual({ re: expected, im: 0 });
+  });
+});
