@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/components/result/useAnnouncement';
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import type { Size } from '@/src/services/drawing/shapes';
@@ -22,11 +23,12 @@ function getPosition({ x, y, extendsLeft, extendsUp }: ReadoutAnchor, canvasSize
 
 export function CrosshairReadout({ lines, anchor, canvasSize }: CrosshairReadoutProps): ReactNode {
   const styles = useStyles();
+  const spokenText = lines.join(', ');
+  useAnnouncement(spokenText);
   return (
     <View
       accessible
-      aria-label={`Crosshair: ${lines.join(', ')}`}
-      aria-live="polite"
+      aria-label={`Crosshair: ${spokenText}`}
       style={[styles.readout, getPosition(anchor, canvasSize)]}
     >
       {lines.map((line, index) => (

@@ -14,7 +14,7 @@ import { PlotLegend } from './PlotLegend';
 
 /** In points. A fraction shrinks to the height, and a single line keeps the font size. */
 const FONT_SIZE = 22;
-const MAX_HEIGHTS = { regular: 56, compact: 42, tablet: 96 };
+const MAX_HEIGHTS = { regular: 72, compact: 42, tablet: 96 };
 
 /** The plotted expression, with the angle unit and the overlay's legend where they apply. */
 export function PlotCaption({ plot }: { readonly plot: Plot }): ReactNode {

@@ -6,7 +6,7 @@ import { createUseStyles } from '@/components/ui/createUseStyles';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { usePlotModel } from '@/src/context/plotModel';
 import type { Readout } from '@/src/services/plot/plotView';
-import { RADII, SPACING } from '@/src/services/theme/tokens';
+import { DISABLED_OPACITY, RADII, SPACING } from '@/src/services/theme/tokens';
 
 import { PlotVerdict } from './PlotVerdict';
 
@@ -44,10 +44,14 @@ function Tile({
 
 export function PlotReadouts(props: PlotReadoutsProps): ReactNode {
   const styles = useStyles();
-  const { analysis } = usePlotModel();
+  const { analysis, analysisProgress } = usePlotModel();
   if (!analysis || analysis.readouts.length === 0) return null;
+  const isStale = analysisProgress !== null;
   return (
-    <View style={[styles.readouts, props.isCompact && styles.compactReadouts]}>
+    <View
+      aria-busy={isStale}
+      style={[styles.readouts, props.isCompact && styles.compactReadouts, isStale && styles.stale]}
+    >
       <View style={[styles.tiles, props.isCompact && styles.compactTiles]}>
         {analysis.readouts.map((readout) => (
           <Tile key={readout.label} readout={readout} {...props} />
@@ -63,6 +67,7 @@ const useStyles = createUseStyles((palette) => ({
   tiles: { flexDirection: 'row', gap: SPACING.sm },
   compactReadouts: { flexDirection: 'row', alignItems: 'center' },
   compactTiles: { flex: 1, gap: SPACING.sm - 2 },
+  stale: { opacity: DISABLED_OPACITY },
   tile: {
     flex: 1,
     gap: 2,

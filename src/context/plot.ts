@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { createPlot, fitViewport, type Plot } from '@/src/services/plot/plot';
-import { parsePlotExpression, type PlotSource } from '@/src/services/plot/plotSource';
+import { createPlotSource, type PlotSource } from '@/src/services/plot/plotSource';
 import { setViewport, type PlotViewId, type Viewport } from '@/src/services/plot/plotState';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
@@ -17,10 +17,9 @@ import {
 export function usePlotSource(workspaceId: WorkspaceId): PlotSource | null {
   const row = useWorkspace(workspaceId, (workspace) => workspace.row);
   const sliders = useWorkspace(workspaceId, (workspace) => workspace.sliders);
-  const expression = useMemo(() => parsePlotExpression(row), [row]);
   return useMemo(
-    () => expression && { ...expression, workspaceId, row, sliders },
-    [expression, workspaceId, row, sliders],
+    () => createPlotSource(workspaceId, { row, sliders }),
+    [workspaceId, row, sliders],
   );
 }
 

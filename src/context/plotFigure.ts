@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { Size } from '@/src/services/drawing/shapes';
 import { createPlot } from '@/src/services/plot/plot';
 import { createPlotFigure, type PlotFigure } from '@/src/services/plot/plotFigure';
-import { parsePlotExpression } from '@/src/services/plot/plotSource';
+import { createPlotSource } from '@/src/services/plot/plotSource';
 import type { Task } from '@/src/services/scheduling/task';
 import { WORKSPACE_IDS } from '@/src/services/workspace/workspaceId';
 
@@ -14,11 +14,7 @@ export function useCreatePlotFigure(): (size: Size) => Task<PlotFigure | null> {
   const { workspaces, activeWorkspaceId, settings } = useStores();
   return useCallback(
     function* (size) {
-      const sources = WORKSPACE_IDS.map((workspaceId) => {
-        const { row, sliders } = workspaces[workspaceId].getState();
-        const expression = parsePlotExpression(row);
-        return expression && { ...expression, workspaceId, row, sliders };
-      });
+      const sources = WORKSPACE_IDS.map((id) => createPlotSource(id, workspaces[id].getState()));
       const activeId = activeWorkspaceId.getState();
       const plot = createPlot(
         sources,

@@ -1,7 +1,6 @@
-import type { Pane } from '@/src/services/plot/pane';
-import { layoutPanes } from '@/src/services/plot/pane';
+import { layoutPanes, type Pane } from '@/src/services/plot/pane';
 import { createPlot, sampleSources } from '@/src/services/plot/plot';
-import { parsePlotExpression } from '@/src/services/plot/plotSource';
+import { createPlotSource } from '@/src/services/plot/plotSource';
 import { DEFAULT_PLOT_STATE, type PlotState } from '@/src/services/plot/plotState';
 import { createPlotGeometry } from '@/src/services/plot/viewport';
 import { runToCompletion } from '@/src/services/scheduling/task';
@@ -27,11 +26,9 @@ type PlotOptions = Partial<PlotState> & { settings?: Partial<Settings> };
 
 /** Plots the first of `texts`, overlaid with the others, through the functions that the screen calls. */
 export function createTestPlot(texts: string[], { settings, ...plotState }: PlotOptions = {}) {
-  const sources = texts.map((text, index) => {
-    const row = parseText(text);
-    const expression = parsePlotExpression(row);
-    return expression && { ...expression, workspaceId: WORKSPACE_IDS[index], row, sliders: [] };
-  });
+  const sources = texts.map((text, index) =>
+    createPlotSource(WORKSPACE_IDS[index], { row: parseText(text), sliders: [] }),
+  );
   const plot = createPlot(
     sources,
     1,

@@ -4,7 +4,7 @@ import type { ParameterValues } from '@/src/services/expression/evaluation';
 import { listParameters } from '@/src/services/expression/listParameters';
 import { createPlot } from '@/src/services/plot/plot';
 import { createPlotFigure } from '@/src/services/plot/plotFigure';
-import { parsePlotExpression } from '@/src/services/plot/plotSource';
+import { createPlotSource } from '@/src/services/plot/plotSource';
 import { DEFAULT_PLOT_STATE, type FrequencyViewId } from '@/src/services/plot/plotState';
 import { runToCompletion } from '@/src/services/scheduling/task';
 import { DEFAULT_SETTINGS } from '@/src/services/settings/settings';
@@ -39,7 +39,7 @@ export function createTestPlotReport(
 ) {
   const sources = texts.map((text, index) => {
     const expression = createExpression(text, index, parameterValues);
-    return { ...expression, ...parsePlotExpression(expression.row)! };
+    return createPlotSource(expression.workspaceId, expression)!;
   });
   const plotState = { ...DEFAULT_PLOT_STATE, isOverlayEnabled: true, frequencyViewId };
   const plot = createPlot(sources, 1, plotState, DEFAULT_SETTINGS)!;

@@ -69,8 +69,10 @@ export function drawCurveLegend(trace: WorkspaceTrace, pane: Pane): Shape[] {
   const stroke = getWorkspaceColorRole(trace.workspaceId);
   const baseline = pane.y - PANE_TITLE_OFFSET;
   const y = baseline - LABEL_BASELINE_OFFSET;
-  return trace.curves.flatMap((curve, index): Shape[] => {
-    if (curve.legendLabel === undefined) return [];
+  const entries = trace.curves.flatMap((curve) =>
+    curve.legendLabel ? [{ curve, label: curve.legendLabel }] : [],
+  );
+  return entries.flatMap(({ curve, label }, index): Shape[] => {
     const x = pane.x + LEGEND_INDENT + index * LEGEND_ENTRY_WIDTH;
     const swatch = [
       [
@@ -86,11 +88,7 @@ export function drawCurveLegend(trace: WorkspaceTrace, pane: Pane): Shape[] {
         strokeWidth: STROKE_WIDTHS.active,
         ...getCurveStyle(curve, swatch),
       },
-      drawLabel(
-        curve.legendLabel,
-        { x: x + LEGEND_SWATCH_WIDTH + 5, y: baseline },
-        { textAnchor: 'start' },
-      ),
+      drawLabel(label, { x: x + LEGEND_SWATCH_WIDTH + 5, y: baseline }, { textAnchor: 'start' }),
     ];
   });
 }

@@ -3,6 +3,7 @@ import clamp from 'lodash/clamp';
 import { containsPoint, projectPoint, type Pane } from './pane';
 import { clipSegment, formatPath } from './polylines';
 import type { PathShape, Point, Shape, TextShape } from '../drawing/shapes';
+import type { ColorRole } from '../theme/palettes';
 
 export type LineStyle = Omit<PathShape, 'kind' | 'd'>;
 
@@ -89,6 +90,7 @@ export function drawMarkerLabel(
   text: string,
   anchor: Point,
   preferredSide: 'left' | 'right',
+  color: ColorRole = 'text',
 ): Shape[] {
   const width = estimateLabelWidth(text);
   const height = MARKER_LABEL_HEIGHT;
@@ -101,6 +103,6 @@ export function drawMarkerLabel(
   const baseline = { x: x + width / 2, y: y + height / 2 + LABEL_BASELINE_OFFSET };
   return [
     { kind: 'rectangle', x, y, width, height, cornerRadius: 4, fill: 'surface', opacity: 0.85 },
-    drawLabel(text, baseline, { fill: 'text', fontWeight: 'semibold' }),
+    drawLabel(text, baseline, { fill: color, fontWeight: 'semibold' }),
   ];
 }

@@ -6,22 +6,24 @@ import type { SyntaxNode } from '../expression/syntaxTree';
 import type { Slider } from '../sliders/slider';
 import type { WorkspaceId } from '../workspace/workspaceId';
 
-export interface PlotExpression {
+/** A workspace that has something to plot. */
+export interface PlotSource {
+  readonly workspaceId: WorkspaceId;
+  readonly row: Row;
+  readonly sliders: readonly Slider[];
   readonly mode: PlotMode;
   readonly tree: SyntaxNode;
 }
 
-/** A workspace that has something to plot. */
-export interface PlotSource extends PlotExpression {
-  readonly workspaceId: WorkspaceId;
-  readonly row: Row;
-  readonly sliders: readonly Slider[];
-}
-
 /** Returns null when `row` is unfinished, invalid or has no plot variable. */
-export function parsePlotExpression(row: Row): PlotExpression | null {
+export function createPlotSource(
+  workspaceId: WorkspaceId,
+  { row, sliders }: Pick<PlotSource, 'row' | 'sliders'>,
+): PlotSource | null {
   const parseResult = parseRow(row);
   const detection = detectPlotMode(row);
   if (parseResult.status !== 'parsed' || detection.status !== 'detected') return null;
-  return detection.mode && { mode: detection.mode, tree: parseResult.tree };
+  return (
+    detection.mode && { workspaceId, row, sliders, mode: detection.mode, tree: parseResult.tree }
+  );
 }

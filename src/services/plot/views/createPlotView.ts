@@ -3,7 +3,7 @@ import { createNyquistView } from './nyquistView';
 import { createTimeView } from './timeView';
 import type { SyntaxNode } from '../../expression/syntaxTree';
 import type { Settings } from '../../settings/settings';
-import type { PlotExpression } from '../plotSource';
+import type { PlotSource } from '../plotSource';
 import type { FrequencyViewId } from '../plotState';
 import type { PlotView } from '../plotView';
 
@@ -18,9 +18,9 @@ export const FREQUENCY_VIEWS: Readonly<Record<FrequencyViewId, FrequencyViewEntr
   nyquist: { label: 'Nyquist', createView: createNyquistView },
 };
 
-/** Returns the view in which the active workspace's `expression` is plotted. */
+/** Returns the view in which the active workspace is plotted. */
 export function createPlotView(
-  { mode, tree }: PlotExpression,
+  { mode, tree }: PlotSource,
   frequencyViewId: FrequencyViewId,
   settings: Settings,
 ): PlotView {

@@ -10,7 +10,6 @@ import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
   DOTTED_LINE,
   drawHorizontalLine,
-  drawLabel,
   drawMarker,
   drawMarkerLabel,
   drawSegment,
@@ -63,12 +62,8 @@ function drawCriticalPoint(pane: Pane): Shape[] {
     ],
   ];
   return [
+    ...drawMarkerLabel(pane, '−1', { x, y: y - MARKER_LABEL_OFFSET }, 'left', 'error'),
     { kind: 'path', id: 'critical-point', d: formatPath(cross), stroke: 'error', strokeWidth: 2.5 },
-    drawLabel(
-      '−1',
-      { x: x - CROSS_RADIUS, y: y - CROSS_RADIUS - 1 },
-      { textAnchor: 'end', fill: 'error', fontWeight: 'medium' },
-    ),
   ];
 }
 

@@ -116,6 +116,7 @@ function* sampleNyquist(
         xs: [...re].reverse(),
         ys: mirrorValues(im),
         isDashed: true,
+        legendLabel: `${unit.variable} < 0`,
       },
     ],
     findBounds: () => findDefaultBounds(samples),

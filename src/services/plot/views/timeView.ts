@@ -1,7 +1,5 @@
 import { findTimeFitBounds } from './timeFit';
-import { compileExpression, listPlotBreakpoints } from '../../expression/compileExpression';
-import type { SyntaxNode } from '../../expression/syntaxTree';
-import { containsCalculus } from '../../expression/treeQueries';
+import { compileExpression } from '../../expression/compileExpression';
 import { formatComplex } from '../../formatting/formatComplex';
 import { formatNumber } from '../../formatting/formatNumber';
 import type { Complex } from '../../math/complex';
@@ -20,6 +18,7 @@ import { uniteIntervals, widenInterval, type Interval } from '../interval';
 import { drawHorizontalLine, REFERENCE_LINE } from '../paneShapes';
 import type { Curve, PlotAnalysis, PlotView, SampleRequest, Trace } from '../plotView';
 import { sampleTimeFunction, type TimeSamples } from '../timeSampling';
+import { findTimeFeatures } from '../timeSamplingFeatures';
 
 const EMPTY_ANALYSIS: PlotAnalysis = {
   readouts: [],
@@ -72,8 +71,9 @@ function createTimeTrace(
   };
 }
 
-export function createTimeView({ angleUnit, tMin, tMax }: Settings): PlotView {
-  const defaultRange = widenInterval({ min: tMin, max: tMax });
+export function createTimeView(settings: Settings): PlotView {
+  const { angleUnit } = settings;
+  const defaultRange = widenInterval({ min: settings.tMin, max: settings.tMax });
   const getTimeRange = ({ viewport }: SampleRequest): Interval => viewport?.xRange ?? defaultRange;
   return {
     id: 'time',
@@ -86,15 +86,14 @@ export function createTimeView({ angleUnit, tMin, tMax }: Settings): PlotView {
     createModel: (tree, parameterValues) => {
       const evaluationOptions = { angleUnit, parameterValues, profile: 'plot' } as const;
       const { evaluate } = compileExpression(tree, evaluationOptions);
-      const breakpoints = listPlotBreakpoints(tree, evaluationOptions);
-      const isCostly = containsCalculus(tree);
+      const features = findTimeFeatures(tree, evaluationOptions);
 
       function* sampleRange(
         xRange: Interval,
         { sampleCount, columnCount }: SampleRequest,
       ): Task<Trace> {
         const { min: tMin, max: tMax } = xRange;
-        const options = { tMin, tMax, sampleCount, columnCount, isCostly, breakpoints };
+        const options = { ...features, tMin, tMax, sampleCount, columnCount };
         return createTimeTrace(yield* sampleTimeFunction(evaluate, options), xRange, evaluate);
       }
 

@@ -1,0 +1,107 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { DEVICES, openApp, type OpenOptions } from './support/openApp';
+import { getCenter, startTouch, swipeBy } from './support/touch';
+
+async function openPlot(page: Page, expression: string, options: OpenOptions = {}) {
+  await openApp(page, { path: '/plot', expressions: [expression], ...options });
+  await page.getByTestId('pane-0').waitFor();
+}
+
+/** Returns the page point at which the grid lines of two tick labels cross in the top pane. */
+async function getGridPoint(page: Page, xLabel: string, yLabel: string) {
+  const { x } = await getCenter(page.getByTestId(`x-tick-${xLabel}`));
+  const { y } = await getCenter(page.getByTestId(`y0-tick-${yLabel}`));
+  return { x, y };
+}
+
+function getTicks(page: Page, axis: 'x' | 'y0') {
+  return page.getByTestId(new RegExp(`^${axis}-tick-`));
+}
+
+async function getShapeBox(page: Page, shapeId: string) {
+  return (await page.getByTestId(shapeId).boundingBox())!;
+}
+
+test('a pan keeps the plot under the finger', async ({ page }) => {
+  await openPlot(page, '10/s');
+  const start = await getCenter(page.getByTestId('gain-crossover'));
+
+  await swipeBy(page, start, { x: 60, y: 30 });
+
+  await expect(page.getByRole('button', { name: 'Reset view' })).toBeEnabled();
+  await expect
+    .poll(() => getCenter(page.getByTestId('gain-crossover')))
+    .toEqual({ x: expect.closeTo(start.x + 60, 0), y: expect.closeTo(start.y + 30, 0) });
+});
+
+test('a level pinch zooms x alone, about its focal point', async ({ page }) => {
+  await openPlot(page, 't');
+  const yLabels = await getTicks(page, 'y0').allTextContents();
+  const [left, innerLeft, innerRight, right] = await Promise.all(
+    ['0', '4', '6', '10'].map((x) => getGridPoint(page, x, '4')),
+  );
+
+  const touch = await startTouch(page, innerLeft, innerRight);
+  await touch.moveTo(left, right);
+  await touch.endTouch();
+
+  await expect(getTicks(page, 'x')).toContainText(['4.5', '5', '5.5']);
+  await expect(getTicks(page, 'y0')).toHaveText(yLabels);
+});
+
+test('a level pinch on the Nyquist view zooms both axes before the fingers lift', async ({
+  page,
+}) => {
+  await openPlot(page, '1/(s+1)');
+  await page.getByRole('tab', { name: 'Nyquist' }).tap();
+  const { x, y } = await getCenter(page.getByTestId('unit-circle'));
+  const startBox = await getShapeBox(page, 'unit-circle');
+
+  const touch = await startTouch(page, { x: x - 100, y }, { x: x + 100, y });
+  await touch.moveTo({ x: x - 50, y }, { x: x + 50, y });
+
+  await expect
+    .poll(() => getShapeBox(page, 'unit-circle'))
+    .toMatchObject({
+      width: expect.closeTo(startBox.width / 2, -1),
+      height: expect.closeTo(startBox.height / 2, -1),
+    });
+});
+
+test('the crosshair appears at a tap and follows a drag', async ({ page }) => {
+  await openPlot(page, '1/(s+1)');
+  const start = await getGridPoint(page, '1', '0');
+  await page.touchscreen.tap(start.x, start.y);
+  await page.getByText('−3.010 dB, −45.00°').waitFor();
+
+  const touch = await startTouch(page, start);
+  await touch.moveTo(await getGridPoint(page, '100', '0'));
+
+  await expect(page.getByText('−40.00 dB, −89.43°')).toBeVisible();
+});
+
+test('a slider drag moves the crossover before the finger lifts', async ({ page }) => {
+  await openPlot(page, 'K/s');
+  const slider = page.getByRole('slider', { name: 'K', exact: true });
+  // A trial tap waits until the drawer is at rest.
+  await slider.tap({ trial: true });
+  const start = await getCenter(slider);
+  const expected = await getGridPoint(page, '10', '0');
+
+  const touch = await startTouch(page, start);
+  await touch.moveTo({ x: start.x + 110, y: start.y });
+
+  await expect
+    .poll(async () => (await getCenter(page.getByTestId('gain-crossover'))).x)
+    .toBeCloseTo(expected.x, 0);
+});
+
+for (const device of Object.keys(DEVICES)) {
+  test(`six sliders leave room for both panes and the readouts at ${device}`, async ({ page }) => {
+    await openPlot(page, 'K*(s+a)*(s+b)/(s*(s+c)*(s+d)*(s+p))', { device });
+
+    await expect(page.getByText('Closed loop is stable')).toBeInViewport({ ratio: 1 });
+    expect((await getShapeBox(page, 'pane-0')).height).toBeGreaterThan(80);
+  });
+}
