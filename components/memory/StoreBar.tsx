@@ -15,11 +15,15 @@ interface StoreBarProps {
   readonly onStore: () => void;
 }
 
+/** In characters: the longest number that fits on one line at title size on a 360 pt screen. */
+const MAX_TITLE_LENGTH = 17;
+
 /** The bar does not scroll, so its text size is limited to leave room for the list. */
 export function StoreBar({ resultText, onStore }: StoreBarProps): ReactNode {
   const { columnStyle } = useListLayout();
   const { bottomMargin } = useScreenLayout();
   const hasResult = resultText !== null;
+  const isLongResult = hasResult && resultText.length > MAX_TITLE_LENGTH;
   return (
     <Card style={[styles.bar, columnStyle, { marginBottom: bottomMargin }]}>
       <View accessible style={styles.result}>
@@ -27,7 +31,7 @@ export function StoreBar({ resultText, onStore }: StoreBarProps): ReactNode {
           Current result
         </AppText>
         <AppText
-          size="title"
+          size={isLongResult ? 'body' : 'title'}
           weight="medium"
           color={hasResult ? 'text' : 'secondaryText'}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
