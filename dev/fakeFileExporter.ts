@@ -1,7 +1,7 @@
-import type { FileExporter } from '@/src/services/services';
+import type { FileExporter, ViewRef } from '@/src/services/services';
 
 export interface FakeFileExporter extends FileExporter {
-  readonly capturedFiles: { uri: string }[];
+  readonly capturedFiles: { uri: string; view: ViewRef['current'] }[];
   readonly printedFiles: { uri: string; html: string }[];
   readonly sharedFiles: { uri: string; mimeType: string }[];
 }
@@ -14,9 +14,9 @@ export function createFakeFileExporter(): FakeFileExporter {
     capturedFiles: [],
     printedFiles: [],
     sharedFiles: [],
-    async capturePng(_viewRef, fileName) {
+    async capturePng(viewRef, fileName) {
       const uri = `${OUTPUT_DIRECTORY}/${fileName}`;
-      fake.capturedFiles.push({ uri });
+      fake.capturedFiles.push({ uri, view: viewRef.current });
       return uri;
     },
     async printPdf(html, _pageSize, fileName) {

@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { LogBox } from 'react-native';
 
 import { App } from '@/src/App';
 import { createDeviceServices } from '@/src/services/device/createDeviceServices';
@@ -8,6 +9,9 @@ import { createFakeEntitlements } from './fakeEntitlements';
 
 /** Long enough to see the theme picker's spinner. */
 const STORE_LATENCY_MS = 800;
+
+// The bottom sheet passes dependency lists to Reanimated, which warns once for each.
+LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 const services = {
   ...createDeviceServices(),

@@ -17,7 +17,7 @@ import { useExclusiveAction } from './useExclusiveAction';
 interface FileExport {
   /** Non-null from the tap until the share sheet closes. */
   readonly pendingFormat: FileFormat | null;
-  readonly exportFile: (report: Report, fileFormat: FileFormat) => Promise<void>;
+  readonly exportFile: (report: Report, fileFormat: FileFormat) => void;
 }
 
 const FAILURE_MESSAGES: Record<FileFormat, string> = {

@@ -7,7 +7,10 @@ it('ignores a second call that arrives before the next render', async () => {
   const { runAction } = result.current;
   const action = jest.fn(async () => {});
 
-  await act(() => Promise.all([runAction('first', action), runAction('second', action)]));
+  await act(async () => {
+    runAction('first', action);
+    runAction('second', action);
+  });
 
   expect(action).toHaveBeenCalledTimes(1);
 });

@@ -3,8 +3,8 @@ import { useCallback, useRef, useState } from 'react';
 interface ExclusiveAction<Request> {
   /** The request of the running action, or null. */
   readonly pendingRequest: Request | null;
-  /** Does nothing while another action is running. */
-  readonly runAction: (request: Request, action: () => Promise<void>) => Promise<void>;
+  /** Does nothing while another action is running. `action` handles its own failures. */
+  readonly runAction: (request: Request, action: () => Promise<void>) => void;
 }
 
 export function useExclusiveAction<Request>(): ExclusiveAction<Request> {
@@ -12,16 +12,14 @@ export function useExclusiveAction<Request>(): ExclusiveAction<Request> {
   // The second tap of a double tap can arrive before the state above has rendered.
   const isRunningRef = useRef(false);
 
-  const runAction = useCallback(async (request: Request, action: () => Promise<void>) => {
+  const runAction = useCallback((request: Request, action: () => Promise<void>) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setPendingRequest(request);
-    try {
-      await action();
-    } finally {
+    void action().finally(() => {
       isRunningRef.current = false;
       setPendingRequest(null);
-    }
+    });
   }, []);
 
   return { pendingRequest, runAction };
