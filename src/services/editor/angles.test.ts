@@ -68,7 +68,19 @@ it.each([
 it.each([
   ['2 ∠ 3 0 + ⌫ ⌫ ⌫ 5', '2∠35|°'],
   ['2 ∠ → ⌫ 1', '2∠1|'],
+  ['2 ∠ √ 3 ° ← ← ⌫ → → ⌫', '2∠3|°'],
+  ['2 ∠ ( 9 ) ⌫ + 5', '2∠(9+5|)°'],
   ['3 0 ° ⌫', '30|'],
 ])('⌫ keeps only the degree sign of a filled angle: %s gives %s', (keys, expected) => {
+  expect(serializeTypedKeys(keys)).toBe(expected);
+});
+
+it.each([
+  ['2 ∠ π ⌫ 3 0', '2∠30|°'],
+  ['2 ∠ − tan⁻¹ ⌫', '2∠−|°'],
+  ['2 ∠ atan2 ⌫', '2∠|°'],
+  ['2 ∠ ( 2 π ⌫', '2∠(2|)°'],
+  ['( 2 ) ← ∠ π ⌫', '(2∠|°)'],
+])('deleting the unit of an angle restores its degree sign: %s gives %s', (keys, expected) => {
   expect(serializeTypedKeys(keys)).toBe(expected);
 });

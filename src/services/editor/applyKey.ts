@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
-import { insertDegreeSign, removeSuppliedDegreeSign } from './angles';
-import { insertClosingBracket, insertFunction, insertOpeningBracket } from './bracketInsertion';
+import { insertDegreeSign } from './angles';
+import { insertClosingBracket, insertOpeningBracket } from './bracketInsertion';
 import { createRecord } from './createRecord';
 import { insertAtCursor } from './cursor';
 import { deleteBackward } from './deletion';
@@ -26,7 +26,10 @@ type Command = (state: EditorState) => EditorState;
 /** The keys that insert something that cannot be part of a name. */
 const SYNTAX_COMMANDS = {
   ...createRecord(OPERATORS, (operator) => (state: EditorState) => insertOperator(state, operator)),
-  ...mapValues(FUNCTION_KEYS, (name) => (state: EditorState) => insertFunction(state, name)),
+  ...mapValues(
+    FUNCTION_KEYS,
+    (name) => (state: EditorState) => insertOpeningBracket(state, { type: 'function', name }),
+  ),
   ...mapValues(
     PREFIX_KEYS,
     (value) => (state: EditorState) => insertAtCursor(state, [{ type: 'prefix', value }]),
@@ -44,7 +47,7 @@ const SYNTAX_COMMANDS = {
   'a/b': insertFraction,
   '√': (state) => insertTemplate(state, 'sqrt'),
   'ⁿ√': (state) => insertTemplate(state, 'root'),
-  atan2: (state) => insertTemplate(removeSuppliedDegreeSign(state), 'atan2'),
+  atan2: (state) => insertTemplate(state, 'atan2'),
   log_b: (state) => insertTemplate(state, 'logBase'),
   '∫': (state) => insertTemplate(state, 'integral'),
   'd/dx': (state) => insertTemplate(state, 'derivative'),

@@ -13,7 +13,6 @@ import { leaveSlot } from './movement';
 import type { EditorState, SlotName, StructureType, Token } from './nodes';
 import { getRowAtPath } from './paths';
 import { CLOSE_BRACKET } from './tokens';
-import type { FunctionName } from '../expression/functionTable';
 
 /** The slots that a structure draws inside brackets of its own. */
 const BRACKETED_SLOTS: Partial<Record<StructureType, readonly SlotName[]>> = {
@@ -30,17 +29,10 @@ const SLOTS_ENDED_BY_BRACKET: readonly (SlotName | undefined)[] = [
   'base',
 ];
 
-/** These return an angle in the current angle unit. */
-const ANGLE_FUNCTIONS: readonly FunctionName[] = ['asin', 'acos', 'atan', 'arg'];
-
 /** In a phasor's angle the partner is inserted too: an implied one would enclose the °. */
 export function insertOpeningBracket(state: EditorState, token: Token): EditorState {
-  return insertAtCursor(state, [token], isAtAngleEnd(state) ? [CLOSE_BRACKET] : []);
-}
-
-export function insertFunction(state: EditorState, name: FunctionName): EditorState {
-  const targetState = ANGLE_FUNCTIONS.includes(name) ? removeSuppliedDegreeSign(state) : state;
-  return insertOpeningBracket(targetState, { type: 'function', name });
+  const targetState = removeSuppliedDegreeSign(state, token);
+  return insertAtCursor(targetState, [token], isAtAngleEnd(targetState) ? [CLOSE_BRACKET] : []);
 }
 
 /** Tells whether the next node already is the closing bracket that the key would insert. */

@@ -2,7 +2,7 @@ import type { EditorNode, Row } from './nodes';
 import { CLOSE_BRACKET, OPEN_BRACKET } from './tokens';
 
 /** A null index is a missing partner, which is implied at the row's edge. */
-export interface BracketPair {
+interface BracketPair {
   readonly openIndex: number | null;
   readonly closeIndex: number | null;
 }

@@ -1,4 +1,4 @@
-import { isAtCompleteAngleEnd } from './angles';
+import { isAtAngleEnd, isAtCompleteAngleEnd, restoreSuppliedDegreeSign } from './angles';
 import { isOpeningBracket } from './brackets';
 import {
   type EnclosingSlot,
@@ -24,16 +24,6 @@ import {
 import { closeSubscript, hasOpenSubscript } from './subscripts';
 import { createSymbol, isDegreeSign, isOperator } from './tokens';
 
-type DeletionMethod =
-  | { readonly type: 'moveLeft' }
-  | { readonly type: 'removeNode' }
-  /** Removes the nodes on both sides of the cursor. */
-  | { readonly type: 'removePair' }
-  | { readonly type: 'closeSubscript' }
-  | { readonly type: 'shortenSubscript'; readonly name: string; readonly subscript: string }
-  /** Replaces the enclosing structure by `before` and `after`, with the cursor between them. */
-  | { readonly type: 'unwrapStructure'; readonly before: Row; readonly after: Row };
-
 /** A bound variable does not count as content, since the template supplies one. */
 function isEmptyStructure({ type, slots }: Structure): boolean {
   return slots.every((slot, index) => slot.length === 0 || SLOT_NAMES[type][index] === 'variable');
@@ -46,72 +36,65 @@ function isEmptyPair(previous: EditorNode, next: EditorNode | undefined): boolea
   );
 }
 
-function selectMethodAfterNode(node: EditorNode): DeletionMethod {
-  if (node.type === 'symbol' && hasOpenSubscript(node)) {
-    return { type: 'closeSubscript' };
-  }
-  if (node.type === 'symbol' && node.subscript) {
-    return { type: 'shortenSubscript', name: node.name, subscript: node.subscript };
-  }
-  return isStructure(node) && !isEmptyStructure(node)
-    ? { type: 'moveLeft' }
-    : { type: 'removeNode' };
+/** Without the ° of a filled angle, or the bracket before it, a corrected angle would be radians. */
+function isAngleTerminator(state: EditorState, previous: EditorNode): boolean {
+  return previous.type === 'closeBracket'
+    ? isAtAngleEnd(state)
+    : isAtCompleteAngleEnd(offsetCursor(state, -1)) && !isDegreeSign(getNextNode(state));
 }
 
-function selectMethodAtSlotStart({
-  structure,
-  slotIndex,
-  slotName,
-}: EnclosingSlot): DeletionMethod {
+function removePreviousNode(state: EditorState, previous: EditorNode): EditorState {
+  return restoreSuppliedDegreeSign(replacePreviousNode(state, []), previous);
+}
+
+/** Replaces the enclosing structure by `before` and `after`, with the cursor between them. */
+function unwrapStructure(state: EditorState, before: Row, after: Row): EditorState {
+  return insertAtCursor(replacePreviousNode(moveAfterStructure(state), []), before, after);
+}
+
+function deleteAfterNode(state: EditorState, previous: EditorNode): EditorState {
+  const isFilledStructure = isStructure(previous) && !isEmptyStructure(previous);
+  if (isFilledStructure || isAngleTerminator(state, previous)) {
+    return moveHorizontally(state, 'left');
+  }
+  if (isEmptyPair(previous, getNextNode(state))) {
+    const { before, after } = splitAtCursor(state);
+    return joinAtCursor(state, before.slice(0, -1), after.slice(1));
+  }
+  if (previous.type === 'symbol' && hasOpenSubscript(previous)) {
+    return closeSubscript(state);
+  }
+  if (previous.type === 'symbol' && previous.subscript) {
+    return replacePreviousNode(state, [
+      createSymbol(previous.name, previous.subscript.slice(0, -1)),
+    ]);
+  }
+  return removePreviousNode(state, previous);
+}
+
+function deleteAtSlotStart(
+  state: EditorState,
+  { structure, slotIndex, slotName }: EnclosingSlot,
+): EditorState {
   const { slots } = structure;
   if (isEmptyStructure(structure)) {
-    return { type: 'unwrapStructure', before: [], after: [] };
+    return removePreviousNode(moveAfterStructure(state), structure);
   }
   if (slotName === 'denominator' || (slotName === 'numerator' && slots[slotIndex].length === 0)) {
     const [numerator, denominator] = slots;
-    return { type: 'unwrapStructure', before: numerator, after: denominator };
+    return unwrapStructure(state, numerator, denominator);
   }
   if (slotName === 'radicand') {
-    return { type: 'unwrapStructure', before: [], after: slots[slotIndex] };
+    return unwrapStructure(state, [], slots[slotIndex]);
   }
-  return { type: 'moveLeft' };
-}
-
-function selectDeletionMethod(state: EditorState): DeletionMethod {
-  const previous = getPreviousNode(state);
-  if (!previous) {
-    const slot = findEnclosingSlot(state);
-    return slot ? selectMethodAtSlotStart(slot) : { type: 'moveLeft' };
-  }
-  // A filled angle is entered like a structure. Without its °, a corrected angle would be radians.
-  if (isAtCompleteAngleEnd(offsetCursor(state, -1))) {
-    return { type: 'moveLeft' };
-  }
-  return isEmptyPair(previous, getNextNode(state))
-    ? { type: 'removePair' }
-    : selectMethodAfterNode(previous);
+  return moveHorizontally(state, 'left');
 }
 
 export function deleteBackward(state: EditorState): EditorState {
-  const method = selectDeletionMethod(state);
-  switch (method.type) {
-    case 'moveLeft':
-      return moveHorizontally(state, 'left');
-    case 'removeNode':
-      return replacePreviousNode(state, []);
-    case 'removePair': {
-      const { before, after } = splitAtCursor(state);
-      return joinAtCursor(state, before.slice(0, -1), after.slice(1));
-    }
-    case 'closeSubscript':
-      return closeSubscript(state);
-    case 'shortenSubscript':
-      return replacePreviousNode(state, [createSymbol(method.name, method.subscript.slice(0, -1))]);
-    case 'unwrapStructure':
-      return insertAtCursor(
-        replacePreviousNode(moveAfterStructure(state), []),
-        method.before,
-        method.after,
-      );
+  const previous = getPreviousNode(state);
+  if (previous) {
+    return deleteAfterNode(state, previous);
   }
+  const slot = findEnclosingSlot(state);
+  return slot ? deleteAtSlotStart(state, slot) : state;
 }

@@ -1,4 +1,4 @@
-import { leaveAngle } from './angles';
+import { leaveAngle, removeSuppliedDegreeSign } from './angles';
 import { enterSlot, insertAtCursor, joinAtCursor, splitAtCursor } from './cursor';
 import { type EditorState, type Row, SLOT_NAMES, type StructureType } from './nodes';
 import { findOperandStart, findProductStart, takeLeadingNumber } from './operands';
@@ -12,7 +12,9 @@ export function insertTemplate(state: EditorState, type: StructureType): EditorS
     name === 'variable' ? [DEFAULT_BOUND_VARIABLE] : [],
   );
   const slotIndex = slots.findIndex((slot) => slot.length === 0);
-  return enterSlot(insertAtCursor(state, [], [{ type, slots }]), slotIndex);
+  const structure = { type, slots };
+  const targetState = removeSuppliedDegreeSign(state, structure);
+  return enterSlot(insertAtCursor(targetState, [], [structure]), slotIndex);
 }
 
 /** A phasor's angle that ends in π continues as a fraction, as in 1∠π/6. */

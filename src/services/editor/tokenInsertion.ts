@@ -24,11 +24,9 @@ export function insertLetter(state: EditorState, letter: Letter): EditorState {
   if (isInVariableSlot(state) && !CONSTANT_LETTERS.includes(letter)) {
     return joinAtCursor(state, [createSymbol(letter)], []);
   }
-  const targetState = leaveName(letter === 'π' ? removeSuppliedDegreeSign(state) : state);
   const isAfterNumber = previous?.type === 'digit' || previous?.type === 'prefix';
-  return insertAtCursor(targetState, [
-    createSymbol(letter === 'i' && isAfterNumber ? 'j' : letter),
-  ]);
+  const symbol = createSymbol(letter === 'i' && isAfterNumber ? 'j' : letter);
+  return insertAtCursor(removeSuppliedDegreeSign(leaveName(state), symbol), [symbol]);
 }
 
 export function insertOperator(state: EditorState, operator: Operator): EditorState {

@@ -1,12 +1,25 @@
-import type { Digit, EditorNode, Operator, Row, Structure, SymbolToken, Token } from './nodes';
+import { createRecord } from './createRecord';
+import {
+  type Digit,
+  DIGITS,
+  type EditorNode,
+  type Operator,
+  type Row,
+  type Structure,
+  type SymbolToken,
+  type Token,
+} from './nodes';
 
 export const OPEN_BRACKET: Token = { type: 'openBracket' };
 export const CLOSE_BRACKET: Token = { type: 'closeBracket' };
 export const DEGREE_SIGN: Token = { type: 'postfix', value: '°' };
 export const FACTORIAL_SIGN: Token = { type: 'postfix', value: '!' };
 
+/** Layout is cached by node identity, so each digit is typeset once however often it is typed. */
+const DIGIT_TOKENS = createRecord(DIGITS, (value): Token => ({ type: 'digit', value }));
+
 export function createDigit(value: Digit): Token {
-  return { type: 'digit', value };
+  return DIGIT_TOKENS[value];
 }
 
 export function createOperator(value: Operator): Token {
