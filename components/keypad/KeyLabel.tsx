@@ -1,18 +1,19 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MathView } from '@/components/editor/MathView';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import type { KeypadKeyId } from '@/src/services/keypad/keypadLayout';
 import type { ColorRole } from '@/src/services/theme/palettes';
 
 import { getKeyLabel } from './keyLabels';
 
-const MATH_FONT_SIZE = 20;
-
-/** Points. Only a stacked label is taller, and it shrinks to fit the shortest key. */
-const MAX_MATH_HEIGHT = 30;
+/** Points on a phone. Only a stacked label exceeds `mathHeight`, and shrinks to fit the shortest key. */
+const LABEL_SIZES = { icon: 24, math: 20, mathHeight: 30, largeText: 24, text: 14, subscript: 11 };
+const TABLET_LABEL_SIZES = mapValues(LABEL_SIZES, (size) => Math.round(1.3 * size));
 
 interface KeyLabelProps {
   readonly keyId: KeypadKeyId;
@@ -22,28 +23,34 @@ interface KeyLabelProps {
 /** Like a system keyboard's, the label ignores the text size setting: a key has no room to grow. */
 export function KeyLabel({ keyId, color }: KeyLabelProps): ReactNode {
   const label = getKeyLabel(keyId);
+  const sizes = useScreenLayout().isTablet ? TABLET_LABEL_SIZES : LABEL_SIZES;
   switch (label.kind) {
     case 'icon':
-      return <Icon name={label.name} color={color} />;
+      return <Icon name={label.name} size={sizes.icon} color={color} />;
     case 'math':
       return (
         <MathView
           row={label.row}
-          fontSize={MATH_FONT_SIZE}
-          maxHeight={MAX_MATH_HEIGHT}
+          fontSize={sizes.math}
+          maxHeight={sizes.mathHeight}
           color={color}
         />
       );
     case 'largeText':
       return (
-        <AppText color={color} allowFontScaling={false} style={styles.largeText}>
+        <AppText color={color} allowFontScaling={false} style={{ fontSize: sizes.largeText }}>
           {label.text}
         </AppText>
       );
     case 'text':
       return (
         <View style={styles.textRow}>
-          <AppText weight="medium" color={color} size="label" allowFontScaling={false}>
+          <AppText
+            weight="medium"
+            color={color}
+            allowFontScaling={false}
+            style={{ fontSize: sizes.text }}
+          >
             {label.text}
           </AppText>
           {label.subscript !== undefined && (
@@ -51,7 +58,7 @@ export function KeyLabel({ keyId, color }: KeyLabelProps): ReactNode {
               weight="medium"
               color={color}
               allowFontScaling={false}
-              style={styles.subscript}
+              style={[styles.subscript, { fontSize: sizes.subscript }]}
             >
               {label.subscript}
             </AppText>
@@ -62,7 +69,6 @@ export function KeyLabel({ keyId, color }: KeyLabelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  largeText: { fontSize: 24 },
   textRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  subscript: { fontSize: 11, top: 2 },
+  subscript: { top: 2 },
 });

@@ -37,7 +37,9 @@ function createMathLabel(...row: Row): KeyLabelContent {
 
 const KEY_LABELS: Partial<Record<KeypadKeyId, KeyLabelContent>> = {
   ...createRecord([...DIGITS, '+', '−', '×', '÷', '='], createLargeLabel),
-  ...createRecord([...LETTERS, '∠', '∥', '∫'], (name) => createMathLabel(createSymbol(name))),
+  ...createRecord([...LETTERS, '(', ')', '∠', '∥', '∫'], (name) =>
+    createMathLabel(createSymbol(name)),
+  ),
   ...mapValues(PREFIX_KEYS, createTextLabel),
   'a/b': createMathLabel({ type: 'fraction', slots: [[createSymbol('a')], [createSymbol('b')]] }),
   'x²': createMathLabel(X, createPower([createDigit('2')])),

@@ -9,7 +9,10 @@ export interface VerticalExtent {
   readonly depth: number;
 }
 
-/** A box's origin is the left end of its baseline, and y points down. It contains all it draws. */
+/**
+ * A box's origin is the left end of its baseline, and y points down. It contains all it draws.
+ * Sizes and positions are whole font units, so that they go into path data as they are.
+ */
 export interface Box extends VerticalExtent {
   readonly width: number;
   readonly children: readonly PlacedBox[];
@@ -44,7 +47,22 @@ export interface RowBox extends Box {
 }
 
 export function placeBox<Content extends Box>(box: Content, x = 0, y = 0): PlacedBox<Content> {
-  return { box, x, y };
+  return { box, x: Math.round(x), y: Math.round(y) };
+}
+
+export function createOutlineBox(
+  outline: string,
+  width: number,
+  height: number,
+  depth: number,
+): Box {
+  return {
+    width: Math.round(width),
+    height: Math.round(height),
+    depth: Math.round(depth),
+    children: [],
+    outline,
+  };
 }
 
 export function getRightEdge({ box, x }: PlacedBox): number {
@@ -57,7 +75,7 @@ export function placeAfter<Content extends Box>(
   gap = 0,
   y = 0,
 ): PlacedBox<Content> {
-  return { box, x: getRightEdge(previous) + gap, y };
+  return placeBox(box, getRightEdge(previous) + gap, y);
 }
 
 /** Returns the smallest box that contains its origin and `children`, plus `rightPadding`. */
@@ -71,7 +89,7 @@ export function groupBoxes(children: readonly PlacedBox[], rightPadding = 0): Bo
     if (box.height - y > height) height = box.height - y;
     if (box.depth + y > depth) depth = box.depth + y;
   }
-  return { width: width + rightPadding, height, depth, children };
+  return { width: width + Math.round(rightPadding), height, depth, children };
 }
 
 /** Returns the extent of `boxes` on one baseline. */

@@ -103,10 +103,14 @@ function describeNode(node: EditorNode): string {
 
 function describeNodes(row: Row): string {
   let text = '';
-  row.forEach((node, index) => {
-    const startsWord = index > 0 && !(node.type === 'digit' && row[index - 1].type === 'digit');
-    text += startsWord ? ` ${describeNode(node)}` : describeNode(node);
-  });
+  let isAfterDigit = false;
+  for (let index = 0; index < row.length; index++) {
+    const node = row[index];
+    const isDigit = node.type === 'digit';
+    if (index > 0 && !(isDigit && isAfterDigit)) text += ' ';
+    text += isDigit ? node.value : describeNode(node);
+    isAfterDigit = isDigit;
+  }
   return text;
 }
 

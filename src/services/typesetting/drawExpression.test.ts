@@ -79,6 +79,11 @@ describe('drawExpression', () => {
     });
   });
 
+  it('sets a cropped expression at a readable size', () => {
+    const { height } = drawKeys('1 '.repeat(200), { maxWidth: 300 });
+    expect(height).toBe(drawKeys('1', { fontSize: 14 }).height);
+  });
+
   it('leaves the cropped glyphs out of the path', () => {
     const options = { maxWidth: 300 };
     expect(drawKeys('1 '.repeat(900), options)).toEqual(drawKeys('1 '.repeat(200), options));

@@ -1,13 +1,17 @@
+import type { RowBox } from './boxes';
 import { drawRegion } from './drawRegion';
 import { fitFontSize, getLineExtent } from './frame';
 import { layoutRow } from './layoutRow';
 import { AXIS_HEIGHT, UNITS_PER_EM } from './mathStyle';
-import type { Drawing } from '../drawing/shapes';
+import type { Drawing, Size } from '../drawing/shapes';
 import type { Row } from '../editor/nodes';
 import type { ColorRole } from '../theme/palettes';
 
 /** Points. Below this size an expression is unreadable, so it is cropped instead of shrunk. */
 const MIN_FONT_SIZE = 9;
+
+/** Points. An expression that is cropped at any size gains nothing from being smaller than this. */
+const CROPPED_FONT_SIZE = 14;
 
 /** Points. An overflow this small is rounding error from fitting the font size. */
 const OVERFLOW_TOLERANCE = 0.01;
@@ -19,10 +23,17 @@ interface ExpressionOptions {
   readonly maxHeight?: number;
 }
 
-export interface ExpressionDrawing extends Drawing {
+interface ExpressionDrawing extends Drawing {
   /** The y of the main line's baseline. */
   readonly baseline: number;
   readonly isCropped: boolean;
+}
+
+function selectFontSize(box: RowBox, maxSize: Size, maxFontSize: number): number {
+  const fittedFontSize = fitFontSize(box, maxSize, 0, maxFontSize);
+  if (fittedFontSize >= MIN_FONT_SIZE) return fittedFontSize;
+  const heightLimit = { width: Infinity, height: maxSize.height };
+  return Math.min(maxFontSize, fitFontSize(box, heightLimit, MIN_FONT_SIZE, CROPPED_FONT_SIZE));
 }
 
 /** Draws `row` at its own size. Cropping keeps the start of the main line. */
@@ -35,8 +46,7 @@ export function drawExpression(
     width: Math.max(Math.floor(maxWidth), 0),
     height: Math.max(Math.floor(maxHeight), 0),
   };
-  const minFontSize = Math.min(MIN_FONT_SIZE, fontSize);
-  const pointsPerUnit = fitFontSize(box, maxSize, minFontSize, fontSize) / UNITS_PER_EM;
+  const pointsPerUnit = selectFontSize(box, maxSize, fontSize) / UNITS_PER_EM;
 
   const extent = getLineExtent(box);
   const fullWidth = box.width * pointsPerUnit;

@@ -18,8 +18,8 @@ const FIXED_COLORS: Partial<Record<PaintRole, ColorRole>> = {
 function collectPathData(frame: RowFrame, region: Rectangle): Record<PaintRole, string> {
   const pathData = { chip: '', faint: '', normal: '', accent: '' };
   const { pointsPerUnit } = frame;
-  const right = region.width / pointsPerUnit;
-  const bottom = region.height / pointsPerUnit;
+  const right = Math.ceil(region.width / pointsPerUnit);
+  const bottom = Math.ceil(region.height / pointsPerUnit);
 
   function visitChildren(
     { children }: Box,
@@ -34,15 +34,15 @@ function collectPathData(frame: RowFrame, region: Rectangle): Record<PaintRole, 
       const y = parentY + child.y;
       if (x + box.width < 0 || x > right || y + box.depth < 0 || y - box.height > bottom) continue;
       const role = box.paintRole ?? parentRole;
-      if (box.outline) pathData[role] += `M${Math.round(x)} ${Math.round(y)}${box.outline}`;
+      if (box.outline) pathData[role] += `M${x} ${y}${box.outline}`;
       else visitChildren(box, x, y, role);
     }
   }
 
   visitChildren(
     frame.box,
-    (frame.x - region.x) / pointsPerUnit,
-    (frame.y - region.y) / pointsPerUnit,
+    Math.round((frame.x - region.x) / pointsPerUnit),
+    Math.round((frame.y - region.y) / pointsPerUnit),
     'normal',
   );
   return pathData;
@@ -54,12 +54,16 @@ function collectPathData(frame: RowFrame, region: Rectangle): Record<PaintRole, 
  */
 export function drawRegion(frame: RowFrame, region: Rectangle, color: ColorRole = 'text'): Drawing {
   const pathData = collectPathData(frame, region);
-  const shapes = PAINT_ORDER.filter((role) => pathData[role] !== '').map((role): PathShape => ({
-    kind: 'path',
-    d: pathData[role],
-    transform: [frame.pointsPerUnit, 0, 0, frame.pointsPerUnit, 0, 0],
-    fill: FIXED_COLORS[role] ?? color,
-    opacity: role === 'faint' ? FAINT_OPACITY : undefined,
-  }));
+  const shapes: PathShape[] = [];
+  for (const role of PAINT_ORDER) {
+    if (pathData[role] === '') continue;
+    shapes.push({
+      kind: 'path',
+      d: pathData[role],
+      transform: [frame.pointsPerUnit, 0, 0, frame.pointsPerUnit, 0, 0],
+      fill: FIXED_COLORS[role] ?? color,
+      opacity: role === 'faint' ? FAINT_OPACITY : undefined,
+    });
+  }
   return { width: region.width, height: region.height, shapes };
 }

@@ -7,13 +7,13 @@ import type { Point, Rectangle, Size } from '../drawing/shapes';
 import type { Row } from '../editor/nodes';
 import { SPACING } from '../theme/tokens';
 
-/** Points. At this size an exponent is 11 pt, and a digit is still wide enough to tap beside. */
-const MIN_FONT_SIZE = 16;
-
-/** Points, for a short expression. Between these it grows with the editor, which suits a tablet. */
+/** Points, for a short expression. The size grows with the editor's width between these two. */
 const PHONE_FONT_SIZE = 32;
 const TABLET_FONT_SIZE = 48;
 const EMS_PER_LINE = 12;
+
+/** At half size on a phone an exponent is 11 pt, and a digit is still wide enough to tap beside. */
+const MIN_FONT_SCALE = 0.5;
 
 /**
  * Points. Android draws each Svg into one bitmap, so a large expression is drawn in tiles. A
@@ -48,7 +48,7 @@ export function layoutEditor(row: Row, viewportSize: Size): EditorLayout {
     width: viewportSize.width - 2 * HORIZONTAL_PADDING,
     height: viewportSize.height - 2 * verticalPadding,
   };
-  const fontSize = fitFontSize(box, innerSize, MIN_FONT_SIZE, maxFontSize);
+  const fontSize = fitFontSize(box, innerSize, MIN_FONT_SCALE * maxFontSize, maxFontSize);
   const pointsPerUnit = fontSize / UNITS_PER_EM;
 
   const extent = getLineExtent(box);

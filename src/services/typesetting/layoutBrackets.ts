@@ -1,10 +1,10 @@
-import { type Box, groupBoxes, placeBox, type VerticalExtent } from './boxes';
+import { type Box, createOutlineBox, groupBoxes, placeBox, type VerticalExtent } from './boxes';
 import { layoutGlyph } from './layoutText';
 import { AXIS_HEIGHT, type MathStyle } from './mathStyle';
 import { createOutline, type PathSegment } from './outline';
 import { layoutRule } from './rectangleBoxes';
 
-export interface BracketBoxes {
+interface BracketBoxes {
   readonly open: Box;
   readonly close: Box;
 }
@@ -103,7 +103,7 @@ function layoutGrownParenthesis(
     ['l', mapX(tipX), tipSize - height],
     ...createArc(mapX(tipX), mapX(middleX + thickness), tipSize - height, depth - tipSize, scale),
   ]);
-  return { width, height, depth, children: [], outline };
+  return createOutlineBox(outline, width, height, depth);
 }
 
 export function layoutParentheses(content: VerticalExtent, style: MathStyle): BracketBoxes {

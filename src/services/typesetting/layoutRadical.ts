@@ -1,5 +1,6 @@
 import {
   type Box,
+  createOutlineBox,
   createStructureBox,
   type NodeBox,
   placeBox,
@@ -72,7 +73,7 @@ function layoutSign(
     ['l', 110 * scale, hookY + 90 * scale],
     ['l', 46 * scale, hookY + 122 * scale],
   ]);
-  return { width, height, depth, children: [], outline };
+  return createOutlineBox(outline, width, height, depth);
 }
 
 /** `degree` is null for a square root. */

@@ -101,39 +101,29 @@ function layoutContent(row: Row, style: MathStyle): RowContent {
 }
 
 function arrangeRow(row: Row, content: RowContent, style: MathStyle): RowBox {
-  const { leading, trailing } = content;
+  const { leading, trailing, nodes: boxes } = content;
   const edges = leading.length > 0 ? [placeBox(concatenateBoxes(leading))] : [];
   const nodes: PlacedBox<NodeBox>[] = [];
   const cursorOffsets: number[] = [];
-  let x = edges[0]?.box.width ?? 0;
-  for (let index = 0; index < row.length; index++) {
-    const box = content.nodes[index];
-    let space = 0;
-    if (index > 0) {
-      space = getSpaceBefore(row, index, style);
-      if (row[index].type === 'power') x -= getSubscriptOverlap(content.nodes[index - 1]);
-    }
-    cursorOffsets.push(x + space / 2);
-    nodes.push({ box, x: x + space, y: 0 });
+  let x = leading.length > 0 ? edges[0].box.width : 0;
+  // The minimum height gives √x and √2 the same bar, and keeps the cursor inside its row.
+  let height = Math.round(CAP_HEIGHT * style.scale);
+  let depth = 0;
+  for (let index = 0; index < boxes.length; index++) {
+    const box = boxes[index];
+    const space = index > 0 ? getSpaceBefore(row, index, style) : 0;
+    if (index > 0 && row[index].type === 'power') x -= getSubscriptOverlap(boxes[index - 1]);
+    cursorOffsets[index] = x + space / 2;
+    nodes[index] = { box, x: x + space, y: 0 };
     x += space + box.width;
+    if (box.height > height) height = box.height;
+    if (box.depth > depth) depth = box.depth;
   }
-  cursorOffsets.push(x);
+  cursorOffsets[row.length] = x;
   if (trailing.length > 0) edges.push(placeBox(concatenateBoxes(trailing), x));
 
-  const { width, height, depth, children } = groupBoxes(
-    edges.length > 0 ? edges.concat(nodes) : nodes,
-  );
-  // The minimum height gives √x and √2 the same bar, and keeps the cursor inside its row.
-  const minHeight = CAP_HEIGHT * style.scale;
-  return {
-    width,
-    height: Math.max(height, minHeight),
-    depth,
-    children,
-    nodes,
-    cursorOffsets,
-    style,
-  };
+  const rowBox = { width: x, height, depth, children: nodes, nodes, cursorOffsets, style };
+  return edges.length > 0 ? { ...rowBox, ...groupBoxes([placeBox(rowBox), ...edges]) } : rowBox;
 }
 
 /** Typesets an expression. Drawing, the cursor and hit testing all read the returned boxes. */

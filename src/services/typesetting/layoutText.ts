@@ -1,6 +1,7 @@
 import {
   type Box,
   concatenateBoxes,
+  createOutlineBox,
   getRightEdge,
   groupBoxes,
   type NodeBox,
@@ -30,13 +31,8 @@ export const SPACE_AFTER_SCRIPT = 40;
 export function layoutGlyph(character: string, fontStyle: FontStyle, style: MathStyle): Box {
   const { advance, left, right, height, depth, outline } = getGlyph(character, fontStyle, style);
   const leftOverhang = Math.max(0, -left);
-  return {
-    width: leftOverhang + Math.max(advance, right),
-    height,
-    depth,
-    children: [],
-    outline: leftOverhang > 0 ? `m${leftOverhang} 0${outline}` : outline,
-  };
+  const shiftedOutline = leftOverhang > 0 ? `m${leftOverhang} 0${outline}` : outline;
+  return createOutlineBox(shiftedOutline, leftOverhang + Math.max(advance, right), height, depth);
 }
 
 export function layoutText(text: string, fontStyle: FontStyle, style: MathStyle): Box {

@@ -1,4 +1,4 @@
-import { type Box, groupBoxes, paintBox, placeBox } from './boxes';
+import { type Box, createOutlineBox, groupBoxes, paintBox, placeBox } from './boxes';
 import { CAP_HEIGHT, type MathStyle } from './mathStyle';
 import { createOutline, type PathSegment } from './outline';
 
@@ -32,7 +32,7 @@ function createRoundedContour(
 export function layoutRule(width: number, height: number, depth: number): Box {
   const length = Math.round(width);
   const outline = `m0 ${-Math.round(height)}l${length} 0l0 ${Math.round(height + depth)}l${-length} 0`;
-  return { width, height, depth, children: [], outline };
+  return createOutlineBox(outline, width, height, depth);
 }
 
 export function layoutPlaceholder({ scale, ruleThickness: inset }: MathStyle): Box {
@@ -52,11 +52,9 @@ export function layoutPlaceholder({ scale, ruleThickness: inset }: MathStyle): B
       radius - inset,
     ),
   ]);
-  const box = { width: right + left, height, depth, children: [] };
-  return groupBoxes([
-    placeBox<Box>({ ...box, outline: createOutline(contour), paintRole: 'chip' }),
-    placeBox<Box>({ ...box, outline: borderOutline, paintRole: 'faint' }),
-  ]);
+  const background = createOutlineBox(createOutline(contour), right + left, height, depth);
+  const border = createOutlineBox(borderOutline, right + left, height, depth);
+  return groupBoxes([placeBox(paintBox(background, 'chip')), placeBox(paintBox(border, 'faint'))]);
 }
 
 export function layoutChip(content: Box, { scale }: MathStyle): Box {
@@ -66,7 +64,7 @@ export function layoutChip(content: Box, { scale }: MathStyle): Box {
   const height = CHIP.height * scale;
   const depth = CHIP.depth * scale;
   const contour = createRoundedContour(0, -height, width, depth, CHIP.cornerRadius * scale);
-  const background = { width, height, depth, children: [], outline: createOutline(contour) };
+  const background = createOutlineBox(createOutline(contour), width, height, depth);
   return groupBoxes(
     [
       placeBox(paintBox(background, 'chip'), margin),

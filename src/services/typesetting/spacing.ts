@@ -52,10 +52,11 @@ export function getSpaceBefore(row: Row, index: number, style: MathStyle): numbe
   const node = row[index];
   if (node.type === 'digit' && previous.type === 'digit') return 0;
   const space = Math.max(getSurroundingSpace(row, index - 1), getSurroundingSpace(row, index));
-  if (space > 0) return style.level === 0 ? space : space * SCRIPT_SPACE_RATIO * style.scale;
+  if (space > 0)
+    return style.level === 0 ? space : Math.round(space * SCRIPT_SPACE_RATIO * style.scale);
   const needsThinSpace =
     node.type === 'digit'
       ? needsSpaceBeforeDigit(previous)
       : startsWithName(node) && isOperandEnd(previous);
-  return needsThinSpace ? THIN_SPACE * style.scale : 0;
+  return needsThinSpace ? Math.round(THIN_SPACE * style.scale) : 0;
 }
