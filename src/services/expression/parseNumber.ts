@@ -29,7 +29,7 @@ function describeAmbiguousDigits(letter: string, digits: string): string {
 
 function scanMantissa(row: Row, startIndex: number, rowPath: NodePath): Scan<string> {
   const mantissa = scanDigits(row, startIndex);
-  const previous = row[startIndex - 1];
+  const previous = startIndex > 0 ? row[startIndex - 1] : null;
   if (previous?.type === 'symbol' && !previous.subscript && AMBIGUOUS_LETTERS.has(previous.name)) {
     const message = describeAmbiguousDigits(previous.name, mantissa.value);
     throw new ParseFailure('error', message, [...rowPath, startIndex]);

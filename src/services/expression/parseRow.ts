@@ -194,7 +194,7 @@ function parseNodes(row: Row, rowPath: NodePath, boundIds: BoundIds): SyntaxNode
       items.push(parseItem(node, path, boundIds));
     }
   }
-  for (const group of openGroups.reverse()) reduceGroup(items, group);
+  for (let group = openGroups.pop(); group; group = openGroups.pop()) reduceGroup(items, group);
   return parseOperators(items);
 }
 

@@ -28,6 +28,17 @@ it.each([
   expectCloseTo(differentiate(body, point), expected, { relative: 1e-8 });
 });
 
+it.each([
+  ['(1-cos(x))/x^2', 1e-4, -1e-4 / 12],
+  ['(1+1/x)^x', 1e6, Math.E / 2e12],
+])('does not take the slope of the rounding error of %s at %p', (body, point, expected) => {
+  expectCloseTo(differentiate(body, point), expected, { absolute: 1e-7 });
+});
+
+it('resolves a fast triangle wave', () => {
+  expectCloseTo(differentiate('asin(sin(1000*x))', '2*pi+1e-4'), 1000, { relative: 1e-8 });
+});
+
 it('differentiates a complex-valued function', () => {
   expectCloseTo(differentiate('exp(3*j*x)', 0), { re: 0, im: 3 }, { relative: 1e-10 });
 });

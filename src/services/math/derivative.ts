@@ -1,3 +1,5 @@
+import minBy from 'lodash/minBy';
+
 import {
   type Complex,
   type ComplexFunction,
@@ -39,6 +41,9 @@ const ROUNDING_FACTOR = 4;
 /** Below this step, relative to |x| or to 1 at x = 0, rounding alone can make f constant. */
 const MIN_CONSTANT_STEP = 1e-13;
 
+/** This many estimates back, the step is about 300 times larger and spans several rounding steps. */
+const SAWTOOTH_LOOKBACK_COUNT = 7;
+
 function findInitialStep(f: ComplexFunction, x: number, centerValue: Complex): number {
   const minVariation = MIN_RELATIVE_VARIATION * getMagnitude(centerValue);
   let step = INITIAL_RELATIVE_STEP * Math.max(Math.abs(x), 1);
@@ -61,6 +66,20 @@ function isCorner({ slopeJump, roundingError, step }: SlopeEstimate, x: number):
   return Math.max(slopeJump.error, roundingError) < CORNER_RATIO * getMagnitude(slopeJump.value);
 }
 
+function isCurved(estimate: SlopeEstimate): boolean {
+  return estimate.correction > SIGNIFICANCE_FACTOR * getDiscrepancy(estimate);
+}
+
+/**
+ * Cancellation, as in (1 - cos x)/x² near 0, adds a tiny sawtooth to f. Within one tooth the slope
+ * converges, but it is straight and far steeper than any secant across several teeth.
+ */
+function isRoundingSawtooth(estimate: SlopeEstimate, earlier: readonly SlopeEstimate[]): boolean {
+  const spansTeeth = ({ secantSlope, relativeVariation }: SlopeEstimate): boolean =>
+    secantSlope < getMagnitude(estimate.value) / 4 && relativeVariation < MIN_RELATIVE_VARIATION;
+  return !isCurved(estimate) && earlier.slice(-SAWTOOTH_LOOKBACK_COUNT).some(spansTeeth);
+}
+
 function isImprovement(
   estimate: SlopeEstimate,
   best: SlopeEstimate | null,
@@ -75,7 +94,7 @@ function isImprovement(
   }
   // A conflicting estimate has either resolved a fine ripple, which is curved, or fallen between
   // two rounding steps of f, where it is straight.
-  return hasSteps || estimate.correction > SIGNIFICANCE_FACTOR * discrepancy;
+  return hasSteps || isCurved(estimate);
 }
 
 /** Tells whether rounding error dominates `estimate` and grows at smaller steps. */
@@ -116,10 +135,15 @@ function findBestEstimate(
     if (isCorner(estimate, x)) return null;
     if (estimate.secantSlope === 0 && estimate.step < MIN_CONSTANT_STEP * (Math.abs(x) || 1))
       continue;
+    const isBetter = isImprovement(estimate, best, hasSteps);
+    const isLast = isRoundingLimited(estimate, visited.at(-1), x);
+    if ((isBetter || isLast) && !best && !hasSteps && isRoundingSawtooth(estimate, visited)) {
+      return minBy(visited, getDiscrepancy) ?? null;
+    }
     visited.push(estimate);
-    if (isImprovement(estimate, best, hasSteps)) best = estimate;
+    if (isBetter) best = estimate;
     else if (best && getDiscrepancy(best) < tolerance * getMagnitude(best.value)) break;
-    if (isRoundingLimited(estimate, visited.at(-2), x)) break;
+    if (isLast) break;
   }
   return best ?? findVanishingSlope(visited);
 }

@@ -8,7 +8,7 @@ import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 import { createComplex } from './complex';
 import { computeIntegral } from './integral';
 
-const { atan, cos, exp, LN2, log, PI, sin, sqrt, SQRT2 } = Math;
+const { cos, exp, LN2, log, PI, sin, sqrt, SQRT2 } = Math;
 const TOLERANCE = { relative: 1e-9 };
 
 function integrate(body, lower, upper) {

@@ -17,6 +17,8 @@ export interface SlopeEstimate extends Estimate {
   readonly roundingError: number;
   /** The magnitude of the steeper one-sided difference quotient. */
   readonly secantSlope: number;
+  /** The larger change of f over one step, as a fraction of f(x). */
+  readonly relativeVariation: number;
   /** An estimate of |f″|. */
   readonly curvature: number;
   /** How far the extrapolation moved the central difference. */
@@ -105,6 +107,7 @@ export function* generateSlopeEstimates(
       step,
       roundingError,
       secantSlope,
+      relativeVariation: (secantSlope * step) / getMagnitude(centerValue),
       curvature: getDistance(rightSlope, leftSlope) / step,
       correction: getDistance(slopes.limit.value, centralSlope),
       slopeJump: jumps.limit,

@@ -41,7 +41,7 @@ function* isPole({ source, scale }: PeakSearch, peak: Sample, distance: number):
 
 /**
  * Moves to the highest of three points and halves their spacing. It ends when all three are level,
- * or at the edge of a step, where one side is level twice in a row.
+ * or, at a step or a bound, when one side is level twice: one level pair may straddle a pole.
  */
 export function* findPeak(
   search: PeakSearch,
@@ -73,10 +73,14 @@ export function* findPeak(
     const tolerance = getTolerance(scale, best);
     const isLeftLevel = !(Math.abs(leftRise) > tolerance);
     const isRightLevel = !(Math.abs(rightRise) > tolerance);
+    const isFlat = isLeftLevel && isRightLevel;
+    const isLeftInside = left.t > startTime;
+    const isRightInside = right.t < endTime;
     const hasLevelSide =
-      (isLeftLevel && left.t > startTime && rightRise < 0) ||
-      (isRightLevel && right.t < endTime && leftRise < 0);
-    if ((isLeftLevel && isRightLevel) || (hasLevelSide && hadLevelSide)) {
+      isFlat ||
+      (isLeftLevel && isLeftInside && rightRise < 0) ||
+      (isRightLevel && isRightInside && leftRise < 0);
+    if ((isFlat && isLeftInside && isRightInside) || (hasLevelSide && hadLevelSide)) {
       return { type: 'finite', sample: best, radius };
     }
     hadLevelSide = hasLevelSide;
