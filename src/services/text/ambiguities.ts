@@ -36,6 +36,10 @@ export const SOURCE_AMBIGUITIES: readonly Ambiguity[] = [
     explanation: 'could be a mixed number or a product. Put + or * before the fraction.',
   },
   {
+    patterns: [/\d x \d(?=.{0,80}[\d ]x(?![a-z]| ?\d))/], // 3 x 2 + 2 x + 1
+    explanation: 'could be a product or a power. Write 3*2 or 3x^2.',
+  },
+  {
     patterns: [/^\s*=.*ATAN2/],
     explanation: 'takes x first in a spreadsheet. Write atan2(y,x).',
   },

@@ -133,6 +133,7 @@ describe('PDFs', () => {
     ['3 × 108 m/s', 'lost a superscript'],
     ['5e-2t', 'lost a superscript'],
     ['ejωt', 'lost a superscript'],
+    ['3 x 2 + 2 x + 1', 'a product or a power'],
     ['3x2 + 1', 'a product, a power or a subscript'],
     ['5e−2t', 'lost a superscript'],
     ['1 − 𝑒−𝑡', 'lost a superscript'],

@@ -35,8 +35,8 @@ const TEXTBOOK_NOTATION: readonly Replacement[] = [
   [/(\d) ([eE][-+]\d+)\b/g, '$1$2'],
   // In Ke^(-s) and Vu(t), the small letter is no subscript.
   [new RegExp(`(\\b[A-Z][dip]?|_[a-z])(e${SYMBOLIC_EXPONENT}|u(?=\\(t\\b))`, 'g'), '$1 $2'],
-  // WolframAlpha's coefficient in 1/2 sin(t). 1/2 πf and 1/4.7 k stay ambiguous.
-  [/([\d)]\/[\d.]+) (?!π|pi|[pnuμmkKMG](?![A-Za-z]))(?=[A-Za-zΑ-ω(√])/g, '$1*'],
+  // WolframAlpha's coefficient in 1/2 sin(t). 1/2 πf and 1/10 k stay ambiguous.
+  [/((?:\b\d+|(?:sqrt|√)\(\d+\))\/\d+) (?!π|pi|[pnuμmkKMG](?![A-Za-z]))(?=[A-Za-zΑ-ω(√])/g, '$1*'],
   // The / of 2∠3π/4 belongs to the angle, whereas that of 2∠30°/4 divides the phasor.
   [/∠ ?(-?)((?:\d+\*?)?(?:π|pi) ?\/ ?\d+)(?= *(?:[-+*×/÷),]|$))/g, '∠$1($2)'],
   // In log|x| the bars also enclose the argument.

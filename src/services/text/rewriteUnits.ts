@@ -13,7 +13,8 @@ const UNITS: readonly Replacement[] = [
   // The prefix in 10^3 kΩ needs a number of its own, or it would scale the exponent.
   [new RegExp(`${POWER_OF_TEN}(?= ?[fpnuμmkKMGT](?:Ω|Hz|[Oo]hm|rad|[FHVAWS]\\b))`, 'g'), '$&*1'],
   [createUnitPattern('K(?:Ω|Hz|[Oo]hms?)'), '$1k '],
-  [createUnitPattern('([pnuμmkMG]?) ?(?:Ω|Hz|[Oo]hms?|rad/s(?:ec)?)'), '$1$2 '],
+  // The Ω in 2Ω^2 and sin(2Ω t) is a parameter.
+  [createUnitPattern('([pnuμmkMG]?) ?(?:Ω(?!\\^| t\\b)|Hz|[Oo]hms?|rad/s(?:ec)?)'), '$1$2 '],
   // Without a prefix, the letter in 2A or 5V is a parameter.
   [createUnitPattern('([pnumkMG]|μ ?)[FHVAWS]'), '$1$2 '],
   [createUnitPattern('[Mm]eg|MEG'), '$1M '],
