@@ -14,7 +14,7 @@ import {
   subtractComplex,
 } from '../math/complex';
 
-export interface LinearTerm {
+interface LinearTerm {
   readonly node: SyntaxNode;
   /** The nonlinear node of which it is an operand. */
   readonly parent: SyntaxNode;

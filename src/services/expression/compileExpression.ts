@@ -27,7 +27,7 @@ import {
 } from '../math/complex';
 import { snapToInteger } from '../math/residue';
 
-export interface CompiledExpression {
+interface CompiledExpression {
   /** `x` is t, or ω in rad/s with s = jω and f = ω/2π. A failure gives NaN parts. */
   readonly evaluate: (x: number) => Complex;
   /** Returns the reason why the latest call to `evaluate` failed, if it did. */

@@ -171,7 +171,3 @@ export const FUNCTION_TABLE: Readonly<Record<FunctionName, UnaryFunction | Binar
 };
 
 export const FUNCTION_NAMES = Object.keys(FUNCTION_TABLE) as readonly FunctionName[];
-
-export function isFunctionName(text: string): text is FunctionName {
-  return Object.hasOwn(FUNCTION_TABLE, text);
-}

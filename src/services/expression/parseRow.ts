@@ -18,7 +18,7 @@ import {
 import { getSymbolId, PLOT_VARIABLES } from '../editor/symbols';
 import { createComplex } from '../math/complex';
 
-export type ParseResult =
+type ParseResult =
   | { readonly status: 'parsed'; readonly tree: SyntaxNode }
   | { readonly status: 'empty' }
   | { readonly status: 'incomplete' | 'error'; readonly error: ExpressionError };

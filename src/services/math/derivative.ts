@@ -44,6 +44,9 @@ const MIN_CONSTANT_STEP = 1e-13;
 /** This many estimates back, the step is about 300 times larger and spans several rounding steps. */
 const SAWTOOTH_LOOKBACK_COUNT = 7;
 
+/** A secant across four or more teeth is at most this fraction of the slope of one tooth. */
+const SAWTOOTH_SECANT_RATIO = 1 / 4;
+
 function findInitialStep(f: ComplexFunction, x: number, centerValue: Complex): number {
   const minVariation = MIN_RELATIVE_VARIATION * getMagnitude(centerValue);
   let step = INITIAL_RELATIVE_STEP * Math.max(Math.abs(x), 1);
@@ -76,7 +79,8 @@ function isCurved(estimate: SlopeEstimate): boolean {
  */
 function isRoundingSawtooth(estimate: SlopeEstimate, earlier: readonly SlopeEstimate[]): boolean {
   const spansTeeth = ({ secantSlope, relativeVariation }: SlopeEstimate): boolean =>
-    secantSlope < getMagnitude(estimate.value) / 4 && relativeVariation < MIN_RELATIVE_VARIATION;
+    secantSlope < SAWTOOTH_SECANT_RATIO * getMagnitude(estimate.value) &&
+    relativeVariation < MIN_RELATIVE_VARIATION;
   return !isCurved(estimate) && earlier.slice(-SAWTOOTH_LOOKBACK_COUNT).some(spansTeeth);
 }
 

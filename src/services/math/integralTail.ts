@@ -14,7 +14,7 @@ import type { Estimate } from './estimate';
 import { computeLn } from './exponentials';
 
 /** The integral over the `width` next to a limit, where f cannot be sampled accurately. */
-export interface Tail extends Estimate {
+interface Tail extends Estimate {
   readonly width: number;
 }
 

@@ -22,7 +22,7 @@ export interface Panel {
   readonly error: number;
 }
 
-export interface PanelTotals {
+interface PanelTotals {
   /** The integral, with Richardson's correction. */
   readonly value: Complex;
   /** An estimate of ∫|f|. */

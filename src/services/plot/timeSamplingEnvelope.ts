@@ -29,6 +29,9 @@ const FULL_RADIUS = 0.5772;
 /** Half a period of a sinusoid, as a multiple of the radius of its flat top. */
 const HALF_PERIOD_RADII = 32;
 
+/** In initial radii. A search can travel 2, so one that ends beyond this may not be at a peak. */
+const MAX_BRACKETED_DISTANCE = 1.5;
+
 /** In columns. A peak with a flat top this narrow can recur in every column. */
 const FAST_PEAK_RADIUS = 1 / 128;
 
@@ -97,7 +100,8 @@ function* searchColumn(
   if (peak.type === 'finite' && radius < fullRadius) {
     // The radius was too small if the curve was level at once or kept rising to the end of its reach.
     const isBracketed =
-      peak.radius < radius / 2 && Math.abs(peak.sample.t - start.t) < 1.5 * radius;
+      peak.radius < radius / 2 &&
+      Math.abs(peak.sample.t - start.t) < MAX_BRACKETED_DISTANCE * radius;
     if (!isBracketed) peak = yield* findPeak(search, column, peak.sample, fullRadius);
   }
   if (peak.type === 'pole') {

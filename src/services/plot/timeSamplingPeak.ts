@@ -14,7 +14,7 @@ export interface TimeBounds {
   readonly endTime: number;
 }
 
-export type Peak =
+type Peak =
   /** The curve is flat within `radius` of `sample`. */
   | { readonly type: 'finite'; readonly sample: Sample; readonly radius: number }
   | { readonly type: 'pole'; readonly t: number };
