@@ -12,19 +12,28 @@ import { PlotLayout } from './PlotLayout';
 import { PlotReadouts } from './PlotReadouts';
 import { PlotToolbar } from './PlotToolbar';
 
+/** With this many rows in a phone's drawer, the readouts shrink to leave the plot its height. */
+const MIN_COMPACT_SLIDER_COUNT = 3;
+
 export function PlotContent({ plot }: { readonly plot: Plot }): ReactNode {
-  const { isShort } = useScreenLayout();
+  const { isShort, isTablet } = useScreenLayout();
+  const { mode, sliders } = plot.activeSource;
+  const isCompact = isShort || (!isTablet && sliders.length >= MIN_COMPACT_SLIDER_COUNT);
   const [openSheet, setOpenSheet] = useState<'crossovers' | 'export' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <PlotModelProvider plot={plot}>
       <PlotLayout
-        toolbar={<PlotToolbar plot={plot} onExport={() => setOpenSheet('export')} />}
+        renderToolbar={(content) => (
+          <PlotToolbar plot={plot} onExport={() => setOpenSheet('export')}>
+            {content}
+          </PlotToolbar>
+        )}
         caption={<PlotCaption plot={plot} />}
         card={<PlotCard plot={plot} />}
         readouts={
-          plot.activeSource.mode === 'time' ? null : (
-            <PlotReadouts isCompact={isShort} onTilePress={() => setOpenSheet('crossovers')} />
+          mode === 'time' ? null : (
+            <PlotReadouts isCompact={isCompact} onTilePress={() => setOpenSheet('crossovers')} />
           )
         }
       />

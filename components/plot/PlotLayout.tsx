@@ -10,7 +10,8 @@ import { useActiveWorkspace } from '@/src/context/workspaces';
 import { SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
 
 interface PlotLayoutProps {
-  readonly toolbar: ReactNode;
+  /** `content` follows the toolbar's title. */
+  readonly renderToolbar: (content?: ReactNode) => ReactNode;
   readonly caption: ReactNode;
   readonly card: ReactNode;
   /** Null for a view without readouts. */
@@ -28,12 +29,12 @@ function useHasSliders(): boolean {
 }
 
 /** The plot takes the height that the drawer leaves. */
-function PortraitLayout({ toolbar, caption, card, readouts }: PlotLayoutProps): ReactNode {
+function PortraitLayout({ renderToolbar, caption, card, readouts }: PlotLayoutProps): ReactNode {
   const { bottomMargin } = useScreenLayout();
   const [drawerHeight, setDrawerHeight] = useState(0);
   return (
     <>
-      {toolbar}
+      {renderToolbar()}
       <View
         style={[styles.stack, { paddingBottom: Math.max(drawerHeight + SPACING.sm, bottomMargin) }]}
       >
@@ -47,13 +48,13 @@ function PortraitLayout({ toolbar, caption, card, readouts }: PlotLayoutProps): 
 }
 
 /** The plot takes the whole height, beside a column in which only the sliders scroll. */
-function SideColumnLayout({ toolbar, caption, card, readouts }: PlotLayoutProps): ReactNode {
+function SideColumnLayout({ renderToolbar, caption, card, readouts }: PlotLayoutProps): ReactNode {
   const { bottomMargin } = useScreenLayout();
   const hasSliders = useHasSliders();
   return (
     <View style={[styles.columns, { paddingBottom: bottomMargin }]}>
       <View style={styles.sideColumn}>
-        {toolbar}
+        {renderToolbar()}
         <View style={[styles.stack, styles.sideContent]}>
           {caption}
           {readouts}
@@ -76,14 +77,11 @@ function SideColumnLayout({ toolbar, caption, card, readouts }: PlotLayoutProps)
 }
 
 /** With nothing to fill a side column, the plot takes the whole width. */
-function FullWidthLayout({ toolbar, caption, card }: PlotLayoutProps): ReactNode {
+function FullWidthLayout({ renderToolbar, caption, card }: PlotLayoutProps): ReactNode {
   const { bottomMargin } = useScreenLayout();
   return (
     <>
-      <View style={styles.header}>
-        <View style={styles.sideColumn}>{toolbar}</View>
-        <View style={styles.stack}>{caption}</View>
-      </View>
+      {renderToolbar(<View style={styles.toolbarCaption}>{caption}</View>)}
       <View style={[styles.stack, { paddingBottom: bottomMargin }]}>{card}</View>
     </>
   );
@@ -102,11 +100,12 @@ export function PlotLayout(props: PlotLayoutProps): ReactNode {
 
 const styles = StyleSheet.create({
   stack: { flex: 1, gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  /** The title beside it has a flex of 1. */
+  toolbarCaption: { flex: 6, paddingRight: SPACING.sm },
   columns: { flex: 1, flexDirection: 'row' },
   sideColumn: { width: SIDE_COLUMN_WIDTH, maxWidth: MAX_SIDE_COLUMN_WIDTH },
   sideContent: { paddingRight: SPACING.sm },
   sliders: { flexShrink: 1 },
   sliderList: { paddingVertical: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'center' },
   plotColumn: { flex: 1, paddingTop: SPACING.sm, paddingRight: SCREEN_MARGIN },
 });

@@ -12,6 +12,8 @@ import { FREQUENCY_VIEWS } from '@/src/services/plot/views/createPlotView';
 interface PlotToolbarProps {
   readonly plot: Plot;
   readonly onExport: () => void;
+  /** Shown between the title and the buttons. */
+  readonly children?: ReactNode;
 }
 
 const VIEW_OPTIONS = FREQUENCY_VIEW_IDS.map((value) => ({
@@ -19,7 +21,7 @@ const VIEW_OPTIONS = FREQUENCY_VIEW_IDS.map((value) => ({
   label: FREQUENCY_VIEWS[value].label,
 }));
 
-export function PlotToolbar({ plot, onExport }: PlotToolbarProps): ReactNode {
+export function PlotToolbar({ plot, onExport, children }: PlotToolbarProps): ReactNode {
   const { view, activeSource, isOverlayEnabled, hasOverlayCandidates } = plot;
   const { updatePlotState } = useWorkspaceActions();
   const showToast = useShowToast();
@@ -44,6 +46,7 @@ export function PlotToolbar({ plot, onExport }: PlotToolbarProps): ReactNode {
     );
   return (
     <ScreenHeader title={title}>
+      {children}
       <IconButton
         icon="layers-outline"
         label="Overlay"

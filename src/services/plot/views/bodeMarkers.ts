@@ -2,7 +2,7 @@ import { evaluateResponse, type FrequencyResponse } from '../../analysis/frequen
 import type { Margins } from '../../analysis/margins';
 import type { Shape } from '../../drawing/shapes';
 import { formatDecibels, formatDegrees } from '../formatQuantities';
-import { projectPoint, type Pane } from '../pane';
+import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
   DOTTED_LINE,
   drawMarker,
@@ -38,7 +38,12 @@ function drawMarginBar(pane: Pane, { id, x, traceY, referenceY, label }: MarginB
   const [traceEnd, referenceEnd] = bar;
   const isTraceAbove = traceY > referenceY;
   const isLong = Math.abs(referenceEnd.y - traceEnd.y) >= MIN_BAR_LENGTH_FOR_SIDE_LABEL;
-  const y = referenceEnd.y + (isLong === isTraceAbove ? -MARKER_LABEL_OFFSET : MARKER_LABEL_OFFSET);
+  const outwardOffset = isTraceAbove ? MARKER_LABEL_OFFSET : -MARKER_LABEL_OFFSET;
+  const hasRoomBeyond = containsPoint(pane, {
+    ...referenceEnd,
+    y: referenceEnd.y + 2 * outwardOffset,
+  });
+  const y = referenceEnd.y + (isLong || !hasRoomBeyond ? -outwardOffset : outwardOffset);
   // Traces mostly fall with frequency, so this is the side on which they leave the reference line.
   const side = isTraceAbove ? 'left' : 'right';
   return [
