@@ -1,9 +1,8 @@
 import '@expo/metro-runtime';
-import { registerRootComponent } from 'expo';
-import { LogBox } from 'react-native';
-
 import { App } from '@/src/App';
 import { createDeviceServices } from '@/src/services/device/createDeviceServices';
+import { registerRootComponent } from 'expo';
+import { LogBox } from 'react-native';
 
 import { createFakeEntitlements } from './fakeEntitlements';
 
