@@ -42,7 +42,7 @@ export function createRationalLogarithm(
 ): ContinuousLogarithm {
   // A root on the imaginary axis turns the phase as the limit from the left half-plane does.
   const terms = rational.factors.map(({ root, order }) => ({
-    centre: root.im,
+    center: root.im,
     width: Math.abs(root.re),
     squaredWidth: root.re * root.re,
     magnitudeWeight: order / 2,
@@ -51,14 +51,14 @@ export function createRationalLogarithm(
   const gainPhase = getRationalGainPhase(rational);
   const logGain = getLog2Magnitude(rational.gain) * Math.LN2;
   const phaseOffset =
-    gainPhase + sumBy(terms, (term) => term.phaseWeight * Math.atan2(term.centre, term.width));
+    gainPhase + sumBy(terms, (term) => term.phaseWeight * Math.atan2(term.center, term.width));
 
   function evaluate(omega: number): Complex {
     let re = logGain;
     let im = phaseOffset;
     for (let index = 0; index < terms.length; index++) {
       const term = terms[index];
-      const offset = omega - term.centre;
+      const offset = omega - term.center;
       re += term.magnitudeWeight * Math.log(offset * offset + term.squaredWidth);
       im += term.phaseWeight * Math.atan2(offset, term.width);
     }

@@ -20,6 +20,7 @@ import {
   createDelayFactor,
   createExponentialFactor,
   createModulusFactor,
+  createSumFactor,
   createUnwrappedFactor,
 } from './irrationalFactors';
 import { createMonomial, type RationalFunction } from './rationalFunction';
@@ -92,7 +93,7 @@ function factorizeSum(node: BinaryNode, context: FactorizationContext): Factoriz
   const terms = combineTerms(writtenTerms.filter(isNonZero), context).filter(isNonZero);
   if (terms.length <= 1) return terms[0] ?? factorizeMonomial(ZERO);
   recordOperands(terms, context);
-  return createUnwrappedFactor(node, terms, context);
+  return createSumFactor(node, terms, context);
 }
 
 /** The product 0·∞ is left to the evaluator of `node`, which finds it undefined. */

@@ -48,6 +48,12 @@ describe('value', () => {
     expect(magnitudeDb).toBeCloseTo(-16000, 6);
   });
 
+  it('is 1 where the open loop of a delayed L/(1 + L) has an undamped pole', () => {
+    const response = createResponse('(exp(-s)/(s^2+9))/(1+exp(-s)/(s^2+9))');
+
+    expectCloseTo(evaluateResponse(response, 3).value, 1, { relative: 1e-12 });
+  });
+
   it('is infinite and has no phase at a pole on the axis', () => {
     expect(evaluateResponse(createResponse('1/(s^2+4)'), 2)).toMatchObject({
       magnitudeDb: Infinity,
@@ -66,6 +72,12 @@ describe('phase', () => {
     ['counts every turn of a delay', 'exp(-2*s)', 1e5, -2e5 * DEGREES_PER_RADIAN],
     ['counts the turns of a delay inside a loop', 'exp(-s)/(2+exp(-s))', 1000 * Math.PI, -180000],
     ['follows the larger of two delayed terms', '1+2*exp(-s)', 20 * Math.PI, -3600],
+    [
+      'lags through an unstable zero beside an undamped pole',
+      '1+0.01*exp(-s)/(s^2+2)',
+      Math.PI,
+      -360,
+    ],
     ['passes -180° for a fractional power', '1/s^2.5', 1, -225],
     ['is 0° for a positive formula without s or j', '1/ω^2', 1, 0],
     ['is -180° for a negative formula without s or j', '-ω', 1, -180],

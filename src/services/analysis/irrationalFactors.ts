@@ -1,3 +1,4 @@
+import flow from 'lodash/flow';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 
@@ -6,17 +7,28 @@ import {
   createProductLogarithm,
   createRationalFactorization,
   type Factorization,
+  multiplyFactorizations,
+  raiseFactorization,
 } from './factorization';
 import type { FactorizationContext } from './factorizationContext';
 import { listResonances, listScaleFrequencies } from './featureFrequencies';
 import { createUnwrappedLogarithm } from './phaseUnwrapping';
-import { hasRealGain, type RationalFunction } from './rationalFunction';
+import { createMonomial, hasRealGain, type RationalFunction } from './rationalFunction';
+import { collectTerms } from './rationalSum';
 import { createScaledExponential, shiftComplex } from './scaledComplex';
 import { compileExpression } from '../expression/compileExpression';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
 import { containsCalculus } from '../expression/treeQueries';
-import { type ComplexFunction, createComplex, multiplyComplex } from '../math/complex';
+import {
+  addComplex,
+  type Complex,
+  type ComplexFunction,
+  createComplex,
+  multiplyComplex,
+  ONE,
+} from '../math/complex';
+import { computeExp, computeLn } from '../math/exponentials';
 
 /** Ratio of the first frequency of the unwrapping to the lowest known corner. */
 const ASYMPTOTE_RATIO = 1e-6;
@@ -61,22 +73,62 @@ export function createModulusFactor(operand: Factorization): Factorization {
   });
 }
 
+function canFollowTerms({ unwrappedFactorCount }: FactorizationContext): boolean {
+  return unwrappedFactorCount < MAX_FOLLOWING_FACTOR_COUNT;
+}
+
 /** Returns `node` as one factor with a numerically unwrapped phase. `terms`, if any, add up to it. */
 export function createUnwrappedFactor(
   node: SyntaxNode,
   terms: readonly Factorization[],
   context: FactorizationContext,
+  evaluateLogarithm: ComplexFunction = flow(compileLazily(node, context.options), computeLn),
 ): Factorization {
   const operands = [...context.operands];
+  const followedTerms = canFollowTerms(context) ? terms : [];
   context.unwrappedFactorCount++;
-  const followedTerms = context.unwrappedFactorCount > MAX_FOLLOWING_FACTOR_COUNT ? [] : terms;
   return createIrrationalFactorization(
     createUnwrappedLogarithm({
-      evaluateValue: compileLazily(node, context.options),
+      evaluateLogarithm,
       terms: sortBy(followedTerms, 'delay').map(createProductLogarithm),
       omegaMin: ASYMPTOTE_RATIO * (listScaleFrequencies(operands)[0] ?? 1),
       resonances: listResonances(operands),
       maxStepCount: containsCalculus(node) ? MAX_CALCULUS_STEP_COUNT : MAX_STEP_COUNT,
     }),
   );
+}
+
+/** Returns ln Σ e^logarithm, scaled so that no term overflows. */
+function computeLogSumExp(logarithms: readonly Complex[]): Complex {
+  const logScale = Math.max(...logarithms.map(({ re }) => re));
+  const terms = logarithms.map(({ re, im }) => computeExp(createComplex(re - logScale, im)));
+  return addComplex(computeLn(terms.reduce(addComplex)), createComplex(logScale));
+}
+
+/**
+ * Returns `node`, the sum of `terms`. Undamped poles of the terms go to the rational part, where they
+ * cancel exactly in L/(1 + L) and cannot hide a nearby zero from the unwrapping.
+ */
+export function createSumFactor(
+  node: SyntaxNode,
+  terms: readonly Factorization[],
+  context: FactorizationContext,
+): Factorization {
+  const undampedPoles = collectTerms(terms.map(({ rational }) => rational)).commonFactors.filter(
+    ({ root, order }) => order < 0 && root.re === 0 && root.im !== 0,
+  );
+  if (undampedPoles.length === 0 || !canFollowTerms(context)) {
+    return createUnwrappedFactor(node, terms, context);
+  }
+  const poleFactor = createRationalFactorization({
+    ...createMonomial(ONE, 0),
+    factors: undampedPoles,
+  });
+  const denominator = raiseFactorization(poleFactor, -1);
+  const numerators = terms.map((term) => multiplyFactorizations(term, denominator));
+  const logarithms = numerators.map(createProductLogarithm);
+  const numerator = createUnwrappedFactor(node, numerators, context, (omega) =>
+    computeLogSumExp(logarithms.map(({ evaluate }) => evaluate(omega))),
+  );
+  return multiplyFactorizations(poleFactor, numerator);
 }

@@ -1,9 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
+import { createRationalLogarithm } from './continuousLogarithm';
 import type { Quantity } from './extrema';
 import type { FrequencyResponse } from './frequencyResponse';
 import { probeResponse } from './gridEvaluation';
-import { isFinitePoint, type ResponsePoint } from './responsePoint';
+import { DECIBELS_PER_NEPER, isFinitePoint, type ResponsePoint } from './responsePoint';
 import type { Task } from '../scheduling/task';
 
 /**
@@ -26,14 +27,17 @@ const NOISE_PER_ROOT = 3e-12;
 const MAX_LEVEL_ERROR = 1e-4;
 
 /** Over this relative distance in ω, only a zero or a pole changes the magnitude by so many dB. */
-const NEIGHBOUR_DISTANCE = 1e-6;
-const MAX_NEIGHBOUR_CHANGE_DB = 3;
+const NEIGHBOR_DISTANCE = 1e-6;
+const MAX_NEIGHBOR_CHANGE_DB = 3;
 
 /** Relative width at which an interval holds no further doubles worth trying. */
 const MIN_RELATIVE_WIDTH = 4 * Number.EPSILON;
 
 /** The solver converges in about 8 steps, and never at a jump. */
 const MAX_SOLVER_STEP_COUNT = 40;
+
+/** Jumps over a critical value after which the search for crossings ends. */
+const MAX_JUMP_COUNT = 8;
 
 /** The error of a root's position grows by the ratio of its frequency to its distance from jω. */
 function estimateNoise({ factorization }: FrequencyResponse, omega: number): number {
@@ -105,16 +109,31 @@ export function listCrossingIntervals(
   return intervals;
 }
 
+/** Tests for a change of magnitude that no sharp resonance of the rational part accounts for. */
+function isMagnitudeJump(
+  { factorization }: FrequencyResponse,
+  left: ResponsePoint,
+  right: ResponsePoint,
+): boolean {
+  const { evaluate } = createRationalLogarithm(factorization.rational, 0);
+  const rationalChangeDb =
+    (evaluate(right.omega).re - evaluate(left.omega).re) * DECIBELS_PER_NEPER;
+  const changeDb = right.magnitudeDb - left.magnitudeDb;
+  return (
+    Math.min(Math.abs(changeDb), Math.abs(changeDb - rationalChangeDb)) > MAX_NEIGHBOR_CHANGE_DB
+  );
+}
+
 /** Rejects a solution that is a jump, or a zero or pole at which the phase ends on the level. */
 function* isContinuousCrossing(
   response: FrequencyResponse,
   solution: ResponsePoint,
   error: number,
 ): Task<boolean> {
-  if (response.kind === 'closedForm') return isFinitePoint(solution);
-  const neighbour = yield* probeResponse(response, solution.omega * (1 - NEIGHBOUR_DISTANCE));
-  const magnitudeChangeDb = Math.abs(neighbour.magnitudeDb - solution.magnitudeDb);
-  return Math.abs(error) < MAX_LEVEL_ERROR && magnitudeChangeDb < MAX_NEIGHBOUR_CHANGE_DB;
+  if (!isFinitePoint(solution)) return false;
+  if (response.kind === 'closedForm') return true;
+  const neighbor = yield* probeResponse(response, solution.omega * (1 - NEIGHBOR_DISTANCE));
+  return Math.abs(error) < MAX_LEVEL_ERROR && !isMagnitudeJump(response, neighbor, solution);
 }
 
 /**
@@ -157,11 +176,15 @@ export function* solveFirstCrossings(
   intervals: readonly CrossingInterval[],
   maxCount: number,
 ): Task<ResponsePoint[]> {
-  const solutions: (ResponsePoint | null)[] = [];
+  const solutions: ResponsePoint[] = [];
+  let jumpCount = 0;
   for (const interval of intervals) {
-    for (let index = 0; index < interval.count && solutions.length < maxCount; index++) {
-      solutions.push(yield* solveCrossing(response, interval, index));
+    for (let index = 0; index < interval.count; index++) {
+      if (solutions.length >= maxCount || jumpCount >= MAX_JUMP_COUNT) return solutions;
+      const solution = yield* solveCrossing(response, interval, index);
+      if (solution) solutions.push(solution);
+      else jumpCount++;
     }
   }
-  return solutions.filter((solution) => solution !== null);
+  return solutions;
 }

@@ -64,8 +64,10 @@ describe('phase crossovers', () => {
     ['include a negative DC gain', '3/(s-1)', [0]],
     ['include -540°', '1/(s+1)^8', [Math.SQRT2 - 1, Math.SQRT2 + 1]],
     ['include a phase that touches -180° once', '(s+3+sqrt(8))^2/(s*(s+1)^2)', [1 + Math.SQRT2]],
+    ['include a sharp resonance beside a fractional power', '1/(sqrt(s)*(s^2+1e-7*s+4))', [2]],
     ['exclude an asymptote at -180°', '1/(s*(s+1))', []],
     ['exclude the jump at an undamped pole', '1/(s*(s^2+1))', []],
+    ['do not count a jump among the three', '(1-exp(-pi*s))/s^2', [1, 3, 5]],
     ['stop after three with a delay', '0.5*exp(-pi*s)', [1, 3, 5]],
   ])('%s', (_title, text, expected) =>
     expectFrequencies(getMargins(text).phaseCrossovers, expected),

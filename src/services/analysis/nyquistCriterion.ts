@@ -67,7 +67,7 @@ export function getCriticalPhaseDeg(response: FrequencyResponse): number {
   return -180 + 360 * Math.ceil((originHalfTurns + poleCount) / 2);
 }
 
-/** Takes neighbouring gain crossovers, or 0 and ∞ at the ends. */
+/** Takes neighboring gain crossovers, or 0 and ∞ at the ends. */
 function isOutsideUnitCircle(
   response: FrequencyResponse,
   omegaMin: number,

@@ -4,12 +4,12 @@ import sumBy from 'lodash/sumBy';
 import { type ContinuousLogarithm, FULL_TURN, getBranchOffset } from './continuousLogarithm';
 import { findLowFrequencyAsymptote } from './lowFrequencyAsymptote';
 import { UNKNOWN_PROGRESS } from './progress';
-import { type Complex, type ComplexFunction, isFiniteComplex } from '../math/complex';
-import { computeLn } from '../math/exponentials';
+import type { Complex, ComplexFunction } from '../math/complex';
 import { runToCompletion, type Task } from '../scheduling/task';
 
 export interface UnwrappingOptions {
-  readonly evaluateValue: ComplexFunction;
+  /** The principal logarithm of the function. */
+  readonly evaluateLogarithm: ComplexFunction;
   /**
    * The terms of a sum, least delayed first, or none. While one term outweighs all others the sum
    * stays within 90° of it, which fixes the branch however fast the terms rotate.
@@ -48,6 +48,7 @@ const MIN_TREND_PHASE = 2 * FULL_TURN;
 function findDominantIndex(logarithms: readonly Complex[]): number {
   return logarithms.findIndex(
     (candidate) =>
+      Number.isFinite(candidate.im) &&
       sumBy(logarithms, ({ re }) => Math.exp(re - candidate.re)) <= 2 + DOMINANCE_TOLERANCE,
   );
 }
@@ -73,7 +74,7 @@ function continuePhase(previous: PhaseNode, next: PhaseNode): number | null {
  * in a fixed sequence, so the result does not depend on the frequencies that are asked for.
  */
 export function createUnwrappedLogarithm(options: UnwrappingOptions): ContinuousLogarithm {
-  const { evaluateValue, terms, omegaMin, resonances, maxStepCount } = options;
+  const { evaluateLogarithm, terms, omegaMin, resonances, maxStepCount } = options;
   const nodes: PhaseNode[] = [];
   const nodeOmegas: number[] = [];
   let gainPhase = 0;
@@ -82,11 +83,11 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
   let latest: { omega: number; logarithm: Complex } | null = null;
 
   function evaluatePrincipal(omega: number): Complex {
-    const value = evaluateValue(omega);
-    if (isFiniteComplex(value)) return computeLn(value);
+    const logarithm = evaluateLogarithm(omega);
+    if (logarithm.re < Infinity) return logarithm;
     // Where a sum such as cosh(√s) overflows, the logarithm of its dominant term does not.
     const logarithms = terms.map((term) => term.evaluate(omega));
-    return logarithms[findDominantIndex(logarithms)] ?? computeLn(value);
+    return logarithms[findDominantIndex(logarithms)] ?? logarithm;
   }
 
   function createNode(omega: number): PhaseNode {

@@ -70,11 +70,11 @@ function isLongChordNear(region: Region, start: Complex, end: Complex): boolean 
   const { reMin, reMax, imMin, imMax } = region;
   const diagonal = Math.hypot(reMax - reMin, imMax - imMin);
   const chordLength = getDistance(start, end);
-  const centreDistance = getDistance(
+  const centerDistance = getDistance(
     start,
     createComplex((reMin + reMax) / 2, (imMin + imMax) / 2),
   );
-  return chordLength > MAX_CHORD_RATIO * diagonal && centreDistance < diagonal / 2 + chordLength;
+  return chordLength > MAX_CHORD_RATIO * diagonal && centerDistance < diagonal / 2 + chordLength;
 }
 
 /** Widens the step if the curve takes so many turns to the unit circle that it would not arrive. */

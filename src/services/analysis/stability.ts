@@ -61,15 +61,14 @@ function doMarginsShowInstability({ phaseMargin, gainMargin }: Margins): boolean
  */
 export function assessClosedLoop(
   response: FrequencyResponse,
-  margins?: Margins,
+  margins: Margins,
 ): ClosedLoopAssessment | null {
   const { factorization } = response;
   const rational = isRational(factorization) ? factorization.rational : null;
   const assessment =
-    (rational && assessByRoots(rational)) ??
-    (margins ? assessByEncirclements(response, margins) : null);
+    (rational && assessByRoots(rational)) ?? assessByEncirclements(response, margins);
   if (rational && hasRealCoefficients(rational)) return assessment;
 
   const isUnstable = response.isTransferFunction && assessment?.stability === 'unstable';
-  return isUnstable && margins && !doMarginsShowInstability(margins) ? assessment : null;
+  return isUnstable && !doMarginsShowInstability(margins) ? assessment : null;
 }

@@ -7,7 +7,7 @@ export interface SampleInterval {
   readonly left: ResponsePoint;
   readonly right: ResponsePoint;
   /** A nearby point outside the interval. */
-  readonly neighbour: ResponsePoint;
+  readonly neighbor: ResponsePoint;
   /** The number of bisections that led to the interval. */
   readonly depth: number;
 }
@@ -40,8 +40,8 @@ export function* subdivideIntervals(
   let refinedCount = points.length;
 
   for (let index = 1; index < grid.length; index++) {
-    const neighbour = grid[index + 1] ?? grid[Math.max(0, index - 2)];
-    const stack = [{ left: grid[index - 1], right: grid[index], neighbour, depth: 0 }];
+    const neighbor = grid[index + 1] ?? grid[Math.max(0, index - 2)];
+    const stack = [{ left: grid[index - 1], right: grid[index], neighbor, depth: 0 }];
     for (let interval = stack.pop(); interval; interval = stack.pop()) {
       const { left, right, depth } = interval;
       const omega = (left.omega + right.omega) / 2;
@@ -53,8 +53,8 @@ export function* subdivideIntervals(
         remainingCount--;
         const middle = yield* probeResponse(response, omega);
         stack.push(
-          { left: middle, right, neighbour: left, depth: depth + 1 },
-          { left, right: middle, neighbour: right, depth: depth + 1 },
+          { left: middle, right, neighbor: left, depth: depth + 1 },
+          { left, right: middle, neighbor: right, depth: depth + 1 },
         );
       }
     }

@@ -4,7 +4,7 @@ import type { ResponsePoint } from './responsePoint';
 import { type SampleInterval, subdivideIntervals } from './subdivision';
 import type { Task } from '../scheduling/task';
 
-/** How far a neighbour may miss the line through an interval; the chord's error is an eighth. */
+/** How far a neighbor may miss the line through an interval; the chord's error is an eighth. */
 const BEND_TOLERANCE_DB = 1;
 const BEND_TOLERANCE_DEG = 5;
 
@@ -15,23 +15,23 @@ const RELATIVE_BEND_TOLERANCE = 0.25;
 const SUBPIXEL_DEPTH = 3;
 const MIN_PHASE_JUMP_DEG = 20;
 
-/** Takes the changes from the left end to the right end and to the neighbour at `position`. */
-function getBend(change: number, neighbourChange: number, position: number): number {
-  return Math.abs(position * change - neighbourChange) - RELATIVE_BEND_TOLERANCE * Math.abs(change);
+/** Takes the changes from the left end to the right end and to the neighbor at `position`. */
+function getBend(change: number, neighborChange: number, position: number): number {
+  return Math.abs(position * change - neighborChange) - RELATIVE_BEND_TOLERANCE * Math.abs(change);
 }
 
 /** Returns whether the magnitude bends against ln ω, or the phase against ω. */
-function isTraceBent({ left, right, neighbour, depth }: SampleInterval): boolean {
+function isTraceBent({ left, right, neighbor, depth }: SampleInterval): boolean {
   const bendDb = getBend(
     right.magnitudeDb - left.magnitudeDb,
-    neighbour.magnitudeDb - left.magnitudeDb,
-    Math.log(neighbour.omega / left.omega) / Math.log(right.omega / left.omega),
+    neighbor.magnitudeDb - left.magnitudeDb,
+    Math.log(neighbor.omega / left.omega) / Math.log(right.omega / left.omega),
   );
   const phaseChangeDeg = right.phaseDeg - left.phaseDeg;
   const bendDeg = getBend(
     phaseChangeDeg,
-    neighbour.phaseDeg - left.phaseDeg,
-    (neighbour.omega - left.omega) / (right.omega - left.omega),
+    neighbor.phaseDeg - left.phaseDeg,
+    (neighbor.omega - left.omega) / (right.omega - left.omega),
   );
   if (depth < SUBPIXEL_DEPTH) return bendDb > BEND_TOLERANCE_DB || bendDeg > BEND_TOLERANCE_DEG;
   return Math.min(bendDeg, Math.abs(phaseChangeDeg)) > MIN_PHASE_JUMP_DEG;

@@ -11,7 +11,11 @@ import {
 } from './complex';
 import { differentiatePolynomial, type Polynomial, type Root } from './polynomial';
 import type { RootEstimate } from './polynomialAberth';
-import { createPolynomialEvaluator, type PolynomialEvaluator } from './polynomialEvaluation';
+import {
+  createCompensatedEvaluator,
+  createPolynomialEvaluator,
+  type PolynomialEvaluator,
+} from './polynomialEvaluation';
 
 /** Relative change of the coefficients, a few roundings, within which roots count as repeated. */
 export const REPEATED_ROOT_TOLERANCE = 16 * Number.EPSILON;
@@ -19,16 +23,16 @@ export const REPEATED_ROOT_TOLERANCE = 16 * Number.EPSILON;
 /** Error radii. Estimates of an m-fold root lie up to about 4m radii apart. */
 const CLUSTER_RADIUS_FACTOR = 256;
 
-/** Newton steps from the mean of a cluster, which is already close to its centre. */
+/** Newton steps from the mean of a cluster, which is already close to its center. */
 const MAX_NEWTON_STEP_COUNT = 12;
 
-/** Returns evaluators of the polynomial and its derivatives, indexed by derivative order. */
-function createDerivativeEvaluators(polynomial: Polynomial, count: number): PolynomialEvaluator[] {
+/** Returns the polynomial and its derivatives, indexed by derivative order. */
+function listDerivatives(polynomial: Polynomial, count: number): Polynomial[] {
   const derivatives = [polynomial];
   while (derivatives.length < count) {
     derivatives.push(differentiatePolynomial(derivatives[derivatives.length - 1]));
   }
-  return derivatives.map(createPolynomialEvaluator);
+  return derivatives;
 }
 
 function isRoot(evaluate: PolynomialEvaluator, point: Complex): boolean {
@@ -51,7 +55,8 @@ function applyNewton(evaluate: PolynomialEvaluator, start: Complex): Complex {
  * which all lower derivatives vanish. `cluster` is sorted by distance from its first member.
  */
 function findClusterRoot(polynomial: Polynomial, cluster: readonly Complex[]): Root | null {
-  const evaluators = createDerivativeEvaluators(polynomial, cluster.length);
+  const derivatives = listDerivatives(polynomial, cluster.length);
+  const evaluators = derivatives.map(createPolynomialEvaluator);
   for (let multiplicity = cluster.length; multiplicity >= 2; multiplicity--) {
     const members = cluster.slice(0, multiplicity);
     const mean = createComplex(meanBy(members, 're'), meanBy(members, 'im'));
@@ -59,7 +64,8 @@ function findClusterRoot(polynomial: Polynomial, cluster: readonly Complex[]): R
     const isNearMean = getDistance(value, mean) <= getDistance(members[0], members[1]);
     const lowerEvaluators = evaluators.slice(0, multiplicity);
     if (isNearMean && lowerEvaluators.every((evaluate) => isRoot(evaluate, value))) {
-      return { value, multiplicity };
+      const evaluateAccurately = createCompensatedEvaluator(derivatives[multiplicity - 1]);
+      return { value: applyNewton(evaluateAccurately, value), multiplicity };
     }
   }
   return null;
@@ -83,8 +89,8 @@ export function findRepeatedRoots(
   let pending = estimates;
   while (pending.length > 1) {
     const [first, ...others] = pending;
-    const neighbours = others.filter((other) => areIndistinguishable(first, other));
-    const cluster = [first, ...sortByDistance(neighbours, first.value)].map(({ value }) => value);
+    const neighbors = others.filter((other) => areIndistinguishable(first, other));
+    const cluster = [first, ...sortByDistance(neighbors, first.value)].map(({ value }) => value);
     const root = findClusterRoot(polynomial, cluster);
     if (root) roots.push(root);
     pending = root ? sortByDistance(pending, root.value).slice(root.multiplicity) : others;

@@ -42,6 +42,22 @@ describe('findPolynomialRoots', () => {
     ['roots without conjugates', [createRoot(1, 2), createRoot(-3, 1), createRoot(0, -5)]],
   ])('finds %s', (_title, roots) => expectRootsRecovered(roots));
 
+  it('keeps every root of a real cluster beside a repeated complex pair', () => {
+    const realRoots = [-1.01, -1.03, -1.05, -1.06].map((re) => createRoot(re));
+    const part = fc.integer({ min: 30, max: 150 }).map((value) => value / 100);
+
+    fc.assert(
+      fc.property(part, part, (decay, omega) => {
+        const pair = [createRoot(-decay, omega, 3), createRoot(-decay, -omega, 3)];
+        const { polynomial } = expandRoots(ONE, [...pair, ...realRoots]);
+        const realPolynomial = createPolynomial(polynomial.map(({ re }) => re));
+
+        expect(areRootsAccurate(realPolynomial, findPolynomialRoots(realPolynomial))).toBe(true);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
   it('puts an undamped pair exactly on the imaginary axis', () => {
     const roots = findPolynomialRoots(createPolynomial([0.21, 0.7, 0.3, 1]));
 

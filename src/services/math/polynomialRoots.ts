@@ -1,3 +1,5 @@
+import minBy from 'lodash/minBy';
+
 import {
   type Complex,
   conjugateComplex,
@@ -15,11 +17,15 @@ import { findRepeatedRoots, REPEATED_ROOT_TOLERANCE } from './polynomialRepeated
 /** Relative error radius up to which a root needs no refinement in higher precision. */
 const WELL_CONDITIONED_RADIUS = 1e-13;
 
-/** Relative to |root|. Roots closer to each other than √ε count as one repeated root anyway. */
+/** Damping ratio above which the real part of a root is never taken for rounding error. */
 const AXIS_DISTANCE = 1e-9;
 
 /** Relative error of a coefficient rebuilt from the roots; keeps a response within 1e-8 dB. */
 const RECONSTRUCTION_TOLERANCE = 1e-10;
+
+function isRealPolynomial(polynomial: Polynomial): boolean {
+  return polynomial.every(({ im }) => im === 0);
+}
 
 function createSimpleRoot(re: number, im = 0): Root {
   return { value: createComplex(re, im), multiplicity: 1 };
@@ -68,28 +74,32 @@ function divideByRoots(polynomial: Polynomial, roots: readonly Root[]): Polynomi
     .reduce(deflatePolynomial, polynomial);
 }
 
+/**
+ * Makes the roots of a real polynomial exactly real or exactly conjugate, by averaging each with the
+ * mirror image of its partner. A real root is its own partner.
+ */
+function symmetrizeRoots(polynomial: Polynomial, roots: Root[]): Root[] {
+  if (!isRealPolynomial(polynomial)) return roots;
+  const values = roots.map(({ value }) => value);
+  return roots.map(({ value, multiplicity }) => {
+    const conjugate = conjugateComplex(value);
+    const partner = minBy(values, (other) => getDistance(other, conjugate)) ?? value;
+    const mean = createComplex((value.re + partner.re) / 2, (value.im - partner.im) / 2);
+    return { value: mean, multiplicity };
+  });
+}
+
 function solveIteratively(polynomial: Polynomial): Root[] {
   const estimates = estimateRoots(polynomial);
   const illConditioned = estimates.filter((estimate) => !isWellConditioned(estimate));
   const repeatedRoots = findRepeatedRoots(polynomial, illConditioned);
   if (repeatedRoots.length > 0) {
     const quotient = divideByRoots(polynomial, repeatedRoots);
-    const roots = [...repeatedRoots, ...refineSimpleRoots(quotient, estimateRoots(quotient))];
+    const simpleRoots = refineSimpleRoots(quotient, estimateRoots(quotient));
+    const roots = symmetrizeRoots(polynomial, [...repeatedRoots, ...simpleRoots]);
     if (areRootsAccurate(polynomial, roots)) return roots;
   }
-  return refineSimpleRoots(polynomial, estimates);
-}
-
-/** Makes the roots of a real polynomial exactly real or exactly conjugate. */
-function symmetrizeRoots(roots: Root[]): Root[] {
-  const symmetricRoots = roots.flatMap(({ value, multiplicity }) => {
-    if (Math.abs(value.im) <= AXIS_DISTANCE * Math.abs(value.re)) {
-      return [{ value: createComplex(value.re), multiplicity }];
-    }
-    const conjugate = { value: conjugateComplex(value), multiplicity };
-    return value.im > 0 ? [{ value, multiplicity }, conjugate] : [];
-  });
-  return symmetricRoots.length === roots.length ? symmetricRoots : roots;
+  return symmetrizeRoots(polynomial, refineSimpleRoots(polynomial, estimates));
 }
 
 /** Moves a root onto the imaginary axis when rounding could account for its real part. */
@@ -104,12 +114,11 @@ function snapToImaginaryAxis(polynomial: Polynomial, root: Root): Root {
 function findNonZeroRoots(polynomial: Polynomial): Root[] {
   const degree = polynomial.length - 1;
   if (degree === 0) return [];
-  if (polynomial.some(({ im }) => im !== 0)) return solveIteratively(polynomial);
+  if (degree > 2 || !isRealPolynomial(polynomial)) return solveIteratively(polynomial);
 
   const constant = polynomial[0].re / polynomial[degree].re;
   if (degree === 1) return [createSimpleRoot(-constant)];
-  if (degree === 2) return solveRealQuadratic(-polynomial[1].re / polynomial[2].re / 2, constant);
-  return symmetrizeRoots(solveIteratively(polynomial));
+  return solveRealQuadratic(-polynomial[1].re / polynomial[2].re / 2, constant);
 }
 
 /**
