@@ -79,3 +79,13 @@ describe.each([
     });
   });
 });
+
+it('labels every second tick when even the sparsest ticks would overlap', () => {
+  const viewport = { xRange: { min: -0.01005, max: -0.00995 }, yRanges: [{ min: 0, max: 1 }] };
+  const panes = createPanes(layoutPanes({ width: 300, height: 230 }, 1), viewport);
+
+  const { labels } = drawAxes(createTestPlot(['t']).view, panes);
+
+  const xLabels = labels.filter(({ id }) => id?.startsWith('x-tick')).map(({ text }) => text);
+  expect(xLabels).toEqual(['−0.01004', '−0.01', '−0.00996']);
+});

@@ -22,7 +22,7 @@ interface AxesShapes {
 const MIN_TICK_COUNT = 3.2;
 
 /** Multiples of an axis's tick spacing, tried in turn until the x labels do not touch. */
-const SPACING_FACTORS = [1.5, 2, 3];
+const SPACING_FACTORS = [1, 1.5, 2, 3];
 
 /** In points: between labels, and from a pane's edge to the baseline or end of a label. */
 const LABEL_GAP = 6;
@@ -42,11 +42,12 @@ function getTickCount(axis: Axis, pane: Pane, length: number): number {
 function createXTicks(axis: Axis, pane: Pane): Ticks {
   const createTicks = (spacingFactor: number): Ticks =>
     axis.createTicks(pane.xRange, getTickCount(axis, pane, pane.width / spacingFactor));
-  let ticks = createTicks(1);
   for (const spacingFactor of SPACING_FACTORS) {
-    if (hasOverlappingLabels(ticks, pane)) ticks = createTicks(spacingFactor);
+    const ticks = createTicks(spacingFactor);
+    if (!hasOverlappingLabels(ticks, pane)) return ticks;
   }
-  return ticks;
+  const sparsestTicks = createTicks(Infinity);
+  return { ...sparsestTicks, major: sparsestTicks.major.filter((_, index) => index % 2 === 0) };
 }
 
 function hasOverlappingLabels({ major }: Ticks, pane: Pane): boolean {

@@ -5,7 +5,7 @@ import { getSpan, padInterval, type Interval } from './interval';
 import { formatNumber } from '../formatting/formatNumber';
 import { formatWithPrefix } from '../formatting/siPrefix';
 
-export interface Tick {
+interface Tick {
   /** In plot coordinates. */
   readonly position: number;
   readonly label: string;
