@@ -34,6 +34,7 @@ describe('spacing', () => {
     ['sets a sign after an operator tight', '2 × − 3', [200, 200, 0]],
     ['sets a sign after a bracket tight', '( − 3', [0, 0]],
     ['keeps the exponent of a number together', '3 EXP − 2', [40, 40, 0]],
+    ['separates a digit from an exponent', '2 x² 3', [0, 160]],
     ['separates a function name from a factor', '2 sin 1', [160, 0]],
   ])('%s', (_title, keys, expected) => {
     expect(listGaps(keys)).toEqual(expected);
