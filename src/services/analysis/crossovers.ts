@@ -12,7 +12,7 @@ import {
   solveCrossing,
   solveFirstCrossings,
 } from './levelCrossings';
-import { insertPoints, type ResponsePoint } from './responsePoint';
+import { insertPoints, isFinitePoint, type ResponsePoint } from './responsePoint';
 import { traceResponse } from './traceResponse';
 import type { Task } from '../scheduling/task';
 
@@ -120,7 +120,8 @@ function* listBandCrossovers(
   response: FrequencyResponse,
   criticalPoints: readonly ResponsePoint[],
 ): Task<ResponsePoint[]> {
-  const isNegative = (point: ResponsePoint): boolean => isOnLevel(response, point, 'phaseDeg');
+  const isNegative = (point: ResponsePoint): boolean =>
+    isFinitePoint(point) && isOnLevel(response, point, 'phaseDeg');
   const bandPoints: ResponsePoint[] = [];
   for (const point of criticalPoints.filter(isNegative)) {
     const below = yield* probeResponse(response, point.omega / MIN_BAND_RATIO);

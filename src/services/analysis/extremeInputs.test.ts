@@ -22,6 +22,8 @@ it.each([
   ['a power beyond the safe integers', 's^1e300'],
   ['a sum of degree 200', '1/(s^200+s+1)'],
   ['an overflowing gain', '1e300*1e300/(s+1)'],
+  ['a subnormal root on the axis', '1/(ω-1e-320)'],
+  ['a subnormal damping', '1/(s^2+1e-323*s+1)'],
   ['a huge delay', 'exp(-1e300*s)/s'],
   ['a division by zero', 's/0'],
   ['an indeterminate form', '0/(s-s)'],
@@ -31,7 +33,7 @@ it.each([
   ['490 parallel branches', joinOperands(490, '||', () => 's')],
   ['80 partial fractions', joinOperands(80, '+', (index) => `1/(s+${index})`)],
   ['90 nested tangents', `${'tan('.repeat(90)}s${')'.repeat(90)}`],
-])('analyses %s with a bounded number of points', (_title, text) => {
+])('analyzes %s with a bounded number of points', (_title, text) => {
   const response = createResponse(text);
   const margins = runToCompletion(computeMargins(response));
 

@@ -16,7 +16,7 @@ import {
 import { type Complex, INFINITY, ONE, ZERO } from '../math/complex';
 import type { Task } from '../scheduling/task';
 
-export interface IrrationalFactor {
+interface IrrationalFactor {
   readonly logarithm: ContinuousLogarithm;
   readonly order: number;
 }

@@ -8,7 +8,7 @@ import { type Complex, getMagnitude, ZERO } from '../math/complex';
 
 /** rad/s. The analysis stays within these, far from where ω² overflows. */
 export const MIN_OMEGA = 1e-60;
-export const MAX_OMEGA = 1e60;
+const MAX_OMEGA = 1e60;
 
 function sortFrequencies(omegas: readonly number[]): number[] {
   return sortedUniq(sortBy(omegas.filter((omega) => omega > MIN_OMEGA && omega < MAX_OMEGA)));

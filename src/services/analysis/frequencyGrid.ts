@@ -1,9 +1,9 @@
-import { listRoots, listScaleFrequencies } from './featureFrequencies';
+import { listRoots, listScaleFrequencies, MIN_OMEGA } from './featureFrequencies';
 import type { FrequencyResponse } from './frequencyResponse';
 import type { Complex } from '../math/complex';
 
 /** rad/s, with 0 < omegaMin < omegaMax. */
-export interface FrequencyRange {
+interface FrequencyRange {
   readonly omegaMin: number;
   readonly omegaMax: number;
 }
@@ -13,7 +13,7 @@ export interface GridOptions extends FrequencyRange {
   readonly sampleCount: number;
 }
 
-export interface RootResolution {
+interface RootResolution {
   /** Spacing of the frequencies around a root, relative to their distance from it. */
   readonly relativeStep: number;
   /** Relative distance at which the frequencies around a root on the axis begin. */
@@ -67,12 +67,15 @@ function createBaseGrid(options: GridOptions): number[] {
 
 /** Returns frequencies on both sides of `root`, as far out as they are denser than the base grid. */
 function listRootFrequencies(root: Complex, logStep: number, resolution: RootResolution): number[] {
+  if (root.im < MIN_OMEGA) return [];
   const { relativeStep, axisDistance } = resolution;
   const maxDistance = root.im * Math.min(1, logStep / relativeStep);
   const omegas = root.re === 0 ? [root.im] : [];
-  let offset = root.re === 0 ? axisDistance * root.im : (relativeStep * Math.abs(root.re)) / 2;
+  const firstOffset =
+    root.re === 0 ? axisDistance * root.im : (relativeStep * Math.abs(root.re)) / 2;
+  let offset = Math.max(firstOffset, Number.EPSILON * root.im);
   let distance = Math.hypot(offset, root.re);
-  while (distance > 0 && distance < maxDistance) {
+  while (distance < maxDistance) {
     omegas.push(root.im - offset, root.im + offset);
     offset += relativeStep * distance;
     distance = Math.hypot(offset, root.re);

@@ -4,7 +4,7 @@ import { type Complex, type ComplexFunction, isFiniteComplex } from '../math/com
 import type { Task } from '../scheduling/task';
 
 /** A point at which a function follows K·sⁿ. */
-export interface Asymptote {
+interface Asymptote {
   readonly omega: number;
   /** n·π/2 + `gainPhase`. */
   readonly phase: number;

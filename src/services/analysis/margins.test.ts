@@ -37,6 +37,14 @@ describe('gain crossovers', () => {
     expectFrequencies(getMargins(text).gainCrossovers, expected),
   );
 
+  it('include a sharp pole of L in a delayed L/(1 + L)', () => {
+    const loop = '(exp(-s)/(s^2+1e-7*s+4))';
+
+    expect(getMargins(`${loop}/(1+${loop})`).gainCrossovers).toContainEqual(
+      expect.objectContaining({ omega: expect.closeTo(2, 5) }),
+    );
+  });
+
   it('include every change of sign in the drawn magnitude of a random loop', () => {
     const grid = { omegaMin: 1e-3, omegaMax: 1e3, sampleCount: 300 };
 

@@ -7,7 +7,7 @@ import { UNKNOWN_PROGRESS } from './progress';
 import type { Complex, ComplexFunction } from '../math/complex';
 import { runToCompletion, type Task } from '../scheduling/task';
 
-export interface UnwrappingOptions {
+interface UnwrappingOptions {
   /** The principal logarithm of the function. */
   readonly evaluateLogarithm: ComplexFunction;
   /**

@@ -26,7 +26,7 @@ export interface Product {
   readonly degree: number;
 }
 
-export type SumSolution =
+type SumSolution =
   | (Product & { readonly status: 'solved'; readonly checkAccuracy: () => boolean })
   | { readonly status: 'zero' }
   | { readonly status: 'outOfRange' };

@@ -15,7 +15,7 @@ import {
 import { ONE, ZERO } from '../math/complex';
 
 /** A sum written as Π commonFactors · Σ products, where each product is a polynomial. */
-export interface CollectedSum {
+interface CollectedSum {
   readonly commonFactors: readonly LinearFactor[];
   readonly products: readonly Product[];
   /** The highest degree among `products`. */

@@ -2,7 +2,7 @@ import { type Complex, divideComplex, multiplyComplex, ONE } from './complex';
 import type { Polynomial } from './polynomial';
 
 /** All three fields share an unspecified non-zero scale, so only their ratios have a meaning. */
-export interface PolynomialValue {
+interface PolynomialValue {
   readonly value: Complex;
   readonly derivative: Complex;
   /** Σ|aₖ||z|ᵏ, which scales the rounding error of `value`. */
