@@ -18,6 +18,10 @@ export interface FactorizationContext {
   readonly frequencyDependence: Map<SyntaxNode, boolean>;
   /** The number of factors so far whose phase is unwrapped numerically. */
   unwrappedFactorCount: number;
+  /** Whether a part of the tree is 0/0, ∞/∞ or 0·∞. */
+  hasIndeterminateForm: boolean;
+  /** Whether a sum of rational terms was too large to solve for its zeros. */
+  hasUnsolvedSum: boolean;
 }
 
 /** Sum of squared degrees: two polynomials of the highest degree, or a ladder of 20 sections. */
@@ -31,6 +35,8 @@ export function createFactorizationContext(options: EvaluationOptions): Factoriz
     factorizations: new Map(),
     frequencyDependence: new Map(),
     unwrappedFactorCount: 0,
+    hasIndeterminateForm: false,
+    hasUnsolvedSum: false,
   };
 }
 

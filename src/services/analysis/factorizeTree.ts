@@ -49,6 +49,16 @@ import {
   ZERO,
 } from '../math/complex';
 
+export interface FactorizedTree {
+  readonly factorization: Factorization;
+  /** Rational functions inside the delay and the irrational factors; their roots shape H too. */
+  readonly operands: readonly RationalFunction[];
+  /** Whether H is infinite or indeterminate at every frequency. */
+  readonly isUndefined: boolean;
+  /** Whether an irrational factor is a rational sum that was too large to solve. */
+  readonly hasUnsolvedSum: boolean;
+}
+
 /** Each variable as a multiple of s = jω. */
 const VARIABLE_COEFFICIENTS: Readonly<Record<PlotVariable, Complex>> = {
   s: { re: 1, im: 0 },
@@ -82,6 +92,7 @@ function combineTerms(terms: Factorization[], context: FactorizationContext): Fa
   const combinedTerms = groups.flatMap((group) => {
     const rationals = group.map(({ rational }) => rational);
     const sum = addRationals(rationals, context.rootBudget);
+    context.hasUnsolvedSum ||= sum === null;
     return sum ? [createRationalFactorization(sum, group[0].delay)] : group;
   });
   return combinedTerms.concat(terms.filter((term) => !hasClosedForm(term)));
@@ -96,7 +107,15 @@ function factorizeSum(node: BinaryNode, context: FactorizationContext): Factoriz
   return createSumFactor(node, terms, context);
 }
 
-/** The product 0·∞ is left to the evaluator of `node`, which finds it undefined. */
+/** Leaves `node` to its evaluator, which finds it undefined. */
+function factorizeIndeterminateForm(
+  node: SyntaxNode,
+  context: FactorizationContext,
+): Factorization {
+  context.hasIndeterminateForm = true;
+  return createUnwrappedFactor(node, [], context);
+}
+
 function multiplyFactors(
   node: BinaryNode,
   factors: readonly Factorization[],
@@ -104,7 +123,7 @@ function multiplyFactors(
 ): Factorization {
   const isIndeterminate = factors.some(isInfinite) && !factors.every(isNonZero);
   return isIndeterminate
-    ? createUnwrappedFactor(node, [], context)
+    ? factorizeIndeterminateForm(node, context)
     : factors.reduce(multiplyFactorizations);
 }
 
@@ -167,7 +186,7 @@ function computeFactorization(node: SyntaxNode, context: FactorizationContext): 
   if (node.type === 'variable') return factorizeMonomial(VARIABLE_COEFFICIENTS[node.name], 1);
   const constant = evaluateConstant(node, context);
   if (constant) {
-    if (isNanComplex(constant)) return createUnwrappedFactor(node, [], context);
+    if (isNanComplex(constant)) return factorizeIndeterminateForm(node, context);
     return isFiniteComplex(constant) ? factorizeMonomial(constant) : INFINITE_FACTORIZATION;
   }
   switch (node.type) {
@@ -192,11 +211,13 @@ function factorizeNode(node: SyntaxNode, context: FactorizationContext): Factori
 }
 
 /** Splits a function of s, ω or f into its rational part, its delay and its remaining factors. */
-export function factorizeTree(
-  tree: SyntaxNode,
-  options: EvaluationOptions,
-): { factorization: Factorization; operands: RationalFunction[] } {
+export function factorizeTree(tree: SyntaxNode, options: EvaluationOptions): FactorizedTree {
   const context = createFactorizationContext(options);
   const factorization = factorizeNode(tree, context);
-  return { factorization, operands: [...context.operands] };
+  return {
+    factorization,
+    operands: [...context.operands],
+    isUndefined: context.hasIndeterminateForm || isInfinite(factorization),
+    hasUnsolvedSum: context.hasUnsolvedSum,
+  };
 }

@@ -1,6 +1,6 @@
 import { getRationalGainPhase, wrapGainPhase } from './continuousLogarithm';
-import { createProductLogarithm, type Factorization, hasClosedForm } from './factorization';
-import { factorizeTree } from './factorizeTree';
+import { createProductLogarithm, hasClosedForm } from './factorization';
+import { type FactorizedTree, factorizeTree } from './factorizeTree';
 import { listCorners } from './featureFrequencies';
 import { getOrderAt, type RationalFunction } from './rationalFunction';
 import {
@@ -18,10 +18,7 @@ import { type Complex, ZERO } from '../math/complex';
 import type { Task } from '../scheduling/task';
 
 /** H(jω) for one set of parameter values. */
-export interface FrequencyResponse {
-  readonly factorization: Factorization;
-  /** Rational functions inside the delay and the irrational factors; their roots shape H too. */
-  readonly operands: readonly RationalFunction[];
+export interface FrequencyResponse extends FactorizedTree {
   /**
    * 'closedForm': roots and a delay, so every feature is known and no task needs to yield.
    * 'irrational': features must be searched for. 'calculus': likewise, with few evaluations.
@@ -75,7 +72,8 @@ export function createFrequencyResponse(
   tree: SyntaxNode,
   options: EvaluationOptions,
 ): FrequencyResponse {
-  const { factorization, operands } = factorizeTree(tree, options);
+  const factorizedTree = factorizeTree(tree, options);
+  const { factorization } = factorizedTree;
   const logarithm = createProductLogarithm(factorization);
   const nodes = listNodes(tree);
   const isClosedForm = hasClosedForm(factorization);
@@ -84,8 +82,7 @@ export function createFrequencyResponse(
   const phaseOffset = hasComplexNotation ? 0 : getRealNotationOffset(factorization.rational);
 
   return {
-    factorization,
-    operands,
+    ...factorizedTree,
     kind: isClosedForm ? 'closedForm' : irrationalKind,
     hasDelay: factorization.delay !== 0 || (!isClosedForm && nodes.some(hasVariableExponent)),
     isTransferFunction: hasComplexNotation && !nodes.some(isNonAnalyticCall),

@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import {
   createScaledComplex,
   multiplyScaled,
@@ -38,6 +40,23 @@ export function isSameRoot(left: Complex, right: Complex): boolean {
 /** Returns the order of the factor with the given root, or 0 if there is none. */
 export function getOrderAt({ factors }: RationalFunction, root: Complex): number {
   return factors.find((factor) => isSameRoot(factor.root, root))?.order ?? 0;
+}
+
+export function listZeros({ factors }: RationalFunction): Root[] {
+  return factors.flatMap(({ root, order }) =>
+    order > 0 ? [{ value: root, multiplicity: order }] : [],
+  );
+}
+
+export function listPoles({ factors }: RationalFunction): Root[] {
+  return factors.flatMap(({ root, order }) =>
+    order < 0 ? [{ value: root, multiplicity: -order }] : [],
+  );
+}
+
+/** Returns the number of poles less the number of zeros. */
+export function getRelativeDegree({ factors }: RationalFunction): number {
+  return sumBy(factors, ({ order }) => -order);
 }
 
 /** Returns coefficient · s^power. */

@@ -1,0 +1,76 @@
+import sumBy from 'lodash/sumBy';
+
+import { type InverseTransform, invertTransform } from './inverseLaplace';
+import { countUnstableRoots } from './nyquistCriterion';
+import { computeDcGain } from './polesAndZeros';
+import {
+  createMonomial,
+  getRelativeDegree,
+  listPoles,
+  multiplyRationals,
+  type RationalFunction,
+} from './rationalFunction';
+import type { NonRationalReason, TransferFunction } from './transferFunction';
+import { isFiniteComplex, ONE } from '../math/complex';
+
+export type NoStepReason = NonRationalReason | 'improper';
+
+/**
+ * Only 'settling' has metrics. 'hiddenUnstable' is a closed loop in which a zero cancels a
+ * right-half-plane pole: its output does not show the mode that diverges inside the loop.
+ */
+export type StepBehavior =
+  'settling' | 'zeroFinalValue' | 'integrating' | 'undamped' | 'unstable' | 'hiddenUnstable';
+
+/** The response y(t) to a unit step at t = 0. */
+export interface StepResponse extends InverseTransform {
+  readonly status: 'solved';
+  readonly behavior: StepBehavior;
+  /** Null unless the behavior is 'settling' or 'zeroFinalValue'. */
+  readonly finalValue: number | null;
+  readonly hasHiddenUnstablePole: boolean;
+  /** Returns 0 before t = 0, and the limit from the right at t = 0. */
+  readonly evaluate: (time: number) => number;
+}
+
+/** The terms tᵏ/k! of a repeated pole leave the range of a double at about k = 170. */
+const MAX_ORDER = 128;
+
+function classifyPoles(rational: RationalFunction): StepBehavior {
+  const poles = listPoles(rational);
+  const axisPoles = poles.filter(({ value }) => value.re === 0);
+  const isResonant = axisPoles.some(({ value, multiplicity }) => value.im > 0 && multiplicity > 1);
+  if (countUnstableRoots(poles) > 0 || isResonant) return 'unstable';
+  if (axisPoles.some(({ value }) => value.im === 0)) return 'integrating';
+  if (axisPoles.length > 0) return 'undamped';
+  return computeDcGain(rational) === 0 ? 'zeroFinalValue' : 'settling';
+}
+
+export function createStepResponse(
+  transferFunction: TransferFunction,
+): StepResponse | { readonly status: 'unavailable'; readonly reason: NoStepReason } {
+  if (transferFunction.status === 'unavailable') return transferFunction;
+  const { rational, isClosedLoop } = transferFunction;
+  if (getRelativeDegree(rational) < 0) return { status: 'unavailable', reason: 'improper' };
+  if (sumBy(listPoles(rational), 'multiplicity') > MAX_ORDER) {
+    return { status: 'unavailable', reason: 'orderTooHigh' };
+  }
+
+  const inverse = invertTransform(multiplyRationals(rational, createMonomial(ONE, -1)));
+  if (!inverse.partialFractions.every(({ coefficients }) => coefficients.every(isFiniteComplex))) {
+    return { status: 'unavailable', reason: 'orderTooHigh' };
+  }
+
+  const hasHiddenUnstablePole = countUnstableRoots(rational.cancelledPoles) > 0;
+  const behavior =
+    isClosedLoop && hasHiddenUnstablePole ? 'hiddenUnstable' : classifyPoles(rational);
+  const hasFinalValue = behavior === 'settling' || behavior === 'zeroFinalValue';
+  return {
+    ...inverse,
+    status: 'solved',
+    behavior,
+    finalValue: hasFinalValue ? computeDcGain(rational) : null,
+    hasHiddenUnstablePole,
+    evaluate: (time) => (time < 0 ? 0 : inverse.takeSample(time, 0).value),
+  };
+}

@@ -1,0 +1,53 @@
+import sumBy from 'lodash/sumBy';
+
+import type { InverseTransform } from './inverseLaplace';
+import { findDecayTime, type Mode, type TimeSample } from './modes';
+
+/** A function of time, with the accuracy at which it is examined. */
+export interface TimeCurve {
+  readonly takeSample: (time: number) => TimeSample;
+  /** Differences of value below this are ignored. */
+  readonly tolerance: number;
+  /** The time after which every decaying mode is below `tolerance`. */
+  readonly decayTime: number;
+  /** Returns the longest step from `time` over which no mode can turn twice. */
+  readonly getMaxStep: (time: number) => number;
+}
+
+export interface TimeInterval {
+  readonly start: TimeSample;
+  readonly end: TimeSample;
+}
+
+/**
+ * Returns an upper estimate, in rad/s, of how fast a sum of `modes` oscillates. Real poles count
+ * together, since n of them make an all-pass swing n times within its first time constants.
+ */
+function estimateBandwidth(modes: readonly Mode[]): number {
+  return (
+    Math.max(...modes.map(({ pole }) => pole.im)) +
+    sumBy(modes, ({ pole, coefficients }) => coefficients.length * Math.abs(pole.re))
+  );
+}
+
+/** `scale` is the size of the values of interest, and `relativeTolerance` is a fraction of it. */
+export function createTimeCurve(
+  { partialFractions, takeSample }: InverseTransform,
+  scale: number,
+  relativeTolerance: number,
+): TimeCurve {
+  const tolerance = relativeTolerance * scale;
+  const decayTimes = partialFractions.map((mode) => findDecayTime(mode, tolerance));
+  const stages = [...decayTimes]
+    .sort((left, right) => left - right)
+    .map((endTime) => {
+      const activeModes = partialFractions.filter((_, index) => decayTimes[index] >= endTime);
+      return { endTime, maxStep: 1 / estimateBandwidth(activeModes) };
+    });
+  return {
+    takeSample: (time) => takeSample(time, scale),
+    tolerance,
+    decayTime: Math.max(0, ...decayTimes.filter(Number.isFinite)),
+    getMaxStep: (time) => stages.find(({ endTime }) => time < endTime)?.maxStep ?? Infinity,
+  };
+}

@@ -1,0 +1,24 @@
+import { computeStepMetrics } from '@/src/services/analysis/stepMetrics';
+import { createStepResponse } from '@/src/services/analysis/stepResponse';
+import { closeLoop, getTransferFunction } from '@/src/services/analysis/transferFunction';
+import { runToCompletion } from '@/src/services/scheduling/task';
+
+import { createResponse } from './createResponse';
+
+/** Returns an expression in the plain text syntax, or its closed loop, as a rational function. */
+export function createTransferFunction(text: string, { isClosedLoop = false, ...options } = {}) {
+  const openLoop = getTransferFunction(createResponse(text, options));
+  const result = isClosedLoop ? closeLoop(openLoop) : openLoop;
+  if (result.status === 'unavailable') throw new Error(`${text} is not rational: ${result.reason}`);
+  return result;
+}
+
+export function createStep(text: string, options = {}) {
+  const step = createStepResponse(createTransferFunction(text, options));
+  if (step.status === 'unavailable') throw new Error(`${text} has no step: ${step.reason}`);
+  return step;
+}
+
+export function computeMetrics(text: string, options = {}) {
+  return runToCompletion(computeStepMetrics(createStep(text, options)));
+}
