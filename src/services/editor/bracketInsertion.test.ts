@@ -32,11 +32,17 @@ it.each([
   ['ⁿ√ 3 → 8 )', 'root[3,8]|'],
   ['ⁿ√ 3 ) 8', 'root[3,8|]'],
   ['2 xʸ 3 ) × 2', '2^[3]×2|'],
+  ['√ 1 a/b 2 ) + 1', 'sqrt[[1/2]]+1|'],
+  ['8 xʸ 1 a/b 3 ) + 1', '8^[[1/3]]+1|'],
+  ['∫ 0 → 1 → x ) + 1', 'integral[0,1,x,x]+1|'],
   ['log_b 2 ) 8', 'logBase[2,8|]'],
   ['√ 4 ∠ 6 0 ) + 1', 'sqrt[4∠60°]+1|'],
-])(') with no open bracket ends a root or a script: %s gives %s', (keys, expected) => {
-  expect(serializeTypedKeys(keys)).toBe(expected);
-});
+])(
+  ') with no open bracket ends a root, a script or an integrand: %s gives %s',
+  (keys, expected) => {
+    expect(serializeTypedKeys(keys)).toBe(expected);
+  },
+);
 
 it.each([
   ['sin atan2 1 → 2 )', 'sin(atan2[1,2]|'],

@@ -1,4 +1,4 @@
-import { isAtAngleEnd, leaveAngle, removeSuppliedDegreeSign } from './angles';
+import { isAtAngleEnd, leaveAngle } from './angles';
 import { hasUnclosedBracket } from './brackets';
 import {
   findEnclosingSlot,
@@ -9,6 +9,7 @@ import {
   offsetCursor,
   splitAtCursor,
 } from './cursor';
+import { removeSuppliedDegreeSign } from './degreeSign';
 import { leaveSlot } from './movement';
 import type { EditorState, SlotName, StructureType, Token } from './nodes';
 import { getRowAtPath } from './paths';
@@ -27,6 +28,7 @@ const SLOTS_ENDED_BY_BRACKET: readonly (SlotName | undefined)[] = [
   'exponent',
   'degree',
   'base',
+  'body',
 ];
 
 /** In a phasor's angle the partner is inserted too: an implied one would enclose the °. */
@@ -64,12 +66,23 @@ function closeNearestBracket(state: EditorState): EditorState | null {
     : closeNearestBracket(moveAfterStructure(state));
 }
 
-function insertUnmatchedBracket(state: EditorState): EditorState {
-  const endsSlot =
-    SLOTS_ENDED_BY_BRACKET.includes(findEnclosingSlot(state)?.slotName) && !getNextNode(state);
-  return endsSlot ? leaveSlot(state, 'right') : insertAtCursor(state, [CLOSE_BRACKET]);
+/** Leaves the slot in `SLOTS_ENDED_BY_BRACKET` that ends at the cursor, or returns null. */
+function endSlot(state: EditorState): EditorState | null {
+  if (getNextNode(state)) {
+    return null;
+  }
+  const slotName = findEnclosingSlot(state)?.slotName;
+  if (slotName === 'denominator') {
+    return endSlot(moveAfterStructure(state));
+  }
+  return SLOTS_ENDED_BY_BRACKET.includes(slotName) ? leaveSlot(state, 'right') : null;
 }
 
 export function insertClosingBracket(state: EditorState): EditorState {
-  return closeNearestBracket(state) ?? insertUnmatchedBracket(leaveAngle(state));
+  const targetState = leaveAngle(state);
+  return (
+    closeNearestBracket(state) ??
+    endSlot(targetState) ??
+    insertAtCursor(targetState, [CLOSE_BRACKET])
+  );
 }

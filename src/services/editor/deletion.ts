@@ -1,4 +1,4 @@
-import { isAtAngleEnd, isAtCompleteAngleEnd, restoreSuppliedDegreeSign } from './angles';
+import { isAtAngleEnd, isAtCompleteAngleEnd } from './angles';
 import { isOpeningBracket } from './brackets';
 import {
   type EnclosingSlot,
@@ -12,6 +12,7 @@ import {
   replacePreviousNode,
   splitAtCursor,
 } from './cursor';
+import { restoreSuppliedDegreeSign } from './degreeSign';
 import { moveHorizontally } from './movement';
 import {
   type EditorNode,

@@ -1,8 +1,9 @@
-import { leaveAngle, removeSuppliedDegreeSign } from './angles';
+import { leaveAngle } from './angles';
 import { enterSlot, insertAtCursor, joinAtCursor, splitAtCursor } from './cursor';
+import { removeSuppliedDegreeSign } from './degreeSign';
 import { type EditorState, type Row, SLOT_NAMES, type StructureType } from './nodes';
 import { findOperandStart, findProductStart, takeLeadingNumber } from './operands';
-import { createSymbol } from './tokens';
+import { createSymbol, isPlainSymbol } from './tokens';
 
 const DEFAULT_BOUND_VARIABLE = createSymbol('x');
 
@@ -19,8 +20,7 @@ export function insertTemplate(state: EditorState, type: StructureType): EditorS
 
 /** A phasor's angle that ends in π continues as a fraction, as in 1∠π/6. */
 function findNumeratorStart(row: Row): number {
-  const lastNode = row.at(-1);
-  return lastNode?.type === 'symbol' && lastNode.name === 'π'
+  return isPlainSymbol(row.at(-1), 'π')
     ? findProductStart(row, row.length)
     : findOperandStart(row, row.length);
 }

@@ -1,4 +1,5 @@
 import type { SymbolToken } from './nodes';
+import { createSymbol } from './tokens';
 
 export const PLOT_VARIABLES = ['s', 't', 'f', 'ω'] as const;
 export type PlotVariable = (typeof PLOT_VARIABLES)[number];
@@ -19,5 +20,5 @@ export function getSymbolId({ name, subscript }: SymbolToken): string {
 /** The inverse of `getSymbolId`. */
 export function parseSymbolId(symbolId: string): SymbolToken {
   const [name, subscript] = symbolId.split('_');
-  return subscript ? { type: 'symbol', name, subscript } : { type: 'symbol', name };
+  return createSymbol(name, subscript);
 }

@@ -1,5 +1,6 @@
-import { insertAngleSign, leaveAngle, removeSuppliedDegreeSign } from './angles';
+import { insertAngleSign, leaveAngle } from './angles';
 import { getPreviousNode, insertAtCursor, joinAtCursor, replacePreviousNode } from './cursor';
+import { removeSuppliedDegreeSign } from './degreeSign';
 import { isInVariableSlot, leaveName, leaveTerm } from './implicitMoves';
 import type { Letter } from './keys';
 import type { Digit, EditorState, Operator } from './nodes';

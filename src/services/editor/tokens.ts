@@ -45,3 +45,8 @@ export function isSign(node: EditorNode | undefined): boolean {
 export function isDegreeSign(node: EditorNode | undefined): boolean {
   return node?.type === 'postfix' && node.value === '°';
 }
+
+/** Tells whether `node` is a symbol without a subscript whose letter occurs in `letters`. */
+export function isPlainSymbol(node: EditorNode | undefined, letters: string): boolean {
+  return node?.type === 'symbol' && node.subscript === undefined && letters.includes(node.name);
+}

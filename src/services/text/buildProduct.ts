@@ -1,6 +1,6 @@
-import { createStructure, isPlainSymbol, stripBrackets } from './rowBuilders';
+import { createStructure, stripBrackets } from './rowBuilders';
 import type { EditorNode, Row } from '../editor/nodes';
-import { createOperator, isOperator } from '../editor/tokens';
+import { createOperator, isOperator, isPlainSymbol } from '../editor/tokens';
 
 export interface Operand {
   readonly signs: Row;

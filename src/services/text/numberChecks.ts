@@ -1,6 +1,6 @@
 import type { Lexeme } from './lexeme';
-import { isPlainSymbol } from './rowBuilders';
 import { TextError } from './textError';
+import { isPlainSymbol } from '../editor/tokens';
 import { quoteText } from '../formatting/quoteText';
 
 const PREFIX_LETTER = /[pnuμmkMG]/;

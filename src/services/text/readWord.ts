@@ -1,11 +1,11 @@
 import { findCall } from './callTable';
 import { LETTERS, matchAt, type Lexeme } from './lexeme';
-import { createDigits, isPlainSymbol } from './rowBuilders';
+import { createDigits } from './rowBuilders';
 import { isBareFunction, parseSymbolPart, splitWord } from './splitWord';
 import { TextError } from './textError';
 import { findConstant } from '../constants/catalogue';
 import type { Row, SymbolToken } from '../editor/nodes';
-import { createSymbol } from '../editor/tokens';
+import { createSymbol, isPlainSymbol } from '../editor/tokens';
 import { quoteText } from '../formatting/quoteText';
 import { formatSubscript, formatSuperscript } from '../formatting/scriptDigits';
 

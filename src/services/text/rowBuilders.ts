@@ -11,11 +11,6 @@ export function createDigits(literal: string): Row {
   return Array.from(literal, (digit) => createDigit(digit as Digit));
 }
 
-/** Tells whether `node` is a symbol without a subscript whose letter occurs in `letters`. */
-export function isPlainSymbol(node: EditorNode | undefined, letters: string): boolean {
-  return node?.type === 'symbol' && node.subscript === undefined && letters.includes(node.name);
-}
-
 /** Tells whether `row` is one bracket group or one function call. */
 function isEnclosed(row: Row): boolean {
   const lastPair = matchBrackets(row).at(-1);

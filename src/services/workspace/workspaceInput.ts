@@ -17,7 +17,7 @@ export type InputResult =
 const LEFT_OPERAND_KEYS: readonly KeyId[] = [...OPERATORS, 'a/b', 'x²', 'xʸ', 'x⁻¹', 'n!', '°'];
 
 /** After "=", these keys edit the submitted expression. */
-const EDITING_KEYS: readonly KeyId[] = [...ARROW_KEYS, '⌫', 'xₙ'];
+const EDITING_KEYS: readonly KeyId[] = [...ARROW_KEYS, '⌫'];
 
 function createAnsRow(value: Complex): Row {
   return [{ type: 'recalled', label: 'Ans', value }];
