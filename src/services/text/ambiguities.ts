@@ -1,4 +1,3 @@
-import { LETTERS, WORD_END } from './lexeme';
 import { TextError } from './textError';
 import { quoteText } from '../formatting/quoteText';
 
@@ -55,10 +54,6 @@ export const SOURCE_AMBIGUITIES: readonly Ambiguity[] = [
 
 export const NOTATION_AMBIGUITIES: readonly Ambiguity[] = [
   {
-    patterns: [/\bA(?:sin|cos)(?= ?\([^)]{0,40}t\b)/],
-    explanation: 'could be an amplitude or an inverse. Write A*sin or asin, A*cos or acos.',
-  },
-  {
     patterns: [/(?:\bH|θ)\(t(?: ?[-+] ?[\w.]+)?\)/],
     explanation: 'could be the unit step or a product. Write u(t), or put * before the bracket.',
   },
@@ -74,7 +69,7 @@ export const NOTATION_AMBIGUITIES: readonly Ambiguity[] = [
     explanation: 'looks like a derivative. Write it as in derivative(x^2,x,1).',
   },
   {
-    patterns: [/\b\d+ ?[pnuμm]s\b/],
+    patterns: [/\b\d+ ?[pnuμm]s\b(?!\^)/],
     explanation: 'could be a time or a multiple of s. Write 5m for 5 ms, or 5*m*s.',
   },
   {
@@ -106,7 +101,12 @@ export const NOTATION_AMBIGUITIES: readonly Ambiguity[] = [
     explanation: 'could be complex or have a subscript. Write 3+4j or 3+i_4.',
   },
   {
-    patterns: [/\bI\*(?:\w+\*){0,4}(?:omega|w)\b(?!\^)/],
+    // The forms in which SymPy prints complex values.
+    patterns: [
+      /\bI\*(?:\w+\*){0,4}(?:omega|w)\b(?!\^)/, // I*C*R*omega
+      /\bexp\(-?(?:\d+\*)?I\*[a-z]/, // exp(I*x)
+      /[\d)] [-+] (?:(?:[\d.]+|sqrt\(\d+\))[* ]){0,2}I(?:\/\d+)?(?=\)|$)/, // 3 + 4*I
+    ],
     explanation: 'could be imaginary or have a parameter I. Write j or I_.',
   },
   {
@@ -122,9 +122,6 @@ export const NOTATION_AMBIGUITIES: readonly Ambiguity[] = [
 /** No ambiguity applies inside a subscript: t_{5ms} has no unit. */
 const LONG_SUBSCRIPT = /_\{[^{}]{2,}\}/g;
 
-const CAPITAL_WITH_VARIABLE = new RegExp(`(?<![${LETTERS}\\d_{])[A-Z][st]${WORD_END}`);
-const EXPLICIT_VARIABLE_PRODUCT = /[A-Za-z]\*[st]\b|\b[st]\*[A-Z]/;
-
 /** Refuses text that has two plausible readings with different values. */
 export function checkAmbiguities(text: string, ambiguities: readonly Ambiguity[]): void {
   const elidedText = text.replace(LONG_SUBSCRIPT, '_{…}');
@@ -135,16 +132,5 @@ export function checkAmbiguities(text: string, ambiguities: readonly Ambiguity[]
         throw new TextError(`${quoteText(match[0].trim())} ${explanation}`);
       }
     }
-  }
-}
-
-/** Refuses L*s+Rs. An author who writes L*s for one product may mean Rs as one name. */
-export function checkVariableSuffix(text: string): void {
-  const name = CAPITAL_WITH_VARIABLE.exec(text)?.[0];
-  if (name && EXPLICIT_VARIABLE_PRODUCT.test(text)) {
-    const [capital, variable] = name;
-    throw new TextError(
-      `${quoteText(name)} could be ${capital}*${variable} or ${capital}_${variable}. Write one of those.`,
-    );
   }
 }

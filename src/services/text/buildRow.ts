@@ -4,13 +4,7 @@ import { buildProduct, type Operand, type ProductItem } from './buildProduct';
 import { getInverseCall, type BareLog } from './callTable';
 import { isFactorStart, isValue, type FunctionLexeme, type Lexeme } from './lexeme';
 import { LexemeReader } from './lexemeReader';
-import {
-  createDigits,
-  createStructure,
-  isPlainSymbol,
-  stripBrackets,
-  unwrapFraction,
-} from './rowBuilders';
+import { createDigits, createStructure, stripBrackets, unwrapFraction } from './rowBuilders';
 import {
   checkArgumentCount,
   checkBareArgumentEnd,
@@ -23,7 +17,7 @@ import {
 import { TextError } from './textError';
 import { wrapInBrackets } from '../editor/brackets';
 import type { EditorNode, Row } from '../editor/nodes';
-import { createOperator } from '../editor/tokens';
+import { createOperator, isPlainSymbol } from '../editor/tokens';
 
 interface Context {
   readonly reader: LexemeReader;
@@ -42,10 +36,15 @@ function readSum(context: Context): Row {
   return parts.flat();
 }
 
+/** A factor with no operator before it follows a divisor, and multiplies the quotient. */
+function readProductOperator({ reader }: Context): ProductItem['operator'] | undefined {
+  return isFactorStart(reader.peekLexeme()) ? '*' : reader.acceptPunctuation('*', '×', '/', '÷');
+}
+
 function readProduct(context: Context): Row {
   const items: ProductItem[] = [{ operator: '*', ...readOperand(context) }];
   let operator;
-  while ((operator = context.reader.acceptPunctuation('*', '×', '/', '÷'))) {
+  while ((operator = readProductOperator(context))) {
     const operand = operator === '/' ? readDivisor(context) : readOperand(context);
     items.push({ operator, ...operand });
   }

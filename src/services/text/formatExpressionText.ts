@@ -1,4 +1,4 @@
-import { replaceCapitalConstants } from './capitalConstants';
+import { CAPITAL_EULER_NUMBER } from './capitalConstants';
 import {
   closePhasor,
   createAtom,
@@ -149,7 +149,7 @@ function formatRow(row: Row): Fragment {
   return joinItems(groups[0].items);
 }
 
-/** Marks the parameters that Paste would take for j, ω or an SI prefix. */
+/** Marks the parameters that Paste would take for j, e, ω or an SI prefix. */
 function escapeParameters(text: string): string {
   const prefixLetters = (text.match(/[\d.][pnµmkMG]/g) ?? []).map((match) =>
     match[1].normalize('NFKC'),
@@ -159,7 +159,10 @@ function escapeParameters(text: string): string {
     `(?<![${LETTERS}\\d._{]|const\\()[${letters}](?![${LETTERS}_])`,
     'g',
   );
-  return text.replace(parameter, '$&_').replace(/\bw_n\b/g, 'w_{n}');
+  return text
+    .replace(parameter, '$&_')
+    .replace(/\bw_n\b/g, 'w_{n}')
+    .replace(CAPITAL_EULER_NUMBER, 'E_');
 }
 
 /** Keeps the j of a recalled value, the only j after a digit, apart from a bound variable j. */
@@ -169,6 +172,5 @@ function escapeImaginaryUnit(text: string): string {
 
 /** Writes `row` in the plain syntax. Pasting the text gives the same value, to the last bit. */
 export function formatExpressionText(row: Row): string {
-  const text = escapeParameters(escapeImaginaryUnit(formatRow(row).text));
-  return replaceCapitalConstants(text, { E: 'E_', I: 'I_' });
+  return escapeParameters(escapeImaginaryUnit(formatRow(row).text));
 }

@@ -1,5 +1,6 @@
 import type { CallDefinition } from './callTable';
 import type { Row } from '../editor/nodes';
+import { createSymbol, isPlainSymbol } from '../editor/tokens';
 
 /** A character class body: the Latin and Greek letters that can name a symbol. */
 export const LETTERS = 'A-Za-zΑ-ΡΣ-Ωα-ρσ-ω';
@@ -9,9 +10,6 @@ export const WORD_END = `(?![${LETTERS}\\d_])`;
 
 /** A lookbehind that fails inside a braced subscript, so that C_{1nF} keeps its name. */
 export const OUTSIDE_SUBSCRIPT = `(?<!_\\{[${LETTERS}\\d]*)`;
-
-/** A lookahead for an exponent that is more than an integer: ^(-t), but not ^2 or ^(-1). */
-export const SYMBOLIC_EXPONENT = '(?=\\^(?!-?\\d|\\(-?\\d+\\)))';
 
 export interface FunctionLexeme {
   readonly kind: 'function';
@@ -40,4 +38,13 @@ export function isFactorStart(lexeme: Lexeme | undefined): boolean {
 
 export function isValue(lexeme: Lexeme | undefined): boolean {
   return lexeme?.kind === 'number' || lexeme?.kind === 'symbol';
+}
+
+/** Tells whether `lexeme` is a symbol without a subscript whose letter occurs in `letters`. */
+export function isSymbol(lexeme: Lexeme | undefined, letters: string): boolean {
+  return lexeme?.kind === 'symbol' && isPlainSymbol(lexeme.nodes[0], letters);
+}
+
+export function replaceSymbol(lexeme: Lexeme, name: string, subscript?: string): Lexeme {
+  return { ...lexeme, kind: 'symbol', nodes: [createSymbol(name, subscript)] };
 }

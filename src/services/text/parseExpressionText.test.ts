@@ -79,10 +79,9 @@ describe('Python', () => {
 
 describe('SymPy, Mathematica and WolframAlpha', () => {
   it.each([
-    ['1/2 + sqrt(3)*I/2', '[1/2]+[sqrt[3]j/2]'],
-    ['A*exp(I*x)', 'Ae^[jx]'],
+    ['I*exp(2*I*pi/3)', 'Ie^[[2jπ/3]]'],
+    ['E^(-2 t)', 'e^[−2t]'],
     ['E^(I Pi)', 'e^[jπ]'],
-    ['I^2*R+E^2/R', 'I^[2]R+[E^[2]/R]'],
     ['Sqrt[2] Log[10]', 'sqrt[2]ln(10)'],
     ['Log[2, 8]', 'logBase[2,8]'],
     ['1.5*^-3', '1.5E−3'],
@@ -94,6 +93,20 @@ describe('SymPy, Mathematica and WolframAlpha', () => {
   });
 
   it.each([
+    ['5*I', '5I'],
+    ['12-5*I', '12−5I'],
+    ['I/s', '[I/s]'],
+    ['exp(I*R/V)', 'e^[[IR/V]]'],
+    ['I^2*R+E^2/R', 'I^[2]R+[E^[2]/R]'],
+    ['E^(1/2)+E^n', 'E^[[1/2]]+E^[n]'],
+  ])('keeps the capitals of %j as parameters', (text, expected) => {
+    expect(serializePastedText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['3 + 4*I', 'could be imaginary'],
+    ['1/2 + sqrt(3)*I/2', 'could be imaginary'],
+    ['A*exp(I*x)', 'could be imaginary'],
     ['e^(-t) θ(t - 1)', 'could be the unit step'],
     ['1/(I*C*R*omega + 1)', 'could be imaginary'],
   ])('refuses %j', (text, expected) => {

@@ -1,9 +1,4 @@
-import {
-  checkAmbiguities,
-  checkVariableSuffix,
-  NOTATION_AMBIGUITIES,
-  SOURCE_AMBIGUITIES,
-} from './ambiguities';
+import { checkAmbiguities, NOTATION_AMBIGUITIES, SOURCE_AMBIGUITIES } from './ambiguities';
 import { buildRow } from './buildRow';
 import type { BareLog } from './callTable';
 import { extractExpression } from './extractExpression';
@@ -29,7 +24,6 @@ function convertTextToRow(text: string, resolveBareLog: () => BareLog): Row {
   checkAmbiguities(text, SOURCE_AMBIGUITIES);
   const plainText = rewriteNotation(extractExpression(rewriteLatex(normalizeText(text))));
   checkAmbiguities(plainText, NOTATION_AMBIGUITIES);
-  checkVariableSuffix(plainText);
   const lexemes = tokenizeText(plainText);
   checkNumbers(lexemes);
   const row = buildRow(resolveSymbols(lexemes), resolveBareLog);

@@ -7,7 +7,8 @@ describe('symbols', () => {
     ['Ts+1', 'Ts+1'],
     ['Vout/Vin', '[V_[out]/V_[in]]'],
     ['Vcc/2', '[V_[cc]/2]'],
-    ['kp+ki/s+kd*s', 'k_[p]+[k_[i]/s]+k_[d]s'],
+    ['kd+2gm', 'kd+2gm'],
+    ['2ms^2', '2ms^[2]'],
     ['f/fc+s/wz', '[f/f_[c]]+[s/w_[z]]'],
     ['Ke^(-s)', 'Ke^[−s]'],
     ['K_pe^(-s)', 'K_[p]e^[−s]'],
@@ -29,15 +30,8 @@ describe('symbols', () => {
   });
 });
 
-describe('i and w', () => {
+describe('w', () => {
   it.each([
-    ['exp(i*pi)', 'e^[jπ]'],
-    ['cos x + i sin x', 'cos(x)+jsin(x)'],
-    ['i*(R+j)', 'i(R+j)'],
-    ['vi/2', '[vi/2]'],
-    ['a+bi', 'a+bj'],
-    ['integral(i,i,0,1)', 'integral[0,1,i,i]'],
-    ['i_*R', 'iR'],
     ['1-w^2+1j*w', '1−ω^[2]+jω'],
     ['w*1i', 'ωj'],
     ['1/(1+j*2*w)', '[1/1+j×2×ω]'],
@@ -60,6 +54,9 @@ describe('a word before a bracket', () => {
     ['tu(t)', 'tu(t)'],
     ['jsin(x)', 'jsin(x)'],
     ['Bcos(t)', 'Bcos(t)'],
+    ['Acos(wt)', 'Acos(wt)'],
+    ['Math.Asin(t)', 'asin(t)'],
+    ['Asin(sqrt(0.5))', 'asin(sqrt[0.5])'],
     ['Asin(0.5)', 'asin(0.5)'],
     ['np.arctan2(1, 2)', 'atan2[1,2]'],
     ['real(x)+imag(x)+angle(x)', 're(x)+im(x)+arg(x)'],
@@ -106,9 +103,7 @@ describe('refusals', () => {
     ['G(s)/(1+G(s))', '“G(s)” is a function'],
     ['2*Gc(s)', '“Gc(s)” is a function'],
     ['2*x(0)', '“x(0)” is a function'],
-    ['1/(L*s+Rs)', 'R*s or R_s'],
     ['L*di/dt', '“di/dt” looks like a derivative'],
-    ['Asin(2t)', '“Asin” could be an amplitude'],
   ])('refuses %s', (text, expected) => {
     expect(getPasteError(text)).toContain(expected);
   });

@@ -1,28 +1,5 @@
-import type { Lexeme } from './lexeme';
-import { isPlainSymbol } from './rowBuilders';
-import { createSymbol } from '../editor/tokens';
-
-function isSymbol(lexeme: Lexeme | undefined, letter: string): boolean {
-  return lexeme?.kind === 'symbol' && isPlainSymbol(lexeme.nodes[0], letter);
-}
-
-function replaceSymbol(lexeme: Lexeme, name: string, subscript?: string): Lexeme {
-  return { ...lexeme, kind: 'symbol', nodes: [createSymbol(name, subscript)] };
-}
-
-/** An i is the imaginary unit unless the text has a j, binds i, or has i end a name such as vi. */
-function resolveImaginaryUnit(lexemes: readonly Lexeme[]): readonly Lexeme[] {
-  const isParameter = lexemes.some((lexeme, index) => {
-    const previous: Lexeme | undefined = lexemes[index - 1];
-    // The i of a+bi and x+yi ends no name.
-    const endsName = /^(?![by])[A-Za-z]$/.test(previous?.text ?? '') && !lexeme.hasSpaceBefore;
-    const isBound = previous?.text === ',' && lexemes[index + 1]?.text === ',';
-    return /^1?j$/.test(lexeme.text) || (lexeme.text === 'i' && (endsName || isBound));
-  });
-  return isParameter
-    ? lexemes
-    : lexemes.map((lexeme) => (lexeme.text === 'i' ? replaceSymbol(lexeme, 'j') : lexeme));
-}
+import { isSymbol, type Lexeme, replaceSymbol } from './lexeme';
+import { resolveImaginaryUnit } from './resolveImaginaryUnit';
 
 /** Tells whether j and w are factors of one term, as in j*w or w*2j. */
 function hasImaginaryW(lexemes: readonly Lexeme[]): boolean {

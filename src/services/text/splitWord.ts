@@ -7,8 +7,8 @@ import { quoteText } from '../formatting/quoteText';
 /** Kp, Rf or Vout. A small s, t or j after a capital is a factor, as in Ts. */
 const SUBSCRIPTED_CAPITAL = /^[A-Z](?:[a-ik-ru-z]|in|out|ref|min|max|rms|load|cc|dd|ee|pp|ss)$/;
 
-/** The customary names of corner frequencies, times, PID gains and transconductance. */
-const SUBSCRIPTED_SMALL_LETTER = /^(?:[fw][cdnopz]|fs|t[dprs]|k[dip]|gm)$/;
+/** Names of frequencies and times. As products, f/fc and t-td would plot the wrong curve. */
+const SUBSCRIPTED_SMALL_LETTER = /^(?:[fw][cdnopz]|fs|t[dprs])$/;
 
 /** The functions that textbooks run together with their neighbours, as in Asinωt. */
 const INLINE_FUNCTION = '(?:arc)?(?:sin|cos|tan)h?|exp|sqrt|ln|log';

@@ -1,8 +1,8 @@
 import { isFactorStart, isValue, type FunctionLexeme } from './lexeme';
 import type { LexemeReader } from './lexemeReader';
-import { isPlainSymbol } from './rowBuilders';
 import { TextError } from './textError';
 import type { Row } from '../editor/nodes';
+import { isPlainSymbol } from '../editor/tokens';
 import { quoteText } from '../formatting/quoteText';
 
 /** An operand may be missing only at the end of a row, which then arrives unfinished. */
@@ -49,9 +49,12 @@ export function checkRadicandEnd(reader: LexemeReader, radicalIndex: number): vo
   }
 }
 
-/** Refuses 1/s e^(-s), where the factor after the space may be above or below the bar. */
+/** Refuses 1/R C, where C may be above or below the bar, and accepts 1/s e^(-s) and V/R sin(t). */
 export function checkDivisorEnd(reader: LexemeReader, slashIndex: number): void {
-  if (isFactorStart(reader.peekLexeme())) {
+  const next = reader.peekLexeme();
+  const isFunction =
+    next?.kind === 'function' || (next?.text === 'e' && reader.peekLexeme(1)?.text === '^');
+  if (isFactorStart(next) && !isFunction) {
     throw new TextError(
       `It’s unclear where the denominator of ${reader.quoteFrom(slashIndex, 1)} ends. Put brackets around it, or * after it.`,
     );
