@@ -51,10 +51,12 @@ export function stackLines(lines: readonly LineDrawing[], gap: number): LineDraw
 }
 
 /** Places `drawings` side by side, each at the start of a column of `columnWidth`. */
-export function arrangeInColumns(drawings: readonly Drawing[], columnWidth: number): Drawing {
-  return combineDrawings(
-    drawings.map((drawing, index) => ({ drawing, x: index * columnWidth, y: 0 })),
-  );
+export function arrangeInColumns(
+  drawings: readonly LineDrawing[],
+  columnWidth: number,
+): LineDrawing {
+  const parts = drawings.map((drawing, index) => ({ drawing, x: index * columnWidth, y: 0 }));
+  return { ...combineDrawings(parts), baseline: drawings[0].baseline };
 }
 
 /** Puts `right` beside `left`, on the same baseline. */

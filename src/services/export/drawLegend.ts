@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-
 import {
   alignBaselines,
   drawText,
@@ -8,10 +6,10 @@ import {
   wrapDrawings,
 } from './composeDrawings';
 import { drawWrappedExpression } from './drawWrappedExpression';
-import type { ReportExpression } from './report';
 import { REPORT_WIDTH, TEXT_STYLES } from './reportStyle';
 import { listSymbolValues, type SymbolValue } from './symbolValues';
 import type { Drawing } from '../drawing/shapes';
+import type { FigureEntry } from '../plot/plotFigure';
 import { SPACING } from '../theme/tokens';
 import { drawExpression } from '../typesetting/drawExpression';
 import { getWorkspaceColorRole, type WorkspaceId } from '../workspace/workspaceId';
@@ -32,7 +30,7 @@ function drawSymbolValue({ token, valueText }: SymbolValue): LineDrawing {
 
 /** Draws the expression above the values of its symbols. */
 function drawDefinition(
-  { row, sliders }: ReportExpression,
+  { row, sliders }: FigureEntry,
   fontSize: number,
   maxWidth: number,
 ): LineDrawing {
@@ -42,7 +40,7 @@ function drawDefinition(
 }
 
 /** Draws a line in the trace's colour, followed by the workspace's number. */
-function drawTraceKey(workspaceId: WorkspaceId): LineDrawing {
+export function drawTraceKey(workspaceId: WorkspaceId): LineDrawing {
   const fill = getWorkspaceColorRole(workspaceId);
   const swatch: LineDrawing = {
     ...SWATCH_SIZE,
@@ -52,18 +50,18 @@ function drawTraceKey(workspaceId: WorkspaceId): LineDrawing {
   return alignBaselines(swatch, drawText(String(workspaceId), TEXT_STYLES.label), SPACING.sm);
 }
 
-function drawOverlayEntry(expression: ReportExpression): LineDrawing {
-  const key = drawTraceKey(expression.workspaceId);
+function drawOverlayEntry(entry: FigureEntry): LineDrawing {
+  const key = drawTraceKey(entry.workspaceId);
   const maxWidth = REPORT_WIDTH - key.width - SPACING.md;
-  const definition = drawDefinition(expression, OVERLAID_EXPRESSION_FONT_SIZE, maxWidth);
+  const definition = drawDefinition(entry, OVERLAID_EXPRESSION_FONT_SIZE, maxWidth);
   return alignBaselines(key, definition, SPACING.md);
 }
 
-/** Several `expressions` get the keys of their traces. */
-export function drawLegend(expressions: readonly ReportExpression[]): Drawing {
-  if (expressions.length === 1) {
-    return drawDefinition(expressions[0], SINGLE_EXPRESSION_FONT_SIZE, REPORT_WIDTH);
+/** Several `entries` get the keys of their traces. */
+export function drawLegend(entries: readonly FigureEntry[]): Drawing {
+  if (entries.length === 1) {
+    return drawDefinition(entries[0], SINGLE_EXPRESSION_FONT_SIZE, REPORT_WIDTH);
   }
-  const entries = sortBy(expressions, 'workspaceId').map(drawOverlayEntry);
-  return stackLines(wrapDrawings(entries, OVERLAY_ENTRY_GAP, REPORT_WIDTH), SPACING.lg);
+  const lines = wrapDrawings(entries.map(drawOverlayEntry), OVERLAY_ENTRY_GAP, REPORT_WIDTH);
+  return stackLines(lines, SPACING.lg);
 }

@@ -1,7 +1,7 @@
 import { createTestCalculationReport, createTestPlotReport } from '@/tests/support/reportFixtures';
 
 it('gives a complex result in both forms', () => {
-  const [{ value, detail }] = createTestCalculationReport('sqrt(-4)').readouts;
+  const [{ value, detail }] = createTestCalculationReport('sqrt(-4)').entries[0].readouts;
 
   expect(value).toBe('2j');
   expect(detail).toMatch(/^2\s∠\s90°$/);
@@ -21,9 +21,12 @@ it('states the assumption behind the margins', () => {
   expect(createTestPlotReport(['1/s']).notes).toEqual(['Margins assume unity negative feedback.']);
 });
 
-it('names the curve that the margins of an overlay belong to', () => {
-  expect(createTestPlotReport(['1/s', '2/s']).notes).toEqual([
-    'Margins are those of curve 1, with unity negative feedback.',
+it('copies the margins of every curve in an overlay', () => {
+  const blocks = createTestPlotReport(['1/s', '2/s']).clipboardText.split('\n\n');
+
+  expect(blocks).toEqual([
+    expect.stringContaining('Workspace 1\n1/s\nPhase margin: 90.0° (at 1.00 rad/s)'),
+    expect.stringContaining('Workspace 2\n2/s\nPhase margin: 90.0° (at 2.00 rad/s)'),
   ]);
 });
 

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
 
 import { formatParameterValue, sortSliders } from './symbolValues';
 import type { CalculationInput } from '../calculation/calculationInput';
@@ -11,21 +12,16 @@ import { formatComplex } from '../formatting/formatComplex';
 import { formatSecondLine } from '../formatting/formatSecondLine';
 import { formatSymbolId } from '../formatting/formatSymbol';
 import type { Complex } from '../math/complex';
-import type { PlotFigure } from '../plot/plotFigure';
+import type { FigureEntry, PlotFigure } from '../plot/plotFigure';
 import type { Readout } from '../plot/plotView';
 import { formatExpressionText } from '../text/formatExpressionText';
-
-export type ReportExpression = PlotFigure['traces'][number];
 
 /** The content of an export, independent of its format. */
 export interface Report {
   readonly title: string;
-  /** The active workspace's expression, then the overlaid ones. */
-  readonly expressions: readonly ReportExpression[];
+  /** One for each workspace shown, in the order of the tabs. */
+  readonly entries: readonly FigureEntry[];
   readonly plot: Drawing | null;
-  /** The result, or the margins of the first expression. */
-  readonly readouts: readonly Readout[];
-  readonly stabilityText: string | null;
   /** What a reader must know to reproduce the numbers. */
   readonly notes: readonly string[];
   readonly clipboardText: string;
@@ -36,30 +32,19 @@ const ANGLE_UNIT_NOTES: Record<AngleUnit, string> = {
   deg: 'Angles in the expression are in degrees.',
 };
 
-function findAngleUnitNote(
-  expressions: readonly ReportExpression[],
-  angleUnit: AngleUnit,
-): string | null {
-  const hasAngle = expressions.some(({ row }) => {
+function findAngleUnitNote(entries: readonly FigureEntry[], angleUnit: AngleUnit): string | null {
+  const hasAngle = entries.some(({ row }) => {
     const parseResult = parseRow(row);
     return parseResult.status === 'parsed' && dependsOnAngleUnit(parseResult.tree);
   });
   return hasAngle ? ANGLE_UNIT_NOTES[angleUnit] : null;
 }
 
-function findMarginNote({ readouts, traces }: PlotFigure): string | null {
-  if (readouts.length === 0) return null;
-  return traces.length > 1
-    ? `Margins are those of curve ${traces[0].workspaceId}, with unity negative feedback.`
-    : 'Margins assume unity negative feedback.';
-}
-
 function formatReadout({ label, value, detail }: Readout): string {
   return detail ? `${label}: ${value} (${detail})` : `${label}: ${value}`;
 }
 
-function formatPlotText({ traces, readouts, stabilityText }: PlotFigure): string {
-  const [{ row, sliders }] = traces;
+function formatEntry({ row, sliders, readouts, statement }: FigureEntry): string {
   const parameters = sortSliders(sliders).map(
     ({ symbolId, value }) => `${formatSymbolId(symbolId)} = ${formatParameterValue(value)}`,
   );
@@ -67,9 +52,16 @@ function formatPlotText({ traces, readouts, stabilityText }: PlotFigure): string
     formatExpressionText(row),
     parameters.join(', '),
     ...readouts.map(formatReadout),
-    stabilityText,
+    statement,
   ];
   return replaceMinusSigns(compact(lines).join('\n'));
+}
+
+function formatEntries(entries: readonly FigureEntry[]): string {
+  if (entries.length === 1) return formatEntry(entries[0]);
+  return entries
+    .map((entry) => `Workspace ${entry.workspaceId}\n${formatEntry(entry)}`)
+    .join('\n\n');
 }
 
 export function createCalculationReport(
@@ -79,25 +71,24 @@ export function createCalculationReport(
 ): Report {
   const resultText = formatComplex(value, significantDigits);
   const secondLine = formatSecondLine(input.row, value, significantDigits);
+  const readouts = [{ label: 'Result', value: resultText, detail: secondLine ?? undefined }];
+  const entries = [{ ...input, readouts, statement: null }];
   return {
     title: 'Calculation',
-    expressions: [input],
+    entries,
     plot: null,
-    readouts: [{ label: 'Result', value: resultText, detail: secondLine ?? undefined }],
-    stabilityText: null,
-    notes: compact([findAngleUnitNote([input], input.angleUnit)]),
+    notes: compact([findAngleUnitNote(entries, input.angleUnit)]),
     clipboardText: replaceMinusSigns(resultText),
   };
 }
 
 export function createPlotReport(figure: PlotFigure, angleUnit: AngleUnit): Report {
+  const entries = sortBy(figure.entries, 'workspaceId');
   return {
     title: figure.title,
-    expressions: figure.traces,
+    entries,
     plot: figure.drawing,
-    readouts: figure.readouts,
-    stabilityText: figure.stabilityText,
-    notes: compact([findMarginNote(figure), findAngleUnitNote(figure.traces, angleUnit)]),
-    clipboardText: formatPlotText(figure),
+    notes: compact([figure.note, findAngleUnitNote(entries, angleUnit)]),
+    clipboardText: formatEntries(entries),
   };
 }

@@ -28,7 +28,7 @@ function createStyleSheet(pageSize: Size): string {
 
 /** Returns a self-contained page of vector shapes, dark on white in every theme. */
 export function createReportHtml(report: Report, date: Date, pageSize: Size): string {
-  const title = `${report.title}: ${formatExpressionText(report.expressions[0].row)}`;
+  const title = `${report.title}: ${formatExpressionText(report.entries[0].row)}`;
   return `<!DOCTYPE html>
 <html lang="en">
 <head>

@@ -3,7 +3,7 @@ import compact from 'lodash/compact';
 import type { WorkspaceTrace } from './drawTrace';
 import type { PlotSource } from './plotSource';
 import type { PlotState, Viewport } from './plotState';
-import type { PlotModel, PlotView, SampleRequest } from './plotView';
+import type { PlotAnalysis, PlotModel, PlotView, SampleRequest } from './plotView';
 import { frameBounds } from './viewport';
 import { createPlotView } from './views/createPlotView';
 import type { Task } from '../scheduling/task';
@@ -74,6 +74,13 @@ export function* sampleSources(
 ): Task<WorkspaceTrace[]> {
   const traces = yield* mapModels(view, sources, (model) => model.sampleTrace(request));
   return traces.map((trace, index) => ({ ...trace, workspaceId: sources[index].workspaceId }));
+}
+
+export function analyzeSources(
+  view: PlotView,
+  sources: readonly PlotSource[],
+): Task<PlotAnalysis[]> {
+  return mapModels(view, sources, (model) => model.computeAnalysis());
 }
 
 /** Returns the viewport that frames the features of the active and overlaid expressions. */

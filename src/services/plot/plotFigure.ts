@@ -2,21 +2,26 @@ import { drawBackground, drawForeground } from './drawLayers';
 import { hasFiniteSample, NOTHING_TO_PLOT_TEXT } from './emptyPlot';
 import { layoutPanes } from './pane';
 import { drawLabel } from './paneShapes';
-import { sampleSources, type Plot } from './plot';
+import { analyzeSources, sampleSources, type Plot } from './plot';
 import type { PlotSource } from './plotSource';
 import type { Readout } from './plotView';
 import { createPlotGeometry } from './viewport';
 import type { Drawing, Size } from '../drawing/shapes';
 import type { Task } from '../scheduling/task';
-import { getParameterValues } from '../sliders/slider';
+
+/** An expression with its results. */
+export interface FigureEntry extends Pick<PlotSource, 'workspaceId' | 'row' | 'sliders'> {
+  readonly readouts: readonly Readout[];
+  /** One sentence under the readouts, such as the stability verdict. */
+  readonly statement: string | null;
+}
 
 export interface PlotFigure {
   readonly title: string;
+  readonly note?: string;
   readonly drawing: Drawing;
   /** The active workspace first. */
-  readonly traces: readonly Pick<PlotSource, 'workspaceId' | 'row' | 'sliders'>[];
-  readonly readouts: readonly Readout[];
-  readonly stabilityText: string | null;
+  readonly entries: readonly FigureEntry[];
 }
 
 /** Draws `plot` as the screen does, as one drawing of `size`. */
@@ -26,13 +31,12 @@ export function* createPlotFigure(plot: Plot, size: Size, sampleCount: number): 
   const rectangles = layoutPanes(size, view.yAxes.length);
   const request = { viewport: plot.viewport, sampleCount, columnCount: rectangles[0].width };
   const traces = yield* sampleSources(view, sources, request);
-  const model = view.createModel(activeSource.tree, getParameterValues(activeSource.sliders));
-  const analysis = yield* model.computeAnalysis();
+  const analyses = yield* analyzeSources(view, sources);
 
   const { panes } = createPlotGeometry(view, traces, plot.viewport, rectangles);
   const [activeTrace, ...overlayTraces] = traces;
   const { labels, paneShapes } = drawBackground(view, panes, activeTrace, overlayTraces);
-  const foreground = drawForeground(view, panes, activeTrace, analysis);
+  const foreground = drawForeground(view, panes, activeTrace, analyses[0]);
   const notices = hasFiniteSample(traces)
     ? []
     : [
@@ -44,12 +48,15 @@ export function* createPlotFigure(plot: Plot, size: Size, sampleCount: number): 
       ];
   return {
     title: view.title,
+    note: view.note,
     drawing: {
       ...size,
       shapes: [...labels, ...paneShapes.flat(), ...foreground.flat(), ...notices],
     },
-    traces: sources,
-    readouts: analysis.readouts,
-    stabilityText: analysis.verdict?.text ?? null,
+    entries: analyses.map(({ readouts, verdict }, index) => ({
+      ...sources[index],
+      readouts,
+      statement: verdict?.text ?? null,
+    })),
   };
 }

@@ -15,6 +15,8 @@ export interface PlotView {
   readonly id: PlotViewId;
   /** The heading of an exported figure. */
   readonly title: string;
+  /** Printed under an exported figure: how the readouts are defined. */
+  readonly note?: string;
   readonly xAxis: Axis;
   /** One axis for each pane, from the top. */
   readonly yAxes: readonly Axis[];

@@ -16,6 +16,8 @@ import type { FrequencyUnit } from '../frequencyUnit';
 import type { Pane } from '../pane';
 import type { PlotAnalysis, Readout, ReadoutSection, StabilityVerdict } from '../plotView';
 
+export const MARGIN_NOTE = 'Margins assume unity negative feedback.';
+
 const NO_CROSSOVER = { value: INFINITY_TEXT, detail: 'no crossover' };
 
 const VERDICT_TEXTS = {

@@ -1,4 +1,4 @@
-import { analyzeLoop, formatResponseLines } from './frequencyReadouts';
+import { analyzeLoop, formatResponseLines, MARGIN_NOTE } from './frequencyReadouts';
 import { drawNyquistGuides, drawNyquistMarkers, listMarginPoints } from './nyquistShapes';
 import {
   createFrequencyResponse,
@@ -151,6 +151,7 @@ export function createNyquistView(
   return {
     id: 'nyquist',
     title: 'Nyquist plot',
+    note: MARGIN_NOTE,
     xAxis: createValueAxis('Re'),
     yAxes: [createValueAxis('Im')],
     isParametric: true,
