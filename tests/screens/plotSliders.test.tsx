@@ -79,6 +79,7 @@ describe('during a slider drag', () => {
         'gain-crossover',
         'gain-margin',
         'phase-trace-1',
+        'critical-phase',
         'phase-margin',
         'phase-crossover',
         'Phase margin 20.0° at 0.969 rad/s',

@@ -98,12 +98,30 @@ describe('drawCrosshair', () => {
   });
 });
 
-it.each([
-  ['under a passband', -1.5, { extendsLeft: false, extendsUp: true }],
-  ['over the end of a roll-off', 4.9, { extendsLeft: true, extendsUp: false }],
-])('puts the readout %s', (_title, exponent, expected) => {
-  const { view, traces, panes } = createTarget(['1/(s+1)']);
-  const crosshair = { workspaceId: 1, input: 10 ** exponent };
+describe('the readout', () => {
+  it('lies between the panes of a Bode plot', () => {
+    const { view, traces, panes } = createTarget(['1/(s+1)']);
 
-  expect(drawCrosshair(view, traces, panes, crosshair).readoutAnchor).toMatchObject(expected);
+    const { y } = drawCrosshair(view, traces, panes, { workspaceId: 1, input: 1 }).readoutAnchor;
+
+    expect(y).toBeGreaterThan(panes[0].y + panes[0].height);
+    expect(y).toBeLessThan(panes[1].y);
+  });
+
+  it.each([
+    ['under a settled curve', ['1-exp(-t)'], 2, { extendsLeft: false, extendsUp: true }],
+    ['over the end of a decay', ['exp(-t)'], 9, { extendsLeft: true, extendsUp: false }],
+    [
+      'clear of an overlaid curve',
+      ['(t-10)^9', '1e9+t'],
+      9,
+      { extendsLeft: true, extendsUp: true },
+    ],
+  ])('lies %s', (_title, texts, input, expected) => {
+    const { view, traces, panes } = createTarget(texts);
+
+    const { readoutAnchor } = drawCrosshair(view, traces, panes, { workspaceId: 1, input });
+
+    expect(readoutAnchor).toMatchObject(expected);
+  });
 });

@@ -1,10 +1,10 @@
 import type { Crosshair } from './crosshair';
-import type { WorkspaceTrace } from './drawTrace';
+import { projectCurve, type WorkspaceTrace } from './drawTrace';
 import { containsPoint, projectPoint, type Pane } from './pane';
 import { drawHorizontalLine, type LineStyle } from './paneShapes';
 import type { PlotView } from './plotView';
 import { formatPath } from './polylines';
-import { findReadoutAnchor, type ReadoutAnchor } from './readoutAnchor';
+import { findCornerAnchor, getGapAnchor, type ReadoutAnchor } from './readoutAnchor';
 import type { CrosshairHandle } from './touchSession';
 import type { Shape } from '../drawing/shapes';
 import { getWorkspaceColorRole } from '../workspace/workspaceId';
@@ -20,6 +20,18 @@ const CROSSHAIR_LINE: LineStyle = { stroke: 'text', strokeWidth: 1, opacity: 0.5
 
 /** In points. */
 const DOT_RADIUS = 5.5;
+
+function findReadoutAnchor(
+  view: PlotView,
+  traces: readonly WorkspaceTrace[],
+  panes: readonly Pane[],
+  x: number,
+): ReadoutAnchor {
+  if (panes.length > 1) return getGapAnchor(panes[0], panes[1]);
+  const curves = traces.flatMap((trace) => trace.curves);
+  const points = curves.flatMap((curve) => projectCurve(view, curve, panes[0]).flat());
+  return findCornerAnchor(points, panes[0], x);
+}
 
 /** Returns null when the crosshair's trace is gone or its column is out of view. */
 export function drawCrosshair(
@@ -54,7 +66,7 @@ export function drawCrosshair(
       ...(view.isParametric ? drawHorizontalLine(topPane, points[0].y, CROSSHAIR_LINE) : []),
       ...dots,
     ],
-    readoutAnchor: findReadoutAnchor(trace.curves, topPane, x),
+    readoutAnchor: findReadoutAnchor(view, traces, panes, x),
     handle: { x, y: view.isParametric ? y : null },
     lines: traces.length > 1 ? [...lines, `Workspace ${workspaceId}`] : lines,
   };

@@ -12,6 +12,7 @@ import {
   projectParametricCurve,
   type Polyline,
 } from './polylines';
+import { dropRetracedArcs } from './retracedArcs';
 import type { Shape } from '../drawing/shapes';
 import { getWorkspaceColorRole, type WorkspaceId } from '../workspace/workspaceId';
 
@@ -37,6 +38,12 @@ function getCurveStyle(curve: Curve, polylines: readonly Polyline[]): LineStyle 
   return sumBy(polylines, getPolylineLength) > MAX_DASHED_LENGTH ? DENSE_DASHED_LINE : DASHED_LINE;
 }
 
+export function projectCurve(view: PlotView, curve: Curve, pane: Pane): Polyline[] {
+  return view.isParametric
+    ? dropRetracedArcs(projectParametricCurve(curve, pane), pane)
+    : projectGraph(curve, pane);
+}
+
 /** Draws the curves of `trace` that belong to `pane`, with direction arrows in a parametric view. */
 export function drawTrace(
   view: PlotView,
@@ -45,11 +52,10 @@ export function drawTrace(
   emphasis: keyof typeof STROKE_WIDTHS,
 ): Shape[] {
   const color = getWorkspaceColorRole(trace.workspaceId);
-  const projectCurve = view.isParametric ? projectParametricCurve : projectGraph;
   return trace.curves
     .filter(({ paneIndex }) => paneIndex === pane.index)
     .flatMap((curve): Shape[] => {
-      const polylines = projectCurve(curve, pane);
+      const polylines = projectCurve(view, curve, pane);
       const line: Shape = {
         kind: 'path',
         id: `${curve.name}-trace-${trace.workspaceId}`,

@@ -4,7 +4,7 @@ import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { CANVAS_SIZE, createTestPlot } from '@/tests/support/plotFixtures';
 import { parsePath } from '@/tests/support/plotPaths';
 
-import { projectPoint } from './pane';
+import { projectPoint, projectY } from './pane';
 import { createPlotFigure } from './plotFigure';
 import { getDistance } from './polylines';
 import { runToCompletion } from '../scheduling/task';
@@ -31,13 +31,13 @@ describe('the readouts', () => {
     ['7*exp(-s)/s', '−311° at 7.00 rad/s', '−13.0 dB at 1.57 rad/s', null],
     ['48000/(j*f)', '90.0° at 48.0 kHz', '∞ no crossover', 'Closed loop is stable'],
   ])('of %s are %s and %s', (text, phaseMargin, gainMargin, stabilityText) => {
-    const figure = createFigure([text]);
+    const [{ readouts, statement }] = createFigure([text]).entries;
 
-    expect(figure.readouts.map(({ value, detail }) => `${value} ${detail}`)).toEqual([
+    expect(readouts.map(({ value, detail }) => `${value} ${detail}`)).toEqual([
       phaseMargin,
       gainMargin,
     ]);
-    expect(figure.stabilityText).toBe(stabilityText);
+    expect(statement).toBe(stabilityText);
   });
 });
 
@@ -70,6 +70,21 @@ describe('the Bode figure', () => {
 
     const edgeY = figure.panes[0].y + heightFraction * figure.panes[0].height;
     expect([left.at(-1).y, right[0].y]).toEqual([edgeY, edgeY]);
+  });
+
+  it.each([
+    ['4/(s+1)^3', [-180]],
+    ['3*s^3/(s+1)^3', [180]],
+    ['1e4/(s+1)^8', [-540]],
+    ['0.5/(s+1)^2', [-180]],
+  ])('draws the reference lines of %s at %j degrees', (text, expected) => {
+    const figure = createFigure([text]);
+
+    const lines = figure.shapes.filter(({ id }) => id === 'critical-phase');
+
+    expect(lines.map(({ d }) => parsePath(d)[0][0].y)).toEqual(
+      expected.map((phaseDeg) => expect.closeTo(projectY(figure.panes[1], phaseDeg), 0)),
+    );
   });
 
   it('draws a sharp resonance at its true height', () => {
@@ -106,6 +121,17 @@ describe('the Nyquist figure', () => {
     expectAt(start, panes[0], { x: -0.5, y: 0 });
     expectAt(end, panes[0], { x: -1, y: 0 });
   });
+
+  it.each(['exp(-s)', '7*exp(-s)/s', '2*exp(-s)/(5*s+1)', '1+0.5*exp(-s)', '(1-exp(-s))/s'])(
+    'draws the endless turns of %s with at most two points a column',
+    (text) => {
+      const { findShape, panes } = createFigure([text], NYQUIST);
+
+      expect(parsePath(findShape('nyquist-trace-1').d).flat().length).toBeLessThan(
+        2 * panes[0].width,
+      );
+    },
+  );
 
   it('leaves the margins unlabelled when the unit circle is tiny', () => {
     expect(createFigure(['100/(s+1)^3'], NYQUIST).findShape('phase-margin')).toBeUndefined();

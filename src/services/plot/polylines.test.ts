@@ -51,13 +51,19 @@ describe('projectParametricCurve', () => {
     expect(formatPath(polylines)).toBe('M10 90L50 50L10 10');
   });
 
-  it('merges samples less than a point apart, and keeps the last', () => {
+  it('merges samples on a straight line, and keeps the last', () => {
     const polylines = projectParametricCurve(
       { xs: [1, 1.01, 1.02, 1.03], ys: [1, 1, 1, 1] },
       SQUARE_PANE,
     );
 
     expect(formatPath(polylines)).toBe('M10 90L10.3 90');
+  });
+
+  it('keeps the tip of a curve that turns back along itself', () => {
+    const polylines = projectParametricCurve({ xs: [1, 1.2, 1.1], ys: [1, 1, 1] }, SQUARE_PANE);
+
+    expect(formatPath(polylines)).toBe('M10 90L12 90L11 90');
   });
 
   it('never leaves the pane, whatever the samples', () => {

@@ -13,8 +13,11 @@ type Coordinates = Pick<Curve, 'xs' | 'ys'>;
 /** In points. Caps a projected coordinate so that the difference of two cannot overflow. */
 const MAX_COORDINATE = 1e150;
 
-/** In points. Samples of a parametric curve closer together than this add no visible detail. */
-const MIN_POINT_DISTANCE = 1;
+/** In points. A simplified parametric curve stays this close to its samples. */
+const MAX_DEVIATION = 0.3;
+
+/** In points. A longer arc is not simplified, since far off the pane its length loses precision. */
+const MAX_SIMPLIFIED_LENGTH = 32;
 
 /** Marks a gap in a list of sample indices. */
 const BREAK_INDEX = -1;
@@ -46,21 +49,27 @@ function selectColumnExtremes({ xs, ys }: Coordinates, pane: Pane): number[] {
   return indices;
 }
 
-/** Returns the indices of samples at least `MIN_POINT_DISTANCE` apart, and the last of each run. */
-function selectDistinctPoints({ xs, ys }: Coordinates, pane: Pane): number[] {
-  const minDeltaX = (MIN_POINT_DISTANCE * getSpan(pane.xRange)) / pane.width;
-  const minDeltaY = (MIN_POINT_DISTANCE * getSpan(pane.yRange)) / pane.height;
+/** Returns the indices of the samples that a chord between their neighbours would visibly miss. */
+function selectSignificantPoints({ xs, ys }: Coordinates, pane: Pane): number[] {
+  const xScale = pane.width / getSpan(pane.xRange);
+  const yScale = pane.height / getSpan(pane.yRange);
+  const measureChord = (start: number, end: number): number =>
+    Math.hypot((xs[end] - xs[start]) * xScale, (ys[end] - ys[start]) * yScale);
   const indices: number[] = [];
   let lastIndex = BREAK_INDEX;
+  let arcLength = 0;
   for (let index = 0; index < xs.length; index++) {
+    const stepLength = measureChord(index, index + 1);
+    arcLength += stepLength;
+    // An arc of length L lies within √(L² − c²)/2 of its chord of length c.
     const isRedundant =
       lastIndex !== BREAK_INDEX &&
-      Math.abs(xs[index] - xs[lastIndex]) < minDeltaX &&
-      Math.abs(ys[index] - ys[lastIndex]) < minDeltaY &&
-      Number.isFinite(ys[index + 1]);
+      arcLength < MAX_SIMPLIFIED_LENGTH &&
+      arcLength ** 2 - measureChord(lastIndex, index + 1) ** 2 < (2 * MAX_DEVIATION) ** 2;
     if (isRedundant) continue;
     lastIndex = Number.isFinite(xs[index]) && Number.isFinite(ys[index]) ? index : BREAK_INDEX;
     indices.push(lastIndex);
+    arcLength = stepLength;
   }
   return indices;
 }
@@ -146,7 +155,7 @@ export function projectGraph(curve: Coordinates, pane: Pane): Polyline[] {
 
 /** Returns the visible parts of a curve that may turn back on itself. */
 export function projectParametricCurve(curve: Coordinates, pane: Pane): Polyline[] {
-  return projectSamples(curve, selectDistinctPoints(curve, pane), pane);
+  return projectSamples(curve, selectSignificantPoints(curve, pane), pane);
 }
 
 export function getDistance(start: Point, end: Point): number {

@@ -1,37 +1,52 @@
-import sumBy from 'lodash/sumBy';
+import minBy from 'lodash/minBy';
 
-import { containsPoint, projectPoint, type Pane } from './pane';
-import type { Curve } from './plotView';
-import type { Point, Rectangle, Size } from '../drawing/shapes';
+import { containsPoint, type Pane } from './pane';
+import type { Point, Size } from '../drawing/shapes';
 
 /** The canvas point from which the crosshair's readout extends, and its direction from there. */
-export interface ReadoutAnchor extends Point {
+interface CornerAnchor extends Point {
+  readonly kind: 'corner';
   readonly extendsLeft: boolean;
   readonly extendsUp: boolean;
 }
 
-/** In points. */
-const TYPICAL_READOUT_SIZE: Size = { width: 140, height: 68 };
-
-/** The top is used until it hides this many times more samples, so that a drag rarely moves it. */
-const TOP_PREFERENCE = 1.5;
-
-function countCoveredSamples(curves: readonly Curve[], pane: Pane, area: Rectangle): number {
-  return sumBy(
-    curves.filter(({ paneIndex }) => paneIndex === pane.index),
-    ({ xs, ys }) =>
-      xs.filter((x, index) => containsPoint(area, projectPoint(pane, { x, y: ys[index] }))).length,
-  );
+/** The middle of the gap between two panes, where the readout covers no curve. */
+interface GapAnchor {
+  readonly kind: 'gap';
+  readonly y: number;
 }
 
-/** Puts the readout beside the column `x`, at the edge of `pane` where it hides less of `curves`. */
-export function findReadoutAnchor(curves: readonly Curve[], pane: Pane, x: number): ReadoutAnchor {
+export type ReadoutAnchor = CornerAnchor | GapAnchor;
+
+/** In points, with the distance from the anchor. */
+const TYPICAL_READOUT_SIZE: Size = { width: 140, height: 72 };
+
+export function getGapAnchor(upperPane: Pane, lowerPane: Pane): GapAnchor {
+  return { kind: 'gap', y: (upperPane.y + upperPane.height + lowerPane.y) / 2 };
+}
+
+function countCoveredPoints(points: readonly Point[], anchor: CornerAnchor): number {
   const { width, height } = TYPICAL_READOUT_SIZE;
-  const extendsLeft = x + width > pane.x + pane.width;
-  const bottom = pane.y + pane.height;
-  const [topCount, bottomCount] = [pane.y, bottom - height].map((y) =>
-    countCoveredSamples(curves, pane, { x: extendsLeft ? x - width : x, y, width, height }),
-  );
-  const extendsUp = topCount > TOP_PREFERENCE * bottomCount;
-  return { x, y: extendsUp ? bottom : pane.y, extendsLeft, extendsUp };
+  const x = anchor.extendsLeft ? anchor.x - width : anchor.x;
+  const y = anchor.extendsUp ? anchor.y - height : anchor.y;
+  const area = { x, y, width, height };
+  return points.filter((point) => containsPoint(area, point)).length;
+}
+
+/** Puts the readout beside the column `x`, at the edge of `pane` where it hides the fewest `points`. */
+export function findCornerAnchor(points: readonly Point[], pane: Pane, x: number): CornerAnchor {
+  const { width } = TYPICAL_READOUT_SIZE;
+  const extendsLeft = x > pane.x + pane.width / 2;
+  const preferred = { kind: 'corner', x, y: pane.y, extendsLeft, extendsUp: false } as const;
+  const fitsBothSides = x >= width && x + width <= pane.x + pane.width;
+  const topAnchors = fitsBothSides
+    ? [preferred, { ...preferred, extendsLeft: !extendsLeft }]
+    : [preferred];
+  const bottomAnchors = topAnchors.map((anchor) => ({
+    ...anchor,
+    y: pane.y + pane.height,
+    extendsUp: true,
+  }));
+  const anchors = [...topAnchors, ...bottomAnchors];
+  return minBy(anchors, (anchor) => countCoveredPoints(points, anchor)) ?? preferred;
 }

@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+
 import { evaluateResponse, type FrequencyResponse } from '../../analysis/frequencyResponse';
 import type { Margins } from '../../analysis/margins';
 import type { Shape } from '../../drawing/shapes';
@@ -5,11 +7,13 @@ import { formatDecibels, formatDegrees } from '../formatQuantities';
 import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
   DOTTED_LINE,
+  drawHorizontalLine,
   drawMarker,
   drawMarkerLabel,
   drawSegment,
   MARGIN_LINE,
   MARKER_LABEL_OFFSET,
+  REFERENCE_LINE,
 } from '../paneShapes';
 import { clipSegment, formatPath } from '../polylines';
 
@@ -102,6 +106,25 @@ function drawGainMargin(
   return drawMarginBar(pane, { id: 'gain-margin', x, traceY: -gainMarginDb, referenceY: 0, label });
 }
 
+/** Draws the odd multiples of 180° from which the margins are measured, or −180° without any. */
+function drawCriticalPhases(
+  pane: Pane,
+  { phaseMargin, gainMargin }: Margins,
+  response: FrequencyResponse,
+): Shape[] {
+  if (pane.index !== PHASE_PANE_INDEX) return [];
+  const getPhaseDeg = (omega: number): number => evaluateResponse(response, omega).phaseDeg;
+  const phasesDeg = [
+    phaseMargin ? getPhaseDeg(phaseMargin.omega) - phaseMargin.phaseMarginDeg : NaN,
+    gainMargin ? getPhaseDeg(gainMargin.omega) : NaN,
+  ]
+    .filter(Number.isFinite)
+    .map((phaseDeg) => 360 * Math.floor(phaseDeg / 360) + 180);
+  return (phasesDeg.length > 0 ? uniq(phasesDeg) : [-180]).flatMap((phaseDeg) =>
+    drawHorizontalLine(pane, phaseDeg, { id: 'critical-phase', ...REFERENCE_LINE }),
+  );
+}
+
 /** Returns the frequencies of the margins that the tiles show, without ω = 0, which a log axis lacks. */
 export function listMarginFrequencies({ phaseMargin, gainMargin }: Margins): number[] {
   return [phaseMargin?.omega ?? 0, gainMargin?.omega ?? 0].filter((omega) => omega > 0);
@@ -113,6 +136,7 @@ export function drawBodeMarkers(
   response: FrequencyResponse,
 ): Shape[] {
   return [
+    ...drawCriticalPhases(pane, margins, response),
     ...listMarginFrequencies(margins).flatMap((omega) => drawLink(pane, omega, response)),
     ...drawPhaseMargin(pane, margins.phaseMargin, response),
     ...drawGainMargin(pane, margins.gainMargin, response),

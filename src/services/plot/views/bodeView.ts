@@ -4,7 +4,7 @@ import {
   MAGNITUDE_PANE_INDEX,
   PHASE_PANE_INDEX,
 } from './bodeMarkers';
-import { analyzeLoop, formatResponseLines } from './frequencyReadouts';
+import { analyzeLoop, formatResponseLines, MARGIN_NOTE } from './frequencyReadouts';
 import {
   createFrequencyResponse,
   evaluateResponse,
@@ -27,9 +27,6 @@ import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
 import { widenInterval, type Interval } from '../interval';
 import { drawHorizontalLine, REFERENCE_LINE } from '../paneShapes';
 import type { PlotView, Trace, TraceValue } from '../plotView';
-
-/** 0 dB and −180°, by pane index. */
-const REFERENCE_LEVELS = [0, -180];
 
 /** In dB. The least height or depth shown of a pole or zero on the imaginary axis. */
 const MIN_POLE_HEADROOM = 40;
@@ -136,11 +133,13 @@ export function createBodeView(activeTree: SyntaxNode, settings: Settings): Plot
   return {
     id: 'bode',
     title: 'Bode plot',
+    note: MARGIN_NOTE,
     xAxis: createFrequencyAxis(unit),
     yAxes: [MAGNITUDE_AXIS, PHASE_AXIS],
     isParametric: false,
     inputScale: unit.radiansPerSecond,
-    drawGuides: (pane) => drawHorizontalLine(pane, REFERENCE_LEVELS[pane.index], REFERENCE_LINE),
+    drawGuides: (pane) =>
+      pane.index === MAGNITUDE_PANE_INDEX ? drawHorizontalLine(pane, 0, REFERENCE_LINE) : [],
     createModel: (tree, parameterValues) => {
       const response = createFrequencyResponse(tree, {
         angleUnit,
