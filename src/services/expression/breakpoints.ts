@@ -41,28 +41,45 @@ function combineDegrees(node: SyntaxNode, childDegrees: readonly number[]): numb
   }
 }
 
+/** Maps each node outside integrals and derivatives to its degree in the variable. */
+function mapDegrees(
+  tree: SyntaxNode,
+  isVariable: (node: SyntaxNode) => boolean,
+): Map<SyntaxNode, number> {
+  const degrees = new Map<SyntaxNode, number>();
+
+  function visitNode(node: SyntaxNode): number {
+    if (isCalculusNode(node)) return Infinity;
+    const childDegrees: number[] = [];
+    for (const child of listChildren(node)) childDegrees.push(visitNode(child));
+    const degree = isVariable(node) ? 1 : combineDegrees(node, childDegrees);
+    degrees.set(node, degree);
+    return degree;
+  }
+
+  visitNode(tree);
+  return degrees;
+}
+
+/** Lists the nodes of `tree`, outside integrals and derivatives, that are not linear or constant. */
+export function listNonlinearNodes(
+  tree: SyntaxNode,
+  isVariable: (node: SyntaxNode) => boolean,
+): SyntaxNode[] {
+  return [...mapDegrees(tree, isVariable)].filter(([, degree]) => degree > 1).map(([node]) => node);
+}
+
 /** Lists the linear operands of the nonlinear nodes of `tree`, outside integrals and derivatives. */
 export function listLinearTerms(
   tree: SyntaxNode,
   isVariable: (node: SyntaxNode) => boolean,
 ): LinearTerm[] {
-  const terms: LinearTerm[] = [];
-
-  function visitNode(node: SyntaxNode): number {
-    if (isVariable(node)) return 1;
-    if (isCalculusNode(node)) return Infinity;
-    const children = listChildren(node);
-    const childDegrees: number[] = [];
-    for (const child of children) childDegrees.push(visitNode(child));
-    const degree = combineDegrees(node, childDegrees);
-    children.forEach((child, index) => {
-      if (degree > 1 && childDegrees[index] === 1) terms.push({ node: child, parent: node });
-    });
-    return degree;
-  }
-
-  visitNode(tree);
-  return terms;
+  const degrees = mapDegrees(tree, isVariable);
+  return [...degrees].flatMap(([parent, degree]) =>
+    listChildren(parent)
+      .filter((node) => degree > 1 && degrees.get(node) === 1)
+      .map((node) => ({ node, parent })),
+  );
 }
 
 /** Returns a function that gives the real part of the x at which the linear `term` has a value. */

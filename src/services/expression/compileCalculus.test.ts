@@ -11,6 +11,8 @@ describe('nesting', () => {
   it.each([
     ['integral(integral(1,y,0,sqrt(1-x^2)),x,0,1)', Math.PI / 4],
     ['integral(integral(abs(x-y),y,0,1),x,0,1)', 1 / 3],
+    ['integral(integral(exp(-x^2-y^2),y,-7,7),x,-7,7)', Math.PI],
+    ['integral(integral(u(1-x^2-y^2),y,0,1),x,0,1)', Math.PI / 4],
     ['integral(derivative(exp(y),y,x),x,0,1)', Math.E - 1],
     ['derivative(integral(exp(-y^2),y,0,x),x,1)', 1 / Math.E],
     ['derivative(derivative(ln(y),y,x),x,1e-3)', -1e6],

@@ -1,12 +1,19 @@
 import type { EvaluationFailure, EvaluationOptions } from './evaluation';
+import type { SyntaxNode } from './syntaxTree';
 import { type Complex, UNDEFINED } from '../math/complex';
+import type { ExtendedComplex } from '../math/scaledComplex';
 
-export type Evaluator = () => Complex;
+export type Evaluator = () => ExtendedComplex;
+
+/** An operator or a function. A unary one receives its operand twice. */
+export type Operation = (first: ExtendedComplex, second: ExtendedComplex) => ExtendedComplex;
 
 export interface CompiledNode {
   readonly evaluate: Evaluator;
+  /** What the node applies to its children. Null for a constant, a variable and calculus. */
+  readonly operation: Operation | null;
   /** The value, if the node depends on no variable. */
-  readonly constant: Complex | null;
+  readonly constant: ExtendedComplex | null;
   /**
    * The depth of the outermost variable that the node reads: 0 for a plot variable, n for the
    * variable of the nth enclosing integral or derivative, and Infinity for none.
@@ -27,7 +34,7 @@ export interface EvaluationState {
   x: number;
   /** jω, built once per point because a transfer function reads it many times. */
   s: Complex;
-  /** In node evaluations. Only the bodies of integrals and derivatives consume it. */
+  /** In the units of costs.ts. Only integrals and derivatives stop when it is spent. */
   remainingBudget: number;
   failure: EvaluationFailure | null;
 }
@@ -37,6 +44,8 @@ export interface CompileContext {
   readonly state: EvaluationState;
   /** The variables of the enclosing integrals and derivatives, outermost first. */
   readonly bindings: readonly Binding[];
+  /** Inside a body, the subtrees compiled so far, since calculus evaluates them separately too. */
+  readonly compiledNodes: Map<SyntaxNode, CompiledNode> | null;
 }
 
 /** Keeps the first failure, which is the cause of any later one, and returns UNDEFINED. */

@@ -1,31 +1,23 @@
-import { listLinearTerms } from './breakpoints';
 import { compileCalculus } from './compileCalculus';
-import { compileCall } from './compileCall';
+import { compileCoefficientOperator } from './compileCoefficient';
 import type {
   Binding,
   CompileContext,
   CompiledNode,
   EvaluationState,
   Evaluator,
+  Operation,
 } from './compileContext';
-import { compileOperator } from './compileOperator';
 import type { EvaluationFailure, EvaluationOptions } from './evaluation';
-import { FUNCTION_TABLE } from './functionTable';
-import { findProbeGrid } from './probePoints';
+import { extendRange } from './extendedRange';
+import { createOperation } from './operations';
 import { PROFILE_LIMITS } from './profiles';
-import type { CalculusNode, SyntaxNode } from './syntaxTree';
-import { isChildInExponent, listChildren } from './treeQueries';
+import type { CalculusNode, OperationNode, SyntaxNode } from './syntaxTree';
+import { isChildInExponent, isStepFunction, listChildren } from './treeQueries';
 import type { PlotVariable } from '../editor/symbols';
-import { RADIANS_PER_DEGREE } from '../math/angles';
-import {
-  type Complex,
-  createComplex,
-  negateComplex,
-  scaleComplex,
-  UNDEFINED,
-  ZERO,
-} from '../math/complex';
+import { type Complex, createComplex, UNDEFINED, ZERO } from '../math/complex';
 import { snapToInteger } from '../math/residue';
+import type { ExtendedComplex } from '../math/scaledComplex';
 
 interface CompiledExpression {
   /** `x` is t, or ω in rad/s with s = jω and f = ω/2π. A failure gives NaN parts. */
@@ -34,29 +26,24 @@ interface CompiledExpression {
   readonly getFailure: () => EvaluationFailure | null;
 }
 
-type OperationNode = Extract<SyntaxNode, { type: 'negate' | 'degrees' | 'binary' | 'call' }>;
-
 const RADIANS_PER_CYCLE = 2 * Math.PI;
 
-function compileConstant(value: Complex, hasSteps = false): CompiledNode {
-  return { evaluate: () => value, constant: value, variableDepth: Infinity, hasSteps };
+function compileConstant(value: ExtendedComplex, hasSteps = false): CompiledNode {
+  const evaluate = (): Complex => value;
+  return { evaluate, operation: null, constant: value, variableDepth: Infinity, hasSteps };
 }
 
-/**
- * Folds the node into a constant if it reads no variable. Residue beside an integer is removed,
- * because it would move the argument of ln or acos off the zero or branch point at 1.
- */
-function createCompiledNode(
-  evaluate: Evaluator,
-  variableDepth: number,
-  hasSteps = false,
-): CompiledNode {
-  if (variableDepth < Infinity) return { evaluate, constant: null, variableDepth, hasSteps };
-  const { re, im } = evaluate();
-  return compileConstant({ re: snapToInteger(re), im: snapToInteger(im) }, hasSteps);
+/** Residue beside an integer would move the argument of ln or acos off the zero or branch point at 1. */
+function foldConstant(value: ExtendedComplex, hasSteps = false): CompiledNode {
+  if (value.scaled) return compileConstant(value, hasSteps);
+  return compileConstant({ re: snapToInteger(value.re), im: snapToInteger(value.im) }, hasSteps);
 }
 
-function compileVariable(name: PlotVariable, state: EvaluationState): Evaluator {
+function createVariableNode(evaluate: Evaluator, variableDepth: number): CompiledNode {
+  return { evaluate, operation: null, constant: null, variableDepth, hasSteps: false };
+}
+
+function compilePlotVariable(name: PlotVariable, state: EvaluationState): Evaluator {
   if (name === 's') return () => state.s;
   if (name === 'f') return () => ({ re: state.x / RADIANS_PER_CYCLE, im: 0 });
   return () => ({ re: state.x, im: 0 });
@@ -65,42 +52,60 @@ function compileVariable(name: PlotVariable, state: EvaluationState): Evaluator 
 function compileBoundVariable(symbolId: string, bindings: readonly Binding[]): CompiledNode {
   const index = bindings.map((binding) => binding.symbolId).lastIndexOf(symbolId);
   const binding = bindings[index];
-  return createCompiledNode(() => binding.value, index + 1);
+  return createVariableNode(() => binding.value, index + 1);
 }
 
-function compileOperation(
+function bindOperands(operation: Operation, children: readonly CompiledNode[]): Evaluator {
+  const evaluateFirst = children[0].evaluate;
+  if (children.length === 2) {
+    const evaluateSecond = children[1].evaluate;
+    return () => operation(evaluateFirst(), evaluateSecond());
+  }
+  return () => {
+    const operand = evaluateFirst();
+    return operation(operand, operand);
+  };
+}
+
+function compileOperationNode(
   node: OperationNode,
   children: readonly CompiledNode[],
   context: CompileContext,
   isInExponent: boolean,
-): Evaluator {
-  const { angleUnit } = context.options;
-  const evaluateOperand = children[0].evaluate;
-  switch (node.type) {
-    case 'binary':
-      return compileOperator(node.operator, children[0], children[1], angleUnit);
-    case 'call':
-      return compileCall(node, children, context);
-    case 'negate':
-      return () => negateComplex(evaluateOperand());
-    case 'degrees':
-      if (angleUnit === 'deg' && !isInExponent) return evaluateOperand;
-      return () => scaleComplex(evaluateOperand(), RADIANS_PER_DEGREE);
+): CompiledNode {
+  const first = children[0];
+  const last = children[children.length - 1];
+  const variableDepth = Math.min(first.variableDepth, last.variableDepth);
+  const hasSteps = first.hasSteps || last.hasSteps || isStepFunction(node);
+  // A plot evaluates its nodes thousands of times per frame, so they stay in the range of doubles.
+  const isPlotted = variableDepth === 0 && context.bindings.length === 0;
+  const plainOperation = createOperation(node, children, context, isInExponent);
+  const operation = isPlotted ? plainOperation : extendRange(node, plainOperation, context);
+  if (first.constant && last.constant) {
+    return foldConstant(operation(first.constant, last.constant), hasSteps);
   }
+  const fastEvaluator =
+    isPlotted && node.type === 'binary'
+      ? compileCoefficientOperator(node.operator, first, last)
+      : null;
+  const evaluate = fastEvaluator ?? bindOperands(operation, children);
+  return { evaluate, operation, constant: null, variableDepth, hasSteps };
 }
 
-function isStepFunction(node: SyntaxNode): boolean {
-  return node.type === 'call' && FUNCTION_TABLE[node.name].isPiecewiseConstant === true;
-}
-
-function compileBindingNode(
+function compileCalculusNode(
   node: CalculusNode,
   context: CompileContext,
   isInExponent: boolean,
 ): CompiledNode {
   const binding = { symbolId: node.symbolId, value: ZERO };
-  const bodyContext = { ...context, bindings: [...context.bindings, binding] };
-  const body = compileNode(node.body, bodyContext, isInExponent);
+  const bodyContext: CompileContext = {
+    ...context,
+    bindings: [...context.bindings, binding],
+    compiledNodes: new Map(),
+  };
+  const compileTerm = (term: SyntaxNode): CompiledNode =>
+    compileNode(term, bodyContext, isInExponent);
+  const body = compileTerm(node.body);
   const operands =
     node.type === 'integral'
       ? [
@@ -108,18 +113,13 @@ function compileBindingNode(
           compileNode(node.upper, context, isInExponent),
         ]
       : [compileNode(node.point, context, isInExponent)];
-  const linearTerms = listLinearTerms(
-    node.body,
-    (leaf) => leaf.type === 'boundVariable' && leaf.symbolId === node.symbolId,
-  ).map((term) => ({
-    evaluate: compileNode(term.node, bodyContext, isInExponent).evaluate,
-    probeGrid: findProbeGrid(term.parent, context.options.angleUnit),
-  }));
 
-  const evaluate = compileCalculus(node, { binding, body, operands, linearTerms }, context);
+  const evaluate = compileCalculus(node, operands, { binding, compileTerm, context });
   const variableDepth = Math.min(...[body, ...operands].map((slot) => slot.variableDepth));
   const readsOuterVariable = variableDepth <= context.bindings.length;
-  return createCompiledNode(evaluate, readsOuterVariable ? variableDepth : Infinity);
+  return readsOuterVariable
+    ? createVariableNode(evaluate, variableDepth)
+    : foldConstant(evaluate());
 }
 
 function compileNode(
@@ -127,40 +127,35 @@ function compileNode(
   context: CompileContext,
   isInExponent: boolean,
 ): CompiledNode {
+  let compiled = context.compiledNodes?.get(node);
+  if (compiled) return compiled;
   switch (node.type) {
     case 'number':
       return compileConstant(node.value);
     case 'parameter':
       return compileConstant(createComplex(context.options.parameterValues[node.symbolId] ?? 1));
     case 'variable':
-      return createCompiledNode(compileVariable(node.name, context.state), 0);
+      return createVariableNode(compilePlotVariable(node.name, context.state), 0);
     case 'boundVariable':
       return compileBoundVariable(node.symbolId, context.bindings);
     case 'integral':
     case 'derivative':
-      return compileBindingNode(node, context, isInExponent);
+      compiled = compileCalculusNode(node, context, isInExponent);
+      break;
     default: {
       // A loop costs one stack frame per level. Recursing through Array.map would add a native
       // frame, and Hermes allows far fewer of those than a tree can have levels.
       const childNodes = listChildren(node);
       const children: CompiledNode[] = [];
-      let variableDepth = Infinity;
-      let hasSteps = isStepFunction(node);
       for (let index = 0; index < childNodes.length; index++) {
-        const childNode = childNodes[index];
-        const child = compileNode(
-          childNode,
-          context,
-          isChildInExponent(node, childNode, isInExponent),
-        );
-        children.push(child);
-        variableDepth = Math.min(variableDepth, child.variableDepth);
-        hasSteps ||= child.hasSteps;
+        const child = childNodes[index];
+        children.push(compileNode(child, context, isChildInExponent(node, child, isInExponent)));
       }
-      const evaluate = compileOperation(node, children, context, isInExponent);
-      return createCompiledNode(evaluate, variableDepth, hasSteps);
+      compiled = compileOperationNode(node, children, context, isInExponent);
     }
   }
+  context.compiledNodes?.set(node, compiled);
+  return compiled;
 }
 
 /**
@@ -173,7 +168,8 @@ export function compileExpression(
 ): CompiledExpression {
   const { budget } = PROFILE_LIMITS[options.profile];
   const state: EvaluationState = { x: 0, s: ZERO, remainingBudget: budget, failure: null };
-  const evaluateTree = compileNode(tree, { options, state, bindings: [] }, false).evaluate;
+  const context = { options, state, bindings: [], compiledNodes: null };
+  const evaluateTree = compileNode(tree, context, false).evaluate;
   const getFailure = (): EvaluationFailure | null => state.failure;
 
   // A constant subtree that failed makes every point fail.

@@ -27,7 +27,7 @@ export interface ExpressionError {
 
 /** Why an expression has no value, other than an indeterminate form such as 0/0. */
 export interface EvaluationFailure extends ExpressionError {
-  readonly reason: 'complexArgument' | 'noConvergence' | 'overBudget';
+  readonly reason: 'complexArgument' | 'noConvergence' | 'outOfRange' | 'overBudget';
 }
 
 export type Evaluation =

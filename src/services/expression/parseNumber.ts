@@ -1,6 +1,8 @@
 import { ParseFailure } from './parseFailure';
+import { createBinaryNode, createRealNode, type SyntaxNode } from './syntaxTree';
 import { type NodePath, type Row, SI_PREFIX_EXPONENTS } from '../editor/nodes';
 import { formatSubscript, formatSuperscript } from '../formatting/scriptDigits';
+import { createComplex, isInNormalRange } from '../math/complex';
 
 interface Scan<Value> {
   readonly value: Value;
@@ -8,8 +10,8 @@ interface Scan<Value> {
   readonly endIndex: number;
 }
 
-/** A power of ten that overflows any mantissa a row can hold, yet prints without an exponent. */
-const MAX_EXPONENT = 1e6;
+/** A power of ten that is far beyond the extended range, yet prints without an exponent. */
+const MAX_EXPONENT = 1e15;
 
 /** Letters that neither take digits as a subscript nor multiply them. */
 const AMBIGUOUS_LETTERS: ReadonlySet<string> = new Set(['s', 't', 'f', 'ω', 'e']);
@@ -64,25 +66,33 @@ function scanExponent(row: Row, startIndex: number, rowPath: NodePath): Scan<num
 }
 
 /**
- * Parses the number whose first digit is at `startIndex`, with its exponent and SI prefix. The
- * decimal text is converted once, so the value is the nearest double. 4k7 is 4.7k.
+ * The decimal text is converted once, so the value is the nearest double. A number beyond the range
+ * of doubles becomes a product, which is evaluated in the extended range.
  */
-export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Scan<number> {
+function createNumberNode(digits: string, exponent: number): SyntaxNode {
+  if (exponent === 0) return createRealNode(Number(digits));
+  const value = Number(`${digits}e${exponent}`);
+  if (isInNormalRange(createComplex(value)) || Number(digits) === 0) return createRealNode(value);
+  const power = createBinaryNode('power', createRealNode(10), createRealNode(exponent));
+  return createBinaryNode('multiply', createRealNode(Number(digits)), power);
+}
+
+/** Parses the number at `startIndex`, with its exponent and SI prefix. 4k7 is 4.7k. */
+export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Scan<SyntaxNode> {
   const mantissa = scanMantissa(row, startIndex, rowPath);
   const exponent = scanExponent(row, mantissa.endIndex, rowPath);
   const prefix = row[exponent.endIndex];
   if (prefix?.type !== 'prefix') {
-    const text = exponent.value === 0 ? mantissa.value : `${mantissa.value}e${exponent.value}`;
-    return { value: Number(text), endIndex: exponent.endIndex };
+    return { value: createNumberNode(mantissa.value, exponent.value), endIndex: exponent.endIndex };
   }
 
   const decimals = scanDigits(row, exponent.endIndex + 1);
   const digits = decimals.value === '' ? mantissa.value : `${mantissa.value}.${decimals.value}`;
-  const value = Number(`${digits}e${exponent.value + SI_PREFIX_EXPONENTS[prefix.value]}`);
   const hasExponent = exponent.endIndex > mantissa.endIndex;
-  if (Number.isNaN(value) || (hasExponent && decimals.value !== '')) {
+  if (Number.isNaN(Number(digits)) || (hasExponent && decimals.value !== '')) {
     const message = `Put an operator between ${prefix.value} and the next number`;
     throw new ParseFailure('error', message, [...rowPath, exponent.endIndex + 1]);
   }
+  const value = createNumberNode(digits, exponent.value + SI_PREFIX_EXPONENTS[prefix.value]);
   return { value, endIndex: decimals.endIndex };
 }

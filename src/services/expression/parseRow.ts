@@ -4,7 +4,7 @@ import { FUNCTION_TABLE, type FunctionName } from './functionTable';
 import { ParseFailure } from './parseFailure';
 import { parseNumber } from './parseNumber';
 import { EULER_NUMBER_NODE, parseOperators, type RowItem } from './parseOperators';
-import { createBinaryNode, type SyntaxNode } from './syntaxTree';
+import { createBinaryNode, createRealNode, type SyntaxNode } from './syntaxTree';
 import { findConstant } from '../constants/catalogue';
 import {
   type EditorNode,
@@ -58,7 +58,7 @@ const SLOT_DESCRIPTIONS: Readonly<Record<SlotName, string>> = {
 
 const RESERVED_SYMBOL_NODES = new Map<string, SyntaxNode>([
   ['j', { type: 'number', value: createComplex(0, 1) }],
-  ['π', { type: 'number', value: createComplex(Math.PI) }],
+  ['π', createRealNode(Math.PI)],
   ['e', EULER_NUMBER_NODE],
   ...PLOT_VARIABLES.map((name) => [name, { type: 'variable', name }] as const),
 ]);
@@ -75,7 +75,7 @@ function parseSymbol(symbol: SymbolToken, path: NodePath, boundIds: BoundIds): S
 function parseConstant(id: string, path: NodePath): SyntaxNode {
   const constant = findConstant(id);
   if (!constant) throw new ParseFailure('error', `Unknown constant “${id}”`, path);
-  return { type: 'number', value: createComplex(constant.value) };
+  return createRealNode(constant.value);
 }
 
 /** Returns the tree of a structure, or of the exponent alone for a power. */
@@ -181,8 +181,8 @@ function parseNodes(row: Row, rowPath: NodePath, boundIds: BoundIds): SyntaxNode
     const node = row[index];
     const path = [...rowPath, index];
     if (node.type === 'digit') {
-      const { value, endIndex } = parseNumber(row, index, rowPath);
-      items.push({ kind: 'operand', tree: { type: 'number', value: createComplex(value) }, path });
+      const { value: tree, endIndex } = parseNumber(row, index, rowPath);
+      items.push({ kind: 'operand', tree, path });
       index = endIndex - 1;
     } else if (node.type === 'openBracket') {
       openGroups.push({ itemIndex: items.length, path });

@@ -3,8 +3,8 @@ import sortedUniq from 'lodash/sortedUniq';
 
 import { invertLinearTerm } from './breakpoints';
 import type { AngleUnit } from './evaluation';
-import { FUNCTION_TABLE } from './functionTable';
 import type { SyntaxNode } from './syntaxTree';
+import { isCircularFunction, isStepFunction } from './treeQueries';
 import type { ComplexFunction } from '../math/complex';
 
 /** The arguments n·spacing + offset of a function, for every integer n. */
@@ -27,11 +27,10 @@ const MAX_GRID_POINT_COUNT = 5000;
 
 /** Returns the arguments at which `node` has an extreme, a zero or a step, if it is periodic. */
 export function findProbeGrid(node: SyntaxNode, angleUnit: AngleUnit): ProbeGrid | null {
-  if (node.type !== 'call' || node.name === 'u') return null;
-  const { angleRole, isPiecewiseConstant } = FUNCTION_TABLE[node.name];
-  if (isPiecewiseConstant) return STEP_GRID;
+  if (node.type === 'call' && node.name === 'u') return null;
+  if (isStepFunction(node)) return STEP_GRID;
   const quarterTurn = angleUnit === 'deg' ? 90 : Math.PI / 2;
-  return angleRole === 'argument' ? { spacing: quarterTurn, offsets: [0] } : null;
+  return isCircularFunction(node) ? { spacing: quarterTurn, offsets: [0] } : null;
 }
 
 function listGridPoints(

@@ -2,8 +2,8 @@ import type { EvaluationProfile } from './evaluation';
 
 interface ProfileLimits {
   /**
-   * Node evaluations for all the integrals and derivatives of one result or one plotted point. An
-   * interpreter without a JIT does about 10⁷ a second.
+   * For all the integrals and derivatives of one result or one plotted point, in the units of
+   * costs.ts. An interpreter without a JIT spends about 7·10⁶ a second.
    */
   readonly budget: number;
   /** Relative to ∫|f| for an integral, and to the slope for a derivative. */
@@ -16,10 +16,10 @@ interface ProfileLimits {
 }
 
 /** Shared by the live and the final result, so that "=" never changes a digit. */
-const RESULT_ACCURACY = { tolerance: 1e-10, panelCounts: [512, 64, 32] };
+const RESULT_ACCURACY = { tolerance: 1e-10, panelCounts: [256, 32, 16] };
 
 export const PROFILE_LIMITS: Readonly<Record<EvaluationProfile, ProfileLimits>> = {
-  live: { ...RESULT_ACCURACY, budget: 3e5 },
-  final: { ...RESULT_ACCURACY, budget: 6e7 },
+  live: { ...RESULT_ACCURACY, budget: 1.8e5 },
+  final: { ...RESULT_ACCURACY, budget: 2e7 },
   plot: { tolerance: 1e-5, panelCounts: [32], budget: 3e6 },
 };

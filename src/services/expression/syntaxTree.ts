@@ -1,7 +1,7 @@
 import type { FunctionName } from './functionTable';
 import type { NodePath } from '../editor/nodes';
 import type { PlotVariable } from '../editor/symbols';
-import type { Complex } from '../math/complex';
+import { type Complex, createComplex } from '../math/complex';
 
 export type BinaryOperator =
   'add' | 'subtract' | 'multiply' | 'divide' | 'power' | 'parallel' | 'phasor';
@@ -45,6 +45,24 @@ export type SyntaxNode =
     };
 
 export type CalculusNode = Extract<SyntaxNode, { type: 'integral' | 'derivative' }>;
+
+export type OperationNode = Extract<SyntaxNode, { type: 'negate' | 'degrees' | 'binary' | 'call' }>;
+
+export type OperationName = BinaryOperator | FunctionName | 'negate' | 'degrees';
+
+export function isOperationNode(node: SyntaxNode): node is OperationNode {
+  const { type } = node;
+  return type === 'binary' || type === 'call' || type === 'negate' || type === 'degrees';
+}
+
+export function getOperationName(node: OperationNode): OperationName {
+  if (node.type === 'binary') return node.operator;
+  return node.type === 'call' ? node.name : node.type;
+}
+
+export function createRealNode(value: number): SyntaxNode {
+  return { type: 'number', value: createComplex(value) };
+}
 
 export function createBinaryNode(
   operator: BinaryOperator,

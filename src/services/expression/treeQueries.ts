@@ -43,11 +43,18 @@ export function containsCalculus(tree: SyntaxNode): boolean {
   return listNodes(tree).some(isCalculusNode);
 }
 
+export function isCircularFunction(node: SyntaxNode): boolean {
+  return node.type === 'call' && FUNCTION_TABLE[node.name].angleRole === 'argument';
+}
+
+export function isStepFunction(node: SyntaxNode): boolean {
+  return node.type === 'call' && FUNCTION_TABLE[node.name].isPiecewiseConstant === true;
+}
+
 /** Returns the child that `node` reads as an angle in the current unit. */
 function findAngleChild(node: SyntaxNode): SyntaxNode | null {
   if (node.type === 'binary') return node.operator === 'phasor' ? node.right : null;
-  const takesAngle = node.type === 'call' && FUNCTION_TABLE[node.name].angleRole === 'argument';
-  return takesAngle ? node.args[0] : null;
+  return isCircularFunction(node) ? listChildren(node)[0] : null;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { type Complex, scaleComplex, UNDEFINED, ZERO } from './complex';
+import { type Complex, getArgument, scaleComplex, UNDEFINED, ZERO } from './complex';
 import { addReals, isResidue } from './residue';
 
 export type AngleUnit = 'rad' | 'deg';
@@ -50,6 +50,12 @@ function getUnitPhasorOfDegrees(degrees: number): Complex {
   const quarterTurns = Math.round(angle / 90);
   const remainder = addReals(angle, -90 * quarterTurns) * RADIANS_PER_DEGREE;
   return rotateByQuarterTurns({ re: Math.cos(remainder), im: Math.sin(remainder) }, quarterTurns);
+}
+
+/** Returns the same direction as an angle within half a turn of 0. */
+export function reduceAngle(angle: number, unit: AngleUnit): number {
+  if (Math.abs(convertToRadians(angle, unit)) <= Math.PI) return angle;
+  return getArgument(getUnitPhasor(angle, unit)) / convertToRadians(1, unit);
 }
 
 export function createFromPolar(magnitude: number, angle: number, unit: AngleUnit): Complex {

@@ -2,9 +2,9 @@ import { type AngleUnit, convertToRadians, createFromPolar } from './angles';
 import {
   type Complex,
   divideComplex,
-  getMagnitude,
   INFINITY,
   isFiniteComplex,
+  isInNormalRange,
   isNanComplex,
   isZeroComplex,
   multiplyComplex,
@@ -12,9 +12,6 @@ import {
   ZERO,
 } from './complex';
 import { addWithoutResidue } from './residue';
-
-/** The smallest double with full precision. */
-const MIN_NORMAL_DOUBLE = 2 ** -1022;
 
 /** Returns a∥b = ab/(a + b). Zero is a short circuit and infinity an open circuit. */
 export function combineInParallel(a: Complex, b: Complex): Complex {
@@ -26,8 +23,9 @@ export function combineInParallel(a: Complex, b: Complex): Complex {
   const sum = addWithoutResidue(a, b);
   if (isZeroComplex(sum)) return INFINITY;
   const product = multiplyComplex(a, b);
-  const isProductInRange = isFiniteComplex(product) && getMagnitude(product) >= MIN_NORMAL_DOUBLE;
-  return isProductInRange ? divideComplex(product, sum) : multiplyComplex(a, divideComplex(b, sum));
+  return isInNormalRange(product)
+    ? divideComplex(product, sum)
+    : multiplyComplex(a, divideComplex(b, sum));
 }
 
 /** Returns magnitude∠angle = magnitude·e^(j·angle). */

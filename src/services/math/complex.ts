@@ -17,6 +17,9 @@ export const UNDEFINED = createComplex(NaN, NaN);
 /** A part below this fraction of the other part counts as rounding error. */
 export const NEGLIGIBLE_PART_RATIO = 1e-12;
 
+/** The smallest double with full precision. */
+const MIN_NORMAL_DOUBLE = 2 ** -1022;
+
 export function createComplex(re: number, im = 0): Complex {
   return { re, im };
 }
@@ -31,6 +34,12 @@ export function isNanComplex(z: Complex): boolean {
 
 export function isZeroComplex(z: Complex): boolean {
   return z.re === 0 && z.im === 0;
+}
+
+/** Tells whether `z` is finite and large enough to have full precision. */
+export function isInNormalRange(z: Complex): boolean {
+  const largestPart = getLargestPart(z);
+  return largestPart >= MIN_NORMAL_DOUBLE && largestPart < Infinity;
 }
 
 /** Tells whether `z` has an imaginary part beyond rounding error. */
@@ -96,7 +105,7 @@ export function divideComplex(a: Complex, b: Complex): Complex {
   return Number.isFinite(re + im + divisor) ? { re, im } : divideExtremeValues(a, b);
 }
 
-function getLargestPart(z: Complex): number {
+export function getLargestPart(z: Complex): number {
   return Math.max(Math.abs(z.re), Math.abs(z.im));
 }
 

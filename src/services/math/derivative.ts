@@ -6,10 +6,14 @@ import {
   getDistance,
   getMagnitude,
   isFiniteComplex,
-  UNDEFINED,
 } from './complex';
-import { roundToError, snapToShortDecimal } from './estimate';
+import { type Estimate, snapToShortDecimal } from './estimate';
 import { generateSlopeEstimates, type SlopeEstimate } from './richardson';
+
+interface Derivative extends Estimate {
+  /** An estimate of |f″|, by which an error in x moves the derivative. */
+  readonly curvature: number;
+}
 
 interface DerivativeOptions {
   /** Relative to the derivative. */
@@ -152,31 +156,21 @@ function findBestEstimate(
   return best ?? findVanishingSlope(visited);
 }
 
-function removeNoise(estimate: SlopeEstimate, x: number): Complex {
-  const error = getDiscrepancy(estimate);
-  // A point such as 101π/2 is itself rounded, which moves the derivative by about f″·ulp(x).
-  const pointError = estimate.curvature * Math.abs(x) * Number.EPSILON;
-  const maxError = ROUNDING_FACTOR * error + pointError;
-  return roundToError({
-    value: snapToShortDecimal({ value: estimate.value, error: maxError }),
-    error,
-  });
-}
-
 /**
- * Returns f′(x) without the digits that are noise, or UNDEFINED where it does not exist. The
- * scale of f is unknown, so the step shrinks from a large one until the extrapolation converges.
+ * Returns f′(x), or null where it does not exist. The scale of f is unknown, so the step shrinks
+ * from a large one until the extrapolation converges.
  */
-export function computeDerivative(
+export function estimateDerivative(
   f: ComplexFunction,
   x: number,
   options: DerivativeOptions,
-): Complex {
-  if (!Number.isFinite(x)) return UNDEFINED;
+): Derivative | null {
   const centerValue = f(x);
-  if (!isFiniteComplex(centerValue)) return UNDEFINED;
+  if (!Number.isFinite(x) || !isFiniteComplex(centerValue)) return null;
 
   const estimates = generateSlopeEstimates(f, x, centerValue, findInitialStep(f, x, centerValue));
   const best = findBestEstimate(estimates, x, options);
-  return best ? removeNoise(best, x) : UNDEFINED;
+  if (!best) return null;
+  const { value, error, curvature } = best;
+  return { value: snapToShortDecimal({ value, error: ROUNDING_FACTOR * error }), error, curvature };
 }

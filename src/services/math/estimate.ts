@@ -1,4 +1,4 @@
-import type { Complex } from './complex';
+import { addComplex, type Complex, getMagnitude, multiplyComplex } from './complex';
 
 /** The result of a numerical method with its absolute error. */
 export interface Estimate {
@@ -11,6 +11,21 @@ export interface Estimate {
  * A value matches one by chance at most once in 500 times, and then moves only within its error.
  */
 const SPARE_DIGIT_COUNT = 3;
+
+/** Returns the largest error of rounding `z` to doubles. */
+export function getRoundingError(z: Complex): number {
+  return (Number.EPSILON / 2) * getMagnitude(z);
+}
+
+export function addEstimates(a: Estimate, b: Estimate): Estimate {
+  return { value: addComplex(a.value, b.value), error: a.error + b.error };
+}
+
+export function multiplyEstimates(a: Estimate, b: Estimate): Estimate {
+  const value = multiplyComplex(a.value, b.value);
+  const error = a.error * getMagnitude(b.value) + b.error * getMagnitude(a.value);
+  return { value, error: Math.max(error, getRoundingError(value)) };
+}
 
 function roundToPowerOfTen(x: number, exponent: number): number {
   const multiple = Math.round(x / 10 ** exponent);
@@ -30,8 +45,8 @@ export function snapToShortDecimal({ value, error }: Estimate): Complex {
   };
 }
 
-/** Drops the decimal digits that are smaller than the error. */
+/** Drops the decimal digits that are uncertain, so the last one is off by at most 1. */
 export function roundToError({ value, error }: Estimate): Complex {
-  const exponent = Math.floor(Math.log10(error));
+  const exponent = Math.ceil(Math.log10(2 * error));
   return { re: roundToPowerOfTen(value.re, exponent), im: roundToPowerOfTen(value.im, exponent) };
 }

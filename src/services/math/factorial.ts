@@ -33,7 +33,7 @@ const STIRLING_COEFFICIENTS = [
 ];
 
 /** From this real part on, the first omitted term of Stirling's series is below one ulp. */
-const MIN_STIRLING_ARGUMENT = 10;
+export const MIN_STIRLING_ARGUMENT = 10;
 
 /** sin(πz) overflows from an imaginary part of 226. */
 const MAX_REFLECTED_IMAGINARY_PART = 200;
@@ -45,18 +45,15 @@ const computeIntegerFactorial = memoize((n: number): number => {
   return Number(product.toString());
 });
 
-/** z! = √(2πz)·(z/e)^z·exp(Σ cₖ / z^(2k - 1)). */
-function computeStirlingSeries(z: Complex): Complex {
+/** Returns z!/(z/e)^z = √(2πz)·exp(Σ cₖ / z^(2k - 1)). */
+export function computeStirlingFactor(z: Complex): Complex {
   const square = multiplyComplex(z, z);
   const series = STIRLING_COEFFICIENTS.reduceRight(
     (sum, coefficient) => addComplex(divideComplex(sum, square), createComplex(coefficient)),
     ZERO,
   );
-  const leadingTerm = multiplyComplex(
-    computeSqrt(scaleComplex(z, 2 * Math.PI)),
-    computePower(divideComplex(z, createComplex(Math.E)), z),
-  );
-  return multiplyComplex(leadingTerm, computeExp(divideComplex(series, z)));
+  const root = computeSqrt(scaleComplex(z, 2 * Math.PI));
+  return multiplyComplex(root, computeExp(divideComplex(series, z)));
 }
 
 /** z! = (z + n)! / ((z + 1)·…·(z + n)). */
@@ -67,15 +64,16 @@ function computeShiftedFactorial(z: Complex): Complex {
     shifted = addComplex(shifted, ONE);
     divisor = multiplyComplex(divisor, shifted);
   }
-  return divideComplex(computeStirlingSeries(shifted), divisor);
+  const power = computePower(divideComplex(shifted, createComplex(Math.E)), shifted);
+  return divideComplex(multiplyComplex(power, computeStirlingFactor(shifted)), divisor);
 }
 
-/** z!·(-z)! = πz / sin(πz). Subtracting the nearest integer first keeps the sine accurate. */
-function computeReflectedFactorial(z: Complex): Complex {
+/** Returns z!·(-z)! = πz / sin(πz). Subtracting the nearest integer first keeps the sine accurate. */
+export function computeReflectionProduct(z: Complex): Complex {
   const integer = Math.round(z.re);
   const sine = computeSin(scaleComplex({ re: z.re - integer, im: z.im }, Math.PI), 'rad');
   const numerator = scaleComplex(z, integer % 2 === 0 ? Math.PI : -Math.PI);
-  return divideComplex(divideComplex(numerator, sine), computeShiftedFactorial(negateComplex(z)));
+  return divideComplex(numerator, sine);
 }
 
 /** Returns Γ(z + 1), which has a pole at every negative integer. */
@@ -85,7 +83,8 @@ export function computeFactorial(z: Complex): Complex {
   if (z.im === 0 && Number.isInteger(z.re)) {
     return z.re < 0 ? INFINITY : createComplex(computeIntegerFactorial(z.re));
   }
-  if (z.re < 0 && Math.abs(z.im) < MAX_REFLECTED_IMAGINARY_PART)
-    return computeReflectedFactorial(z);
+  if (z.re < 0 && Math.abs(z.im) < MAX_REFLECTED_IMAGINARY_PART) {
+    return divideComplex(computeReflectionProduct(z), computeShiftedFactorial(negateComplex(z)));
+  }
   return z.re < -MIN_OVERFLOWING_INTEGER ? ZERO : computeShiftedFactorial(z);
 }

@@ -34,7 +34,32 @@ const CONVERGENT_CASES = {
     ['1/((1-x^2)^2+(0.002*x)^2)', 0, 1e5, 250 * PI],
     ['1e6*(u(x-2)-u(x-2.000001))', 0, 10, 1],
   ],
+  'a narrow peak at the zero of a nonlinear term': [
+    ['2*x*exp(-1e8*(x^2-2)^2)', 0, 10, sqrt(PI) * 1e-4],
+    ['2*x*(x^2-2)^2*exp(-1e8*(x^2-2)^2)', 0, '1e9', (sqrt(PI) / 2) * 1e-12],
+    ['exp(-1e6*(x^2-6*x+9))', 0, 100, sqrt(PI) * 1e-3],
+    ['exp(-1e10*ln(x/7)^2)/x', 0, '1/0', sqrt(PI) * 1e-5],
+    ['u(x^2-2)-u(x^2-2.0001)', 0, 10, sqrt(2.0001) - SQRT2],
+    ['abs(cos(x))*exp(-1e8*(sin(x)-0.3)^2)', 0, '20*pi', 20 * sqrt(PI) * 1e-4],
+  ],
+  'a resonator of Q = 10⁶': [
+    ['1/((1-(x/1e6)^2)^2+(x/1e12)^2)', 0, '1e9', (PI / 2) * 1e12],
+    ['abs(1/(1+j*1e6*(x/1.3e7-1.3e7/x)))^2', 0, '1/0', (PI / 2) * 13],
+    ['abs(1e6||(j*x*1e-6)||(1/(j*x*1e-6)))^2', 0, '1/0', (PI / 2) * 1e12],
+  ],
+  'a logarithmic singularity that rounding hides': [
+    ['ln(1-cos(x))', 0, 'pi', -PI * LN2],
+    ['ln(1-sin(x))', 1, '1+2*pi', -2 * PI * LN2],
+    ['ln(1-x)/sqrt(1-x)', 0, 1, -4],
+  ],
+  'an intermediate overflow': [
+    ['exp(x)/(1+exp(x))^2', 0, 1000, 0.5],
+    ['x^4*exp(x)/(exp(x)-1)^2', 0, '1/0', (4 * PI ** 4) / 15],
+    ['ln(1+exp(x))', 0, 1000, 500000 + PI ** 2 / 12],
+    ['x^200*exp(-x)/factorial(200)', 0, '1/0', 1],
+  ],
   'periodic narrow peaks': [
+    ['sin(x)^1000', 0, '100*pi', 7.924673180083789],
     ['u(0.01-50*x+floor(50*x))', 0, 1, 0.01],
     ['u(x-floor(x)-0.999)', 0, 10, 0.01],
     ['u(sin(2*pi*50*x)-cos(pi/100))', 0, 1, 0.01],
@@ -84,6 +109,8 @@ it.each([
   ['x^(-1.001)', 0, 1],
   ['1/(x*ln(x))', 0, 0.5],
   ['1+1e-12/x', 0, 1],
+  ['ln(x)+1e-12/x', 0, 1],
+  ['ln(1-cos(x))/x', 0, 1],
   ['exp(-x)/(x-30)', 0, 50],
   ['sin(x)', 0, '1/0'],
 ])('reports that %s diverges from %s to %s', (body, lower, upper) => {

@@ -8,19 +8,22 @@ import {
   UNDEFINED,
   ZERO,
 } from './complex';
-import { type Estimate, snapToShortDecimal } from './estimate';
+import { addEstimates, type Estimate, snapToShortDecimal } from './estimate';
 import { refineSegment } from './integralRefinement';
 import { createSegments, listSplitPoints, type Segment } from './integralSegments';
 
-interface IntegralOptions {
+export interface IntegrandFeatures {
+  /** Points at which f may have a step, a corner, a pole or a narrow peak. */
+  readonly breakpoints: readonly number[];
+  /** Points, too many to split at, where the samples must not miss a peak of f. */
+  readonly probePoints: readonly number[];
+}
+
+interface IntegralOptions extends IntegrandFeatures {
   /** Relative to ∫|f|. */
   readonly tolerance: number;
   /** The number of Simpson panels before any refinement. */
   readonly panelCount: number;
-  /** Points at which f may have a step, a corner, a pole or a narrow peak. */
-  readonly breakpoints: readonly number[];
-  /** Ascending points, too many to split at, where the samples must not miss a peak of f. */
-  readonly probePoints: readonly number[];
 }
 
 /** An integral that needs more evaluations of f than this does not converge. */
@@ -81,7 +84,7 @@ function integrateSegments(
   for (const segment of segments) {
     const part = integrateSegment(segment, options, totalMagnitude);
     if (!part) return null;
-    total = { value: addComplex(total.value, part.value), error: total.error + part.error };
+    total = addEstimates(total, part);
   }
   return total;
 }

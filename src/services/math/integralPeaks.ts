@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import { type ComplexFunction, getMagnitude } from './complex';
+import { findMaximum } from './intervalSearch';
 import type { Panel } from './simpsonPanels';
 import type { Substitution } from './tanhSinh';
 
@@ -25,18 +26,11 @@ function findPeak(
 ): number | null {
   const start = getPoint(Math.max(panel.start - panel.width, uMin));
   const end = getPoint(Math.min(panel.start + 2 * panel.width, uMax));
-  const resolution = Number.EPSILON * Math.max(Math.abs(start), Math.abs(end));
   const heights = panel.samples.map(getMagnitude);
-  let point = getPoint(panel.start + (panel.width * heights.indexOf(Math.max(...heights))) / 4);
-  let height = getMagnitude(f(point));
-  for (let radius = (end - start) / 4; radius > resolution; radius /= 2) {
-    for (const candidate of [Math.max(point - radius, start), Math.min(point + radius, end)]) {
-      const candidateHeight = getMagnitude(f(candidate));
-      if (candidateHeight > height) [point, height] = [candidate, candidateHeight];
-    }
-  }
-  const baseHeight = Math.max(getMagnitude(f(start)), getMagnitude(f(end)));
-  return height > minRatio * baseHeight ? point : null;
+  const highestOffset = (panel.width * heights.indexOf(Math.max(...heights))) / 4;
+  const getHeight = (x: number): number => getMagnitude(f(x));
+  const point = findMaximum(getHeight, getPoint(panel.start + highestOffset), start, end);
+  return getHeight(point) > minRatio * Math.max(getHeight(start), getHeight(end)) ? point : null;
 }
 
 /** Returns the x of the singularity, if there is one, that keeps `panel` from converging. */

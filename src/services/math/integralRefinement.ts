@@ -1,3 +1,4 @@
+import { addComplex } from './complex';
 import type { Estimate } from './estimate';
 import { findMissedPeak, findSingularity } from './integralPeaks';
 import type { Segment } from './integralSegments';
@@ -16,7 +17,7 @@ const PANEL_TOLERANCE_SHARE = 0.05;
  * On equal panels the errors of a smooth integrand cancel almost exactly. A net error below this
  * share of the tolerance is too small to be a coincidence.
  */
-const NET_TOLERANCE_SHARE = 1e-3;
+const NET_TOLERANCE_SHARE = 1e-2;
 
 /** Panels stay equal while more than this fraction of them needs refinement. */
 const UNIFORM_REFINEMENT_FRACTION = 0.2;
@@ -25,7 +26,10 @@ const UNIFORM_REFINEMENT_FRACTION = 0.2;
 const ZERO_SEARCH_DEPTH = 2;
 
 /** The worst panel is searched for a singularity after every this many bisections. */
-const PEAK_SEARCH_PERIOD = 8;
+const PEAK_SEARCH_PERIOD = 10;
+
+/** One bisection divides the error of a smooth panel by 32, and that of a singular one by 2 at most. */
+const MIN_SMOOTH_ERROR_RATIO = 4;
 
 /**
  * Adaptive Simpson on the panels of `segment`. It runs breadth first, so that `getMaxError` always
@@ -38,11 +42,12 @@ export function refineSegment(
   const { f, substitution } = segment;
   let { panels } = segment;
   let isUniform = true;
+  let previousError = Infinity;
 
   for (let depth = 0; ; depth++) {
     const singularPoint = substitution.getSingularPoint();
     if (singularPoint !== null) return { status: 'singular', point: singularPoint };
-    const { value, magnitude, netError, worstPanel } = sumPanels(panels);
+    const { value, correction, magnitude, netError, worstPanel } = sumPanels(panels);
     if (!Number.isFinite(magnitude)) return { status: 'overflow' };
 
     const maxError = getMaxError(magnitude);
@@ -52,14 +57,18 @@ export function refineSegment(
       if (point !== null) return { status: 'singular', point };
     }
     if (magnitude > 0 || depth >= ZERO_SEARCH_DEPTH) {
-      if (isUniform && netError <= NET_TOLERANCE_SHARE * maxError) {
-        return { status: 'converged', value, magnitude, error: netError };
+      const maxNetError = NET_TOLERANCE_SHARE * maxError;
+      if (isUniform && netError <= maxNetError) {
+        return { status: 'converged', value, magnitude, error: netError + maxNetError };
       }
       if (worstPanel.error <= maxPanelError) {
-        return { status: 'converged', value, magnitude, error: maxError };
+        const corrected = addComplex(value, correction);
+        return { status: 'converged', value: corrected, magnitude, error: maxError };
       }
     }
-    if (depth > 0 && depth % PEAK_SEARCH_PERIOD === 0) {
+    const isStalled = previousError < MIN_SMOOTH_ERROR_RATIO * worstPanel.error;
+    previousError = worstPanel.error;
+    if (isStalled && depth % PEAK_SEARCH_PERIOD === 0) {
       const point = findSingularity(f, substitution, worstPanel);
       if (point !== null) return { status: 'singular', point };
     }

@@ -1,12 +1,11 @@
 import {
-  addComplex,
   type ComplexFunction,
   getMagnitude,
   isFiniteComplex,
   scaleComplex,
   UNDEFINED,
 } from './complex';
-import type { Estimate } from './estimate';
+import { addEstimates, type Estimate } from './estimate';
 import { computeTail } from './integralTail';
 import { createUniformPanels, type Panel, sumPanels } from './simpsonPanels';
 import { createSubstitution, type Substitution } from './tanhSinh';
@@ -35,23 +34,24 @@ function createSegment(
   lower: number,
   upper: number,
   panelCount: number,
-  probePoints: readonly number[] = [],
+  probePoints: readonly number[],
 ): Segment | null {
-  if (lower === -Infinity) return createSegment((x) => f(-x), -upper, Infinity, panelCount);
+  if (lower === -Infinity) {
+    const mirroredPoints = probePoints.map((x) => -x);
+    return createSegment((x) => f(-x), -upper, Infinity, panelCount, mirroredPoints);
+  }
   if (upper === Infinity) {
     // x = 1/v maps [lower, ∞) to (0, 1/lower].
     const inverted: ComplexFunction = (v) =>
       v === 0 ? UNDEFINED : scaleComplex(f(1 / v), 1 / v / v);
-    return createSegment(inverted, 0, 1 / lower, panelCount);
+    const invertedPoints = probePoints.map((x) => 1 / x);
+    return createSegment(inverted, 0, 1 / lower, panelCount, invertedPoints);
   }
   const lowerTail = computeTail(f, lower, upper);
   const upperTail = lowerTail && computeTail(f, upper, lower);
   if (!lowerTail || !upperTail) return null;
 
-  const tails = {
-    value: addComplex(lowerTail.value, upperTail.value),
-    error: lowerTail.error + upperTail.error,
-  };
+  const tails = addEstimates(lowerTail, upperTail);
   const substitution = createSubstitution(f, lower, upper, lowerTail.width, upperTail.width);
   const { integrand, uMin, uMax, takeProbe } = substitution;
   const probes = probePoints

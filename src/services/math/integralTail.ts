@@ -1,22 +1,22 @@
+import minBy from 'lodash/minBy';
+
 import {
   type Complex,
   type ComplexFunction,
-  divideComplex,
-  getDistance,
   getMagnitude,
   isFiniteComplex,
   isNanComplex,
   scaleComplex,
-  UNDEFINED,
   ZERO,
 } from './complex';
-import type { Estimate } from './estimate';
-import { computeLn } from './exponentials';
-
-/** The integral over the `width` next to a limit, where f cannot be sampled accurately. */
-interface Tail extends Estimate {
-  readonly width: number;
-}
+import { getRoundingError } from './estimate';
+import {
+  FIT_TOLERANCE,
+  fitLogarithmicTail,
+  fitPowerTail,
+  type Tail,
+  type TailSample,
+} from './tailFits';
 
 /** The narrowest tail as a fraction of min(interval, 1), well below any physical scale. */
 const MIN_RELATIVE_WIDTH = 1e-40;
@@ -33,45 +33,11 @@ const MIN_SINGULAR_WIDTH = 64 * Number.EPSILON;
 /** The ratio of successive trial widths. */
 const WIDTH_RATIO = 4;
 
-/** A power law describes f once two successive fits agree to this relative error. */
-const FIT_TOLERANCE = 1e-4;
-
 /** An infinite limit value needs |f| to grow by this factor per trial; ln x does down to 10⁻⁴⁰. */
 const MIN_SINGULAR_GROWTH = 1.01;
 
-/** Relative to the limit: the rounding of x beside the tail, of which averaging leaves about 5%. */
-const SAMPLE_ROUNDING = 0.05 * Number.EPSILON;
-
 /** f has levelled off once it changes by less than this factor per trial. */
 const MAX_LEVEL_GROWTH = 1 + 1e-6;
-
-interface TailSample {
-  readonly width: number;
-  /** width·f(limit ± width). */
-  readonly area: Complex;
-}
-
-/**
- * Fits area = c·width^q to two samples and returns q. The integral up to a width is then area/q,
- * and diverges unless Re q > 0.
- */
-function fitExponent(outer: TailSample, inner: TailSample): Complex {
-  const logRatio = computeLn(divideComplex(outer.area, inner.area));
-  const exponent = scaleComplex(logRatio, 1 / Math.log(outer.width / inner.width));
-  return exponent.re > FIT_TOLERANCE && isFiniteComplex(exponent) ? exponent : UNDEFINED;
-}
-
-/** Extrapolates three samples, outermost first, or returns null if they diverge. */
-function extrapolateTail(
-  [outer, middle, inner]: readonly TailSample[],
-  limit: number,
-): Tail | null {
-  const { width, area } = inner;
-  const value = divideComplex(area, fitExponent(middle, inner));
-  const fitError = getDistance(value, divideComplex(area, fitExponent(outer, middle)));
-  const roundingError = (getMagnitude(area) * SAMPLE_ROUNDING * Math.abs(limit)) / width;
-  return Number.isNaN(fitError) ? null : { width, value, error: fitError + roundingError };
-}
 
 function isGrowing([, middle, inner]: readonly TailSample[]): boolean {
   return (
@@ -80,11 +46,12 @@ function isGrowing([, middle, inner]: readonly TailSample[]): boolean {
   );
 }
 
-/** Yields every three successive samples on the way from the inside of the interval to `limit`. */
+/** Yields each `windowSize` successive samples on the way from the inside of the interval to `limit`. */
 function* generateSampleWindows(
   f: ComplexFunction,
   limit: number,
   otherLimit: number,
+  windowSize: number,
 ): Generator<readonly TailSample[], void, void> {
   const direction = Math.sign(otherLimit - limit);
   const scale = Math.min(Math.abs(otherLimit - limit), Math.max(Math.abs(limit), 1));
@@ -95,7 +62,7 @@ function* generateSampleWindows(
     const x = limit + direction * nominalWidth;
     const width = Math.abs(x - limit);
     samples.push({ width, area: scaleComplex(f(x), width) });
-    if (samples.length >= 3) yield samples.slice(-3);
+    if (samples.length >= windowSize) yield samples.slice(-windowSize);
   }
 }
 
@@ -103,7 +70,7 @@ function* generateSampleWindows(
  * Narrows the tail until it is negligible, or until rounding in f stops the fit from improving, as
  * it does for 1/√(1 - x²) at 1 and for (1 - cos x)/x² at 0.
  */
-function findSingularTail(
+function findPowerTail(
   windows: Iterable<readonly TailSample[]>,
   limit: number,
   isUnbounded: boolean,
@@ -118,7 +85,7 @@ function findSingularTail(
     maxArea = Math.max(maxArea, area);
 
     const emptyTail = { width: samples[2].width, value: ZERO, error: area };
-    const tail = area === 0 ? emptyTail : extrapolateTail(samples, limit);
+    const tail = area === 0 ? emptyTail : fitPowerTail(samples, limit);
     if (previous && isPreviousReliable && !(tail && tail.error < previous.error)) return previous;
     if (area < Number.EPSILON * maxArea && !isUnbounded) return tail ?? emptyTail;
 
@@ -152,9 +119,15 @@ function findRegularTail(f: ComplexFunction, limit: number, otherLimit: number):
 export function computeTail(f: ComplexFunction, limit: number, otherLimit: number): Tail | null {
   const limitValue = f(limit);
   if (isFiniteComplex(limitValue)) return findRegularTail(f, limit, otherLimit);
-  return findSingularTail(
-    generateSampleWindows(f, limit, otherLimit),
-    limit,
-    !isNanComplex(limitValue),
-  );
+  const isUnbounded = !isNanComplex(limitValue);
+  const tail = findPowerTail(generateSampleWindows(f, limit, otherLimit, 3), limit, isUnbounded);
+  if (!tail || !isUnbounded) return tail;
+
+  // Where rounding stops the samples early, as for ln(1 - cos x), a power law is too coarse.
+  const tails = [tail];
+  for (const samples of generateSampleWindows(f, limit, otherLimit, 4)) {
+    if (samples[3].width < tail.width || tail.error < getRoundingError(samples[0].area)) break;
+    tails.push(fitLogarithmicTail(samples, limit) ?? tail);
+  }
+  return minBy(tails, 'error') ?? tail;
 }

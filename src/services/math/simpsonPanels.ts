@@ -1,6 +1,13 @@
 import groupBy from 'lodash/groupBy';
 
-import { type Complex, type ComplexFunction, getMagnitude } from './complex';
+import {
+  addComplex,
+  type Complex,
+  type ComplexFunction,
+  getMagnitude,
+  scaleComplex,
+  ZERO,
+} from './complex';
 import { getMissedHeight, type Probe } from './simpsonProbes';
 
 /** Simpson's rule on an interval and on its two halves. */
@@ -13,6 +20,8 @@ export interface Panel {
   readonly value: Complex;
   /** `value` minus the rule over the whole panel. */
   readonly difference: Complex;
+  /** `value` minus the trapezoidal rule on the same samples. */
+  readonly trapezoidDifference: Complex;
   /** |value|. */
   readonly magnitude: number;
   readonly probes: readonly Probe[];
@@ -23,14 +32,17 @@ export interface Panel {
 }
 
 interface PanelTotals {
-  /** The integral, with Richardson's correction. */
   readonly value: Complex;
+  /** Richardson's correction to `value`, which holds once every panel has converged. */
+  readonly correction: Complex;
   /** An estimate of ∫|f|. */
   readonly magnitude: number;
-  /** The magnitude of the summed differences, which may cancel, plus every missed area. */
+  /** How far the nearer of two coarser rules is from `value`, plus every missed area. */
   readonly netError: number;
   readonly worstPanel: Panel;
 }
+
+const NO_PROBES: readonly Probe[] = [];
 
 function createPanel(
   start: number,
@@ -52,6 +64,10 @@ function createPanel(
     re: weight * (quartersRe - endsRe - 6 * center.re),
     im: weight * (quartersIm - endsIm - 6 * center.im),
   };
+  const trapezoidDifference = {
+    re: (weight / 4) * (quartersRe - 2 * endsRe - 4 * center.re),
+    im: (weight / 4) * (quartersIm - 2 * endsIm - 4 * center.im),
+  };
   const missedArea =
     probes.length === 0 ? 0 : width * getMissedHeight(probes, start, width, samples);
   return {
@@ -60,6 +76,7 @@ function createPanel(
     samples,
     value,
     difference,
+    trapezoidDifference,
     magnitude: getMagnitude(value),
     probes,
     missedArea,
@@ -75,9 +92,10 @@ function samplePanel(
   first: Complex,
   center: Complex,
   last: Complex,
-  nearbyProbes: readonly Probe[] = [],
+  nearbyProbes: readonly Probe[] = NO_PROBES,
 ): Panel {
   const samples = [first, f(start + 0.25 * width), center, f(start + 0.75 * width), last];
+  if (nearbyProbes.length === 0) return createPanel(start, width, samples, NO_PROBES);
   const probes = nearbyProbes.filter(
     ({ position }) => position > start && position < start + width,
   );
@@ -141,26 +159,25 @@ export function bisectPanels(
 }
 
 export function sumPanels(panels: readonly Panel[]): PanelTotals {
-  let re = 0;
-  let im = 0;
-  let differenceRe = 0;
-  let differenceIm = 0;
+  let value = ZERO;
+  let difference = ZERO;
+  let trapezoidDifference = ZERO;
   let magnitude = 0;
   let missedArea = 0;
   let worstPanel = panels[0];
   for (const panel of panels) {
-    re += panel.value.re;
-    im += panel.value.im;
-    differenceRe += panel.difference.re;
-    differenceIm += panel.difference.im;
+    value = addComplex(value, panel.value);
+    difference = addComplex(difference, panel.difference);
+    trapezoidDifference = addComplex(trapezoidDifference, panel.trapezoidDifference);
     magnitude += panel.magnitude;
     missedArea += panel.missedArea;
     if (panel.error > worstPanel.error) worstPanel = panel;
   }
   return {
-    value: { re: re + differenceRe / 15, im: im + differenceIm / 15 },
+    value,
+    correction: scaleComplex(difference, 1 / 15),
     magnitude,
-    netError: Math.hypot(differenceRe, differenceIm) + missedArea,
+    netError: Math.min(getMagnitude(difference), getMagnitude(trapezoidDifference)) + missedArea,
     worstPanel,
   };
 }

@@ -1,0 +1,109 @@
+import {
+  type CompileContext,
+  type CompiledNode,
+  type Operation,
+  recordFailure,
+} from './compileContext';
+import type { AngleUnit, EvaluationFailure } from './evaluation';
+import { FUNCTION_TABLE, type FunctionName } from './functionTable';
+import type { BinaryOperator, OperationNode } from './syntaxTree';
+import { convertFromRadians, RADIANS_PER_DEGREE } from '../math/angles';
+import { combineInParallel, createPhasor } from '../math/circuitOperators';
+import {
+  divideComplex,
+  hasImaginaryPart,
+  isZeroComplex,
+  multiplyComplex,
+  negateComplex,
+  scaleComplex,
+  ZERO,
+} from '../math/complex';
+import { computePower } from '../math/powers';
+import {
+  addWithoutResidue,
+  snapCancelledSum,
+  snapToAxis,
+  subtractWithoutResidue,
+} from '../math/residue';
+
+const ARITHMETIC_OPERATIONS: Readonly<Record<Exclude<BinaryOperator, 'phasor'>, Operation>> = {
+  add: addWithoutResidue,
+  subtract: subtractWithoutResidue,
+  multiply: multiplyComplex,
+  divide: divideComplex,
+  power: computePower,
+  parallel: combineInParallel,
+};
+
+/** A step that is 0 cancels an overflow, so that u(t - 1)·e^(-1000(t - 1)) is 0 at t = 0. */
+function createGatedProduct(left: CompiledNode, right: CompiledNode): Operation {
+  return (a, b) => {
+    const isGatedOff = (left.hasSteps && isZeroComplex(a)) || (right.hasSteps && isZeroComplex(b));
+    return isGatedOff ? ZERO : multiplyComplex(a, b);
+  };
+}
+
+function createBinaryOperation(
+  operator: BinaryOperator,
+  left: CompiledNode,
+  right: CompiledNode,
+  angleUnit: AngleUnit,
+): Operation {
+  const operation: Operation =
+    operator === 'phasor'
+      ? (magnitude, angle) => createPhasor(magnitude, angle, angleUnit)
+      : ARITHMETIC_OPERATIONS[operator];
+  if (left.constant && right.constant) {
+    // This residue shows in a result, but is far below a pixel or a tolerance.
+    const isSum = operator === 'add' || operator === 'subtract';
+    const removeResidue = isSum ? snapCancelledSum : snapToAxis;
+    return (a, b) => removeResidue(operation(a, b), a);
+  }
+  const isGated = operator === 'multiply' && (left.hasSteps || right.hasSteps);
+  return isGated ? createGatedProduct(left, right) : operation;
+}
+
+function bindAngleUnit(name: FunctionName, angleUnit: AngleUnit): Operation {
+  const { arity, compute, angleRole } = FUNCTION_TABLE[name];
+  const operation: Operation = arity === 1 ? (z) => compute(z, angleUnit) : compute;
+  return angleRole === 'result'
+    ? (first, second) => convertFromRadians(operation(first, second), angleUnit)
+    : operation;
+}
+
+function createCallOperation(
+  { name, path }: Extract<OperationNode, { type: 'call' }>,
+  { options, state }: CompileContext,
+): Operation {
+  const operation = bindAngleUnit(name, options.angleUnit);
+  const { isRealOnly, label } = FUNCTION_TABLE[name];
+  if (!isRealOnly) return operation;
+  const message = `${label} is not defined for complex numbers`;
+  const failure: EvaluationFailure = { reason: 'complexArgument', message, path };
+  return (first, second) =>
+    hasImaginaryPart(first) || hasImaginaryPart(second)
+      ? recordFailure(state, failure)
+      : operation(first, second);
+}
+
+/** Returns the function that `node` applies to the values of its `children`. */
+export function createOperation(
+  node: OperationNode,
+  children: readonly CompiledNode[],
+  context: CompileContext,
+  isInExponent: boolean,
+): Operation {
+  const { angleUnit } = context.options;
+  switch (node.type) {
+    case 'binary':
+      return createBinaryOperation(node.operator, children[0], children[1], angleUnit);
+    case 'call':
+      return createCallOperation(node, context);
+    case 'negate':
+      return negateComplex;
+    case 'degrees': {
+      const degree = angleUnit === 'deg' && !isInExponent ? 1 : RADIANS_PER_DEGREE;
+      return (z) => scaleComplex(z, degree);
+    }
+  }
+}
