@@ -59,3 +59,9 @@ it('finds every fraction within the limits', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+it('gives a dimensionless constant no prefix that would read as its unit', () => {
+  expect(
+    formatSecondLine([{ type: 'constant', id: 'alpha' }], { re: 0.0072973525643, im: 0 }, 10),
+  ).toBeNull();
+});

@@ -4,7 +4,7 @@ import { formatNumber } from './formatNumber';
 import { findSimpleFraction } from './simpleFraction';
 import { findPrefixedForm } from './siPrefix';
 import { findConstant } from '../constants/catalogue';
-import type { Row } from '../editor/nodes';
+import type { EditorNode, Row } from '../editor/nodes';
 import { isOperator } from '../editor/tokens';
 import {
   getArgument,
@@ -47,6 +47,10 @@ function formatPrefixed(magnitude: number, significantDigits: number): string | 
   return prefixed && `${prefixed.mantissa} ${prefixed.prefix}`;
 }
 
+function isLiteralPart(node: EditorNode, index: number): boolean {
+  return node.type === 'digit' || (index === 0 && isOperator(node, '−'));
+}
+
 function findLoneConstantUnit(row: Row): string | undefined {
   return row.length === 1 && row[0].type === 'constant' ? findConstant(row[0].id)?.unit : undefined;
 }
@@ -58,8 +62,9 @@ export function formatSecondLine(
   significantDigits: number,
 ): string | null {
   const unit = findLoneConstantUnit(row);
-  if (unit) {
-    return unit;
+  // A dimensionless constant has no second line, where the prefix m would read as metres.
+  if (unit !== undefined) {
+    return unit || null;
   }
   if (!isFiniteComplex(value) || isZeroComplex(value)) {
     return null;
@@ -69,10 +74,7 @@ export function formatSecondLine(
     return formatPolar({ re, im }, significantDigits);
   }
   const magnitude = Math.abs(re);
-  const isLiteral = row.every(
-    (node, index) => node.type === 'digit' || (index === 0 && isOperator(node, '−')),
-  );
-  const tolerance = isLiteral ? LITERAL_TOLERANCE : CALCULATION_TOLERANCE;
+  const tolerance = row.every(isLiteralPart) ? LITERAL_TOLERANCE : CALCULATION_TOLERANCE;
   const text =
     formatFraction(magnitude, tolerance) ??
     formatPiMultiple(magnitude, tolerance) ??
