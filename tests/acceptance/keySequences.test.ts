@@ -76,6 +76,9 @@ it.each([
   ['1 prefix:m ÷ 4 prefix:µ', 250],
   ['2 0 log abs 1 a/b 1 + j ) )', -10 * Math.log10(2)],
   ['2 xʸ 3 ) × 2', 16],
+  ['8 xʸ 1 a/b 3 ) + 1', 3],
+  ['∫ 0 → π → sin x ) ) + 1', 3],
+  ['2 ∠ a/b π → 6', createPhasor(2, 30)],
 ])('%s gives %j', (keys, expected) => {
   expectCloseTo(evaluateKeys(keys).value, expected, TOLERANCE);
 });

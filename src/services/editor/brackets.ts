@@ -17,10 +17,16 @@ export function matchBrackets(row: Row): BracketPair[] {
   const pairs: BracketPair[] = [];
   const openIndices: number[] = [];
   for (let index = 0; index < row.length; index++) {
-    if (row[index].type === 'closeBracket') {
-      pairs.push({ openIndex: openIndices.pop() ?? null, closeIndex: index });
-    } else if (isOpeningBracket(row[index])) {
-      openIndices.push(index);
+    switch (row[index].type) {
+      case 'openBracket':
+      case 'function':
+        openIndices.push(index);
+        break;
+      case 'closeBracket':
+        pairs.push({ openIndex: openIndices.pop() ?? null, closeIndex: index });
+        break;
+      default:
+        break;
     }
   }
   for (let index = openIndices.length - 1; index >= 0; index--) {

@@ -1,4 +1,5 @@
 import {
+  type CursorPath,
   type EditorNode,
   type EditorState,
   type Row,
@@ -24,6 +25,12 @@ export function getCursorIndex({ cursor }: EditorState): number {
   return cursor[cursor.length - 1];
 }
 
+function replaceCursorIndex(cursor: CursorPath, index: number): CursorPath {
+  const nextCursor = cursor.slice();
+  nextCursor[cursor.length - 1] = index;
+  return nextCursor;
+}
+
 export function splitAtCursor(state: EditorState): SplitRow {
   const row = getRowAtPath(state.row, state.cursor);
   const index = getCursorIndex(state);
@@ -32,10 +39,9 @@ export function splitAtCursor(state: EditorState): SplitRow {
 
 /** Replaces the cursor's row by `before` and `after`, with the cursor between them. */
 export function joinAtCursor(state: EditorState, before: Row, after: Row): EditorState {
-  const rowPath = state.cursor.slice(0, -1);
   return {
-    row: replaceRowAtPath(state.row, rowPath, before.concat(after)),
-    cursor: [...rowPath, before.length],
+    row: replaceRowAtPath(state.row, state.cursor, before.concat(after)),
+    cursor: replaceCursorIndex(state.cursor, before.length),
   };
 }
 
@@ -45,8 +51,13 @@ export function insertAtCursor(
   leadingNodes: Row,
   trailingNodes: Row = [],
 ): EditorState {
-  const { before, after } = splitAtCursor(state);
-  return joinAtCursor(state, before.concat(leadingNodes), trailingNodes.concat(after));
+  const index = getCursorIndex(state);
+  const nodes = getRowAtPath(state.row, state.cursor).slice();
+  nodes.splice(index, 0, ...leadingNodes.concat(trailingNodes));
+  return {
+    row: replaceRowAtPath(state.row, state.cursor, nodes),
+    cursor: replaceCursorIndex(state.cursor, index + leadingNodes.length),
+  };
 }
 
 export function replacePreviousNode(state: EditorState, nodes: Row): EditorState {
@@ -67,14 +78,18 @@ export function findEnclosingSlot({ row, cursor }: EditorState): EnclosingSlot |
   if (cursor.length === 1) {
     return null;
   }
-  const [nodeIndex, slotIndex] = cursor.slice(-3);
+  const nodeIndex = cursor[cursor.length - 3];
+  const slotIndex = cursor[cursor.length - 2];
   const structure = getRowAtPath(row, cursor.slice(0, -2))[nodeIndex] as Structure;
   return { structure, slotIndex, slotName: SLOT_NAMES[structure.type][slotIndex] };
 }
 
 /** Moves the cursor over `offset` nodes of its row without entering any. */
 export function offsetCursor(state: EditorState, offset: number): EditorState {
-  return { row: state.row, cursor: [...state.cursor.slice(0, -1), getCursorIndex(state) + offset] };
+  return {
+    row: state.row,
+    cursor: replaceCursorIndex(state.cursor, getCursorIndex(state) + offset),
+  };
 }
 
 /** Moves the cursor to `index` in a slot of the structure that follows it. */

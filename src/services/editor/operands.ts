@@ -1,6 +1,6 @@
 import takeWhile from 'lodash/takeWhile';
 
-import { isOpeningBracket, matchBrackets } from './brackets';
+import { matchBrackets } from './brackets';
 import type { EditorNode, Row } from './nodes';
 import { isOperator, isSign } from './tokens';
 
@@ -9,12 +9,16 @@ import { isOperator, isSign } from './tokens';
 
 /** Tells whether an operand can end with `node`, so that a binary operator may follow it. */
 export function isOperandEnd(node: EditorNode | undefined): boolean {
-  return (
-    node !== undefined &&
-    node.type !== 'operator' &&
-    node.type !== 'exponentMarker' &&
-    !isOpeningBracket(node)
-  );
+  switch (node?.type) {
+    case undefined:
+    case 'operator':
+    case 'exponentMarker':
+    case 'openBracket':
+    case 'function':
+      return false;
+    default:
+      return true;
+  }
 }
 
 /** Tells whether `node` applies to the factor before it: an exponent, ! or °. */

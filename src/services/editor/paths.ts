@@ -1,8 +1,5 @@
 import { type CursorPath, isStructure, type Row, type Structure } from './nodes';
 
-/** Pairs of (node index, slot index) from the root row down to a nested row. */
-type RowPath = readonly number[];
-
 function findRowAtPath(root: Row, path: readonly number[]): Row | undefined {
   let row: Row | undefined = root;
   for (let offset = 0; row && offset + 1 < path.length; offset += 2) {
@@ -12,7 +9,7 @@ function findRowAtPath(root: Row, path: readonly number[]): Row | undefined {
   return row;
 }
 
-/** Returns the row at a `RowPath`, or the row that holds a `NodePath` or a `CursorPath`. */
+/** Returns the row that holds a `NodePath` or a `CursorPath`. */
 export function getRowAtPath(root: Row, path: readonly number[]): Row {
   const row = findRowAtPath(root, path);
   if (!row) {
@@ -21,22 +18,22 @@ export function getRowAtPath(root: Row, path: readonly number[]): Row {
   return row;
 }
 
-/** Returns a copy of `root` with `row` at `rowPath`. Nodes off the path keep their identity. */
-export function replaceRowAtPath(root: Row, rowPath: RowPath, row: Row): Row {
-  function rebuildRow(currentRow: Row, offset: number): Row {
-    if (offset === rowPath.length) {
-      return row;
-    }
-    const nodeIndex = rowPath[offset];
-    const slotIndex = rowPath[offset + 1];
-    const structure = currentRow[nodeIndex] as Structure;
-    const slots = structure.slots.slice();
-    slots[slotIndex] = rebuildRow(slots[slotIndex], offset + 2);
-    const nodes = currentRow.slice();
-    nodes[nodeIndex] = { type: structure.type, slots };
-    return nodes;
+/**
+ * Returns a copy of `root` with `row` in place of the row that holds `cursor`, which is read from
+ * `offset` on. Nodes off the path keep their identity.
+ */
+export function replaceRowAtPath(root: Row, cursor: CursorPath, row: Row, offset = 0): Row {
+  if (offset === cursor.length - 1) {
+    return row;
   }
-  return rebuildRow(root, 0);
+  const nodeIndex = cursor[offset];
+  const slotIndex = cursor[offset + 1];
+  const structure = root[nodeIndex] as Structure;
+  const slots = structure.slots.slice();
+  slots[slotIndex] = replaceRowAtPath(slots[slotIndex], cursor, row, offset + 2);
+  const nodes = root.slice();
+  nodes[nodeIndex] = { type: structure.type, slots };
+  return nodes;
 }
 
 export function isValidCursor(root: Row, cursor: CursorPath): boolean {

@@ -1,16 +1,14 @@
-import sumBy from 'lodash/sumBy';
-
 /** In em, rounded up. Inter's tabular digits, + and − have this advance in every weight. */
 const DIGIT_WIDTH = 0.65;
 
 /** In em, rounded up: the characters of a result that are much narrower or wider than a digit. */
-const CHARACTER_WIDTHS: Readonly<Partial<Record<string, number>>> = {
-  ' ': 0.27,
-  '.': 0.27,
-  j: 0.27,
-  '∞': 0.97,
-  '∠': 0.86,
-};
+const CHARACTER_WIDTHS: ReadonlyMap<string, number> = new Map([
+  [' ', 0.27],
+  ['.', 0.27],
+  ['j', 0.27],
+  ['∞', 0.97],
+  ['∠', 0.86],
+]);
 
 /** Leaves room for a platform that rounds each advance up to a whole pixel. */
 const USABLE_WIDTH_RATIO = 0.97;
@@ -25,7 +23,10 @@ interface FittedResult {
 
 /** Returns the largest whole font size, up to `maxFontSize`, at which `text` fits in `width`. */
 export function fitFontSize(text: string, width: number, maxFontSize: number): number {
-  const widthEm = sumBy([...text], (character) => CHARACTER_WIDTHS[character] ?? DIGIT_WIDTH);
+  let widthEm = 0;
+  for (let index = 0; index < text.length; index++) {
+    widthEm += CHARACTER_WIDTHS.get(text[index]) ?? DIGIT_WIDTH;
+  }
   return Math.min(maxFontSize, Math.floor((width * USABLE_WIDTH_RATIO) / widthEm));
 }
 

@@ -6,14 +6,6 @@ import type { ColorRole } from '../theme/palettes';
 /** Marks placeholders and implied brackets as not typed yet, while they stay visible. */
 const FAINT_OPACITY = 0.45;
 
-/** From back to front. */
-const PAINT_ORDER: readonly PaintRole[] = ['chip', 'faint', 'normal', 'accent'];
-
-const FIXED_COLORS: Partial<Record<PaintRole, ColorRole>> = {
-  chip: 'accentContainer',
-  accent: 'accent',
-};
-
 /** Returns path data in font units, relative to the top left corner of `region`. */
 function collectPathData(frame: RowFrame, region: Rectangle): Record<PaintRole, string> {
   const pathData = { chip: '', faint: '', normal: '', accent: '' };
@@ -48,22 +40,20 @@ function collectPathData(frame: RowFrame, region: Rectangle): Record<PaintRole, 
   return pathData;
 }
 
+function createPath({ pointsPerUnit }: RowFrame, d: string, fill: ColorRole): PathShape {
+  return { kind: 'path', d, transform: [pointsPerUnit, 0, 0, pointsPerUnit, 0, 0], fill };
+}
+
 /**
  * Draws the part of a row that lies in `region`. Each SVG element is a native view, so all
  * outlines of one colour are merged into one path.
  */
 export function drawRegion(frame: RowFrame, region: Rectangle, color: ColorRole = 'text'): Drawing {
-  const pathData = collectPathData(frame, region);
+  const { chip, faint, normal, accent } = collectPathData(frame, region);
   const shapes: PathShape[] = [];
-  for (const role of PAINT_ORDER) {
-    if (pathData[role] === '') continue;
-    shapes.push({
-      kind: 'path',
-      d: pathData[role],
-      transform: [frame.pointsPerUnit, 0, 0, frame.pointsPerUnit, 0, 0],
-      fill: FIXED_COLORS[role] ?? color,
-      opacity: role === 'faint' ? FAINT_OPACITY : undefined,
-    });
-  }
+  if (chip) shapes.push(createPath(frame, chip, 'accentContainer'));
+  if (faint) shapes.push({ ...createPath(frame, faint, color), opacity: FAINT_OPACITY });
+  if (normal) shapes.push(createPath(frame, normal, color));
+  if (accent) shapes.push(createPath(frame, accent, 'accent'));
   return { width: region.width, height: region.height, shapes };
 }

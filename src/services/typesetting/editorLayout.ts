@@ -1,5 +1,4 @@
-import clamp from 'lodash/clamp';
-
+import { clamp } from './clamp';
 import { fitFontSize, getLineExtent, type RowFrame } from './frame';
 import { layoutRow } from './layoutRow';
 import { LINE_DEPTH, UNITS_PER_EM } from './mathStyle';

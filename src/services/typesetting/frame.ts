@@ -1,6 +1,5 @@
-import clamp from 'lodash/clamp';
-
 import type { RowBox, VerticalExtent } from './boxes';
+import { clamp } from './clamp';
 import { DISPLAY_STYLE, LINE_DEPTH, LINE_HEIGHT, UNITS_PER_EM } from './mathStyle';
 import type { Point, Size } from '../drawing/shapes';
 

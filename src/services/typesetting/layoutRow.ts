@@ -52,9 +52,7 @@ function layoutSlot(row: Row, style: MathStyle): RowBox {
 }
 
 function layoutNode(node: EditorNode, base: NodeBox | null, style: MathStyle): NodeBox {
-  const cached = nodeCaches[style.level].get(node);
-  if (cached && cached.base === base) return cached.box;
-  const box = isStructure(node)
+  return isStructure(node)
     ? layoutStructure(
         node,
         node.slots.map((slot, index) => layoutSlot(slot, getSlotStyle(node, index, style))),
@@ -62,8 +60,6 @@ function layoutNode(node: EditorNode, base: NodeBox | null, style: MathStyle): N
         style,
       )
     : layoutToken(node, style);
-  nodeCaches[style.level].set(node, { box, base });
-  return box;
 }
 
 /** A power straight after another gets a placeholder base, so that 2² and ³ do not read as 2²³. */
@@ -73,9 +69,16 @@ function isPowerBase(node: EditorNode | undefined): boolean {
 
 /** Extends `boxes`, which holds the first nodes of `row`, up to `endIndex`. */
 function appendNodeBoxes(boxes: NodeBox[], row: Row, endIndex: number, style: MathStyle): void {
+  const cache = nodeCaches[style.level];
   for (let index = boxes.length; index < endIndex; index++) {
-    const hasBase = row[index].type === 'power' && isPowerBase(row[index - 1]);
-    boxes.push(layoutNode(row[index], hasBase ? boxes[index - 1] : null, style));
+    const node = row[index];
+    const base = node.type === 'power' && isPowerBase(row[index - 1]) ? boxes[index - 1] : null;
+    let cached = cache.get(node);
+    if (!cached || cached.base !== base) {
+      cached = { box: layoutNode(node, base, style), base };
+      cache.set(node, cached);
+    }
+    boxes.push(cached.box);
   }
 }
 

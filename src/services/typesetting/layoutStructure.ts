@@ -1,7 +1,7 @@
 import {
   createStructureBox,
   getRightEdge,
-  groupBoxes,
+  measureBoxes,
   type NodeBox,
   placeAfter,
   placeBox,
@@ -72,7 +72,7 @@ function layoutPowerWithoutBase(exponentBox: RowBox, style: MathStyle): NodeBox 
 }
 
 function layoutAtan2([yBox, xBox]: readonly RowBox[], style: MathStyle): NodeBox {
-  const brackets = layoutParentheses(groupBoxes([placeBox(yBox), placeBox(xBox)]), style);
+  const brackets = layoutParentheses(measureBoxes([yBox, xBox]), style);
   const name = placeBox(layoutText('atan2', 'upright', style));
   const open = placeAfter(name, brackets.open);
   const y = placeAfter(open, yBox);

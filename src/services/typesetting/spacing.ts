@@ -1,8 +1,7 @@
 import type { MathStyle } from './mathStyle';
 import { findConstant } from '../constants/catalogue';
-import { type EditorNode, isStructure, type Row } from '../editor/nodes';
+import { type EditorNode, isStructure, type Operator, type Row } from '../editor/nodes';
 import { isOperandEnd } from '../editor/operands';
-import { isSign } from '../editor/tokens';
 
 /** Font units on the main line: TeX's medium and thin spaces, and the space around ∠ and E. */
 const OPERATOR_SPACE = 200;
@@ -12,17 +11,16 @@ const HAIR_SPACE = 40;
 /** Scripts are set tight. TeX drops their spaces; a little is kept here for the cursor. */
 const SCRIPT_SPACE_RATIO = 0.25;
 
-/** Returns the space that the node at `index` needs on both of its sides. */
-function getSurroundingSpace(row: Row, index: number): number {
-  const node = row[index];
-  switch (node.type) {
-    case 'operator':
-      if (node.value === '∠') return HAIR_SPACE;
-      return isSign(node) && !isOperandEnd(row[index - 1]) ? 0 : OPERATOR_SPACE;
-    case 'exponentMarker':
+/** Returns the space on both sides of `operator`. A sign with no left operand has none. */
+function getOperatorSpace(operator: Operator, previous: EditorNode | undefined): number {
+  switch (operator) {
+    case '∠':
       return HAIR_SPACE;
+    case '+':
+    case '−':
+      return isOperandEnd(previous) ? OPERATOR_SPACE : 0;
     default:
-      return 0;
+      return OPERATOR_SPACE;
   }
 }
 
@@ -51,7 +49,11 @@ export function getSpaceBefore(row: Row, index: number, style: MathStyle): numbe
   const previous = row[index - 1];
   const node = row[index];
   if (node.type === 'digit' && previous.type === 'digit') return 0;
-  const space = Math.max(getSurroundingSpace(row, index - 1), getSurroundingSpace(row, index));
+  const space = Math.max(
+    previous.type === 'operator' ? getOperatorSpace(previous.value, row[index - 2]) : 0,
+    node.type === 'operator' ? getOperatorSpace(node.value, previous) : 0,
+    previous.type === 'exponentMarker' || node.type === 'exponentMarker' ? HAIR_SPACE : 0,
+  );
   if (space > 0)
     return style.level === 0 ? space : Math.round(space * SCRIPT_SPACE_RATIO * style.scale);
   const needsThinSpace =

@@ -16,7 +16,8 @@ function takeSnapshot({ row, cursor, sliders }: Workspace): WorkspaceSnapshot {
 function applySnapshot(
   { ans, plot }: Workspace,
   { row, cursor, sliders }: WorkspaceSnapshot,
-  { undoStack, redoStack }: Pick<Workspace, 'undoStack' | 'redoStack'>,
+  undoStack: readonly WorkspaceSnapshot[],
+  redoStack: readonly WorkspaceSnapshot[],
 ): Workspace {
   return {
     row,
@@ -47,7 +48,7 @@ export function commitEdit(workspace: Workspace, edit: WorkspaceSnapshot): Works
   const sliders = syncSliders(listParameters(row), edit.sliders);
   const undoStack = workspace.undoStack.slice(0, MAX_UNDO_DEPTH - 1);
   undoStack.unshift(takeSnapshot(workspace));
-  return applySnapshot(workspace, { row, cursor, sliders }, { undoStack, redoStack: [] });
+  return applySnapshot(workspace, { row, cursor, sliders }, undoStack, []);
 }
 
 /** Replaces the expression and its sliders in one undo step. */
@@ -65,7 +66,7 @@ export function undoEdit(workspace: Workspace): Workspace {
     return workspace;
   }
   const redoStack = [takeSnapshot(workspace), ...workspace.redoStack];
-  return applySnapshot(workspace, snapshot, { undoStack, redoStack });
+  return applySnapshot(workspace, snapshot, undoStack, redoStack);
 }
 
 export function redoEdit(workspace: Workspace): Workspace {
@@ -74,7 +75,7 @@ export function redoEdit(workspace: Workspace): Workspace {
     return workspace;
   }
   const undoStack = [takeSnapshot(workspace), ...workspace.undoStack];
-  return applySnapshot(workspace, snapshot, { undoStack, redoStack });
+  return applySnapshot(workspace, snapshot, undoStack, redoStack);
 }
 
 /** Replaces the slider that has the same `symbolId`. It is not an undo step. */

@@ -41,6 +41,7 @@ describe('after "="', () => {
     ['sin Ans', 'sin({Ans=5}|'],
     ['√', 'sqrt[|]'],
     ['EXP', '1E|'],
+    ['xₙ', '|'],
     ['Ans', '{Ans=5}|'],
     ['AC Ans', '{Ans=5}|'],
   ])('%s starts a new expression', (keys, expected) => {
