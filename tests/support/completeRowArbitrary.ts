@@ -50,7 +50,15 @@ const subscriptArbitrary = fc.string({
   maxLength: 3,
 });
 
-const partArbitrary = fc.oneof(fc.constant(0), fc.double({ noNaN: true, noDefaultInfinity: true }));
+/** A subnormal number is more precise as pasted text than as a double, so the two values differ. */
+const MIN_NORMAL_MAGNITUDE = 2 ** -1022;
+
+const partArbitrary = fc.oneof(
+  fc.constant(0),
+  fc
+    .double({ noNaN: true, noDefaultInfinity: true })
+    .filter((part) => Math.abs(part) >= MIN_NORMAL_MAGNITUDE),
+);
 
 const leafArbitrary = fc.oneof(
   { arbitrary: numberArbitrary, weight: 5 },

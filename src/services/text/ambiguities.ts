@@ -105,7 +105,8 @@ export const NOTATION_AMBIGUITIES: readonly Ambiguity[] = [
     patterns: [
       /\bI\*(?:\w+\*){0,4}(?:omega|w)\b(?!\^)/, // I*C*R*omega
       /\bexp\(-?(?:\d+\*)?I\*[a-z]/, // exp(I*x)
-      /[\d)] [-+] (?:(?:[\d.]+|sqrt\(\d+\))[* ]){0,2}I(?:\/\d+)?(?=\)|$)/, // 3 + 4*I
+      /\bcos\(\w+\) [-+] I\*sin\b/, // cos(x) + I*sin(x)
+      /[\d)] [-+] (?:(?:[\d.]+(?:e[-+]\d+)?|sqrt\(\d+\))[* ]){0,2}I(?:\/\d+)?(?=\)|$)/, // 3 + 4*I
     ],
     explanation: 'could be imaginary or have a parameter I. Write j or I_.',
   },

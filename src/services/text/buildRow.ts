@@ -17,7 +17,7 @@ import {
 import { TextError } from './textError';
 import { wrapInBrackets } from '../editor/brackets';
 import type { EditorNode, Row } from '../editor/nodes';
-import { createOperator, isPlainSymbol } from '../editor/tokens';
+import { createOperator, createPower, isPlainSymbol } from '../editor/tokens';
 
 interface Context {
   readonly reader: LexemeReader;
@@ -128,7 +128,7 @@ function readFactor(context: Context): Row {
     if (operator === '^') {
       const exponent = readSignedFactor(context);
       checkExponentEnd(reader, startIndex, factor);
-      factor = appendPostfix(factor, createStructure('power', exponent));
+      factor = appendPostfix(factor, createPower(exponent));
     } else {
       factor = appendPostfix(factor, { type: 'postfix', value: operator });
     }
@@ -194,7 +194,7 @@ function readCall(context: Context, lexeme: FunctionLexeme): Row {
     return getInverseCall(lexeme.text).buildRow(args, resolveBareLog);
   }
   const row = lexeme.call.buildRow(args, resolveBareLog);
-  return exponent ? appendPostfix(row, createStructure('power', exponent)) : row;
+  return exponent ? appendPostfix(row, createPower(exponent)) : row;
 }
 
 /** Reads up to a closing bracket or the end of the text. */

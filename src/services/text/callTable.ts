@@ -1,7 +1,13 @@
 import { bracketBase, createDigits, createStructure } from './rowBuilders';
 import { TextError } from './textError';
 import type { Row } from '../editor/nodes';
-import { CLOSE_BRACKET, createSymbol, DEGREE_SIGN, FACTORIAL_SIGN } from '../editor/tokens';
+import {
+  CLOSE_BRACKET,
+  createPower,
+  createSymbol,
+  DEGREE_SIGN,
+  FACTORIAL_SIGN,
+} from '../editor/tokens';
 import { FUNCTION_NAMES, type FunctionName } from '../expression/functionTable';
 
 export type BareLog = 'log10' | 'ln';
@@ -44,11 +50,8 @@ const TYPESET_CALLS: Readonly<Record<string, CallDefinition>> = {
   sqrt: defineCall(1, (radicand) => [createStructure('sqrt', radicand)]),
   cbrt: defineCall(1, (radicand) => [createStructure('root', createDigits('3'), radicand)]),
   root: defineCall(2, (radicand, degree) => [createStructure('root', degree, radicand)]),
-  exp: defineCall(1, (exponent) => [createSymbol('e'), createStructure('power', exponent)]),
-  pow: defineCall(2, (base, exponent) => [
-    ...bracketBase(base),
-    createStructure('power', exponent),
-  ]),
+  exp: defineCall(1, (exponent) => [createSymbol('e'), createPower(exponent)]),
+  pow: defineCall(2, (base, exponent) => [...bracketBase(base), createPower(exponent)]),
   factorial: defineCall(1, (operand) => [...bracketBase(operand), FACTORIAL_SIGN]),
   atan2: defineCall(2, (y, x) => [createStructure('atan2', y, x)]),
   log: { argumentCounts: [1, 2], buildRow: buildLogarithm },

@@ -1,8 +1,8 @@
-import { LETTERS, WORD_END } from './lexeme';
+import { LETTER_RANGES, WORD_END } from './lexeme';
 
 /** Mathematica's E^(-2 t) and E^(I Pi). In E^2, E^(1/2) and E^n the letter is a parameter. */
 export const CAPITAL_EULER_NUMBER = new RegExp(
-  `\\bE(?=\\^(?:-?|\\([^)]{0,40})(?<![${LETTERS}_])[Ijstx]${WORD_END})`,
+  `\\bE(?=\\^(?:-?|\\([^)]{0,40})(?<![${LETTER_RANGES}_])[Ijstx]${WORD_END})`,
   'g',
 );
 

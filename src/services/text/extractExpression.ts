@@ -1,9 +1,9 @@
-import { LETTERS } from './lexeme';
+import { LETTER_RANGES } from './lexeme';
 import { applyReplacements, type Replacement } from './replacements';
 import { TextError } from './textError';
 
 /** G, V_out, H(s) or |H(jω)|. */
-const NAME = `\\|?[${LETTERS}][${LETTERS}\\d_{}.]*(?: ?\\([^()=]*\\))?\\|?`;
+const NAME = `\\|?[${LETTER_RANGES}][${LETTER_RANGES}\\d_{}.]*(?: ?\\([^()=]*\\))?\\|?`;
 
 /** A name, or a ratio of two, which LaTeX puts in brackets. */
 const LEFT_HAND_SIDE = `[({]{0,3}${NAME}(?:\\}? ?/ ?\\{?${NAME})?[)}]{0,3}`;

@@ -11,7 +11,7 @@ import {
   type Fragment,
   type FragmentItem,
 } from './fragments';
-import { LETTERS } from './lexeme';
+import { LETTER_RANGES } from './lexeme';
 import { balanceBrackets, isOpeningBracket } from '../editor/brackets';
 import {
   type EditorNode,
@@ -156,7 +156,7 @@ function escapeParameters(text: string): string {
   );
   const letters = ['i', ...(/[jI]/.test(text) ? ['w'] : []), ...prefixLetters].join('');
   const parameter = new RegExp(
-    `(?<![${LETTERS}\\d._{]|const\\()[${letters}](?![${LETTERS}_])`,
+    `(?<![${LETTER_RANGES}\\d._{]|const\\()[${letters}](?![${LETTER_RANGES}_])`,
     'g',
   );
   return text

@@ -3,13 +3,13 @@ import type { Row } from '../editor/nodes';
 import { createSymbol, isPlainSymbol } from '../editor/tokens';
 
 /** A character class body: the Latin and Greek letters that can name a symbol. */
-export const LETTERS = 'A-Za-zΑ-ΡΣ-Ωα-ρσ-ω';
+export const LETTER_RANGES = 'A-Za-zΑ-ΡΣ-Ωα-ρσ-ω';
 
 /** A lookahead for the end of a name, since \b takes a Greek letter for a boundary. */
-export const WORD_END = `(?![${LETTERS}\\d_])`;
+export const WORD_END = `(?![${LETTER_RANGES}\\d_])`;
 
 /** A lookbehind that fails inside a braced subscript, so that C_{1nF} keeps its name. */
-export const OUTSIDE_SUBSCRIPT = `(?<!_\\{[${LETTERS}\\d]*)`;
+export const OUTSIDE_SUBSCRIPT = `(?<!_\\{[${LETTER_RANGES}\\d]*)`;
 
 export interface FunctionLexeme {
   readonly kind: 'function';

@@ -1,6 +1,5 @@
-import type { Lexeme } from './lexeme';
+import { isSymbol, type Lexeme } from './lexeme';
 import { TextError } from './textError';
-import { isPlainSymbol } from '../editor/tokens';
 import { quoteText } from '../formatting/quoteText';
 
 const PREFIX_LETTER = /[pnuμmkMG]/;
@@ -41,9 +40,7 @@ function checkLoosePrefixes(lexemes: readonly Lexeme[]): void {
   }
   const isAlgebraic = lexemes.some(
     (lexeme, index) =>
-      lexeme.kind === 'symbol' &&
-      !isPlainSymbol(lexeme.nodes[0], 'ejπ') &&
-      !isLoosePrefix(lexeme, index),
+      lexeme.kind === 'symbol' && !isSymbol(lexeme, 'ejπ') && !isLoosePrefix(lexeme, index),
   );
   const hasAttachedPrefix = listTexts(lexemes, 'number').some((text) => PREFIX_LETTER.test(text));
   if (hasAttachedPrefix || !isAlgebraic) {

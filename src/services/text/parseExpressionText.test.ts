@@ -106,6 +106,8 @@ describe('SymPy, Mathematica and WolframAlpha', () => {
   it.each([
     ['3 + 4*I', 'could be imaginary'],
     ['1/2 + sqrt(3)*I/2', 'could be imaginary'],
+    ['1.0e-3 + 2.0e-3*I', 'could be imaginary'],
+    ['cos(x) + I*sin(x)', 'could be imaginary'],
     ['A*exp(I*x)', 'could be imaginary'],
     ['e^(-t) θ(t - 1)', 'could be the unit step'],
     ['1/(I*C*R*omega + 1)', 'could be imaginary'],

@@ -13,7 +13,7 @@ import { tokenizeText } from './tokenizeText';
 import { findLimitError } from '../editor/limits';
 import type { Row } from '../editor/nodes';
 
-export type TextParseResult =
+type TextParseResult =
   | { readonly status: 'parsed'; readonly row: Row }
   /** The text is readable, but has a `log` without a base and `bareLog` was not given. */
   | { readonly status: 'ambiguousLog' }

@@ -1,5 +1,5 @@
 import { findCall } from './callTable';
-import { LETTERS, matchAt, type Lexeme } from './lexeme';
+import { LETTER_RANGES, matchAt, type Lexeme } from './lexeme';
 import { createDigits } from './rowBuilders';
 import { isBareFunction, parseSymbolPart, splitWord } from './splitWord';
 import { TextError } from './textError';
@@ -9,8 +9,8 @@ import { createSymbol, isPlainSymbol } from '../editor/tokens';
 import { quoteText } from '../formatting/quoteText';
 import { formatSubscript, formatSuperscript } from '../formatting/scriptDigits';
 
-const WORD = new RegExp(`[${LETTERS}]+`, 'y');
-const CALLED_NAME = new RegExp(`[${LETTERS}\\d_]{1,40}(?= ?[([])`, 'y');
+const WORD = new RegExp(`[${LETTER_RANGES}]+`, 'y');
+const CALLED_NAME = new RegExp(`[${LETTER_RANGES}\\d_]{1,40}(?= ?[([])`, 'y');
 const CONSTANT = /const\( ?([^() ]*) ?\)/y;
 const LOGARITHM_WITH_BASE = /log(?:_\{(\d+|[a-z])\}|_(\d+|[a-z])|(10)(?= ))/iy;
 const NAMED_LOGARITHMS: Readonly<Partial<Record<string, string>>> = {
@@ -21,7 +21,7 @@ const NAMED_LOGARITHMS: Readonly<Partial<Record<string, string>>> = {
 
 /** _{any}, _12, _in or _L. A letter before another underscore starts the next symbol: R_fC_f. */
 const SUBSCRIPT = new RegExp(
-  `_(?:\\{([${LETTERS}\\d]+)\\}|(\\d+|[a-z]+\\d*|[A-Z]+\\d*|[${LETTERS}])(?!_))?`,
+  `_(?:\\{([${LETTER_RANGES}\\d]+)\\}|(\\d+|[a-z]+\\d*|[A-Z]+\\d*|[${LETTER_RANGES}])(?!_))?`,
   'y',
 );
 const DIGIT_RUN = /\d+/y;

@@ -1,8 +1,8 @@
 import uniq from 'lodash/uniq';
 
-import { LETTERS, WORD_END } from './lexeme';
+import { LETTER_RANGES, WORD_END } from './lexeme';
 
-const CAPITAL_WITH_VARIABLE = new RegExp(`(?<![${LETTERS}\\d_{])[A-Z][st]${WORD_END}`, 'g');
+const CAPITAL_WITH_VARIABLE = new RegExp(`(?<![${LETTER_RANGES}\\d_{])[A-Z][st]${WORD_END}`, 'g');
 const FIRST_ORDER_TERM = /\* ?s\b(?!\^)|\bs ?\*/;
 
 /** Tells whether `name` and `pattern` occur in one of the parts between the `separator`s. */

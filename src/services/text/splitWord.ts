@@ -2,6 +2,7 @@ import { findCall } from './callTable';
 import { GREEK_LETTERS_BY_NAME } from './greekNames';
 import { TextError } from './textError';
 import type { SymbolToken } from '../editor/nodes';
+import { createSymbol } from '../editor/tokens';
 import { quoteText } from '../formatting/quoteText';
 
 /** Kp, Rf or Vout. A small s, t or j after a capital is a factor, as in Ts. */
@@ -38,10 +39,9 @@ export function isBareFunction(name: string): boolean {
 /** Returns the symbol for one of the parts from `splitWord`. */
 export function parseSymbolPart(part: string): SymbolToken {
   const name = GREEK_LETTERS_BY_NAME.get(part) ?? part;
-  if (name.length === 1) {
-    return { type: 'symbol', name };
-  }
-  return { type: 'symbol', name: part === 'wn' ? 'ω' : part[0], subscript: part.slice(1) };
+  return name.length === 1
+    ? createSymbol(name)
+    : createSymbol(part === 'wn' ? 'ω' : part[0], part.slice(1));
 }
 
 /** Tells whether a function's name is only the end of a longer one, as in cumsin or gammaln. */
@@ -54,7 +54,7 @@ function isUnknownFunction(word: string, parts: readonly string[]): boolean {
   if (parts.some(isBareFunction)) {
     return !isBareFunction(parts[parts.length - 1]) || hasAccidentalFunction(parts);
   }
-  const hasLooseLetters = parts.filter((part) => part.length === 1 && part !== 'j').length > 0;
+  const hasLooseLetters = parts.some((part) => part.length === 1 && part !== 'j');
   const isKnownProduct = /^(?:jw|tu)$/.test(word) || !hasLooseLetters;
   return SPECIAL_FUNCTION.test(word) || (!isKnownProduct && FUNCTION_SPELLING.test(word));
 }
