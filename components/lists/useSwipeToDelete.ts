@@ -6,6 +6,8 @@ import {
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { SCROLL_DISTANCE, type ScrollableGestureConfig } from '@/components/ui/scrollableGesture';
+
 import { useListLayout } from './useListLayout';
 
 interface SwipeToDelete {
@@ -13,12 +15,6 @@ interface SwipeToDelete {
   /** The row's horizontal offset in points: 0 at rest, otherwise negative. */
   readonly offset: SharedValue<number>;
 }
-
-/**
- * `touchAction` lets a browser scroll the list, and native handlers ignore it. It is set here
- * because Gesture Handler 3.3 resets the `GestureDetector` prop of that name after mounting.
- */
-type SwipeConfig = PanGestureConfig & { readonly touchAction: 'pan-y' };
 
 /** In points. A swipe to the right activates too, which cancels the row's press. */
 const ACTIVATION_DISTANCE = 10;
@@ -39,9 +35,10 @@ export function useSwipeToDelete(onDelete: () => void): SwipeToDelete {
   const { columnWidth } = useListLayout();
   const offset = useSharedValue(0);
 
-  const config: SwipeConfig = {
+  const config: ScrollableGestureConfig<PanGestureConfig> = {
     touchAction: 'pan-y',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    failOffsetY: [-SCROLL_DISTANCE, SCROLL_DISTANCE],
     hitSlop: { left: -BACK_GESTURE_INSET },
     onUpdate: ({ translationX }) => {
       'worklet';

@@ -80,6 +80,18 @@ test.describe('a history row', () => {
     await expect(locateHistoryRow(page, 0)).not.toBeInViewport();
     await expect(locateHistoryRow(page, 5)).toHaveCount(1);
   });
+
+  test('ignores a vertical drag that curves to the left', async ({ page }) => {
+    const start = await getCenter(locateHistoryRow(page, 2));
+
+    // As on Android, and unlike a touch in a browser, scrolling does not cancel a mouse drag.
+    await page.mouse.move(start.x, start.y);
+    await page.mouse.down();
+    await page.mouse.move(start.x, start.y - 30, { steps: 5 });
+    await page.mouse.move(start.x - 120, start.y - 40, { steps: 10 });
+
+    expect(await getCenter(locateHistoryRow(page, 2))).toEqual(start);
+  });
 });
 
 test('a swipe to the left deletes a stored value', async ({ page }) => {
