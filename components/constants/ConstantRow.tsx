@@ -6,11 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { returnToCalculator } from '@/components/ui/ScreenHeader';
 import { useWorkspaceActions } from '@/src/context/workspaces';
 import type { PhysicalConstant } from '@/src/services/constants/catalogue';
+import { formatConstantValue } from '@/src/services/constants/formatConstantValue';
 import type { Row } from '@/src/services/editor/nodes';
-import { formatNumber } from '@/src/services/formatting/formatNumber';
-
-/** Shows every digit of the most precisely measured constant, the Rydberg constant. */
-const SIGNIFICANT_DIGITS = 14;
 
 const SYMBOL_FONT_SIZE = 21;
 
@@ -21,8 +18,7 @@ interface ConstantRowProps {
 export const ConstantRow = memo(function ConstantRow({ constant }: ConstantRowProps): ReactNode {
   const { insertNodes } = useWorkspaceActions();
   const nodes: Row = [{ type: 'constant', id: constant.id }];
-  const quantityText =
-    `${formatNumber(constant.value, SIGNIFICANT_DIGITS)} ${constant.unit}`.trim();
+  const valueText = formatConstantValue(constant);
 
   function insertConstant(): void {
     if (insertNodes(nodes)) returnToCalculator();
@@ -31,8 +27,8 @@ export const ConstantRow = memo(function ConstantRow({ constant }: ConstantRowPr
   return (
     <ListRow
       title={constant.name}
-      subtitle={quantityText}
-      aria-label={`${constant.name}, ${quantityText}`}
+      subtitle={valueText}
+      aria-label={`${constant.name}, ${valueText}`}
       accessibilityHint="Inserts the constant"
       leading={
         <RowBadge>

@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
 import { PHYSICAL_CONSTANTS } from '../constants/catalogue';
+import { formatConstantValue } from '../constants/formatConstantValue';
 import { isStructure, type Row, type Token } from '../editor/nodes';
 import { parseSymbolId } from '../editor/symbols';
-import { formatNumber } from '../formatting/formatNumber';
 import { formatWithPrefix } from '../formatting/siPrefix';
 import type { Slider } from '../sliders/slider';
 
@@ -12,7 +12,7 @@ export interface SymbolValue {
   readonly valueText: string;
 }
 
-/** Shows a typed value or a constant in full, so that a reader can reproduce the result. */
+/** Shows a typed value in full, so that a reader can reproduce the result. */
 const SIGNIFICANT_DIGITS = 14;
 
 export function formatParameterValue(value: number): string {
@@ -45,9 +45,9 @@ export function listSymbolValues(row: Row, sliders: readonly Slider[]): SymbolVa
       token: parseSymbolId(symbolId),
       valueText: formatParameterValue(value),
     })),
-    ...constants.map(({ id, value, unit }) => ({
-      token: { type: 'constant', id } as const,
-      valueText: `${formatNumber(value, SIGNIFICANT_DIGITS)} ${unit}`.trim(),
+    ...constants.map((constant) => ({
+      token: { type: 'constant', id: constant.id } as const,
+      valueText: formatConstantValue(constant),
     })),
   ];
 }
