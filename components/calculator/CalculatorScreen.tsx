@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExportSheet } from '@/components/export/ExportSheet';
 import { Keypad } from '@/components/keypad/Keypad';
-import { KeypadSliderDrawer } from '@/components/sliders/SliderDrawer';
+import { KeypadSliderDrawer } from '@/components/sliders/KeypadSliderDrawer';
 import { Screen } from '@/components/ui/Screen';
 import { type ScreenLayout, useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useActiveWorkspace } from '@/src/context/workspaces';
@@ -22,7 +22,7 @@ const MIN_SHORT_HEIGHT = { portrait: 610, landscape: 360 };
 
 function getKeyHeights({ isTablet, isShort, isLandscape, safeHeight }: ScreenLayout): KeyHeights {
   const isVeryShort = safeHeight < MIN_SHORT_HEIGHT[isLandscape ? 'landscape' : 'portrait'];
-  if (isVeryShort) return { functionKeyHeight: 30, digitKeyHeight: 36 };
+  if (isVeryShort) return { functionKeyHeight: 29, digitKeyHeight: 35 };
   if (isTablet) return { functionKeyHeight: 54, digitKeyHeight: 68 };
   if (isShort) return { functionKeyHeight: 34, digitKeyHeight: 42 };
   return { functionKeyHeight: 42, digitKeyHeight: 50 };
@@ -38,7 +38,12 @@ export function CalculatorScreen(): ReactNode {
   const { isLandscape, bottomMargin } = layout;
   return (
     <Screen>
-      <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
+      {/* Without `collapsable`, a change of `aria-hidden` would reparent every native child. */}
+      <View
+        collapsable={false}
+        aria-hidden={openSheet === 'export'}
+        style={[styles.panes, isLandscape && styles.landscapePanes]}
+      >
         <View
           style={[
             styles.displayPane,
@@ -58,7 +63,7 @@ export function CalculatorScreen(): ReactNode {
             { paddingBottom: bottomMargin },
           ]}
         >
-          <View aria-hidden={openSheet === 'sliders'}>
+          <View collapsable={false} aria-hidden={openSheet === 'sliders'}>
             <Keypad {...getKeyHeights(layout)} />
           </View>
           {openSheet === 'sliders' && <KeypadSliderDrawer onClose={closeSheet} />}

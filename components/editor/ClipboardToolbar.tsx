@@ -4,11 +4,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useBackButton } from '@/components/ui/useBackButton';
 import { useActiveWorkspace } from '@/src/context/workspaces';
 import type { Row } from '@/src/services/editor/nodes';
-import { RADII, SPACING } from '@/src/services/theme/tokens';
+import { SPACING } from '@/src/services/theme/tokens';
 
 interface ToolbarButtonProps {
   readonly label: string;
@@ -20,7 +21,7 @@ interface ToolbarButtonProps {
 interface ClipboardToolbarProps {
   readonly onCopy: (row: Row) => void;
   readonly onPaste: () => void;
-  /** Called by a touch beside the toolbar, Android's back button and any change of workspace state. */
+  /** Also called by a touch under the toolbar, Android's back button and any change of workspace state. */
   readonly onClose: () => void;
 }
 
@@ -28,14 +29,15 @@ function ToolbarButton({ label, icon, isDisabled, onPress }: ToolbarButtonProps)
   const styles = useStyles();
   return (
     <TouchTarget aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={18} color="surface" />
-      <AppText weight="medium" color="surface" isControlLabel>
+      <Icon name={icon} size={20} color="accent" />
+      <AppText weight="medium" color="accent" isControlLabel>
         {label}
       </AppText>
     </TouchTarget>
   );
 }
 
+/** Covers the first row of its parent, the editor's toolbar, and leaves the expression in view. */
 export function ClipboardToolbar({ onCopy, onPaste, onClose }: ClipboardToolbarProps): ReactNode {
   const styles = useStyles();
   const workspace = useActiveWorkspace((activeWorkspace) => activeWorkspace);
@@ -48,7 +50,7 @@ export function ClipboardToolbar({ onCopy, onPaste, onClose }: ClipboardToolbarP
   }, [workspace, initialWorkspace, onClose]);
 
   return (
-    <View style={styles.overlay} onAccessibilityEscape={onClose}>
+    <View collapsable={false} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {/* Closes on touch-down, so that lifting the finger of the long press cannot close it. */}
       <Pressable
         testID="clipboard-backdrop"
@@ -64,23 +66,19 @@ export function ClipboardToolbar({ onCopy, onPaste, onClose }: ClipboardToolbarP
           isDisabled={workspace.row.length === 0}
           onPress={() => onCopy(workspace.row)}
         />
-        <View style={styles.divider} />
         <ToolbarButton label="Paste" icon="content-paste" onPress={onPaste} />
+        <View style={styles.spacer} />
+        <IconButton icon="close" label="Close" color="accent" onPress={onClose} />
       </View>
     </View>
   );
 }
 
 const useStyles = createUseStyles((palette) => ({
-  overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', paddingTop: SPACING.xs },
   toolbar: {
     flexDirection: 'row',
-    borderRadius: RADII.key,
-    backgroundColor: palette.text,
-    // Separates the toolbar from the glyphs behind it, which have the same colour.
-    outlineWidth: SPACING.xs,
-    outlineStyle: 'solid',
-    outlineColor: palette.surface,
+    paddingRight: SPACING.xs,
+    backgroundColor: palette.accentContainer,
   },
   button: {
     flexDirection: 'row',
@@ -88,5 +86,5 @@ const useStyles = createUseStyles((palette) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
-  divider: { width: 1, marginVertical: SPACING.md, backgroundColor: palette.secondaryText },
+  spacer: { flex: 1 },
 }));

@@ -1,64 +1,85 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import clamp from 'lodash/clamp';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { useLiveSliderField } from '@/src/context/SliderDragContext';
-import { formatParameter } from '@/src/services/formatting/formatSymbol';
-import { formatSliderNumber, type Slider } from '@/src/services/sliders/slider';
-import { KEY_GAP } from '@/src/services/theme/tokens';
+import { useLayoutSize } from '@/components/ui/useLayoutSize';
+import { useIsSliderDragging } from '@/src/context/SliderDragContext';
+import type { Slider } from '@/src/services/sliders/slider';
+import { KEY_GAP, SPACING } from '@/src/services/theme/tokens';
 
-import { ParameterName } from './ParameterName';
-
-interface ParameterChipProps {
-  readonly slider: Slider;
-  readonly isSelected: boolean;
-  readonly onPress: (symbolId: string) => void;
-}
-
-function ParameterChip({ slider, isSelected, onPress }: ParameterChipProps): ReactNode {
-  const { symbolId } = slider;
-  const value = useLiveSliderField(slider, 'value');
-  return (
-    <Chip
-      label={formatSliderNumber(value)}
-      accessibilityLabel={formatParameter(symbolId, value)}
-      accessibilityHint={isSelected ? 'Edits the value' : 'Shows the slider'}
-      leading={
-        <ParameterName symbolId={symbolId} fontSize={17} color={isSelected ? 'accent' : 'text'} />
-      }
-      isSelected={isSelected}
-      onPress={() => onPress(symbolId)}
-    />
-  );
-}
+import { EdgeFade, FADE_WIDTH } from './EdgeFade';
+import { ParameterChip } from './ParameterChip';
 
 interface ParameterChipsProps {
   readonly sliders: readonly Slider[];
   readonly selectedSymbolId: string;
-  readonly onPress: (symbolId: string) => void;
+  readonly onSelect: (symbolId: string) => void;
+  /** Called by a tap on the selected chip. */
+  readonly onEdit: (symbolId: string) => void;
 }
 
+const LEFT_PADDING = SPACING.lg;
+
+/** A scrolling row that starts at the card's edge. It brings the selected chip into view when used. */
 export function ParameterChips({
   sliders,
   selectedSymbolId,
-  onPress,
+  onSelect,
+  onEdit,
 }: ParameterChipsProps): ReactNode {
+  const isDragging = useIsSliderDragging();
+  const { size: viewportSize, onLayout } = useLayoutSize();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<ComponentRef<typeof View>>(null);
+  const selectedChipRef = useRef<ComponentRef<typeof View>>(null);
+  const scrollOffsetRef = useRef(0);
+
+  useEffect(() => {
+    if (!viewportSize || !contentRef.current) return;
+    selectedChipRef.current?.measureLayout(contentRef.current, (left, _top, width) => {
+      const minOffset = left + width + FADE_WIDTH - viewportSize.width;
+      const offset = clamp(scrollOffsetRef.current, minOffset, left - LEFT_PADDING);
+      scrollViewRef.current?.scrollTo({ x: offset });
+    });
+  }, [viewportSize, sliders, selectedSymbolId, isDragging]);
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    >
-      {sliders.map((slider) => (
-        <ParameterChip
-          key={slider.symbolId}
-          slider={slider}
-          isSelected={slider.symbolId === selectedSymbolId}
-          onPress={onPress}
-        />
-      ))}
-    </ScrollView>
+    <View onLayout={onLayout} style={styles.viewport}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => {
+          scrollOffsetRef.current = nativeEvent.contentOffset.x;
+        }}
+      >
+        <View ref={contentRef} style={styles.content}>
+          {sliders.map((slider) => {
+            const isSelected = slider.symbolId === selectedSymbolId;
+            return (
+              <View key={slider.symbolId} ref={isSelected ? selectedChipRef : undefined}>
+                <ParameterChip
+                  slider={slider}
+                  isSelected={isSelected}
+                  onPress={isSelected ? onEdit : onSelect}
+                />
+              </View>
+            );
+          })}
+        </View>
+      </ScrollView>
+      <EdgeFade />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ chips: { gap: KEY_GAP } });
+const styles = StyleSheet.create({
+  // A track in the same row has a flex of 1.
+  viewport: { flex: 1.5 },
+  content: {
+    flexDirection: 'row',
+    gap: KEY_GAP,
+    paddingLeft: LEFT_PADDING,
+    paddingRight: FADE_WIDTH,
+  },
+});

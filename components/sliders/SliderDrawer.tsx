@@ -1,45 +1,39 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { memo, type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
-import { SheetHeader } from '@/components/ui/SheetHeader';
 import { SHEET_HANDLE_HEIGHT, SheetSurface } from '@/components/ui/SheetSurface';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useActiveWorkspace } from '@/src/context/workspaces';
 import { MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
+import { DrawerHandle } from './DrawerHandle';
 import { SliderList } from './SliderList';
 
+const COLLAPSED_INDEX = 0;
 const OPEN_INDEX = 1;
-const FULL_HEIGHT = ['100%'];
 
 /** The half row shows that the list scrolls. */
 const VISIBLE_ROW_COUNT = 4.5;
 const SHORT_SCREEN_VISIBLE_ROW_COUNT = 3.5;
 
-function ScrollingSliderList(): ReactNode {
+/** Slides off the screen as the drawer collapses, so that no row stays under the system's bar. */
+function DrawerContent({ isCollapsed }: { readonly isCollapsed: boolean }): ReactNode {
   const { bottomMargin } = useScreenLayout();
+  const { animatedIndex } = useBottomSheet();
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: clamp(OPEN_INDEX - animatedIndex.get(), 0, 1) * bottomMargin }],
+  }));
   return (
-    <BottomSheetScrollView
-      keyboardShouldPersistTaps="always"
-      contentContainerStyle={{ paddingBottom: bottomMargin }}
-    >
-      <SliderList />
-    </BottomSheetScrollView>
-  );
-}
-
-/** The calculator's drawer. It covers its parent, the keypad, and leaves the result in view. */
-export function KeypadSliderDrawer({ onClose }: { readonly onClose: () => void }): ReactNode {
-  return (
-    <SheetSurface
-      enablePanDownToClose
-      enableDynamicSizing={false}
-      snapPoints={FULL_HEIGHT}
-      onClose={onClose}
-    >
-      <SheetHeader title="Sliders" onClose={onClose} />
-      <ScrollingSliderList />
-    </SheetSurface>
+    <Animated.View aria-hidden={isCollapsed} style={[styles.content, offsetStyle]}>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={{ paddingBottom: bottomMargin }}
+      >
+        <SliderList />
+      </BottomSheetScrollView>
+    </Animated.View>
   );
 }
 
@@ -55,13 +49,15 @@ export const SliderDrawer = memo(function SliderDrawer({
   const { isShort, bottomMargin } = useScreenLayout();
   const sliderCount = useActiveWorkspace((workspace) => workspace.sliders.length);
   const [snapIndex, setSnapIndex] = useState(OPEN_INDEX);
+  // Without sliders the sheet unmounts, and the next one starts open.
+  if (sliderCount === 0 && snapIndex !== OPEN_INDEX) setSnapIndex(OPEN_INDEX);
 
   const snapPoints = useMemo(() => {
     const maxRowCount = isShort ? SHORT_SCREEN_VISIBLE_ROW_COUNT : VISIBLE_ROW_COUNT;
-    const listHeight = Math.min(
-      sliderCount * MIN_TOUCH_SIZE + bottomMargin,
-      maxRowCount * MIN_TOUCH_SIZE,
-    );
+    const listHeight =
+      sliderCount > maxRowCount
+        ? maxRowCount * MIN_TOUCH_SIZE
+        : sliderCount * MIN_TOUCH_SIZE + bottomMargin;
     return [SHEET_HANDLE_HEIGHT + bottomMargin, SHEET_HANDLE_HEIGHT + listHeight];
   }, [sliderCount, isShort, bottomMargin]);
 
@@ -75,11 +71,14 @@ export const SliderDrawer = memo(function SliderDrawer({
     <SheetSurface
       animateOnMount={false}
       enableDynamicSizing={false}
+      handleComponent={DrawerHandle}
       index={OPEN_INDEX}
       snapPoints={snapPoints}
       onChange={setSnapIndex}
     >
-      <ScrollingSliderList />
+      <DrawerContent isCollapsed={snapIndex === COLLAPSED_INDEX} />
     </SheetSurface>
   );
 });
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useActiveWorkspace } from '@/src/context/workspaces';
+import { useActiveWorkspace, useActiveWorkspaceId } from '@/src/context/workspaces';
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { SliderRow } from './SliderRow';
 
 /** A row for each slider of the active workspace, for use on a `surface` background. */
 export function SliderList(): ReactNode {
+  const workspaceId = useActiveWorkspaceId();
   const sliders = useActiveWorkspace((workspace) => workspace.sliders);
   return (
-    <View style={styles.list}>
+    // The key keeps a drag from continuing on another workspace's slider of the same name.
+    <View key={workspaceId} style={styles.list}>
       {sliders.map((slider) => (
         <SliderRow key={slider.symbolId} slider={slider} />
       ))}

@@ -23,35 +23,46 @@ export const SliderPanel = memo(function SliderPanel({
 }: SliderPanelProps): ReactNode {
   const sliders = useActiveWorkspace((workspace) => workspace.sliders);
   const [selectedSymbolId, setSelectedSymbolId] = useState<string | null>(null);
-  const [isEditing, setIsEditing] = useState(false);
+  const [editedSymbolId, setEditedSymbolId] = useState<string | null>(null);
   if (sliders.length === 0) return null;
 
   const slider = sliders.find(({ symbolId }) => symbolId === selectedSymbolId) ?? sliders[0];
-  const hasChips = sliders.length > 1;
-
-  function selectOrEdit(symbolId: string): void {
-    setSelectedSymbolId(symbolId);
-    setIsEditing(symbolId === slider.symbolId);
-  }
-
-  const chips = (
-    <ParameterChips sliders={sliders} selectedSymbolId={slider.symbolId} onPress={selectOrEdit} />
+  const panelStyle = isCompact ? styles.compactPanel : styles.spacedPanel;
+  const drawerButton = (
+    <IconButton icon="tune-variant" label="All sliders" onPress={onOpenDrawer} />
   );
   const sliderRow = <SliderRow key={slider.symbolId} slider={slider} />;
 
-  return (
-    <View style={[styles.panel, isCompact ? styles.compactPanel : styles.spacedPanel]}>
-      <View style={styles.firstRow}>
-        <View style={styles.firstColumn}>{hasChips ? chips : sliderRow}</View>
-        {hasChips && isCompact && <SliderTrack key={slider.symbolId} slider={slider} />}
-        <IconButton icon="tune-variant" label="All sliders" onPress={onOpenDrawer} />
+  // The drawer would repeat a single row, and on a small phone its button would halve the track.
+  if (sliders.length === 1 && isCompact) {
+    return <View style={[panelStyle, styles.fullRow]}>{sliderRow}</View>;
+  }
+  if (sliders.length === 1) {
+    return (
+      <View style={[panelStyle, styles.rowWithButton]}>
+        <View style={styles.singleSlider}>{sliderRow}</View>
+        {drawerButton}
       </View>
-      {hasChips && !isCompact && <View style={styles.secondRow}>{sliderRow}</View>}
-      {isEditing && (
+    );
+  }
+  return (
+    <View style={panelStyle}>
+      <View style={styles.rowWithButton}>
+        <ParameterChips
+          sliders={sliders}
+          selectedSymbolId={slider.symbolId}
+          onSelect={setSelectedSymbolId}
+          onEdit={setEditedSymbolId}
+        />
+        {isCompact && <SliderTrack key={slider.symbolId} slider={slider} />}
+        {drawerButton}
+      </View>
+      {!isCompact && <View style={[styles.fullRow, styles.secondRow]}>{sliderRow}</View>}
+      {editedSymbolId !== null && (
         <SliderEditor
-          symbolId={slider.symbolId}
+          symbolId={editedSymbolId}
           field="value"
-          onClose={() => setIsEditing(false)}
+          onClose={() => setEditedSymbolId(null)}
         />
       )}
     </View>
@@ -59,10 +70,10 @@ export const SliderPanel = memo(function SliderPanel({
 });
 
 const styles = StyleSheet.create({
-  panel: { paddingLeft: SPACING.lg },
   compactPanel: { marginTop: -SPACING.xs },
   spacedPanel: { paddingBottom: SPACING.xs },
-  firstRow: { flexDirection: 'row', gap: SPACING.xs, paddingRight: SPACING.xs },
-  firstColumn: { flex: 1.3 },
-  secondRow: { marginTop: -SPACING.xs, paddingRight: SPACING.md },
+  fullRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  rowWithButton: { flexDirection: 'row', paddingRight: SPACING.xs },
+  singleSlider: { flex: 1, paddingLeft: SPACING.lg },
+  secondRow: { marginTop: -SPACING.xs },
 });

@@ -1,110 +1,44 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { useSliderDrag } from '@/src/context/SliderDragContext';
-import { useWorkspaceActions } from '@/src/context/workspaces';
 import { formatSymbolId } from '@/src/services/formatting/formatSymbol';
-import {
-  formatSliderNumber,
-  getThumbFraction,
-  getValueAtFraction,
-  type Slider,
-} from '@/src/services/sliders/slider';
+import { formatSliderNumber, getThumbFraction, type Slider } from '@/src/services/sliders/slider';
 import { MIN_TOUCH_SIZE, RADII } from '@/src/services/theme/tokens';
 
-export const THUMB_SIZE = 20;
-const RAIL_HEIGHT = 4;
+import { useSliderActions } from './useSliderActions';
+import { THUMB_SIZE, useSliderGesture } from './useSliderGesture';
 
-/** In points. A vertical drag is left to the drawer and its list. */
-const ACTIVATION_DISTANCE = 3;
-const VERTICAL_FAILURE_DISTANCE = 12;
+const RAIL_HEIGHT = 4;
 
 /** The fraction of the range that one screen reader adjustment moves. */
 const ACCESSIBILITY_STEP = 0.05;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** `offset` is the finger's distance in points from the thumb's left edge. */
-function isOnThumb(offset: number): boolean {
-  'worklet';
-  return Math.abs(offset - THUMB_SIZE / 2) <= MIN_TOUCH_SIZE / 2;
-}
-
 export function SliderTrack({ slider }: { readonly slider: Slider }): ReactNode {
   const styles = useStyles();
-  const { setSlider } = useWorkspaceActions();
-  const { updateDrag, endDrag } = useSliderDrag();
+  const actions = useSliderActions(slider);
   const { size, onLayout } = useLayoutSize();
-  const travel = Math.max((size?.width ?? 0) - THUMB_SIZE, 1);
-  const thumbFraction = useSharedValue(getThumbFraction(slider));
-  /** The finger's distance from the thumb's left edge. */
-  const grabOffset = useSharedValue(0);
-
-  useEffect(() => {
-    thumbFraction.set(getThumbFraction(slider));
-  }, [slider, thumbFraction]);
-
-  const previewFraction = (fraction: number): void => {
-    updateDrag({ ...slider, value: getValueAtFraction(slider, fraction) });
-  };
-
-  const commitFraction = (fraction: number): void => {
-    setSlider({ ...slider, value: getValueAtFraction(slider, fraction) });
-    endDrag();
-  };
-
-  const panGesture = usePanGesture({
-    testID: `slider-${slider.symbolId}`,
-    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    failOffsetY: [-VERTICAL_FAILURE_DISTANCE, VERTICAL_FAILURE_DISTANCE],
-    onBegin: ({ x }) => {
-      'worklet';
-      const offset = x - thumbFraction.get() * travel;
-      grabOffset.set(isOnThumb(offset) ? offset : THUMB_SIZE / 2);
-    },
-    onUpdate: ({ x }) => {
-      'worklet';
-      thumbFraction.set(clamp((x - grabOffset.get()) / travel, 0, 1));
-      scheduleOnRN(previewFraction, thumbFraction.get());
-    },
-    onDeactivate: () => {
-      'worklet';
-      scheduleOnRN(commitFraction, thumbFraction.get());
-    },
-  });
-
-  const tapGesture = useTapGesture({
-    onActivate: ({ x }) => {
-      'worklet';
-      if (isOnThumb(x - thumbFraction.get() * travel)) return;
-      scheduleOnRN(commitFraction, (x - THUMB_SIZE / 2) / travel);
-    },
-  });
-  const gesture = useCompetingGestures(panGesture, tapGesture);
+  const travelDistance = Math.max((size?.width ?? 0) - THUMB_SIZE, 1);
+  const { gesture, thumbFraction } = useSliderGesture(slider, travelDistance, actions);
 
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: thumbFraction.get() * travel }],
+    transform: [{ translateX: thumbFraction.get() * travelDistance }],
   }));
   const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (thumbFraction.get() - 1) * travel }],
+    transform: [{ translateX: (thumbFraction.get() - 1) * travelDistance }],
   }));
 
   function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    commitFraction(getThumbFraction(slider) + direction * ACCESSIBILITY_STEP);
+    actions.commitFraction(getThumbFraction(slider) + direction * ACCESSIBILITY_STEP);
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         accessibilityRole="adjustable"

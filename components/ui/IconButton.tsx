@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorRole } from '@/src/services/theme/palettes';
@@ -17,7 +17,7 @@ interface IconButtonProps {
   readonly isDisabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -36,6 +36,6 @@ export function IconButton({
       <Icon name={icon} color={isSelected ? 'accent' : color} />
     </TouchTarget>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { alignItems: 'center' } });

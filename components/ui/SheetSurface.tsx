@@ -1,14 +1,19 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import type { ComponentPropsWithRef, ReactNode } from 'react';
+import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
 
 import { RADII } from '@/src/services/theme/tokens';
 
 import { createUseStyles } from './createUseStyles';
+import { SCROLL_DISTANCE } from './scrollableGesture';
 
+/** In points: the height of the library's handle. */
 export const SHEET_HANDLE_HEIGHT = 24;
 
+/** By default the sheet's pan also competes with a slider for a horizontal drag. */
+const ACTIVE_OFFSET_Y: [number, number] = [-SCROLL_DISTANCE, SCROLL_DISTANCE];
+
 /** A bottom sheet in the theme's colours. */
-export function SheetSurface(props: ComponentPropsWithRef<typeof BottomSheet>): ReactNode {
+export function SheetSurface(props: BottomSheetProps): ReactNode {
   const styles = useStyles();
   return (
     <BottomSheet
@@ -16,6 +21,7 @@ export function SheetSurface(props: ComponentPropsWithRef<typeof BottomSheet>): 
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      activeOffsetY={ACTIVE_OFFSET_Y}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handleIndicator}
       {...props}

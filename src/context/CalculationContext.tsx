@@ -26,7 +26,7 @@ import { useIsSliderDragging, useParameterValues } from './SliderDragContext';
 import { useStores } from './StoresContext';
 import { useActiveWorkspace, useActiveWorkspaceId, useWorkspaceActions } from './workspaces';
 
-export interface Calculation {
+interface CalculationState {
   readonly evaluation: Evaluation;
   /** "=" was pressed on this input, so a value is final and unfinished input is an error. */
   readonly isSubmitted: boolean;
@@ -48,7 +48,7 @@ interface Submission {
 const FINAL_EVALUATION_DELAY_MS = 50;
 
 const [CalculationContext, useCalculation] =
-  createRequiredContext<Calculation>('CalculationContext');
+  createRequiredContext<CalculationState>('CalculationContext');
 const [ActionsContext, useCalculationActions] = createRequiredContext<CalculationActions>(
   'CalculationActionsContext',
 );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -33,9 +34,10 @@ export function useParameterValues(workspaceId: WorkspaceId): ParameterValues {
   );
 }
 
-/** Returns a field of `slider`, following a drag of that slider. */
+/** Returns a field of `slider`, following a drag of it unless another screen covers the caller. */
 export function useLiveSliderField(slider: Slider, field: SliderField): number {
+  const isFocused = useIsFocused();
   return useStore(useSliderDrag().store, (draggedSlider) =>
-    draggedSlider?.symbolId === slider.symbolId ? draggedSlider[field] : slider[field],
+    isFocused && draggedSlider?.symbolId === slider.symbolId ? draggedSlider[field] : slider[field],
   );
 }

@@ -1,9 +1,11 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { openApp } from './support/openApp';
-import { getCenter, startTouch } from './support/touch';
+import { getCenter, startTouch, swipeBy } from './support/touch';
 
 const CENTERED_SLIDER = { expressions: ['2a'], sliders: { a: { value: 5 } } };
+
+const TWELVE_PARAMETERS = 'a+b+c+d+g+h+k+m+n+p+q+r';
 
 function locateTrack(page: Page) {
   return page.getByRole('slider', { name: 'a', exact: true }).last();
@@ -36,4 +38,70 @@ test('a tap on the start of the track sets the minimum', async ({ page }) => {
   await locateTrack(page).tap({ trial: true });
   await locateTrack(page).tap({ position: { x: 10, y: 22 } });
   await expect(page.getByLabel('Result', { exact: true })).toHaveText('0');
+});
+
+test('a slanted swipe over a track scrolls the drawer and changes no value', async ({ page }) => {
+  await openApp(page, { expressions: [TWELVE_PARAMETERS] });
+  await page.getByRole('button', { name: 'All sliders' }).tap();
+  const track = page.getByRole('slider', { name: 'h', exact: true });
+  await expect(page.getByRole('slider', { name: 'k', exact: true })).toBeInViewport();
+  await track.tap({ trial: true });
+
+  await swipeBy(page, await getCenter(track), { x: 60, y: -230 });
+
+  await expect(page.getByRole('slider', { name: 'r', exact: true })).toBeInViewport();
+  await expect(page.getByLabel('Result', { exact: true })).toHaveText('12');
+});
+
+test('a drag brings the selected chip back into view', async ({ page }) => {
+  await openApp(page, { expressions: [TWELVE_PARAMETERS], device: '360x640' });
+  const selectedChip = page.getByRole('button', { name: /^a = / });
+  await page.getByRole('button', { name: 'r = 1' }).scrollIntoViewIfNeeded();
+  await expect(selectedChip).not.toBeInViewport();
+
+  await dragToMaximum(page);
+
+  await expect(selectedChip).toBeInViewport({ ratio: 1 });
+});
+
+test('a tap on a partly hidden chip brings it into view', async ({ page }) => {
+  await openApp(page, {
+    expressions: [TWELVE_PARAMETERS],
+    sliders: { c: { value: 4700, max: 10_000 } },
+    device: '360x640',
+  });
+  const chip = page.getByRole('button', { name: 'c = 4.7k' });
+  await expect(chip).not.toBeInViewport({ ratio: 1 });
+  const { x, y } = await getCenter(chip);
+
+  await page.touchscreen.tap(x, y);
+
+  await expect(chip).toBeInViewport({ ratio: 1 });
+});
+
+test.describe("a tap on the handle of the plot's drawer", () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { expressions: ['1/(s+a)'], path: '/plot' });
+    await expect(locateTrack(page)).toBeInViewport();
+    await page.getByRole('button', { name: 'Show or hide the sliders' }).tap();
+  });
+
+  test('hides the sliders', async ({ page }) => {
+    await expect(locateTrack(page)).toHaveCount(0);
+  });
+
+  test('shows hidden sliders again', async ({ page }) => {
+    await locateTrack(page).waitFor({ state: 'detached' });
+
+    await page.getByRole('button', { name: 'Show or hide the sliders' }).tap();
+
+    await expect(locateTrack(page)).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('the drawer opens when the system reduces motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, CENTERED_SLIDER);
+  await page.getByRole('button', { name: 'All sliders' }).tap();
+  await expect(page.getByRole('heading', { name: 'Sliders' })).toBeInViewport();
 });

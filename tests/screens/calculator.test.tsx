@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { expectResult } from '../support/expectDisplay';
 import { pressKeys } from '../support/pressKeys';
 import {
   advanceTime,
@@ -15,9 +16,7 @@ describe('an empty workspace', () => {
   it('offers a phasor that evaluates', async () => {
     await renderApp();
     await pressButton('Example: Phasor');
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({
-      text: '1.839230485 − 0.7856406461j',
-    });
+    expectResult('1.839230485 − 0.7856406461j');
   });
 
   it.each(['Transfer function', 'Waveform'])('offers a %s that plots', async (title) => {
@@ -30,7 +29,7 @@ describe('an empty workspace', () => {
 it('switches to degrees from the angle chip', async () => {
   await renderApp({ expressions: ['sin(30)'] });
   await pressButton('Angle unit: radians');
-  expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '0.5' });
+  expectResult('0.5');
 });
 
 it('switches the s definition from its chip', async () => {

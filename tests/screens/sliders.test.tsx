@@ -1,19 +1,17 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { expectResult } from '../support/expectDisplay';
 import { pressAndroidBack } from '../support/pressAndroidBack';
 import { pressKeys } from '../support/pressKeys';
 import {
   pressButton,
+  pressTab,
   readStoredData,
   renderApp,
   restartApp,
   waitForWrites,
 } from '../support/renderApp';
 import { enterSliderField, startSliderDrag } from '../support/sliderActions';
-
-function expectResult(text: string | RegExp) {
-  expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text });
-}
 
 async function pressPadKeys(labels: string) {
   for (const name of labels.split(' ')) {
@@ -81,6 +79,38 @@ describe('a drag', () => {
     await drag.endDrag();
     await restartApp(services);
     expectResult('10');
+  });
+
+  it('moves a tenth as far while the finger is far from the track', async () => {
+    await renderApp({ expressions: ['a'] });
+    const drag = await startSliderDrag('a');
+    await drag.moveTo(0.5);
+    await drag.moveTo(0.8, -150);
+    expectResult('5.3');
+  });
+
+  it('restores the value when the system cancels it', async () => {
+    await renderApp({ expressions: ['a'] });
+    const drag = await startSliderDrag('a');
+    await drag.moveTo(0.5);
+    await drag.cancelDrag();
+    expectResult('1');
+  });
+
+  it('ends when its slider is removed', async () => {
+    await renderApp({ expressions: ['a'] });
+    const drag = await startSliderDrag('a');
+    await drag.moveTo(0.5);
+    await pressKeys('AC a');
+    expectResult('1');
+  });
+
+  it('does not continue in another workspace', async () => {
+    await renderApp({ expressions: ['a', '3a'] });
+    const drag = await startSliderDrag('a');
+    await drag.moveTo(0.5);
+    await pressTab('Workspace 2');
+    expectResult('3');
   });
 });
 

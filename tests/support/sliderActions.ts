@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
-import { THUMB_SIZE } from '@/components/sliders/SliderTrack';
+import { THUMB_SIZE } from '@/components/sliders/useSliderGesture';
+import { MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
 import { advanceTime, LAYOUT_SIZE, pressButton } from './renderApp';
 
@@ -15,9 +16,13 @@ export async function startSliderDrag(symbolId: string) {
     controller.activate();
   });
   return {
-    async moveTo(fraction: number) {
+    async moveTo(fraction: number, verticalDistance = 0) {
       const x = THUMB_SIZE / 2 + fraction * (LAYOUT_SIZE.width - THUMB_SIZE);
-      await act(async () => controller.update({ x }));
+      await act(async () => controller.update({ x, y: MIN_TOUCH_SIZE / 2 + verticalDistance }));
+      await advanceTime(FRAME_DURATION_MS);
+    },
+    async cancelDrag() {
+      await act(async () => controller.cancel());
       await advanceTime(FRAME_DURATION_MS);
     },
     async endDrag() {

@@ -5,6 +5,7 @@ import { createStoredItems, type StoredState } from '@/tests/support/createStore
 /** The supported screen sizes, each with the safe area insets of a typical device. */
 export const DEVICES = {
   '360x640': { width: 360, height: 640, insets: { top: 24 } },
+  '360x640 with a button bar': { width: 360, height: 640, insets: { top: 24, bottom: 48 } },
   '375x667': { width: 375, height: 667, insets: { top: 20 } },
   '390x844': { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   '430x932': { width: 430, height: 932, insets: { top: 59, bottom: 34 } },

@@ -1,0 +1,41 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { SheetHeader } from '@/components/ui/SheetHeader';
+import { SheetSurface } from '@/components/ui/SheetSurface';
+import { useScreenLayout } from '@/components/ui/useScreenLayout';
+import { SPACING } from '@/src/services/theme/tokens';
+
+import { SliderList } from './SliderList';
+
+const FULL_HEIGHT = ['100%'];
+
+/** The calculator's drawer. It covers its parent, the keypad, and leaves the result in view. */
+export function KeypadSliderDrawer({ onClose }: { readonly onClose: () => void }): ReactNode {
+  const { bottomMargin } = useScreenLayout();
+  return (
+    <SheetSurface
+      enablePanDownToClose
+      enableDynamicSizing={false}
+      snapPoints={FULL_HEIGHT}
+      onClose={onClose}
+    >
+      <SheetHeader title="Sliders" onClose={onClose} />
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={{ paddingBottom: bottomMargin }}
+      >
+        <SliderList />
+        <AppText size="caption" color="secondaryText" style={styles.footnote}>
+          Tap a number to type it. For finer steps, move your finger up or down as you drag.
+        </AppText>
+      </BottomSheetScrollView>
+    </SheetSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});
