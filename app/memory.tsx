@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { StoreBar } from '@/components/memory/StoreBar';
 import { StoredValueList } from '@/components/memory/StoredValueList';
@@ -19,23 +20,27 @@ export default function MemoryScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Memory" />
-      <StoredValueList />
-      {result.status === 'available' ? (
-        <>
+      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.content}>
+        <ScreenHeader title="Memory" />
+        <StoredValueList />
+        {result.status === 'available' ? (
           <StoreBar
             resultText={formatComplex(result.value, significantDigits)}
             onStore={() => setIsSheetOpen(true)}
           />
-          <StoreSheet
-            value={result.value}
-            isOpen={isSheetOpen}
-            onClose={() => setIsSheetOpen(false)}
-          />
-        </>
-      ) : (
-        <StoreBar resultText={null} onStore={() => showToast(result.reason)} />
+        ) : (
+          <StoreBar resultText={null} onStore={() => showToast(result.reason)} />
+        )}
+      </View>
+      {result.status === 'available' && (
+        <StoreSheet
+          value={result.value}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -33,18 +33,23 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-/** A modal bottom sheet. It covers its parent, so render it as a last child of `Screen`. */
+/**
+ * A modal bottom sheet. It covers its parent, so render it as a last child of `Screen`. Only iOS
+ * hides its siblings from a screen reader; for Android, give them `aria-hidden` while it is open.
+ */
 export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   if (!isOpen) return null;
+  const sideMargin = Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2);
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    // A native `View` ignores `aria-modal`.
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <SheetSurface
         enablePanDownToClose
         backdropComponent={Backdrop}
         topInset={insets.top + SPACING.sm}
-        style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+        style={{ marginHorizontal: sideMargin }}
         onClose={onClose}
       >
         <BottomSheetScrollView

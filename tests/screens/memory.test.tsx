@@ -39,6 +39,14 @@ describe('Store', () => {
     expect(listRowLabels()).toEqual([expectedLabel]);
   });
 
+  it('hides the screen behind its sheet from a screen reader', async () => {
+    await renderMemoryScreen('14', [VALUE_B]);
+
+    await pressButton('Store');
+
+    expect(listRowLabels()).toEqual([]);
+  });
+
   it('marks the letters in use', async () => {
     await renderMemoryScreen('14', [VALUE_B]);
 
