@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '@/components/result/useAnnouncement';
 import type { ToastContent } from '@/src/context/ToastContext';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/services/theme/tokens';
 
@@ -10,9 +11,7 @@ import { TouchTarget } from './TouchTarget';
 
 export function Toast({ message, action }: ToastContent): ReactNode {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <View style={[styles.toast, !action && styles.passive]}>
       <AppText role="alert" size="label" color="surface" style={styles.message}>

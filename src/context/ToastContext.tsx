@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useStat
 
 import { createRequiredContext } from './createRequiredContext';
 
-export interface ToastAction {
+interface ToastAction {
   readonly label: string;
   readonly onPress: () => void;
 }
@@ -14,6 +14,7 @@ export interface ToastContent {
 
 type ShowToast = (message: string, action?: ToastAction) => void;
 
+/** A toast stays for the time to notice it, to read it and to reach its action. */
 const MIN_DURATION_MS = 2000;
 const READING_DURATION_PER_CHARACTER_MS = 50;
 const ACTION_DURATION_MS = 3000;

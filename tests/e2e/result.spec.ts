@@ -32,6 +32,11 @@ function measureOverflow(locator: Locator) {
   });
 }
 
+async function measureGap(upper: Locator, lower: Locator) {
+  const upperBox = (await upper.boundingBox())!;
+  return (await lower.boundingBox())!.y - (upperBox.y + upperBox.height);
+}
+
 test('check 9: a 40 pt swipe to the right turns 1.2345e6 into 123.45e4', async ({ page }) => {
   await openApp(page, { expressions: ['1.2345e6'] });
 
@@ -58,6 +63,26 @@ test('a result copied by a long press pastes into another workspace', async ({ p
   await pasteButton.tap();
 
   await expect(getResult(page)).toHaveText('3 + 2j');
+});
+
+test('the clipboard menu stays above the expression', async ({ page }) => {
+  await openApp(page, { expressions: ['1/(1+1/(1+1/2))'], device: '360x640' });
+  const editor = page.getByLabel('Expression', { exact: true });
+  const pasteButton = page.getByRole('button', { name: 'Paste' });
+
+  await longPress(editor, pasteButton);
+
+  expect(await measureGap(pasteButton, editor)).toBeGreaterThanOrEqual(0);
+});
+
+test('a toast on the calculator stays above the expression and the keypad', async ({ page }) => {
+  await openApp(page, { expressions: ['1'], device: '360x640' });
+  const editor = page.getByLabel('Expression', { exact: true });
+  const toast = page.getByText('Result copied');
+
+  await longPress(getResult(page), toast);
+
+  expect(await measureGap(toast, editor)).toBeGreaterThanOrEqual(0);
 });
 
 for (const expression of ['-pi', '-pi*1e-300', '-pi-e*j', '-(pi+e*j)*1e-300']) {
