@@ -15,8 +15,14 @@ import { useTheme } from '@/src/context/ThemeContext';
 /** Puts the calculator under a screen that a link opens directly. */
 export const unstable_settings = { anchor: 'index' };
 
+/** Replaces the whole layout below. The router hides the splash screen before it renders this. */
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
-  return <RecoveryScreen onRetry={retry} />;
+  return (
+    <>
+      <RecoveryScreen onRetry={retry} />
+      <SystemBars />
+    </>
+  );
 }
 
 export default function RootLayout(): ReactNode {

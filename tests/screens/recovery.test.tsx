@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildHistoryEntry } from '../support/historyFixtures';
 import { parseText } from '../support/parseText';
 import { pressButton, readStoredData, renderApp } from '../support/renderApp';
 
@@ -33,4 +34,12 @@ it('keeps the cleared expression on the undo stack', async () => {
   await pressButton('Clear the expression');
   const { undoStack } = await readStoredData(services, 'workspace:1');
   expect(undoStack).toContainEqual(expect.objectContaining({ row: parseText(FAULTY_EXPRESSION) }));
+});
+
+it('returns to the calculator after an error that another screen repeats', async () => {
+  const entry = buildHistoryEntry(FAULTY_EXPRESSION);
+  await renderApp({ data: { history: [entry] } });
+  await pressButton('History');
+  await pressButton('Try again');
+  expect(screen.getByRole('button', { name: 'Example: Phasor' })).toBeOnTheScreen();
 });
