@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TouchTarget } from './TouchTarget';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
 
 export interface ButtonProps {
   readonly label: string;

@@ -9,33 +9,23 @@ import { ModalCard } from './ModalCard';
 
 interface DialogProps {
   readonly title: string;
-  readonly message?: string;
+  readonly message: string;
   /** The buttons after Cancel. */
-  readonly actions?: readonly ButtonProps[];
+  readonly actions: readonly ButtonProps[];
   readonly onDismiss: () => void;
-  readonly children?: ReactNode;
 }
 
 /** A themed dialog, shown while it is mounted. iOS presents only one at a time. */
-export function Dialog({
-  title,
-  message,
-  actions = [],
-  onDismiss,
-  children,
-}: DialogProps): ReactNode {
+export function Dialog({ title, message, actions, onDismiss }: DialogProps): ReactNode {
   return (
     <ModalCard onDismiss={onDismiss}>
       <View style={styles.body}>
         <AppText role="heading" size="title" weight="semibold">
           {title}
         </AppText>
-        {message !== undefined && (
-          <AppText color="secondaryText" style={styles.message}>
-            {message}
-          </AppText>
-        )}
-        {children}
+        <AppText color="secondaryText" style={styles.message}>
+          {message}
+        </AppText>
       </View>
       <View style={styles.actions}>
         <Button label="Cancel" variant="plain" onPress={onDismiss} />

@@ -4,8 +4,8 @@ import { loadValue } from './loadValue';
 import type { StorageDefinition } from './storageDefinition';
 import { createValueWriter } from './valueWriter';
 import type { WriteQueue } from './writeQueue';
-import { HISTORY_STORAGE, type HistoryEntry } from '../history/history';
-import { MEMORY_STORAGE, type StoredValue } from '../memory/memory';
+import { HISTORY_STORAGE, type History } from '../history/history';
+import { MEMORY_STORAGE, type Memory } from '../memory/memory';
 import { UNLOCKED_STORAGE } from '../purchase/unlockedStorage';
 import type { KeyValueStore } from '../services';
 import { type Settings, SETTINGS_STORAGE } from '../settings/settings';
@@ -16,8 +16,8 @@ import { ACTIVE_WORKSPACE_STORAGE, createWorkspaceStorage } from '../workspace/w
 /** One store for each storage key. */
 export interface AppStores {
   readonly settings: StoreApi<Settings>;
-  readonly history: StoreApi<readonly HistoryEntry[]>;
-  readonly memory: StoreApi<readonly StoredValue[]>;
+  readonly history: StoreApi<History>;
+  readonly memory: StoreApi<Memory>;
   readonly isUnlocked: StoreApi<boolean>;
   readonly activeWorkspaceId: StoreApi<WorkspaceId>;
   readonly workspaces: Readonly<Record<WorkspaceId, StoreApi<Workspace>>>;
