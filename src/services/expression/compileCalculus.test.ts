@@ -36,6 +36,16 @@ describe('the live budget', () => {
     expect(evaluateText(text, LIVE)).toEqual({ status: 'overBudget' });
   });
 
+  it.each([
+    'integral(x^3/(exp(x)-1),x,0,1/0)',
+    'integral(exp(-x^2),x,-1/0,1/0)',
+    'integral((325*sin(2*pi*50*x))^2,x,0,1)',
+    'integral(1/sqrt(1-x^2),x,-1,1)',
+    'derivative(20*log10(abs(10/((1+j*x)*(1+j*x/10)^2))),x,3)',
+  ])('covers %s', (text) => {
+    expect(evaluateText(text, LIVE).status).toBe('value');
+  });
+
   it('gives the same digits as the final budget', () => {
     const text = 'integral(exp(-x)*sin(3*x),x,0,5)';
     expect(evaluateValue(text, LIVE)).toEqual(evaluateValue(text));

@@ -46,6 +46,8 @@ export interface CompileContext {
   readonly bindings: readonly Binding[];
   /** Inside a body, the subtrees compiled so far, since calculus evaluates them separately too. */
   readonly compiledNodes: Map<SyntaxNode, CompiledNode> | null;
+  /** False if terms in a plot variable stay in the range of doubles, which is faster. */
+  readonly hasExtendedRange: boolean;
 }
 
 /** Keeps the first failure, which is the cause of any later one, and returns UNDEFINED. */

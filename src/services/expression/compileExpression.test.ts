@@ -39,6 +39,14 @@ it('is 0 before a step whose other factor overflows', () => {
   expect(compileText('u(t-1)*exp(-1000*(t-1))').evaluate(0)).toEqual({ re: 0, im: 0 });
 });
 
+it('is 0 before a step whose other factor has a pole', () => {
+  expect(compileText('u(t-1)*ln(t)').evaluate(0)).toEqual({ re: 0, im: 0 });
+});
+
+it('evaluates a function of time despite an intermediate overflow', () => {
+  expectCloseTo(compileText('exp(100*t)/(1+exp(100*t))').evaluate(10), 1, TOLERANCE);
+});
+
 it('reports the failure of the latest point only', () => {
   const { evaluate, getFailure } = compileText('floor(sqrt(t))');
   evaluate(-1);

@@ -77,15 +77,14 @@ function compileOperationNode(
   const last = children[children.length - 1];
   const variableDepth = Math.min(first.variableDepth, last.variableDepth);
   const hasSteps = first.hasSteps || last.hasSteps || isStepFunction(node);
-  // A plot evaluates its nodes thousands of times per frame, so they stay in the range of doubles.
-  const isPlotted = variableDepth === 0 && context.bindings.length === 0;
+  const staysInDoubles = variableDepth === 0 && !context.hasExtendedRange;
   const plainOperation = createOperation(node, children, context, isInExponent);
-  const operation = isPlotted ? plainOperation : extendRange(node, plainOperation, context);
+  const operation = staysInDoubles ? plainOperation : extendRange(node, plainOperation, context);
   if (first.constant && last.constant) {
     return foldConstant(operation(first.constant, last.constant), hasSteps);
   }
   const fastEvaluator =
-    isPlotted && node.type === 'binary'
+    staysInDoubles && node.type === 'binary'
       ? compileCoefficientOperator(node.operator, first, last)
       : null;
   const evaluate = fastEvaluator ?? bindOperands(operation, children);
@@ -102,6 +101,7 @@ function compileCalculusNode(
     ...context,
     bindings: [...context.bindings, binding],
     compiledNodes: new Map(),
+    hasExtendedRange: true,
   };
   const compileTerm = (term: SyntaxNode): CompiledNode =>
     compileNode(term, bodyContext, isInExponent);
@@ -168,8 +168,12 @@ export function compileExpression(
 ): CompiledExpression {
   const { budget } = PROFILE_LIMITS[options.profile];
   const state: EvaluationState = { x: 0, s: ZERO, remainingBudget: budget, failure: null };
-  const context = { options, state, bindings: [], compiledNodes: null };
-  const evaluateTree = compileNode(tree, context, false).evaluate;
+  const compileTree = (hasExtendedRange: boolean): CompiledNode => {
+    const context = { options, state, bindings: [], compiledNodes: null, hasExtendedRange };
+    return compileNode(tree, context, false);
+  };
+  const { evaluate: evaluateInDoubles, constant } = compileTree(false);
+  let evaluateInExtendedRange: Evaluator | null = null;
   const getFailure = (): EvaluationFailure | null => state.failure;
 
   // A constant subtree that failed makes every point fail.
@@ -180,7 +184,13 @@ export function compileExpression(
     state.s = { re: 0, im: x };
     state.remainingBudget = budget;
     state.failure = null;
-    const value = evaluateTree();
+    let value = evaluateInDoubles();
+    // A plot takes thousands of points per frame, so only one that is not finite pays for the range.
+    if (!Number.isFinite(value.re + value.im) && !constant && state.failure === null) {
+      evaluateInExtendedRange ??= compileTree(true).evaluate;
+      const { re, im } = evaluateInExtendedRange();
+      value = { re, im };
+    }
     return state.failure === null ? value : UNDEFINED;
   }
   return { evaluate, getFailure };

@@ -20,7 +20,7 @@ export const SAMPLE_COSTS = {
   chainRule: 28,
 };
 
-/** An operation costs this many times more, plus a constant, beyond the range of doubles. */
+/** Repeating an operation in the extended range takes this multiple of its cost, plus a constant. */
 const EXTENDED_RANGE_FACTOR = 4;
 const EXTENDED_RANGE_COST = 22;
 

@@ -34,7 +34,7 @@ interface Tangent extends Estimate {
 const ZERO_SLOPE: Estimate = { value: ZERO, error: 0 };
 const UNIT_SLOPE: Estimate = { value: ONE, error: 0 };
 
-/** Differences of a noisy body can understate their error by about this factor. */
+/** An error estimate for a noisy body can be too low by about this factor. */
 const ERROR_MARGIN = 10;
 
 /** Relative to the point. The nearer offset is about 50 ulps, beyond the reach of the residue rules. */
@@ -43,7 +43,7 @@ const CORNER_OFFSETS = [1e-14, 1e-12];
 /** Stands in for |x| at the point 0, below the scale of any physical constant. */
 const SCALE_AT_ZERO = 1e-30;
 
-/** The jump of |x|^1.03, which has a derivative at 0, shrinks by this factor between the offsets. */
+/** The jump of |x|^1.03, which has a derivative at 0, shrinks below this ratio between the offsets. */
 const MIN_CORNER_JUMP_RATIO = 0.9;
 
 /** An integer is exact, and any other input was rounded to a double. */

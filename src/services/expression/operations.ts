@@ -35,7 +35,7 @@ const ARITHMETIC_OPERATIONS: Readonly<Record<Exclude<BinaryOperator, 'phasor'>, 
   parallel: combineInParallel,
 };
 
-/** A step that is 0 cancels an overflow, so that u(t - 1)·e^(-1000(t - 1)) is 0 at t = 0. */
+/** A step that is 0 cancels an infinite or undefined factor, so that u(t - 1)·ln t is 0 at t = 0. */
 function createGatedProduct(left: CompiledNode, right: CompiledNode): Operation {
   return (a, b) => {
     const isGatedOff = (left.hasSteps && isZeroComplex(a)) || (right.hasSteps && isZeroComplex(b));

@@ -8,7 +8,7 @@ import { isCircularFunction, isStepFunction } from './treeQueries';
 import type { ComplexFunction } from '../math/complex';
 
 /** The arguments n·spacing + offset of a function, for every integer n. */
-export interface ProbeGrid {
+interface ProbeGrid {
   readonly spacing: number;
   readonly offsets: readonly number[];
 }

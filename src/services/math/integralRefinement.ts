@@ -22,9 +22,6 @@ const NET_TOLERANCE_SHARE = 1e-2;
 /** Panels stay equal while more than this fraction of them needs refinement. */
 const UNIFORM_REFINEMENT_FRACTION = 0.2;
 
-/** The number of bisections spent on looking for a pulse when every sample is zero. */
-const ZERO_SEARCH_DEPTH = 2;
-
 /** The worst panel is searched for a singularity after every this many bisections. */
 const PEAK_SEARCH_PERIOD = 10;
 
@@ -56,15 +53,13 @@ export function refineSegment(
       const point = findMissedPeak(f, substitution, panels, maxPanelError);
       if (point !== null) return { status: 'singular', point };
     }
-    if (magnitude > 0 || depth >= ZERO_SEARCH_DEPTH) {
-      const maxNetError = NET_TOLERANCE_SHARE * maxError;
-      if (isUniform && netError <= maxNetError) {
-        return { status: 'converged', value, magnitude, error: netError + maxNetError };
-      }
-      if (worstPanel.error <= maxPanelError) {
-        const corrected = addComplex(value, correction);
-        return { status: 'converged', value: corrected, magnitude, error: maxError };
-      }
+    const maxNetError = NET_TOLERANCE_SHARE * maxError;
+    if (isUniform && netError <= maxNetError) {
+      return { status: 'converged', value, magnitude, error: netError + maxNetError };
+    }
+    if (worstPanel.error <= maxPanelError) {
+      const corrected = addComplex(value, correction);
+      return { status: 'converged', value: corrected, magnitude, error: maxError };
     }
     const isStalled = previousError < MIN_SMOOTH_ERROR_RATIO * worstPanel.error;
     previousError = worstPanel.error;

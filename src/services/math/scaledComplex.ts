@@ -22,6 +22,9 @@ export interface ExtendedComplex extends Complex {
   readonly scaled?: ScaledComplex;
 }
 
+/** A binary exponent that is safely inside the range of doubles. */
+export const MAX_DOUBLE_EXPONENT = 1000;
+
 /** Tells whether `z` is zero, infinite or NaN, which no scaling changes. */
 export function isSpecialValue(z: Complex): boolean {
   const size = getLargestPart(z);
@@ -29,6 +32,7 @@ export function isSpecialValue(z: Complex): boolean {
 }
 
 function scaleByPowerOfTwo(z: Complex, exponent: number): Complex {
+  if (Math.abs(exponent) <= MAX_DOUBLE_EXPONENT) return scaleComplex(z, 2 ** exponent);
   if (isSpecialValue(z)) return z;
   // 2^exponent can be out of range when the product is not.
   const half = Number.isFinite(exponent) ? Math.trunc(exponent / 2) : 0;

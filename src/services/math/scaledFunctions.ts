@@ -27,6 +27,7 @@ import {
   divideScaled,
   invertScaled,
   isSpecialValue,
+  MAX_DOUBLE_EXPONENT,
   multiplyScaled,
   negateScaled,
   type ScaledComplex,
@@ -35,9 +36,6 @@ import {
 
 /** Up to this binary exponent, about 10^(10⁷), a power keeps 11 digits. Beyond it only its size is known. */
 export const MAX_ACCURATE_EXPONENT = 2 ** 25;
-
-/** A binary exponent that is safely inside the range of doubles. */
-const MAX_DOUBLE_EXPONENT = 1000;
 
 /** At 2^±500 a function has reached its asymptote, and the square of its argument is in range. */
 const ASYMPTOTIC_EXPONENT = 500;
