@@ -2,7 +2,7 @@ import { getPreviousNode, replacePreviousNode } from './cursor';
 import type { EditorState, SymbolToken } from './nodes';
 import { createSymbol } from './tokens';
 
-export function findPreviousSymbol(state: EditorState): SymbolToken | null {
+function findPreviousSymbol(state: EditorState): SymbolToken | null {
   const node = getPreviousNode(state);
   return node?.type === 'symbol' ? node : null;
 }

@@ -5,14 +5,14 @@ import { isInVariableSlot, leaveName, leaveTerm } from './implicitMoves';
 import type { Letter } from './keys';
 import type { Digit, EditorState, Operator } from './nodes';
 import { isOperandEnd } from './operands';
-import { extendSubscript, findPreviousSymbol, hasOpenSubscript } from './subscripts';
+import { extendSubscript, hasOpenSubscript } from './subscripts';
 import { CONSTANT_LETTERS, isParameterSymbol } from './symbols';
 import { createDigit, createOperator, createSymbol, isSign } from './tokens';
 
 export function insertDigit(state: EditorState, digit: Digit): EditorState {
-  const symbol = findPreviousSymbol(state);
-  if (symbol && isParameterSymbol(symbol) && digit !== '.') {
-    return replacePreviousNode(state, [extendSubscript(symbol, digit)]);
+  const previous = getPreviousNode(state);
+  if (previous?.type === 'symbol' && isParameterSymbol(previous) && digit !== '.') {
+    return replacePreviousNode(state, [extendSubscript(previous, digit)]);
   }
   return insertAtCursor(leaveName(state), [createDigit(digit)]);
 }
