@@ -1,53 +1,82 @@
-import { useMemo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { MathView } from '@/components/editor/MathView';
+import { Icon } from '@/components/ui/Icon';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import type { Row } from '@/src/services/editor/nodes';
+import { layoutCaption } from '@/src/services/plot/layoutCaption';
+import type { PlotSource } from '@/src/services/plot/plotSource';
+import { MIN_TOUCH_SIZE, SPACING } from '@/src/services/theme/tokens';
 import { describeRow } from '@/src/services/typesetting/describeRow';
-import { fitFontSize } from '@/src/services/typesetting/frame';
-import { layoutRow } from '@/src/services/typesetting/layoutRow';
 
-/** In points. At the minimum, the digits of a nested fraction are still readable. */
-const MIN_FONT_SIZE = 13;
-const MAX_FONT_SIZE = 22;
-
-/** In points. An expression shrinks to this height, as far as `MIN_FONT_SIZE` allows. */
+/** In points. A line shrinks to this height, as long as it stays readable. */
 const PREFERRED_HEIGHTS = { regular: 72, compact: 42, tablet: 96 };
 
-/** A multiple of the preferred height that holds a fraction of fractions at `MIN_FONT_SIZE`. */
+/** A multiple of the preferred height that holds a readable fraction of fractions. */
 const MAX_HEIGHT_FACTOR = 1.6;
 
-/** Shrinks `row` to a readable minimum, and then scrolls sideways. */
-export function CaptionExpression({ row }: { readonly row: Row }): ReactNode {
+/** In points of screen height above the sliders. With less, a second line would squeeze the plot. */
+const MIN_HEIGHT_FOR_TWO_LINES = 600;
+
+function isScrolledToEnd({
+  contentOffset,
+  layoutMeasurement,
+  contentSize,
+}: NativeScrollEvent): boolean {
+  return contentOffset.x + layoutMeasurement.width >= contentSize.width - 1;
+}
+
+/** Shrinks the expression to a readable minimum. A longer one takes a second line or scrolls. */
+export function CaptionExpression({ source }: { readonly source: PlotSource }): ReactNode {
+  const { row, sliders } = source;
   const { size, onLayout } = useLayoutSize();
-  const { isShort, isTablet } = useScreenLayout();
+  const { isShort, isTablet, safeHeight } = useScreenLayout();
+  const [isAtEnd, setIsAtEnd] = useState(false);
   const phoneSize = isShort ? 'compact' : 'regular';
   const height = PREFERRED_HEIGHTS[isTablet ? 'tablet' : phoneSize];
   const width = Math.floor(size?.width ?? Infinity);
-  const box = useMemo(() => layoutRow(row), [row]);
-  const fontSize = fitFontSize(box, { width, height }, MIN_FONT_SIZE, MAX_FONT_SIZE);
+  const spareHeight = safeHeight - sliders.length * MIN_TOUCH_SIZE;
+  const maxLineCount = spareHeight >= MIN_HEIGHT_FOR_TWO_LINES ? 2 : 1;
+  const { lines, fontSize, isOverflowing } = useMemo(
+    () => layoutCaption(row, { width, height }, maxLineCount),
+    [row, width, height, maxLineCount],
+  );
   return (
     <View
       accessible
       aria-label={`Plot of ${describeRow(row)}`}
       onLayout={onLayout}
-      style={styles.viewport}
+      style={styles.row}
     >
       <ScrollView
         horizontal
-        persistentScrollbar
-        alwaysBounceHorizontal={false}
-        contentContainerStyle={styles.content}
+        scrollEnabled={isOverflowing}
+        showsHorizontalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => setIsAtEnd(isScrolledToEnd(nativeEvent))}
       >
-        <MathView row={row} fontSize={fontSize} maxHeight={MAX_HEIGHT_FACTOR * height} />
+        <View style={styles.lines}>
+          {lines.map((line, index) => (
+            <MathView
+              key={index}
+              row={line}
+              fontSize={fontSize}
+              maxHeight={MAX_HEIGHT_FACTOR * height}
+            />
+          ))}
+        </View>
       </ScrollView>
+      {isOverflowing && (
+        <View style={isAtEnd && styles.hidden}>
+          <Icon name="dots-horizontal" size={16} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
-  content: { minHeight: 32, alignItems: 'center' },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  lines: { minHeight: 32, justifyContent: 'center', gap: SPACING.xs },
+  hidden: { opacity: 0 },
 });

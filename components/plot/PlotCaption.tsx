@@ -19,7 +19,7 @@ export function PlotCaption({ plot }: { readonly plot: Plot }): ReactNode {
   );
   return (
     <View style={[styles.caption, !isShort && styles.spaciousCaption]}>
-      <CaptionExpression key={activeSource.workspaceId} row={activeSource.row} />
+      <CaptionExpression key={activeSource.workspaceId} source={activeSource} />
       {hasAngleUnit && <AngleUnitChip />}
       {isOverlayEnabled && <PlotLegend plot={plot} />}
     </View>

@@ -1,81 +1,60 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { useFitViewport, useSetViewport } from '@/src/context/plot';
-import { usePlotModel, usePlotTraces } from '@/src/context/plotModel';
-import type { Size } from '@/src/services/drawing/shapes';
-import { hasFiniteSample } from '@/src/services/plot/emptyPlot';
-import { layoutPanes } from '@/src/services/plot/pane';
+import { usePlotModel } from '@/src/context/plotModel';
+import { describeMissingOverlays } from '@/src/services/plot/emptyPlot';
 import type { Plot } from '@/src/services/plot/plot';
-import type { Viewport } from '@/src/services/plot/plotState';
+import { SPACING } from '@/src/services/theme/tokens';
 
-import { PlotCanvas } from './PlotCanvas';
-import { EmptyPlotNotice, PlotNotice } from './PlotNotice';
-import { PlotProgressBar } from './PlotProgressBar';
-import { ViewportButtons } from './ViewportButtons';
+import { SampledPlot } from './SampledPlot';
 
-interface SampledPlotProps {
-  readonly plot: Plot;
-  readonly fitProgress: number | null;
-  readonly size: Size;
-}
-
-function SampledPlot({ plot, fitProgress, size }: SampledPlotProps): ReactNode {
-  const [draftViewport, setDraftViewport] = useState<Viewport | null>(null);
-  const storeViewport = useSetViewport(plot.view.id);
-  const commitViewport = useCallback(
-    (viewport: Viewport) => {
-      storeViewport(viewport);
-      setDraftViewport(null);
-    },
-    [storeViewport],
-  );
-
-  const columnCount = layoutPanes(size, plot.view.yAxes.length)[0].width;
-  const { analysis, analysisProgress } = usePlotModel();
-  const { activeTrace, overlayTraces, samplingProgress } = usePlotTraces(
-    plot,
-    draftViewport ?? plot.viewport,
-    columnCount,
-  );
-  const progress = samplingProgress ?? fitProgress ?? analysisProgress;
-  const isEmpty =
-    activeTrace && samplingProgress === null && !hasFiniteSample([activeTrace, ...overlayTraces]);
-
+function UnavailableNotice({ text }: { readonly text: string }): ReactNode {
   return (
-    <>
-      {activeTrace ? (
-        <PlotCanvas
-          plot={plot}
-          size={size}
-          activeTrace={activeTrace}
-          overlayTraces={overlayTraces}
-          analysis={analysis}
-          draftViewport={draftViewport}
-          onViewportChange={setDraftViewport}
-          onViewportCommit={commitViewport}
-        />
-      ) : (
-        <PlotNotice text="Plotting…" />
-      )}
-      {isEmpty && <EmptyPlotNotice source={plot.activeSource} trace={activeTrace} />}
-      {progress !== null && <PlotProgressBar progress={progress} />}
-    </>
+    <View style={styles.notice}>
+      <Icon name="information-outline" size={32} />
+      <AppText color="secondaryText" aria-live="polite" style={styles.noticeText}>
+        {text}
+      </AppText>
+    </View>
   );
 }
 
 export function PlotCard({ plot }: { readonly plot: Plot }): ReactNode {
-  const { startFit, fitProgress } = useFitViewport(plot);
   const { size, onLayout } = useLayoutSize();
+  const { unavailableText } = usePlotModel().model;
+  const overlayNote = useMemo(() => describeMissingOverlays(plot), [plot]);
   return (
-    <Card onLayout={onLayout} style={styles.card}>
-      {/* The key discards the samples and the crosshair of the previous view. */}
-      {size && <SampledPlot key={plot.view.id} plot={plot} fitProgress={fitProgress} size={size} />}
-      <ViewportButtons plot={plot} onFit={startFit} />
+    <Card style={styles.fill}>
+      <View onLayout={onLayout} style={styles.fill}>
+        {unavailableText ? (
+          <UnavailableNotice text={unavailableText} />
+        ) : (
+          // The key discards the samples and the crosshair of the previous view.
+          size && <SampledPlot key={plot.view.id} plot={plot} size={size} />
+        )}
+      </View>
+      {overlayNote !== null && !unavailableText && (
+        <AppText size="caption" color="secondaryText" isControlLabel style={styles.overlayNote}>
+          {overlayNote}
+        </AppText>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  notice: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xl,
+  },
+  noticeText: { maxWidth: 320, textAlign: 'center' },
+  overlayNote: { paddingBottom: SPACING.sm, textAlign: 'center' },
+});

@@ -5,22 +5,30 @@ import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { PlotModelProvider } from '@/src/context/plotModel';
 import type { Plot } from '@/src/services/plot/plot';
 
-import { CrossoverSheet } from './CrossoverSheet';
+import { AnalysisSheet, type AnalysisSection } from './AnalysisSheet';
+import { MarginReadouts } from './MarginReadouts';
 import { PlotCaption } from './PlotCaption';
 import { PlotCard } from './PlotCard';
 import { PlotLayout } from './PlotLayout';
-import { PlotReadouts } from './PlotReadouts';
 import { PlotToolbar } from './PlotToolbar';
+import { StepReadouts } from './StepReadouts';
 
 /** With this many rows in a phone's drawer, the readouts shrink to leave the plot its height. */
 const MIN_COMPACT_SLIDER_COUNT = 3;
 
 export function PlotContent({ plot }: { readonly plot: Plot }): ReactNode {
   const { isShort, isTablet } = useScreenLayout();
-  const { mode, sliders } = plot.activeSource;
+  const { sliders } = plot.activeSource;
   const isCompact = isShort || (!isTablet && sliders.length >= MIN_COMPACT_SLIDER_COUNT);
-  const [openSheet, setOpenSheet] = useState<'crossovers' | 'export' | null>(null);
+  const [openSheet, setOpenSheet] = useState<AnalysisSection | 'export' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const readoutProps = { isCompact, onShowPolesAndZeros: () => setOpenSheet('polesAndZeros') };
+  const readouts =
+    plot.frequencyViewId === 'step' ? (
+      <StepReadouts {...readoutProps} />
+    ) : (
+      <MarginReadouts {...readoutProps} onShowCrossovers={() => setOpenSheet('crossovers')} />
+    );
   return (
     <PlotModelProvider plot={plot}>
       <PlotLayout
@@ -31,13 +39,13 @@ export function PlotContent({ plot }: { readonly plot: Plot }): ReactNode {
         )}
         caption={<PlotCaption plot={plot} />}
         card={<PlotCard plot={plot} />}
-        readouts={
-          mode === 'time' ? null : (
-            <PlotReadouts isCompact={isCompact} onTilePress={() => setOpenSheet('crossovers')} />
-          )
-        }
+        readouts={plot.frequencyViewId && readouts}
       />
-      <CrossoverSheet isOpen={openSheet === 'crossovers'} onClose={closeSheet} />
+      <AnalysisSheet
+        plot={plot}
+        firstSection={openSheet === 'export' ? null : openSheet}
+        onClose={closeSheet}
+      />
       <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />
     </PlotModelProvider>
   );

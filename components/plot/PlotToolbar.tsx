@@ -7,7 +7,6 @@ import { useShowToast } from '@/src/context/ToastContext';
 import { useWorkspaceActions } from '@/src/context/workspaces';
 import type { Plot } from '@/src/services/plot/plot';
 import { FREQUENCY_VIEW_IDS, type FrequencyViewId } from '@/src/services/plot/plotState';
-import { FREQUENCY_VIEWS } from '@/src/services/plot/views/createPlotView';
 
 interface PlotToolbarProps {
   readonly plot: Plot;
@@ -16,13 +15,15 @@ interface PlotToolbarProps {
   readonly children?: ReactNode;
 }
 
-const VIEW_OPTIONS = FREQUENCY_VIEW_IDS.map((value) => ({
-  value,
-  label: FREQUENCY_VIEWS[value].label,
-}));
+const VIEW_LABELS: Record<FrequencyViewId, string> = {
+  bode: 'Bode',
+  nyquist: 'Nyquist',
+  step: 'Step',
+};
+const VIEW_OPTIONS = FREQUENCY_VIEW_IDS.map((value) => ({ value, label: VIEW_LABELS[value] }));
 
 export function PlotToolbar({ plot, onExport, children }: PlotToolbarProps): ReactNode {
-  const { view, activeSource, isOverlayEnabled, hasOverlayCandidates } = plot;
+  const { activeSource, isOverlayEnabled, hasOverlayCandidates } = plot;
   const { updatePlotState } = useWorkspaceActions();
   const showToast = useShowToast();
 
@@ -39,10 +40,15 @@ export function PlotToolbar({ plot, onExport, children }: PlotToolbarProps): Rea
   }
 
   const title =
-    view.id === 'time' ? (
+    plot.frequencyViewId === null ? (
       'Time'
     ) : (
-      <SegmentedControl label="View" options={VIEW_OPTIONS} value={view.id} onChange={selectView} />
+      <SegmentedControl
+        label="View"
+        options={VIEW_OPTIONS}
+        value={plot.frequencyViewId}
+        onChange={selectView}
+      />
     );
   return (
     <ScreenHeader title={title}>

@@ -3,43 +3,44 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { useIsSliderDragging } from '@/src/context/SliderDragContext';
-import type { StabilityVerdict } from '@/src/services/plot/plotView';
+import type { Verdict } from '@/src/services/plot/plotView';
 import type { ColorRole } from '@/src/services/theme/palettes';
-import { SPACING } from '@/src/services/theme/tokens';
+import { FONT_SIZES, SPACING } from '@/src/services/theme/tokens';
 
-import { useHeldValue } from './useHeldValue';
-
-interface PlotVerdictProps {
-  readonly verdict: StabilityVerdict | null;
-  /** Wraps the text into a narrow block that shares the row of the tiles. */
-  readonly isCompact: boolean;
-}
-
-const ICONS: Record<StabilityVerdict['stability'], { name: IconName; color: ColorRole }> = {
-  stable: { name: 'check-circle-outline', color: 'success' },
-  marginal: { name: 'alert-outline', color: 'text' },
-  unstable: { name: 'close-circle-outline', color: 'error' },
+/** Lengths are in points. */
+const SIZES = {
+  small: { fontSize: 11, iconSize: 16, gap: SPACING.xs, lineCount: 2 },
+  medium: { fontSize: FONT_SIZES.caption, iconSize: 20, gap: SPACING.sm, lineCount: 3 },
+  large: { fontSize: FONT_SIZES.label, iconSize: 20, gap: SPACING.sm, lineCount: 3 },
 };
 
-/** Says whether the closed loop is stable. Its size is fixed during a drag, so the plot's is too. */
-export function PlotVerdict({ verdict, isCompact }: PlotVerdictProps): ReactNode {
-  const isShown = useHeldValue(verdict !== null, useIsSliderDragging());
-  if (!isShown) return null;
+const ICONS: Record<Verdict['severity'], { name: IconName; color: ColorRole }> = {
+  success: { name: 'check-circle-outline', color: 'success' },
+  info: { name: 'information-outline', color: 'secondaryText' },
+  warning: { name: 'alert-outline', color: 'text' },
+  error: { name: 'close-circle-outline', color: 'error' },
+};
+
+interface PlotVerdictProps {
+  readonly verdict: Verdict;
+  readonly size: keyof typeof SIZES;
+}
+
+export function PlotVerdict({ verdict: { severity, text }, size }: PlotVerdictProps): ReactNode {
+  const { fontSize, iconSize, gap, lineCount } = SIZES[size];
   return (
-    <View style={[styles.verdict, isCompact ? styles.block : styles.line]}>
-      {verdict && <Icon {...ICONS[verdict.stability]} size={isCompact ? 18 : 20} />}
+    <View style={[styles.verdict, { gap }]}>
+      <Icon {...ICONS[severity]} size={iconSize} />
       <AppText
-        size="label"
         weight="medium"
-        color={verdict?.stability === 'unstable' ? 'error' : 'text'}
+        color={severity === 'error' ? 'error' : 'text'}
         isControlLabel
         adjustsFontSizeToFit
-        numberOfLines={isCompact ? 3 : 1}
+        numberOfLines={lineCount}
         aria-live="polite"
-        style={[styles.text, isCompact && styles.compactText]}
+        style={[styles.text, { fontSize }]}
       >
-        {verdict?.text}
+        {text}
       </AppText>
     </View>
   );
@@ -47,8 +48,5 @@ export function PlotVerdict({ verdict, isCompact }: PlotVerdictProps): ReactNode
 
 const styles = StyleSheet.create({
   verdict: { flexDirection: 'row', alignItems: 'center' },
-  line: { height: 22, gap: SPACING.sm, paddingHorizontal: SPACING.sm },
-  block: { width: 100, height: 52, gap: SPACING.xs },
   text: { flex: 1 },
-  compactText: { fontSize: 12 },
 });

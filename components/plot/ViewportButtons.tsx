@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -48,7 +48,10 @@ function ViewportButton({
 }
 
 /** Reset and Fit, in the top right corner of the plot's card. */
-export function ViewportButtons({ plot, onFit }: ViewportButtonsProps): ReactNode {
+export const ViewportButtons = memo(function ViewportButtons({
+  plot,
+  onFit,
+}: ViewportButtonsProps): ReactNode {
   const storeViewport = useSetViewport(plot.view.id);
   return (
     <View style={styles.row}>
@@ -62,7 +65,7 @@ export function ViewportButtons({ plot, onFit }: ViewportButtonsProps): ReactNod
       <ViewportButton icon="fit-to-screen-outline" label="Fit" onPress={onFit} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

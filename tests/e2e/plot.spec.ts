@@ -97,6 +97,46 @@ test('a slider drag moves the crossover before the finger lifts', async ({ page 
     .toBeCloseTo(expected.x, 0);
 });
 
+test.describe('the closed-loop step response of K/(s(s + 2))', () => {
+  test.beforeEach(async ({ page }) => {
+    await openPlot(page, 'K/(s*(s+2))', { sliders: { K: { value: 5 } } });
+    await page.getByRole('tab', { name: 'Step' }).tap();
+    await page.getByRole('tab', { name: 'Closed loop' }).tap();
+  });
+
+  test('reads the peak at a tap on its marker', async ({ page }) => {
+    const { x, y } = await getCenter(page.getByTestId('peak'));
+
+    await page.touchscreen.tap(x, y);
+
+    await expect(page.getByText('y = 1.208')).toBeVisible();
+  });
+
+  test('zooms in time about the focal point of a pinch', async ({ page }) => {
+    const { x, y } = await getCenter(page.getByTestId('peak'));
+
+    const touch = await startTouch(page, { x: x - 25, y }, { x: x + 25, y });
+    await touch.moveTo({ x: x - 100, y }, { x: x + 100, y });
+    await touch.endTouch();
+
+    await expect(getTicks(page, 'x')).toContainText(['1.4', '1.6']);
+    await expect.poll(async () => (await getCenter(page.getByTestId('peak'))).x).toBeCloseTo(x, 0);
+  });
+
+  test('holds still while a slider drag replaces the tiles with a statement', async ({ page }) => {
+    const paneBox = await getShapeBox(page, 'pane-0');
+    const labels = await getTicks(page, 'x').allTextContents();
+    const start = await getCenter(page.getByRole('slider', { name: 'K', exact: true }));
+
+    const touch = await startTouch(page, start);
+    await touch.moveTo({ x: start.x - 150, y: start.y });
+
+    await expect(page.getByText(/has a final value of 0/)).toBeVisible();
+    await expect(getTicks(page, 'x')).toHaveText(labels);
+    expect(await getShapeBox(page, 'pane-0')).toEqual(paneBox);
+  });
+});
+
 for (const device of Object.keys(DEVICES)) {
   test(`six sliders leave room for both panes and the readouts at ${device}`, async ({ page }) => {
     await openPlot(page, 'K*(s+a)*(s+b)/(s*(s+c)*(s+d)*(s+p))', { device });

@@ -95,13 +95,16 @@ describe('the PNG', () => {
     );
   });
 
-  it('shows the view that is on the screen', async () => {
+  it.each([
+    ['Nyquist', 'Nyquist plot'],
+    ['Step', 'Step response'],
+  ])('shows the %s view when it is on the screen', async (label, title) => {
     await renderApp(PLOT);
-    await pressTab('Nyquist');
+    await pressTab(label);
 
     await pressButton('Export');
 
-    expect(listCardTexts()).toContain('Nyquist plot');
+    expect(listCardTexts()).toContain(title);
   });
 });
 
@@ -116,6 +119,18 @@ describe('the PDF', () => {
     const [{ html }] = fileExporter.printedFiles;
     expect(html).toContain('id="magnitude-trace-2"');
     expect(html).toContain('>= 2.5<');
+  });
+
+  it('holds the closed-loop step response and its metrics', async () => {
+    const { fileExporter } = await renderApp({ ...PLOT, expressions: ['1/s'] });
+    await pressTab('Step');
+    await pressTab('Closed loop');
+
+    await pressButton('Export');
+    await pressButton('PDF');
+
+    const [{ html }] = fileExporter.printedFiles;
+    expect(html).toMatch(/>Closed-loop step response<.*id="real-trace-1".*>3.91 s</);
   });
 
   it('is dark on white in a dark theme', async () => {
@@ -150,6 +165,23 @@ describe('Copy as text', () => {
       'Phase margin: 27.1° (at 1.23 rad/s)',
       'Gain margin: 6.02 dB (at 1.73 rad/s)',
       'Closed loop is stable',
+    ]);
+  });
+
+  it('copies the metrics of a step response, and says that the loop is closed', async () => {
+    const { clipboard } = await renderApp({ ...PLOT, expressions: ['1/s'] });
+    await pressTab('Step');
+    await pressTab('Closed loop');
+
+    await pressButton('Export');
+    await pressButton('Copy as text');
+
+    expect(clipboard.text.split('\n')).toEqual([
+      '1/s',
+      'Overshoot: 0% (no peak)',
+      'Rise time: 2.20 s (10% to 90%)',
+      'Settling time: 3.91 s (within 2%)',
+      'The closed loop has a final value of 1.',
     ]);
   });
 

@@ -105,11 +105,18 @@ export function createValueAxis(title: string): Axis {
   return { title, tickSpacing: 52, createTicks: createLinearTicks, frameExtent: frameValueExtent };
 }
 
+const TIME_AXIS: Axis = { ...createValueAxis('t (s)'), frameExtent: (extent) => extent };
+
+/** The limits are in seconds, and wide enough for any physical system. */
+export const STEP_TIME_AXIS: Axis = {
+  ...TIME_AXIS,
+  limits: { center: { min: 0, max: 1e15 }, span: { min: 1e-18, max: 1e15 } },
+};
+
 export function createTimeAxis(defaultRange: Interval): Axis {
   const span = getSpan(defaultRange);
   return {
-    ...createValueAxis('t (s)'),
-    frameExtent: (extent) => extent,
+    ...TIME_AXIS,
     limits: {
       center: padInterval(defaultRange, MAX_TIME_ZOOM_OUT),
       span: { min: span / MAX_TIME_ZOOM_IN, max: span * MAX_TIME_ZOOM_OUT },

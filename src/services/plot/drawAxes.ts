@@ -148,7 +148,10 @@ function drawYAxis(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
   ];
 }
 
-export function drawAxes(view: PlotView, panes: readonly Pane[]): AxesShapes {
+export function drawAxes(
+  view: Pick<PlotView, 'xAxis' | 'yAxes'>,
+  panes: readonly Pane[],
+): AxesShapes {
   const bottomPane = panes[panes.length - 1];
   const xTicks = createXTicks(view.xAxis, bottomPane);
   const yTicks = panes.map((pane) => createYTicks(view.yAxes[pane.index], pane));

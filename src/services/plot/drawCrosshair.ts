@@ -41,7 +41,7 @@ export function drawCrosshair(
   { workspaceId, input }: Crosshair,
 ): CrosshairDrawing | null {
   const trace = traces.find((candidate) => candidate.workspaceId === workspaceId);
-  if (!trace) return null;
+  if (!trace || trace.curves.length === 0) return null;
   const { points, lines } = trace.evaluateAt(input);
   const topPane = panes[0];
   const bottomPane = panes[panes.length - 1];

@@ -2,6 +2,7 @@ import { drawTrace } from './drawTrace';
 import { createPanes } from './pane';
 import { drawHorizontalLine } from './paneShapes';
 import type { PlotSource } from './plotSource';
+import { DEFAULT_PLOT_STATE } from './plotState';
 import { autoscaleViewport } from './viewport';
 import { createPlotView } from './views/createPlotView';
 import type { Drawing, Size } from '../drawing/shapes';
@@ -16,7 +17,7 @@ export function* drawThumbnail(
   settings: Settings,
   size: Size,
 ): Task<Drawing> {
-  const view = createPlotView(source, 'bode', settings);
+  const view = createPlotView([source], DEFAULT_PLOT_STATE, settings);
   const columnCount = Math.ceil(size.width);
   const request = { viewport: null, sampleCount: columnCount + 1, columnCount };
   const trace = yield* view.createModel(source.tree, parameterValues).sampleTrace(request);

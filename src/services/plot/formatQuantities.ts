@@ -5,11 +5,11 @@ import { findPrefixedForm } from '../formatting/siPrefix';
 /** Significant digits of tiles, marker labels and spoken summaries. */
 export const READOUT_DIGITS = 3;
 
-/** Significant digits of the values under the crosshair. */
-export const CROSSHAIR_DIGITS = 4;
+/** Significant digits of the values under the crosshair, of gains and of roots. */
+export const PRECISE_DIGITS = 4;
 
 /** Resolves the deepest zoom, and hides the rounding error of a conversion to Hz. */
-const MAX_DIGITS = 13;
+export const MAX_DIGITS = 13;
 
 /** In dB or degrees. Anything smaller is the rounding error of 0, as in an all-pass's magnitude. */
 const MIN_LEVEL = 1e-11;
@@ -54,6 +54,21 @@ export function formatFrequency(omega: number, unit: FrequencyUnit): string {
 
 export function formatDecibels(value: number, significantDigits = READOUT_DIGITS): string {
   return `${formatLevel(value, significantDigits)} dB`;
+}
+
+export function formatPercent(value: number): string {
+  return `${formatLevel(value, READOUT_DIGITS)}%`;
+}
+
+export function formatPreciseValue(value: number): string {
+  return formatNumber(value, PRECISE_DIGITS);
+}
+
+/** Adds the level in dB where it is finite: "−2 (6.02 dB)". */
+export function formatGain(gain: number): string {
+  const levelDb = 20 * Math.log10(Math.abs(gain));
+  const text = formatPreciseValue(gain);
+  return Number.isFinite(levelDb) ? `${text} (${formatDecibels(levelDb)})` : text;
 }
 
 export function formatDegrees(value: number, significantDigits = READOUT_DIGITS): string {

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 
 import type { WorkspaceTrace } from './drawTrace';
 import type { PlotSource } from './plotSource';
-import type { PlotState, Viewport } from './plotState';
+import type { FrequencyViewId, PlotState, Viewport } from './plotState';
 import type { PlotAnalysis, PlotModel, PlotView, SampleRequest } from './plotView';
 import { frameBounds } from './viewport';
 import { createPlotView } from './views/createPlotView';
@@ -14,6 +14,8 @@ import type { WorkspaceId } from '../workspace/workspaceId';
 /** What the plot screen shows, and what an export draws. */
 export interface Plot {
   readonly view: PlotView;
+  /** Null for an expression in t. */
+  readonly frequencyViewId: FrequencyViewId | null;
   readonly activeSource: PlotSource;
   /** Empty while the overlay is off. */
   readonly overlaySources: readonly PlotSource[];
@@ -30,20 +32,23 @@ const FIT_RESOLUTION = { sampleCount: 600, columnCount: 300 };
 export function createPlot(
   sources: readonly (PlotSource | null)[],
   activeWorkspaceId: WorkspaceId,
-  { frequencyViewId, isOverlayEnabled, viewports }: PlotState,
+  plotState: PlotState,
   settings: Settings,
 ): Plot | null {
   const activeSource = sources.find((source) => source?.workspaceId === activeWorkspaceId);
   if (!activeSource) return null;
-  const view = createPlotView(activeSource, frequencyViewId, settings);
+  const { frequencyViewId, isOverlayEnabled, viewports } = plotState;
   const candidates = compact(sources).filter(
     (source) => source !== activeSource && source.mode === activeSource.mode,
   );
+  const overlaySources = isOverlayEnabled ? candidates : [];
+  const view = createPlotView([activeSource, ...overlaySources], plotState, settings);
   const viewport = viewports[view.id];
   return {
     view,
+    frequencyViewId: activeSource.mode === 'time' ? null : frequencyViewId,
     activeSource,
-    overlaySources: isOverlayEnabled ? candidates : [],
+    overlaySources,
     isOverlayEnabled,
     hasOverlayCandidates: candidates.length > 0,
     // The storage schema does not know how many panes a view has.

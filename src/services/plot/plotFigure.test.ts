@@ -10,6 +10,7 @@ import { getDistance } from './polylines';
 import { runToCompletion } from '../scheduling/task';
 
 const NYQUIST = { frequencyViewId: 'nyquist' };
+const STEP = { frequencyViewId: 'step' };
 
 function createFigure(texts, options) {
   const { plot, panes } = createTestPlot(texts, options);
@@ -196,6 +197,17 @@ it.each([
   ['exp(s^2)', {}],
   ['exp(-s^2)', NYQUIST],
   ['s^200', NYQUIST],
+  ['0*s', STEP],
+  ['2+0*s', STEP],
+  ['1e300/(s+1e-5)', STEP],
+  ['1/(s+1e200)', STEP],
+  [
+    '1/(s-1)',
+    {
+      ...STEP,
+      viewports: { step: { xRange: { min: 0, max: 1e4 }, yRanges: [{ min: 0, max: 1 }] } },
+    },
+  ],
 ])('draws %s with finite coordinates only (%j)', (text, options) => {
   expect(JSON.stringify(createFigure([text], options).shapes)).not.toMatch(
     /NaN|Infinity|null|undefined/,

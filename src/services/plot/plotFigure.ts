@@ -1,10 +1,11 @@
 import { drawBackground, drawForeground } from './drawLayers';
+import type { WorkspaceTrace } from './drawTrace';
 import { hasFiniteSample, NOTHING_TO_PLOT_TEXT } from './emptyPlot';
 import { layoutPanes } from './pane';
 import { drawLabel } from './paneShapes';
 import { analyzeSources, sampleSources, type Plot } from './plot';
 import type { PlotSource } from './plotSource';
-import type { Readout } from './plotView';
+import type { PlotAnalysis, Readout } from './plotView';
 import { createPlotGeometry } from './viewport';
 import type { Drawing, Size } from '../drawing/shapes';
 import type { Task } from '../scheduling/task';
@@ -19,40 +20,42 @@ export interface FigureEntry extends Pick<PlotSource, 'workspaceId' | 'row' | 's
 export interface PlotFigure {
   readonly title: string;
   readonly note?: string;
-  readonly drawing: Drawing;
+  /** Null when the view cannot show the active expression. */
+  readonly drawing: Drawing | null;
   /** The active workspace first. */
   readonly entries: readonly FigureEntry[];
 }
 
-/** Draws `plot` as the screen does, as one drawing of `size`. */
-export function* createPlotFigure(plot: Plot, size: Size, sampleCount: number): Task<PlotFigure> {
-  const { view, activeSource } = plot;
-  const sources = [activeSource, ...plot.overlaySources];
+function drawTraces(
+  { view, viewport }: Plot,
+  traces: readonly WorkspaceTrace[],
+  analysis: PlotAnalysis,
+  size: Size,
+): Drawing {
   const rectangles = layoutPanes(size, view.yAxes.length);
-  const request = { viewport: plot.viewport, sampleCount, columnCount: rectangles[0].width };
-  const traces = yield* sampleSources(view, sources, request);
-  const analyses = yield* analyzeSources(view, sources);
-
-  const { panes } = createPlotGeometry(view, traces, plot.viewport, rectangles);
+  const { panes } = createPlotGeometry(view, traces, viewport, rectangles);
   const [activeTrace, ...overlayTraces] = traces;
   const { labels, paneShapes } = drawBackground(view, panes, activeTrace, overlayTraces);
-  const foreground = drawForeground(view, panes, activeTrace, analyses[0]);
+  const foreground = drawForeground(view, panes, activeTrace, analysis);
+  const noticePosition = { x: size.width / 2, y: size.height / 3 };
   const notices = hasFiniteSample(traces)
     ? []
-    : [
-        drawLabel(
-          NOTHING_TO_PLOT_TEXT,
-          { x: size.width / 2, y: size.height / 3 },
-          { fill: 'text' },
-        ),
-      ];
+    : [drawLabel(NOTHING_TO_PLOT_TEXT, noticePosition, { fill: 'text' })];
+  return { ...size, shapes: [...labels, ...paneShapes.flat(), ...foreground.flat(), ...notices] };
+}
+
+/** Draws `plot` as the screen does, as one drawing of `size`. */
+export function* createPlotFigure(plot: Plot, size: Size, sampleCount: number): Task<PlotFigure> {
+  const { view, viewport } = plot;
+  const sources = [plot.activeSource, ...plot.overlaySources];
+  const columnCount = layoutPanes(size, view.yAxes.length)[0].width;
+  const traces = yield* sampleSources(view, sources, { viewport, sampleCount, columnCount });
+  const analyses = yield* analyzeSources(view, sources);
+  const isAvailable = traces[0].curves.length > 0;
   return {
     title: view.title,
-    note: view.note,
-    drawing: {
-      ...size,
-      shapes: [...labels, ...paneShapes.flat(), ...foreground.flat(), ...notices],
-    },
+    note: isAvailable ? view.note : undefined,
+    drawing: isAvailable ? drawTraces(plot, traces, analyses[0], size) : null,
     entries: analyses.map(({ readouts, verdict }, index) => ({
       ...sources[index],
       readouts,

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import type { Interval } from './interval';
 
 /** The views of an expression in s, ω or f, in the order of the toggle. */
-export const FREQUENCY_VIEW_IDS = ['bode', 'nyquist'] as const;
-const PLOT_VIEW_IDS = [...FREQUENCY_VIEW_IDS, 'time'] as const;
+export const FREQUENCY_VIEW_IDS = ['bode', 'nyquist', 'step'] as const;
+const PLOT_VIEW_IDS = [...FREQUENCY_VIEW_IDS, 'closedLoopStep', 'time'] as const;
 
 export type FrequencyViewId = (typeof FREQUENCY_VIEW_IDS)[number];
 export type PlotViewId = (typeof PLOT_VIEW_IDS)[number];
@@ -22,6 +22,8 @@ export interface Viewport {
 
 export interface PlotState {
   readonly frequencyViewId: FrequencyViewId;
+  /** Whether the Step view shows H/(1 + H) instead of H. */
+  readonly isClosedLoop: boolean;
   readonly isOverlayEnabled: boolean;
   /** A view without an entry shows its default range, autoscaled. */
   readonly viewports: Readonly<Partial<Record<PlotViewId, Viewport>>>;
@@ -35,12 +37,14 @@ const viewportSchema = z.object({ xRange: intervalSchema, yRanges: z.array(inter
 
 export const plotStateSchema: z.ZodType<PlotState> = z.object({
   frequencyViewId: z.enum(FREQUENCY_VIEW_IDS),
+  isClosedLoop: z.boolean(),
   isOverlayEnabled: z.boolean(),
   viewports: z.partialRecord(z.enum(PLOT_VIEW_IDS), viewportSchema),
 });
 
 export const DEFAULT_PLOT_STATE: PlotState = {
   frequencyViewId: 'bode',
+  isClosedLoop: false,
   isOverlayEnabled: false,
   viewports: {},
 };

@@ -31,6 +31,8 @@ export interface PlotView {
 
 /** One expression in one view, with fixed parameter values. */
 export interface PlotModel {
+  /** Why the view cannot show the expression. Its trace then has no curves. */
+  readonly unavailableText?: string;
   readonly sampleTrace: (request: SampleRequest) => Task<Trace>;
   /** Returns the region that Fit frames. */
   readonly findFitBounds: (request: SampleRequest) => Task<Bounds>;
@@ -47,9 +49,12 @@ export interface SampleRequest {
 }
 
 export interface Bounds {
-  readonly xExtent: Interval;
+  /** Null for a trace without curves. */
+  readonly xExtent: Interval | null;
   /** One extent for each pane; null where no sample is finite. */
   readonly yExtents: readonly (Interval | null)[];
+  /** True for a curve that grows without limit. It is framed only as the active one. */
+  readonly isDivergent?: boolean;
 }
 
 export interface Trace {
@@ -88,22 +93,15 @@ export interface Readout {
   readonly detail?: string;
 }
 
-export interface ReadoutSection {
-  readonly title: string;
-  readonly readouts: readonly Readout[];
-  readonly note?: string;
-}
-
-export interface StabilityVerdict {
-  readonly stability: 'stable' | 'marginal' | 'unstable';
+/** The conclusion of an analysis, such as whether the closed loop is stable. */
+export interface Verdict {
+  readonly severity: 'success' | 'info' | 'warning' | 'error';
   readonly text: string;
 }
 
 export interface PlotAnalysis {
   /** The tiles beside the plot. */
   readonly readouts: readonly Readout[];
-  readonly verdict: StabilityVerdict | null;
+  readonly verdict: Verdict | null;
   readonly drawMarkers: (pane: Pane) => Shape[];
-  /** Returns the content of the sheet that a tile opens. */
-  readonly listSections: () => ReadoutSection[];
 }

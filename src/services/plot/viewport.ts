@@ -37,12 +37,13 @@ function uniteExtents(extents: readonly (Interval | null)[]): Interval {
   return uniteIntervals(extents) ?? EMPTY_EXTENT;
 }
 
-/** Returns the viewport that shows all of `boundsList`, which must not be empty. */
+/** Returns the viewport that shows `boundsList`, whose first entry is that of the active trace. */
 export function frameBounds(view: PlotView, boundsList: readonly Bounds[]): Viewport {
+  const framedBounds = boundsList.filter(({ isDivergent }, index) => index === 0 || !isDivergent);
   return {
-    xRange: view.xAxis.frameExtent(uniteExtents(boundsList.map(({ xExtent }) => xExtent))),
+    xRange: view.xAxis.frameExtent(uniteExtents(framedBounds.map(({ xExtent }) => xExtent))),
     yRanges: view.yAxes.map((axis, paneIndex) =>
-      axis.frameExtent(uniteExtents(boundsList.map(({ yExtents }) => yExtents[paneIndex]))),
+      axis.frameExtent(uniteExtents(framedBounds.map(({ yExtents }) => yExtents[paneIndex]))),
     ),
   };
 }

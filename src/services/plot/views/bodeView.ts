@@ -6,7 +6,6 @@ import {
 } from './bodeMarkers';
 import { analyzeLoop, formatResponseLines, MARGIN_NOTE } from './frequencyReadouts';
 import {
-  createFrequencyResponse,
   evaluateResponse,
   listCornerFrequencies,
   type FrequencyResponse,
@@ -26,6 +25,7 @@ import { formatDecibels, formatDegrees, formatFrequency } from '../formatQuantit
 import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
 import { widenInterval, type Interval } from '../interval';
 import { drawHorizontalLine, REFERENCE_LINE } from '../paneShapes';
+import { createPlotResponse } from '../plotResponse';
 import type { PlotView, Trace, TraceValue } from '../plotView';
 
 /** In dB. The least height or depth shown of a pole or zero on the imaginary axis. */
@@ -141,11 +141,7 @@ export function createBodeView(activeTree: SyntaxNode, settings: Settings): Plot
     drawGuides: (pane) =>
       pane.index === MAGNITUDE_PANE_INDEX ? drawHorizontalLine(pane, 0, REFERENCE_LINE) : [],
     createModel: (tree, parameterValues) => {
-      const response = createFrequencyResponse(tree, {
-        angleUnit,
-        parameterValues,
-        profile: 'plot',
-      });
+      const response = createPlotResponse(tree, parameterValues, angleUnit);
       return {
         sampleTrace: ({ viewport, sampleCount }) =>
           sampleBode(response, unit, viewport?.xRange ?? defaultRange, sampleCount),

@@ -1,30 +1,26 @@
 import { createBodeView } from './bodeView';
 import { createNyquistView } from './nyquistView';
+import { createStepView } from './stepView';
 import { createTimeView } from './timeView';
-import type { SyntaxNode } from '../../expression/syntaxTree';
 import type { Settings } from '../../settings/settings';
 import type { PlotSource } from '../plotSource';
-import type { FrequencyViewId } from '../plotState';
+import type { PlotState } from '../plotState';
 import type { PlotView } from '../plotView';
 
-interface FrequencyViewEntry {
-  /** Shown on the toggle. */
-  readonly label: string;
-  readonly createView: (activeTree: SyntaxNode, settings: Settings) => PlotView;
-}
-
-export const FREQUENCY_VIEWS: Readonly<Record<FrequencyViewId, FrequencyViewEntry>> = {
-  bode: { label: 'Bode', createView: createBodeView },
-  nyquist: { label: 'Nyquist', createView: createNyquistView },
-};
-
-/** Returns the view in which the active workspace is plotted. */
+/** Returns the view in which `sources` are plotted. The active workspace comes first. */
 export function createPlotView(
-  { mode, tree }: PlotSource,
-  frequencyViewId: FrequencyViewId,
+  sources: readonly PlotSource[],
+  { frequencyViewId, isClosedLoop }: PlotState,
   settings: Settings,
 ): PlotView {
-  return mode === 'time'
-    ? createTimeView(settings)
-    : FREQUENCY_VIEWS[frequencyViewId].createView(tree, settings);
+  const [{ mode, tree }] = sources;
+  if (mode === 'time') return createTimeView(settings);
+  switch (frequencyViewId) {
+    case 'bode':
+      return createBodeView(tree, settings);
+    case 'nyquist':
+      return createNyquistView(tree, settings);
+    case 'step':
+      return createStepView(sources, settings, isClosedLoop);
+  }
 }

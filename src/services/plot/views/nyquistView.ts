@@ -1,10 +1,6 @@
 import { analyzeLoop, formatResponseLines, MARGIN_NOTE } from './frequencyReadouts';
 import { drawNyquistGuides, drawNyquistMarkers, listMarginPoints } from './nyquistShapes';
-import {
-  createFrequencyResponse,
-  evaluateResponse,
-  type FrequencyResponse,
-} from '../../analysis/frequencyResponse';
+import { evaluateResponse, type FrequencyResponse } from '../../analysis/frequencyResponse';
 import { computeMargins } from '../../analysis/margins';
 import type { FrequencySamples } from '../../analysis/sampleFrequencyResponse';
 import { sampleNyquistCurve } from '../../analysis/sampleNyquistCurve';
@@ -18,6 +14,7 @@ import { findExtent } from '../extent';
 import { READOUT_DIGITS } from '../formatQuantities';
 import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
 import { getSpan, padInterval } from '../interval';
+import { createPlotResponse } from '../plotResponse';
 import type { Bounds, PlotView, SampleRequest, Trace, TraceValue } from '../plotView';
 
 /** The region around −1 and the origin that is shown of a curve that runs off to infinity. */
@@ -158,11 +155,7 @@ export function createNyquistView(
     inputScale: unit.radiansPerSecond,
     drawGuides: drawNyquistGuides,
     createModel: (tree, parameterValues) => {
-      const response = createFrequencyResponse(tree, {
-        angleUnit,
-        parameterValues,
-        profile: 'plot',
-      });
+      const response = createPlotResponse(tree, parameterValues, angleUnit);
       return {
         sampleTrace: (request) => sampleNyquist(response, unit, request),
         findFitBounds: (request) => findFitBounds(response, request),

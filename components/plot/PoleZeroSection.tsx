@@ -1,0 +1,90 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import type { FrequencyResponse } from '@/src/services/analysis/frequencyResponse';
+import { listPolesAndZeros, type PolesAndZeros } from '@/src/services/analysis/polesAndZeros';
+import { listRootTables } from '@/src/services/plot/details/rootTables';
+import { formatGain } from '@/src/services/plot/formatQuantities';
+import type { FrequencyUnit } from '@/src/services/plot/frequencyUnit';
+import { selectTransferFunction } from '@/src/services/plot/plotResponse';
+import { describeCause } from '@/src/services/plot/unavailableCauses';
+import { SPACING } from '@/src/services/theme/tokens';
+
+import { LoopSwitch } from './LoopSwitch';
+import { PoleZeroMap } from './PoleZeroMap';
+import { RootList } from './RootList';
+import { SectionNote } from './SectionNote';
+
+interface RootDetailsProps {
+  readonly roots: PolesAndZeros;
+  readonly unit: FrequencyUnit;
+}
+
+interface PoleZeroSectionProps {
+  readonly response: FrequencyResponse;
+  readonly unit: FrequencyUnit;
+  readonly isInitiallyClosedLoop: boolean;
+}
+
+function RootDetails({ roots, unit }: RootDetailsProps): ReactNode {
+  return (
+    <>
+      {roots.poles.length + roots.zeros.length > 0 && <PoleZeroMap roots={roots} />}
+      {listRootTables(roots, unit).map((table) => (
+        <RootList key={table.title} table={table} />
+      ))}
+      <ListRow
+        accessible
+        role="listitem"
+        title="DC gain"
+        trailing={
+          <AppText weight="semibold" isTabular>
+            {formatGain(roots.dcGain)}
+          </AppText>
+        }
+      />
+    </>
+  );
+}
+
+export function PoleZeroSection({
+  response,
+  unit,
+  isInitiallyClosedLoop,
+}: PoleZeroSectionProps): ReactNode {
+  const [isClosedLoop, setIsClosedLoop] = useState(isInitiallyClosedLoop);
+  const system = useMemo(
+    () => selectTransferFunction(response, isClosedLoop),
+    [response, isClosedLoop],
+  );
+  return (
+    <>
+      <View style={styles.header}>
+        <AppText role="heading" weight="semibold">
+          Poles and zeros
+        </AppText>
+        <LoopSwitch isClosedLoop={isClosedLoop} onChange={setIsClosedLoop} />
+      </View>
+      {system.status === 'rational' ? (
+        <RootDetails roots={listPolesAndZeros(system)} unit={unit} />
+      ) : (
+        <SectionNote
+          text={`${describeCause(system.reason, isClosedLoop)}, so its poles and zeros can’t be listed.`}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+});

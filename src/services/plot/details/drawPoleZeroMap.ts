@@ -1,0 +1,125 @@
+import { createRootScale } from './rootScale';
+import type { PolesAndZeros } from '../../analysis/polesAndZeros';
+import type { Drawing, Point, Shape, Size } from '../../drawing/shapes';
+import type { Root } from '../../math/polynomial';
+import type { ColorRole } from '../../theme/palettes';
+import { drawAxes, PANE_TITLE_OFFSET } from '../drawAxes';
+import { padInterval, widenInterval, type Interval } from '../interval';
+import { createPanes, layoutPanes, projectPoint, projectX, type Pane } from '../pane';
+import {
+  drawHorizontalLine,
+  drawLabel,
+  drawVerticalLine,
+  LABEL_BASELINE_OFFSET,
+  REFERENCE_LINE,
+} from '../paneShapes';
+import { formatPath, getDistance } from '../polylines';
+
+type RootKind = 'pole' | 'zero';
+
+/** Roots that share one symbol, in canvas coordinates. */
+interface RootCluster extends Point {
+  count: number;
+}
+
+/** In points. */
+const SYMBOL_RADIUS = 4.5;
+const COUNT_OFFSET = 8;
+const LEGEND_ENTRY_WIDTH = 48;
+
+/** In points. Symbols closer than this would look like one, so they are drawn as one with a count. */
+const MIN_SYMBOL_DISTANCE = 4;
+
+/** Fractions of the span, which leave room for a symbol and its count at each edge. */
+const X_PADDING = 0.08;
+const Y_PADDING = 0.14;
+
+/** Returns a range that holds `positions` and 0. */
+function frameWithOrigin(positions: readonly number[], padding: number): Interval {
+  const [min, max] = [Math.min(0, ...positions), Math.max(0, ...positions)];
+  return padInterval(min < max ? widenInterval({ min, max }) : { min: -1, max: 1 }, padding);
+}
+
+function drawSymbol(kind: RootKind, { x, y }: Point, stroke: ColorRole): Shape {
+  const paint = { stroke, strokeWidth: 2 };
+  if (kind === 'zero') return { kind: 'circle', x, y, radius: SYMBOL_RADIUS + 0.5, ...paint };
+  const diagonals = [SYMBOL_RADIUS, -SYMBOL_RADIUS].map((rise) => [
+    { x: x - SYMBOL_RADIUS, y: y - rise },
+    { x: x + SYMBOL_RADIUS, y: y + rise },
+  ]);
+  return { kind: 'path', d: formatPath(diagonals), ...paint };
+}
+
+function clusterRoots(roots: readonly Root[], projectRoot: (root: Root) => Point): RootCluster[] {
+  const clusters: RootCluster[] = [];
+  for (const root of roots) {
+    const point = projectRoot(root);
+    const cluster = clusters.find((other) => getDistance(other, point) < MIN_SYMBOL_DISTANCE);
+    if (cluster) cluster.count += root.multiplicity;
+    else clusters.push({ ...point, count: root.multiplicity });
+  }
+  return clusters;
+}
+
+/** A pole has its count above it and a zero below, so that neighbours keep both readable. */
+function drawCluster(kind: RootKind, { x, y, count }: RootCluster, color: ColorRole): Shape[] {
+  const symbol = { ...drawSymbol(kind, { x, y }, color), id: kind };
+  if (count === 1) return [symbol];
+  const countY = y + (kind === 'pole' ? -COUNT_OFFSET : COUNT_OFFSET) + LABEL_BASELINE_OFFSET;
+  const label = drawLabel(
+    String(count),
+    { x: x + COUNT_OFFSET, y: countY },
+    { id: `${kind}-count`, fill: 'text', fontWeight: 'semibold', textAnchor: 'start' },
+  );
+  return [symbol, label];
+}
+
+function drawLegend(pane: Pane, color: ColorRole): Shape[] {
+  const baseline = pane.y - PANE_TITLE_OFFSET;
+  const drawEntry = (kind: RootKind, label: string, x: number): Shape[] => [
+    drawSymbol(kind, { x: x + 12, y: baseline - LABEL_BASELINE_OFFSET }, color),
+    drawLabel(label, { x: x + LEGEND_ENTRY_WIDTH, y: baseline }, { textAnchor: 'end' }),
+  ];
+  const right = pane.x + pane.width;
+  return [
+    ...drawEntry('pole', 'Pole', right - 2 * LEGEND_ENTRY_WIDTH - 4),
+    ...drawEntry('zero', 'Zero', right - LEGEND_ENTRY_WIDTH),
+  ];
+}
+
+function drawRightHalfPlane(pane: Pane): Shape {
+  const x = projectX(pane, 0);
+  const rectangle = { x, y: pane.y, width: pane.x + pane.width - x, height: pane.height };
+  return { kind: 'rectangle', ...rectangle, fill: 'error', opacity: 0.07 };
+}
+
+export function drawPoleZeroMap(
+  { poles, zeros }: PolesAndZeros,
+  size: Size,
+  color: ColorRole,
+): Drawing {
+  const realParts = [...poles, ...zeros].map(({ value }) => value.re);
+  const imaginaryParts = [...poles, ...zeros].map(({ value }) => value.im);
+  const xScale = createRootScale('Re', realParts);
+  const yScale = createRootScale('Im', imaginaryParts);
+  const [pane] = createPanes(layoutPanes(size, 1), {
+    xRange: frameWithOrigin(realParts.map(xScale.getPosition), X_PADDING),
+    yRanges: [frameWithOrigin(imaginaryParts.map(yScale.getPosition), Y_PADDING)],
+  });
+  const projectRoot = ({ value }: Root): Point =>
+    projectPoint(pane, { x: xScale.getPosition(value.re), y: yScale.getPosition(value.im) });
+  const { grids, labels } = drawAxes({ xAxis: xScale.axis, yAxes: [yScale.axis] }, [pane]);
+  return {
+    ...size,
+    shapes: [
+      drawRightHalfPlane(pane),
+      ...labels,
+      ...grids[0],
+      ...drawHorizontalLine(pane, 0, REFERENCE_LINE),
+      ...drawVerticalLine(pane, 0, REFERENCE_LINE),
+      ...drawLegend(pane, color),
+      ...clusterRoots(zeros, projectRoot).flatMap((cluster) => drawCluster('zero', cluster, color)),
+      ...clusterRoots(poles, projectRoot).flatMap((cluster) => drawCluster('pole', cluster, color)),
+    ],
+  };
+}

@@ -1,0 +1,276 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { expectCloseTo } from '../support/expectCloseTo';
+import { findCrossing, parsePath } from '../support/plotPaths';
+import {
+  dragPlot,
+  getGridPoint,
+  listDrawnTexts,
+  listTickLabels,
+  readCurve,
+  renderPlot,
+  tapPlot,
+} from '../support/plotScreen';
+import { pressKeys } from '../support/pressKeys';
+import { pressButton, pressTab, renderApp, restartApp } from '../support/renderApp';
+import { startSliderDrag } from '../support/sliderActions';
+
+const UNDERDAMPED = '4/(s^2+1.2*s+4)';
+
+async function renderStep(expressions: string[], options = {}) {
+  const services = await renderPlot(expressions, options);
+  await pressTab('Step');
+  return services;
+}
+
+function queryTile(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
+}
+
+function readValueAt(time: number, workspaceId = 1) {
+  return findCrossing(readCurve('real', workspaceId)[0], 'x', time).y;
+}
+
+function readEndTime(workspaceId = 1) {
+  return readCurve('real', workspaceId)[0].at(-1).x;
+}
+
+function panLeft() {
+  return dragPlot({ x: 300, y: 100 }, { x: 100, y: 100 });
+}
+
+describe('a lead-compensated loop typed on the keypad', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressKeys('1 6 6 . 8 ( s + 4 . 4 1 ) a/b s ( s + 2 ) ( s + 1 8 . 4 )');
+    await pressButton('Plot');
+  });
+
+  it('has a phase margin of 50.5° at 8.89 rad/s and a stable closed loop', () => {
+    expect(queryTile('Phase margin 50.5° at 8.89 rad/s')).toBeOnTheScreen();
+    expect(screen.getByText('Closed loop is stable')).toBeOnTheScreen();
+  });
+
+  it('has a closed-loop step with 21.7% overshoot that settles in 0.619 s', async () => {
+    await pressTab('Step');
+    await pressTab('Closed loop');
+
+    expect(queryTile(/^Overshoot 21.7%/)).toBeOnTheScreen();
+    expect(queryTile(/^Settling time 0.619 s/)).toBeOnTheScreen();
+  });
+});
+
+describe('the curve', () => {
+  it('is the step response of H', async () => {
+    await renderStep(['1/(s+1)']);
+
+    expectCloseTo(readValueAt(1), 1 - Math.exp(-1), { absolute: 0.002 });
+  });
+
+  it('is the step response of H/(1 + H) with the closed loop selected', async () => {
+    await renderStep(['1/(s+1)']);
+
+    await pressTab('Closed loop');
+
+    expectCloseTo(readValueAt(1), (1 - Math.exp(-2)) / 2, { absolute: 0.002 });
+  });
+
+  it('jumps at t = 0 with direct feedthrough', async () => {
+    await renderStep(['(3*s+1)/(s+1)']);
+
+    expectCloseTo(findCrossing(readCurve('real')[0], 'y', 2.9).x, 0, { absolute: 0.01 });
+  });
+
+  it.each([1e-9, 1, 3600])('fills the time range for a time constant of %s s', async (tau) => {
+    await renderStep([`1/(${tau}*s+1)`]);
+
+    expectCloseTo(readEndTime(), 6 * tau, { relative: 0.3 });
+  });
+
+  it('has its final value marked', async () => {
+    await renderStep(['-2/(s+1)']);
+
+    const [[{ y }]] = parsePath(screen.getByTestId('final-value').props.d);
+
+    expectCloseTo(y, getGridPoint('0', '−2').y, { absolute: 0.1 });
+    expect(listDrawnTexts()).toContain('Final value: −2');
+  });
+
+  it('has a crosshair', async () => {
+    await renderStep(['1/(s+1)']);
+
+    await tapPlot(getGridPoint('1', '0.6'));
+
+    expect(screen.getByLabelText('Crosshair: t = 1 s, y = 0.6321')).toBeOnTheScreen();
+  });
+
+  it('has a summary for a screen reader', async () => {
+    await renderStep([UNDERDAMPED]);
+
+    const name = /^Step response. From 0 s.*maximum of 1.37. H has a final value of 1.$/;
+    expect(screen.getByRole('img', { name })).toBeOnTheScreen();
+  });
+});
+
+describe('the closed-loop switch', () => {
+  it('keeps its position after a restart', async () => {
+    const services = await renderStep(['1/s']);
+    await pressTab('Closed loop');
+
+    await restartApp(services, '/plot');
+
+    expect(screen.getByRole('tab', { name: 'Closed loop' })).toBeSelected();
+  });
+
+  it('does not carry the viewport of H over to the closed loop', async () => {
+    await renderStep(['1/s']);
+    await panLeft();
+
+    await pressTab('Closed loop');
+
+    expect(screen.getByRole('button', { name: 'Reset view' })).toBeDisabled();
+  });
+});
+
+describe('the metrics', () => {
+  it('are shown in three tiles', async () => {
+    await renderStep([UNDERDAMPED]);
+
+    expect(queryTile('Overshoot 37.2% at 1.65 s')).toBeOnTheScreen();
+    expect(queryTile('Rise time 0.661 s 10% to 90%')).toBeOnTheScreen();
+    expect(queryTile('Settling time 5.62 s within 2%')).toBeOnTheScreen();
+  });
+
+  it('stay the same when the peak is out of view', async () => {
+    await renderStep([UNDERDAMPED]);
+
+    await panLeft();
+
+    expect(screen.queryByTestId('peak')).toBeNull();
+    expect(queryTile('Overshoot 37.2% at 1.65 s')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['1/(s-1)', 'H is unstable'],
+    ['1/(s*(s+1))', 'H has an integrator'],
+    ['1/(s^2+1)', 'H is undamped'],
+    ['s/(s+1)', 'H has a final value of 0'],
+  ])('of %s give way to "%s" under the curve', async (text, cause) => {
+    await renderStep([text]);
+
+    const statement = `${cause}, so there is no overshoot, rise time or settling time.`;
+    expect(screen.getByText(statement)).toBeOnTheScreen();
+    expect(screen.getByTestId('real-trace-1')).toBeOnTheScreen();
+    expect(queryTile(/^Overshoot/)).toBeNull();
+  });
+
+  it.each(['H(s)', 'Closed loop'])('of %s do not hide a cancelled unstable pole', async (label) => {
+    await renderStep(['(s-1)/((s-1)*(s+2))']);
+
+    await pressTab(label);
+
+    expect(listDrawnTexts()).toContain('A zero hides an unstable pole');
+  });
+});
+
+it.each([
+  ['exp(-s)/(s+1)', 'H has dead time'],
+  ['1/sqrt(s)', 'H is not a ratio of polynomials in s'],
+  ['1/(s+j)', 'H has complex coefficients'],
+  ['s+1', 'H has more zeros than poles'],
+  ['s/0', 'H is undefined'],
+])('draws nothing for %s and says "%s"', async (text, cause) => {
+  await renderStep([text]);
+
+  expect(screen.getByText(`${cause}, so its step response can’t be drawn.`)).toBeOnTheScreen();
+  expect(screen.queryByTestId('pane-0')).toBeNull();
+});
+
+describe('the viewport', () => {
+  it.each(['Reset view', 'Fit'])('returns to the whole response with %s', async (name) => {
+    await renderStep([UNDERDAMPED]);
+    const labels = listTickLabels('x');
+    await panLeft();
+
+    await pressButton(name);
+
+    expect(listTickLabels('x')).toEqual(labels);
+  });
+
+  it('zooms on a nanosecond scale', async () => {
+    await renderStep(['1/(1e-9*s+1)']);
+    const endTime = readEndTime();
+
+    await fireEvent(screen.getByRole('img', { name: /^Step response/ }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'zoomOut' },
+    });
+
+    expectCloseTo(readEndTime(), 1.5 * endTime, { relative: 0.05 });
+  });
+});
+
+describe('a slider drag', () => {
+  it('updates the tiles before the finger lifts', async () => {
+    await renderStep(['a/(s+a)']);
+
+    await (await startSliderDrag('a')).moveTo(1);
+
+    expect(queryTile(/^Settling time 0.391 s/)).toBeOnTheScreen();
+  });
+
+  it('holds the axes still', async () => {
+    await renderStep(['1/(s+a)']);
+    const gridPoint = getGridPoint('5', '1');
+
+    await (await startSliderDrag('a')).moveTo(1);
+
+    expect(getGridPoint('5', '1')).toEqual(gridPoint);
+  });
+
+  it('draws a faster response across the whole held range', async () => {
+    await renderStep(['a/(s+a)']);
+    const endTime = readEndTime();
+
+    await (await startSliderDrag('a')).moveTo(1);
+
+    expectCloseTo(readEndTime(), endTime, { relative: 0.01 });
+  });
+
+  it('refits the time range on release', async () => {
+    await renderStep(['a/(s+a)']);
+    const endTime = readEndTime();
+    const drag = await startSliderDrag('a');
+    await drag.moveTo(1);
+
+    await drag.endDrag();
+
+    expectCloseTo(readEndTime(), endTime / 10, { relative: 0.01 });
+  });
+
+  it('draws the response once the dead time reaches 0', async () => {
+    await renderStep(['exp(-a*s)/(s+1)']);
+
+    await (await startSliderDrag('a')).moveTo(0);
+
+    expectCloseTo(readValueAt(1), 1 - Math.exp(-1), { absolute: 0.002 });
+  });
+});
+
+describe('the overlay', () => {
+  it('closes the loop of every workspace', async () => {
+    await renderStep(['1/s', '2/s']);
+    await pressButton('Overlay');
+
+    await pressTab('Closed loop');
+
+    expectCloseTo(readValueAt(1, 2), 1 - Math.exp(-2), { absolute: 0.002 });
+  });
+
+  it('names the workspaces that have no step response', async () => {
+    await renderStep(['1/(s+1)', 'exp(-s)', '2/(s+2)', 's']);
+
+    await pressButton('Overlay');
+
+    expect(screen.getByText('No step response for workspaces 2, 4')).toBeOnTheScreen();
+  });
+});
