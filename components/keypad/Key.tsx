@@ -20,6 +20,7 @@ const HIGHLIGHT_OPACITY = 0.16;
 
 interface KeyProps {
   readonly keyId: KeypadKeyId;
+  readonly height: number;
   readonly controller: KeypadController;
   readonly shiftMode: ShiftMode;
   readonly isDisabled: boolean;
@@ -27,6 +28,7 @@ interface KeyProps {
 
 export const Key = memo(function Key({
   keyId,
+  height,
   controller,
   shiftMode,
   isDisabled,
@@ -53,7 +55,7 @@ export const Key = memo(function Key({
       >
         <View style={[styles.face, { backgroundColor: palette[colors.fill] }]}>
           <View style={isDisabled && styles.disabled}>
-            <KeyLabel keyId={shownKeyId} color={colors.label} />
+            <KeyLabel keyId={shownKeyId} keyHeight={height} color={colors.label} />
           </View>
           <Animated.View
             style={[styles.highlight, { backgroundColor: palette.text }, highlightStyle]}

@@ -29,6 +29,7 @@ export function KeyGrid({
         <Key
           key={keyId}
           keyId={keyId}
+          height={keyHeight}
           controller={controller}
           shiftMode={shiftMode}
           isDisabled={keyId === disabledKeyId}

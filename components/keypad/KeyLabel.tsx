@@ -11,17 +11,21 @@ import type { ColorRole } from '@/src/services/theme/palettes';
 
 import { getKeyLabel } from './keyLabels';
 
-/** Points on a phone. Only a stacked label exceeds `mathHeight`, and shrinks to fit the shortest key. */
+/** Points on a phone. Only a stacked label exceeds `mathHeight`, and shrinks to fit it. */
 const LABEL_SIZES = { icon: 24, math: 20, mathHeight: 30, largeText: 24, text: 14, subscript: 11 };
 const TABLET_LABEL_SIZES = mapValues(LABEL_SIZES, (size) => Math.round(1.3 * size));
 
+/** Points between a label and the top or bottom edge of its key. */
+const MIN_LABEL_INSET = 2;
+
 interface KeyLabelProps {
   readonly keyId: KeypadKeyId;
+  readonly keyHeight: number;
   readonly color: ColorRole;
 }
 
 /** Like a system keyboard's, the label ignores the text size setting: a key has no room to grow. */
-export function KeyLabel({ keyId, color }: KeyLabelProps): ReactNode {
+export function KeyLabel({ keyId, keyHeight, color }: KeyLabelProps): ReactNode {
   const label = getKeyLabel(keyId);
   const sizes = useScreenLayout().isTablet ? TABLET_LABEL_SIZES : LABEL_SIZES;
   switch (label.kind) {
@@ -32,7 +36,7 @@ export function KeyLabel({ keyId, color }: KeyLabelProps): ReactNode {
         <MathView
           row={label.row}
           fontSize={sizes.math}
-          maxHeight={sizes.mathHeight}
+          maxHeight={Math.min(sizes.mathHeight, keyHeight - 2 * MIN_LABEL_INSET)}
           color={color}
         />
       );
