@@ -12,9 +12,11 @@ export default defineConfig({
   projects: [
     { name: 'touch', testDir: 'tests/e2e' },
     { name: 'screenshots', testDir: 'scripts', testMatch: 'takeScreenshots.ts' },
+    { name: 'timings', testDir: 'benchmarks', testMatch: 'timeInterface.ts' },
   ],
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
+    actionTimeout: 60_000,
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
     hasTouch: true,

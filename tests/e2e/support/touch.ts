@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Point } from '@/src/services/drawing/shapes';
 
-const MOVE_STEP_COUNT = 10;
+export const MOVE_STEP_COUNT = 10;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const { x, y, width, height } = (await locator.boundingBox())!;
