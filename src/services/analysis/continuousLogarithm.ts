@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import type { RationalFunction } from './rationalFunction';
-import { getLog2Magnitude } from './scaledComplex';
+import { getLog2Magnitude } from './scaledGain';
 import { type Complex, type ComplexFunction, getArgument, negateComplex } from '../math/complex';
 import type { Task } from '../scheduling/task';
 

@@ -2,8 +2,8 @@ import sortBy from 'lodash/sortBy';
 import sortedUniq from 'lodash/sortedUniq';
 import sumBy from 'lodash/sumBy';
 
-import { getOrderAt, type RationalFunction } from './rationalFunction';
-import { getLog2Magnitude } from './scaledComplex';
+import { getOrderAt, getRelativeDegree, type RationalFunction } from './rationalFunction';
+import { getLog2Magnitude } from './scaledGain';
 import { type Complex, getMagnitude, ZERO } from '../math/complex';
 
 /** rad/s. The analysis stays within these, far from where ω² overflows. */
@@ -26,7 +26,7 @@ export function listResonances(rationals: readonly RationalFunction[]): number[]
 /** Returns the frequencies at which the low- and high-frequency asymptotes have unit magnitude. */
 function listUnityFrequencies(rational: RationalFunction): number[] {
   const highLog2Gain = getLog2Magnitude(rational.gain);
-  const highSlope = sumBy(rational.factors, ({ order }) => order);
+  const highSlope = -getRelativeDegree(rational);
   const lowLog2Gain =
     highLog2Gain +
     sumBy(rational.factors, ({ root, order }) => order * Math.log2(getMagnitude(root) || 1));

@@ -94,8 +94,8 @@ describe('phase', () => {
   });
 });
 
-describe('with the slider C at 0', () => {
-  const options = { parameterValues: { C: 0 } };
+describe('with the sliders C and L at 0', () => {
+  const options = { parameterValues: { C: 0, L: 0 } };
 
   it.each([
     ['drops a delay', '5*exp(-C*s)'],
@@ -103,6 +103,10 @@ describe('with the slider C at 0', () => {
     ['drops an open-circuit branch', '5||(10+1/(C*s))'],
     ['shorts a parallel connection', '5+(C*s)||(1/s)'],
     ['drops a term with an infinite divisor', '5+1/(1+s/C)'],
+    ['takes the limit of a divider', '5*(1/(s*C))/(10+s*L+1/(s*C))'],
+    ['takes the limit of 0/0', '(5*C*s-C^2)/(C*s)'],
+    ['takes the limit of parallel open circuits', '10*s*C*((1/(s*C))||(1/(s*C)))'],
+    ['takes the limit inside a constant', 's*(5*C/C)/s'],
   ])('%s and keeps the closed form', (_title, text) => {
     const response = createResponse(text, options);
 
@@ -110,7 +114,7 @@ describe('with the slider C at 0', () => {
     expectCloseTo(evaluateResponse(response, 3).value, 5, { relative: 1e-12 });
   });
 
-  it.each(['(C*s)/(C*s)', '(s/C)/(1+s/C)', '5+1/(C*(s/C))'])('leaves %s undefined', (text) => {
+  it.each(['(C*s)/(L*s)', '(s/C)/(s/L+s/C)', 's*sin(C)/C'])('leaves %s undefined', (text) => {
     expect(evaluateResponse(createResponse(text, options), 3).magnitudeDb).toBeNaN();
   });
 });

@@ -10,6 +10,7 @@ import {
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
+import { cancelZeroParameters } from './zeroParameters';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { FunctionName } from '../expression/functionTable';
 import type { SyntaxNode } from '../expression/syntaxTree';
@@ -72,7 +73,10 @@ export function createFrequencyResponse(
   tree: SyntaxNode,
   options: EvaluationOptions,
 ): FrequencyResponse {
-  const factorizedTree = factorizeTree(tree, options);
+  const factorizedTree = factorizeTree(
+    cancelZeroParameters(tree, options.parameterValues),
+    options,
+  );
   const { factorization } = factorizedTree;
   const logarithm = createProductLogarithm(factorization);
   const nodes = listNodes(tree);

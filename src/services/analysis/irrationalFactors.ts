@@ -15,7 +15,7 @@ import { listResonances, listScaleFrequencies } from './featureFrequencies';
 import { createUnwrappedLogarithm } from './phaseUnwrapping';
 import { createMonomial, hasRealGain, type RationalFunction } from './rationalFunction';
 import { collectTerms } from './rationalSum';
-import { createScaledExponential, shiftComplex } from './scaledComplex';
+import { shiftComplex } from './scaledGain';
 import { compileExpression } from '../expression/compileExpression';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
@@ -29,6 +29,8 @@ import {
   ONE,
 } from '../math/complex';
 import { computeExp, computeLn } from '../math/exponentials';
+import { createScaled } from '../math/scaledComplex';
+import { computeScaledExp } from '../math/scaledFunctions';
 
 /** Ratio of the first frequency of the unwrapping to the lowest known corner. */
 const ASYMPTOTE_RATIO = 1e-6;
@@ -52,7 +54,11 @@ export function createDelayFactor(exponent: RationalFunction): Factorization | n
   if (factors.length !== 1 || factors[0].order !== 1 || !hasRealGain(exponent)) return null;
   const delay = -shiftComplex(gain.mantissa, gain.exponent).re;
   const constantTerm = multiplyComplex(createComplex(delay), factors[0].root);
-  const rational = { gain: createScaledExponential(constantTerm), factors: [], cancelledPoles: [] };
+  const rational = {
+    gain: computeScaledExp(createScaled(constantTerm)),
+    factors: [],
+    cancelledPoles: [],
+  };
   return createRationalFactorization(rational, delay);
 }
 

@@ -5,6 +5,7 @@ import type { Quantity } from './extrema';
 import type { FrequencyResponse } from './frequencyResponse';
 import { probeResponse } from './gridEvaluation';
 import { DECIBELS_PER_NEPER, isFinitePoint, type ResponsePoint } from './responsePoint';
+import { createBracket, getSecantPoint, narrowBracket } from '../math/rootBracket';
 import type { Task } from '../scheduling/task';
 
 /**
@@ -147,27 +148,16 @@ export function* solveCrossing(
 ): Task<ResponsePoint | null> {
   const level = firstLevel + 360 * crossingIndex * Math.sign(right[quantity] - left[quantity]);
   let latest = right;
-  let latestError = right[quantity] - level;
-  let oppositeOmega = left.omega;
-  let oppositeError = left[quantity] - level;
+  const logWidth = Math.log(right.omega / left.omega);
+  let bracket = createBracket(-logWidth, left[quantity] - level, 0, right[quantity] - level);
 
-  for (let stepIndex = 0; stepIndex < MAX_SOLVER_STEP_COUNT && latestError !== 0; stepIndex++) {
-    const fraction = latestError / (latestError - oppositeError);
-    const logStep = fraction * Math.log(oppositeOmega / latest.omega);
-    if (!(Math.abs(logStep) > MIN_RELATIVE_WIDTH)) break;
-
-    const probe = yield* probeResponse(response, latest.omega * Math.exp(logStep));
-    const error = probe[quantity] - level;
-    if (error * latestError < 0) {
-      oppositeOmega = latest.omega;
-      oppositeError = latestError;
-    } else {
-      oppositeError /= 2;
-    }
-    latest = probe;
-    latestError = error;
+  for (let stepIndex = 0; stepIndex < MAX_SOLVER_STEP_COUNT; stepIndex++) {
+    const logRatio = getSecantPoint(bracket);
+    if (!(Math.abs(logRatio - bracket.latest) > MIN_RELATIVE_WIDTH)) break;
+    latest = yield* probeResponse(response, right.omega * Math.exp(logRatio));
+    bracket = narrowBracket(bracket, logRatio, latest[quantity] - level);
   }
-  return (yield* isContinuousCrossing(response, latest, latestError)) ? latest : null;
+  return (yield* isContinuousCrossing(response, latest, bracket.latestError)) ? latest : null;
 }
 
 /** Solves for the first `maxCount` crossings of `intervals`, ascending in ω. */

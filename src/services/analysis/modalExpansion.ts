@@ -2,7 +2,7 @@ import partition from 'lodash/partition';
 
 import type { Mode } from './modes';
 import { getRelativeDegree, type LinearFactor, type RationalFunction } from './rationalFunction';
-import { shiftComplex } from './scaledComplex';
+import { shiftComplex } from './scaledGain';
 import {
   addComplex,
   type Complex,
@@ -23,12 +23,16 @@ interface Cluster {
   readonly radius: number;
 }
 
+/** The radius of a cluster times its end time. Its series grows as e^that, which must not overflow. */
+const MAX_SERIES_RADIUS = 600;
+
+/** From a center at its left edge, the series of a cluster of real poles has terms of one sign. */
 function createCluster(poles: readonly LinearFactor[]): Cluster {
-  const getMidrange = (part: keyof Complex): number => {
-    const values = poles.map(({ root }) => root[part]);
-    return (Math.min(...values) + Math.max(...values)) / 2;
-  };
-  const center = createComplex(getMidrange('re'), getMidrange('im'));
+  const omegas = poles.map(({ root }) => root.im);
+  const center = createComplex(
+    Math.min(...poles.map(({ root }) => root.re)),
+    (Math.min(...omegas) + Math.max(...omegas)) / 2,
+  );
   return { poles, center, radius: Math.max(...poles.map(({ root }) => getDistance(root, center))) };
 }
 
@@ -103,7 +107,7 @@ function createMode(transform: RationalFunction, cluster: Cluster, timeUnit: num
   for (const factor of transform.factors) {
     if (poles.includes(factor)) continue;
     const root = convertPoint(factor.root);
-    const shift = Math.round(Math.log2(Math.max(getMagnitude(root), 1)));
+    const shift = Math.round(Math.log2(Math.max(getMagnitude(root), radius * timeUnit)));
     const applyFactor = factor.order > 0 ? multiplyDifferences : divideDifferences;
     for (let count = 0; count < Math.abs(factor.order); count++) {
       applyFactor(differences, nodes, root, 2 ** shift);
@@ -137,16 +141,17 @@ export function expandPartialFractions(transform: RationalFunction): Mode[] {
 
 /**
  * Inverts `transform` into one mode for each group of poles closer than `linkDistance`. The modes
- * are valid up to `endTime`, a power of two.
+ * are valid up to `endTime`, a power of two. Returns null if a group is too wide.
  */
 export function expandClusters(
   transform: RationalFunction,
   linkDistance: number,
   endTime: number,
-): Mode[] {
+): Mode[] | null {
   const poles = transform.factors.filter(({ order }) => order < 0);
-  return groupPoles(poles, linkDistance)
+  const clusters = groupPoles(poles, linkDistance)
     .map(createCluster)
-    .filter(({ center }) => center.im >= 0)
-    .map((cluster) => createMode(transform, cluster, endTime));
+    .filter(({ center }) => center.im >= 0);
+  if (clusters.some(({ radius }) => radius * endTime > MAX_SERIES_RADIUS)) return null;
+  return clusters.map((cluster) => createMode(transform, cluster, endTime));
 }

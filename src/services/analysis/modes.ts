@@ -19,6 +19,9 @@ export interface TimeSample {
   readonly modes: readonly Mode[];
 }
 
+/** A sum this small beside its terms is rounding residue, as at t = 0 without feedthrough. */
+const RESIDUE_RATIO = 16 * Number.EPSILON;
+
 /** The innermost loop of a plot, so it allocates no complex numbers. */
 export function sumModes(modes: readonly Mode[], time: number): TimeSample {
   const { abs, cos, exp, sin } = Math;
@@ -52,6 +55,7 @@ export function sumModes(modes: readonly Mode[], time: number): TimeSample {
     slope += slopeRe * exponentialRe - slopeIm * exponentialIm;
     termMagnitude += magnitude * decay;
   }
+  if (abs(value) < RESIDUE_RATIO * termMagnitude) value = 0;
   return { time, value, slope, termMagnitude, modes };
 }
 

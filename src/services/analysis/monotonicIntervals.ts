@@ -1,7 +1,8 @@
+import { boundHarmonicValues } from './harmonicBounds';
 import type { TimeSample } from './modes';
+import { hasExtremum, solveExtremum } from './solveSample';
 import type { TimeCurve, TimeInterval } from './timeCurve';
 import { boundValues, type ValueBounds } from './valueBounds';
-import { createBracket, getSecantPoint, narrowBracket } from '../math/rootBracket';
 import type { Task } from '../scheduling/task';
 
 interface BoundedInterval extends TimeInterval, ValueBounds {
@@ -18,15 +19,9 @@ interface IntervalSearch {
   readonly visit: (interval: TimeInterval) => void;
 }
 
-/** One pole pair takes about 50, at any damping. Only many pairs or exact harmonics come near. */
+/** One pole pair takes about 50, at any damping. Only several barely damped pairs come near. */
 const MAX_INTERVAL_COUNT = 200_000;
 const INTERVALS_PER_YIELD = 128;
-
-/** Relative error of a solved time, far below the digits shown. */
-const TIME_TOLERANCE = 1e-10;
-
-/** The solver takes about 7 steps at a simple root, and more at a tangency. */
-const MAX_SOLVER_STEP_COUNT = 60;
 
 /**
  * The two end slopes of an interval, summed, over its mean slope. A line has 2, and a cubic needs 3
@@ -34,52 +29,36 @@ const MAX_SOLVER_STEP_COUNT = 60;
  */
 const MAX_MONOTONIC_SLOPE_RATIO = 2.5;
 
-/** Returns the sample in `interval` at which `getError` is 0. Its sign must differ at the ends. */
-export function solveSample(
-  curve: TimeCurve,
-  { start, end }: TimeInterval,
-  getError: (sample: TimeSample) => number,
-): TimeSample {
-  let latest = end;
-  let bracket = createBracket(start.time, getError(start), end.time, getError(end));
-  for (let stepIndex = 0; stepIndex < MAX_SOLVER_STEP_COUNT; stepIndex++) {
-    const time = getSecantPoint(bracket);
-    if (!(Math.abs(time - latest.time) > TIME_TOLERANCE * time)) break;
-    latest = curve.takeSample(time);
-    bracket = narrowBracket(bracket, time, getError(latest));
-  }
-  return latest;
-}
-
 /** Returns how far the curve may leave the range of the ends of a resolved interval. */
 function boundExcursion({ start, end }: TimeInterval): number {
   const duration = end.time - start.time;
   const slopeRatio = ((start.slope + end.slope) * duration) / (end.value - start.value);
   const isMonotonic =
-    !hasExtremum({ start, end }) && slopeRatio > 0 && slopeRatio <= MAX_MONOTONIC_SLOPE_RATIO;
+    !hasExtremum(start, end) && slopeRatio > 0 && slopeRatio <= MAX_MONOTONIC_SLOPE_RATIO;
   return isMonotonic ? 0 : (duration * (Math.abs(start.slope) + Math.abs(end.slope))) / 2;
 }
 
-export function hasExtremum({ start, end }: TimeInterval): boolean {
-  return Math.sign(start.slope) * end.slope < 0;
+function boundResolvedValues(curve: TimeCurve, { start, end }: TimeInterval): ValueBounds {
+  const excursion = boundExcursion({ start, end });
+  const margin = excursion > curve.tolerance ? excursion : 0;
+  return {
+    min: Math.min(start.value, end.value) - margin,
+    max: Math.max(start.value, end.value) + margin,
+  };
 }
 
 function createInterval(curve: TimeCurve, start: TimeSample, end: TimeSample): BoundedInterval {
-  const isResolved = end.time - start.time <= curve.getMaxStep(start.time);
-  if (!isResolved) return { start, end, isResolved, ...boundValues({ start, end }) };
-  const excursion = boundExcursion({ start, end });
-  const margin = excursion > curve.tolerance ? excursion : 0;
-  const min = Math.min(start.value, end.value) - margin;
-  const max = Math.max(start.value, end.value) + margin;
-  return { start, end, isResolved, min, max };
+  const isResolved = end.time - start.time <= curve.getStage(start.time).maxStep;
+  const bounds = isResolved
+    ? boundResolvedValues(curve, { start, end })
+    : boundValues({ start, end });
+  return { start, end, isResolved, ...bounds };
 }
 
 /** Returns the extremum or the middle of `interval`, or null if the curve is monotonic over it. */
 function findSplitSample(curve: TimeCurve, interval: BoundedInterval): TimeSample | null {
   const { start, end, isResolved } = interval;
-  if (isResolved && hasExtremum(interval)) {
-    return { ...solveSample(curve, interval, ({ slope }) => slope), slope: 0 };
-  }
+  if (isResolved && hasExtremum(start, end)) return solveExtremum(curve, interval);
   if (isResolved && !(boundExcursion(interval) > curve.tolerance)) return null;
   const time = (start.time + end.time) / 2;
   return time > start.time && time < end.time ? curve.takeSample(time) : null;
@@ -96,6 +75,8 @@ export function* searchMonotonicIntervals(curve: TimeCurve, search: IntervalSear
     const interval = stack.pop();
     if (!interval) return true;
     if (!search.isCandidate(interval)) continue;
+    const harmonicBounds = boundHarmonicValues(curve, interval);
+    if (harmonicBounds && !search.isCandidate({ ...interval, ...harmonicBounds })) continue;
 
     const middle = findSplitSample(curve, interval);
     if (!middle) {

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import { getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
-import { getOrderAt } from './rationalFunction';
+import { getOrderAt, listPoles } from './rationalFunction';
 import { DEGREES_PER_RADIAN } from './responsePoint';
 import type { Root } from '../math/polynomial';
 
@@ -45,9 +45,9 @@ export function countUnstableRoots(roots: readonly Root[]): number {
 function countOpenLoopUnstablePoles(response: FrequencyResponse, originHalfTurns: number): number {
   // A root that an irrational factor shares may cancel, as the poles of L do in L/(1 + L).
   const operands = response.kind === 'closedForm' ? [] : response.operands;
-  const poles = response.factorization.rational.factors
-    .filter(({ root, order }) => order < 0 && operands.every((term) => !getOrderAt(term, root)))
-    .map(({ root, order }) => ({ value: root, multiplicity: -order }));
+  const poles = listPoles(response.factorization.rational).filter(({ value }) =>
+    operands.every((operand) => getOrderAt(operand, value) === 0),
+  );
   const rationalCount = countUnstableRoots(poles);
   if (response.kind === 'closedForm') return rationalCount;
 

@@ -1,10 +1,11 @@
 import sortBy from 'lodash/sortBy';
 
 import { getOrderAt, listPoles, listZeros, type RationalFunction } from './rationalFunction';
-import { createScaledComplex, multiplyScaled, raiseScaled, shiftComplex } from './scaledComplex';
+import { raiseScaled, shiftComplex } from './scaledGain';
 import type { RationalTransferFunction } from './transferFunction';
 import { getMagnitude, isZeroComplex, negateComplex, ZERO } from '../math/complex';
 import type { Root } from '../math/polynomial';
+import { createScaled, multiplyScaled } from '../math/scaledComplex';
 
 export interface RootDescription extends Root {
   /** rad/s. */
@@ -37,7 +38,7 @@ export function computeDcGain(rational: RationalFunction): number {
   if (originOrder > 0) return 0;
   const { mantissa, exponent } = rational.factors
     .filter(({ root }) => !isZeroComplex(root))
-    .map(({ root, order }) => raiseScaled(createScaledComplex(negateComplex(root)), order))
+    .map(({ root, order }) => raiseScaled(createScaled(negateComplex(root)), order))
     .reduce(multiplyScaled, rational.gain);
   return originOrder < 0 ? mantissa.re * Infinity : shiftComplex(mantissa, exponent).re;
 }

@@ -1,11 +1,6 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 
-import {
-  createScaledComplex,
-  getLog2Magnitude,
-  type ScaledComplex,
-  shiftComplex,
-} from './scaledComplex';
+import { getLog2Magnitude, shiftComplex } from './scaledGain';
 import {
   addComplex,
   type Complex,
@@ -18,6 +13,7 @@ import {
 } from '../math/complex';
 import { type Expansion, expandRoots, type Polynomial, type Root } from '../math/polynomial';
 import { areRootsAccurate, findPolynomialRoots } from '../math/polynomialRoots';
+import { createScaled, type ScaledComplex } from '../math/scaledComplex';
 
 /** The polynomial gain · Π(s − root)^multiplicity, with a non-zero gain. */
 export interface Product {
@@ -107,24 +103,24 @@ export function solveProductSum(products: readonly Product[]): SumSolution {
   if (products.some(({ degree }) => degree > MAX_DEGREE)) return { status: 'outOfRange' };
 
   const { frequencyShift, gainShift } = chooseScaling(products);
-  const sum = addExpansions(
-    products.map(({ gain, roots, degree }) =>
-      expandRoots(
-        shiftComplex(gain.mantissa, gain.exponent + frequencyShift * degree - gainShift),
-        shiftRoots(roots, -frequencyShift),
-      ),
+  const terms = products.map(({ gain, roots, degree }) => ({
+    leadingCoefficient: shiftComplex(
+      gain.mantissa,
+      gain.exponent + frequencyShift * degree - gainShift,
     ),
-  );
+    roots: shiftRoots(roots, -frequencyShift),
+  }));
+  const sum = addExpansions(terms.map((term) => expandRoots(term.leadingCoefficient, term.roots)));
   if (sum.length === 0) return { status: 'zero' };
 
   const degree = sum.length - 1;
   const monic = sum.map((coefficient) => divideComplex(coefficient, sum[degree]));
   if (!monic.every(isFiniteComplex)) return { status: 'outOfRange' };
 
-  const roots = findPolynomialRoots(monic);
+  const roots = findPolynomialRoots(monic, terms);
   return {
     status: 'solved',
-    gain: createScaledComplex(sum[degree], gainShift - frequencyShift * degree),
+    gain: createScaled(sum[degree], gainShift - frequencyShift * degree),
     roots: shiftRoots(roots, frequencyShift),
     degree,
     checkAccuracy: () => areRootsAccurate(monic, roots),

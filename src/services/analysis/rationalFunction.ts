@@ -1,13 +1,9 @@
 import sumBy from 'lodash/sumBy';
 
-import {
-  createScaledComplex,
-  multiplyScaled,
-  raiseScaled,
-  type ScaledComplex,
-} from './scaledComplex';
+import { raiseScaled } from './scaledGain';
 import { type Complex, conjugateComplex, isZeroComplex, ZERO } from '../math/complex';
 import type { Root } from '../math/polynomial';
+import { createScaled, multiplyScaled, type ScaledComplex } from '../math/scaledComplex';
 
 /** (s − root)^order: a zero when `order` is positive and a pole when it is negative. */
 export interface LinearFactor {
@@ -62,7 +58,7 @@ export function getRelativeDegree({ factors }: RationalFunction): number {
 /** Returns coefficient · s^power. */
 export function createMonomial(coefficient: Complex, power: number): RationalFunction {
   return {
-    gain: createScaledComplex(coefficient),
+    gain: createScaled(coefficient),
     factors: power === 0 ? [] : [{ root: ZERO, order: power, isInverted: false }],
     cancelledPoles: [],
   };

@@ -1,9 +1,11 @@
-import type { TimeSample } from './modes';
-import { hasExtremum } from './monotonicIntervals';
+import uniq from 'lodash/uniq';
+
+import type { Mode } from './modes';
+import { UNKNOWN_PROGRESS } from './progress';
+import { hasExtremum, solveExtremum } from './solveSample';
 import type { StepResponse } from './stepResponse';
 import { createTimeCurve, type TimeCurve } from './timeCurve';
 import { createComplex } from '../math/complex';
-import { createBracket, getSecantPoint } from '../math/rootBracket';
 import { sampleTimeFunction } from '../plot/timeSampling';
 import type { Task } from '../scheduling/task';
 
@@ -28,8 +30,12 @@ const DRAWING_TOLERANCE = 1e-4;
 /** Irregular fractions of the time range, so that they do not all meet one phase of a cycle. */
 const PROBE_FRACTIONS = [0, 0.13, 0.29, 0.62, 1];
 
-/** Steps in a column beyond which cycles merge, and only their envelope is visible. */
-const MAX_STEPS_PER_COLUMN = 16;
+/** Samples in a column at which searching each column for its envelope becomes cheaper. */
+const MAX_SAMPLES_PER_COLUMN = 64;
+const SAMPLES_PER_YIELD = 2048;
+
+/** One secant step puts a sample within about 1e-4 of the height of an extremum. */
+const EXTREMUM_STEP_COUNT = 1;
 
 function estimateHeight(step: StepResponse, { tMin, tMax }: StepSamplingOptions): number {
   const values = PROBE_FRACTIONS.map((fraction) => step.evaluate(tMin + fraction * (tMax - tMin)));
@@ -37,22 +43,36 @@ function estimateHeight(step: StepResponse, { tMin, tMax }: StepSamplingOptions)
   return Math.max(0, Math.max(...finiteValues) - Math.min(...finiteValues));
 }
 
-/** Follows every cycle and adds its extrema. Returns null if the cycles are too dense for that. */
-function traceCurve(curve: TimeCurve, options: StepSamplingOptions): StepSamples | null {
+/** Returns the whole periods in `duration` after the first, if one mode rings and the rest are slow. */
+function getRepeatingDuration(modes: readonly Mode[], duration: number): number {
+  const ringingModes = modes.filter(({ pole }) => pole.im * duration > 1);
+  const hasFastDecay = modes.some(({ pole }) => Math.abs(pole.re) * duration > 1);
+  if (ringingModes.length !== 1 || hasFastDecay) return 0;
+  const period = (2 * Math.PI) / ringingModes[0].pole.im;
+  return period * Math.max(0, Math.floor(duration / period) - 1);
+}
+
+/**
+ * Follows the cycles and adds their extrema, leaving out cycles that repeat within a column. Stops
+ * short of `tMax` if several modes ring too densely for that.
+ */
+function* traceCurve(curve: TimeCurve, options: StepSamplingOptions): Task<StepSamples> {
   const { tMin, tMax, sampleCount, columnCount } = options;
   const baseStep = (tMax - tMin) / (sampleCount - 1);
+  const columnWidth = (tMax - tMin) / columnCount;
+  const maxSampleCount = sampleCount + MAX_SAMPLES_PER_COLUMN * columnCount;
   let start = curve.takeSample(tMin);
-  const samples: TimeSample[] = [start];
-  while (start.time < tMax) {
-    if (samples.length > sampleCount + MAX_STEPS_PER_COLUMN * columnCount) return null;
-    const step = Math.min(baseStep, curve.getMaxStep(start.time));
-    const end = curve.takeSample(Math.min(start.time + step, tMax));
-    if (hasExtremum({ start, end })) {
-      samples.push(
-        curve.takeSample(
-          getSecantPoint(createBracket(start.time, start.slope, end.time, end.slope)),
-        ),
-      );
+  let stage = curve.getStage(tMin);
+  const samples = [start];
+  for (let stepCount = 1; start.time < tMax && samples.length < maxSampleCount; stepCount++) {
+    if (stepCount % SAMPLES_PER_YIELD === 0) yield UNKNOWN_PROGRESS;
+    if (start.time >= stage.endTime) stage = curve.getStage(start.time);
+
+    let end = curve.takeSample(Math.min(start.time + baseStep, start.time + stage.maxStep, tMax));
+    if (hasExtremum(start, end)) {
+      samples.push(solveExtremum(curve, { start, end }, EXTREMUM_STEP_COUNT));
+      const gap = end.slope < 0 ? getRepeatingDuration(stage.modes, columnWidth) : 0;
+      if (gap > 0) end = curve.takeSample(Math.min(end.time + gap, tMax));
     }
     samples.push(end);
     start = end;
@@ -60,10 +80,25 @@ function traceCurve(curve: TimeCurve, options: StepSamplingOptions): StepSamples
   return { times: samples.map(({ time }) => time), values: samples.map(({ value }) => value) };
 }
 
-function* sampleEnvelope(curve: TimeCurve, options: StepSamplingOptions): Task<StepSamples> {
+/** Searches each column after `startTime` for the lowest and highest value. */
+function* sampleEnvelope(
+  curve: TimeCurve,
+  { tMin, tMax, sampleCount, columnCount }: StepSamplingOptions,
+  startTime: number,
+): Task<StepSamples> {
+  if (startTime >= tMax) return { times: [], values: [] };
+  const share = (tMax - startTime) / (tMax - tMin);
   const { times, re } = yield* sampleTimeFunction(
     (time) => createComplex(curve.takeSample(time).value),
-    { ...options, isCostly: false, breakpoints: [], stepArguments: [] },
+    {
+      tMin: startTime,
+      tMax,
+      sampleCount: Math.ceil(share * sampleCount),
+      columnCount: share * columnCount,
+      isCostly: false,
+      breakpoints: [],
+      stepArguments: [],
+    },
   );
   return { times, values: re };
 }
@@ -78,8 +113,11 @@ export function* sampleStepResponse(
 
   const causalOptions = { ...options, tMin: Math.max(tMin, 0) };
   const curve = createTimeCurve(step, estimateHeight(step, causalOptions), DRAWING_TOLERANCE);
-  const { times, values } =
-    traceCurve(curve, causalOptions) ?? (yield* sampleEnvelope(curve, causalOptions));
-  const restTimes = tMin > 0 ? [] : [...new Set([tMin, 0])];
-  return { times: restTimes.concat(times), values: restTimes.map(() => 0).concat(values) };
+  const trace = yield* traceCurve(curve, causalOptions);
+  const envelope = yield* sampleEnvelope(curve, causalOptions, trace.times[trace.times.length - 1]);
+  const preStepTimes = tMin > 0 ? [] : uniq([tMin, 0]);
+  return {
+    times: preStepTimes.concat(trace.times, envelope.times),
+    values: preStepTimes.map(() => 0).concat(trace.values, envelope.values),
+  };
 }

@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy';
 
-import { findSettlingTime, SETTLING_BAND } from './stepMetrics';
+import { boundPolynomial, type Mode, sumModes } from './modes';
+import { findPeak, findSettlingTime, SETTLING_BAND } from './stepMetrics';
 import type { StepResponse } from './stepResponse';
 import { createTimeCurve } from './timeCurve';
 import { type Complex, getMagnitude, isZeroComplex } from '../math/complex';
@@ -9,11 +10,14 @@ import type { Task } from '../scheduling/task';
 /** Seconds, for a constant or a pure integrator, which has no time scale. */
 const DEFAULT_DURATION = 10;
 
-/** Times the settling time, so that the curve is seen to stay in its band. */
-const SETTLING_TIME_FACTOR = 1.5;
+/** Times the settling time, or a later peak, so that the curve is seen to stay in its band. */
+const DURATION_FACTOR = 1.5;
 
-/** A fraction of the settling band. The time range needs few digits. */
-const BAND_TOLERANCE = 1e-3;
+/** A fraction of the final value: about two points on a phone. */
+const MIN_VISIBLE_OVERSHOOT = 0.005;
+
+/** A fraction of the size of the transient. The time range needs few digits. */
+const VALUE_TOLERANCE = 1e-4;
 
 /** Time constants over which a mode decays to 2%, or grows 55 times. */
 const TIME_CONSTANT_COUNT = 4;
@@ -29,15 +33,23 @@ function getPeriod(pole: Complex): number {
   return (2 * Math.PI) / Math.abs(pole.im);
 }
 
+/** A growing mode with a small residue needs longer to overtake the others. */
+function estimateGrowthDuration(step: StepResponse, mode: Mode): number {
+  const timeConstant = 1 / mode.pole.re;
+  const share =
+    boundPolynomial(mode, timeConstant) / sumModes(step.partialFractions, 0).termMagnitude;
+  const growthTime = timeConstant * Math.max(TIME_CONSTANT_COUNT, -Math.log(share));
+  return Math.min(growthTime, MAX_GROWING_CYCLE_COUNT * getPeriod(mode.pole));
+}
+
 /** Returns the time that shows the fastest growing mode or, without one, the slowest mode. */
-function estimateDuration({ partialFractions }: StepResponse): number {
-  const poles = partialFractions.map(({ pole }) => pole).filter((pole) => !isZeroComplex(pole));
-  const dominantPole = maxBy(poles, 're');
-  if (!dominantPole) return DEFAULT_DURATION;
-  if (dominantPole.re > 0) {
-    const growthTime = TIME_CONSTANT_COUNT / dominantPole.re;
-    return Math.min(growthTime, MAX_GROWING_CYCLE_COUNT * getPeriod(dominantPole));
-  }
+function estimateDuration(step: StepResponse): number {
+  const dominantMode = maxBy(step.partialFractions, ({ pole }) => pole.re);
+  if (dominantMode && dominantMode.pole.re > 0) return estimateGrowthDuration(step, dominantMode);
+  const poles = step.partialFractions
+    .map(({ pole }) => pole)
+    .filter((pole) => !isZeroComplex(pole));
+  if (poles.length === 0) return DEFAULT_DURATION;
   return Math.max(
     ...poles.map((pole) =>
       pole.re === 0 ? UNDAMPED_CYCLE_COUNT * getPeriod(pole) : -TIME_CONSTANT_COUNT / pole.re,
@@ -63,11 +75,10 @@ export function* findStepDuration(step: StepResponse): Task<number> {
 
   // The size of the transient sets the band if it decays to 0, or is small beside the final value.
   const size = Math.min(estimateTransientSize(step, finalValue), Math.abs(finalValue) || Infinity);
-  const band = SETTLING_BAND * size;
-  const settlingTime = yield* findSettlingTime(
-    createTimeCurve(step, band, BAND_TOLERANCE),
-    finalValue,
-    band,
-  );
-  return settlingTime ? SETTLING_TIME_FACTOR * settlingTime : estimateDuration(step);
+  const curve = createTimeCurve(step, size, VALUE_TOLERANCE);
+  const settlingTime = yield* findSettlingTime(curve, finalValue, SETTLING_BAND * size);
+  if (!settlingTime) return estimateDuration(step);
+
+  const peak = finalValue === 0 ? null : yield* findPeak(curve, finalValue, MIN_VISIBLE_OVERSHOOT);
+  return DURATION_FACTOR * Math.max(settlingTime, peak?.sample?.time ?? 0);
 }

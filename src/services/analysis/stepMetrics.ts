@@ -1,7 +1,8 @@
 import type { TimeSample } from './modes';
-import { searchMonotonicIntervals, solveSample } from './monotonicIntervals';
+import { searchMonotonicIntervals } from './monotonicIntervals';
+import { solveSample } from './solveSample';
 import type { StepResponse } from './stepResponse';
-import { createTimeCurve, type TimeCurve } from './timeCurve';
+import { createTimeCurve, type TimeCurve, type TimeInterval } from './timeCurve';
 import type { ValueBounds } from './valueBounds';
 import type { Task } from '../scheduling/task';
 
@@ -24,10 +25,17 @@ const RISE_START = 0.1;
 const RISE_END = 0.9;
 
 /** A fraction of the final value. A smaller overshoot could be rounding error, and counts as none. */
-const VALUE_TOLERANCE = 1e-10;
+const VALUE_TOLERANCE = 1e-8;
 
 function getMaxRatio({ min, max }: ValueBounds, level: number): number {
   return Math.max(min / level, max / level);
+}
+
+/** Returns the time at which y = `level`. A feedthrough that equals it but for rounding gives 0. */
+function solveLevel(curve: TimeCurve, interval: TimeInterval, level: number): number {
+  const { start } = interval;
+  if (start.time === 0 && Math.abs(start.value - level) <= curve.tolerance) return 0;
+  return solveSample(curve, interval, ({ value }) => value - level).time;
 }
 
 /** Returns the first time with y/level ≥ 1, or null if the search was cut short. */
@@ -37,9 +45,8 @@ function* findFirstCrossing(curve: TimeCurve, level: number): Task<number | null
     isCandidate: (interval) => time === Infinity && getMaxRatio(interval, level) >= 1,
     getPriority: ({ start }) => -start.time,
     visit: (interval) => {
-      const getError = ({ value }: TimeSample): number => value / level - 1;
       const { start } = interval;
-      time = (getError(start) >= 0 ? start : solveSample(curve, interval, getError)).time;
+      time = start.value / level >= 1 ? start.time : solveLevel(curve, interval, level);
     },
   });
   return isComplete ? time : null;
@@ -58,25 +65,32 @@ export function* findSettlingTime(
     getPriority: ({ start }) => start.time,
     visit: (interval) => {
       const level = finalValue + Math.sign(interval.start.value - finalValue) * band;
-      time = solveSample(curve, interval, ({ value }) => value - level).time;
+      time = solveLevel(curve, interval, level);
     },
   });
   return isComplete ? time : null;
 }
 
-/** Returns the sample with the largest y/finalValue, or null if the search was cut short. */
-function* findPeak(curve: TimeCurve, finalValue: number): Task<TimeSample | null> {
-  let peak = curve.takeSample(curve.decayTime);
+/** Finds the maximum of y/finalValue if it is above 1 + `minOvershoot`. Returns null if cut short. */
+export function* findPeak(
+  curve: TimeCurve,
+  finalValue: number,
+  minOvershoot: number,
+): Task<{ sample: TimeSample | null } | null> {
+  let sample: TimeSample | null = null;
+  let maxRatio = 1 + minOvershoot;
   const isComplete = yield* searchMonotonicIntervals(curve, {
-    isCandidate: (interval) =>
-      getMaxRatio(interval, finalValue) > Math.max(peak.value / finalValue, 1 + VALUE_TOLERANCE),
+    isCandidate: (interval) => getMaxRatio(interval, finalValue) > maxRatio,
     getPriority: (interval) => getMaxRatio(interval, finalValue),
     visit: ({ start, end }) => {
-      const highest = end.value / finalValue > start.value / finalValue ? end : start;
-      if (highest.value / finalValue > peak.value / finalValue) peak = highest;
+      for (const candidate of [start, end]) {
+        if (candidate.value / finalValue <= maxRatio) continue;
+        sample = candidate;
+        maxRatio = candidate.value / finalValue;
+      }
     },
   });
-  return isComplete ? peak : null;
+  return isComplete ? { sample } : null;
 }
 
 /** Returns null unless `step` is 'settling', and if it rings in too many ways for too long to search. */
@@ -85,7 +99,7 @@ export function* computeStepMetrics(step: StepResponse): Task<StepMetrics | null
   if (finalValue === null || finalValue === 0) return null;
   const curve = createTimeCurve(step, Math.abs(finalValue), VALUE_TOLERANCE);
 
-  const peak = yield* findPeak(curve, finalValue);
+  const peak = yield* findPeak(curve, finalValue, VALUE_TOLERANCE);
   if (!peak) return null;
   const settlingTime = yield* findSettlingTime(
     curve,
@@ -96,11 +110,10 @@ export function* computeStepMetrics(step: StepResponse): Task<StepMetrics | null
   const riseEndTime = yield* findFirstCrossing(curve, RISE_END * finalValue);
   if (settlingTime === null || riseStartTime === null || riseEndTime === null) return null;
 
-  const overshoot = peak.value / finalValue - 1;
-  const hasOvershoot = overshoot > VALUE_TOLERANCE && peak.time < curve.decayTime;
+  const { sample } = peak;
   return {
-    overshootPercent: hasOvershoot ? 100 * overshoot : 0,
-    peak: hasOvershoot ? { time: peak.time, value: peak.value } : null,
+    overshootPercent: sample ? 100 * (sample.value / finalValue - 1) : 0,
+    peak: sample && { time: sample.time, value: sample.value },
     riseStartTime,
     riseEndTime,
     riseTime: riseEndTime - riseStartTime,

@@ -1,5 +1,3 @@
-import sumBy from 'lodash/sumBy';
-
 import { type InverseTransform, invertTransform } from './inverseLaplace';
 import { countUnstableRoots } from './nyquistCriterion';
 import { computeDcGain } from './polesAndZeros';
@@ -11,7 +9,7 @@ import {
   type RationalFunction,
 } from './rationalFunction';
 import type { NonRationalReason, TransferFunction } from './transferFunction';
-import { isFiniteComplex, ONE } from '../math/complex';
+import { ONE } from '../math/complex';
 
 export type NoStepReason = NonRationalReason | 'improper';
 
@@ -33,9 +31,6 @@ export interface StepResponse extends InverseTransform {
   readonly evaluate: (time: number) => number;
 }
 
-/** The terms tᵏ/k! of a repeated pole leave the range of a double at about k = 170. */
-const MAX_ORDER = 128;
-
 function classifyPoles(rational: RationalFunction): StepBehavior {
   const poles = listPoles(rational);
   const axisPoles = poles.filter(({ value }) => value.re === 0);
@@ -52,14 +47,8 @@ export function createStepResponse(
   if (transferFunction.status === 'unavailable') return transferFunction;
   const { rational, isClosedLoop } = transferFunction;
   if (getRelativeDegree(rational) < 0) return { status: 'unavailable', reason: 'improper' };
-  if (sumBy(listPoles(rational), 'multiplicity') > MAX_ORDER) {
-    return { status: 'unavailable', reason: 'orderTooHigh' };
-  }
-
   const inverse = invertTransform(multiplyRationals(rational, createMonomial(ONE, -1)));
-  if (!inverse.partialFractions.every(({ coefficients }) => coefficients.every(isFiniteComplex))) {
-    return { status: 'unavailable', reason: 'orderTooHigh' };
-  }
+  if (!inverse) return { status: 'unavailable', reason: 'orderTooHigh' };
 
   const hasHiddenUnstablePole = countUnstableRoots(rational.cancelledPoles) > 0;
   const behavior =

@@ -1,7 +1,16 @@
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import type { InverseTransform } from './inverseLaplace';
 import { findDecayTime, type Mode, type TimeSample } from './modes';
+
+/** A span of time that ends when one of its modes has decayed. */
+interface Stage {
+  readonly endTime: number;
+  readonly modes: readonly Mode[];
+  /** The longest step over which no mode can turn twice. */
+  readonly maxStep: number;
+}
 
 /** A function of time, with the accuracy at which it is examined. */
 export interface TimeCurve {
@@ -10,14 +19,15 @@ export interface TimeCurve {
   readonly tolerance: number;
   /** The time after which every decaying mode is below `tolerance`. */
   readonly decayTime: number;
-  /** Returns the longest step from `time` over which no mode can turn twice. */
-  readonly getMaxStep: (time: number) => number;
+  readonly getStage: (time: number) => Stage;
 }
 
 export interface TimeInterval {
   readonly start: TimeSample;
   readonly end: TimeSample;
 }
+
+const EMPTY_STAGE: Stage = { endTime: Infinity, modes: [], maxStep: Infinity };
 
 /**
  * Returns an upper estimate, in rad/s, of how fast a sum of `modes` oscillates. Real poles count
@@ -38,16 +48,14 @@ export function createTimeCurve(
 ): TimeCurve {
   const tolerance = relativeTolerance * scale;
   const decayTimes = partialFractions.map((mode) => findDecayTime(mode, tolerance));
-  const stages = [...decayTimes]
-    .sort((left, right) => left - right)
-    .map((endTime) => {
-      const activeModes = partialFractions.filter((_, index) => decayTimes[index] >= endTime);
-      return { endTime, maxStep: 1 / estimateBandwidth(activeModes) };
-    });
+  const stages = sortBy(decayTimes).map((endTime): Stage => {
+    const modes = partialFractions.filter((_, index) => decayTimes[index] >= endTime);
+    return { endTime, modes, maxStep: 1 / estimateBandwidth(modes) };
+  });
   return {
     takeSample: (time) => takeSample(time, scale),
     tolerance,
     decayTime: Math.max(0, ...decayTimes.filter(Number.isFinite)),
-    getMaxStep: (time) => stages.find(({ endTime }) => time < endTime)?.maxStep ?? Infinity,
+    getStage: (time) => stages.find(({ endTime }) => time < endTime) ?? EMPTY_STAGE,
   };
 }

@@ -4,6 +4,7 @@ import {
   createMonomial,
   hasRealCoefficients,
   isZeroFunction,
+  listPoles,
   multiplyRationals,
   raiseRational,
   type RationalFunction,
@@ -37,11 +38,19 @@ function findNonRationalReason(response: FrequencyResponse): NonRationalReason |
   return hasRealCoefficients(factorization.rational) ? null : 'complexCoefficients';
 }
 
+/** A gain of 0 leaves no poles in H, yet the system still has their modes. */
+function cancelAllPoles(rational: RationalFunction): RationalFunction {
+  const cancelledPoles = [...rational.cancelledPoles, ...listPoles(rational)];
+  return { ...createMonomial(ZERO, 0), cancelledPoles };
+}
+
 export function getTransferFunction(response: FrequencyResponse): TransferFunction {
   const reason = findNonRationalReason(response);
   if (reason) return { status: 'unavailable', reason };
   const { factorization } = response;
-  const rational = isNonZero(factorization) ? factorization.rational : createMonomial(ZERO, 0);
+  const rational = isNonZero(factorization)
+    ? factorization.rational
+    : cancelAllPoles(factorization.rational);
   return { status: 'rational', rational, isClosedLoop: false };
 }
 

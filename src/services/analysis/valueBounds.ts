@@ -50,7 +50,7 @@ function evaluatePhasor(modes: readonly Mode[], time: number): Complex {
 }
 
 /** Bounds the distance of f = mode·e^(−j·carrier·t) from its chord by max|f″|·duration²/8. */
-function boundChordError(mode: Mode, carrier: number, { start, end }: TimeInterval): number {
+export function boundChordError(mode: Mode, carrier: number, { start, end }: TimeInterval): number {
   const decay = Math.exp(mode.pole.re * start.time);
   if (decay === 0) return 0;
   const rate = Math.hypot(mode.pole.re, mode.pole.im - carrier);

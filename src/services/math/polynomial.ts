@@ -17,6 +17,12 @@ export interface Root {
   readonly multiplicity: number;
 }
 
+/** The polynomial leadingCoefficient · Π(z − root)^multiplicity. */
+export interface FactoredPolynomial {
+  readonly leadingCoefficient: Complex;
+  readonly roots: readonly Root[];
+}
+
 export interface Expansion {
   readonly polynomial: Polynomial;
   /** For each coefficient, the summed magnitudes of its terms, which scale its rounding error. */

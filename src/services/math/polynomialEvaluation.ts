@@ -1,11 +1,11 @@
-import { type Complex, divideComplex, multiplyComplex, ONE } from './complex';
-import type { Polynomial } from './polynomial';
+import { addComplex, type Complex, divideComplex, multiplyComplex, ONE } from './complex';
+import type { FactoredPolynomial, Polynomial } from './polynomial';
 
 /** All three fields share an unspecified non-zero scale, so only their ratios have a meaning. */
 interface PolynomialValue {
   readonly value: Complex;
   readonly derivative: Complex;
-  /** Σ|aₖ||z|ᵏ, which scales the rounding error of `value`. */
+  /** Scales the rounding error of `value`. For a list of coefficients it is Σ|aₖ||z|ᵏ. */
   readonly bound: number;
 }
 
@@ -17,6 +17,7 @@ type HornerScheme = (polynomial: Polynomial, point: Complex) => PolynomialValue;
 const SPLIT_FACTOR = 134217729;
 
 function applyHorner(polynomial: Polynomial, { re: x, im: y }: Complex): PolynomialValue {
+  const { abs } = Math;
   const radius = Math.hypot(x, y);
   let re = 0;
   let im = 0;
@@ -31,7 +32,7 @@ function applyHorner(polynomial: Polynomial, { re: x, im: y }: Complex): Polynom
     const nextRe = re * x - im * y + coefficient.re;
     im = re * y + im * x + coefficient.im;
     re = nextRe;
-    bound = bound * radius + Math.abs(coefficient.re) + Math.abs(coefficient.im);
+    bound = bound * radius + abs(coefficient.re) + abs(coefficient.im);
   }
   return { value: { re, im }, derivative: { re: derivativeRe, im: derivativeIm }, bound };
 }
@@ -114,4 +115,48 @@ export function createPolynomialEvaluator(polynomial: Polynomial): PolynomialEva
 /** The evaluator is as accurate as twice the working precision, at about ten times the cost. */
 export function createCompensatedEvaluator(polynomial: Polynomial): PolynomialEvaluator {
   return createScaledEvaluator(polynomial, applyCompensatedHorner);
+}
+
+function applyProductRule(
+  { leadingCoefficient, roots }: FactoredPolynomial,
+  point: Complex,
+): PolynomialValue {
+  const { sqrt } = Math;
+  const radius = Math.hypot(point.re, point.im);
+  let { re, im } = leadingCoefficient;
+  let magnitude = Math.hypot(re, im);
+  let derivativeRe = 0;
+  let derivativeIm = 0;
+  let bound = magnitude;
+  for (const { value, multiplicity } of roots) {
+    const x = point.re - value.re;
+    const y = point.im - value.im;
+    const distance = sqrt(x * x + y * y);
+    for (let repeatIndex = 0; repeatIndex < multiplicity; repeatIndex++) {
+      const nextDerivativeRe = derivativeRe * x - derivativeIm * y + re;
+      derivativeIm = derivativeRe * y + derivativeIm * x + im;
+      derivativeRe = nextDerivativeRe;
+      const nextRe = re * x - im * y;
+      im = re * y + im * x;
+      re = nextRe;
+      bound = bound * distance + magnitude * (radius + distance);
+      magnitude *= distance;
+    }
+  }
+  return { value: { re, im }, derivative: { re: derivativeRe, im: derivativeIm }, bound };
+}
+
+/**
+ * Evaluates the sum of `terms` without multiplying them out. The roots of (z + 1)…(z + 40) + K are
+ * well conditioned in this form, whereas rounding its coefficients destroys them.
+ */
+export function createFactoredEvaluator(terms: readonly FactoredPolynomial[]): PolynomialEvaluator {
+  return (point) =>
+    terms
+      .map((term) => applyProductRule(term, point))
+      .reduce((sum, term) => ({
+        value: addComplex(sum.value, term.value),
+        derivative: addComplex(sum.derivative, term.derivative),
+        bound: sum.bound + term.bound,
+      }));
 }

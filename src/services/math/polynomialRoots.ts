@@ -9,9 +9,20 @@ import {
   isZeroComplex,
   ZERO,
 } from './complex';
-import { deflatePolynomial, expandRoots, type Polynomial, type Root } from './polynomial';
+import {
+  deflatePolynomial,
+  expandRoots,
+  type FactoredPolynomial,
+  type Polynomial,
+  type Root,
+} from './polynomial';
 import { createInitialRoots, iterateRoots, type RootEstimate } from './polynomialAberth';
-import { createCompensatedEvaluator, createPolynomialEvaluator } from './polynomialEvaluation';
+import {
+  createCompensatedEvaluator,
+  createFactoredEvaluator,
+  createPolynomialEvaluator,
+  type PolynomialEvaluator,
+} from './polynomialEvaluation';
 import { findRepeatedRoots, REPEATED_ROOT_TOLERANCE } from './polynomialRepeatedRoots';
 
 /** Relative error radius up to which a root needs no refinement in higher precision. */
@@ -60,11 +71,16 @@ function isWellConditioned({ value, errorRadius }: RootEstimate): boolean {
   return errorRadius <= WELL_CONDITIONED_RADIUS * getMagnitude(value);
 }
 
-function refineSimpleRoots(polynomial: Polynomial, estimates: readonly RootEstimate[]): Root[] {
-  const values = estimates.map(({ value }) => value);
-  const refined = estimates.every(isWellConditioned)
-    ? estimates
-    : iterateRoots(createCompensatedEvaluator(polynomial), values);
+function refineEstimates(evaluate: PolynomialEvaluator, estimates: RootEstimate[]): RootEstimate[] {
+  if (estimates.every(isWellConditioned)) return estimates;
+  return iterateRoots(
+    evaluate,
+    estimates.map(({ value }) => value),
+  );
+}
+
+function refineSimpleRoots(polynomial: Polynomial, estimates: RootEstimate[]): Root[] {
+  const refined = refineEstimates(createCompensatedEvaluator(polynomial), estimates);
   return refined.map(({ value }) => ({ value, multiplicity: 1 }));
 }
 
@@ -89,8 +105,19 @@ function symmetrizeRoots(polynomial: Polynomial, roots: Root[]): Root[] {
   });
 }
 
-function solveIteratively(polynomial: Polynomial): Root[] {
+/** Returns the estimates from the factored `terms` if all are well conditioned in that form. */
+function estimateSumRoots(
+  polynomial: Polynomial,
+  terms: readonly FactoredPolynomial[],
+): RootEstimate[] {
   const estimates = estimateRoots(polynomial);
+  if (terms.length === 0) return estimates;
+  const refined = refineEstimates(createFactoredEvaluator(terms), estimates);
+  return refined.every(isWellConditioned) ? refined : estimates;
+}
+
+function solveIteratively(polynomial: Polynomial, terms: readonly FactoredPolynomial[]): Root[] {
+  const estimates = estimateSumRoots(polynomial, terms);
   const illConditioned = estimates.filter((estimate) => !isWellConditioned(estimate));
   const repeatedRoots = findRepeatedRoots(polynomial, illConditioned);
   if (repeatedRoots.length > 0) {
@@ -111,10 +138,10 @@ function snapToImaginaryAxis(polynomial: Polynomial, root: Root): Root {
   return isOnAxis ? { value: projection, multiplicity: root.multiplicity } : root;
 }
 
-function findNonZeroRoots(polynomial: Polynomial): Root[] {
+function findNonZeroRoots(polynomial: Polynomial, terms: readonly FactoredPolynomial[]): Root[] {
   const degree = polynomial.length - 1;
   if (degree === 0) return [];
-  if (degree > 2 || !isRealPolynomial(polynomial)) return solveIteratively(polynomial);
+  if (degree > 2 || !isRealPolynomial(polynomial)) return solveIteratively(polynomial, terms);
 
   const constant = polynomial[0].re / polynomial[degree].re;
   if (degree === 1) return [createSimpleRoot(-constant)];
@@ -124,12 +151,19 @@ function findNonZeroRoots(polynomial: Polynomial): Root[] {
 /**
  * Returns the distinct roots, in no particular order. The coefficients must be finite and the
  * leading one non-zero. A root within rounding error of an axis lies exactly on it. In a dense
- * cluster of high degree the roots can be inaccurate, which `areRootsAccurate` detects.
+ * cluster of high degree the roots can be inaccurate, which `areRootsAccurate` detects. `terms`,
+ * if given, add up to a multiple of `polynomial`.
  */
-export function findPolynomialRoots(polynomial: Polynomial): Root[] {
+export function findPolynomialRoots(
+  polynomial: Polynomial,
+  terms: readonly FactoredPolynomial[] = [],
+): Root[] {
   const originMultiplicity = polynomial.findIndex((coefficient) => !isZeroComplex(coefficient));
   const quotient = polynomial.slice(originMultiplicity);
-  const roots = findNonZeroRoots(quotient).map((root) => snapToImaginaryAxis(quotient, root));
+  const quotientTerms = originMultiplicity === 0 ? terms : [];
+  const roots = findNonZeroRoots(quotient, quotientTerms).map((root) =>
+    snapToImaginaryAxis(quotient, root),
+  );
   if (originMultiplicity > 0) {
     roots.push({ value: ZERO, multiplicity: originMultiplicity });
   }

@@ -1,0 +1,65 @@
+import range from 'lodash/range';
+
+import { hasExtremum, solveExtremum } from './solveSample';
+import type { TimeCurve, TimeInterval } from './timeCurve';
+import { boundChordError, type ValueBounds } from './valueBounds';
+
+/** Above this harmonic number, the crests of two modes come close enough for their envelopes to add. */
+const MAX_HARMONIC = 32;
+
+/** Beats of the fastest mode against the slowest. Fewer are quicker to search than to bound. */
+const MIN_BEAT_COUNT = 4 * MAX_HARMONIC;
+
+function roundToMultiple(omega: number, fundamental: number): number {
+  return fundamental * Math.round(omega / fundamental);
+}
+
+/** Returns a frequency whose multiples stay within a radian of all `omegas` over `duration`. */
+function findFundamental(omegas: readonly number[], duration: number): number | undefined {
+  const maxOmega = Math.max(...omegas);
+  const beatCount = ((maxOmega - Math.min(...omegas)) * duration) / (2 * Math.PI);
+  if (omegas.length === 0 || beatCount < MIN_BEAT_COUNT) return undefined;
+  return range(2, MAX_HARMONIC + 1)
+    .map((harmonic) => maxOmega / harmonic)
+    .find((fundamental) =>
+      omegas.every(
+        (omega) => Math.abs(omega - roundToMultiple(omega, fundamental)) * duration <= 1,
+      ),
+    );
+}
+
+/** Returns values of `curve` that include its extremes between the two times. */
+function listValues(curve: TimeCurve, startTime: number, endTime: number): number[] {
+  const times = [...range(startTime, endTime, curve.getStage(startTime).maxStep), endTime];
+  const samples = times.map(curve.takeSample);
+  const extrema = samples
+    .slice(1)
+    .map((end, index) => ({ start: samples[index], end }))
+    .filter(({ start, end }) => hasExtremum(start, end))
+    .map((interval) => solveExtremum(curve, interval));
+  return [...samples, ...extrema].map(({ value }) => value);
+}
+
+/**
+ * Modes at 1 and 3 rad/s may never crest together, so the sum of their envelopes is no tight bound.
+ * Seen once every common period they are slow, and the first and last period bound the rest.
+ * Returns null unless the modes in `interval` are such harmonics.
+ */
+export function boundHarmonicValues(curve: TimeCurve, interval: TimeInterval): ValueBounds | null {
+  const { start, end } = interval;
+  const { modes } = curve.getStage(start.time);
+  const omegas = modes.map(({ pole }) => pole.im).filter((omega) => omega > 0);
+  const fundamental = findFundamental(omegas, end.time - start.time);
+  if (!fundamental) return null;
+
+  const period = (2 * Math.PI) / fundamental;
+  const values = [
+    ...listValues(curve, start.time, start.time + period),
+    ...listValues(curve, end.time - period, end.time),
+  ];
+  let chordError = 0;
+  for (const mode of modes) {
+    chordError += boundChordError(mode, roundToMultiple(mode.pole.im, fundamental), interval);
+  }
+  return { min: Math.min(...values) - chordError, max: Math.max(...values) + chordError };
+}
