@@ -185,8 +185,10 @@ export function compileExpression(
     state.remainingBudget = budget;
     state.failure = null;
     let value = evaluateInDoubles();
+    const sum = value.re + value.im;
+    const isFinite = sum > -Infinity && sum < Infinity;
     // A plot takes thousands of points per frame, so only one that is not finite pays for the range.
-    if (!Number.isFinite(value.re + value.im) && !constant && state.failure === null) {
+    if (!isFinite && !constant && state.failure === null) {
       evaluateInExtendedRange ??= compileTree(true).evaluate;
       const { re, im } = evaluateInExtendedRange();
       value = { re, im };

@@ -63,7 +63,7 @@ function differentiateDirectly(node: SyntaxNode, x: number, scope: BodyScope): E
 /**
  * Tells whether the operation certainly has no derivative because one operand has none. A second
  * such operand or a factor of 0 may cancel a corner, as in x·|x|, and a function may map both sides
- * of a step or a complex corner to the same values.
+ * of a step or a complex corner to the same values. An operand that has overflowed tells nothing.
  */
 function inheritsCorner(
   applied: AppliedOperation,
@@ -72,6 +72,7 @@ function inheritsCorner(
 ): boolean {
   if (operands.filter(({ slope }) => !slope).length !== 1) return false;
   const index = operands.findIndex(({ slope }) => !slope);
+  if (!isFiniteComplex(operands[index].value)) return false;
   const mayCancel = compileTerm(applied.node).hasSteps || operands[index].value.im !== 0;
   if (mayCancel && !isArithmetic(applied.node)) return false;
   const slope = applyChainRule(applied, index, UNIT_SLOPE, context)?.slope;

@@ -6,6 +6,9 @@ interface SymbolOccurrence {
   readonly path: NodePath;
 }
 
+/** Rows are immutable, and each edit asks twice: for the parameters and for the plot mode. */
+let latest: { row: Row; occurrences: readonly SymbolOccurrence[] } = { row: [], occurrences: [] };
+
 /** Returns the variable that `structure` binds in its body, if its variable slot holds one symbol. */
 export function findBoundSymbolId(structure: Structure): string | null {
   if (structure.type !== 'integral' && structure.type !== 'derivative') return null;
@@ -13,8 +16,7 @@ export function findBoundSymbolId(structure: Structure): string | null {
   return slot.length === 1 && slot[0].type === 'symbol' ? getSymbolId(slot[0]) : null;
 }
 
-/** Lists, in cursor order, the symbols that no integral or derivative binds. `row` may be unfinished. */
-export function listFreeSymbols(row: Row): SymbolOccurrence[] {
+function collectFreeSymbols(row: Row): SymbolOccurrence[] {
   const occurrences: SymbolOccurrence[] = [];
 
   function visitStructure(structure: Structure, path: NodePath, boundIds: readonly string[]): void {
@@ -41,4 +43,10 @@ export function listFreeSymbols(row: Row): SymbolOccurrence[] {
 
   visitRow(row, [], []);
   return occurrences;
+}
+
+/** Lists, in cursor order, the symbols that no integral or derivative binds. `row` may be unfinished. */
+export function listFreeSymbols(row: Row): readonly SymbolOccurrence[] {
+  if (latest.row !== row) latest = { row, occurrences: collectFreeSymbols(row) };
+  return latest.occurrences;
 }

@@ -70,7 +70,6 @@ function scanExponent(row: Row, startIndex: number, rowPath: NodePath): Scan<num
  * of doubles becomes a product, which is evaluated in the extended range.
  */
 function createNumberNode(digits: string, exponent: number): SyntaxNode {
-  if (exponent === 0) return createRealNode(Number(digits));
   const value = Number(`${digits}e${exponent}`);
   if (isInNormalRange(createComplex(value)) || Number(digits) === 0) return createRealNode(value);
   const power = createBinaryNode('power', createRealNode(10), createRealNode(exponent));
@@ -80,6 +79,10 @@ function createNumberNode(digits: string, exponent: number): SyntaxNode {
 /** Parses the number at `startIndex`, with its exponent and SI prefix. 4k7 is 4.7k. */
 export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Scan<SyntaxNode> {
   const mantissa = scanMantissa(row, startIndex, rowPath);
+  const nextType = row[mantissa.endIndex]?.type;
+  if (nextType !== 'exponentMarker' && nextType !== 'prefix') {
+    return { value: createRealNode(Number(mantissa.value)), endIndex: mantissa.endIndex };
+  }
   const exponent = scanExponent(row, mantissa.endIndex, rowPath);
   const prefix = row[exponent.endIndex];
   if (prefix?.type !== 'prefix') {

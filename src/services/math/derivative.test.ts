@@ -74,6 +74,7 @@ it.each([
   ['root(x,3)^3', 0, 1],
   ['sin(2*pi*(x-floor(x)))', 1, 2 * PI],
   ['ln(1+exp(x))', 800, 1],
+  ['x*1e200*1e200/1e300', 1, 1e100],
 ])('differentiates %s at %p, where a part of it has no finite slope', (body, point, expected) => {
   expectCloseTo(differentiate(body, point), expected, { relative: 1e-9 });
 });

@@ -30,7 +30,7 @@ export function subtractWithoutResidue(a: Complex, b: Complex): Complex {
 }
 
 function snapCancelledPart(sum: number, operand: number): number {
-  const hasLostDigits = Math.abs(sum) < Math.abs(operand) / 2 && !Number.isInteger(sum);
+  const hasLostDigits = sum % 1 !== 0 && Math.abs(sum / operand) < 1 / 2;
   return hasLostDigits ? snapRealToShortDecimal(sum, Number.EPSILON * Math.abs(operand)) : sum;
 }
 
@@ -41,10 +41,9 @@ export function snapCancelledSum(sum: Complex, operand: Complex): Complex {
 
 /** Returns the nearest integer if `x` differs from it only by residue, and otherwise `x`. */
 export function snapToInteger(x: number): number {
+  if (x % 1 === 0) return x;
   const integer = Math.round(x);
-  return x !== integer && isResidue(x - integer, x) && Math.abs(x) < MAX_SNAPPED_INTEGER
-    ? integer
-    : x;
+  return isResidue(x - integer, x) && Math.abs(x) < MAX_SNAPPED_INTEGER ? integer : x;
 }
 
 /** Returns the tangent of the angle between `z` and the nearest axis. */

@@ -100,7 +100,8 @@ export function* generateSlopeEstimates(
     if (slopes.steps.length === 1) continue;
 
     const secantSlope = Math.max(getMagnitude(rightSlope), getMagnitude(leftSlope));
-    const roundingError = 2 * Number.EPSILON * (getMagnitude(centerValue) / step + secantSlope);
+    const roundingError =
+      (2 * Number.EPSILON * (getMagnitude(centerValue) + secantSlope * step)) / step;
     yield {
       value: slopes.limit.value,
       error: Math.max(slopes.limit.error, roundingError),
