@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { SheetSurface } from '@/components/ui/SheetSurface';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { SPACING } from '@/src/services/theme/tokens';
+import { SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
 
 import { SliderList } from './SliderList';
 
@@ -14,12 +14,13 @@ const FULL_HEIGHT = ['100%'];
 
 /** The calculator's drawer. It covers its parent, the keypad, and leaves the result in view. */
 export function KeypadSliderDrawer({ onClose }: { readonly onClose: () => void }): ReactNode {
-  const { bottomMargin } = useScreenLayout();
+  const { isLandscape, bottomMargin } = useScreenLayout();
   return (
     <SheetSurface
       enablePanDownToClose
       enableDynamicSizing={false}
       snapPoints={FULL_HEIGHT}
+      style={isLandscape && styles.landscapeSheet}
       onClose={onClose}
     >
       <SheetHeader title="Sliders" onClose={onClose} />
@@ -37,5 +38,7 @@ export function KeypadSliderDrawer({ onClose }: { readonly onClose: () => void }
 }
 
 const styles = StyleSheet.create({
+  // Separates the sheet from the card beside it.
+  landscapeSheet: { marginLeft: SCREEN_MARGIN / 2 },
   footnote: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

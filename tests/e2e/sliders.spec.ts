@@ -53,6 +53,23 @@ test('a slanted swipe over a track scrolls the drawer and changes no value', asy
   await expect(page.getByLabel('Result', { exact: true })).toHaveText('12');
 });
 
+test('a drag continues in fine steps above the drawer', async ({ page }) => {
+  await openApp(page, { expressions: [TWELVE_PARAMETERS], sliders: { a: { value: 5 } } });
+  await page.getByRole('button', { name: 'All sliders' }).tap();
+  await expect(page.getByRole('slider', { name: 'k', exact: true })).toBeInViewport();
+  await locateTrack(page).tap({ trial: true });
+  const { x, y } = await getCenter(locateTrack(page));
+
+  const touch = await startTouch(page, { x, y });
+  await touch.moveTo({ x: x + 30, y });
+  await touch.moveTo({ x, y });
+  await touch.moveTo({ x, y: y - 120 });
+  await touch.moveTo({ x: x + 30, y: y - 120 });
+
+  // A tenth of 30 pt, on a track where 158 pt span the range of 10.
+  await expect(page.getByRole('button', { name: /^a = / })).toHaveText('5.19');
+});
+
 test('a drag brings the selected chip back into view', async ({ page }) => {
   await openApp(page, { expressions: [TWELVE_PARAMETERS], device: '360x640' });
   const selectedChip = page.getByRole('button', { name: /^a = / });
