@@ -31,13 +31,14 @@ function isScrolledToEnd({
 export function CaptionExpression({ source }: { readonly source: PlotSource }): ReactNode {
   const { row, sliders } = source;
   const { size, onLayout } = useLayoutSize();
-  const { isShort, isTablet, safeHeight } = useScreenLayout();
+  const { isLandscape, isShort, isTablet, safeHeight } = useScreenLayout();
   const [isAtEnd, setIsAtEnd] = useState(false);
   const phoneSize = isShort ? 'compact' : 'regular';
   const height = PREFERRED_HEIGHTS[isTablet ? 'tablet' : phoneSize];
   const width = Math.floor(size?.width ?? Infinity);
   const spareHeight = safeHeight - sliders.length * MIN_TOUCH_SIZE;
-  const maxLineCount = spareHeight >= MIN_HEIGHT_FOR_TWO_LINES ? 2 : 1;
+  const hasFreeSideColumn = isLandscape && source.mode === 'frequency' && sliders.length === 0;
+  const maxLineCount = hasFreeSideColumn || spareHeight >= MIN_HEIGHT_FOR_TWO_LINES ? 2 : 1;
   const { lines, fontSize, isOverflowing } = useMemo(
     () => layoutCaption(row, { width, height }, maxLineCount),
     [row, width, height, maxLineCount],

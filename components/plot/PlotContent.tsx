@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ExportSheet } from '@/components/export/ExportSheet';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { PlotModelProvider } from '@/src/context/plotModel';
 import type { Plot } from '@/src/services/plot/plot';
 
-import { AnalysisSheet, type AnalysisSection } from './AnalysisSheet';
+import { AnalysisSheet, type AnalysisSection } from './analysisSheet/AnalysisSheet';
 import { MarginReadouts } from './MarginReadouts';
 import { PlotCaption } from './PlotCaption';
 import { PlotCard } from './PlotCard';
@@ -16,10 +17,14 @@ import { StepReadouts } from './StepReadouts';
 /** With this many rows in a phone's drawer, the readouts shrink to leave the plot its height. */
 const MIN_COMPACT_SLIDER_COUNT = 3;
 
+function useHasCompactReadouts(sliderCount: number): boolean {
+  const { isLandscape, isShort, isTablet } = useScreenLayout();
+  if (isLandscape && sliderCount === 0) return false;
+  return isShort || (!isTablet && sliderCount >= MIN_COMPACT_SLIDER_COUNT);
+}
+
 export function PlotContent({ plot }: { readonly plot: Plot }): ReactNode {
-  const { isShort, isTablet } = useScreenLayout();
-  const { sliders } = plot.activeSource;
-  const isCompact = isShort || (!isTablet && sliders.length >= MIN_COMPACT_SLIDER_COUNT);
+  const isCompact = useHasCompactReadouts(plot.activeSource.sliders.length);
   const [openSheet, setOpenSheet] = useState<AnalysisSection | 'export' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const readoutProps = { isCompact, onShowPolesAndZeros: () => setOpenSheet('polesAndZeros') };
@@ -31,16 +36,18 @@ export function PlotContent({ plot }: { readonly plot: Plot }): ReactNode {
     );
   return (
     <PlotModelProvider plot={plot}>
-      <PlotLayout
-        renderToolbar={(content) => (
-          <PlotToolbar plot={plot} onExport={() => setOpenSheet('export')}>
-            {content}
-          </PlotToolbar>
-        )}
-        caption={<PlotCaption plot={plot} />}
-        card={<PlotCard plot={plot} />}
-        readouts={plot.frequencyViewId && readouts}
-      />
+      <View collapsable={false} aria-hidden={openSheet !== null} style={styles.content}>
+        <PlotLayout
+          renderToolbar={(content) => (
+            <PlotToolbar plot={plot} onExport={() => setOpenSheet('export')}>
+              {content}
+            </PlotToolbar>
+          )}
+          caption={<PlotCaption plot={plot} />}
+          card={<PlotCard plot={plot} />}
+          readouts={plot.frequencyViewId && readouts}
+        />
+      </View>
       <AnalysisSheet
         plot={plot}
         firstSection={openSheet === 'export' ? null : openSheet}
@@ -50,3 +57,5 @@ export function PlotContent({ plot }: { readonly plot: Plot }): ReactNode {
     </PlotModelProvider>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -26,7 +26,10 @@ interface PlotVerdictProps {
   readonly size: keyof typeof SIZES;
 }
 
-export function PlotVerdict({ verdict: { severity, text }, size }: PlotVerdictProps): ReactNode {
+export const PlotVerdict = memo(function PlotVerdict({
+  verdict: { severity, text },
+  size,
+}: PlotVerdictProps): ReactNode {
   const { fontSize, iconSize, gap, lineCount } = SIZES[size];
   return (
     <View style={[styles.verdict, { gap }]}>
@@ -44,7 +47,7 @@ export function PlotVerdict({ verdict: { severity, text }, size }: PlotVerdictPr
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   verdict: { flexDirection: 'row', alignItems: 'center' },

@@ -7,7 +7,7 @@ import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useSetViewport } from '@/src/context/plot';
 import { PANE_INSETS } from '@/src/services/plot/pane';
 import type { Plot } from '@/src/services/plot/plot';
-import { SPACING } from '@/src/services/theme/tokens';
+import { RADII, SPACING } from '@/src/services/theme/tokens';
 
 interface ViewportButtonProps {
   readonly icon: IconName;
@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     right: PANE_INSETS.right - SPACING.sm,
     flexDirection: 'row',
   },
-  button: { justifyContent: 'flex-start', paddingHorizontal: SPACING.sm },
+  // On Android the radius gives the view a background, without which a tap reaches the plot too.
+  button: { justifyContent: 'flex-start', paddingHorizontal: SPACING.sm, borderRadius: RADII.key },
   content: {
     height: PANE_INSETS.top + 2,
     flexDirection: 'row',

@@ -1,5 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { createLongSum } from '@/tests/support/reportFixtures';
+
 import { DEVICES, openApp, type OpenOptions } from './support/openApp';
 import { getCenter, startTouch, swipeBy } from './support/touch';
 
@@ -135,6 +137,17 @@ test.describe('the closed-loop step response of K/(s(s + 2))', () => {
     await expect(getTicks(page, 'x')).toHaveText(labels);
     expect(await getShapeBox(page, 'pane-0')).toEqual(paneBox);
   });
+});
+
+test('a caption that cannot be broken into lines scrolls', async ({ page }) => {
+  await openPlot(page, `1/(s+${createLongSum(14)})`, { device: '360x640' });
+  const caption = page.getByLabel(/^Plot of/);
+
+  await swipeBy(page, await getCenter(caption), { x: -150 });
+
+  await expect
+    .poll(() => caption.locator('svg').evaluate((svg) => svg.getBoundingClientRect().left))
+    .toBeLessThan(0);
 });
 
 for (const device of Object.keys(DEVICES)) {

@@ -5,14 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import type { FrequencyResponse } from '@/src/services/analysis/frequencyResponse';
 import { listPolesAndZeros, type PolesAndZeros } from '@/src/services/analysis/polesAndZeros';
-import { listRootTables } from '@/src/services/plot/details/rootTables';
+import { listRootTables } from '@/src/services/plot/analysisSheet/rootTables';
 import { formatGain } from '@/src/services/plot/formatQuantities';
 import type { FrequencyUnit } from '@/src/services/plot/frequencyUnit';
 import { selectTransferFunction } from '@/src/services/plot/plotResponse';
 import { describeCause } from '@/src/services/plot/unavailableCauses';
 import { SPACING } from '@/src/services/theme/tokens';
 
-import { LoopSwitch } from './LoopSwitch';
+import { LoopSwitch } from '../LoopSwitch';
 import { PoleZeroMap } from './PoleZeroMap';
 import { RootList } from './RootList';
 import { SectionNote } from './SectionNote';

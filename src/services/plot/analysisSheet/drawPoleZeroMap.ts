@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy';
+
 import { createRootScale } from './rootScale';
 import type { PolesAndZeros } from '../../analysis/polesAndZeros';
 import type { Drawing, Point, Shape, Size } from '../../drawing/shapes';
@@ -19,12 +21,13 @@ type RootKind = 'pole' | 'zero';
 
 /** Roots that share one symbol, in canvas coordinates. */
 interface RootCluster extends Point {
+  readonly kind: RootKind;
   count: number;
 }
 
 /** In points. */
 const SYMBOL_RADIUS = 4.5;
-const COUNT_OFFSET = 8;
+const COUNT_OFFSET = 10;
 const LEGEND_ENTRY_WIDTH = 48;
 
 /** In points. Symbols closer than this would look like one, so they are drawn as one with a count. */
@@ -50,28 +53,42 @@ function drawSymbol(kind: RootKind, { x, y }: Point, stroke: ColorRole): Shape {
   return { kind: 'path', d: formatPath(diagonals), ...paint };
 }
 
-function clusterRoots(roots: readonly Root[], projectRoot: (root: Root) => Point): RootCluster[] {
+function clusterRoots(
+  kind: RootKind,
+  roots: readonly Root[],
+  projectRoot: (root: Root) => Point,
+): RootCluster[] {
   const clusters: RootCluster[] = [];
   for (const root of roots) {
     const point = projectRoot(root);
     const cluster = clusters.find((other) => getDistance(other, point) < MIN_SYMBOL_DISTANCE);
     if (cluster) cluster.count += root.multiplicity;
-    else clusters.push({ ...point, count: root.multiplicity });
+    else clusters.push({ ...point, kind, count: root.multiplicity });
   }
   return clusters;
 }
 
-/** A pole has its count above it and a zero below, so that neighbours keep both readable. */
-function drawCluster(kind: RootKind, { x, y, count }: RootCluster, color: ColorRole): Shape[] {
-  const symbol = { ...drawSymbol(kind, { x, y }, color), id: kind };
-  if (count === 1) return [symbol];
-  const countY = y + (kind === 'pole' ? -COUNT_OFFSET : COUNT_OFFSET) + LABEL_BASELINE_OFFSET;
-  const label = drawLabel(
-    String(count),
-    { x: x + COUNT_OFFSET, y: countY },
-    { id: `${kind}-count`, fill: 'text', fontWeight: 'semibold', textAnchor: 'start' },
-  );
-  return [symbol, label];
+/** Returns the corner of the symbol of `cluster` that is furthest from the other `clusters`. */
+function findCountPosition(cluster: RootCluster, clusters: readonly RootCluster[]): Point {
+  const corners = [-COUNT_OFFSET, COUNT_OFFSET].flatMap((yOffset) => [
+    { x: cluster.x + COUNT_OFFSET, y: cluster.y + yOffset },
+    { x: cluster.x - COUNT_OFFSET, y: cluster.y + yOffset },
+  ]);
+  const otherClusters = clusters.filter((other) => other !== cluster);
+  const getClearance = (corner: Point): number =>
+    Math.min(2 * COUNT_OFFSET, ...otherClusters.map((other) => getDistance(other, corner)));
+  return maxBy(corners, getClearance) ?? corners[0];
+}
+
+function drawClusters(clusters: readonly RootCluster[], color: ColorRole): Shape[] {
+  return clusters.flatMap((cluster) => {
+    const { kind, count } = cluster;
+    const symbol = { ...drawSymbol(kind, cluster, color), id: kind };
+    if (count === 1) return [symbol];
+    const { x, y } = findCountPosition(cluster, clusters);
+    const style = { id: `${kind}-count`, fill: 'text', fontWeight: 'semibold' } as const;
+    return [symbol, drawLabel(String(count), { x, y: y + LABEL_BASELINE_OFFSET }, style)];
+  });
 }
 
 function drawLegend(pane: Pane, color: ColorRole): Shape[] {
@@ -108,6 +125,10 @@ export function drawPoleZeroMap(
   });
   const projectRoot = ({ value }: Root): Point =>
     projectPoint(pane, { x: xScale.getPosition(value.re), y: yScale.getPosition(value.im) });
+  const clusters = [
+    ...clusterRoots('zero', zeros, projectRoot),
+    ...clusterRoots('pole', poles, projectRoot),
+  ];
   const { grids, labels } = drawAxes({ xAxis: xScale.axis, yAxes: [yScale.axis] }, [pane]);
   return {
     ...size,
@@ -118,8 +139,7 @@ export function drawPoleZeroMap(
       ...drawHorizontalLine(pane, 0, REFERENCE_LINE),
       ...drawVerticalLine(pane, 0, REFERENCE_LINE),
       ...drawLegend(pane, color),
-      ...clusterRoots(zeros, projectRoot).flatMap((cluster) => drawCluster('zero', cluster, color)),
-      ...clusterRoots(poles, projectRoot).flatMap((cluster) => drawCluster('pole', cluster, color)),
+      ...drawClusters(clusters, color),
     ],
   };
 }

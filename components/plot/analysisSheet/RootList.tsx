@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { RootRow, RootTable } from '@/src/services/plot/details/rootTables';
+import type { RootRow, RootTable } from '@/src/services/plot/analysisSheet/rootTables';
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { SectionNote } from './SectionNote';

@@ -5,7 +5,7 @@ import { DrawingView } from '@/components/ui/DrawingView';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useActiveWorkspaceId } from '@/src/context/workspaces';
 import type { PolesAndZeros } from '@/src/services/analysis/polesAndZeros';
-import { drawPoleZeroMap } from '@/src/services/plot/details/drawPoleZeroMap';
+import { drawPoleZeroMap } from '@/src/services/plot/analysisSheet/drawPoleZeroMap';
 import { getWorkspaceColorRole } from '@/src/services/workspace/workspaceId';
 
 export function PoleZeroMap({ roots }: { readonly roots: PolesAndZeros }): ReactNode {

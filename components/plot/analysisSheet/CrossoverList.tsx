@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useTask } from '@/src/context/useTask';
 import type { FrequencyResponse } from '@/src/services/analysis/frequencyResponse';
-import { listCrossoverSections } from '@/src/services/plot/details/crossoverSections';
+import { listCrossoverSections } from '@/src/services/plot/analysisSheet/crossoverSections';
 import type { FrequencyUnit } from '@/src/services/plot/frequencyUnit';
 
 import { SectionNote } from './SectionNote';
