@@ -43,7 +43,7 @@ export const PolesAndZerosLink = memo(function PolesAndZerosLink({
 });
 
 /** Shares one touch target with `verdict`, in a block that fits beside the tiles. */
-export function CompactPolesAndZerosLink({
+export const CompactPolesAndZerosLink = memo(function CompactPolesAndZerosLink({
   verdict,
   onPress,
 }: LinkProps & { readonly verdict: Verdict | null }): ReactNode {
@@ -57,7 +57,7 @@ export function CompactPolesAndZerosLink({
       <LinkLabel fontSize={12} />
     </TouchTarget>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center' },

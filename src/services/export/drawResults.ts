@@ -29,6 +29,17 @@ function drawReadout(
   return stackLines(lines, 0);
 }
 
+/** A sentence too long for one line breaks after its first clause. */
+function drawStatement(statement: string, maxWidth: number): LineDrawing {
+  const line = drawText(statement, TEXT_STYLES.label);
+  if (line.width <= maxWidth) return line;
+  const clauses = statement.replace(', ', ',\n').split('\n');
+  return stackLines(
+    clauses.map((clause) => drawText(clause, TEXT_STYLES.label, maxWidth)),
+    0,
+  );
+}
+
 function drawEntryResults(
   { readouts, statement }: FigureEntry,
   valueStyle: TextStyle,
@@ -38,7 +49,7 @@ function drawEntryResults(
   const columns = readouts.map((readout) => drawReadout(readout, valueStyle, columnWidth));
   const lines = compact([
     columns.length > 0 && arrangeInColumns(columns, columnWidth),
-    statement && drawText(statement, TEXT_STYLES.label, width),
+    statement && drawStatement(statement, width),
   ]);
   return stackLines(lines, SPACING.xs);
 }

@@ -30,6 +30,13 @@ it('copies the margins of every curve in an overlay', () => {
   ]);
 });
 
+it('gives the reason instead of a plot when there is no step response', () => {
+  expect(createTestPlotReport(['exp(-s)'], {}, 'step')).toMatchObject({
+    plot: null,
+    entries: [{ statement: 'H has dead time, so its step response can’t be drawn.' }],
+  });
+});
+
 it('does not mention margins under a time plot', () => {
   expect(createTestPlotReport(['exp(-t)']).notes).toEqual([]);
 });

@@ -134,6 +134,14 @@ describe('the Nyquist figure', () => {
     },
   );
 
+  it('keeps the labels apart when both margins are at −1', () => {
+    const { shapes } = createFigure(['exp(-s)'], NYQUIST);
+
+    const [gainLabel, phaseLabel] = shapes.filter(({ text }) => /^[GP]M/.test(text));
+
+    expect(phaseLabel.y - gainLabel.y).toBeGreaterThan(phaseLabel.fontSize);
+  });
+
   it('leaves the margins unlabelled when the unit circle is tiny', () => {
     expect(createFigure(['100/(s+1)^3'], NYQUIST).findShape('phase-margin')).toBeUndefined();
   });

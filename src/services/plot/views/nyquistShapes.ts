@@ -28,6 +28,9 @@ const CROSS_RADIUS = 5.5;
 /** In points. On a smaller unit circle the margins' lines and labels would hide the curve. */
 const MIN_ANNOTATED_RADIUS = 56;
 
+/** In degrees. The label of a smaller positive phase margin takes the space under −1. */
+const MIN_CLEAR_PHASE_MARGIN = 15;
+
 const CRITICAL_POINT: Point = { x: -1, y: 0 };
 
 /** Returns the path data of an arc of the unit circle. Angles are in radians. */
@@ -92,12 +95,17 @@ export function listMarginPoints({ phaseMargin, gainMargin }: Margins): (Point &
   ]);
 }
 
-/** Draws `text` diagonally beside `point`, away from the real axis, if that point is visible. */
-function drawPointLabel(pane: Pane, text: string, point: Point, side: 'left' | 'right'): Shape[] {
+/** Draws `text` beside `point` and `yOffset` points below it, if that point is visible. */
+function drawPointLabel(
+  pane: Pane,
+  text: string,
+  point: Point,
+  side: 'left' | 'right',
+  yOffset: number,
+): Shape[] {
   const { x, y } = projectPoint(pane, point);
   if (!containsPoint(pane, { x, y })) return [];
-  const offset = point.y > 0 ? -MARKER_LABEL_OFFSET : MARKER_LABEL_OFFSET;
-  return drawMarkerLabel(pane, text, { x, y: y + offset }, side);
+  return drawMarkerLabel(pane, text, { x, y: y + yOffset }, side);
 }
 
 /** Draws the arc of the unit circle from −1 to the crossover. */
@@ -106,24 +114,24 @@ function drawPhaseMargin(pane: Pane, crossover: GainCrossover): Shape[] {
   const point = getGainCrossoverPoint(crossover);
   const sweepAngle = (clamp(phaseMarginDeg, -360, 360) * Math.PI) / 180;
   const label = `PM ${formatDegrees(phaseMarginDeg)}`;
+  const yOffset = point.y > 0 ? -MARKER_LABEL_OFFSET : MARKER_LABEL_OFFSET;
+  const d = formatUnitArc(pane, Math.PI, sweepAngle);
   return [
-    ...drawPointLabel(pane, label, point, point.x < 0 ? 'right' : 'left'),
-    {
-      kind: 'path',
-      id: 'phase-margin',
-      d: formatUnitArc(pane, Math.PI, sweepAngle),
-      ...MARGIN_LINE,
-    },
+    { kind: 'path', id: 'phase-margin', d, ...MARGIN_LINE },
+    ...drawPointLabel(pane, label, point, point.x < 0 ? 'right' : 'left', yOffset),
   ];
 }
 
 /** Draws the part of the real axis from the crossover to −1. */
-function drawGainMargin(pane: Pane, crossover: PhaseCrossover): Shape[] {
+function drawGainMargin(pane: Pane, crossover: PhaseCrossover, phaseMarginDeg = Infinity): Shape[] {
   const point = getPhaseCrossoverPoint(crossover);
   const label = `GM ${formatDecibels(crossover.gainMarginDb)}`;
+  const isCrowded = phaseMarginDeg >= 0 && phaseMarginDeg < MIN_CLEAR_PHASE_MARGIN;
+  // Above −1 the label must also clear that point's own.
+  const yOffset = (isCrowded ? -2.5 : 1) * MARKER_LABEL_OFFSET;
   return [
-    ...drawPointLabel(pane, label, CRITICAL_POINT, 'left'),
     ...drawSegment(pane, point, CRITICAL_POINT, { id: 'gain-margin', ...MARGIN_LINE }),
+    ...drawPointLabel(pane, label, CRITICAL_POINT, 'left', yOffset),
   ];
 }
 
@@ -132,7 +140,7 @@ export function drawNyquistMarkers(pane: Pane, margins: Margins): Shape[] {
   const { phaseMargin, gainMargin } = margins;
   const hasRoom = pane.width / getSpan(pane.xRange) >= MIN_ANNOTATED_RADIUS;
   return [
-    ...(hasRoom && gainMargin ? drawGainMargin(pane, gainMargin) : []),
+    ...(hasRoom && gainMargin ? drawGainMargin(pane, gainMargin, phaseMargin?.phaseMarginDeg) : []),
     ...(hasRoom && phaseMargin ? drawPhaseMargin(pane, phaseMargin) : []),
     ...drawCriticalPoint(pane),
     ...listMarginPoints(margins).flatMap((point) => drawMarker(pane, point, point.id)),
