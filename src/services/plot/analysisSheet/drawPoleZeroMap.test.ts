@@ -7,7 +7,7 @@ import { LABEL_BASELINE_OFFSET } from '../paneShapes';
 
 function drawMap(text) {
   const roots = listPolesAndZeros(createTransferFunction(text));
-  const { shapes } = drawPoleZeroMap(roots, { width: 360, height: 220 }, 'trace1');
+  const { shapes } = drawPoleZeroMap(roots, { width: 360, height: 220 });
   return { shapes, listShapes: (id) => shapes.filter((shape) => shape.id === id) };
 }
 

@@ -25,6 +25,9 @@ interface RootCluster extends Point {
   count: number;
 }
 
+/** A count has the colour of its symbol, which tells whose it is beside a root of the other kind. */
+const COLORS: Record<RootKind, ColorRole> = { pole: 'accent', zero: 'text' };
+
 /** In points. */
 const SYMBOL_RADIUS = 4.5;
 const COUNT_OFFSET = 10;
@@ -43,8 +46,8 @@ function frameWithOrigin(positions: readonly number[], padding: number): Interva
   return padInterval(min < max ? widenInterval({ min, max }) : { min: -1, max: 1 }, padding);
 }
 
-function drawSymbol(kind: RootKind, { x, y }: Point, stroke: ColorRole): Shape {
-  const paint = { stroke, strokeWidth: 2 };
+function drawSymbol(kind: RootKind, { x, y }: Point): Shape {
+  const paint = { stroke: COLORS[kind], strokeWidth: 2 };
   if (kind === 'zero') return { kind: 'circle', x, y, radius: SYMBOL_RADIUS + 0.5, ...paint };
   const diagonals = [SYMBOL_RADIUS, -SYMBOL_RADIUS].map((rise) => [
     { x: x - SYMBOL_RADIUS, y: y - rise },
@@ -80,21 +83,21 @@ function findCountPosition(cluster: RootCluster, clusters: readonly RootCluster[
   return maxBy(corners, getClearance) ?? corners[0];
 }
 
-function drawClusters(clusters: readonly RootCluster[], color: ColorRole): Shape[] {
+function drawClusters(clusters: readonly RootCluster[]): Shape[] {
   return clusters.flatMap((cluster) => {
     const { kind, count } = cluster;
-    const symbol = { ...drawSymbol(kind, cluster, color), id: kind };
+    const symbol = { ...drawSymbol(kind, cluster), id: kind };
     if (count === 1) return [symbol];
     const { x, y } = findCountPosition(cluster, clusters);
-    const style = { id: `${kind}-count`, fill: 'text', fontWeight: 'semibold' } as const;
+    const style = { id: `${kind}-count`, fill: COLORS[kind], fontWeight: 'semibold' } as const;
     return [symbol, drawLabel(String(count), { x, y: y + LABEL_BASELINE_OFFSET }, style)];
   });
 }
 
-function drawLegend(pane: Pane, color: ColorRole): Shape[] {
+function drawLegend(pane: Pane): Shape[] {
   const baseline = pane.y - PANE_TITLE_OFFSET;
   const drawEntry = (kind: RootKind, label: string, x: number): Shape[] => [
-    drawSymbol(kind, { x: x + 12, y: baseline - LABEL_BASELINE_OFFSET }, color),
+    drawSymbol(kind, { x: x + 12, y: baseline - LABEL_BASELINE_OFFSET }),
     drawLabel(label, { x: x + LEGEND_ENTRY_WIDTH, y: baseline }, { textAnchor: 'end' }),
   ];
   const right = pane.x + pane.width;
@@ -110,11 +113,7 @@ function drawRightHalfPlane(pane: Pane): Shape {
   return { kind: 'rectangle', ...rectangle, fill: 'error', opacity: 0.07 };
 }
 
-export function drawPoleZeroMap(
-  { poles, zeros }: PolesAndZeros,
-  size: Size,
-  color: ColorRole,
-): Drawing {
+export function drawPoleZeroMap({ poles, zeros }: PolesAndZeros, size: Size): Drawing {
   const realParts = [...poles, ...zeros].map(({ value }) => value.re);
   const imaginaryParts = [...poles, ...zeros].map(({ value }) => value.im);
   const xScale = createRootScale('Re', realParts);
@@ -138,8 +137,8 @@ export function drawPoleZeroMap(
       ...grids[0],
       ...drawHorizontalLine(pane, 0, REFERENCE_LINE),
       ...drawVerticalLine(pane, 0, REFERENCE_LINE),
-      ...drawLegend(pane, color),
-      ...drawClusters(clusters, color),
+      ...drawLegend(pane),
+      ...drawClusters(clusters),
     ],
   };
 }
