@@ -6,7 +6,7 @@ import type { StepResponse } from '../../analysis/stepResponse';
 import { createComplex } from '../../math/complex';
 import type { Task } from '../../scheduling/task';
 import { findExtent } from '../extent';
-import { widenInterval, type Interval } from '../interval';
+import type { Interval } from '../interval';
 import type { Bounds, PlotModel, SampleRequest, Trace } from '../plotView';
 
 const EMPTY_BOUNDS: Bounds = { xExtent: null, yExtents: [null] };
@@ -15,7 +15,7 @@ const EMPTY_BOUNDS: Bounds = { xExtent: null, yExtents: [null] };
 const LEAD_IN_FRACTION = 0.03;
 
 export function createStepRange(duration: number): Interval {
-  return widenInterval({ min: -LEAD_IN_FRACTION * duration, max: duration });
+  return { min: -LEAD_IN_FRACTION * duration, max: duration };
 }
 
 export function isStepDivergent({ behavior }: StepResponse): boolean {
