@@ -24,6 +24,10 @@ it.each([
   ['an overflowing gain', '1e300*1e300/(s+1)'],
   ['a subnormal root on the axis', '1/(ω-1e-320)'],
   ['a subnormal damping', '1/(s^2+1e-323*s+1)'],
+  [
+    'coefficients that overflow in deflation',
+    '(1e15+1/s-1e300/3*(1e-6+s))||(((s^2+0.2*s+9)/(s+1)+1/(s^2+0.2*s+9))^3)',
+  ],
   ['a huge delay', 'exp(-1e300*s)/s'],
   ['a division by zero', 's/0'],
   ['an indeterminate form', '0/(s-s)'],

@@ -1,6 +1,6 @@
 import type { Factorization } from './factorization';
 import type { RationalFunction } from './rationalFunction';
-import type { RootBudget } from './rationalSum';
+import { createSumContext, type SumContext } from './rationalSum';
 import { compileExpression } from '../expression/compileExpression';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
@@ -10,7 +10,7 @@ import type { Complex } from '../math/complex';
 /** The state shared by the factorization of one tree. */
 export interface FactorizationContext {
   readonly options: EvaluationOptions;
-  readonly rootBudget: RootBudget;
+  readonly sumContext: SumContext;
   /** The rational parts of the operands of everything that is not rational itself. */
   readonly operands: Set<RationalFunction>;
   /** Results by node. A rewritten tan(x) holds x four times. */
@@ -24,13 +24,10 @@ export interface FactorizationContext {
   hasUnsolvedSum: boolean;
 }
 
-/** Sum of squared degrees: two polynomials of the highest degree, or a ladder of 20 sections. */
-const ROOT_FINDING_BUDGET = 9000;
-
 export function createFactorizationContext(options: EvaluationOptions): FactorizationContext {
   return {
     options,
-    rootBudget: { remainingCost: ROOT_FINDING_BUDGET },
+    sumContext: createSumContext(),
     operands: new Set(),
     factorizations: new Map(),
     frequencyDependence: new Map(),

@@ -91,7 +91,7 @@ function combineTerms(terms: Factorization[], context: FactorizationContext): Fa
   const groups = Object.values(groupBy(terms.filter(hasClosedForm), 'delay'));
   const combinedTerms = groups.flatMap((group) => {
     const rationals = group.map(({ rational }) => rational);
-    const sum = addRationals(rationals, context.rootBudget);
+    const sum = addRationals(rationals, context.sumContext);
     context.hasUnsolvedSum ||= sum === null;
     return sum ? [createRationalFactorization(sum, group[0].delay)] : group;
   });

@@ -10,6 +10,9 @@ const MAX_HARMONIC = 32;
 /** Beats of the fastest mode against the slowest. Fewer are quicker to search than to bound. */
 const MIN_BEAT_COUNT = 4 * MAX_HARMONIC;
 
+/** The highest harmonic takes 201. More are needed only until a fast real pole has decayed. */
+const MAX_STEPS_PER_PERIOD = 256;
+
 function roundToMultiple(omega: number, fundamental: number): number {
   return fundamental * Math.round(omega / fundamental);
 }
@@ -47,12 +50,13 @@ function listValues(curve: TimeCurve, startTime: number, endTime: number): numbe
  */
 export function boundHarmonicValues(curve: TimeCurve, interval: TimeInterval): ValueBounds | null {
   const { start, end } = interval;
-  const { modes } = curve.getStage(start.time);
+  const { modes, maxStep } = curve.getStage(start.time);
   const omegas = modes.map(({ pole }) => pole.im).filter((omega) => omega > 0);
   const fundamental = findFundamental(omegas, end.time - start.time);
   if (!fundamental) return null;
 
   const period = (2 * Math.PI) / fundamental;
+  if (period > MAX_STEPS_PER_PERIOD * maxStep) return null;
   const values = [
     ...listValues(curve, start.time, start.time + period),
     ...listValues(curve, end.time - period, end.time),

@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { ceilToPowerOfTwo, expandClusters, expandPartialFractions } from './modalExpansion';
 import { type Mode, sumModes, type TimeSample } from './modes';
 import { listPoles, type RationalFunction } from './rationalFunction';
-import { getMagnitude, isFiniteComplex } from '../math/complex';
+import { getMagnitude } from '../math/complex';
 
 /** The function of time t ≥ 0 that has a given rational Laplace transform. */
 export interface InverseTransform {
@@ -22,6 +22,12 @@ const MAX_USABLE_CANCELLATION = 1e10;
 /** The terms tᵏ/k! of a repeated pole leave the range of a double at about k = 170. */
 const MAX_ORDER = 128;
 
+/** rad/s. Bounding a curvature squares both the magnitude of a pole and its time constant. */
+const MAX_RATE = 1e120;
+
+/** Leaves room below overflow for a slope, and for the growth of a repeated pole. */
+const MAX_COEFFICIENT = 1e200;
+
 /**
  * Distances between poles, times t, below which they are summed as a cluster. The larger ones are
  * for poles of high multiplicity, whose residues cancel from further apart.
@@ -35,7 +41,7 @@ function getCancellation({ termMagnitude, value }: TimeSample, scale: number): n
 /** Probes each octave of time, since the terms of a high-order all-pass cancel in every expansion. */
 function isAccurate({ takeSample }: InverseTransform, minTime: number, maxTime: number): boolean {
   let scale = 0;
-  for (let time = Math.min(maxTime, Number.MAX_VALUE); time > minTime; time /= 2) {
+  for (let time = maxTime; time > minTime; time /= 2) {
     const sample = takeSample(time, scale);
     if (getCancellation(sample, scale) > MAX_USABLE_CANCELLATION) return false;
     scale = Math.max(scale, Math.abs(sample.value) || 0);
@@ -52,10 +58,12 @@ export function invertTransform(transform: RationalFunction): InverseTransform |
   const order = sumBy(listPoles(transform), 'multiplicity');
   if (order > MAX_ORDER) return null;
   const partialFractions = expandPartialFractions(transform);
-  if (!partialFractions.every(({ coefficients }) => coefficients.every(isFiniteComplex)))
-    return null;
+  const coefficients = partialFractions.flatMap((mode) => mode.coefficients);
+  if (!coefficients.every((value) => getMagnitude(value) < MAX_COEFFICIENT)) return null;
 
   const rates = partialFractions.map(({ pole }) => getMagnitude(pole)).filter((rate) => rate > 0);
+  if (rates.some((rate) => rate > MAX_RATE || rate < 1 / MAX_RATE)) return null;
+
   const minTime = 1 / Math.max(0, ...rates);
   const clusterExpanders = LINK_FACTORS.map((linkFactor) =>
     memoize((endTime: number) => expandClusters(transform, linkFactor / endTime, endTime)),

@@ -43,6 +43,10 @@ it.each([
   },
 );
 
+it('makes a pole that is real but for rounding exactly real', () => {
+  expect(listRoots('1/(s+1+2e-12*j)').poles[0].value).toEqual({ re: -1, im: 0 });
+});
+
 it('sorts the roots by natural frequency', () => {
   expect(listRoots('(s+7)*s*(s-2)').zeros.map(({ value }) => value.re)).toEqual([0, 2, -7]);
 });
@@ -69,6 +73,12 @@ it('finds closed-loop poles that the coefficients of the polynomial cannot hold'
   const { poles } = listRoots(`1e33/(${factors.join('*')})`, { isClosedLoop: true });
 
   expectCloseTo(poles[19].value, -19.99662156703459, { relative: 1e-12 });
+});
+
+it('gives the sensitivity 1 − L/(1 + L) the poles of L as its zeros', () => {
+  const loop = '1e9/(s*(s+0.07)^2*(s+3))';
+
+  expect(listRoots(`1-(${loop})/(1+${loop})`).zeros).toEqual(listRoots(loop).poles);
 });
 
 it('reproduces H(jω) from the poles, the zeros and the DC gain', () => {

@@ -34,7 +34,7 @@ type SumSolution =
 const MAX_DEGREE = 64;
 
 /** Relative to the terms of a coefficient. Covers the error of the roots that they came from. */
-const CANCELLATION_TOLERANCE = 1e-13;
+export const CANCELLATION_TOLERANCE = 1e-13;
 
 /** The term 2^log2Magnitude · s^power of a polynomial. */
 interface Term {
@@ -100,6 +100,8 @@ function addExpansions(expansions: readonly Expansion[]): Polynomial {
 
 /** Writes the sum of `products` as one product. */
 export function solveProductSum(products: readonly Product[]): SumSolution {
+  if (products.length === 0) return { status: 'zero' };
+  if (products.length === 1) return { ...products[0], status: 'solved', checkAccuracy: () => true };
   if (products.some(({ degree }) => degree > MAX_DEGREE)) return { status: 'outOfRange' };
 
   const { frequencyShift, gainShift } = chooseScaling(products);

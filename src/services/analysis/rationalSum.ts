@@ -12,6 +12,7 @@ import {
   multiplyRationals,
   type RationalFunction,
 } from './rationalFunction';
+import { cancelSolvedTerms, type SolvedSum } from './solvedSums';
 import { ONE, ZERO } from '../math/complex';
 
 /** A sum written as Π commonFactors · Σ products, where each product is a polynomial. */
@@ -48,24 +49,35 @@ export function collectTerms(terms: readonly RationalFunction[]): CollectedSum {
   };
 }
 
-/** Limits the root finding for one expression. A polynomial costs the square of its degree. */
-export interface RootBudget {
+/** What the sums of one expression share. */
+export interface SumContext {
+  /** Limits the root finding. A polynomial costs the square of its degree. */
   remainingCost: number;
+  readonly solvedSums: SolvedSum[];
 }
 
-/** Returns null when the zeros of the sum exceed `budget` or cannot be found accurately. */
+/** Sum of squared degrees: two polynomials of the highest degree, or a ladder of 20 sections. */
+const ROOT_FINDING_BUDGET = 9000;
+
+export function createSumContext(): SumContext {
+  return { remainingCost: ROOT_FINDING_BUDGET, solvedSums: [] };
+}
+
+/** Returns null when the zeros of the sum exceed the budget or cannot be found accurately. */
 export function addRationals(
   terms: readonly RationalFunction[],
-  budget: RootBudget,
+  context: SumContext,
 ): RationalFunction | null {
   if (terms.length === 1) return terms[0];
   const { commonFactors, products, degree } = collectTerms(terms);
-  if (degree ** 2 > budget.remainingCost) return null;
-  budget.remainingCost -= degree ** 2;
+  if (degree ** 2 > context.remainingCost) return null;
+  context.remainingCost -= degree ** 2;
 
-  const solution = solveProductSum(products);
+  const summands = cancelSolvedTerms(products, context.solvedSums);
+  const solution = solveProductSum(summands);
   if (solution.status === 'zero') return createMonomial(ZERO, 0);
   if (solution.status === 'outOfRange' || !solution.checkAccuracy()) return null;
+  context.solvedSums.push({ terms: summands, product: solution });
 
   const zeros = solution.roots.map(({ value, multiplicity }) => ({
     root: value,

@@ -2,7 +2,7 @@
 import { type Complex, getMagnitude, ONE, scaleComplex } from '../math/complex';
 import {
   createScaled,
-  divideScaled,
+  invertScaled,
   multiplyScaled,
   type ScaledComplex,
 } from '../math/scaledComplex';
@@ -16,7 +16,7 @@ export function shiftComplex(value: Complex, exponent: number): Complex {
 export function raiseScaled(base: ScaledComplex, power: number): ScaledComplex {
   if (power === 0) return createScaled(ONE);
   if (power === 1) return base;
-  if (power < 0) return divideScaled(createScaled(ONE), raiseScaled(base, -power));
+  if (power < 0) return invertScaled(raiseScaled(base, -power));
   const evenPower = raiseScaled(multiplyScaled(base, base), Math.floor(power / 2));
   return power % 2 === 0 ? evenPower : multiplyScaled(evenPower, base);
 }

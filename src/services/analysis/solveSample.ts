@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 import type { TimeSample } from './modes';
 import type { TimeCurve, TimeInterval } from './timeCurve';
 import { createBracket, getSecantPoint, narrowBracket } from '../math/rootBracket';
@@ -8,7 +10,7 @@ const TIME_TOLERANCE = 1e-9;
 /** The solver takes about 7 steps at a simple root, and more at a tangency. */
 const MAX_STEP_COUNT = 60;
 
-/** Returns the sample in `interval` at which `getError` is 0. Its sign must differ at the ends. */
+/** Returns the sample in `interval` at which `getError` is 0, or an end if it keeps its sign. */
 export function solveSample(
   curve: TimeCurve,
   { start, end }: TimeInterval,
@@ -18,7 +20,7 @@ export function solveSample(
   let latest = end;
   let bracket = createBracket(start.time, getError(start), end.time, getError(end));
   for (let stepIndex = 0; stepIndex < maxStepCount; stepIndex++) {
-    const time = getSecantPoint(bracket);
+    const time = clamp(getSecantPoint(bracket), start.time, end.time);
     const tolerance = TIME_TOLERANCE * Math.min(time, end.time - start.time);
     if (!(Math.abs(time - latest.time) > tolerance)) break;
     latest = curve.takeSample(time);

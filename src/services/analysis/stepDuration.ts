@@ -38,7 +38,7 @@ function estimateGrowthDuration(step: StepResponse, mode: Mode): number {
   const timeConstant = 1 / mode.pole.re;
   const share =
     boundPolynomial(mode, timeConstant) / sumModes(step.partialFractions, 0).termMagnitude;
-  const growthTime = timeConstant * Math.max(TIME_CONSTANT_COUNT, -Math.log(share));
+  const growthTime = timeConstant * Math.max(TIME_CONSTANT_COUNT, -Math.log(share || 1));
   return Math.min(growthTime, MAX_GROWING_CYCLE_COUNT * getPeriod(mode.pole));
 }
 

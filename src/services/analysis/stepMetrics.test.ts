@@ -61,6 +61,15 @@ it.each([
   expectCloseTo(computeMetrics(text).settlingTime, 1e6 * Math.log(50), { absolute: Math.PI });
 });
 
+it('solves ringing at two frequencies beside a much faster pole', () => {
+  const ringing = '1/((s^2+0.04*s+1)*(1e6*s^2+40*s+1))';
+  const expected = computeMetrics(`${ringing}+1`).settlingTime;
+
+  expectCloseTo(computeMetrics(`${ringing}+1/(s/1e4+1)`).settlingTime, expected, {
+    relative: 1e-9,
+  });
+});
+
 it('finds a peak that a slow beat builds up over many cycles', () => {
   const { peak } = computeMetrics('1/((s^2+2e-6*s+1)*(s^2+2e-6*s+1.00001^2))');
 

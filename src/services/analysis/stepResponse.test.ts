@@ -74,6 +74,7 @@ it.each([
   ['a closed loop with H(∞) = −1', '-s/(s+1)', CLOSED_LOOP, 'improper'],
   ['a million poles', '1/(s+1)^1000000', {}, 'orderTooHigh'],
   ['terms that cancel to no digits', '((1-s)/(1+s))^40', {}, 'orderTooHigh'],
+  ['a subnormal final value', '1e-320/(s+1)', {}, 'orderTooHigh'],
   ['a final value beyond a double', '1e300/(s+1e-300)', {}, 'orderTooHigh'],
 ])('refuses %s', (_title, text, options, reason) => {
   expect(createStepResponse(createTransferFunction(text, options))).toEqual({

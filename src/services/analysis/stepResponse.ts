@@ -3,13 +3,15 @@ import { countUnstableRoots } from './nyquistCriterion';
 import { computeDcGain } from './polesAndZeros';
 import {
   createMonomial,
+  getOrderAt,
   getRelativeDegree,
+  isZeroFunction,
   listPoles,
   multiplyRationals,
   type RationalFunction,
 } from './rationalFunction';
 import type { NonRationalReason, TransferFunction } from './transferFunction';
-import { ONE } from '../math/complex';
+import { ONE, ZERO } from '../math/complex';
 
 export type NoStepReason = NonRationalReason | 'improper';
 
@@ -31,6 +33,9 @@ export interface StepResponse extends InverseTransform {
   readonly evaluate: (time: number) => number;
 }
 
+/** Below this, the tolerances of the metrics underflow. */
+const MIN_DC_GAIN = 1e-290;
+
 function classifyPoles(rational: RationalFunction): StepBehavior {
   const poles = listPoles(rational);
   const axisPoles = poles.filter(({ value }) => value.re === 0);
@@ -48,7 +53,10 @@ export function createStepResponse(
   const { rational, isClosedLoop } = transferFunction;
   if (getRelativeDegree(rational) < 0) return { status: 'unavailable', reason: 'improper' };
   const inverse = invertTransform(multiplyRationals(rational, createMonomial(ONE, -1)));
-  if (!inverse) return { status: 'unavailable', reason: 'orderTooHigh' };
+  const dcGain = computeDcGain(rational);
+  const isDcGainZero = isZeroFunction(rational) || getOrderAt(rational, ZERO) > 0;
+  const hasUnderflow = !isDcGainZero && Math.abs(dcGain) < MIN_DC_GAIN;
+  if (!inverse || hasUnderflow) return { status: 'unavailable', reason: 'orderTooHigh' };
 
   const hasHiddenUnstablePole = countUnstableRoots(rational.cancelledPoles) > 0;
   const behavior =
@@ -58,7 +66,7 @@ export function createStepResponse(
     ...inverse,
     status: 'solved',
     behavior,
-    finalValue: hasFinalValue ? computeDcGain(rational) : null,
+    finalValue: hasFinalValue ? dcGain : null,
     hasHiddenUnstablePole,
     evaluate: (time) => (time < 0 ? 0 : inverse.takeSample(time, 0).value),
   };

@@ -34,6 +34,7 @@ describe('closeLoop', () => {
   it.each([
     ['-s/s', 'undefined'],
     ['1/(s+1)^100', 'orderTooHigh'],
+    ['1/s/1e-320', 'orderTooHigh'],
     ['exp(-s)/s', 'deadTime'],
   ])('refuses %s as %s', (text, reason) => {
     const closedLoop = closeLoop(getTransferFunction(createResponse(text)));

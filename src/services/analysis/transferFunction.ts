@@ -1,16 +1,25 @@
-import { isNonZero, isRational } from './factorization';
+import { isRational } from './factorization';
 import type { FrequencyResponse } from './frequencyResponse';
 import {
   createMonomial,
   hasRealCoefficients,
+  isSameRoot,
   isZeroFunction,
+  type LinearFactor,
   listPoles,
   multiplyRationals,
   raiseRational,
   type RationalFunction,
 } from './rationalFunction';
-import { addRationals } from './rationalSum';
-import { isFiniteComplex, ONE, ZERO } from '../math/complex';
+import { addRationals, createSumContext } from './rationalSum';
+import {
+  type Complex,
+  conjugateComplex,
+  createComplex,
+  isFiniteComplex,
+  ONE,
+  ZERO,
+} from '../math/complex';
 
 /** 'orderTooHigh' also covers coefficients beyond the range of a double. */
 export type NonRationalReason =
@@ -26,16 +35,36 @@ export interface RationalTransferFunction {
 export type TransferFunction =
   RationalTransferFunction | { readonly status: 'unavailable'; readonly reason: NonRationalReason };
 
-function findNonRationalReason(response: FrequencyResponse): NonRationalReason | null {
-  const { factorization } = response;
-  if (response.isUndefined) return 'undefined';
-  if (!isNonZero(factorization)) return null;
-  if (response.hasDelay) return 'deadTime';
-  if (!isRational(factorization)) return response.hasUnsolvedSum ? 'orderTooHigh' : 'irrational';
-  if (!factorization.rational.factors.every(({ root }) => isFiniteComplex(root))) {
-    return 'orderTooHigh';
+function createUnavailable(reason: NonRationalReason): TransferFunction {
+  return { status: 'unavailable', reason };
+}
+
+/** Makes roots that are real or conjugate but for rounding exactly so. */
+function symmetrizeFactors(factors: readonly LinearFactor[]): LinearFactor[] {
+  return factors.flatMap(({ root, order }) => {
+    const conjugate = conjugateComplex(root);
+    const createFactor = (value: Complex): LinearFactor => ({
+      root: value,
+      order,
+      isInverted: false,
+    });
+    if (isSameRoot(root, conjugate)) return [createFactor(createComplex(root.re))];
+    return root.im > 0 ? [root, conjugate].map(createFactor) : [];
+  });
+}
+
+function createTransferFunction(
+  rational: RationalFunction,
+  isClosedLoop: boolean,
+): TransferFunction {
+  const values = [rational.gain.mantissa, ...rational.factors.map(({ root }) => root)];
+  if (!values.every(isFiniteComplex)) return createUnavailable('orderTooHigh');
+  if (!hasRealCoefficients(rational)) {
+    // The closed loop of a real H is real, unless its roots are too close to tell apart.
+    return createUnavailable(isClosedLoop ? 'orderTooHigh' : 'complexCoefficients');
   }
-  return hasRealCoefficients(factorization.rational) ? null : 'complexCoefficients';
+  const factors = symmetrizeFactors(rational.factors);
+  return { status: 'rational', rational: { ...rational, factors }, isClosedLoop };
 }
 
 /** A gain of 0 leaves no poles in H, yet the system still has their modes. */
@@ -45,22 +74,22 @@ function cancelAllPoles(rational: RationalFunction): RationalFunction {
 }
 
 export function getTransferFunction(response: FrequencyResponse): TransferFunction {
-  const reason = findNonRationalReason(response);
-  if (reason) return { status: 'unavailable', reason };
   const { factorization } = response;
-  const rational = isNonZero(factorization)
-    ? factorization.rational
-    : cancelAllPoles(factorization.rational);
-  return { status: 'rational', rational, isClosedLoop: false };
+  const { rational } = factorization;
+  if (response.isUndefined) return createUnavailable('undefined');
+  if (isZeroFunction(rational)) return createTransferFunction(cancelAllPoles(rational), false);
+  if (response.hasDelay) return createUnavailable('deadTime');
+  if (isRational(factorization)) return createTransferFunction(rational, false);
+  return createUnavailable(response.hasUnsolvedSum ? 'orderTooHigh' : 'irrational');
 }
 
 /** Returns H/(1 + H). */
 export function closeLoop(openLoop: TransferFunction): TransferFunction {
   if (openLoop.status === 'unavailable') return openLoop;
-  const terms = [createMonomial(ONE, 0), openLoop.rational];
-  const returnDifference = addRationals(terms, { remainingCost: Infinity });
-  if (!returnDifference) return { status: 'unavailable', reason: 'orderTooHigh' };
-  if (isZeroFunction(returnDifference)) return { status: 'unavailable', reason: 'undefined' };
-  const rational = multiplyRationals(openLoop.rational, raiseRational(returnDifference, -1));
-  return { status: 'rational', rational, isClosedLoop: true };
+  const { rational } = openLoop;
+  const returnDifference = addRationals([createMonomial(ONE, 0), rational], createSumContext());
+  if (!returnDifference) return createUnavailable('orderTooHigh');
+  if (isZeroFunction(returnDifference)) return createUnavailable('undefined');
+  const sensitivity = raiseRational(returnDifference, -1);
+  return createTransferFunction(multiplyRationals(rational, sensitivity), true);
 }

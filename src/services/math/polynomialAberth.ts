@@ -39,7 +39,8 @@ export function createInitialRoots(polynomial: Polynomial): Complex[] {
       .slice(startPower + 1)
       .map((logMagnitude, index) => (logMagnitude - logMagnitudes[startPower]) / (index + 1));
     const maxSlope = Math.max(...slopes);
-    const rootCount = slopes.lastIndexOf(maxSlope) + 1;
+    // A coefficient that has overflowed gives NaN slopes, and then NaN roots.
+    const rootCount = Math.max(1, slopes.lastIndexOf(maxSlope) + 1);
     const radius = Math.exp(-maxSlope);
     for (let index = 0; index < rootCount; index++) {
       const angle = INITIAL_ANGLE + 2 * startPower + (2 * Math.PI * index) / rootCount;
