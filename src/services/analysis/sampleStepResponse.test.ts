@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import zip from 'lodash/zip';
 
 import { createStep } from '@/tests/support/createStep';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
 
 import { sampleStepResponse } from './sampleStepResponse';
 import { runToCompletion } from '../scheduling/task';
@@ -46,7 +47,7 @@ it('spans exactly the requested range', () => {
 it('shows the true peak of a transient a million times shorter than the range', () => {
   const { values } = sampleText('2/(s^2+2*s+2)', 0, 1e7);
 
-  expect(Math.max(...values)).toBeCloseTo(1 + Math.exp(-Math.PI), 3);
+  expectCloseTo(Math.max(...values), 1 + Math.exp(-Math.PI), { relative: 1e-3 });
 });
 
 it.each([

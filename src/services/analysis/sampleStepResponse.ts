@@ -2,17 +2,18 @@ import uniq from 'lodash/uniq';
 
 import type { Mode } from './modes';
 import { UNKNOWN_PROGRESS } from './progress';
-import { hasExtremum, solveExtremum } from './solveSample';
+import { hasExtremum } from './solveSample';
 import type { StepResponse } from './stepResponse';
 import { createTimeCurve, type TimeCurve } from './timeCurve';
 import { createComplex } from '../math/complex';
+import { createBracket, getSecantPoint } from '../math/rootBracket';
 import { sampleTimeFunction } from '../plot/timeSampling';
 import type { Task } from '../scheduling/task';
 
 interface StepSamplingOptions {
   readonly tMin: number;
   readonly tMax: number;
-  /** The size of the linear base grid. */
+  /** The size of the linear base grid, up to one a column. The modes add all finer detail. */
   readonly sampleCount: number;
   /** The width of the plot, in columns of one point. */
   readonly columnCount: number;
@@ -34,8 +35,8 @@ const PROBE_FRACTIONS = [0, 0.13, 0.29, 0.62, 1];
 const MAX_SAMPLES_PER_COLUMN = 64;
 const SAMPLES_PER_YIELD = 2048;
 
-/** One secant step puts a sample within about 1e-4 of the height of an extremum. */
-const EXTREMUM_STEP_COUNT = 1;
+/** Radians of the fastest mode. A secant over this step finds a crest to 1e-3 of its height. */
+const STEP_ANGLE = 1.5;
 
 function estimateHeight(step: StepResponse, { tMin, tMax }: StepSamplingOptions): number {
   const values = PROBE_FRACTIONS.map((fraction) => step.evaluate(tMin + fraction * (tMax - tMin)));
@@ -43,13 +44,13 @@ function estimateHeight(step: StepResponse, { tMin, tMax }: StepSamplingOptions)
   return Math.max(0, Math.max(...finiteValues) - Math.min(...finiteValues));
 }
 
-/** Returns the whole periods in `duration` after the first, if one mode rings and the rest are slow. */
+/** Returns the whole periods in `duration` if one mode rings and the rest are slow. */
 function getRepeatingDuration(modes: readonly Mode[], duration: number): number {
   const ringingModes = modes.filter(({ pole }) => pole.im * duration > 1);
   const hasFastDecay = modes.some(({ pole }) => Math.abs(pole.re) * duration > 1);
   if (ringingModes.length !== 1 || hasFastDecay) return 0;
   const period = (2 * Math.PI) / ringingModes[0].pole.im;
-  return period * Math.max(0, Math.floor(duration / period) - 1);
+  return period * Math.floor(duration / period);
 }
 
 /**
@@ -58,21 +59,26 @@ function getRepeatingDuration(modes: readonly Mode[], duration: number): number 
  */
 function* traceCurve(curve: TimeCurve, options: StepSamplingOptions): Task<StepSamples> {
   const { tMin, tMax, sampleCount, columnCount } = options;
-  const baseStep = (tMax - tMin) / (sampleCount - 1);
   const columnWidth = (tMax - tMin) / columnCount;
-  const maxSampleCount = sampleCount + MAX_SAMPLES_PER_COLUMN * columnCount;
+  const baseStep = Math.max(columnWidth, (tMax - tMin) / (sampleCount - 1));
+  const maxSampleCount = MAX_SAMPLES_PER_COLUMN * columnCount;
   let start = curve.takeSample(tMin);
   let stage = curve.getStage(tMin);
+  let gap = getRepeatingDuration(stage.modes, columnWidth);
   const samples = [start];
   for (let stepCount = 1; start.time < tMax && samples.length < maxSampleCount; stepCount++) {
     if (stepCount % SAMPLES_PER_YIELD === 0) yield UNKNOWN_PROGRESS;
-    if (start.time >= stage.endTime) stage = curve.getStage(start.time);
+    if (start.time >= stage.endTime) {
+      stage = curve.getStage(start.time);
+      gap = getRepeatingDuration(stage.modes, columnWidth);
+    }
 
-    let end = curve.takeSample(Math.min(start.time + baseStep, start.time + stage.maxStep, tMax));
+    const step = Math.min(baseStep, STEP_ANGLE * stage.maxStep);
+    let end = curve.takeSample(Math.min(start.time + step, tMax));
     if (hasExtremum(start, end)) {
-      samples.push(solveExtremum(curve, { start, end }, EXTREMUM_STEP_COUNT));
-      const gap = end.slope < 0 ? getRepeatingDuration(stage.modes, columnWidth) : 0;
-      if (gap > 0) end = curve.takeSample(Math.min(end.time + gap, tMax));
+      const slopeBracket = createBracket(start.time, start.slope, end.time, end.slope);
+      samples.push(curve.takeSample(getSecantPoint(slopeBracket)));
+      if (gap > 0 && end.slope < 0) end = curve.takeSample(Math.min(end.time + gap, tMax));
     }
     samples.push(end);
     start = end;
@@ -111,7 +117,11 @@ export function* sampleStepResponse(
   const { tMin, tMax } = options;
   if (tMax <= 0) return { times: [tMin, tMax], values: [0, 0] };
 
-  const causalOptions = { ...options, tMin: Math.max(tMin, 0) };
+  const causalOptions = {
+    ...options,
+    tMin: Math.max(tMin, 0),
+    columnCount: Math.max(options.columnCount, 1),
+  };
   const curve = createTimeCurve(step, estimateHeight(step, causalOptions), DRAWING_TOLERANCE);
   const trace = yield* traceCurve(curve, causalOptions);
   const envelope = yield* sampleEnvelope(curve, causalOptions, trace.times[trace.times.length - 1]);

@@ -15,11 +15,10 @@ export function solveSample(
   curve: TimeCurve,
   { start, end }: TimeInterval,
   getError: (sample: TimeSample) => number,
-  maxStepCount = MAX_STEP_COUNT,
 ): TimeSample {
   let latest = end;
   let bracket = createBracket(start.time, getError(start), end.time, getError(end));
-  for (let stepIndex = 0; stepIndex < maxStepCount; stepIndex++) {
+  for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex++) {
     const time = clamp(getSecantPoint(bracket), start.time, end.time);
     const tolerance = TIME_TOLERANCE * Math.min(time, end.time - start.time);
     if (!(Math.abs(time - latest.time) > tolerance)) break;
@@ -34,10 +33,6 @@ export function hasExtremum(start: TimeSample, end: TimeSample): boolean {
 }
 
 /** The slope of the result is exactly 0, so that neither side of it has the extremum again. */
-export function solveExtremum(
-  curve: TimeCurve,
-  interval: TimeInterval,
-  maxStepCount?: number,
-): TimeSample {
-  return { ...solveSample(curve, interval, ({ slope }) => slope, maxStepCount), slope: 0 };
+export function solveExtremum(curve: TimeCurve, interval: TimeInterval): TimeSample {
+  return { ...solveSample(curve, interval, ({ slope }) => slope), slope: 0 };
 }

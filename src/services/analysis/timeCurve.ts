@@ -8,7 +8,7 @@ import { findDecayTime, type Mode, type TimeSample } from './modes';
 interface Stage {
   readonly endTime: number;
   readonly modes: readonly Mode[];
-  /** The longest step over which no mode can turn twice. */
+  /** One radian of the fastest mode, over which none can turn twice. */
   readonly maxStep: number;
 }
 
