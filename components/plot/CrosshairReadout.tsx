@@ -2,9 +2,9 @@ import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { useAnnouncement } from '@/components/result/useAnnouncement';
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Size } from '@/src/services/drawing/shapes';
 import type { ReadoutAnchor } from '@/src/services/plot/readoutAnchor';
 import { RADII, SPACING } from '@/src/services/theme/tokens';

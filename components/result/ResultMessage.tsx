@@ -3,10 +3,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, MAX_CONTROL_FONT_SCALE } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useTheme } from '@/src/context/ThemeContext';
 import { SPACING } from '@/src/services/theme/tokens';
-
-import { useAnnouncement } from './useAnnouncement';
 
 export function ResultError({ message }: { readonly message: string }): ReactNode {
   useAnnouncement(message);

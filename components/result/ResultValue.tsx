@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/AppText';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useSetting } from '@/src/context/settings';
 import { replaceMinusSigns } from '@/src/services/formatting/decimalDigits';
 import { fitResult } from '@/src/services/formatting/fitText';
@@ -11,7 +12,6 @@ import type { Complex } from '@/src/services/math/complex';
 import { FONT_SIZES, MIN_TOUCH_SIZE, PRESSED_OPACITY, SPACING } from '@/src/services/theme/tokens';
 
 import { SecondLine } from './SecondLine';
-import { useAnnouncement } from './useAnnouncement';
 import { useCopyText } from './useCopyText';
 import { useResultFormat } from './useResultFormat';
 import { useResultGesture } from './useResultGesture';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '@/components/result/useAnnouncement';
 import type { ToastContent } from '@/src/context/ToastContext';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/services/theme/tokens';
 
 import { AppText } from './AppText';
 import { createUseStyles } from './createUseStyles';
 import { TouchTarget } from './TouchTarget';
+import { useAnnouncement } from './useAnnouncement';
 
 export function Toast({ message, action }: ToastContent): ReactNode {
   const styles = useStyles();

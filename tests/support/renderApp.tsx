@@ -21,7 +21,7 @@ interface RenderOptions extends StoredState {
 const measuredViews = new WeakSet<object>();
 
 /** Sends a layout event to each view that waits for its first one. */
-export async function fireLayoutEvents() {
+async function fireLayoutEvents() {
   const views = screen.container.queryAll(
     (view) => view.type === 'View' && view.props.onLayout && !measuredViews.has(view),
   );

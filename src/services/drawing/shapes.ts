@@ -32,12 +32,12 @@ export interface PathShape extends Paint {
   readonly transform?: [number, number, number, number, number, number];
 }
 
-export interface RectangleShape extends Paint, Rectangle {
+interface RectangleShape extends Paint, Rectangle {
   readonly kind: 'rectangle';
   readonly cornerRadius?: number;
 }
 
-export interface CircleShape extends Paint, Point {
+interface CircleShape extends Paint, Point {
   readonly kind: 'circle';
   readonly radius: number;
 }
