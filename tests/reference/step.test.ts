@@ -1,4 +1,4 @@
-import { computeStepMetrics } from '@/src/services/analysis/stepMetrics';
+import { computeStepMetrics } from '@/src/services/analysis/step/stepMetrics';
 import { runToCompletion } from '@/src/services/scheduling/task';
 
 import reference from './cases/step.json';

@@ -2,7 +2,7 @@ import partition from 'lodash/partition';
 
 import type { Row } from '@/src/services/editor/nodes';
 import { listParameters } from '@/src/services/expression/listParameters';
-import { parseRow } from '@/src/services/expression/parseRow';
+import { parseRow } from '@/src/services/expression/parser/parseRow';
 import { listVariables } from '@/src/services/expression/treeQueries';
 import { evaluateAtSample } from '@/tests/support/evaluateAtSample';
 import { expectCloseTo } from '@/tests/support/expectCloseTo';

@@ -12,7 +12,7 @@ import {
   FACTORIAL_SIGN,
   OPEN_BRACKET,
 } from '@/src/services/editor/tokens';
-import { parseRow } from '@/src/services/expression/parseRow';
+import { parseRow } from '@/src/services/expression/parser/parseRow';
 
 import { typeKeys } from './typeKeys';
 

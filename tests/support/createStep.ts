@@ -1,5 +1,5 @@
-import { computeStepMetrics } from '@/src/services/analysis/stepMetrics';
-import { createStepResponse } from '@/src/services/analysis/stepResponse';
+import { computeStepMetrics } from '@/src/services/analysis/step/stepMetrics';
+import { createStepResponse } from '@/src/services/analysis/step/stepResponse';
 import { closeLoop, getTransferFunction } from '@/src/services/analysis/transferFunction';
 import { runToCompletion } from '@/src/services/scheduling/task';
 

@@ -1,7 +1,7 @@
 import type { Row } from '@/src/services/editor/nodes';
 import { compileExpression } from '@/src/services/expression/compileExpression';
 import { listParameters } from '@/src/services/expression/listParameters';
-import { parseRow } from '@/src/services/expression/parseRow';
+import { parseRow } from '@/src/services/expression/parser/parseRow';
 
 /** Evaluates a complete row with a different value for each parameter and for the plot variable. */
 export function evaluateAtSample(row: Row) {

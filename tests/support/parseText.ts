@@ -1,5 +1,5 @@
 import type { Row } from '@/src/services/editor/nodes';
-import { parseRow } from '@/src/services/expression/parseRow';
+import { parseRow } from '@/src/services/expression/parser/parseRow';
 import type { SyntaxNode } from '@/src/services/expression/syntaxTree';
 import { parseExpressionText } from '@/src/services/text/parseExpressionText';
 

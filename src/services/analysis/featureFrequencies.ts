@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import sortedUniq from 'lodash/sortedUniq';
 import sumBy from 'lodash/sumBy';
 
-import { getOrderAt, getRelativeDegree, type RationalFunction } from './rationalFunction';
+import { getOrderAt, getRelativeDegree, type RationalFunction } from './rational/rationalFunction';
 import { getLog2Magnitude } from './scaledGain';
 import { type Complex, getMagnitude, ZERO } from '../math/complex';
 

@@ -1,8 +1,8 @@
-import { getRationalGainPhase, wrapGainPhase } from './continuousLogarithm';
-import { createProductLogarithm, hasClosedForm } from './factorization';
-import { type FactorizedTree, factorizeTree } from './factorizeTree';
+import { getRationalGainPhase, wrapGainPhase } from './factorization/continuousLogarithm';
+import { createProductLogarithm, hasClosedForm } from './factorization/factorization';
+import { type FactorizedTree, factorizeTree } from './factorization/factorizeTree';
 import { listCorners } from './featureFrequencies';
-import { getOrderAt, type RationalFunction } from './rationalFunction';
+import { getOrderAt, type RationalFunction } from './rational/rationalFunction';
 import {
   DECIBELS_PER_NEPER,
   DEGREES_PER_RADIAN,
@@ -10,7 +10,7 @@ import {
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
-import { cancelZeroParameters } from './zeroParameters';
+import { cancelZeroParameters } from './factorization/zeroParameters';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { FunctionName } from '../expression/functionTable';
 import type { SyntaxNode } from '../expression/syntaxTree';

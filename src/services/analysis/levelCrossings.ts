@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
-import { createRationalLogarithm } from './continuousLogarithm';
+import { createRationalLogarithm } from './factorization/continuousLogarithm';
 import type { Quantity } from './extrema';
 import type { FrequencyResponse } from './frequencyResponse';
 import { probeResponse } from './gridEvaluation';

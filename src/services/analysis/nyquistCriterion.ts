@@ -2,9 +2,9 @@ import sumBy from 'lodash/sumBy';
 
 import { getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
-import { getOrderAt, listPoles } from './rationalFunction';
+import { getOrderAt, listPoles } from './rational/rationalFunction';
 import { DEGREES_PER_RADIAN } from './responsePoint';
-import type { Root } from '../math/polynomial';
+import type { Root } from '../math/polynomial/polynomial';
 
 /** Ratios beyond the feature range at which H is compared with a power law. */
 const ASYMPTOTE_RATIOS = [300, 700, 1700, 3700];

@@ -1,10 +1,15 @@
 import sortBy from 'lodash/sortBy';
 
-import { getOrderAt, listPoles, listZeros, type RationalFunction } from './rationalFunction';
+import {
+  getOrderAt,
+  listPoles,
+  listZeros,
+  type RationalFunction,
+} from './rational/rationalFunction';
 import { raiseScaled, shiftComplex } from './scaledGain';
 import type { RationalTransferFunction } from './transferFunction';
 import { getMagnitude, isZeroComplex, negateComplex, ZERO } from '../math/complex';
-import type { Root } from '../math/polynomial';
+import type { Root } from '../math/polynomial/polynomial';
 import { createScaled, multiplyScaled } from '../math/scaledComplex';
 
 export interface RootDescription extends Root {

@@ -1,10 +1,14 @@
-import { isRational } from './factorization';
+import { isRational } from './factorization/factorization';
 import type { FrequencyResponse } from './frequencyResponse';
 import type { Margins } from './margins';
 import { countClosedLoopUnstablePoles, countUnstableRoots } from './nyquistCriterion';
-import { solveProductSum } from './productSum';
-import { createMonomial, hasRealCoefficients, type RationalFunction } from './rationalFunction';
-import { collectTerms } from './rationalSum';
+import { solveProductSum } from './rational/productSum';
+import {
+  createMonomial,
+  hasRealCoefficients,
+  type RationalFunction,
+} from './rational/rationalFunction';
+import { collectTerms } from './rational/rationalSum';
 import { ONE } from '../math/complex';
 
 interface ClosedLoopAssessment {

@@ -1,4 +1,4 @@
-import { isRational } from './factorization';
+import { isRational } from './factorization/factorization';
 import type { FrequencyResponse } from './frequencyResponse';
 import {
   createMonomial,
@@ -10,8 +10,8 @@ import {
   multiplyRationals,
   raiseRational,
   type RationalFunction,
-} from './rationalFunction';
-import { addRationals, createSumContext } from './rationalSum';
+} from './rational/rationalFunction';
+import { addRationals, createSumContext } from './rational/rationalSum';
 import {
   type Complex,
   conjugateComplex,

@@ -5,7 +5,7 @@ import { formatParameterValue, sortSliders } from './symbolValues';
 import type { CalculationInput } from '../calculation/calculationInput';
 import type { Drawing } from '../drawing/shapes';
 import type { AngleUnit } from '../expression/evaluation';
-import { parseRow } from '../expression/parseRow';
+import { parseRow } from '../expression/parser/parseRow';
 import { dependsOnAngleUnit } from '../expression/treeQueries';
 import { replaceMinusSigns } from '../formatting/decimalDigits';
 import { formatComplex } from '../formatting/formatComplex';

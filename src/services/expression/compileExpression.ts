@@ -1,4 +1,4 @@
-import { compileCalculus } from './compileCalculus';
+import { compileCalculus } from './calculus/compileCalculus';
 import { compileCoefficientOperator } from './compileCoefficient';
 import type {
   Binding,

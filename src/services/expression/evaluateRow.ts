@@ -1,7 +1,7 @@
 import { compileExpression } from './compileExpression';
 import { detectPlotMode } from './detectPlotMode';
 import type { Evaluation, EvaluationOptions } from './evaluation';
-import { parseRow } from './parseRow';
+import { parseRow } from './parser/parseRow';
 import type { SyntaxNode } from './syntaxTree';
 import type { Row } from '../editor/nodes';
 import { addComplex, isNanComplex, UNDEFINED, ZERO } from '../math/complex';

@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 
 import type { Calculation, HistoryEntry } from './history';
 import type { AngleUnit } from '../expression/evaluation';
-import { parseRow } from '../expression/parseRow';
+import { parseRow } from '../expression/parser/parseRow';
 import { dependsOnAngleUnit } from '../expression/treeQueries';
 
 /** Returns an entry for `calculation`, evaluated now under `angleUnit`. */

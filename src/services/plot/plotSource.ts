@@ -1,7 +1,7 @@
 import type { Row } from '../editor/nodes';
 import { detectPlotMode } from '../expression/detectPlotMode';
 import type { PlotMode } from '../expression/evaluation';
-import { parseRow } from '../expression/parseRow';
+import { parseRow } from '../expression/parser/parseRow';
 import type { SyntaxNode } from '../expression/syntaxTree';
 import type { Slider } from '../sliders/slider';
 import type { WorkspaceId } from '../workspace/workspaceId';

@@ -1,4 +1,4 @@
-import type { NoStepReason } from '../analysis/stepResponse';
+import type { NoStepReason } from '../analysis/step/stepResponse';
 
 export function getSystemName(isClosedLoop: boolean): string {
   return isClosedLoop ? 'The closed loop' : 'H';

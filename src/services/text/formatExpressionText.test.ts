@@ -11,7 +11,7 @@ import { formatExpressionText } from './formatExpressionText';
 import { parseExpressionText } from './parseExpressionText';
 import type { Row } from '../editor/nodes';
 import { listParameters } from '../expression/listParameters';
-import { parseRow } from '../expression/parseRow';
+import { parseRow } from '../expression/parser/parseRow';
 import { formatComplex } from '../formatting/formatComplex';
 import { isFiniteComplex } from '../math/complex';
 

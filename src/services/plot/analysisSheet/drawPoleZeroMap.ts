@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import { createRootScale } from './rootScale';
 import type { PolesAndZeros } from '../../analysis/polesAndZeros';
 import type { Drawing, Point, Shape, Size } from '../../drawing/shapes';
-import type { Root } from '../../math/polynomial';
+import type { Root } from '../../math/polynomial/polynomial';
 import type { ColorRole } from '../../theme/palettes';
 import { drawAxes, PANE_TITLE_OFFSET } from '../drawAxes';
 import { padInterval, widenInterval, type Interval } from '../interval';

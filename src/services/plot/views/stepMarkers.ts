@@ -1,5 +1,5 @@
-import { SETTLING_BAND, type StepMetrics } from '../../analysis/stepMetrics';
-import type { StepResponse } from '../../analysis/stepResponse';
+import { SETTLING_BAND, type StepMetrics } from '../../analysis/step/stepMetrics';
+import type { StepResponse } from '../../analysis/step/stepResponse';
 import type { Shape } from '../../drawing/shapes';
 import { formatPreciseValue } from '../formatQuantities';
 import { clampToInterval } from '../interval';

@@ -1,8 +1,8 @@
 import { analyzeStep, createStepVerdict } from './stepReadouts';
 import { createTimeTrace } from './timeTrace';
-import { sampleStepResponse } from '../../analysis/sampleStepResponse';
-import { findStepDuration } from '../../analysis/stepDuration';
-import type { StepResponse } from '../../analysis/stepResponse';
+import { sampleStepResponse } from '../../analysis/step/sampleStepResponse';
+import { findStepDuration } from '../../analysis/step/stepDuration';
+import type { StepResponse } from '../../analysis/step/stepResponse';
 import { createComplex } from '../../math/complex';
 import type { Task } from '../../scheduling/task';
 import { findExtent } from '../extent';

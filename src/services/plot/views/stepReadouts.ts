@@ -1,6 +1,6 @@
 import { drawStepMarkers, HIDDEN_POLE_TEXT } from './stepMarkers';
-import { computeStepMetrics, type StepMetrics } from '../../analysis/stepMetrics';
-import type { StepResponse } from '../../analysis/stepResponse';
+import { computeStepMetrics, type StepMetrics } from '../../analysis/step/stepMetrics';
+import type { StepResponse } from '../../analysis/step/stepResponse';
 import type { Task } from '../../scheduling/task';
 import { formatPercent, formatPreciseValue, formatQuantity } from '../formatQuantities';
 import type { PlotAnalysis, Readout, Verdict } from '../plotView';

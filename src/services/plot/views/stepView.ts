@@ -4,8 +4,8 @@ import {
   createUnavailableModel,
   isStepDivergent,
 } from './stepModel';
-import { findStepDuration } from '../../analysis/stepDuration';
-import { createStepResponse } from '../../analysis/stepResponse';
+import { findStepDuration } from '../../analysis/step/stepDuration';
+import { createStepResponse } from '../../analysis/step/stepResponse';
 import type { ParameterValues } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
 import type { Task } from '../../scheduling/task';

@@ -11,7 +11,7 @@ import {
 } from '../formatQuantities';
 import { uniteIntervals, type Interval } from '../interval';
 import type { Curve, Trace } from '../plotView';
-import type { TimeSamples } from '../timeSampling';
+import type { TimeSamples } from '../timeSampling/sampleTimeFunction';
 
 function createCurves({ times, re, im, isComplex }: TimeSamples): Curve[] {
   const real = { name: 'real', paneIndex: 0, inputs: times, xs: times, ys: re };

@@ -7,8 +7,8 @@ import { createTimeAxis, createValueAxis } from '../axes';
 import { widenInterval, type Interval } from '../interval';
 import { drawHorizontalLine, REFERENCE_LINE } from '../paneShapes';
 import type { PlotAnalysis, PlotView, SampleRequest, Trace } from '../plotView';
-import { sampleTimeFunction } from '../timeSampling';
-import { findTimeFeatures } from '../timeSamplingFeatures';
+import { sampleTimeFunction } from '../timeSampling/sampleTimeFunction';
+import { findTimeFeatures } from '../timeSampling/timeFeatures';
 
 const EMPTY_ANALYSIS: PlotAnalysis = {
   readouts: [],

@@ -1,0 +1,223 @@
+import groupBy from 'lodash/groupBy';
+
+import {
+  createRationalFactorization,
+  type Factorization,
+  hasClosedForm,
+  INFINITE_FACTORIZATION,
+  isInfinite,
+  isNonZero,
+  isRational,
+  multiplyFactorizations,
+  raiseFactorization,
+} from './factorization';
+import {
+  createFactorizationContext,
+  evaluateConstant,
+  type FactorizationContext,
+} from './factorizationContext';
+import {
+  createDelayFactor,
+  createExponentialFactor,
+  createModulusFactor,
+  createSumFactor,
+  createUnwrappedFactor,
+} from './irrationalFactors';
+import { createMonomial, type RationalFunction } from '../rational/rationalFunction';
+import { addRationals } from '../rational/rationalSum';
+import {
+  type BinaryNode,
+  type CallNode,
+  listExponentialTerms,
+  listFactors,
+  listTerms,
+  resolveDegrees,
+  rewriteCall,
+  rewriteParallel,
+  rewritePhasor,
+  rewritePower,
+} from './treeRewriting';
+import type { PlotVariable } from '../../editor/symbols';
+import type { EvaluationOptions } from '../../expression/evaluation';
+import type { SyntaxNode } from '../../expression/syntaxTree';
+import {
+  type Complex,
+  createComplex,
+  isFiniteComplex,
+  isNanComplex,
+  ONE,
+  ZERO,
+} from '../../math/complex';
+
+export interface FactorizedTree {
+  readonly factorization: Factorization;
+  /** Rational functions inside the delay and the irrational factors; their roots shape H too. */
+  readonly operands: readonly RationalFunction[];
+  /** Whether H is infinite or indeterminate at every frequency. */
+  readonly isUndefined: boolean;
+  /** Whether an irrational factor is a rational sum that was too large to solve. */
+  readonly hasUnsolvedSum: boolean;
+}
+
+/** Each variable as a multiple of s = jω. */
+const VARIABLE_COEFFICIENTS: Readonly<Record<PlotVariable, Complex>> = {
+  s: { re: 1, im: 0 },
+  ω: { re: 0, im: -1 },
+  t: { re: 0, im: -1 },
+  f: { re: 0, im: -1 / (2 * Math.PI) },
+};
+
+function factorizeMonomial(coefficient: Complex, power = 0): Factorization {
+  return createRationalFactorization(createMonomial(coefficient, power));
+}
+
+/** Recursion through `Array.map` would add a native frame per level, of which Hermes allows few. */
+function factorizeNodes(
+  nodes: readonly SyntaxNode[],
+  context: FactorizationContext,
+): Factorization[] {
+  const factorizations: Factorization[] = [];
+  for (const node of nodes) factorizations.push(factorizeNode(node, context));
+  return factorizations;
+}
+
+/** Records the roots inside an irrational factor as features of H. */
+function recordOperands(operands: readonly Factorization[], context: FactorizationContext): void {
+  for (const { rational } of operands) context.operands.add(rational);
+}
+
+/** Adds up the closed-form terms that share a delay, and keeps every other term as it is. */
+function combineTerms(terms: Factorization[], context: FactorizationContext): Factorization[] {
+  const groups = Object.values(groupBy(terms.filter(hasClosedForm), 'delay'));
+  const combinedTerms = groups.flatMap((group) => {
+    const rationals = group.map(({ rational }) => rational);
+    const sum = addRationals(rationals, context.sumContext);
+    context.hasUnsolvedSum ||= sum === null;
+    return sum ? [createRationalFactorization(sum, group[0].delay)] : group;
+  });
+  return combinedTerms.concat(terms.filter((term) => !hasClosedForm(term)));
+}
+
+function factorizeSum(node: BinaryNode, context: FactorizationContext): Factorization {
+  const writtenTerms = factorizeNodes(listTerms(node), context);
+  if (writtenTerms.some(isInfinite)) return INFINITE_FACTORIZATION;
+  const terms = combineTerms(writtenTerms.filter(isNonZero), context).filter(isNonZero);
+  if (terms.length <= 1) return terms[0] ?? factorizeMonomial(ZERO);
+  recordOperands(terms, context);
+  return createSumFactor(node, terms, context);
+}
+
+/** Leaves `node` to its evaluator, which finds it undefined. */
+function factorizeIndeterminateForm(
+  node: SyntaxNode,
+  context: FactorizationContext,
+): Factorization {
+  context.hasIndeterminateForm = true;
+  return createUnwrappedFactor(node, [], context);
+}
+
+function multiplyFactors(
+  node: BinaryNode,
+  factors: readonly Factorization[],
+  context: FactorizationContext,
+): Factorization {
+  const isIndeterminate = factors.some(isInfinite) && !factors.every(isNonZero);
+  return isIndeterminate
+    ? factorizeIndeterminateForm(node, context)
+    : factors.reduce(multiplyFactorizations);
+}
+
+function factorizeQuotient(node: BinaryNode, context: FactorizationContext): Factorization {
+  const [dividend, divisor] = factorizeNodes([node.left, node.right], context);
+  return multiplyFactors(node, [dividend, raiseFactorization(divisor, -1)], context);
+}
+
+function factorizePower(node: BinaryNode, context: FactorizationContext): Factorization {
+  const power = evaluateConstant(resolveDegrees(node.right, 'rad'), context);
+  if (power?.re === 0 && power.im === 0) return factorizeMonomial(ONE);
+
+  const base = factorizeNode(node.left, context);
+  if (power?.im === 0 && Number.isSafeInteger(power.re)) return raiseFactorization(base, power.re);
+  if (!isNonZero(base)) return createUnwrappedFactor(node, [], context);
+  recordOperands([base], context);
+  return factorizeNode(rewritePower(node.left, node.right), context);
+}
+
+function factorizeExponential(argument: SyntaxNode, context: FactorizationContext): Factorization {
+  const exponentNode = resolveDegrees(argument, 'rad');
+  const exponent = factorizeNode(exponentNode, context);
+  recordOperands([exponent], context);
+  if (!isNonZero(exponent)) return factorizeMonomial(ONE);
+  const delay = isRational(exponent) ? createDelayFactor(exponent.rational) : null;
+  return delay ?? createExponentialFactor(exponentNode, context);
+}
+
+function factorizeCall(node: CallNode, context: FactorizationContext): Factorization {
+  if (node.name === 'exp') return factorizeExponential(node.args[0], context);
+  const rewrittenNode = rewriteCall(node);
+  if (rewrittenNode) return factorizeNode(rewrittenNode, context);
+
+  const operands = factorizeNodes(node.args, context);
+  recordOperands(operands, context);
+  if (node.name === 'abs') return createModulusFactor(operands[0]);
+  const termNodes = listExponentialTerms(node, context.options.angleUnit);
+  return createUnwrappedFactor(node, factorizeNodes(termNodes, context), context);
+}
+
+function factorizeBinary(node: BinaryNode, context: FactorizationContext): Factorization {
+  switch (node.operator) {
+    case 'add':
+    case 'subtract':
+      return factorizeSum(node, context);
+    case 'multiply':
+      return multiplyFactors(node, factorizeNodes(listFactors(node), context), context);
+    case 'divide':
+      return factorizeQuotient(node, context);
+    case 'power':
+      return factorizePower(node, context);
+    case 'phasor':
+      return factorizeNode(rewritePhasor(node, context.options.angleUnit), context);
+    case 'parallel':
+      return factorizeNode(rewriteParallel(node), context);
+  }
+}
+
+function computeFactorization(node: SyntaxNode, context: FactorizationContext): Factorization {
+  if (node.type === 'variable') return factorizeMonomial(VARIABLE_COEFFICIENTS[node.name], 1);
+  const constant = evaluateConstant(node, context);
+  if (constant) {
+    if (isNanComplex(constant)) return factorizeIndeterminateForm(node, context);
+    return isFiniteComplex(constant) ? factorizeMonomial(constant) : INFINITE_FACTORIZATION;
+  }
+  switch (node.type) {
+    case 'negate':
+      return multiplyFactorizations(
+        factorizeNode(node.operand, context),
+        factorizeMonomial(createComplex(-1)),
+      );
+    case 'binary':
+      return factorizeBinary(node, context);
+    case 'call':
+      return factorizeCall(node, context);
+    default:
+      return createUnwrappedFactor(node, [], context);
+  }
+}
+
+function factorizeNode(node: SyntaxNode, context: FactorizationContext): Factorization {
+  const factorization = context.factorizations.get(node) ?? computeFactorization(node, context);
+  context.factorizations.set(node, factorization);
+  return factorization;
+}
+
+/** Splits a function of s, ω or f into its rational part, its delay and its remaining factors. */
+export function factorizeTree(tree: SyntaxNode, options: EvaluationOptions): FactorizedTree {
+  const context = createFactorizationContext(options);
+  const factorization = factorizeNode(tree, context);
+  return {
+    factorization,
+    operands: [...context.operands],
+    isUndefined: context.hasIndeterminateForm || isInfinite(factorization),
+    hasUnsolvedSum: context.hasUnsolvedSum,
+  };
+}

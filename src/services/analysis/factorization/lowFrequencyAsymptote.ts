@@ -1,0 +1,50 @@
+import { getBranchOffset, wrapGainPhase } from './continuousLogarithm';
+import { UNKNOWN_PROGRESS } from '../progress';
+import { type Complex, type ComplexFunction, isFiniteComplex } from '../../math/complex';
+import type { Task } from '../../scheduling/task';
+
+/** A point at which a function follows K·sⁿ. */
+interface Asymptote {
+  readonly omega: number;
+  /** n·π/2 + `gainPhase`. */
+  readonly phase: number;
+  /** arg K, in [−π, π). */
+  readonly gainPhase: number;
+}
+
+/** Nepers or radians per octave by which a power law may bend. */
+const POWER_LAW_TOLERANCE = 2e-3;
+
+/** Decades searched upwards; at the lowest ones cosh(s) − 1 and the like are rounding noise. */
+const SEARCH_DECADE_COUNT = 16;
+
+/**
+ * Finds the lowest decade from `omegaMin` at which the function is a power law. Without one, the
+ * phase starts at its principal value at the lowest decade where the logarithm is finite.
+ */
+export function* findLowFrequencyAsymptote(
+  evaluatePrincipalLogarithm: ComplexFunction,
+  omegaMin: number,
+): Task<Asymptote> {
+  let fallback: Asymptote | null = null;
+  for (let decade = 0; decade < SEARCH_DECADE_COUNT; decade++) {
+    const omega = omegaMin * 10 ** decade;
+    const octaves: Complex[] = [];
+    for (const ratio of [1, 2, 4]) {
+      octaves.push(evaluatePrincipalLogarithm(omega * ratio));
+      yield UNKNOWN_PROGRESS;
+    }
+    if (!octaves.every(isFiniteComplex)) continue;
+
+    const [first, second, third] = octaves;
+    const phaseChange = second.im + getBranchOffset(second.im, first.im) - first.im;
+    const curvature = third.re - 2 * second.re + first.re;
+    if (Math.hypot(phaseChange, curvature) < POWER_LAW_TOLERANCE) {
+      const powerPhase = ((second.re - first.re) / Math.LN2) * (Math.PI / 2);
+      const gainPhase = wrapGainPhase(first.im - powerPhase);
+      return { omega, phase: powerPhase + gainPhase, gainPhase };
+    }
+    fallback ??= { omega, phase: first.im, gainPhase: 0 };
+  }
+  return fallback ?? { omega: omegaMin, phase: 0, gainPhase: 0 };
+}

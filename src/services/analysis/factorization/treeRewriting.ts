@@ -1,0 +1,132 @@
+import type { AngleUnit } from '../../expression/evaluation';
+import type { FunctionName } from '../../expression/functionTable';
+import {
+  type BinaryOperator,
+  createBinaryNode,
+  type SyntaxNode,
+} from '../../expression/syntaxTree';
+import { convertToRadians, RADIANS_PER_DEGREE } from '../../math/angles';
+import { createComplex } from '../../math/complex';
+
+export type CallNode = Extract<SyntaxNode, { type: 'call' }>;
+export type BinaryNode = Extract<SyntaxNode, { type: 'binary' }>;
+
+function createNumber(re: number, im = 0): SyntaxNode {
+  return { type: 'number', value: createComplex(re, im) };
+}
+
+function createCall(name: FunctionName, argument: SyntaxNode): SyntaxNode {
+  return { type: 'call', name, args: [argument], path: [] };
+}
+
+function createMultiple(node: SyntaxNode, re: number, im = 0): SyntaxNode {
+  return createBinaryNode('multiply', createNumber(re, im), node);
+}
+
+function createReciprocal(node: SyntaxNode): SyntaxNode {
+  return createBinaryNode('divide', createNumber(1), node);
+}
+
+/** Flattens a chain of `operators` without recursion, since it can be 1,000 levels deep. */
+function listChainOperands(chain: SyntaxNode, operators: readonly BinaryOperator[]): SyntaxNode[] {
+  const operands: SyntaxNode[] = [];
+  let node = chain;
+  while (node.type === 'binary' && operators.includes(node.operator)) {
+    const { operator, left, right } = node;
+    operands.push(operator === 'subtract' ? { type: 'negate', operand: right } : right);
+    node = left;
+  }
+  return [node, ...operands.reverse()];
+}
+
+/** Returns the terms of a chain of + and −, each with its sign. */
+export function listTerms(sum: BinaryNode): SyntaxNode[] {
+  return listChainOperands(sum, ['add', 'subtract']);
+}
+
+export function listFactors(product: BinaryNode): SyntaxNode[] {
+  return listChainOperands(product, ['multiply']);
+}
+
+/**
+ * Replaces ° by its size in `angleUnit`. The value of ° depends on whether it is inside an exponent,
+ * so a subtree needs this before it moves into or out of one.
+ */
+export function resolveDegrees(node: SyntaxNode, angleUnit: AngleUnit): SyntaxNode {
+  const resolve = (child: SyntaxNode): SyntaxNode => resolveDegrees(child, angleUnit);
+  switch (node.type) {
+    case 'degrees':
+      return createMultiple(resolve(node.operand), angleUnit === 'deg' ? 1 : RADIANS_PER_DEGREE);
+    case 'negate':
+      return { type: 'negate', operand: resolve(node.operand) };
+    case 'binary':
+      if (node.operator === 'phasor' || node.operator === 'power') return node;
+      return createBinaryNode(node.operator, resolve(node.left), resolve(node.right));
+    default:
+      return node;
+  }
+}
+
+/** The principal power aᵇ = exp(b·ln a). */
+export function rewritePower(base: SyntaxNode, exponent: SyntaxNode): SyntaxNode {
+  return createCall('exp', createBinaryNode('multiply', exponent, createCall('ln', base)));
+}
+
+/** r∠θ = r·exp(jθ). */
+export function rewritePhasor({ left, right }: BinaryNode, angleUnit: AngleUnit): SyntaxNode {
+  const exponent = createMultiple(
+    resolveDegrees(right, angleUnit),
+    0,
+    convertToRadians(1, angleUnit),
+  );
+  return createBinaryNode('multiply', left, createCall('exp', exponent));
+}
+
+/** a∥b∥… = 1/(1/a + 1/b + …). */
+export function rewriteParallel(node: BinaryNode): SyntaxNode {
+  const admittances = listChainOperands(node, ['parallel']).map(createReciprocal);
+  return createReciprocal(admittances.reduce((sum, term) => createBinaryNode('add', sum, term)));
+}
+
+/** Expresses a call through powers, sines and cosines, or returns null. */
+export function rewriteCall({ name, args: [argument] }: CallNode): SyntaxNode | null {
+  switch (name) {
+    case 'sqrt':
+      return rewritePower(argument, createNumber(0.5));
+    case 'tan':
+      return createBinaryNode('divide', createCall('sin', argument), createCall('cos', argument));
+    case 'cot':
+      return createBinaryNode('divide', createCall('cos', argument), createCall('sin', argument));
+    case 'tanh':
+      return createBinaryNode('divide', createCall('sinh', argument), createCall('cosh', argument));
+    case 'sec':
+      return createReciprocal(createCall('cos', argument));
+    case 'csc':
+      return createReciprocal(createCall('sin', argument));
+    default:
+      return null;
+  }
+}
+
+/** Returns the two exponentials whose sum is a circular or hyperbolic sine or cosine, or none. */
+export function listExponentialTerms(
+  { name, args: [argument] }: CallNode,
+  angleUnit: AngleUnit,
+): SyntaxNode[] {
+  const createExponential = (re: number, im = 0): SyntaxNode =>
+    createCall('exp', createMultiple(resolveDegrees(argument, angleUnit), re, im));
+  const rate = convertToRadians(1, angleUnit);
+  const signs = [1, -1];
+  switch (name) {
+    case 'sinh':
+      return signs.map((sign) => createMultiple(createExponential(sign), sign / 2));
+    case 'cosh':
+      return signs.map((sign) => createMultiple(createExponential(sign), 1 / 2));
+    case 'sin':
+      return signs.map((sign) => createMultiple(createExponential(0, sign * rate), 0, -sign / 2));
+    case 'cos':
+      return signs.map((sign) => createMultiple(createExponential(0, sign * rate), 1 / 2));
+    default:
+      return [];
+  }
+}

@@ -1,0 +1,64 @@
+import groupBy from 'lodash/groupBy';
+import zip from 'lodash/zip';
+
+import { createStep } from '@/tests/support/createStep';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+
+import { sampleStepResponse } from './sampleStepResponse';
+import { runToCompletion } from '../../scheduling/task';
+
+const COLUMN_COUNT = 50;
+
+function sampleText(text, tMin, tMax) {
+  const options = { tMin, tMax, sampleCount: 100, columnCount: COLUMN_COUNT };
+  return runToCompletion(sampleStepResponse(createStep(text), options));
+}
+
+/** Returns the height of the drawn curve in each pair of columns. */
+function listColumnHeights(text, tMax) {
+  const { times, values } = sampleText(text, 0, tMax);
+  const points = zip(times, values).filter(([time]) => time < tMax);
+  const columns = groupBy(points, ([time]) => Math.floor((time / tMax) * (COLUMN_COUNT / 2)));
+  return Object.values(columns)
+    .map((column) => column.map(([, value]) => value))
+    .map((column) => Math.max(...column) - Math.min(...column));
+}
+
+it('draws feedthrough as a vertical edge at t = 0', () => {
+  const { times, values } = sampleText('(3*s+1)/(s+1)', -1, 5);
+
+  expect(zip(times, values).slice(0, 3)).toEqual([
+    [-1, 0],
+    [0, 0],
+    [0, expect.closeTo(3, 12)],
+  ]);
+});
+
+it('draws 0 over a range before the step', () => {
+  expect(sampleText('1/(s+1)', -2, -1)).toEqual({ times: [-2, -1], values: [0, 0] });
+});
+
+it('spans exactly the requested range', () => {
+  const { times } = sampleText('1/(s+1)', 2, 3);
+
+  expect([times[0], times.at(-1)]).toEqual([2, 3]);
+});
+
+it('shows the true peak of a transient a million times shorter than the range', () => {
+  const { values } = sampleText('2/(s^2+2*s+2)', 0, 1e7);
+
+  expectCloseTo(Math.max(...values), 1 + Math.exp(-Math.PI), { relative: 1e-3 });
+});
+
+it.each([
+  ['one mode', '1/(s^2+1)'],
+  ['two modes', '9/((s^2+1)*(s^2+9))'],
+])('fills the envelope of %s with a period that matches the base grid', (_title, text) => {
+  const heights = listColumnHeights(text, 99_000 * 2 * Math.PI);
+
+  expect(heights).toEqual(Array(COLUMN_COUNT / 2).fill(expect.closeTo(2, 1)));
+});
+
+it('ends with values that are not finite once an unstable response overflows', () => {
+  expect(Number.isFinite(sampleText('1/(s-1)', 0, 1e9).values.at(-1))).toBe(false);
+});

@@ -1,0 +1,97 @@
+import { evaluateText } from '@/tests/support/evaluateText';
+import { evaluateValue } from '@/tests/support/evaluateValue';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { parseTextToTree } from '@/tests/support/parseText';
+
+import { compileExpression } from '../compileExpression';
+
+const LIVE = { profile: 'live' };
+
+describe('nesting', () => {
+  it.each([
+    ['integral(integral(1,y,0,sqrt(1-x^2)),x,0,1)', Math.PI / 4],
+    ['integral(integral(abs(x-y),y,0,1),x,0,1)', 1 / 3],
+    ['integral(integral(exp(-x^2-y^2),y,-7,7),x,-7,7)', Math.PI],
+    ['integral(integral(u(1-x^2-y^2),y,0,1),x,0,1)', Math.PI / 4],
+    ['integral(derivative(exp(y),y,x),x,0,1)', Math.E - 1],
+    ['derivative(integral(exp(-y^2),y,0,x),x,1)', 1 / Math.E],
+    ['derivative(derivative(ln(y),y,x),x,1e-3)', -1e6],
+  ])('evaluates %s', (text, expected) => {
+    expectCloseTo(evaluateValue(text), expected, { relative: 1e-9 });
+  });
+
+  it('lets an inner variable shadow an outer one of the same name', () => {
+    expect(evaluateValue('integral(derivative(x^2,x,x)*x,x,0,3)').re).toBe(18);
+  });
+});
+
+describe('the live budget', () => {
+  it.each([
+    ['an endless refinement', 'integral(sin(x^2),x,0,1000)'],
+    ['a double integral', 'integral(integral(x*y,y,0,x),x,0,2)'],
+    ['many integrals', Array(30).fill('integral(x,x,0,1)').join('+')],
+    ['a costly body', `integral(${Array(5).fill('factorial(x)').join('+')},x,0,1)`],
+    ['deeply nested derivatives', `${'derivative(x*'.repeat(20)}x${',x,x)'.repeat(20)}`],
+  ])('runs out on %s', (_title, text) => {
+    expect(evaluateText(text, LIVE)).toEqual({ status: 'overBudget' });
+  });
+
+  it.each([
+    'integral(x^3/(exp(x)-1),x,0,1/0)',
+    'integral(exp(-x^2),x,-1/0,1/0)',
+    'integral((325*sin(2*pi*50*x))^2,x,0,1)',
+    'integral(1/sqrt(1-x^2),x,-1,1)',
+    'derivative(20*log10(abs(10/((1+j*x)*(1+j*x/10)^2))),x,3)',
+  ])('covers %s', (text) => {
+    expect(evaluateText(text, LIVE).status).toBe('value');
+  });
+
+  it('gives the same digits as the final budget', () => {
+    const text = 'integral(exp(-x)*sin(3*x),x,0,5)';
+    expect(evaluateValue(text, LIVE)).toEqual(evaluateValue(text));
+  });
+
+  it('suffices to detect a pole', () => {
+    expect(evaluateText('1+integral(tan(x),x,0,2)', LIVE).error).toEqual({
+      message: 'Integral did not converge',
+      path: [2],
+    });
+  });
+});
+
+describe('the plot budget', () => {
+  function compilePlot(text) {
+    const options = { angleUnit: 'rad', parameterValues: {}, profile: 'plot' };
+    return compileExpression(parseTextToTree(text), options);
+  }
+
+  it('covers a double integral at each point', () => {
+    const { evaluate } = compilePlot('integral(integral(sin(y),y,0,x),x,0,t)');
+    expectCloseTo(evaluate(10), 10 - Math.sin(10), { relative: 1e-5 });
+  });
+
+  it('runs out on a triple integral', () => {
+    const { evaluate, getFailure } = compilePlot(
+      'integral(integral(integral(z,z,0,y),y,0,x),x,0,t)',
+    );
+    evaluate(1);
+    expect(getFailure().message).toBe('This integral takes too long to calculate');
+  });
+});
+
+it.each([
+  ['integral(x,x,0,j)', 'The limits of an integral must be real'],
+  ['derivative(x,x,j)', 'The point of a derivative must be real'],
+  ['integral(floor(j*x),x,0,1)', 'floor is not defined for complex numbers'],
+])('names the cause when %s fails', (text, message) => {
+  expect(evaluateText(text).error.message).toBe(message);
+});
+
+it('ignores a failure at a trial step of a derivative', () => {
+  expect(evaluateValue('derivative(x*u(sqrt(x)),x,0.01)').re).toBe(1);
+});
+
+it('applies the angle unit to the body', () => {
+  const actual = evaluateValue('integral(sin(x),x,0,180)', { angleUnit: 'deg' });
+  expectCloseTo(actual, 360 / Math.PI, { relative: 1e-10 });
+});

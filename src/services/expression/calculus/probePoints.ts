@@ -1,0 +1,59 @@
+/** The narrow peaks of a periodic integrand, such as sin(x)¹⁰⁰⁰ or a pulse train, lie at these points. */
+import sortedUniq from 'lodash/sortedUniq';
+
+import { invertLinearTerm } from '../breakpoints';
+import type { AngleUnit } from '../evaluation';
+import type { SyntaxNode } from '../syntaxTree';
+import { isCircularFunction, isStepFunction } from '../treeQueries';
+import type { ComplexFunction } from '../../math/complex';
+
+/** The arguments n·spacing + offset of a function, for every integer n. */
+interface ProbeGrid {
+  readonly spacing: number;
+  readonly offsets: readonly number[];
+}
+
+/** The linear argument of a periodic function. */
+interface PeriodicTerm {
+  readonly evaluate: ComplexFunction;
+  readonly probeGrid: ProbeGrid;
+}
+
+/** Both sides of every step of floor, ceil and round. */
+const STEP_GRID: ProbeGrid = { spacing: 1 / 2, offsets: [-1e-9, 1e-9] };
+
+/** More grid points than this would use up the evaluations that the integral itself needs. */
+const MAX_GRID_POINT_COUNT = 5000;
+
+/** Returns the arguments at which `node` has an extreme, a zero or a step, if it is periodic. */
+export function findProbeGrid(node: SyntaxNode, angleUnit: AngleUnit): ProbeGrid | null {
+  if (node.type === 'call' && node.name === 'u') return null;
+  if (isStepFunction(node)) return STEP_GRID;
+  const quarterTurn = angleUnit === 'deg' ? 90 : Math.PI / 2;
+  return isCircularFunction(node) ? { spacing: quarterTurn, offsets: [0] } : null;
+}
+
+function listGridPoints(
+  { evaluate, probeGrid: { spacing, offsets } }: PeriodicTerm,
+  limits: readonly number[],
+  maxCount: number,
+): number[] {
+  const limitIndexes = limits.map((limit) => evaluate(limit).re / spacing);
+  const firstIndex = Math.ceil(Math.min(...limitIndexes));
+  const length = Math.floor(Math.max(...limitIndexes)) - firstIndex + 1;
+  if (length > maxCount) return [];
+  const findPoint = invertLinearTerm(evaluate);
+  return offsets.flatMap((offset) =>
+    Array.from({ length }, (_, index) => findPoint((firstIndex + index) * spacing + offset)),
+  );
+}
+
+/** Lists, ascending, each x between `limits` at which one of `terms` lies on its grid. */
+export function listProbePoints(
+  terms: readonly PeriodicTerm[],
+  limits: readonly number[],
+): number[] {
+  const maxCount = MAX_GRID_POINT_COUNT / terms.length;
+  const points = terms.flatMap((term) => listGridPoints(term, limits, maxCount));
+  return sortedUniq(points.filter(Number.isFinite).sort((left, right) => left - right));
+}

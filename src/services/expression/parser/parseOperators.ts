@@ -1,0 +1,154 @@
+/**
+ * Operator precedence within one pair of brackets, loosest first:
+ *
+ *   sum        = parallel (("+" | "−") parallel)*
+ *   parallel   = product ("∥" product)*
+ *   product    = signed (("×" | "÷") signed)*
+ *   signed     = ("+" | "−")* juxtaposed
+ *   juxtaposed = factor (factor | "∠" angle suffix*)*
+ *   angle      = ("+" | "−")* factor+ "°"?
+ *   factor     = operand suffix*
+ *   suffix     = exponent | "!" | "°"
+ */
+import { ParseFailure } from './parseFailure';
+import { type BinaryOperator, createBinaryNode, type SyntaxNode } from '../syntaxTree';
+import type { NodePath, Operator, PostfixOperator } from '../../editor/nodes';
+import { createComplex } from '../../math/complex';
+
+/** An element of a row whose numbers, structures and bracket groups are already parsed. */
+export type RowItem =
+  | { readonly kind: 'operand' | 'exponent'; readonly tree: SyntaxNode; readonly path: NodePath }
+  | { readonly kind: Operator | PostfixOperator; readonly path: NodePath };
+
+interface ItemStream {
+  readonly items: readonly RowItem[];
+  index: number;
+}
+
+/** Compared by identity, so that only the letter e turns its power into a call to exp. */
+export const EULER_NUMBER_NODE: SyntaxNode = { type: 'number', value: createComplex(Math.E) };
+
+const INFIX_OPERATORS: Partial<
+  Record<RowItem['kind'], { operator: BinaryOperator; precedence: number }>
+> = {
+  '+': { operator: 'add', precedence: 1 },
+  '−': { operator: 'subtract', precedence: 1 },
+  '∥': { operator: 'parallel', precedence: 2 },
+  '×': { operator: 'multiply', precedence: 3 },
+  '÷': { operator: 'divide', precedence: 3 },
+};
+
+function peekItem(stream: ItemStream): RowItem | undefined {
+  return stream.items[stream.index];
+}
+
+function createMissingOperandFailure(stream: ItemStream): ParseFailure {
+  const item = peekItem(stream);
+  const previous = stream.items[stream.index - 1];
+  // The ∠ key inserts the ° ahead of the cursor, so input before a ° is still being typed.
+  if (!item || (item.kind === '°' && previous)) {
+    const noun = previous.kind === '∠' ? 'an angle' : 'a value';
+    return new ParseFailure('incomplete', `Enter ${noun} after ${previous.kind}`, previous.path);
+  }
+  if (item.kind === 'exponent') {
+    return new ParseFailure('incomplete', 'Enter a base before the exponent', item.path);
+  }
+  const status = item.kind === '°' ? 'incomplete' : 'error';
+  return new ParseFailure(status, `Enter a value before ${item.kind}`, item.path);
+}
+
+function applySuffix(operand: SyntaxNode, item: RowItem | undefined): SyntaxNode | null {
+  switch (item?.kind) {
+    case 'exponent':
+      return operand === EULER_NUMBER_NODE
+        ? { type: 'call', name: 'exp', args: [item.tree], path: item.path }
+        : createBinaryNode('power', operand, item.tree);
+    case '!':
+      return { type: 'call', name: 'factorial', args: [operand], path: item.path };
+    case '°':
+      return { type: 'degrees', operand };
+    default:
+      return null;
+  }
+}
+
+function parseSuffixes(stream: ItemStream, operand: SyntaxNode, terminator?: '°'): SyntaxNode {
+  let tree = operand;
+  for (let item = peekItem(stream); item?.kind !== terminator; item = peekItem(stream)) {
+    if (item?.kind === 'exponent' && stream.items[stream.index - 1].kind === 'exponent') {
+      throw createMissingOperandFailure(stream);
+    }
+    const suffixed = applySuffix(tree, item);
+    if (!suffixed) break;
+    tree = suffixed;
+    stream.index++;
+  }
+  return tree;
+}
+
+function parseFactor(stream: ItemStream, terminator?: '°'): SyntaxNode {
+  const item = peekItem(stream);
+  if (item?.kind !== 'operand') throw createMissingOperandFailure(stream);
+  stream.index++;
+  return parseSuffixes(stream, item.tree, terminator);
+}
+
+function parseSigned(
+  stream: ItemStream,
+  parseOperand: (stream: ItemStream) => SyntaxNode,
+): SyntaxNode {
+  let isNegative = false;
+  for (
+    let item = peekItem(stream);
+    item?.kind === '−' || item?.kind === '+';
+    item = peekItem(stream)
+  ) {
+    if (item.kind === '−') isNegative = !isNegative;
+    stream.index++;
+  }
+  const operand = parseOperand(stream);
+  return isNegative ? { type: 'negate', operand } : operand;
+}
+
+/** A ° ends the angle, so 2∠30°(1 + j) multiplies the phasor and not its angle. */
+function parseAngle(stream: ItemStream): SyntaxNode {
+  let angle = parseFactor(stream, '°');
+  while (peekItem(stream)?.kind === 'operand') {
+    angle = createBinaryNode('multiply', angle, parseFactor(stream, '°'));
+  }
+  if (peekItem(stream)?.kind !== '°') return angle;
+  stream.index++;
+  return { type: 'degrees', operand: angle };
+}
+
+function parseJuxtaposed(stream: ItemStream): SyntaxNode {
+  let tree = parseFactor(stream);
+  for (;;) {
+    const kind = peekItem(stream)?.kind;
+    if (kind === 'operand') {
+      tree = createBinaryNode('multiply', tree, parseFactor(stream));
+    } else if (kind === '∠') {
+      stream.index++;
+      const angle = parseSigned(stream, parseAngle);
+      tree = parseSuffixes(stream, createBinaryNode('phasor', tree, angle));
+    } else {
+      return tree;
+    }
+  }
+}
+
+function parseInfix(stream: ItemStream, minPrecedence: number): SyntaxNode {
+  let tree = parseSigned(stream, parseJuxtaposed);
+  for (let item = peekItem(stream); item; item = peekItem(stream)) {
+    const infix = INFIX_OPERATORS[item.kind];
+    if (!infix || infix.precedence < minPrecedence) break;
+    stream.index++;
+    tree = createBinaryNode(infix.operator, tree, parseInfix(stream, infix.precedence + 1));
+  }
+  return tree;
+}
+
+/** Combines `items`, which must not be empty, into one tree. Throws a ParseFailure. */
+export function parseOperators(items: readonly RowItem[]): SyntaxNode {
+  return parseInfix({ items, index: 0 }, 1);
+}

@@ -1,0 +1,95 @@
+import {
+  type Complex,
+  createComplex,
+  divideComplex,
+  getMagnitude,
+  isFiniteComplex,
+  multiplyComplex,
+  subtractComplex,
+} from '../complex';
+import type { Polynomial } from './polynomial';
+import type { PolynomialEvaluator } from './evaluators';
+
+export interface RootEstimate {
+  readonly value: Complex;
+  /** First-order distance by which rounding in the evaluation can displace the root. */
+  readonly errorRadius: number;
+}
+
+/** Sweeps over all roots. Simple roots need about 6; a cluster converges only linearly. */
+const MAX_SWEEP_COUNT = 80;
+
+/** Relative size of a residual or a step that is rounding noise. */
+const CONVERGENCE_TOLERANCE = 2 * Number.EPSILON;
+
+/** Radians. Keeps initial values off the real axis, which a real iteration could not leave. */
+const INITIAL_ANGLE = 0.7;
+
+/**
+ * Places initial values on circles whose radii are the slopes of the Newton polygon, the upper
+ * convex hull of (k, ln|aₖ|), so that roots many decades apart each start at their own scale.
+ * The constant and leading coefficients must be non-zero.
+ */
+export function createInitialRoots(polynomial: Polynomial): Complex[] {
+  const logMagnitudes = polynomial.map((coefficient) => Math.log(getMagnitude(coefficient)));
+  const roots: Complex[] = [];
+  while (roots.length < polynomial.length - 1) {
+    const startPower = roots.length;
+    const slopes = logMagnitudes
+      .slice(startPower + 1)
+      .map((logMagnitude, index) => (logMagnitude - logMagnitudes[startPower]) / (index + 1));
+    const maxSlope = Math.max(...slopes);
+    // A coefficient that has overflowed gives NaN slopes, and then NaN roots.
+    const rootCount = Math.max(1, slopes.lastIndexOf(maxSlope) + 1);
+    const radius = Math.exp(-maxSlope);
+    for (let index = 0; index < rootCount; index++) {
+      const angle = INITIAL_ANGLE + 2 * startPower + (2 * Math.PI * index) / rootCount;
+      roots.push(createComplex(radius * Math.cos(angle), radius * Math.sin(angle)));
+    }
+  }
+  return roots;
+}
+
+/** Returns Σ 1/(roots[rootIndex] − other root). */
+function sumReciprocalDistances(roots: readonly Complex[], rootIndex: number): Complex {
+  const { re: x, im: y } = roots[rootIndex];
+  let re = 0;
+  let im = 0;
+  for (let index = 0; index < roots.length; index++) {
+    const deltaRe = x - roots[index].re;
+    const deltaIm = y - roots[index].im;
+    const squaredDistance = deltaRe * deltaRe + deltaIm * deltaIm;
+    if (squaredDistance === 0) continue;
+    re += deltaRe / squaredDistance;
+    im -= deltaIm / squaredDistance;
+  }
+  return { re, im };
+}
+
+/** Refines all roots together by the Aberth–Ehrlich iteration. */
+export function iterateRoots(
+  evaluate: PolynomialEvaluator,
+  initialRoots: readonly Complex[],
+): RootEstimate[] {
+  const roots = [...initialRoots];
+  const errorRadii = roots.map(() => Infinity);
+
+  /** Returns whether the root needs a further step. */
+  function stepRoot(index: number): boolean {
+    const { value, derivative, bound } = evaluate(roots[index]);
+    errorRadii[index] = (Number.EPSILON * bound) / getMagnitude(derivative);
+    if (getMagnitude(value) <= CONVERGENCE_TOLERANCE * bound) return false;
+
+    const correction = multiplyComplex(value, sumReciprocalDistances(roots, index));
+    const step = divideComplex(value, subtractComplex(derivative, correction));
+    if (!isFiniteComplex(step)) return false;
+    roots[index] = subtractComplex(roots[index], step);
+    return getMagnitude(step) > CONVERGENCE_TOLERANCE * getMagnitude(roots[index]);
+  }
+
+  let activeIndices = roots.map((_, index) => index);
+  for (let sweepIndex = 0; sweepIndex < MAX_SWEEP_COUNT && activeIndices.length > 0; sweepIndex++) {
+    activeIndices = activeIndices.filter(stepRoot);
+  }
+  return roots.map((value, index) => ({ value, errorRadius: errorRadii[index] }));
+}

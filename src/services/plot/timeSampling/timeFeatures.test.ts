@@ -1,0 +1,31 @@
+import { parseTextToTree } from '@/tests/support/parseText';
+
+import { findTimeFeatures } from './timeFeatures';
+
+function findFeatures(text) {
+  const options = { angleUnit: 'rad', parameterValues: { a: 4 }, profile: 'plot' };
+  return findTimeFeatures(parseTextToTree(text), options);
+}
+
+it.each([
+  ['u(t-a)-u(2-t)+abs(t-2)', [2, 4]],
+  ['exp(-((2*t+1)/a)^2)', [-0.5]],
+  ['1/(1+j*(t-1e20))', [1e20]],
+  ['3*t-1', []],
+  ['u(0*t-1)', []],
+])('finds the breakpoints of %s', (text, expected) => {
+  expect(findFeatures(text).breakpoints).toEqual(expected);
+});
+
+it('compiles only the nonlinear arguments of unit steps', () => {
+  const { stepArguments } = findFeatures('u(t-1)*u(t^2-a)');
+  expect(stepArguments.map((evaluate) => evaluate(3).re)).toEqual([5]);
+});
+
+it('looks for no features inside an integral', () => {
+  expect(findFeatures('integral(u(t-x^2),x,0,1)')).toEqual({
+    isCostly: true,
+    breakpoints: [],
+    stepArguments: [],
+  });
+});
