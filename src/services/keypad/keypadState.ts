@@ -23,7 +23,7 @@ const NEXT_SHIFT_MODES: Record<ShiftMode, ShiftMode> = {
   locked: 'off',
 };
 
-/** A lock outlasts the page, since the R and C of a circuit alternate with brackets from Main. */
+/** A lock outlasts the page, since the R and C of a circuit alternate with the s of Main. */
 export function openPage({ shiftMode }: KeypadState, page: KeypadPage): KeypadState {
   return { page, shiftMode: shiftMode === 'locked' ? shiftMode : 'off' };
 }
