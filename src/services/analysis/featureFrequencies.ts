@@ -1,17 +1,16 @@
-import sortBy from 'lodash/sortBy';
-import sortedUniq from 'lodash/sortedUniq';
 import sumBy from 'lodash/sumBy';
 
 import { getOrderAt, getRelativeDegree, type RationalFunction } from './rational/rationalFunction';
-import { getLog2Magnitude } from './scaledGain';
 import { type Complex, getMagnitude, ZERO } from '../math/complex';
+import { getLog2Magnitude } from '../math/scaledComplex';
+import { sortDistinct } from '../math/sortDistinct';
 
 /** rad/s. The analysis stays within these, far from where ω² overflows. */
 export const MIN_OMEGA = 1e-60;
 const MAX_OMEGA = 1e60;
 
 function sortFrequencies(omegas: readonly number[]): number[] {
-  return sortedUniq(sortBy(omegas.filter((omega) => omega > MIN_OMEGA && omega < MAX_OMEGA)));
+  return sortDistinct(omegas.filter((omega) => omega > MIN_OMEGA && omega < MAX_OMEGA));
 }
 
 export function listRoots(rationals: readonly RationalFunction[]): Complex[] {

@@ -7,7 +7,7 @@ import { parseTextToTree } from '@/tests/support/parseText';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
 import { evaluateResponse, listCornerFrequencies } from './frequencyResponse';
-import { DEGREES_PER_RADIAN } from './responsePoint';
+import { DEGREES_PER_RADIAN } from '../math/angles';
 import { compileExpression } from '../expression/compileExpression';
 
 function expectEvaluatorValue(text, omega, angleUnit = 'rad') {

@@ -1,20 +1,19 @@
 import { getRationalGainPhase, wrapGainPhase } from './factorization/continuousLogarithm';
 import { createProductLogarithm, hasClosedForm } from './factorization/factorization';
 import { type FactorizedTree, factorizeTree } from './factorization/factorizeTree';
+import { cancelZeroParameters } from './factorization/zeroParameters';
 import { listCorners } from './featureFrequencies';
 import { getOrderAt, type RationalFunction } from './rational/rationalFunction';
 import {
   DECIBELS_PER_NEPER,
-  DEGREES_PER_RADIAN,
   getPointValue,
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
-import { cancelZeroParameters } from './factorization/zeroParameters';
 import type { EvaluationOptions } from '../expression/evaluation';
-import type { FunctionName } from '../expression/functionTable';
 import type { SyntaxNode } from '../expression/syntaxTree';
-import { isCalculusNode, listNodes, listVariables } from '../expression/treeQueries';
+import { findFunction, isCalculusNode, listNodes, listVariables } from '../expression/treeQueries';
+import { DEGREES_PER_RADIAN } from '../math/angles';
 import { type Complex, ZERO } from '../math/complex';
 import type { Task } from '../scheduling/task';
 
@@ -34,19 +33,6 @@ export interface FrequencyResponse extends FactorizedTree {
   readonly prepare: (omegaMax: number) => Task<void>;
 }
 
-const NON_ANALYTIC_FUNCTIONS = new Set<FunctionName>([
-  'abs',
-  'arg',
-  'atan2',
-  're',
-  'im',
-  'conj',
-  'floor',
-  'ceil',
-  'round',
-  'u',
-]);
-
 function hasVariableExponent(node: SyntaxNode): boolean {
   if (node.type === 'call' && node.name === 'exp') return listVariables(node).size > 0;
   return node.type === 'binary' && node.operator === 'power' && listVariables(node.right).size > 0;
@@ -58,9 +44,7 @@ function isComplexNotation(node: SyntaxNode): boolean {
 }
 
 function isNonAnalyticCall(node: SyntaxNode): boolean {
-  return (
-    node.type === 'call' && NON_ANALYTIC_FUNCTIONS.has(node.name) && listVariables(node).size > 0
-  );
+  return findFunction(node)?.isNonAnalytic === true && listVariables(node).size > 0;
 }
 
 /** Written without s or j, 1/ω² is a positive number at 0°, and not −1/s² at −360°. */

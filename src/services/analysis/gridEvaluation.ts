@@ -1,6 +1,6 @@
 import type { FrequencyResponse } from './frequencyResponse';
-import { UNKNOWN_PROGRESS } from './progress';
 import { createBreak, type ResponsePoint } from './responsePoint';
+import { UNKNOWN_PROGRESS } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
 /**

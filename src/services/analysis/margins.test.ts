@@ -6,7 +6,7 @@ import { loopArbitrary } from '@/tests/support/loopArbitrary';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
 import { computeMargins } from './margins';
-import { DEGREES_PER_RADIAN } from './responsePoint';
+import { DEGREES_PER_RADIAN } from '../math/angles';
 import { sampleFrequencyResponse } from './sampleFrequencyResponse';
 import { runToCompletion } from '../scheduling/task';
 

@@ -3,8 +3,8 @@ import minBy from 'lodash/minBy';
 import { findCrossovers, rankMargin } from './crossovers';
 import type { FrequencyResponse } from './frequencyResponse';
 import { getCriticalPhaseDeg } from './nyquistCriterion';
-import { estimateProgress } from './progress';
 import type { ResponsePoint } from './responsePoint';
+import { estimateProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
 export interface GainCrossover {

@@ -3,7 +3,8 @@ import sumBy from 'lodash/sumBy';
 import { getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
 import { getOrderAt, listPoles } from './rational/rationalFunction';
-import { DEGREES_PER_RADIAN } from './responsePoint';
+import { DECIBELS_PER_NEPER } from './responsePoint';
+import { DEGREES_PER_RADIAN } from '../math/angles';
 import type { Root } from '../math/polynomial/polynomial';
 
 /** Ratios beyond the feature range at which H is compared with a power law. */
@@ -12,7 +13,7 @@ const ASYMPTOTE_RATIOS = [300, 700, 1700, 3700];
 /** Half turns, so 9°. A half-order term such as 1 + √s approaches its asymptote slowly. */
 const ASYMPTOTE_TOLERANCE = 0.05;
 
-const DECIBELS_PER_OCTAVE = 20 * Math.log10(2);
+const DECIBELS_PER_OCTAVE = DECIBELS_PER_NEPER * Math.LN2;
 
 /** Returns arg K in half turns, for the K·sⁿ·e^(−delay·s) that matches H at `omega`. */
 function estimateGainHalfTurns(response: FrequencyResponse, omega: number): number {

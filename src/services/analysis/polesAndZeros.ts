@@ -6,11 +6,15 @@ import {
   listZeros,
   type RationalFunction,
 } from './rational/rationalFunction';
-import { raiseScaled, shiftComplex } from './scaledGain';
 import type { RationalTransferFunction } from './transferFunction';
 import { getMagnitude, isZeroComplex, negateComplex, ZERO } from '../math/complex';
 import type { Root } from '../math/polynomial/polynomial';
-import { createScaled, multiplyScaled } from '../math/scaledComplex';
+import {
+  convertFromScaled,
+  createScaled,
+  multiplyScaled,
+  raiseScaled,
+} from '../math/scaledComplex';
 
 export interface RootDescription extends Root {
   /** rad/s. */
@@ -41,11 +45,11 @@ function describeRoots(roots: readonly Root[]): RootDescription[] {
 export function computeDcGain(rational: RationalFunction): number {
   const originOrder = getOrderAt(rational, ZERO);
   if (originOrder > 0) return 0;
-  const { mantissa, exponent } = rational.factors
+  const gain = rational.factors
     .filter(({ root }) => !isZeroComplex(root))
     .map(({ root, order }) => raiseScaled(createScaled(negateComplex(root)), order))
     .reduce(multiplyScaled, rational.gain);
-  return originOrder < 0 ? mantissa.re * Infinity : shiftComplex(mantissa, exponent).re;
+  return originOrder < 0 ? gain.mantissa.re * Infinity : convertFromScaled(gain).re;
 }
 
 export function listPolesAndZeros({ rational }: RationalTransferFunction): PolesAndZeros {

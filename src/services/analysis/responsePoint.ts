@@ -1,5 +1,6 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
+import { DEGREES_PER_RADIAN } from '../math/angles';
 import type { Complex } from '../math/complex';
 
 /** H at one frequency. The magnitude is −∞ at a zero, +∞ at a pole and NaN at any other break. */
@@ -21,7 +22,6 @@ export interface FrequencySamples {
 }
 
 export const DECIBELS_PER_NEPER = 20 / Math.LN10;
-export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 export function createBreak(omega: number): ResponsePoint {
   return { omega, magnitudeDb: NaN, phaseDeg: NaN };

@@ -6,7 +6,6 @@ import {
   type GridOptions,
 } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
-import { estimateProgress } from './progress';
 import {
   collectSamples,
   type FrequencySamples,
@@ -15,6 +14,7 @@ import {
   type ResponsePoint,
 } from './responsePoint';
 import { traceResponse } from './traceResponse';
+import { estimateProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
 export type { FrequencySamples };

@@ -4,7 +4,6 @@ import findLastIndex from 'lodash/findLastIndex';
 import { createFrequencyGrid, getBaseSampleCount, getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
 import { evaluateGrid } from './gridEvaluation';
-import { estimateProgress } from './progress';
 import {
   collectSamples,
   type FrequencySamples,
@@ -14,6 +13,7 @@ import {
 } from './responsePoint';
 import { type SampleInterval, subdivideIntervals } from './subdivision';
 import { type Complex, createComplex, getDistance } from '../math/complex';
+import { estimateProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
 /** A rectangle in the complex plane. */

@@ -2,8 +2,6 @@
  * A breakpoint is the zero of a linear term, such as 3 in u(x - 3) or e^(-10⁸(x - 3)²). Steps,
  * corners, poles and narrow peaks lie at breakpoints, where sampling alone could miss them.
  */
-import sortedUniq from 'lodash/sortedUniq';
-
 import type { SyntaxNode } from './syntaxTree';
 import { isCalculusNode, listChildren } from './treeQueries';
 import {
@@ -13,6 +11,7 @@ import {
   scaleComplex,
   subtractComplex,
 } from '../math/complex';
+import { sortDistinct } from '../math/sortDistinct';
 
 interface LinearTerm {
   readonly node: SyntaxNode;
@@ -91,6 +90,5 @@ export function invertLinearTerm(term: ComplexFunction): (value: number) => numb
 
 /** Returns the distinct zeros of the linear functions `terms`, ascending. */
 export function findBreakpoints(terms: readonly ComplexFunction[]): number[] {
-  const zeros = terms.map((term) => invertLinearTerm(term)(0)).filter(Number.isFinite);
-  return sortedUniq(zeros.sort((left, right) => left - right));
+  return sortDistinct(terms.map((term) => invertLinearTerm(term)(0)));
 }

@@ -15,6 +15,7 @@ import { PROFILE_LIMITS } from './profiles';
 import type { CalculusNode, OperationNode, SyntaxNode } from './syntaxTree';
 import { isChildInExponent, isStepFunction, listChildren } from './treeQueries';
 import type { PlotVariable } from '../editor/symbols';
+import { RADIANS_PER_TURN } from '../math/angles';
 import { type Complex, createComplex, UNDEFINED, ZERO } from '../math/complex';
 import { snapToInteger } from '../math/residue';
 import type { ExtendedComplex } from '../math/scaledComplex';
@@ -25,8 +26,6 @@ interface CompiledExpression {
   /** Returns the reason why the latest call to `evaluate` failed, if it did. */
   readonly getFailure: () => EvaluationFailure | null;
 }
-
-const RADIANS_PER_CYCLE = 2 * Math.PI;
 
 function compileConstant(value: ExtendedComplex, hasSteps = false): CompiledNode {
   const evaluate = (): Complex => value;
@@ -45,7 +44,7 @@ function createVariableNode(evaluate: Evaluator, variableDepth: number): Compile
 
 function compilePlotVariable(name: PlotVariable, state: EvaluationState): Evaluator {
   if (name === 's') return () => state.s;
-  if (name === 'f') return () => ({ re: state.x / RADIANS_PER_CYCLE, im: 0 });
+  if (name === 'f') return () => ({ re: state.x / RADIANS_PER_TURN, im: 0 });
   return () => ({ re: state.x, im: 0 });
 }
 

@@ -8,7 +8,7 @@ import {
   type OperationName,
   type SyntaxNode,
 } from './syntaxTree';
-import { listNodes } from './treeQueries';
+import { findFunction, listNodes } from './treeQueries';
 import { type ComplexFunction, UNDEFINED } from '../math/complex';
 
 /** The work of each numerical method per sample, besides that of the function. */
@@ -24,28 +24,23 @@ export const SAMPLE_COSTS = {
 const EXTENDED_RANGE_FACTOR = 4;
 const EXTENDED_RANGE_COST = 22;
 
-/** The cost of an operation that is not listed, such as a power, exp or sin. */
+/** The cost of an operation that states none, such as a power, exp or sin. */
 const DEFAULT_OPERATION_COST = 5;
 
-const OPERATION_COSTS: Partial<Record<OperationName, number>> = {
+const OPERATOR_COSTS: Partial<Record<OperationName, number>> = {
   add: 1,
   subtract: 1,
   multiply: 1,
   negate: 1,
   divide: 2,
   parallel: 8,
-  root: 8,
-  asin: 20,
-  acos: 20,
-  asinh: 20,
-  acosh: 20,
-  atanh: 20,
-  factorial: 100,
 };
 
 export function getNodeCost(node: SyntaxNode): number {
   if (!isOperationNode(node)) return 1;
-  return OPERATION_COSTS[getOperationName(node)] ?? DEFAULT_OPERATION_COST;
+  return (
+    findFunction(node)?.cost ?? OPERATOR_COSTS[getOperationName(node)] ?? DEFAULT_OPERATION_COST
+  );
 }
 
 export function getExtendedRangeCost(node: SyntaxNode): number {

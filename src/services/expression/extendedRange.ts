@@ -1,8 +1,8 @@
 import { type CompileContext, type Operation, recordFailure } from './compileContext';
 import { getExtendedRangeCost } from './costs';
 import type { EvaluationFailure } from './evaluation';
-import { SCALED_OPERATIONS } from './scaledOperations';
-import { getOperationName, type OperationNode } from './syntaxTree';
+import { findScaledOperation } from './scaledOperations';
+import type { OperationNode } from './syntaxTree';
 import { isCircularFunction } from './treeQueries';
 import { isInNormalRange, isNanComplex } from '../math/complex';
 import {
@@ -33,7 +33,7 @@ function mayBeOutOfRange(
   const isExact =
     isSpecialValue(first) ||
     isSpecialValue(second) ||
-    !SCALED_OPERATIONS[getOperationName(node)] ||
+    !findScaledOperation(node) ||
     (isCircularFunction(node) && first.im === 0);
   return !isExact && !isInNormalRange(result);
 }
@@ -45,7 +45,7 @@ function repeatInExtendedRange(
   { options, state }: CompileContext,
 ): ExtendedComplex {
   state.remainingBudget -= getExtendedRangeCost(node);
-  const scaledOperation = SCALED_OPERATIONS[getOperationName(node)];
+  const scaledOperation = findScaledOperation(node);
   const scaled = scaledOperation
     ? scaledOperation(convertToScaled(first), convertToScaled(second), options.angleUnit)
     : extrapolatePowerLaw((z) => operation(z, z), convertToScaled(first));

@@ -4,10 +4,10 @@ import {
   type Operation,
   recordFailure,
 } from './compileContext';
-import type { AngleUnit, EvaluationFailure } from './evaluation';
+import type { EvaluationFailure } from './evaluation';
 import { FUNCTION_TABLE, type FunctionName } from './functionTable';
-import type { BinaryOperator, OperationNode } from './syntaxTree';
-import { convertFromRadians, RADIANS_PER_DEGREE } from '../math/angles';
+import type { BinaryOperator, CallNode, OperationNode } from './syntaxTree';
+import { type AngleUnit, convertFromRadians, RADIANS_PER_DEGREE } from '../math/angles';
 import { combineInParallel, createPhasor } from '../math/circuitOperators';
 import {
   divideComplex,
@@ -72,7 +72,7 @@ function bindAngleUnit(name: FunctionName, angleUnit: AngleUnit): Operation {
 }
 
 function createCallOperation(
-  { name, path }: Extract<OperationNode, { type: 'call' }>,
+  { name, path }: CallNode,
   { options, state }: CompileContext,
 ): Operation {
   const operation = bindAngleUnit(name, options.angleUnit);

@@ -44,6 +44,9 @@ export type SyntaxNode =
       readonly path: NodePath;
     };
 
+export type CallNode = Extract<SyntaxNode, { type: 'call' }>;
+export type BinaryNode = Extract<SyntaxNode, { type: 'binary' }>;
+
 export type CalculusNode = Extract<SyntaxNode, { type: 'integral' | 'derivative' }>;
 
 export type OperationNode = Extract<SyntaxNode, { type: 'negate' | 'degrees' | 'binary' | 'call' }>;
@@ -60,8 +63,8 @@ export function getOperationName(node: OperationNode): OperationName {
   return node.type === 'call' ? node.name : node.type;
 }
 
-export function createRealNode(value: number): SyntaxNode {
-  return { type: 'number', value: createComplex(value) };
+export function createNumberNode(re: number, im = 0): SyntaxNode {
+  return { type: 'number', value: createComplex(re, im) };
 }
 
 export function createBinaryNode(

@@ -1,3 +1,4 @@
+import type { FunctionDefinition } from './functionDefinition';
 import { FUNCTION_TABLE } from './functionTable';
 import type { CalculusNode, SyntaxNode } from './syntaxTree';
 import type { PlotVariable } from '../editor/symbols';
@@ -43,12 +44,17 @@ export function containsCalculus(tree: SyntaxNode): boolean {
   return listNodes(tree).some(isCalculusNode);
 }
 
+/** Returns the definition of the function that `node` calls, or null if it is no call. */
+export function findFunction(node: SyntaxNode): FunctionDefinition | null {
+  return node.type === 'call' ? FUNCTION_TABLE[node.name] : null;
+}
+
 export function isCircularFunction(node: SyntaxNode): boolean {
-  return node.type === 'call' && FUNCTION_TABLE[node.name].angleRole === 'argument';
+  return findFunction(node)?.angleRole === 'argument';
 }
 
 export function isStepFunction(node: SyntaxNode): boolean {
-  return node.type === 'call' && FUNCTION_TABLE[node.name].isPiecewiseConstant === true;
+  return findFunction(node)?.steps !== undefined;
 }
 
 /** Returns the child that `node` reads as an angle in the current unit. */
@@ -83,7 +89,7 @@ export function dependsOnAngleUnit(tree: SyntaxNode): boolean {
   const queue = [{ node: tree, isInExponent: false }];
   for (const { node, isInExponent } of queue) {
     if (node.type === 'degrees' && !isInExponent) return true;
-    if (node.type === 'call' && FUNCTION_TABLE[node.name].angleRole === 'result') return true;
+    if (findFunction(node)?.angleRole === 'result') return true;
     for (const child of listChildren(node)) {
       const next = child === findAngleChild(node) ? findDegreeOperand(child) : child;
       if (!next) return true;

@@ -3,7 +3,9 @@ import { addReals, isResidue } from './residue';
 
 export type AngleUnit = 'rad' | 'deg';
 
+export const RADIANS_PER_TURN = 2 * Math.PI;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /**
  * The largest multiple of π/2 that an angle snaps to. It covers sin(10⁶π). Far beyond it a few
@@ -16,7 +18,7 @@ export function convertToRadians(angle: number, unit: AngleUnit): number {
 }
 
 export function convertFromRadians(angle: Complex, unit: AngleUnit): Complex {
-  return unit === 'rad' ? angle : scaleComplex(angle, 180 / Math.PI);
+  return unit === 'rad' ? angle : scaleComplex(angle, DEGREES_PER_RADIAN);
 }
 
 /** Returns z·jⁿ exactly, where n is the integer `quarterTurns`. */

@@ -4,6 +4,7 @@ import {
   createComplex,
   divideComplex,
   getArgument,
+  getLargestPart,
   isZeroComplex,
   scaleComplex,
   UNDEFINED,
@@ -17,7 +18,7 @@ export function computeExp(z: Complex): Complex {
 
 /** Returns ln|z| without forming |z|, which can overflow or round to 1. */
 export function getLogMagnitude(z: Complex): number {
-  const larger = Math.max(Math.abs(z.re), Math.abs(z.im));
+  const larger = getLargestPart(z);
   const smaller = Math.min(Math.abs(z.re), Math.abs(z.im));
   if (smaller === 0 || larger === Infinity) return Math.log(larger);
   return addReals(Math.log(larger), Math.log1p((smaller / larger) ** 2) / 2);

@@ -3,6 +3,7 @@ import {
   type Complex,
   divideComplex,
   getLargestPart,
+  getMagnitude,
   isInNormalRange,
   isZeroComplex,
   multiplyComplex,
@@ -31,7 +32,8 @@ export function isSpecialValue(z: Complex): boolean {
   return !(size > 0 && size < Infinity);
 }
 
-function scaleByPowerOfTwo(z: Complex, exponent: number): Complex {
+/** Returns z·2^exponent, which is exact. */
+export function scaleByPowerOfTwo(z: Complex, exponent: number): Complex {
   if (Math.abs(exponent) <= MAX_DOUBLE_EXPONENT) return scaleComplex(z, 2 ** exponent);
   if (isSpecialValue(z)) return z;
   // 2^exponent can be out of range when the product is not.
@@ -81,4 +83,17 @@ export function subtractScaled(a: ScaledComplex, b: ScaledComplex): ScaledComple
 
 export function negateScaled({ mantissa, exponent }: ScaledComplex): ScaledComplex {
   return { mantissa: scaleComplex(mantissa, -1), exponent };
+}
+
+/** `power` is an integer, and positive if `base` is zero. */
+export function raiseScaled(base: ScaledComplex, power: number): ScaledComplex {
+  if (power === 0) return createScaled(ONE);
+  if (power === 1) return base;
+  if (power < 0) return invertScaled(raiseScaled(base, -power));
+  const evenPower = raiseScaled(multiplyScaled(base, base), Math.floor(power / 2));
+  return power % 2 === 0 ? evenPower : multiplyScaled(evenPower, base);
+}
+
+export function getLog2Magnitude({ mantissa, exponent }: ScaledComplex): number {
+  return Math.log2(getMagnitude(mantissa)) + exponent;
 }

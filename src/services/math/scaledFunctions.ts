@@ -1,9 +1,11 @@
 /** Functions whose argument or result lies beyond the range of doubles. */
+import { type AngleUnit, convertFromRadians, convertToRadians } from './angles';
 import {
   addComplex,
   type Complex,
   createComplex,
   divideComplex,
+  getArgument,
   getDistance,
   getMagnitude,
   isFiniteComplex,
@@ -34,6 +36,13 @@ import {
   subtractScaled,
 } from './scaledComplex';
 
+/** Returns null if the result cannot be known. */
+export type ScaledOperation = (
+  first: ScaledComplex,
+  second: ScaledComplex,
+  unit: AngleUnit,
+) => ScaledComplex | null;
+
 /** Up to this binary exponent, about 10^(10⁷), a power keeps 11 digits. Beyond it only its size is known. */
 export const MAX_ACCURATE_EXPONENT = 2 ** 25;
 
@@ -41,6 +50,8 @@ export const MAX_ACCURATE_EXPONENT = 2 ** 25;
 const ASYMPTOTIC_EXPONENT = 500;
 
 const TWO = createScaled(createComplex(2));
+
+const IMAGINARY_UNIT = createScaled(createComplex(0, 1));
 
 /**
  * Returns the positive power whose base-2 logarithm is `log2Power`, by squaring a root of it.
@@ -74,8 +85,40 @@ export function computeScaledCosh(z: ScaledComplex): ScaledComplex {
   return divideScaled(addScaled(computeScaledExp(z), computeScaledExp(negateScaled(z))), TWO);
 }
 
-export function computeScaledLn({ mantissa, exponent }: ScaledComplex): ScaledComplex {
+/** Returns j·angle in radians, which turns a circular function into a hyperbolic one. */
+function rotateAngle(angle: ScaledComplex, unit: AngleUnit): ScaledComplex {
+  return multiplyScaled(angle, createScaled(createComplex(0, convertToRadians(1, unit))));
+}
+
+export function computeScaledSin(angle: ScaledComplex, unit: AngleUnit): ScaledComplex {
+  return divideScaled(computeScaledSinh(rotateAngle(angle, unit)), IMAGINARY_UNIT);
+}
+
+export function computeScaledCos(angle: ScaledComplex, unit: AngleUnit): ScaledComplex {
+  return computeScaledCosh(rotateAngle(angle, unit));
+}
+
+export function computeScaledAtan2(
+  y: ScaledComplex,
+  x: ScaledComplex,
+  unit: AngleUnit,
+): ScaledComplex {
+  const { mantissa } = addScaled(x, multiplyScaled(y, IMAGINARY_UNIT));
+  return createScaled(convertFromRadians(createComplex(getArgument(mantissa)), unit));
+}
+
+function computeScaledLn({ mantissa, exponent }: ScaledComplex): ScaledComplex {
   return createScaled(addComplex(computeLn(mantissa), createComplex(exponent * Math.LN2)));
+}
+
+export function computeScaledLogBase(z: ScaledComplex, base: ScaledComplex): ScaledComplex | null {
+  if (!Number.isFinite(z.exponent + base.exponent)) return null;
+  return divideScaled(computeScaledLn(z), computeScaledLn(base));
+}
+
+export function createScaledLogarithm(base: number): ScaledOperation {
+  const scaledBase = createScaled(createComplex(base));
+  return (z) => computeScaledLogBase(z, scaledBase);
 }
 
 /** Returns z/|z|. */

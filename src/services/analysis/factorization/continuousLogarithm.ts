@@ -1,11 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
-import type { RationalFunction } from '../rational/rationalFunction';
-import { getLog2Magnitude } from '../scaledGain';
+import { RADIANS_PER_TURN } from '../../math/angles';
 import { type Complex, type ComplexFunction, getArgument, negateComplex } from '../../math/complex';
+import { getLog2Magnitude } from '../../math/scaledComplex';
 import type { Task } from '../../scheduling/task';
-
-export const FULL_TURN = 2 * Math.PI;
+import type { RationalFunction } from '../rational/rationalFunction';
 
 /** Radians. Rounding must not carry the phase of a negative gain from −π to just below +π. */
 const BRANCH_TOLERANCE = 1e-2;
@@ -21,7 +20,7 @@ export interface ContinuousLogarithm {
 
 /** Returns the multiple of 2π that brings `phase` closest to `target`. */
 export function getBranchOffset(phase: number, target: number): number {
-  return FULL_TURN * Math.round((target - phase) / FULL_TURN);
+  return RADIANS_PER_TURN * Math.round((target - phase) / RADIANS_PER_TURN);
 }
 
 /** Wraps into [−π, π), so that a negative gain lags. */

@@ -23,11 +23,7 @@ import {
   createSumFactor,
   createUnwrappedFactor,
 } from './irrationalFactors';
-import { createMonomial, type RationalFunction } from '../rational/rationalFunction';
-import { addRationals } from '../rational/rationalSum';
 import {
-  type BinaryNode,
-  type CallNode,
   listExponentialTerms,
   listFactors,
   listTerms,
@@ -39,7 +35,8 @@ import {
 } from './treeRewriting';
 import type { PlotVariable } from '../../editor/symbols';
 import type { EvaluationOptions } from '../../expression/evaluation';
-import type { SyntaxNode } from '../../expression/syntaxTree';
+import type { BinaryNode, CallNode, SyntaxNode } from '../../expression/syntaxTree';
+import { RADIANS_PER_TURN } from '../../math/angles';
 import {
   type Complex,
   createComplex,
@@ -48,6 +45,8 @@ import {
   ONE,
   ZERO,
 } from '../../math/complex';
+import { createMonomial, type RationalFunction } from '../rational/rationalFunction';
+import { addRationals } from '../rational/rationalSum';
 
 export interface FactorizedTree {
   readonly factorization: Factorization;
@@ -64,7 +63,7 @@ const VARIABLE_COEFFICIENTS: Readonly<Record<PlotVariable, Complex>> = {
   s: { re: 1, im: 0 },
   ω: { re: 0, im: -1 },
   t: { re: 0, im: -1 },
-  f: { re: 0, im: -1 / (2 * Math.PI) },
+  f: { re: 0, im: -1 / RADIANS_PER_TURN },
 };
 
 function factorizeMonomial(coefficient: Complex, power = 0): Factorization {

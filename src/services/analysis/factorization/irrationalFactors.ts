@@ -11,11 +11,7 @@ import {
   raiseFactorization,
 } from './factorization';
 import type { FactorizationContext } from './factorizationContext';
-import { listResonances, listScaleFrequencies } from '../featureFrequencies';
 import { createUnwrappedLogarithm } from './phaseUnwrapping';
-import { createMonomial, hasRealGain, type RationalFunction } from '../rational/rationalFunction';
-import { collectTerms } from '../rational/rationalSum';
-import { shiftComplex } from '../scaledGain';
 import { compileExpression } from '../../expression/compileExpression';
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
@@ -29,11 +25,14 @@ import {
   ONE,
 } from '../../math/complex';
 import { computeExp, computeLn } from '../../math/exponentials';
-import { createScaled } from '../../math/scaledComplex';
+import { convertFromScaled, createScaled } from '../../math/scaledComplex';
 import { computeScaledExp } from '../../math/scaledFunctions';
+import { listResonances, listScaleFrequencies } from '../featureFrequencies';
+import { createMonomial, hasRealGain, type RationalFunction } from '../rational/rationalFunction';
+import { collectTerms } from '../rational/rationalSum';
 
 /** Ratio of the first frequency of the unwrapping to the lowest known corner. */
-const ASYMPTOTE_RATIO = 1e-6;
+const START_FREQUENCY_RATIO = 1e-6;
 
 /** Steps of the unwrapping. A smooth phase takes 9 a decade, and a root on the axis about 70. */
 const MAX_STEP_COUNT = 3000;
@@ -52,7 +51,7 @@ function compileLazily(node: SyntaxNode, options: EvaluationOptions): ComplexFun
 export function createDelayFactor(exponent: RationalFunction): Factorization | null {
   const { gain, factors } = exponent;
   if (factors.length !== 1 || factors[0].order !== 1 || !hasRealGain(exponent)) return null;
-  const delay = -shiftComplex(gain.mantissa, gain.exponent).re;
+  const delay = -convertFromScaled(gain).re;
   const constantTerm = multiplyComplex(createComplex(delay), factors[0].root);
   const rational = {
     gain: computeScaledExp(createScaled(constantTerm)),
@@ -97,7 +96,7 @@ export function createUnwrappedFactor(
     createUnwrappedLogarithm({
       evaluateLogarithm,
       terms: sortBy(followedTerms, 'delay').map(createProductLogarithm),
-      omegaMin: ASYMPTOTE_RATIO * (listScaleFrequencies(operands)[0] ?? 1),
+      omegaMin: START_FREQUENCY_RATIO * (listScaleFrequencies(operands)[0] ?? 1),
       resonances: listResonances(operands),
       maxStepCount: containsCalculus(node) ? MAX_CALCULUS_STEP_COUNT : MAX_STEP_COUNT,
     }),

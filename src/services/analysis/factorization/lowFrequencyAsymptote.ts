@@ -1,6 +1,6 @@
 import { getBranchOffset, wrapGainPhase } from './continuousLogarithm';
-import { UNKNOWN_PROGRESS } from '../progress';
 import { type Complex, type ComplexFunction, isFiniteComplex } from '../../math/complex';
+import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
 
 /** A point at which a function follows K·sⁿ. */

@@ -1,10 +1,11 @@
 import sortedLastIndex from 'lodash/sortedLastIndex';
 import sumBy from 'lodash/sumBy';
 
-import { type ContinuousLogarithm, FULL_TURN, getBranchOffset } from './continuousLogarithm';
+import { type ContinuousLogarithm, getBranchOffset } from './continuousLogarithm';
 import { findLowFrequencyAsymptote } from './lowFrequencyAsymptote';
-import { UNKNOWN_PROGRESS } from '../progress';
+import { RADIANS_PER_TURN } from '../../math/angles';
 import type { Complex, ComplexFunction } from '../../math/complex';
+import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import { runToCompletion, type Task } from '../../scheduling/task';
 
 interface UnwrappingOptions {
@@ -43,7 +44,7 @@ const MAX_PHASE_STEP = Math.PI / 4;
 const DOMINANCE_TOLERANCE = 1e-9;
 
 /** Radians. A smaller total change of phase is an oscillation, not a trend. */
-const MIN_TREND_PHASE = 2 * FULL_TURN;
+const MIN_TREND_PHASE = 2 * RADIANS_PER_TURN;
 
 function findDominantIndex(logarithms: readonly Complex[]): number {
   return logarithms.findIndex(

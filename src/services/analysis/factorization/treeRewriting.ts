@@ -1,30 +1,24 @@
-import type { AngleUnit } from '../../expression/evaluation';
 import type { FunctionName } from '../../expression/functionTable';
 import {
+  type BinaryNode,
   type BinaryOperator,
+  type CallNode,
   createBinaryNode,
+  createNumberNode,
   type SyntaxNode,
 } from '../../expression/syntaxTree';
-import { convertToRadians, RADIANS_PER_DEGREE } from '../../math/angles';
-import { createComplex } from '../../math/complex';
-
-export type CallNode = Extract<SyntaxNode, { type: 'call' }>;
-export type BinaryNode = Extract<SyntaxNode, { type: 'binary' }>;
-
-function createNumber(re: number, im = 0): SyntaxNode {
-  return { type: 'number', value: createComplex(re, im) };
-}
+import { type AngleUnit, convertToRadians, RADIANS_PER_DEGREE } from '../../math/angles';
 
 function createCall(name: FunctionName, argument: SyntaxNode): SyntaxNode {
   return { type: 'call', name, args: [argument], path: [] };
 }
 
 function createMultiple(node: SyntaxNode, re: number, im = 0): SyntaxNode {
-  return createBinaryNode('multiply', createNumber(re, im), node);
+  return createBinaryNode('multiply', createNumberNode(re, im), node);
 }
 
 function createReciprocal(node: SyntaxNode): SyntaxNode {
-  return createBinaryNode('divide', createNumber(1), node);
+  return createBinaryNode('divide', createNumberNode(1), node);
 }
 
 /** Flattens a chain of `operators` without recursion, since it can be 1,000 levels deep. */
@@ -92,7 +86,7 @@ export function rewriteParallel(node: BinaryNode): SyntaxNode {
 export function rewriteCall({ name, args: [argument] }: CallNode): SyntaxNode | null {
   switch (name) {
     case 'sqrt':
-      return rewritePower(argument, createNumber(0.5));
+      return rewritePower(argument, createNumberNode(0.5));
     case 'tan':
       return createBinaryNode('divide', createCall('sin', argument), createCall('cos', argument));
     case 'cot':

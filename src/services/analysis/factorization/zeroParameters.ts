@@ -1,5 +1,5 @@
 import type { ParameterValues } from '../../expression/evaluation';
-import { createBinaryNode, createRealNode, type SyntaxNode } from '../../expression/syntaxTree';
+import { createBinaryNode, createNumberNode, type SyntaxNode } from '../../expression/syntaxTree';
 
 /** The expression cofactor · parameter^power. */
 interface ParameterPower {
@@ -9,13 +9,17 @@ interface ParameterPower {
 
 function multiplyByPower(node: SyntaxNode, symbolId: string, power: number): SyntaxNode {
   if (power === 0) return node;
-  const factor = createBinaryNode('power', { type: 'parameter', symbolId }, createRealNode(power));
+  const factor = createBinaryNode(
+    'power',
+    { type: 'parameter', symbolId },
+    createNumberNode(power),
+  );
   return createBinaryNode('multiply', node, factor);
 }
 
 function extractPower(node: SyntaxNode, symbolId: string): ParameterPower {
   if (node.type === 'parameter' && node.symbolId === symbolId) {
-    return { cofactor: createRealNode(1), power: 1 };
+    return { cofactor: createNumberNode(1), power: 1 };
   }
   if (node.type === 'negate') {
     const { cofactor, power } = extractPower(node.operand, symbolId);

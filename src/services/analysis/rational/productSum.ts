@@ -1,6 +1,5 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 
-import { getLog2Magnitude, shiftComplex } from '../scaledGain';
 import {
   addComplex,
   type Complex,
@@ -12,13 +11,18 @@ import {
   ZERO,
 } from '../../math/complex';
 import {
-  type Expansion,
   expandRoots,
+  type Expansion,
   type Polynomial,
   type Root,
 } from '../../math/polynomial/polynomial';
 import { areRootsAccurate, findPolynomialRoots } from '../../math/polynomial/roots';
-import { createScaled, type ScaledComplex } from '../../math/scaledComplex';
+import {
+  createScaled,
+  getLog2Magnitude,
+  scaleByPowerOfTwo,
+  type ScaledComplex,
+} from '../../math/scaledComplex';
 
 /** The polynomial gain · Π(s − root)^multiplicity, with a non-zero gain. */
 export interface Product {
@@ -111,7 +115,7 @@ export function solveProductSum(products: readonly Product[]): SumSolution {
 
   const { frequencyShift, gainShift } = chooseScaling(products);
   const terms = products.map(({ gain, roots, degree }) => ({
-    leadingCoefficient: shiftComplex(
+    leadingCoefficient: scaleByPowerOfTwo(
       gain.mantissa,
       gain.exponent + frequencyShift * degree - gainShift,
     ),
@@ -136,7 +140,7 @@ export function solveProductSum(products: readonly Product[]): SumSolution {
 
 function shiftRoots(roots: readonly Root[], exponent: number): Root[] {
   return roots.map(({ value, multiplicity }) => ({
-    value: shiftComplex(value, exponent),
+    value: scaleByPowerOfTwo(value, exponent),
     multiplicity,
   }));
 }

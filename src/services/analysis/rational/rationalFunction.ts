@@ -1,9 +1,13 @@
 import sumBy from 'lodash/sumBy';
 
-import { raiseScaled } from '../scaledGain';
 import { type Complex, conjugateComplex, isZeroComplex, ZERO } from '../../math/complex';
 import type { Root } from '../../math/polynomial/polynomial';
-import { createScaled, multiplyScaled, type ScaledComplex } from '../../math/scaledComplex';
+import {
+  createScaled,
+  multiplyScaled,
+  raiseScaled,
+  type ScaledComplex,
+} from '../../math/scaledComplex';
 
 /** (s − root)^order: a zero when `order` is positive and a pole when it is negative. */
 export interface LinearFactor {

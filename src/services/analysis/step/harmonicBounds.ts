@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import { hasExtremum, solveExtremum } from './solveSample';
 import type { TimeCurve, TimeInterval } from './timeCurve';
 import { boundChordError, type ValueBounds } from './valueBounds';
+import { RADIANS_PER_TURN } from '../../math/angles';
 
 /** Above this harmonic number, the crests of two modes come close enough for their envelopes to add. */
 const MAX_HARMONIC = 32;
@@ -20,7 +21,7 @@ function roundToMultiple(omega: number, fundamental: number): number {
 /** Returns a frequency whose multiples stay within a radian of all `omegas` over `duration`. */
 function findFundamental(omegas: readonly number[], duration: number): number | undefined {
   const maxOmega = Math.max(...omegas);
-  const beatCount = ((maxOmega - Math.min(...omegas)) * duration) / (2 * Math.PI);
+  const beatCount = ((maxOmega - Math.min(...omegas)) * duration) / RADIANS_PER_TURN;
   if (omegas.length === 0 || beatCount < MIN_BEAT_COUNT) return undefined;
   return range(2, MAX_HARMONIC + 1)
     .map((harmonic) => maxOmega / harmonic)
@@ -55,7 +56,7 @@ export function boundHarmonicValues(curve: TimeCurve, interval: TimeInterval): V
   const fundamental = findFundamental(omegas, end.time - start.time);
   if (!fundamental) return null;
 
-  const period = (2 * Math.PI) / fundamental;
+  const period = RADIANS_PER_TURN / fundamental;
   if (period > MAX_STEPS_PER_PERIOD * maxStep) return null;
   const values = [
     ...listValues(curve, start.time, start.time + period),

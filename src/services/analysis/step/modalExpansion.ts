@@ -2,12 +2,6 @@ import partition from 'lodash/partition';
 
 import type { Mode } from './modes';
 import {
-  getRelativeDegree,
-  type LinearFactor,
-  type RationalFunction,
-} from '../rational/rationalFunction';
-import { shiftComplex } from '../scaledGain';
-import {
   addComplex,
   type Complex,
   createComplex,
@@ -19,6 +13,12 @@ import {
   subtractComplex,
   ZERO,
 } from '../../math/complex';
+import { scaleByPowerOfTwo } from '../../math/scaledComplex';
+import {
+  getRelativeDegree,
+  type LinearFactor,
+  type RationalFunction,
+} from '../rational/rationalFunction';
 
 /** Poles whose residues are summed as one mode. */
 interface Cluster {
@@ -122,7 +122,7 @@ function createMode(transform: RationalFunction, cluster: Cluster, timeUnit: num
   const coefficients: Complex[] = [];
   const coefficientCount = nodes.length + getSeriesDegree(radius * timeUnit);
   while (coefficients.length < coefficientCount) {
-    coefficients.push(shiftComplex(differences[nodes.length - 1], exponent));
+    coefficients.push(scaleByPowerOfTwo(differences[nodes.length - 1], exponent));
     multiplyDifferences(differences, nodes, ZERO, coefficients.length);
   }
   return { pole: center, coefficients, timeUnit };

@@ -1,3 +1,4 @@
+import { RADIANS_PER_TURN } from '../../math/angles';
 import { type Complex, getMagnitude } from '../../math/complex';
 
 /** The term Re(e^(pole·t) · Σ coefficients[k]·(t/timeUnit)^k) of a function of time. */
@@ -81,4 +82,9 @@ export function findDecayTime(mode: Mode, tolerance: number): number {
   let time = (mode.coefficients.length - 1) * timeConstant;
   while (getDecayTime(time) > time) time = Math.max(getDecayTime(time), time + timeConstant);
   return time;
+}
+
+/** Returns the period in seconds, which is Infinity for a real `pole`. */
+export function getPeriod(pole: Complex): number {
+  return RADIANS_PER_TURN / Math.abs(pole.im);
 }

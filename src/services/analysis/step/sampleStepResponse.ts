@@ -1,13 +1,14 @@
 import uniq from 'lodash/uniq';
 
 import type { Mode } from './modes';
-import { UNKNOWN_PROGRESS } from '../progress';
 import { hasExtremum } from './solveSample';
 import type { StepResponse } from './stepResponse';
 import { createTimeCurve, type TimeCurve } from './timeCurve';
+import { RADIANS_PER_TURN } from '../../math/angles';
 import { createComplex } from '../../math/complex';
 import { createBracket, getSecantPoint } from '../../math/rootBracket';
 import { sampleTimeFunction } from '../../plot/timeSampling/sampleTimeFunction';
+import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
 
 interface StepSamplingOptions {
@@ -49,7 +50,7 @@ function getRepeatingDuration(modes: readonly Mode[], duration: number): number 
   const ringingModes = modes.filter(({ pole }) => pole.im * duration > 1);
   const hasFastDecay = modes.some(({ pole }) => Math.abs(pole.re) * duration > 1);
   if (ringingModes.length !== 1 || hasFastDecay) return 0;
-  const period = (2 * Math.PI) / ringingModes[0].pole.im;
+  const period = RADIANS_PER_TURN / ringingModes[0].pole.im;
   return period * Math.floor(duration / period);
 }
 

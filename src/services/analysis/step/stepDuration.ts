@@ -1,10 +1,10 @@
 import maxBy from 'lodash/maxBy';
 
-import { boundPolynomial, type Mode, sumModes } from './modes';
+import { boundPolynomial, getPeriod, type Mode, sumModes } from './modes';
 import { findPeak, findSettlingTime, SETTLING_BAND } from './stepMetrics';
 import type { StepResponse } from './stepResponse';
 import { createTimeCurve } from './timeCurve';
-import { type Complex, getMagnitude, isZeroComplex } from '../../math/complex';
+import { getMagnitude, isZeroComplex } from '../../math/complex';
 import type { Task } from '../../scheduling/task';
 
 /** Seconds, for a constant or a pure integrator, which has no time scale. */
@@ -28,10 +28,6 @@ const MAX_GROWING_CYCLE_COUNT = 20;
 
 /** Multiples of a mode's own time scale, at one of which it is near its peak. */
 const PROBE_FACTORS = [0, 0.25, 0.5, 1, 2, 4];
-
-function getPeriod(pole: Complex): number {
-  return (2 * Math.PI) / Math.abs(pole.im);
-}
 
 /** A growing mode with a small residue needs longer to overtake the others. */
 function estimateGrowthDuration(step: StepResponse, mode: Mode): number {

@@ -1,9 +1,4 @@
 /** The slope of one operation from the slopes of its operands, with a bound on its error. */
-import type { CompileContext, Operation } from '../compileContext';
-import { getNodeCost, limitToBudget, SAMPLE_COSTS } from '../costs';
-import { PROFILE_LIMITS } from '../profiles';
-import { getOperationName, type OperationName, type OperationNode } from '../syntaxTree';
-import { isCircularFunction, isStepFunction } from '../treeQueries';
 import { type AngleUnit, convertToRadians, reduceAngle } from '../../math/angles';
 import {
   type Complex,
@@ -14,18 +9,14 @@ import {
   ONE,
   ZERO,
 } from '../../math/complex';
+import { subtractOneFromPower } from '../../math/derivative/differences';
 import { estimateDerivative } from '../../math/derivative/estimateDerivative';
-import {
-  type Difference,
-  subtractArctangents,
-  subtractCosines,
-  subtractHyperbolicCosines,
-  subtractHyperbolicTangents,
-  subtractMagnitudes,
-  subtractOneFromPower,
-  subtractSecants,
-} from '../../math/derivative/differences';
 import { addEstimates, type Estimate, multiplyEstimates } from '../../math/estimate';
+import type { CompileContext, Operation } from '../compileContext';
+import { getNodeCost, limitToBudget, SAMPLE_COSTS } from '../costs';
+import { PROFILE_LIMITS } from '../profiles';
+import { getOperationName, type OperationNode } from '../syntaxTree';
+import { findFunction, isCircularFunction, isStepFunction } from '../treeQueries';
 
 /** An operation at the point of a derivative. */
 export interface AppliedOperation {
@@ -39,15 +30,6 @@ interface ChainRuleTerm {
   /** The magnitude of the partial derivative. */
   readonly gain: number;
 }
-
-const DIFFERENCES: Partial<Record<OperationName, Difference>> = {
-  cos: subtractCosines,
-  sec: subtractSecants,
-  cosh: subtractHyperbolicCosines,
-  tanh: subtractHyperbolicTangents,
-  atan: subtractArctangents,
-  abs: subtractMagnitudes,
-};
 
 /** In radians. Beyond this rounding error in its angle, a circular function has no digits. */
 const MAX_ANGLE_ERROR = 0.01;
@@ -98,13 +80,12 @@ function createPartialFunction(
   center: Complex,
   angleUnit: AngleUnit,
 ): (z: Complex) => Complex {
-  const name = getOperationName(node);
-  const difference = DIFFERENCES[name];
+  const difference = findFunction(node)?.computeDifference;
   if (difference) return (z) => difference(z, center, angleUnit);
   if (operands.length === 1) return (z) => operation(z, z);
   const other = operands[1 - index].value;
   if (index === 1) return (z) => operation(other, z);
-  const isLevel = name === 'power' && getMagnitude(other) < MAX_LEVEL_EXPONENT;
+  const isLevel = getOperationName(node) === 'power' && getMagnitude(other) < MAX_LEVEL_EXPONENT;
   return (z) => (isLevel ? subtractOneFromPower(z, other) : operation(z, other));
 }
 

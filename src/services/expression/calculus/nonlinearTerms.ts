@@ -1,22 +1,11 @@
 /** A narrow peak lies at a zero of a nonlinear term, such as x² - 2 in e^(-10⁸(x² - 2)²). */
 import { listNonlinearNodes } from '../breakpoints';
-import type { FunctionName } from '../functionTable';
-import { createBinaryNode, createRealNode, type SyntaxNode } from '../syntaxTree';
+import { FUNCTION_TABLE } from '../functionTable';
+import { createBinaryNode, createNumberNode, type SyntaxNode } from '../syntaxTree';
 import { isCircularFunction, listChildren } from '../treeQueries';
 
 /** A power up to this one is about as wide as its base. A higher one peaks where |base| is 1. */
 const MAX_LOW_EXPONENT = 16;
-
-/** Their zeros are not those of their argument. */
-const FUNCTIONS_WITH_OWN_ZEROS: readonly FunctionName[] = [
-  'ln',
-  'log10',
-  'log2',
-  'logBase',
-  'arg',
-  're',
-  'im',
-];
 
 function isSum(node: SyntaxNode): boolean {
   return node.type === 'binary' && (node.operator === 'add' || node.operator === 'subtract');
@@ -46,7 +35,7 @@ export function listNonlinearTerms(
     if (node.type !== 'call') return isSum(node) && !isSum(parent);
     // Probes cover a circular function of a linear argument.
     if (isCircularFunction(node)) return nonlinearNodes.has(node.args[0]);
-    return FUNCTIONS_WITH_OWN_ZEROS.includes(node.name);
+    return FUNCTION_TABLE[node.name].hasOwnZeros === true;
   }
 
   /** Returns the term that is 0 at the resonance of a∥b or at the peak of a high power. */
@@ -55,7 +44,7 @@ export function listNonlinearTerms(
     if (node.operator === 'parallel') return createBinaryNode('add', node.left, node.right);
     if (!isHighPower(node) || !nonlinearNodes.has(node.left)) return null;
     const square = createBinaryNode('multiply', node.left, node.left);
-    return createBinaryNode('subtract', square, createRealNode(1));
+    return createBinaryNode('subtract', square, createNumberNode(1));
   }
 
   const terms: SyntaxNode[] = [];

@@ -1,11 +1,10 @@
 /** The narrow peaks of a periodic integrand, such as sin(x)¹⁰⁰⁰ or a pulse train, lie at these points. */
-import sortedUniq from 'lodash/sortedUniq';
-
-import { invertLinearTerm } from '../breakpoints';
-import type { AngleUnit } from '../evaluation';
-import type { SyntaxNode } from '../syntaxTree';
-import { isCircularFunction, isStepFunction } from '../treeQueries';
+import type { AngleUnit } from '../../math/angles';
 import type { ComplexFunction } from '../../math/complex';
+import { sortDistinct } from '../../math/sortDistinct';
+import { invertLinearTerm } from '../breakpoints';
+import type { SyntaxNode } from '../syntaxTree';
+import { findFunction, isCircularFunction } from '../treeQueries';
 
 /** The arguments n·spacing + offset of a function, for every integer n. */
 interface ProbeGrid {
@@ -27,8 +26,7 @@ const MAX_GRID_POINT_COUNT = 5000;
 
 /** Returns the arguments at which `node` has an extreme, a zero or a step, if it is periodic. */
 export function findProbeGrid(node: SyntaxNode, angleUnit: AngleUnit): ProbeGrid | null {
-  if (node.type === 'call' && node.name === 'u') return null;
-  if (isStepFunction(node)) return STEP_GRID;
+  if (findFunction(node)?.steps === 'periodic') return STEP_GRID;
   const quarterTurn = angleUnit === 'deg' ? 90 : Math.PI / 2;
   return isCircularFunction(node) ? { spacing: quarterTurn, offsets: [0] } : null;
 }
@@ -54,6 +52,5 @@ export function listProbePoints(
   limits: readonly number[],
 ): number[] {
   const maxCount = MAX_GRID_POINT_COUNT / terms.length;
-  const points = terms.flatMap((term) => listGridPoints(term, limits, maxCount));
-  return sortedUniq(points.filter(Number.isFinite).sort((left, right) => left - right));
+  return sortDistinct(terms.flatMap((term) => listGridPoints(term, limits, maxCount)));
 }

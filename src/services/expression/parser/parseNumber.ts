@@ -1,8 +1,8 @@
 import { ParseFailure } from './parseFailure';
-import { createBinaryNode, createRealNode, type SyntaxNode } from '../syntaxTree';
 import { type NodePath, type Row, SI_PREFIX_EXPONENTS } from '../../editor/nodes';
 import { formatSubscript, formatSuperscript } from '../../formatting/scriptDigits';
 import { createComplex, isInNormalRange } from '../../math/complex';
+import { createBinaryNode, createNumberNode, type SyntaxNode } from '../syntaxTree';
 
 interface Scan<Value> {
   readonly value: Value;
@@ -69,11 +69,11 @@ function scanExponent(row: Row, startIndex: number, rowPath: NodePath): Scan<num
  * The decimal text is converted once, so the value is the nearest double. A number beyond the range
  * of doubles becomes a product, which is evaluated in the extended range.
  */
-function createNumberNode(digits: string, exponent: number): SyntaxNode {
+function createDecimalNode(digits: string, exponent: number): SyntaxNode {
   const value = Number(`${digits}e${exponent}`);
-  if (isInNormalRange(createComplex(value)) || Number(digits) === 0) return createRealNode(value);
-  const power = createBinaryNode('power', createRealNode(10), createRealNode(exponent));
-  return createBinaryNode('multiply', createRealNode(Number(digits)), power);
+  if (isInNormalRange(createComplex(value)) || Number(digits) === 0) return createNumberNode(value);
+  const power = createBinaryNode('power', createNumberNode(10), createNumberNode(exponent));
+  return createBinaryNode('multiply', createNumberNode(Number(digits)), power);
 }
 
 /** Parses the number at `startIndex`, with its exponent and SI prefix. 4k7 is 4.7k. */
@@ -81,12 +81,15 @@ export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Sc
   const mantissa = scanMantissa(row, startIndex, rowPath);
   const nextType = row[mantissa.endIndex]?.type;
   if (nextType !== 'exponentMarker' && nextType !== 'prefix') {
-    return { value: createRealNode(Number(mantissa.value)), endIndex: mantissa.endIndex };
+    return { value: createNumberNode(Number(mantissa.value)), endIndex: mantissa.endIndex };
   }
   const exponent = scanExponent(row, mantissa.endIndex, rowPath);
   const prefix = row[exponent.endIndex];
   if (prefix?.type !== 'prefix') {
-    return { value: createNumberNode(mantissa.value, exponent.value), endIndex: exponent.endIndex };
+    return {
+      value: createDecimalNode(mantissa.value, exponent.value),
+      endIndex: exponent.endIndex,
+    };
   }
 
   const decimals = scanDigits(row, exponent.endIndex + 1);
@@ -96,6 +99,6 @@ export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Sc
     const message = `Put an operator between ${prefix.value} and the next number`;
     throw new ParseFailure('error', message, [...rowPath, exponent.endIndex + 1]);
   }
-  const value = createNumberNode(digits, exponent.value + SI_PREFIX_EXPONENTS[prefix.value]);
+  const value = createDecimalNode(digits, exponent.value + SI_PREFIX_EXPONENTS[prefix.value]);
   return { value, endIndex: decimals.endIndex };
 }

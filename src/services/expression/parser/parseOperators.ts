@@ -11,9 +11,13 @@
  *   suffix     = exponent | "!" | "°"
  */
 import { ParseFailure } from './parseFailure';
-import { type BinaryOperator, createBinaryNode, type SyntaxNode } from '../syntaxTree';
 import type { NodePath, Operator, PostfixOperator } from '../../editor/nodes';
-import { createComplex } from '../../math/complex';
+import {
+  type BinaryOperator,
+  createBinaryNode,
+  createNumberNode,
+  type SyntaxNode,
+} from '../syntaxTree';
 
 /** An element of a row whose numbers, structures and bracket groups are already parsed. */
 export type RowItem =
@@ -26,7 +30,7 @@ interface ItemStream {
 }
 
 /** Compared by identity, so that only the letter e turns its power into a call to exp. */
-export const EULER_NUMBER_NODE: SyntaxNode = { type: 'number', value: createComplex(Math.E) };
+export const EULER_NUMBER_NODE = createNumberNode(Math.E);
 
 const INFIX_OPERATORS: Partial<
   Record<RowItem['kind'], { operator: BinaryOperator; precedence: number }>

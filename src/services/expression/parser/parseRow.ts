@@ -1,10 +1,6 @@
-import type { ExpressionError } from '../evaluation';
-import { findBoundSymbolId } from '../freeSymbols';
-import { FUNCTION_TABLE, type FunctionName } from '../functionTable';
 import { ParseFailure } from './parseFailure';
 import { parseNumber } from './parseNumber';
 import { EULER_NUMBER_NODE, parseOperators, type RowItem } from './parseOperators';
-import { createBinaryNode, createRealNode, type SyntaxNode } from '../syntaxTree';
 import { findConstant } from '../../constants/catalogue';
 import {
   type EditorNode,
@@ -16,7 +12,10 @@ import {
   type SymbolToken,
 } from '../../editor/nodes';
 import { getSymbolId, PLOT_VARIABLES } from '../../editor/symbols';
-import { createComplex } from '../../math/complex';
+import type { ExpressionError } from '../evaluation';
+import { findBoundSymbolId } from '../freeSymbols';
+import { FUNCTION_TABLE, type FunctionName } from '../functionTable';
+import { createBinaryNode, createNumberNode, type SyntaxNode } from '../syntaxTree';
 
 type ParseResult =
   | { readonly status: 'parsed'; readonly tree: SyntaxNode }
@@ -57,8 +56,8 @@ const SLOT_DESCRIPTIONS: Readonly<Record<SlotName, string>> = {
 };
 
 const RESERVED_SYMBOL_NODES = new Map<string, SyntaxNode>([
-  ['j', { type: 'number', value: createComplex(0, 1) }],
-  ['π', createRealNode(Math.PI)],
+  ['j', createNumberNode(0, 1)],
+  ['π', createNumberNode(Math.PI)],
   ['e', EULER_NUMBER_NODE],
   ...PLOT_VARIABLES.map((name) => [name, { type: 'variable', name }] as const),
 ]);
@@ -75,7 +74,7 @@ function parseSymbol(symbol: SymbolToken, path: NodePath, boundIds: BoundIds): S
 function parseConstant(id: string, path: NodePath): SyntaxNode {
   const constant = findConstant(id);
   if (!constant) throw new ParseFailure('error', `Unknown constant “${id}”`, path);
-  return createRealNode(constant.value);
+  return createNumberNode(constant.value);
 }
 
 /** Returns the tree of a structure, or of the exponent alone for a power. */

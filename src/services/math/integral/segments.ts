@@ -1,3 +1,6 @@
+import { createUniformPanels, type Panel, sumPanels } from './simpsonPanels';
+import { computeTail } from './tails';
+import { createSubstitution, type Substitution } from './tanhSinh';
 import {
   type ComplexFunction,
   getMagnitude,
@@ -6,9 +9,7 @@ import {
   UNDEFINED,
 } from '../complex';
 import { addEstimates, type Estimate } from '../estimate';
-import { computeTail } from './tails';
-import { createUniformPanels, type Panel, sumPanels } from './simpsonPanels';
-import { createSubstitution, type Substitution } from './tanhSinh';
+import { sortDistinct } from '../sortDistinct';
 
 /** A part of the range of integration: a tail at each end, and unrefined panels between them. */
 export interface Segment {
@@ -95,7 +96,7 @@ export function listSplitPoints(
 ): number[] {
   const fixedPoints = upper - lower === Infinity ? [-1, 0, 1] : [0];
   const points = [lower];
-  for (const point of [...fixedPoints, ...breakpoints].sort((left, right) => left - right)) {
+  for (const point of sortDistinct([...fixedPoints, ...breakpoints])) {
     const distance = Math.min(point - points[points.length - 1], upper - point);
     if (distance > MIN_SEGMENT_WIDTH * Math.abs(point)) points.push(point);
   }

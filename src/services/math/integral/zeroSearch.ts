@@ -1,13 +1,11 @@
 import range from 'lodash/range';
-import sortedUniq from 'lodash/sortedUniq';
 
-import { type Complex, type ComplexFunction, getMagnitude, isZeroComplex } from '../complex';
 import { findBoundary, findMaximum } from './intervalSearch';
+import { type Complex, type ComplexFunction, getMagnitude, isZeroComplex } from '../complex';
+import { sortDistinct } from '../sortDistinct';
 
 /** 0 and ±4ⁿ from about 10⁻¹⁸ to 10²⁴, which covers the scales of physical quantities. */
-const GEOMETRIC_GRID = [0, ...range(-30, 41).flatMap((n) => [4 ** n, -(4 ** n)])].sort(
-  (left, right) => left - right,
-);
+const GEOMETRIC_GRID = sortDistinct([0, ...range(-30, 41).flatMap((n) => [4 ** n, -(4 ** n)])]);
 
 /** A sampled minimum that is not this far below a neighbour may be rounding noise. */
 const MAX_SAMPLED_MINIMUM_RATIO = 0.999;
@@ -25,10 +23,8 @@ export function createSearchGrid(
   const lower = Math.min(firstLimit, secondLimit);
   const upper = Math.max(firstLimit, secondLimit);
   const evenPoints = range(1, stepCount).map((n) => lower + ((upper - lower) * n) / stepCount);
-  const points = [lower, ...evenPoints, upper, ...GEOMETRIC_GRID, ...extraPoints].filter(
-    (x) => x >= lower && x <= upper && Number.isFinite(x),
-  );
-  return sortedUniq(points.sort((left, right) => left - right));
+  const points = [lower, ...evenPoints, upper, ...GEOMETRIC_GRID, ...extraPoints];
+  return sortDistinct(points.filter((x) => x >= lower && x <= upper));
 }
 
 /** The complex form of a change of sign: the arguments differ by more than a quarter turn. */

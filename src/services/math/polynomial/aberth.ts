@@ -1,3 +1,6 @@
+import type { PolynomialEvaluator } from './evaluators';
+import type { Polynomial } from './polynomial';
+import { RADIANS_PER_TURN } from '../angles';
 import {
   type Complex,
   createComplex,
@@ -7,8 +10,6 @@ import {
   multiplyComplex,
   subtractComplex,
 } from '../complex';
-import type { Polynomial } from './polynomial';
-import type { PolynomialEvaluator } from './evaluators';
 
 export interface RootEstimate {
   readonly value: Complex;
@@ -43,7 +44,7 @@ export function createInitialRoots(polynomial: Polynomial): Complex[] {
     const rootCount = Math.max(1, slopes.lastIndexOf(maxSlope) + 1);
     const radius = Math.exp(-maxSlope);
     for (let index = 0; index < rootCount; index++) {
-      const angle = INITIAL_ANGLE + 2 * startPower + (2 * Math.PI * index) / rootCount;
+      const angle = INITIAL_ANGLE + 2 * startPower + (RADIANS_PER_TURN * index) / rootCount;
       roots.push(createComplex(radius * Math.cos(angle), radius * Math.sin(angle)));
     }
   }

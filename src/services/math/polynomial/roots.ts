@@ -1,5 +1,20 @@
 import minBy from 'lodash/minBy';
 
+import { createInitialRoots, iterateRoots, type RootEstimate } from './aberth';
+import {
+  createCompensatedEvaluator,
+  createFactoredEvaluator,
+  createPolynomialEvaluator,
+  type PolynomialEvaluator,
+} from './evaluators';
+import {
+  deflatePolynomial,
+  expandRoots,
+  type FactoredPolynomial,
+  type Polynomial,
+  type Root,
+} from './polynomial';
+import { findRepeatedRoots, isRoot, REPEATED_ROOT_TOLERANCE } from './repeatedRoots';
 import {
   type Complex,
   conjugateComplex,
@@ -9,21 +24,6 @@ import {
   isZeroComplex,
   ZERO,
 } from '../complex';
-import {
-  deflatePolynomial,
-  expandRoots,
-  type FactoredPolynomial,
-  type Polynomial,
-  type Root,
-} from './polynomial';
-import { createInitialRoots, iterateRoots, type RootEstimate } from './aberth';
-import {
-  createCompensatedEvaluator,
-  createFactoredEvaluator,
-  createPolynomialEvaluator,
-  type PolynomialEvaluator,
-} from './evaluators';
-import { findRepeatedRoots, REPEATED_ROOT_TOLERANCE } from './repeatedRoots';
 
 /** Relative error radius up to which a root needs no refinement in higher precision. */
 const WELL_CONDITIONED_RADIUS = 1e-13;
@@ -133,8 +133,7 @@ function solveIteratively(polynomial: Polynomial, terms: readonly FactoredPolyno
 function snapToImaginaryAxis(polynomial: Polynomial, root: Root): Root {
   if (Math.abs(root.value.re) > AXIS_DISTANCE * Math.abs(root.value.im)) return root;
   const projection = createComplex(0, root.value.im);
-  const { value, bound } = createPolynomialEvaluator(polynomial)(projection);
-  const isOnAxis = getMagnitude(value) <= REPEATED_ROOT_TOLERANCE * bound;
+  const isOnAxis = isRoot(createPolynomialEvaluator(polynomial), projection);
   return isOnAxis ? { value: projection, multiplicity: root.multiplicity } : root;
 }
 

@@ -1,8 +1,8 @@
 import { findEnvelope } from './envelope';
 import { refineGrid, sampleBaseGrid } from './grid';
+import { measureScales } from './partScale';
 import type { PeakSearch } from './peakSearch';
 import { findPulseTimes } from './pulses';
-import { measureScales } from './partScale';
 import {
   createSampleSource,
   mergeSamples,
@@ -11,6 +11,7 @@ import {
   type TimeSamplingOptions,
 } from './sampleSource';
 import type { ComplexFunction } from '../../math/complex';
+import { mapProgress } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
 
 /** Parallel arrays in ascending time. A NaN sample breaks the line. */
@@ -57,10 +58,8 @@ function* sampleCurve(source: SampleSource, pulseTimes: readonly number[]): Task
 }
 
 /** Runs preparatory work, during which the progress stays at 0. */
-function* suppressProgress<Result>(task: Task<Result>): Task<Result> {
-  let step = task.next();
-  for (; !step.done; step = task.next()) yield 0;
-  return step.value;
+function suppressProgress<Result>(task: Task<Result>): Task<Result> {
+  return mapProgress(task, () => 0);
 }
 
 /** Samples y(t) finely enough that a line through the samples shows every step, pole and peak. */

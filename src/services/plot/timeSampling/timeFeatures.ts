@@ -2,7 +2,12 @@ import { findBreakpoints, listLinearTerms } from '../../expression/breakpoints';
 import { compileExpression } from '../../expression/compileExpression';
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
-import { containsCalculus, listNodes } from '../../expression/treeQueries';
+import {
+  containsCalculus,
+  findFunction,
+  listChildren,
+  listNodes,
+} from '../../expression/treeQueries';
 import type { ComplexFunction } from '../../math/complex';
 
 /** What the expression of a function of time reveals and its samples may not. */
@@ -26,7 +31,8 @@ export function findTimeFeatures(tree: SyntaxNode, options: EvaluationOptions): 
     ({ node }) => node,
   );
   const stepArguments = listNodes(tree)
-    .flatMap((node) => (node.type === 'call' && node.name === 'u' ? node.args : []))
+    .filter((node) => findFunction(node)?.steps === 'single')
+    .flatMap(listChildren)
     .filter((argument) => !linearTerms.includes(argument))
     .slice(0, MAX_STEP_ARGUMENT_COUNT);
   return {
