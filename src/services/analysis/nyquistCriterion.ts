@@ -1,11 +1,9 @@
-import sumBy from 'lodash/sumBy';
-
 import { getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
+import { countUnstableRoots } from './rational/poleStability';
 import { getOrderAt, listPoles } from './rational/rationalFunction';
 import { DECIBELS_PER_NEPER } from './responsePoint';
 import { DEGREES_PER_RADIAN } from '../math/angles';
-import type { Root } from '../math/polynomial/polynomial';
 
 /** Ratios beyond the feature range at which H is compared with a power law. */
 const ASYMPTOTE_RATIOS = [300, 700, 1700, 3700];
@@ -36,10 +34,6 @@ function getEndHalfTurns(response: FrequencyResponse, end: 'origin' | 'infinity'
   const halfTurns = Math.round(estimates[0]);
   const isPowerLaw = estimates.every((value) => Math.abs(value - halfTurns) < ASYMPTOTE_TOLERANCE);
   return isPowerLaw ? halfTurns : null;
-}
-
-export function countUnstableRoots(roots: readonly Root[]): number {
-  return sumBy(roots, ({ value, multiplicity }) => (value.re > 0 ? multiplicity : 0));
 }
 
 /** Counts the right-half-plane poles of H. Without a closed form, the count is a lower bound. */

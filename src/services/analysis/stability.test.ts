@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createResponse } from '@/tests/support/createResponse';
+import { createStep } from '@/tests/support/createStep';
 import { loopArbitrary } from '@/tests/support/loopArbitrary';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
@@ -49,6 +50,27 @@ describe('a rational loop', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+});
+
+describe('a loop with an extreme gain', () => {
+  // The expected verdicts are from the roots at 90 digits, by mpmath.
+  const CASES = [
+    ['1e15*(s^2+1)/(s^2+s+1)', 'stable', 'settling'],
+    ['1e18*(s^2+1)/(s*(s+1)^2)', 'unstable', 'unstable'],
+    ['1e24*(s^2+4e12)/(s+1e6)^3', 'unstable', 'unstable'],
+    ['1e15*(s^2+1)/(s^2+4)', 'marginal', 'undamped'],
+    ['1e15*(s-1)/(s+1)^2', 'unstable', 'hiddenUnstable'],
+    ['1e-15*(s+1)/(s^2+1)', 'stable', 'settling'],
+    ['1/((s^2+1e12)*(s+1e6))', 'unstable', 'unstable'],
+  ];
+
+  it.each(CASES)('%s is %s', (text, stability) => {
+    expect(assessText(text).stability).toBe(stability);
+  });
+
+  it.each(CASES)('%s has the step response of a loop that is %s', (text, _stability, behavior) => {
+    expect(createStep(text, { isClosedLoop: true }).behavior).toBe(behavior);
   });
 });
 

@@ -1,18 +1,15 @@
+import sumBy from 'lodash/sumBy';
+
 import { isRational } from './factorization/factorization';
 import type { FrequencyResponse } from './frequencyResponse';
 import type { Margins } from './margins';
-import { countClosedLoopUnstablePoles, countUnstableRoots } from './nyquistCriterion';
-import { solveProductSum } from './rational/productSum';
-import {
-  createMonomial,
-  hasRealCoefficients,
-  type RationalFunction,
-} from './rational/rationalFunction';
-import { collectTerms } from './rational/rationalSum';
-import { ONE } from '../math/complex';
+import { countClosedLoopUnstablePoles } from './nyquistCriterion';
+import { solveCharacteristicPolynomial } from './rational/characteristicPolynomial';
+import { classifyPoles, countUnstableRoots, type Stability } from './rational/poleStability';
+import { hasRealCoefficients, listPoles, type RationalFunction } from './rational/rationalFunction';
 
 interface ClosedLoopAssessment {
-  readonly stability: 'stable' | 'marginal' | 'unstable';
+  readonly stability: Stability;
   /**
    * Poles in the open right half-plane, or null if the poles were not solved for. It is 0 for a loop
    * that is unstable through a repeated pole on the imaginary axis, or because H = −1.
@@ -22,20 +19,17 @@ interface ClosedLoopAssessment {
 
 /** Solves numerator + denominator = 0. Returns null if its degree is too high. */
 function assessByRoots(rational: RationalFunction): ClosedLoopAssessment | null {
-  const { products, degree } = collectTerms([createMonomial(ONE, 0), rational]);
-  const characteristic = solveProductSum(products);
+  const characteristic = solveCharacteristicPolynomial(rational);
   if (characteristic.status === 'outOfRange') return null;
   if (characteristic.status === 'zero') return { stability: 'unstable', unstablePoleCount: 0 };
 
   const { roots } = characteristic;
   const unstablePoleCount = countUnstableRoots([...roots, ...rational.cancelledPoles]);
-  const axisPoles = roots.filter(({ value }) => value.re === 0);
-  if (unstablePoleCount > 0 || axisPoles.some(({ multiplicity }) => multiplicity > 1)) {
-    return { stability: 'unstable', unstablePoleCount };
-  }
+  const stability = unstablePoleCount > 0 ? 'unstable' : classifyPoles(roots);
   // The degree drops when H(∞) = −1: a pole at infinity is on the boundary, like one on the axis.
-  const isMarginal = axisPoles.length > 0 || characteristic.degree < degree;
-  return { stability: isMarginal ? 'marginal' : 'stable', unstablePoleCount };
+  const hasPoleAtInfinity = characteristic.degree < sumBy(listPoles(rational), 'multiplicity');
+  const isMarginal = stability === 'stable' && hasPoleAtInfinity;
+  return { stability: isMarginal ? 'marginal' : stability, unstablePoleCount };
 }
 
 /** Without a closed form only 'unstable' is certain, since H may have further unstable poles. */

@@ -1,6 +1,8 @@
 import { isRational } from './factorization/factorization';
 import type { FrequencyResponse } from './frequencyResponse';
+import { solveCharacteristicPolynomial } from './rational/characteristicPolynomial';
 import {
+  createFromZeros,
   createMonomial,
   hasRealCoefficients,
   isSameRoot,
@@ -11,15 +13,14 @@ import {
   raiseRational,
   type RationalFunction,
 } from './rational/rationalFunction';
-import { addRationals, createSumContext } from './rational/rationalSum';
 import {
   type Complex,
   conjugateComplex,
   createComplex,
   isFiniteComplex,
-  ONE,
   ZERO,
 } from '../math/complex';
+import type { Root } from '../math/polynomial/polynomial';
 
 /** 'orderTooHigh' also covers coefficients beyond the range of a double. */
 export type NonRationalReason =
@@ -29,6 +30,8 @@ export type NonRationalReason =
 export interface RationalTransferFunction {
   readonly status: 'rational';
   readonly rational: RationalFunction;
+  /** In a closed loop, they include those that a high gain cancels against a zero of `rational`. */
+  readonly poles: readonly Root[];
   readonly isClosedLoop: boolean;
 }
 
@@ -55,16 +58,18 @@ function symmetrizeFactors(factors: readonly LinearFactor[]): LinearFactor[] {
 
 function createTransferFunction(
   rational: RationalFunction,
-  isClosedLoop: boolean,
+  closedLoopPoles?: readonly Root[],
 ): TransferFunction {
+  const isClosedLoop = closedLoopPoles !== undefined;
   const values = [rational.gain.mantissa, ...rational.factors.map(({ root }) => root)];
   if (!values.every(isFiniteComplex)) return createUnavailable('orderTooHigh');
   if (!hasRealCoefficients(rational)) {
     // The closed loop of a real H is real, unless its roots are too close to tell apart.
     return createUnavailable(isClosedLoop ? 'orderTooHigh' : 'complexCoefficients');
   }
-  const factors = symmetrizeFactors(rational.factors);
-  return { status: 'rational', rational: { ...rational, factors }, isClosedLoop };
+  const symmetric = { ...rational, factors: symmetrizeFactors(rational.factors) };
+  const poles = closedLoopPoles ?? listPoles(symmetric);
+  return { status: 'rational', rational: symmetric, poles, isClosedLoop };
 }
 
 /** A gain of 0 leaves no poles in H, yet the system still has their modes. */
@@ -77,9 +82,9 @@ export function getTransferFunction(response: FrequencyResponse): TransferFuncti
   const { factorization } = response;
   const { rational } = factorization;
   if (response.isUndefined) return createUnavailable('undefined');
-  if (isZeroFunction(rational)) return createTransferFunction(cancelAllPoles(rational), false);
+  if (isZeroFunction(rational)) return createTransferFunction(cancelAllPoles(rational));
   if (response.hasDelay) return createUnavailable('deadTime');
-  if (isRational(factorization)) return createTransferFunction(rational, false);
+  if (isRational(factorization)) return createTransferFunction(rational);
   return createUnavailable(response.hasUnsolvedSum ? 'orderTooHigh' : 'irrational');
 }
 
@@ -87,9 +92,13 @@ export function getTransferFunction(response: FrequencyResponse): TransferFuncti
 export function closeLoop(openLoop: TransferFunction): TransferFunction {
   if (openLoop.status === 'unavailable') return openLoop;
   const { rational } = openLoop;
-  const returnDifference = addRationals([createMonomial(ONE, 0), rational], createSumContext());
-  if (!returnDifference) return createUnavailable('orderTooHigh');
-  if (isZeroFunction(returnDifference)) return createUnavailable('undefined');
-  const sensitivity = raiseRational(returnDifference, -1);
-  return createTransferFunction(multiplyRationals(rational, sensitivity), true);
+  const characteristic = solveCharacteristicPolynomial(rational);
+  if (characteristic.status === 'zero') return createUnavailable('undefined');
+  if (characteristic.status === 'outOfRange' || !characteristic.checkAccuracy()) {
+    return createUnavailable('orderTooHigh');
+  }
+  const numerator = { ...rational, factors: rational.factors.filter(({ order }) => order > 0) };
+  const denominator = createFromZeros(characteristic.gain, characteristic.roots);
+  const closedLoop = multiplyRationals(numerator, raiseRational(denominator, -1));
+  return createTransferFunction(closedLoop, characteristic.roots);
 }

@@ -28,7 +28,12 @@ import { computeExp, computeLn } from '../../math/exponentials';
 import { convertFromScaled, createScaled } from '../../math/scaledComplex';
 import { computeScaledExp } from '../../math/scaledFunctions';
 import { listResonances, listScaleFrequencies } from '../featureFrequencies';
-import { createMonomial, hasRealGain, type RationalFunction } from '../rational/rationalFunction';
+import {
+  createFromZeros,
+  createMonomial,
+  hasRealGain,
+  type RationalFunction,
+} from '../rational/rationalFunction';
 import { collectTerms } from '../rational/rationalSum';
 
 /** Ratio of the first frequency of the unwrapping to the lowest known corner. */
@@ -53,11 +58,7 @@ export function createDelayFactor(exponent: RationalFunction): Factorization | n
   if (factors.length !== 1 || factors[0].order !== 1 || !hasRealGain(exponent)) return null;
   const delay = -convertFromScaled(gain).re;
   const constantTerm = multiplyComplex(createComplex(delay), factors[0].root);
-  const rational = {
-    gain: computeScaledExp(createScaled(constantTerm)),
-    factors: [],
-    cancelledPoles: [],
-  };
+  const rational = createFromZeros(computeScaledExp(createScaled(constantTerm)), []);
   return createRationalFactorization(rational, delay);
 }
 

@@ -31,7 +31,7 @@ export interface Product {
   readonly degree: number;
 }
 
-type SumSolution =
+export type SumSolution =
   | (Product & { readonly status: 'solved'; readonly checkAccuracy: () => boolean })
   | { readonly status: 'zero' }
   | { readonly status: 'outOfRange' };
@@ -87,7 +87,8 @@ function chooseScaling(products: readonly Product[]): {
   return { frequencyShift, gainShift: Math.round(leading) + frequencyShift * maxPower };
 }
 
-function removeResidue({ re, im }: Complex, bound: number): Complex {
+/** Sets a part of a sum to 0 if it is rounding error beside `bound`, the size of the terms. */
+export function removeResidue({ re, im }: Complex, bound: number): Complex {
   const threshold = CANCELLATION_TOLERANCE * bound;
   return createComplex(Math.abs(re) < threshold ? 0 : re, Math.abs(im) < threshold ? 0 : im);
 }

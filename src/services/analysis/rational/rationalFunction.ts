@@ -68,6 +68,16 @@ export function createMonomial(coefficient: Complex, power: number): RationalFun
   };
 }
 
+/** Returns gain · Π(s − root)^multiplicity. */
+export function createFromZeros(gain: ScaledComplex, zeros: readonly Root[]): RationalFunction {
+  const factors = zeros.map(({ value, multiplicity }) => ({
+    root: value,
+    order: multiplicity,
+    isInverted: false,
+  }));
+  return { gain, factors, cancelledPoles: [] };
+}
+
 export function isZeroFunction({ gain }: RationalFunction): boolean {
   return isZeroComplex(gain.mantissa);
 }

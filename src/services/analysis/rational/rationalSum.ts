@@ -3,6 +3,7 @@ import uniqWith from 'lodash/uniqWith';
 
 import { type Product, solveProductSum } from './productSum';
 import {
+  createFromZeros,
   createMonomial,
   getOrderAt,
   isSameRoot,
@@ -79,14 +80,9 @@ export function addRationals(
   if (solution.status === 'outOfRange' || !solution.checkAccuracy()) return null;
   context.solvedSums.push({ terms: summands, product: solution });
 
-  const zeros = solution.roots.map(({ value, multiplicity }) => ({
-    root: value,
-    order: multiplicity,
-    isInverted: false,
-  }));
   const { gain, factors } = multiplyRationals(
     { ...createMonomial(ONE, 0), factors: commonFactors },
-    { gain: solution.gain, factors: zeros, cancelledPoles: [] },
+    createFromZeros(solution.gain, solution.roots),
   );
   // A pole that the sum itself removes, as in s/(s − 1) − 1/(s − 1), meets no written zero.
   return { gain, factors, cancelledPoles: mergeCancelledPoles(terms) };

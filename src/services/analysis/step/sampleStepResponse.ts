@@ -95,7 +95,7 @@ function* sampleEnvelope(
 ): Task<StepSamples> {
   if (startTime >= tMax) return { times: [], values: [] };
   const share = (tMax - startTime) / (tMax - tMin);
-  const { times, re } = yield* sampleTimeFunction(
+  const { times } = yield* sampleTimeFunction(
     (time) => createComplex(curve.takeSample(time).value),
     {
       tMin: startTime,
@@ -107,7 +107,8 @@ function* sampleEnvelope(
       stepArguments: [],
     },
   );
-  return { times, values: re };
+  // The search breaks the line at a crest that is narrower than an ulp of t, as it does at a pole.
+  return { times, values: times.map((time) => curve.takeSample(time).value) };
 }
 
 /** Samples y(t) for drawing. The step itself is two samples at t = 0, before and after the jump. */

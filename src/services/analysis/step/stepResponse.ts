@@ -1,17 +1,18 @@
+import partition from 'lodash/partition';
+
 import { type InverseTransform, invertTransform } from './inverseLaplace';
-import { countUnstableRoots } from '../nyquistCriterion';
+import { isZeroComplex, ONE, ZERO } from '../../math/complex';
+import type { Root } from '../../math/polynomial/polynomial';
 import { computeDcGain } from '../polesAndZeros';
+import { classifyPoles, countUnstableRoots } from '../rational/poleStability';
 import {
   createMonomial,
   getOrderAt,
   getRelativeDegree,
   isZeroFunction,
-  listPoles,
   multiplyRationals,
-  type RationalFunction,
 } from '../rational/rationalFunction';
 import type { NonRationalReason, TransferFunction } from '../transferFunction';
-import { ONE, ZERO } from '../../math/complex';
 
 export type NoStepReason = NonRationalReason | 'improper';
 
@@ -36,21 +37,20 @@ export interface StepResponse extends InverseTransform {
 /** Below this, the tolerances of the metrics underflow. */
 const MIN_DC_GAIN = 1e-290;
 
-function classifyPoles(rational: RationalFunction): StepBehavior {
-  const poles = listPoles(rational);
-  const axisPoles = poles.filter(({ value }) => value.re === 0);
-  const isResonant = axisPoles.some(({ value, multiplicity }) => value.im > 0 && multiplicity > 1);
-  if (countUnstableRoots(poles) > 0 || isResonant) return 'unstable';
-  if (axisPoles.some(({ value }) => value.im === 0)) return 'integrating';
-  if (axisPoles.length > 0) return 'undamped';
-  return computeDcGain(rational) === 0 ? 'zeroFinalValue' : 'settling';
+function classifyResponse(poles: readonly Root[], dcGain: number): StepBehavior {
+  const [integrators, otherPoles] = partition(poles, ({ value }) => isZeroComplex(value));
+  const stability = classifyPoles(otherPoles);
+  if (stability === 'unstable') return 'unstable';
+  if (integrators.length > 0) return 'integrating';
+  if (stability === 'marginal') return 'undamped';
+  return dcGain === 0 ? 'zeroFinalValue' : 'settling';
 }
 
 export function createStepResponse(
   transferFunction: TransferFunction,
 ): StepResponse | { readonly status: 'unavailable'; readonly reason: NoStepReason } {
   if (transferFunction.status === 'unavailable') return transferFunction;
-  const { rational, isClosedLoop } = transferFunction;
+  const { rational, poles, isClosedLoop } = transferFunction;
   if (getRelativeDegree(rational) < 0) return { status: 'unavailable', reason: 'improper' };
   const inverse = invertTransform(multiplyRationals(rational, createMonomial(ONE, -1)));
   const dcGain = computeDcGain(rational);
@@ -60,7 +60,7 @@ export function createStepResponse(
 
   const hasHiddenUnstablePole = countUnstableRoots(rational.cancelledPoles) > 0;
   const behavior =
-    isClosedLoop && hasHiddenUnstablePole ? 'hiddenUnstable' : classifyPoles(rational);
+    isClosedLoop && hasHiddenUnstablePole ? 'hiddenUnstable' : classifyResponse(poles, dcGain);
   const hasFinalValue = behavior === 'settling' || behavior === 'zeroFinalValue';
   return {
     ...inverse,
