@@ -57,7 +57,7 @@ describe('a loop with an extreme gain', () => {
   // The expected verdicts are from the roots at 90 digits, by mpmath.
   const CASES = [
     ['1e15*(s^2+1)/(s^2+s+1)', 'stable', 'settling'],
-    ['1e18*(s^2+1)/(s*(s+1)^2)', 'unstable', 'unstable'],
+    ['1e18*(s^2+1)/(s*(s+1)^2)', 'stable', 'settling'],
     ['1e24*(s^2+4e12)/(s+1e6)^3', 'unstable', 'unstable'],
     ['1e15*(s^2+1)/(s^2+4)', 'marginal', 'undamped'],
     ['1e15*(s-1)/(s+1)^2', 'unstable', 'hiddenUnstable'],

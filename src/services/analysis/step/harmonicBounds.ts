@@ -6,7 +6,7 @@ import { boundChordError, type ValueBounds } from './valueBounds';
 import { RADIANS_PER_TURN } from '../../math/angles';
 
 /** Above this harmonic number, the crests of two modes come close enough for their envelopes to add. */
-const MAX_HARMONIC = 32;
+export const MAX_HARMONIC = 32;
 
 /** Beats of the fastest mode against the slowest. Fewer are quicker to search than to bound. */
 const MIN_BEAT_COUNT = 4 * MAX_HARMONIC;
@@ -14,7 +14,7 @@ const MIN_BEAT_COUNT = 4 * MAX_HARMONIC;
 /** The highest harmonic takes 201. More are needed only until a fast real pole has decayed. */
 const MAX_STEPS_PER_PERIOD = 256;
 
-function roundToMultiple(omega: number, fundamental: number): number {
+export function roundToMultiple(omega: number, fundamental: number): number {
   return fundamental * Math.round(omega / fundamental);
 }
 

@@ -8,6 +8,18 @@ import type { Task } from '../../scheduling/task';
 interface BoundedInterval extends TimeInterval, ValueBounds {
   /** Whether no mode can turn twice within the interval. */
   readonly isResolved: boolean;
+  /** Set by the first search that splits the interval, and null if it is monotonic. */
+  halves?: Halves | null;
+}
+
+interface Halves {
+  readonly earlier: BoundedInterval;
+  readonly later: BoundedInterval;
+}
+
+/** A stable curve with the bisections made so far, which its searches share. */
+export interface SearchableCurve extends TimeCurve {
+  readonly root: BoundedInterval;
 }
 
 interface IntervalSearch {
@@ -49,10 +61,10 @@ function boundResolvedValues(curve: TimeCurve, { start, end }: TimeInterval): Va
 
 function createInterval(curve: TimeCurve, start: TimeSample, end: TimeSample): BoundedInterval {
   const isResolved = end.time - start.time <= curve.getStage(start.time).maxStep;
-  const bounds = isResolved
+  const { min, max } = isResolved
     ? boundResolvedValues(curve, { start, end })
     : boundValues({ start, end });
-  return { start, end, isResolved, ...bounds };
+  return { start, end, isResolved, min, max };
 }
 
 /** Returns the extremum or the middle of `interval`, or null if the curve is monotonic over it. */
@@ -64,12 +76,29 @@ function findSplitSample(curve: TimeCurve, interval: BoundedInterval): TimeSampl
   return time > start.time && time < end.time ? curve.takeSample(time) : null;
 }
 
+function splitInterval(curve: TimeCurve, interval: BoundedInterval): Halves | null {
+  const middle = findSplitSample(curve, interval);
+  if (!middle) return null;
+  return {
+    earlier: createInterval(curve, interval.start, middle),
+    later: createInterval(curve, middle, interval.end),
+  };
+}
+
+export function createSearchableCurve(curve: TimeCurve): SearchableCurve {
+  const root = createInterval(curve, curve.takeSample(0), curve.takeSample(curve.decayTime));
+  return { ...curve, root };
+}
+
 /**
- * Searches a stable `curve` by branch and bound, so that the cost does not grow with the number of
+ * Searches `curve` by branch and bound, so that the cost does not grow with the number of
  * its cycles. Returns false if the search was cut short.
  */
-export function* searchMonotonicIntervals(curve: TimeCurve, search: IntervalSearch): Task<boolean> {
-  const stack = [createInterval(curve, curve.takeSample(0), curve.takeSample(curve.decayTime))];
+export function* searchMonotonicIntervals(
+  curve: SearchableCurve,
+  search: IntervalSearch,
+): Task<boolean> {
+  const stack = [curve.root];
   for (let count = 1; count <= MAX_INTERVAL_COUNT; count++) {
     if (count % INTERVALS_PER_YIELD === 0) yield count / MAX_INTERVAL_COUNT;
     const interval = stack.pop();
@@ -78,13 +107,12 @@ export function* searchMonotonicIntervals(curve: TimeCurve, search: IntervalSear
     const harmonicBounds = boundHarmonicValues(curve, interval);
     if (harmonicBounds && !search.isCandidate({ ...interval, ...harmonicBounds })) continue;
 
-    const middle = findSplitSample(curve, interval);
-    if (!middle) {
+    interval.halves ??= splitInterval(curve, interval);
+    if (!interval.halves) {
       search.visit(interval);
       continue;
     }
-    const earlier = createInterval(curve, interval.start, middle);
-    const later = createInterval(curve, middle, interval.end);
+    const { earlier, later } = interval.halves;
     if (search.getPriority(later) > search.getPriority(earlier)) stack.push(earlier, later);
     else stack.push(later, earlier);
   }

@@ -59,6 +59,18 @@ it.each([
   expect(heights).toEqual(Array(COLUMN_COUNT / 2).fill(expect.closeTo(2, 1)));
 });
 
+it('fills the sum of the envelopes of two modes that are no harmonics', () => {
+  const heights = listColumnHeights('1/(s^2+1)+5/(s^2+5)', 1e6);
+
+  expect(heights).toEqual(Array(COLUMN_COUNT / 2).fill(expect.closeTo(4, 9)));
+});
+
+it('does not break the line where the cycles are finer than the resolution of t', () => {
+  const { values } = sampleText('9/((s^2+1)*(s^2+9))', 0, 1e18);
+
+  expect(values.every(Number.isFinite)).toBe(true);
+});
+
 it('ends with values that are not finite once an unstable response overflows', () => {
   expect(Number.isFinite(sampleText('1/(s-1)', 0, 1e9).values.at(-1))).toBe(false);
 });

@@ -1,10 +1,11 @@
 import uniq from 'lodash/uniq';
 
-import type { Mode } from './modes';
+import { findDenseRinging } from './denseRinging';
+import type { TimeSample } from './modes';
 import { hasExtremum } from './solveSample';
 import type { StepResponse } from './stepResponse';
 import { createTimeCurve, type TimeCurve } from './timeCurve';
-import { RADIANS_PER_TURN } from '../../math/angles';
+import { getEnvelope } from './valueBounds';
 import { createComplex } from '../../math/complex';
 import { createBracket, getSecantPoint } from '../../math/rootBracket';
 import { sampleTimeFunction } from '../../plot/timeSampling/sampleTimeFunction';
@@ -45,18 +46,9 @@ function estimateHeight(step: StepResponse, { tMin, tMax }: StepSamplingOptions)
   return Math.max(0, Math.max(...finiteValues) - Math.min(...finiteValues));
 }
 
-/** Returns the whole periods in `duration` if one mode rings and the rest are slow. */
-function getRepeatingDuration(modes: readonly Mode[], duration: number): number {
-  const ringingModes = modes.filter(({ pole }) => pole.im * duration > 1);
-  const hasFastDecay = modes.some(({ pole }) => Math.abs(pole.re) * duration > 1);
-  if (ringingModes.length !== 1 || hasFastDecay) return 0;
-  const period = RADIANS_PER_TURN / ringingModes[0].pole.im;
-  return period * Math.floor(duration / period);
-}
-
 /**
- * Follows the cycles and adds their extrema, leaving out cycles that repeat within a column. Stops
- * short of `tMax` if several modes ring too densely for that.
+ * Follows the cycles and adds their extrema, or follows their envelope where they fill it. Stops
+ * short of `tMax` if harmonics, which do not fill it, ring too densely to follow.
  */
 function* traceCurve(curve: TimeCurve, options: StepSamplingOptions): Task<StepSamples> {
   const { tMin, tMax, sampleCount, columnCount } = options;
@@ -65,30 +57,33 @@ function* traceCurve(curve: TimeCurve, options: StepSamplingOptions): Task<StepS
   const maxSampleCount = MAX_SAMPLES_PER_COLUMN * columnCount;
   let start = curve.takeSample(tMin);
   let stage = curve.getStage(tMin);
-  let gap = getRepeatingDuration(stage.modes, columnWidth);
-  const samples = [start];
+  let ringing = findDenseRinging(stage.modes, columnWidth);
+  const samples: Pick<TimeSample, 'time' | 'value'>[] = [start];
   for (let stepCount = 1; start.time < tMax && samples.length < maxSampleCount; stepCount++) {
     if (stepCount % SAMPLES_PER_YIELD === 0) yield UNKNOWN_PROGRESS;
     if (start.time >= stage.endTime) {
       stage = curve.getStage(start.time);
-      gap = getRepeatingDuration(stage.modes, columnWidth);
+      ringing = findDenseRinging(stage.modes, columnWidth);
     }
-
-    const step = Math.min(baseStep, STEP_ANGLE * stage.maxStep);
-    let end = curve.takeSample(Math.min(start.time + step, tMax));
-    if (hasExtremum(start, end)) {
+    const isDense = start.time >= ringing.startTime;
+    const step = isDense ? columnWidth : Math.min(baseStep, STEP_ANGLE * stage.maxStep);
+    const end = curve.takeSample(Math.min(start.time + step, tMax));
+    if (isDense) {
+      const { min, max } = getEnvelope(end, ringing.bands);
+      samples.push({ time: end.time, value: min }, { time: end.time, value: max });
+    } else if (hasExtremum(start, end)) {
       const slopeBracket = createBracket(start.time, start.slope, end.time, end.slope);
-      samples.push(curve.takeSample(getSecantPoint(slopeBracket)));
-      if (gap > 0 && end.slope < 0) end = curve.takeSample(Math.min(end.time + gap, tMax));
+      samples.push(curve.takeSample(getSecantPoint(slopeBracket)), end);
+    } else {
+      samples.push(end);
     }
-    samples.push(end);
     start = end;
   }
   return { times: samples.map(({ time }) => time), values: samples.map(({ value }) => value) };
 }
 
 /** Searches each column after `startTime` for the lowest and highest value. */
-function* sampleEnvelope(
+function* searchColumns(
   curve: TimeCurve,
   { tMin, tMax, sampleCount, columnCount }: StepSamplingOptions,
   startTime: number,
@@ -126,10 +121,10 @@ export function* sampleStepResponse(
   };
   const curve = createTimeCurve(step, estimateHeight(step, causalOptions), DRAWING_TOLERANCE);
   const trace = yield* traceCurve(curve, causalOptions);
-  const envelope = yield* sampleEnvelope(curve, causalOptions, trace.times[trace.times.length - 1]);
+  const remainder = yield* searchColumns(curve, causalOptions, trace.times[trace.times.length - 1]);
   const preStepTimes = tMin > 0 ? [] : uniq([tMin, 0]);
   return {
-    times: preStepTimes.concat(trace.times, envelope.times),
-    values: preStepTimes.map(() => 0).concat(trace.values, envelope.values),
+    times: preStepTimes.concat(trace.times, remainder.times),
+    values: preStepTimes.map(() => 0).concat(trace.values, remainder.values),
   };
 }

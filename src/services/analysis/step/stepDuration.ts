@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy';
 
 import { boundPolynomial, getPeriod, type Mode, sumModes } from './modes';
+import { createSearchableCurve } from './monotonicIntervals';
 import { findPeak, findSettlingTime, SETTLING_BAND } from './stepMetrics';
 import type { StepResponse } from './stepResponse';
 import { createTimeCurve } from './timeCurve';
@@ -71,7 +72,7 @@ export function* findStepDuration(step: StepResponse): Task<number> {
 
   // The size of the transient sets the band if it decays to 0, or is small beside the final value.
   const size = Math.min(estimateTransientSize(step, finalValue), Math.abs(finalValue) || Infinity);
-  const curve = createTimeCurve(step, size, VALUE_TOLERANCE);
+  const curve = createSearchableCurve(createTimeCurve(step, size, VALUE_TOLERANCE));
   const settlingTime = yield* findSettlingTime(curve, finalValue, SETTLING_BAND * size);
   if (!settlingTime) return estimateDuration(step);
 

@@ -1,5 +1,9 @@
 import type { TimeSample } from './modes';
-import { searchMonotonicIntervals } from './monotonicIntervals';
+import {
+  createSearchableCurve,
+  type SearchableCurve,
+  searchMonotonicIntervals,
+} from './monotonicIntervals';
 import { solveSample } from './solveSample';
 import type { StepResponse } from './stepResponse';
 import { createTimeCurve, type TimeCurve, type TimeInterval } from './timeCurve';
@@ -39,7 +43,7 @@ function solveLevel(curve: TimeCurve, interval: TimeInterval, level: number): nu
 }
 
 /** Returns the first time with y/level ≥ 1, or null if the search was cut short. */
-function* findFirstCrossing(curve: TimeCurve, level: number): Task<number | null> {
+function* findFirstCrossing(curve: SearchableCurve, level: number): Task<number | null> {
   let time = Infinity;
   const isComplete = yield* searchMonotonicIntervals(curve, {
     isCandidate: (interval) => time === Infinity && getMaxRatio(interval, level) >= 1,
@@ -54,7 +58,7 @@ function* findFirstCrossing(curve: TimeCurve, level: number): Task<number | null
 
 /** Returns the last time with |y − finalValue| = `band`, 0 if y stays inside, or null if cut short. */
 export function* findSettlingTime(
-  curve: TimeCurve,
+  curve: SearchableCurve,
   finalValue: number,
   band: number,
 ): Task<number | null> {
@@ -73,7 +77,7 @@ export function* findSettlingTime(
 
 /** Finds the maximum of y/finalValue if it is above 1 + `minOvershoot`. Returns null if cut short. */
 export function* findPeak(
-  curve: TimeCurve,
+  curve: SearchableCurve,
   finalValue: number,
   minOvershoot: number,
 ): Task<{ sample: TimeSample | null } | null> {
@@ -97,7 +101,7 @@ export function* findPeak(
 export function* computeStepMetrics(step: StepResponse): Task<StepMetrics | null> {
   const { finalValue } = step;
   if (finalValue === null || finalValue === 0) return null;
-  const curve = createTimeCurve(step, Math.abs(finalValue), VALUE_TOLERANCE);
+  const curve = createSearchableCurve(createTimeCurve(step, Math.abs(finalValue), VALUE_TOLERANCE));
 
   const peak = yield* findPeak(curve, finalValue, VALUE_TOLERANCE);
   if (!peak) return null;

@@ -1,4 +1,4 @@
-import { boundPolynomial, type Mode } from './modes';
+import { boundPolynomial, type Mode, type TimeSample } from './modes';
 import type { TimeInterval } from './timeCurve';
 import {
   addComplex,
@@ -15,7 +15,7 @@ export interface ValueBounds {
 }
 
 /** Modes that stay within a radian of e^(j·carrier·t) over an interval. */
-interface Band {
+export interface Band {
   /** rad/s. */
   readonly carrier: number;
   readonly modes: Mode[];
@@ -49,6 +49,18 @@ function evaluatePhasor(modes: readonly Mode[], time: number): Complex {
   return sum;
 }
 
+/** Returns the values that `sample` would have with all of `bands` at a trough, or at a crest. */
+export function getEnvelope({ time, value }: TimeSample, bands: readonly Band[]): ValueBounds {
+  let center = value;
+  let amplitude = 0;
+  for (const { modes } of bands) {
+    const phasor = evaluatePhasor(modes, time);
+    center -= phasor.re;
+    amplitude += getMagnitude(phasor);
+  }
+  return { min: center - amplitude, max: center + amplitude };
+}
+
 /** Bounds the distance of f = mode·e^(−j·carrier·t) from its chord by max|f″|·duration²/8. */
 export function boundChordError(mode: Mode, carrier: number, { start, end }: TimeInterval): number {
   const decay = Math.exp(mode.pole.re * start.time);
@@ -67,24 +79,16 @@ export function boundChordError(mode: Mode, carrier: number, { start, end }: Tim
  */
 export function boundValues(interval: TimeInterval): ValueBounds {
   const { start, end } = interval;
-  const [slowBand, ...fastBands] = listBands(end.modes, end.time - start.time);
+  const bands = listBands(end.modes, end.time - start.time);
   let chordError = 0;
-  for (const { carrier, modes } of [slowBand, ...fastBands]) {
+  for (const { carrier, modes } of bands) {
     for (const mode of modes) chordError += boundChordError(mode, carrier, interval);
   }
 
-  let min = Infinity;
-  let max = -Infinity;
-  for (const { time, value } of [start, end]) {
-    let slowValue = value;
-    let deviation = chordError;
-    for (const { modes } of fastBands) {
-      const phasor = evaluatePhasor(modes, time);
-      slowValue -= phasor.re;
-      deviation += getMagnitude(phasor);
-    }
-    min = Math.min(min, slowValue - deviation);
-    max = Math.max(max, slowValue + deviation);
-  }
+  const fastBands = bands.slice(1);
+  const startEnvelope = getEnvelope(start, fastBands);
+  const endEnvelope = getEnvelope(end, fastBands);
+  const min = Math.min(startEnvelope.min, endEnvelope.min) - chordError;
+  const max = Math.max(startEnvelope.max, endEnvelope.max) + chordError;
   return Number.isNaN(max) ? { min: -Infinity, max: Infinity } : { min, max };
 }
