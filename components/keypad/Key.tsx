@@ -49,6 +49,7 @@ export const Key = memo(function Key({
   return (
     <GestureDetector gesture={gesture}>
       <KeyButton
+        role="button"
         label={describeKey(shownKeyId)}
         isSelected={isSelected}
         onPress={isDisabled ? undefined : () => controller.pressKey(keyId)}

@@ -1,9 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentTrack } from '@/components/ui/SegmentTrack';
 import { useActiveWorkspace } from '@/src/context/workspaces';
 import {
   ARROW_ROWS,
@@ -15,10 +14,8 @@ import { getActiveShiftMode, getPageTab } from '@/src/services/keypad/keypadStat
 import { KEY_GAP, MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
 import { KeyGrid } from './KeyGrid';
+import { PageTab } from './PageTab';
 import { useKeypadController } from './useKeypadController';
-import { useKeypadGesture } from './useKeypadGesture';
-
-const TAB_OPTIONS = KEYPAD_TABS.map((tab) => ({ value: tab, label: tab }));
 
 /** Points. Keeps both arrows under one thumb on a wide screen. */
 const MAX_ARROWS_WIDTH = 160;
@@ -36,21 +33,20 @@ export const Keypad = memo(function Keypad({
   const page = useStore(controller.store, (state) => state.page);
   const shiftMode = useStore(controller.store, getActiveShiftMode);
   const hasAns = useActiveWorkspace((workspace) => workspace.ans !== null);
-  const { gesture: swipeGesture } = useKeypadGesture(controller.touchTracker, null);
 
   return (
     <View style={styles.keypad}>
       <View style={styles.tabRow}>
-        <GestureDetector gesture={swipeGesture}>
-          <View collapsable={false}>
-            <SegmentedControl
-              label="Keypad page"
-              options={TAB_OPTIONS}
-              value={getPageTab(page)}
-              onChange={controller.selectTab}
+        <SegmentTrack label="Keypad page">
+          {KEYPAD_TABS.map((tab) => (
+            <PageTab
+              key={tab}
+              tab={tab}
+              isSelected={tab === getPageTab(page)}
+              controller={controller}
             />
-          </View>
-        </GestureDetector>
+          ))}
+        </SegmentTrack>
         <View style={styles.arrows}>
           <KeyGrid rows={ARROW_ROWS} keyHeight={MIN_TOUCH_SIZE - KEY_GAP} controller={controller} />
         </View>

@@ -1,7 +1,5 @@
 import { createKeypadController } from './keypadController';
-import { KEYPAD_TABS } from './keypadLayout';
 
-/** `keys` may name tabs as well as keys. */
 function pressKeysOnTab(tab, keys) {
   const inputKeyIds = [];
   const controller = createKeypadController({
@@ -9,10 +7,7 @@ function pressKeysOnTab(tab, keys) {
     playTick: () => {},
     isJoystickEnabled: () => false,
   });
-  for (const name of [tab, ...keys.split(' ')]) {
-    if (KEYPAD_TABS.includes(name)) controller.selectTab(name);
-    else controller.pressKey(name);
-  }
+  [tab, ...keys.split(' ')].forEach(controller.pressKey);
   return { input: inputKeyIds.join(' '), page: controller.store.getState().page };
 }
 
@@ -21,7 +16,9 @@ it.each([
   ['More', 'prefix:k', 'Main'],
   ['More', '4 . 7 ←', 'More'],
   ['abc', 'q', 'abc'],
+  ['abc', '( )', 'abc'],
   ['abc', 'greek ζ', 'Greek'],
+  ['abc', 'greek ( τ s )', 'Greek'],
   ['abc', 'greek latin', 'abc'],
 ])('on %s, "%s" leaves the keypad on %s', (tab, keys, expected) => {
   expect(pressKeysOnTab(tab, keys).page).toBe(expected);

@@ -1,14 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { InputKeyId, KeypadKeyId, KeypadTab } from './keypadLayout';
+import { type InputKeyId, isModifierKey, type KeypadKeyId } from './keypadLayout';
 import {
   applyShift,
   getActiveShiftMode,
   getNextKeypadState,
   INITIAL_KEYPAD_STATE,
-  isModifierKey,
   type KeypadState,
-  openPage,
 } from './keypadState';
 import { createTouchTracker, type TouchTracker } from './touchTracker';
 import { updateStore } from '../storage/updateStore';
@@ -18,7 +16,6 @@ export interface KeypadController {
   readonly store: StoreApi<KeypadState>;
   readonly touchTracker: TouchTracker;
   readonly pressKey: (keyId: KeypadKeyId) => void;
-  readonly selectTab: (tab: KeypadTab) => void;
 }
 
 interface KeypadOptions {
@@ -45,6 +42,5 @@ export function createKeypadController({
     store,
     touchTracker: createTouchTracker({ pressKey, ...touchOptions }),
     pressKey,
-    selectTab: (tab) => updateStore(store, (state) => openPage(state, tab)),
   };
 }

@@ -3,15 +3,16 @@ import type { WorkspaceKeyId } from '../workspace/workspaceInput';
 /** A key that acts on the calculation. */
 export type InputKeyId = WorkspaceKeyId | '=';
 
-/** A key that changes what the letter page shows. */
-export type ModifierKeyId = 'shift' | 'capsLock' | 'greek' | 'latin';
-
-export type KeypadKeyId = InputKeyId | ModifierKeyId;
-export type KeyRows = readonly (readonly KeypadKeyId[])[];
-
 export const KEYPAD_TABS = ['Main', 'Trig', 'More', 'abc'] as const;
 export type KeypadTab = (typeof KEYPAD_TABS)[number];
 export type KeypadPage = KeypadTab | 'Greek';
+
+/** The keys that change what the keypad shows. */
+const MODIFIER_KEY_IDS = [...KEYPAD_TABS, 'shift', 'capsLock', 'greek', 'latin'] as const;
+type ModifierKeyId = (typeof MODIFIER_KEY_IDS)[number];
+
+export type KeypadKeyId = InputKeyId | ModifierKeyId;
+export type KeyRows = readonly (readonly KeypadKeyId[])[];
 
 export const PAGE_ROWS: Readonly<Record<KeypadPage, KeyRows>> = {
   Main: [
@@ -53,3 +54,7 @@ export const ARROW_ROWS: KeyRows = [['←', '→']];
 
 /** The keys that step through the expression. They repeat while they are held. */
 export const CURSOR_KEYS: readonly KeypadKeyId[] = ['←', '→', '⌫'];
+
+export function isModifierKey(keyId: KeypadKeyId): keyId is ModifierKeyId {
+  return MODIFIER_KEY_IDS.some((modifierKeyId) => modifierKeyId === keyId);
+}

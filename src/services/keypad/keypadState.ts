@@ -1,10 +1,4 @@
-import {
-  type KeypadKeyId,
-  type KeypadPage,
-  type KeypadTab,
-  type ModifierKeyId,
-  PAGE_ROWS,
-} from './keypadLayout';
+import { type KeypadKeyId, type KeypadPage, type KeypadTab, PAGE_ROWS } from './keypadLayout';
 import { capitalizeLetter, isLowercaseLetter } from '../editor/keys';
 
 /** 'once' capitalizes the next letter, and 'locked' every letter until shift is pressed again. */
@@ -24,16 +18,12 @@ const NEXT_SHIFT_MODES: Record<ShiftMode, ShiftMode> = {
 };
 
 /** A lock outlasts the page, since the R and C of a circuit alternate with the s of Main. */
-export function openPage({ shiftMode }: KeypadState, page: KeypadPage): KeypadState {
+function openPage({ shiftMode }: KeypadState, page: KeypadPage): KeypadState {
   return { page, shiftMode: shiftMode === 'locked' ? shiftMode : 'off' };
 }
 
 export function getPageTab(page: KeypadPage): KeypadTab {
   return page === 'Greek' ? 'abc' : page;
-}
-
-export function isModifierKey(keyId: KeypadKeyId): keyId is ModifierKeyId {
-  return keyId === 'shift' || keyId === 'capsLock' || keyId === 'greek' || keyId === 'latin';
 }
 
 /** Shift acts only on the letter page, so that a lock leaves the s, t and f of Main as they are. */
@@ -57,6 +47,11 @@ function isClosedByKey(page: KeypadPage, keyId: KeypadKeyId): boolean {
 /** Returns `state` itself when the unshifted `keyId` leaves the keypad as it is. */
 export function getNextKeypadState(state: KeypadState, keyId: KeypadKeyId): KeypadState {
   switch (keyId) {
+    case 'Main':
+    case 'Trig':
+    case 'More':
+    case 'abc':
+      return openPage(state, keyId);
     case 'shift':
       return { ...state, shiftMode: NEXT_SHIFT_MODES[state.shiftMode] };
     case 'greek':

@@ -19,7 +19,7 @@ export interface KeypadTouch extends Point {
 }
 
 export interface TouchTracker {
-  /** `keyId` is null where a tap does nothing but a swipe may start. */
+  /** `keyId` is null for a disabled key, on which a swipe may still start. */
   readonly beginTouch: (touch: KeypadTouch, keyId: KeypadKeyId | null) => void;
   readonly moveTouch: (touch: KeypadTouch) => void;
   readonly endTouch: (touch: KeypadTouch) => void;
