@@ -9,12 +9,13 @@ import { usePlot } from '@/src/context/plot';
 
 export default function PlotScreen(): ReactNode {
   const plot = usePlot();
-  if (plot)
+  if (plot) {
     return (
       <Screen>
         <PlotContent plot={plot} />
       </Screen>
     );
+  }
   return (
     <Screen>
       <ScreenHeader title="Plot" />

@@ -27,9 +27,9 @@ export function ExportOptions({ onCopy }: { readonly onCopy: () => void }): Reac
   const copyText = useCopyText();
   const { isLandscape, safeHeight } = useScreenLayout();
 
-  const spareHeight = safeHeight - RESERVED_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
+  const availableHeight = safeHeight - RESERVED_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
   const previewHeight = isPlot
-    ? clamp(spareHeight, MIN_PREVIEW_HEIGHT, MAX_PREVIEW_HEIGHT)
+    ? clamp(availableHeight, MIN_PREVIEW_HEIGHT, MAX_PREVIEW_HEIGHT)
     : MIN_PREVIEW_HEIGHT;
   const isReady = report !== null && pendingFormat === null;
 

@@ -36,9 +36,9 @@ export function CaptionExpression({ source }: { readonly source: PlotSource }): 
   const phoneSize = isShort ? 'compact' : 'regular';
   const height = PREFERRED_HEIGHTS[isTablet ? 'tablet' : phoneSize];
   const width = Math.floor(size?.width ?? Infinity);
-  const spareHeight = safeHeight - sliders.length * MIN_TOUCH_SIZE;
+  const availableHeight = safeHeight - sliders.length * MIN_TOUCH_SIZE;
   const hasFreeSideColumn = isLandscape && source.mode === 'frequency' && sliders.length === 0;
-  const maxLineCount = hasFreeSideColumn || spareHeight >= MIN_HEIGHT_FOR_TWO_LINES ? 2 : 1;
+  const maxLineCount = hasFreeSideColumn || availableHeight >= MIN_HEIGHT_FOR_TWO_LINES ? 2 : 1;
   const { lines, fontSize, isOverflowing } = useMemo(
     () => layoutCaption(row, { width, height }, maxLineCount),
     [row, width, height, maxLineCount],

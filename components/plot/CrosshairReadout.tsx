@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Size } from '@/src/services/drawing/shapes';
-import type { ReadoutAnchor } from '@/src/services/plot/readoutAnchor';
+import type { ReadoutAnchor } from '@/src/services/plot/crosshair/readoutAnchor';
 import { RADII, SPACING } from '@/src/services/theme/tokens';
 
 interface CrosshairReadoutProps {

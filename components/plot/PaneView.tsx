@@ -2,36 +2,36 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { getPaneTransform } from '@/src/services/plot/gestures/viewportMotion';
 import type { Pane } from '@/src/services/plot/pane';
 import type { Viewport } from '@/src/services/plot/plotState';
 import type { PlotGeometry } from '@/src/services/plot/viewport';
-import { getPaneTransform } from '@/src/services/plot/viewportMotion';
 
 interface PaneViewProps {
   /** The pane as `children` draw it. During a gesture it lags behind the fingers. */
   readonly drawnPane: Pane;
-  readonly restingGeometry: PlotGeometry;
+  readonly committedGeometry: PlotGeometry;
   readonly gestureViewport: SharedValue<Viewport | null>;
 }
 
 /**
  * Keeps the latest drawing of a pane under the fingers. The inner transform maps the drawing back to
- * the resting viewport, and changes in the same commit as the drawing. The outer one maps the
- * resting viewport to the gesture's, on the UI thread. Neither waits for the other.
+ * the committed viewport, and changes in the same commit as the drawing. The outer one maps the
+ * committed viewport to the gesture's, on the UI thread. Neither waits for the other.
  *
- * Key it by the resting viewport: only a remount resets both transforms in one commit.
+ * Key it by the committed viewport: only a remount resets both transforms in one commit.
  */
 export function PaneView({
   drawnPane,
-  restingGeometry,
+  committedGeometry,
   gestureViewport,
   children,
 }: PropsWithChildren<PaneViewProps>): ReactNode {
-  const restingPane = restingGeometry.panes[drawnPane.index];
+  const committedPane = committedGeometry.panes[drawnPane.index];
   const gestureStyle = useAnimatedStyle(() => ({
-    transform: getPaneTransform(restingPane, gestureViewport.get()),
+    transform: getPaneTransform(committedPane, gestureViewport.get()),
   }));
-  const drawingStyle = { transform: getPaneTransform(drawnPane, restingGeometry.viewport) };
+  const drawingStyle = { transform: getPaneTransform(drawnPane, committedGeometry.viewport) };
   const { x: left, y: top, width, height } = drawnPane;
   return (
     <View style={[styles.clip, { left, top, width, height }]}>

@@ -3,14 +3,13 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { useIsSliderDragging } from '@/src/context/SliderDragContext';
 import type { Size } from '@/src/services/drawing/shapes';
-import type { Crosshair } from '@/src/services/plot/crosshair';
-import { drawCrosshair } from '@/src/services/plot/drawCrosshair';
+import type { Crosshair } from '@/src/services/plot/crosshair/crosshair';
+import { drawCrosshair } from '@/src/services/plot/crosshair/drawCrosshair';
 import { drawBackground, drawForeground } from '@/src/services/plot/drawLayers';
-import type { WorkspaceTrace } from '@/src/services/plot/drawTrace';
 import { createPanes, layoutPanes } from '@/src/services/plot/pane';
 import type { Plot } from '@/src/services/plot/plot';
 import type { Viewport } from '@/src/services/plot/plotState';
-import type { PlotAnalysis } from '@/src/services/plot/plotView';
+import type { PlotAnalysis, WorkspaceTrace } from '@/src/services/plot/plotView';
 import { createPlotGeometry } from '@/src/services/plot/viewport';
 
 import { CrosshairReadout } from './CrosshairReadout';
@@ -40,10 +39,10 @@ export const PlotCanvas = memo(function PlotCanvas(props: PlotCanvasProps): Reac
   // Autoscaling follows the traces only while no finger is moving them.
   const isMoving = useIsSliderDragging() || draftViewport !== null;
   const traces = useMemo(() => [activeTrace, ...overlayTraces], [activeTrace, overlayTraces]);
-  const restingTraces = useHeldValue(traces, isMoving);
+  const committedTraces = useHeldValue(traces, isMoving);
   const geometry = useMemo(
-    () => createPlotGeometry(view, restingTraces, viewport, layoutPanes(size, view.yAxes.length)),
-    [view, restingTraces, viewport, size],
+    () => createPlotGeometry(view, committedTraces, viewport, layoutPanes(size, view.yAxes.length)),
+    [view, committedTraces, viewport, size],
   );
   const panes = useMemo(
     () => (draftViewport ? createPanes(geometry.panes, draftViewport) : geometry.panes),
@@ -51,8 +50,8 @@ export const PlotCanvas = memo(function PlotCanvas(props: PlotCanvasProps): Reac
   );
 
   const background = useMemo(
-    () => drawBackground(view, panes, restingTraces[0], overlayTraces),
-    [view, panes, restingTraces, overlayTraces],
+    () => drawBackground(view, panes, committedTraces[0], overlayTraces),
+    [view, panes, committedTraces, overlayTraces],
   );
   const foreground = useMemo(
     () => drawForeground(view, panes, activeTrace, analysis),
@@ -71,7 +70,7 @@ export const PlotCanvas = memo(function PlotCanvas(props: PlotCanvasProps): Reac
         <PaneView
           key={JSON.stringify([pane.index, geometry.viewport])}
           drawnPane={pane}
-          restingGeometry={geometry}
+          committedGeometry={geometry}
           gestureViewport={gestureViewport}
         >
           <ShapeView shapes={background.paneShapes[pane.index]} region={pane} />
@@ -81,7 +80,7 @@ export const PlotCanvas = memo(function PlotCanvas(props: PlotCanvasProps): Reac
       {crosshairDrawing && <ShapeView shapes={crosshairDrawing.shapes} region={size} />}
       <PlotTouchArea
         view={view}
-        traces={restingTraces}
+        traces={committedTraces}
         geometry={geometry}
         crosshairHandle={crosshairHandle}
         gestureViewport={gestureViewport}

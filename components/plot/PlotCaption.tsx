@@ -12,11 +12,9 @@ import { PlotLegend } from './PlotLegend';
 
 /** The plotted expression, with the angle unit and the overlay's legend where they apply. */
 export function PlotCaption({ plot }: { readonly plot: Plot }): ReactNode {
-  const { activeSource, overlaySources, isOverlayEnabled } = plot;
+  const { sources, activeSource, isOverlayEnabled } = plot;
   const { isShort } = useScreenLayout();
-  const hasAngleUnit = [activeSource, ...overlaySources].some(({ tree }) =>
-    dependsOnAngleUnit(tree),
-  );
+  const hasAngleUnit = sources.some(({ tree }) => dependsOnAngleUnit(tree));
   return (
     <View style={[styles.caption, !isShort && styles.spaciousCaption]}>
       <CaptionExpression key={activeSource.workspaceId} source={activeSource} />

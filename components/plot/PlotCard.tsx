@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { usePlotModel } from '@/src/context/plotModel';
-import { describeMissingOverlays } from '@/src/services/plot/emptyPlot';
+import { describeMissingOverlays } from '@/src/services/plot/describeMissingOverlays';
 import type { Plot } from '@/src/services/plot/plot';
 import { SPACING } from '@/src/services/theme/tokens';
 

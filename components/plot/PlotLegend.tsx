@@ -9,16 +9,13 @@ import type { Plot } from '@/src/services/plot/plot';
 import { describeRow } from '@/src/services/typesetting/describeRow';
 
 /** A chip for each workspace in the overlay. A tap brings up its expression, readouts and sliders. */
-export function PlotLegend({
-  plot: { activeSource, overlaySources },
-}: {
-  readonly plot: Plot;
-}): ReactNode {
+export function PlotLegend({ plot }: { readonly plot: Plot }): ReactNode {
+  const { sources, activeSource, overlaySources } = plot;
   const selectTrace = useSelectTrace();
   if (overlaySources.length === 0) return <Chip label="Nothing to overlay" />;
   return (
     <View style={styles.legend}>
-      {sortBy([activeSource, ...overlaySources], 'workspaceId').map(({ workspaceId, row }) => (
+      {sortBy(sources, 'workspaceId').map(({ workspaceId, row }) => (
         <Chip
           key={workspaceId}
           label={String(workspaceId)}

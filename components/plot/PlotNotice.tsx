@@ -1,22 +1,17 @@
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
-import { useSetting } from '@/src/context/settings';
-import { findFailureMessage, NOTHING_TO_PLOT_TEXT } from '@/src/services/plot/emptyPlot';
-import type { PlotSource } from '@/src/services/plot/plotSource';
-import type { Trace } from '@/src/services/plot/plotView';
 import { RADII, SPACING } from '@/src/services/theme/tokens';
 
-/** A message in the middle of the plot's card. Touches pass through it. */
-export function PlotNotice({
-  text,
-  detail,
-}: {
+interface PlotNoticeProps {
   readonly text: string;
   readonly detail?: string;
-}): ReactNode {
+}
+
+/** A message in the middle of the plot's card. Touches pass through it. */
+export function PlotNotice({ text, detail }: PlotNoticeProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
@@ -32,21 +27,6 @@ export function PlotNotice({
       </View>
     </View>
   );
-}
-
-export function EmptyPlotNotice({
-  source,
-  trace,
-}: {
-  readonly source: PlotSource;
-  readonly trace: Trace;
-}): ReactNode {
-  const angleUnit = useSetting('angleUnit');
-  const detail = useMemo(
-    () => findFailureMessage(source, trace, angleUnit),
-    [source, trace, angleUnit],
-  );
-  return <PlotNotice text={NOTHING_TO_PLOT_TEXT} detail={detail} />;
 }
 
 const useStyles = createUseStyles((palette) => ({

@@ -1,32 +1,25 @@
 import { memo, useMemo, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
 
 import {
   dragCrosshair,
   stepCrosshair,
   toggleCrosshair,
   type Crosshair,
-} from '@/src/services/plot/crosshair';
-import type { WorkspaceTrace } from '@/src/services/plot/drawTrace';
-import type { Viewport } from '@/src/services/plot/plotState';
-import type { PlotView } from '@/src/services/plot/plotView';
-import type { CrosshairHandle } from '@/src/services/plot/touchSession';
-import type { PlotGeometry } from '@/src/services/plot/viewport';
-import { applyViewportCommand, VIEWPORT_COMMANDS } from '@/src/services/plot/viewportCommands';
+} from '@/src/services/plot/crosshair/crosshair';
+import {
+  applyViewportCommand,
+  VIEWPORT_COMMANDS,
+} from '@/src/services/plot/gestures/viewportCommands';
+import type { PlotView, WorkspaceTrace } from '@/src/services/plot/plotView';
 
-import { usePlotGesture } from './usePlotGesture';
+import { type PlotGestureOptions, usePlotGesture } from './usePlotGesture';
 
-interface PlotTouchAreaProps {
+interface PlotTouchAreaProps extends Omit<PlotGestureOptions, 'onTap' | 'onCrosshairDrag'> {
   readonly view: PlotView;
   /** The active trace first. */
   readonly traces: readonly WorkspaceTrace[];
-  readonly geometry: PlotGeometry;
-  readonly crosshairHandle: CrosshairHandle | null;
-  readonly gestureViewport: SharedValue<Viewport | null>;
-  readonly onViewportChange: (viewport: Viewport) => void;
-  readonly onViewportCommit: (viewport: Viewport) => void;
   readonly onCrosshairChange: Dispatch<SetStateAction<Crosshair | null>>;
 }
 

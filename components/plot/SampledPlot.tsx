@@ -8,8 +8,9 @@ import { layoutPanes } from '@/src/services/plot/pane';
 import type { Plot } from '@/src/services/plot/plot';
 import type { Viewport } from '@/src/services/plot/plotState';
 
+import { EmptyPlotNotice } from './EmptyPlotNotice';
 import { PlotCanvas } from './PlotCanvas';
-import { EmptyPlotNotice, PlotNotice } from './PlotNotice';
+import { PlotNotice } from './PlotNotice';
 import { PlotProgressBar } from './PlotProgressBar';
 import { ViewportButtons } from './ViewportButtons';
 

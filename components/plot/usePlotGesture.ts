@@ -4,21 +4,21 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { Point } from '@/src/services/drawing/shapes';
-import type { Viewport } from '@/src/services/plot/plotState';
 import {
   isWithinTapSlop,
   startTouchSession,
   TAP_SLOP,
   type CrosshairHandle,
   type TouchSession,
-} from '@/src/services/plot/touchSession';
+} from '@/src/services/plot/gestures/touchSession';
+import { getPointerMotion, moveViewport } from '@/src/services/plot/gestures/viewportMotion';
+import type { Viewport } from '@/src/services/plot/plotState';
 import type { PlotGeometry } from '@/src/services/plot/viewport';
-import { getFingerMotion, moveViewport } from '@/src/services/plot/viewportMotion';
 
-interface PlotGestureOptions {
+export interface PlotGestureOptions {
   readonly geometry: PlotGeometry;
   readonly crosshairHandle: CrosshairHandle | null;
-  /** The viewport under the fingers; null while the plot rests. */
+  /** The viewport under the pointers; null between gestures. */
   readonly gestureViewport: SharedValue<Viewport | null>;
   readonly onViewportChange: (viewport: Viewport) => void;
   readonly onViewportCommit: (viewport: Viewport) => void;
@@ -27,7 +27,7 @@ interface PlotGestureOptions {
 }
 
 /**
- * Recognizes a tap, a crosshair drag, a pan and a pinch on the UI thread. It reads the fingers
+ * Recognizes a tap, a crosshair drag, a pan and a pinch on the UI thread. It reads the pointers
  * themselves, because a pinch gesture reports one scale and the axes need one each.
  */
 export function usePlotGesture(options: PlotGestureOptions): PanGesture {
@@ -60,7 +60,7 @@ export function usePlotGesture(options: PlotGestureOptions): PanGesture {
         scheduleOnRN(onCrosshairDrag, session.paneIndex, allTouches[0]);
         return;
       }
-      const motion = getFingerMotion(session.startFingers, allTouches, geometry.hasEqualScales);
+      const motion = getPointerMotion(session.startPointers, allTouches, geometry.hasEqualScales);
       const viewport = moveViewport(session.startViewport, motion, session.paneIndex, geometry);
       gestureViewport.set(viewport);
       scheduleOnRN(onViewportChange, viewport);
@@ -69,14 +69,14 @@ export function usePlotGesture(options: PlotGestureOptions): PanGesture {
       'worklet';
       const session = touchSession.get();
       if (!session) return;
-      if (!session.hasMoved) scheduleOnRN(onTap, session.paneIndex, session.startFingers[0]);
-      // `allTouches` still lists the lifted fingers.
-      const startFingers = allTouches.filter(({ id }) =>
+      if (!session.hasMoved) scheduleOnRN(onTap, session.paneIndex, session.startPointers[0]);
+      // `allTouches` still lists the lifted pointers.
+      const startPointers = allTouches.filter(({ id }) =>
         changedTouches.every((touch) => touch.id !== id),
       );
       touchSession.set({
         ...session,
-        startFingers,
+        startPointers,
         startViewport: gestureViewport.get() ?? geometry.viewport,
       });
     },

@@ -7,10 +7,11 @@ import {
   type Report,
 } from '@/src/services/export/report';
 import { REPORT_PLOT_SIZE } from '@/src/services/export/reportStyle';
+import { createPlotFigure } from '@/src/services/plot/plotFigure';
 import type { Task } from '@/src/services/scheduling/task';
 
 import { useCalculation } from './CalculationContext';
-import { useCreatePlotFigure } from './plotFigure';
+import { usePlot } from './plot';
 import { useSetting } from './settings';
 import { useStores } from './StoresContext';
 import { useTask } from './useTask';
@@ -20,7 +21,8 @@ export function useActiveReport(): Report | null {
   const stores = useStores();
   const { evaluation } = useCalculation();
   const significantDigits = useSetting('sigDigits');
-  const createPlotFigure = useCreatePlotFigure();
+  const sampleCount = useSetting('samples');
+  const plot = usePlot();
 
   const createReport = useCallback(
     function* (): Task<Report | null> {
@@ -28,10 +30,11 @@ export function useActiveReport(): Report | null {
       if (evaluation.status === 'value') {
         return createCalculationReport(input, evaluation.value, significantDigits);
       }
-      const figure = yield* createPlotFigure(REPORT_PLOT_SIZE);
-      return figure && createPlotReport(figure, input.angleUnit);
+      if (!plot) return null;
+      const figure = yield* createPlotFigure(plot, REPORT_PLOT_SIZE, sampleCount);
+      return createPlotReport(figure, input.angleUnit);
     },
-    [stores, evaluation, significantDigits, createPlotFigure],
+    [stores, evaluation, significantDigits, plot, sampleCount],
   );
   return useTask(createReport).result ?? null;
 }

@@ -1,9 +1,8 @@
 import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
-import type { WorkspaceTrace } from '@/src/services/plot/drawTrace';
 import { sampleSources, type Plot } from '@/src/services/plot/plot';
 import type { Viewport } from '@/src/services/plot/plotState';
-import type { PlotAnalysis, PlotModel } from '@/src/services/plot/plotView';
+import type { PlotAnalysis, PlotModel, WorkspaceTrace } from '@/src/services/plot/plotView';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useSetting } from './settings';

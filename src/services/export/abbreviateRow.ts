@@ -1,9 +1,9 @@
-import { measureRow, splitRow } from './lineBreaking';
 import { isOpeningBracket } from '../editor/brackets';
 import { isStructure, type Row, type SymbolToken } from '../editor/nodes';
 import { getSymbolId } from '../editor/symbols';
 import { CLOSE_BRACKET, createSymbol } from '../editor/tokens';
 import { listParameters } from '../expression/listParameters';
+import { measureRow, splitRow } from '../typesetting/lineBreaking';
 
 export interface Abbreviation {
   readonly symbol: SymbolToken;

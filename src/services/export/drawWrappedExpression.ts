@@ -1,11 +1,11 @@
 import { abbreviateRow, type Abbreviation } from './abbreviateRow';
 import { alignBaselines, drawText, type LineDrawing, stackLines } from './composeDrawings';
-import { breakIntoLines, measureRow } from './lineBreaking';
 import { TEXT_STYLES } from './reportStyle';
 import { balanceBrackets } from '../editor/brackets';
 import { isStructure, type Row } from '../editor/nodes';
 import { SPACING } from '../theme/tokens';
 import { drawExpression } from '../typesetting/drawExpression';
+import { breakIntoLines, measureRow } from '../typesetting/lineBreaking';
 
 /** Points. An expression shrinks to this size before it is broken into lines. */
 const WRAPPED_FONT_SIZE = 14;

@@ -1,7 +1,7 @@
-import { drawAxes } from './drawAxes';
-import { drawCurveLegend, drawTrace, type WorkspaceTrace } from './drawTrace';
+import { drawAxes } from './axes/drawAxes';
+import { drawCurveLegend, drawTrace } from './drawTrace';
 import type { Pane } from './pane';
-import type { PlotAnalysis, PlotView } from './plotView';
+import type { PlotAnalysis, PlotView, WorkspaceTrace } from './plotView';
 import type { Shape } from '../drawing/shapes';
 
 interface Background {

@@ -1,24 +1,15 @@
 import sumBy from 'lodash/sumBy';
 
-import { createArrowheads } from './arrowheads';
-import { PANE_TITLE_OFFSET } from './drawAxes';
+import { PANE_TITLE_OFFSET } from './axes/drawAxes';
 import type { Pane } from './pane';
 import { drawLabel, LABEL_BASELINE_OFFSET, type LineStyle } from './paneShapes';
-import type { Curve, PlotView, Trace } from './plotView';
-import {
-  formatPath,
-  getPolylineLength,
-  projectGraph,
-  projectParametricCurve,
-  type Polyline,
-} from './polylines';
-import { dropRetracedArcs } from './retracedArcs';
+import { createArrowheads } from './paths/arrowheads';
+import { formatPath, getPolylineLength, type Polyline } from './paths/polylines';
+import { dropRetracedArcs } from './paths/retracedArcs';
+import type { Curve, PlotView, WorkspaceTrace } from './plotView';
 import type { Shape } from '../drawing/shapes';
-import { getWorkspaceColorRole, type WorkspaceId } from '../workspace/workspaceId';
-
-export interface WorkspaceTrace extends Trace {
-  readonly workspaceId: WorkspaceId;
-}
+import { getWorkspaceColorRole } from '../workspace/workspaceId';
+import { projectGraph, projectParametricCurve } from './paths/projection';
 
 /** In points. */
 const STROKE_WIDTHS = { active: 2.25, overlaid: 1.5 } as const;

@@ -1,4 +1,3 @@
-import type { Plot } from './plot';
 import type { PlotSource } from './plotSource';
 import type { Trace } from './plotView';
 import { compileExpression } from '../expression/compileExpression';
@@ -9,18 +8,6 @@ export const NOTHING_TO_PLOT_TEXT = 'Nothing to plot in this range';
 
 export function hasFiniteSample(traces: readonly Trace[]): boolean {
   return traces.some(({ curves }) => curves.some(({ ys }) => ys.some(Number.isFinite)));
-}
-
-/** Returns a sentence on the overlaid workspaces that are not drawn, or null when all of them are. */
-export function describeMissingOverlays({ view, overlaySources }: Plot): string | null {
-  const workspaceIds = overlaySources
-    .filter(
-      ({ tree, sliders }) => view.createModel(tree, getParameterValues(sliders)).unavailableText,
-    )
-    .map(({ workspaceId }) => workspaceId);
-  if (workspaceIds.length === 0) return null;
-  const noun = workspaceIds.length === 1 ? 'workspace' : 'workspaces';
-  return `No step response for ${noun} ${workspaceIds.join(', ')}`;
 }
 
 /** Returns the reason that the middle of an empty `trace` cannot be drawn, if one is known. */

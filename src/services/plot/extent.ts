@@ -1,7 +1,7 @@
 import sortedIndex from 'lodash/sortedIndex';
 
 import { clampToInterval, getSpan, type Interval } from './interval';
-import type { Curve } from './plotView';
+import type { CurveCoordinates } from './plotView';
 
 /** Values beyond this are out of reach, so that spans and their multiples stay finite. */
 const PLOTTABLE_VALUES: Interval = { min: -1e300, max: 1e300 };
@@ -12,7 +12,7 @@ const POLE_DISTANCE = 0.015;
 /** The fraction of the x range, at each end of the sorted values, that is not typical of a curve. */
 const OUTLIER_FRACTION = 0.05;
 
-/** The number of evenly spaced values from which the typical extent is estimated. Prime, so that it does not lock on to a period. */
+/** Evenly spaced values that estimate the typical extent. Prime, so that no period aliases. */
 const QUANTILE_SAMPLE_COUNT = 499;
 
 /** A fraction of the typical span, shown beyond it so that the curve is seen to diverge. */
@@ -34,7 +34,7 @@ export function findExtent(values: readonly number[]): Interval | null {
 }
 
 /** Weights values by x and not by count, because adaptive samples crowd around a pole. */
-function findTypicalExtent({ xs, ys }: Pick<Curve, 'xs' | 'ys'>): Interval | null {
+function findTypicalExtent({ xs, ys }: CurveCoordinates): Interval | null {
   const xStep = (xs[xs.length - 1] - xs[0]) / QUANTILE_SAMPLE_COUNT;
   const values = Array.from(
     { length: QUANTILE_SAMPLE_COUNT },
@@ -50,10 +50,7 @@ function findTypicalExtent({ xs, ys }: Pick<Curve, 'xs' | 'ys'>): Interval | nul
  * Returns the y extent of a graph, cut short on each side on which it diverges at a pole. The cut
  * leaves at least `minHeadroom` beyond the typical values. A finite peak keeps its full height.
  */
-export function findExtentWithoutPoles(
-  curve: Pick<Curve, 'xs' | 'ys'>,
-  minHeadroom = 0,
-): Interval | null {
+export function findExtentWithoutPoles(curve: CurveCoordinates, minHeadroom = 0): Interval | null {
   const { xs, ys } = curve;
   const extent = findExtent(ys);
   const breakXs = xs.filter((_, index) => !Number.isFinite(ys[index]));

@@ -60,6 +60,10 @@ export function formatPercent(value: number): string {
   return `${formatLevel(value, READOUT_DIGITS)}%`;
 }
 
+export function formatReadoutValue(value: number): string {
+  return formatNumber(value, READOUT_DIGITS);
+}
+
 export function formatPreciseValue(value: number): string {
   return formatNumber(value, PRECISE_DIGITS);
 }

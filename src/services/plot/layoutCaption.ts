@@ -1,9 +1,9 @@
 import type { Size } from '../drawing/shapes';
 import { balanceBrackets } from '../editor/brackets';
 import type { Row } from '../editor/nodes';
-import { breakIntoLines, measureRow } from '../export/lineBreaking';
 import { fitFontSize } from '../typesetting/frame';
 import { layoutRow } from '../typesetting/layoutRow';
+import { breakIntoLines, measureRow } from '../typesetting/lineBreaking';
 
 interface CaptionLayout {
   readonly lines: readonly Row[];

@@ -1,9 +1,10 @@
 import clamp from 'lodash/clamp';
 
 import { containsPoint, projectPoint, type Pane } from './pane';
-import { clipSegment, formatPath } from './polylines';
+import { formatPath } from './paths/polylines';
 import type { PathShape, Point, Shape, TextShape } from '../drawing/shapes';
 import type { ColorRole } from '../theme/palettes';
+import { clipSegment } from './paths/clipSegment';
 
 export type LineStyle = Omit<PathShape, 'kind' | 'd'>;
 
@@ -60,8 +61,17 @@ export function drawHorizontalLine(pane: Pane, y: number, style: LineStyle): Sha
   return drawSegment(pane, { x: pane.xRange.min, y }, { x: pane.xRange.max, y }, style);
 }
 
-export function drawVerticalLine(pane: Pane, x: number, style: LineStyle): Shape[] {
-  return drawSegment(pane, { x, y: pane.yRange.max }, { x, y: pane.yRange.min }, style);
+export function drawZeroLine(pane: Pane): Shape[] {
+  return drawHorizontalLine(pane, 0, REFERENCE_LINE);
+}
+
+/** Draws the real and imaginary axes. */
+export function drawComplexAxes(pane: Pane): Shape[] {
+  const { min, max } = pane.yRange;
+  return [
+    ...drawZeroLine(pane),
+    ...drawSegment(pane, { x: 0, y: max }, { x: 0, y: min }, REFERENCE_LINE),
+  ];
 }
 
 /** Draws an open circle around `point`, in plot coordinates, if it is visible. */

@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 
-import type { WorkspaceTrace } from './drawTrace';
 import type { PlotSource } from './plotSource';
 import type { FrequencyViewId, PlotState, Viewport } from './plotState';
-import type { PlotAnalysis, PlotModel, PlotView, SampleRequest } from './plotView';
+import type { PlotAnalysis, PlotModel, PlotView, SampleRequest, WorkspaceTrace } from './plotView';
 import { frameBounds } from './viewport';
 import { createPlotView } from './views/createPlotView';
+import { mapProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 import type { Settings } from '../settings/settings';
 import { getParameterValues } from '../sliders/slider';
@@ -16,6 +16,8 @@ export interface Plot {
   readonly view: PlotView;
   /** Null for an expression in t. */
   readonly frequencyViewId: FrequencyViewId | null;
+  /** The active source, then the overlaid ones. */
+  readonly sources: readonly PlotSource[];
   readonly activeSource: PlotSource;
   /** Empty while the overlay is off. */
   readonly overlaySources: readonly PlotSource[];
@@ -28,25 +30,27 @@ export interface Plot {
 /** Fit needs extremes only, which refinement finds at any resolution. */
 const FIT_RESOLUTION = { sampleCount: 600, columnCount: 300 };
 
-/** `sources` has an entry for each workspace. Returns null when the active one has no plot. */
+/** Returns null when the active workspace has no plot. */
 export function createPlot(
-  sources: readonly (PlotSource | null)[],
+  workspaceSources: readonly (PlotSource | null)[],
   activeWorkspaceId: WorkspaceId,
   plotState: PlotState,
   settings: Settings,
 ): Plot | null {
-  const activeSource = sources.find((source) => source?.workspaceId === activeWorkspaceId);
+  const activeSource = workspaceSources.find((source) => source?.workspaceId === activeWorkspaceId);
   if (!activeSource) return null;
   const { frequencyViewId, isOverlayEnabled, viewports } = plotState;
-  const candidates = compact(sources).filter(
+  const candidates = compact(workspaceSources).filter(
     (source) => source !== activeSource && source.mode === activeSource.mode,
   );
   const overlaySources = isOverlayEnabled ? candidates : [];
-  const view = createPlotView([activeSource, ...overlaySources], plotState, settings);
+  const sources = [activeSource, ...overlaySources];
+  const view = createPlotView(sources, plotState, settings);
   const viewport = viewports[view.id];
   return {
     view,
     frequencyViewId: activeSource.mode === 'time' ? null : frequencyViewId,
+    sources,
     activeSource,
     overlaySources,
     isOverlayEnabled,
@@ -65,9 +69,11 @@ function* mapModels<Result>(
   const results: Result[] = [];
   for (const { tree, sliders } of sources) {
     const task = createTask(view.createModel(tree, getParameterValues(sliders)));
-    let step = task.next();
-    for (; !step.done; step = task.next()) yield (results.length + step.value) / sources.length;
-    results.push(step.value);
+    const result = yield* mapProgress(
+      task,
+      (progress) => (results.length + progress) / sources.length,
+    );
+    results.push(result);
   }
   return results;
 }
@@ -89,13 +95,8 @@ export function analyzeSources(
 }
 
 /** Returns the viewport that frames the features of the active and overlaid expressions. */
-export function* fitViewport({
-  view,
-  activeSource,
-  overlaySources,
-  viewport,
-}: Plot): Task<Viewport> {
-  const boundsList = yield* mapModels(view, [activeSource, ...overlaySources], (model) =>
+export function* fitViewport({ view, sources, viewport }: Plot): Task<Viewport> {
+  const boundsList = yield* mapModels(view, sources, (model) =>
     model.findFitBounds({ viewport, ...FIT_RESOLUTION }),
   );
   return frameBounds(view, boundsList);

@@ -5,8 +5,8 @@ import { CANVAS_SIZE, createTestPlot } from '@/tests/support/plotFixtures';
 import { parsePath } from '@/tests/support/plotPaths';
 
 import { projectPoint, projectY } from './pane';
+import { getDistance } from './paths/polylines';
 import { createPlotFigure } from './plotFigure';
-import { getDistance } from './polylines';
 import { runToCompletion } from '../scheduling/task';
 
 const NYQUIST = { frequencyViewId: 'nyquist' };
@@ -155,6 +155,12 @@ describe('the Nyquist figure', () => {
     );
 
     expect(Math.sign(tip.x - corner.x)).toBe(expectedSign);
+  });
+
+  it('draws two arrows on a curve whose crossover marker could hide one', () => {
+    const { d } = createFigure(['1/(s*(s+1))'], NYQUIST).findShape('nyquist-arrows-1');
+
+    expect(parsePath(d)).toHaveLength(2);
   });
 });
 

@@ -1,11 +1,10 @@
 import { drawBackground, drawForeground } from './drawLayers';
-import type { WorkspaceTrace } from './drawTrace';
 import { hasFiniteSample, NOTHING_TO_PLOT_TEXT } from './emptyPlot';
 import { layoutPanes } from './pane';
 import { drawLabel } from './paneShapes';
 import { analyzeSources, sampleSources, type Plot } from './plot';
 import type { PlotSource } from './plotSource';
-import type { PlotAnalysis, Readout } from './plotView';
+import type { PlotAnalysis, Readout, WorkspaceTrace } from './plotView';
 import { createPlotGeometry } from './viewport';
 import type { Drawing, Size } from '../drawing/shapes';
 import type { Task } from '../scheduling/task';
@@ -46,8 +45,7 @@ function drawTraces(
 
 /** Draws `plot` as the screen does, as one drawing of `size`. */
 export function* createPlotFigure(plot: Plot, size: Size, sampleCount: number): Task<PlotFigure> {
-  const { view, viewport } = plot;
-  const sources = [plot.activeSource, ...plot.overlaySources];
+  const { view, viewport, sources } = plot;
   const columnCount = layoutPanes(size, view.yAxes.length)[0].width;
   const traces = yield* sampleSources(view, sources, { viewport, sampleCount, columnCount });
   const analyses = yield* analyzeSources(view, sources);

@@ -1,4 +1,4 @@
-import type { Axis } from './axes';
+import type { Axis } from './axes/axes';
 import type { Interval } from './interval';
 import type { Pane } from './pane';
 import type { PlotViewId, Viewport } from './plotState';
@@ -6,6 +6,7 @@ import type { Point, Shape } from '../drawing/shapes';
 import type { ParameterValues } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
 import type { Task } from '../scheduling/task';
+import type { WorkspaceId } from '../workspace/workspaceId';
 
 /**
  * One way to plot an expression. A view supplies axes and data; scaling, drawing, gestures, the
@@ -67,6 +68,10 @@ export interface Trace {
   readonly getSummary: () => string;
 }
 
+export interface WorkspaceTrace extends Trace {
+  readonly workspaceId: WorkspaceId;
+}
+
 /** Samples in plot coordinates, as parallel arrays. A non-finite coordinate breaks the line. */
 export interface Curve {
   /** The first part of the id of the curve's shape: "magnitude" in "magnitude-trace-1". */
@@ -79,6 +84,8 @@ export interface Curve {
   readonly isDashed?: boolean;
   readonly legendLabel?: string;
 }
+
+export type CurveCoordinates = Pick<Curve, 'xs' | 'ys'>;
 
 export interface TraceValue {
   /** In plot coordinates. */

@@ -1,4 +1,4 @@
-import type { Axis, AxisLimits } from './axes';
+import type { Axis, AxisLimits } from './axes/axes';
 import { findExtent } from './extent';
 import {
   createCenteredInterval,
@@ -18,7 +18,7 @@ interface ViewportLimits {
   readonly y: readonly AxisLimits[];
 }
 
-/** Where a plot rests between gestures, and how far a gesture may move it. Plain data, for worklets. */
+/** The committed viewport, its panes and the limits of a gesture. Plain data, for worklets. */
 export interface PlotGeometry {
   readonly viewport: Viewport;
   readonly panes: readonly Pane[];

@@ -5,17 +5,11 @@ import type { PolesAndZeros } from '../../analysis/polesAndZeros';
 import type { Drawing, Point, Shape, Size } from '../../drawing/shapes';
 import type { Root } from '../../math/polynomial/polynomial';
 import type { ColorRole } from '../../theme/palettes';
-import { drawAxes, PANE_TITLE_OFFSET } from '../drawAxes';
+import { drawAxes, PANE_TITLE_OFFSET } from '../axes/drawAxes';
 import { padInterval, widenInterval, type Interval } from '../interval';
 import { createPanes, layoutPanes, projectPoint, projectX, type Pane } from '../pane';
-import {
-  drawHorizontalLine,
-  drawLabel,
-  drawVerticalLine,
-  LABEL_BASELINE_OFFSET,
-  REFERENCE_LINE,
-} from '../paneShapes';
-import { formatPath, getDistance } from '../polylines';
+import { drawComplexAxes, drawLabel, LABEL_BASELINE_OFFSET } from '../paneShapes';
+import { formatPath, getDistance } from '../paths/polylines';
 
 type RootKind = 'pole' | 'zero';
 
@@ -135,8 +129,7 @@ export function drawPoleZeroMap({ poles, zeros }: PolesAndZeros, size: Size): Dr
       drawRightHalfPlane(pane),
       ...labels,
       ...grids[0],
-      ...drawHorizontalLine(pane, 0, REFERENCE_LINE),
-      ...drawVerticalLine(pane, 0, REFERENCE_LINE),
+      ...drawComplexAxes(pane),
       ...drawLegend(pane),
       ...drawClusters(clusters),
     ],

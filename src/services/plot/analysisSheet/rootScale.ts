@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 
 import { formatWithPrefix } from '../../formatting/siPrefix';
-import { createValueAxis, type Axis } from '../axes';
+import { createValueAxis, type Axis } from '../axes/axes';
 import { findExtent } from '../extent';
 import { READOUT_DIGITS } from '../formatQuantities';
 import { getSpan } from '../interval';

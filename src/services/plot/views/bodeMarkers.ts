@@ -3,7 +3,6 @@ import uniq from 'lodash/uniq';
 import { evaluateResponse, type FrequencyResponse } from '../../analysis/frequencyResponse';
 import type { Margins } from '../../analysis/margins';
 import type { Shape } from '../../drawing/shapes';
-import { formatDecibels, formatDegrees } from '../formatQuantities';
 import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
   DOTTED_LINE,
@@ -15,7 +14,9 @@ import {
   MARKER_LABEL_OFFSET,
   REFERENCE_LINE,
 } from '../paneShapes';
-import { clipSegment, formatPath } from '../polylines';
+import { formatGainMarginLabel, formatPhaseMarginLabel } from './frequencyReadouts';
+import { clipSegment } from '../paths/clipSegment';
+import { formatPath } from '../paths/polylines';
 
 export const MAGNITUDE_PANE_INDEX = 0;
 export const PHASE_PANE_INDEX = 1;
@@ -43,11 +44,11 @@ function drawMarginBar(pane: Pane, { id, x, traceY, referenceY, label }: MarginB
   const isTraceAbove = traceY > referenceY;
   const isLong = Math.abs(referenceEnd.y - traceEnd.y) >= MIN_BAR_LENGTH_FOR_SIDE_LABEL;
   const outwardOffset = isTraceAbove ? MARKER_LABEL_OFFSET : -MARKER_LABEL_OFFSET;
-  const hasRoomBeyond = containsPoint(pane, {
+  const fitsBeyondReference = containsPoint(pane, {
     ...referenceEnd,
     y: referenceEnd.y + 2 * outwardOffset,
   });
-  const y = referenceEnd.y + (isLong || !hasRoomBeyond ? -outwardOffset : outwardOffset);
+  const y = referenceEnd.y + (isLong || !fitsBeyondReference ? -outwardOffset : outwardOffset);
   // Traces mostly fall with frequency, so this is the side on which they leave the reference line.
   const side = isTraceAbove ? 'left' : 'right';
   return [
@@ -57,7 +58,7 @@ function drawMarginBar(pane: Pane, { id, x, traceY, referenceY, label }: MarginB
 }
 
 /** Draws this pane's half of the dotted line that links the two traces at `omega`. */
-function drawLink(pane: Pane, omega: number, response: FrequencyResponse): Shape[] {
+function drawCrossoverLine(pane: Pane, omega: number, response: FrequencyResponse): Shape[] {
   const { magnitudeDb, phaseDeg } = evaluateResponse(response, omega);
   const x = Math.log10(omega);
   const [y, edgeY] =
@@ -77,7 +78,7 @@ function drawPhaseMargin(
   const x = Math.log10(omega);
   if (pane.index === MAGNITUDE_PANE_INDEX) return drawMarker(pane, { x, y: 0 }, 'gain-crossover');
   const { phaseDeg } = evaluateResponse(response, omega);
-  const label = `PM ${formatDegrees(phaseMarginDeg)}`;
+  const label = formatPhaseMarginLabel(phaseMarginDeg);
   return drawMarginBar(pane, {
     id: 'phase-margin',
     x,
@@ -102,7 +103,7 @@ function drawGainMargin(
       'phase-crossover',
     );
   }
-  const label = `GM ${formatDecibels(gainMarginDb)}`;
+  const label = formatGainMarginLabel(gainMarginDb);
   return drawMarginBar(pane, { id: 'gain-margin', x, traceY: -gainMarginDb, referenceY: 0, label });
 }
 
@@ -137,7 +138,7 @@ export function drawBodeMarkers(
 ): Shape[] {
   return [
     ...drawCriticalPhases(pane, margins, response),
-    ...listMarginFrequencies(margins).flatMap((omega) => drawLink(pane, omega, response)),
+    ...listMarginFrequencies(margins).flatMap((omega) => drawCrossoverLine(pane, omega, response)),
     ...drawPhaseMargin(pane, margins.phaseMargin, response),
     ...drawGainMargin(pane, margins.gainMargin, response),
   ];

@@ -18,13 +18,13 @@ import {
 import type { SyntaxNode } from '../../expression/syntaxTree';
 import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
-import { createFrequencyAxis, FREQUENCY_LIMITS, MAGNITUDE_AXIS, PHASE_AXIS } from '../axes';
+import { createFrequencyAxis, FREQUENCY_LIMITS, MAGNITUDE_AXIS, PHASE_AXIS } from '../axes/axes';
 import { describeValues } from '../describeValues';
 import { findExtent, findExtentWithoutPoles } from '../extent';
 import { formatDecibels, formatDegrees, formatFrequency } from '../formatQuantities';
 import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
 import { widenInterval, type Interval } from '../interval';
-import { drawHorizontalLine, REFERENCE_LINE } from '../paneShapes';
+import { drawZeroLine } from '../paneShapes';
 import { createPlotResponse } from '../plotResponse';
 import type { PlotView, Trace, TraceValue } from '../plotView';
 
@@ -138,8 +138,7 @@ export function createBodeView(activeTree: SyntaxNode, settings: Settings): Plot
     yAxes: [MAGNITUDE_AXIS, PHASE_AXIS],
     isParametric: false,
     inputScale: unit.radiansPerSecond,
-    drawGuides: (pane) =>
-      pane.index === MAGNITUDE_PANE_INDEX ? drawHorizontalLine(pane, 0, REFERENCE_LINE) : [],
+    drawGuides: (pane) => (pane.index === MAGNITUDE_PANE_INDEX ? drawZeroLine(pane) : []),
     createModel: (tree, parameterValues) => {
       const response = createPlotResponse(tree, parameterValues, angleUnit);
       return {

@@ -40,6 +40,14 @@ export function formatResponseLines(
   return [frequencyLine, `${magnitude}, ${phase}`, valueLine];
 }
 
+export function formatPhaseMarginLabel(phaseMarginDeg: number): string {
+  return `PM ${formatDegrees(phaseMarginDeg)}`;
+}
+
+export function formatGainMarginLabel(gainMarginDb: number): string {
+  return `GM ${formatDecibels(gainMarginDb)}`;
+}
+
 export function createPhaseMarginReadout(
   crossover: Margins['phaseMargin'],
   unit: FrequencyUnit,

@@ -4,21 +4,20 @@ import range from 'lodash/range';
 
 import type { GainCrossover, Margins, PhaseCrossover } from '../../analysis/margins';
 import type { Point, Shape } from '../../drawing/shapes';
-import { formatDecibels, formatDegrees } from '../formatQuantities';
 import { getCenter, getSpan } from '../interval';
 import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
   DOTTED_LINE,
-  drawHorizontalLine,
+  drawComplexAxes,
   drawMarker,
   drawMarkerLabel,
   drawSegment,
-  drawVerticalLine,
   MARGIN_LINE,
   MARKER_LABEL_OFFSET,
-  REFERENCE_LINE,
 } from '../paneShapes';
-import { formatPath, projectParametricCurve } from '../polylines';
+import { formatGainMarginLabel, formatPhaseMarginLabel } from './frequencyReadouts';
+import { formatPath } from '../paths/polylines';
+import { projectParametricCurve } from '../paths/projection';
 
 const ARC_SEGMENT_COUNT = 180;
 
@@ -71,11 +70,7 @@ function drawCriticalPoint(pane: Pane): Shape[] {
 }
 
 export function drawNyquistGuides(pane: Pane): Shape[] {
-  return [
-    ...drawHorizontalLine(pane, 0, REFERENCE_LINE),
-    ...drawVerticalLine(pane, 0, REFERENCE_LINE),
-    drawUnitCircle(pane),
-  ];
+  return [...drawComplexAxes(pane), drawUnitCircle(pane)];
 }
 
 function getGainCrossoverPoint({ phaseMarginDeg }: GainCrossover): Point {
@@ -113,7 +108,7 @@ function drawPhaseMargin(pane: Pane, crossover: GainCrossover): Shape[] {
   const { phaseMarginDeg } = crossover;
   const point = getGainCrossoverPoint(crossover);
   const sweepAngle = (clamp(phaseMarginDeg, -360, 360) * Math.PI) / 180;
-  const label = `PM ${formatDegrees(phaseMarginDeg)}`;
+  const label = formatPhaseMarginLabel(phaseMarginDeg);
   const yOffset = point.y > 0 ? -MARKER_LABEL_OFFSET : MARKER_LABEL_OFFSET;
   const d = formatUnitArc(pane, Math.PI, sweepAngle);
   return [
@@ -125,10 +120,10 @@ function drawPhaseMargin(pane: Pane, crossover: GainCrossover): Shape[] {
 /** Draws the part of the real axis from the crossover to −1. */
 function drawGainMargin(pane: Pane, crossover: PhaseCrossover, phaseMarginDeg = Infinity): Shape[] {
   const point = getPhaseCrossoverPoint(crossover);
-  const label = `GM ${formatDecibels(crossover.gainMarginDb)}`;
-  const isCrowded = phaseMarginDeg >= 0 && phaseMarginDeg < MIN_CLEAR_PHASE_MARGIN;
+  const label = formatGainMarginLabel(crossover.gainMarginDb);
+  const overlapsPhaseLabel = phaseMarginDeg >= 0 && phaseMarginDeg < MIN_CLEAR_PHASE_MARGIN;
   // Above −1 the label must also clear that point's own.
-  const yOffset = (isCrowded ? -2.5 : 1) * MARKER_LABEL_OFFSET;
+  const yOffset = (overlapsPhaseLabel ? -2.5 : 1) * MARKER_LABEL_OFFSET;
   return [
     ...drawSegment(pane, point, CRITICAL_POINT, { id: 'gain-margin', ...MARGIN_LINE }),
     ...drawPointLabel(pane, label, CRITICAL_POINT, 'left', yOffset),
@@ -138,10 +133,12 @@ function drawGainMargin(pane: Pane, crossover: PhaseCrossover, phaseMarginDeg = 
 /** Draws −1 too, so that it lies over the curve and the margins. */
 export function drawNyquistMarkers(pane: Pane, margins: Margins): Shape[] {
   const { phaseMargin, gainMargin } = margins;
-  const hasRoom = pane.width / getSpan(pane.xRange) >= MIN_ANNOTATED_RADIUS;
+  const isAnnotated = pane.width / getSpan(pane.xRange) >= MIN_ANNOTATED_RADIUS;
   return [
-    ...(hasRoom && gainMargin ? drawGainMargin(pane, gainMargin, phaseMargin?.phaseMarginDeg) : []),
-    ...(hasRoom && phaseMargin ? drawPhaseMargin(pane, phaseMargin) : []),
+    ...(isAnnotated && gainMargin
+      ? drawGainMargin(pane, gainMargin, phaseMargin?.phaseMarginDeg)
+      : []),
+    ...(isAnnotated && phaseMargin ? drawPhaseMargin(pane, phaseMargin) : []),
     ...drawCriticalPoint(pane),
     ...listMarginPoints(margins).flatMap((point) => drawMarker(pane, point, point.id)),
   ];

@@ -5,13 +5,12 @@ import { computeMargins } from '../../analysis/margins';
 import type { FrequencySamples } from '../../analysis/sampleFrequencyResponse';
 import { sampleNyquistCurve } from '../../analysis/sampleNyquistCurve';
 import type { SyntaxNode } from '../../expression/syntaxTree';
-import { formatNumber } from '../../formatting/formatNumber';
 import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
-import { createValueAxis } from '../axes';
+import { createValueAxis } from '../axes/axes';
 import { describeValues } from '../describeValues';
 import { findExtent } from '../extent';
-import { READOUT_DIGITS } from '../formatQuantities';
+import { formatReadoutValue } from '../formatQuantities';
 import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
 import { getSpan, padInterval } from '../interval';
 import { createPlotResponse } from '../plotResponse';
@@ -102,7 +101,6 @@ function* sampleNyquist(
   const { omegas, re, im } = samples;
   const mirrorValues = (values: readonly number[]): number[] =>
     values.map((value) => -value).reverse();
-  const formatValue = (value: number): string => formatNumber(value, READOUT_DIGITS);
   return {
     curves: [
       { name: 'nyquist', paneIndex: 0, inputs: omegas, xs: re, ys: im },
@@ -121,7 +119,10 @@ function* sampleNyquist(
     getSummary: () =>
       isUnbounded(samples)
         ? 'The curve runs off to infinity.'
-        : `${describeValues('The real part', re, formatValue)} ${describeValues('The imaginary part', im, formatValue)}`,
+        : [
+            describeValues('The real part', re, formatReadoutValue),
+            describeValues('The imaginary part', im, formatReadoutValue),
+          ].join(' '),
   };
 }
 

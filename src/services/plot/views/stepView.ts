@@ -11,9 +11,9 @@ import type { SyntaxNode } from '../../expression/syntaxTree';
 import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
 import { getParameterValues } from '../../sliders/slider';
-import { createValueAxis, STEP_TIME_AXIS } from '../axes';
+import { createValueAxis, STEP_TIME_AXIS } from '../axes/axes';
 import type { Interval } from '../interval';
-import { drawHorizontalLine, REFERENCE_LINE } from '../paneShapes';
+import { drawZeroLine } from '../paneShapes';
 import { createPlotResponse, selectTransferFunction } from '../plotResponse';
 import type { PlotSource } from '../plotSource';
 import type { PlotView } from '../plotView';
@@ -51,7 +51,7 @@ export function createStepView(
     return createStepRange(Math.min(duration, MAX_OVERLAY_DURATION_FACTOR * activeDuration));
   }
 
-  // The range follows the sliders at rest, so every frame of a drag samples the same times.
+  // The range uses the committed slider values, so each frame of a drag samples the same times.
   let defaultRange: Interval | null = null;
   function* findDefaultRange(): Task<Interval | null> {
     defaultRange ??= yield* findSharedRange();
@@ -68,7 +68,7 @@ export function createStepView(
     yAxes: [createValueAxis('y(t)')],
     isParametric: false,
     inputScale: 1,
-    drawGuides: (pane) => drawHorizontalLine(pane, 0, REFERENCE_LINE),
+    drawGuides: drawZeroLine,
     createModel: (tree, parameterValues) => {
       const step = solveStep(tree, parameterValues);
       if (step.status === 'solved') return createStepModel(step, isClosedLoop, findDefaultRange);

@@ -6,8 +6,8 @@ import { findExtent } from '../extent';
 import { getMinResolvableSpan, getSpan, widenInterval, type Interval } from '../interval';
 import type { Bounds, Curve, Trace } from '../plotView';
 
-/** A fraction of a curve's extent. Within this band of its last value it is drawn as flat. */
-const SETTLING_BAND = 0.005;
+/** A fraction of a curve's extent. Within this distance of its last value it is drawn as flat. */
+const FLAT_TOLERANCE = 0.005;
 
 /** The half cycles of a fast waveform that show its shape. */
 const HALF_CYCLE_COUNT = 10;
@@ -28,7 +28,7 @@ function findDetailEnd({ xs, ys }: Curve): number {
   // The values beside a pole would make the rest of the curve count as flat.
   if (!ys.every(Number.isFinite)) return Infinity;
 
-  const tolerance = SETTLING_BAND * getSpan(extent);
+  const tolerance = FLAT_TOLERANCE * getSpan(extent);
   const settlingTime =
     xs[findLastIndex(ys, (y) => Math.abs(y - ys[ys.length - 1]) > tolerance) + 1];
   const meanValue = mean(ys);

@@ -1,13 +1,12 @@
 import { formatComplex } from '../../formatting/formatComplex';
-import { formatNumber } from '../../formatting/formatNumber';
 import type { Complex } from '../../math/complex';
 import { describeValues } from '../describeValues';
 import { findExtentWithoutPoles } from '../extent';
 import {
-  PRECISE_DIGITS,
   formatExactQuantity,
   formatQuantity,
-  READOUT_DIGITS,
+  formatReadoutValue,
+  PRECISE_DIGITS,
 } from '../formatQuantities';
 import { uniteIntervals, type Interval } from '../interval';
 import type { Curve, Trace } from '../plotView';
@@ -29,9 +28,7 @@ export function createTimeTrace(
 ): Trace {
   const curves = createCurves(samples);
   const describeCurve = ({ name, ys }: Curve): string =>
-    describeValues(samples.isComplex ? `The ${name} part` : 'y', ys, (value) =>
-      formatNumber(value, READOUT_DIGITS),
-    );
+    describeValues(samples.isComplex ? `The ${name} part` : 'y', ys, formatReadoutValue);
   return {
     curves,
     findBounds: () => ({

@@ -3,9 +3,9 @@ import { createTimeTrace } from './timeTrace';
 import { compileExpression } from '../../expression/compileExpression';
 import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
-import { createTimeAxis, createValueAxis } from '../axes';
+import { createTimeAxis, createValueAxis } from '../axes/axes';
 import { widenInterval, type Interval } from '../interval';
-import { drawHorizontalLine, REFERENCE_LINE } from '../paneShapes';
+import { drawZeroLine } from '../paneShapes';
 import type { PlotAnalysis, PlotView, SampleRequest, Trace } from '../plotView';
 import { sampleTimeFunction } from '../timeSampling/sampleTimeFunction';
 import { findTimeFeatures } from '../timeSampling/timeFeatures';
@@ -27,7 +27,7 @@ export function createTimeView(settings: Settings): PlotView {
     yAxes: [createValueAxis('y(t)')],
     isParametric: false,
     inputScale: 1,
-    drawGuides: (pane) => drawHorizontalLine(pane, 0, REFERENCE_LINE),
+    drawGuides: drawZeroLine,
     createModel: (tree, parameterValues) => {
       const evaluationOptions = { angleUnit, parameterValues, profile: 'plot' } as const;
       const { evaluate } = compileExpression(tree, evaluationOptions);

@@ -2,7 +2,7 @@ import { createTestPlot } from '@/tests/support/plotFixtures';
 
 import { dragCrosshair, toggleCrosshair } from './crosshair';
 import { drawCrosshair } from './drawCrosshair';
-import { projectPoint } from './pane';
+import { projectPoint } from '../pane';
 
 function createTarget(texts, options) {
   const { view, traces, panes } = createTestPlot(texts, options);

@@ -1,15 +1,15 @@
 import type { Axis } from './axes';
-import { PANE_INSETS, projectX, projectY, type Pane } from './pane';
+import type { Shape } from '../../drawing/shapes';
+import { PANE_INSETS, projectX, projectY, type Pane } from '../pane';
 import {
   drawLabel,
   estimateLabelWidth,
   LABEL_BASELINE_OFFSET,
   LABEL_FONT_SIZE,
-} from './paneShapes';
-import type { PlotView } from './plotView';
-import { formatPath, type Polyline } from './polylines';
+} from '../paneShapes';
+import { formatPath, type Polyline } from '../paths/polylines';
+import type { PlotView } from '../plotView';
 import type { Ticks } from './ticks';
-import type { Shape } from '../drawing/shapes';
 
 interface AxesShapes {
   /** The grid of each pane. */

@@ -1,4 +1,4 @@
-import type { FrequencyUnit } from './frequencyUnit';
+import type { FrequencyUnit } from '../frequencyUnit';
 import {
   createCenteredInterval,
   getCenter,
@@ -6,7 +6,7 @@ import {
   padInterval,
   widenInterval,
   type Interval,
-} from './interval';
+} from '../interval';
 import { createLinearTicks, createLogTicks, createSteppedTicks, type Ticks } from './ticks';
 
 /** The values that the centre and the span of an axis's range may take in a gesture. */

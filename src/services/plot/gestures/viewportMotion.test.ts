@@ -1,17 +1,17 @@
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { createTestPlot, SQUARE_PANE } from '@/tests/support/plotFixtures';
 
-import { getCenter, getSpan } from './interval';
-import { createPanes, projectPoint } from './pane';
-import { getFingerMotion, getPaneTransform, moveViewport } from './viewportMotion';
+import { getCenter, getSpan } from '../interval';
+import { createPanes, projectPoint } from '../pane';
+import { getPointerMotion, getPaneTransform, moveViewport } from './viewportMotion';
 
-function createFingers(...coordinates) {
+function createPointers(...coordinates) {
   return coordinates.map(([x, y]) => ({ x, y }));
 }
 
-describe('getFingerMotion', () => {
+describe('getPointerMotion', () => {
   it.each([
-    ['does not scale with one finger', [[0, 0]], [[90, 90]], [1, 1]],
+    ['does not scale with one pointer', [[0, 0]], [[90, 90]], [1, 1]],
     [
       'scales x alone in a level pinch',
       [
@@ -49,16 +49,18 @@ describe('getFingerMotion', () => {
       [2, 3],
     ],
   ])('%s', (_title, start, end, [xScale, yScale]) => {
-    expect(getFingerMotion(createFingers(...start), createFingers(...end), false)).toMatchObject({
-      xScale,
-      yScale,
-    });
+    expect(getPointerMotion(createPointers(...start), createPointers(...end), false)).toMatchObject(
+      {
+        xScale,
+        yScale,
+      },
+    );
   });
 
   it('scales both axes alike on equal scales', () => {
-    const motion = getFingerMotion(
-      createFingers([0, 0], [100, 0]),
-      createFingers([0, 0], [200, 0]),
+    const motion = getPointerMotion(
+      createPointers([0, 0], [100, 0]),
+      createPointers([0, 0], [200, 0]),
       true,
     );
 
@@ -79,7 +81,7 @@ describe('moveViewport', () => {
     );
   }
 
-  it('keeps the plot point under the fingers', () => {
+  it('keeps the plot point under the pointers', () => {
     const plotPoint = { x: 1, y: -20 };
     const from = projectPoint(geometry.panes[0], plotPoint);
 

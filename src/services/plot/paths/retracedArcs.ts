@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { getDistance, type Polyline } from './polylines';
-import type { Point, Rectangle } from '../drawing/shapes';
+import type { Point, Rectangle } from '../../drawing/shapes';
 
 /** A path with no more points than this for each column of its pane is cheap enough as it is. */
 const MAX_POINTS_PER_COLUMN = 2;

@@ -1,5 +1,5 @@
-import type { Viewport } from './plotState';
-import type { PlotGeometry } from './viewport';
+import type { Viewport } from '../plotState';
+import type { PlotGeometry } from '../viewport';
 import { moveViewport } from './viewportMotion';
 
 /** A zoom or pan without a gesture. Shifts are fractions of a pane, rightwards and upwards. */

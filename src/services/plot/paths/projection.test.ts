@@ -4,8 +4,9 @@ import range from 'lodash/range';
 import { SQUARE_PANE } from '@/tests/support/plotFixtures';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
-import { containsPoint } from './pane';
-import { formatPath, projectGraph, projectParametricCurve } from './polylines';
+import { containsPoint } from '../pane';
+import { formatPath } from './polylines';
+import { projectGraph, projectParametricCurve } from './projection';
 
 describe('projectGraph', () => {
   it.each([

@@ -1,8 +1,8 @@
+import { layoutRow } from './layoutRow';
+import { UNITS_PER_EM } from './mathStyle';
 import { isOpeningBracket } from '../editor/brackets';
 import type { EditorNode, Row } from '../editor/nodes';
 import { isNumberPart, isOperandEnd, isSuffix } from '../editor/operands';
-import { layoutRow } from '../typesetting/layoutRow';
-import { UNITS_PER_EM } from '../typesetting/mathStyle';
 
 // Rows have balanced brackets, and widths are in ems.
 

@@ -1,11 +1,13 @@
 import { getDistance, getPolylineLength, type Polyline } from './polylines';
-import type { Point } from '../drawing/shapes';
+import type { Point } from '../../drawing/shapes';
 
 /** In points. */
 const ARROWHEAD_HALF_LENGTH = 5.5;
 const ARROWHEAD_HALF_WIDTH = 4.5;
 /** In points. A shorter piece of curve would be hidden by its arrowhead. */
 const MIN_POLYLINE_LENGTH = 30;
+/** In points. A piece this long gets two arrowheads, because a crossover's marker can hide one. */
+const MIN_LENGTH_FOR_TWO_ARROWHEADS = 100;
 /** In points of path length. */
 const ARROWHEAD_SPACING = 280;
 /** Keeps the many turns of a delay's spiral legible. */
@@ -30,7 +32,8 @@ function createTriangle(start: Point, end: Point, distance: number): Polyline {
 function createPolylineArrowheads(polyline: Polyline): Polyline[] {
   const length = getPolylineLength(polyline);
   if (length < MIN_POLYLINE_LENGTH) return [];
-  const spacing = length / Math.ceil(length / ARROWHEAD_SPACING);
+  const minCount = length < MIN_LENGTH_FOR_TWO_ARROWHEADS ? 1 : 2;
+  const spacing = length / Math.max(Math.ceil(length / ARROWHEAD_SPACING), minCount);
   const triangles: Polyline[] = [];
   let distanceToNext = spacing / 2;
   for (let index = 1; index < polyline.length; index++) {

@@ -1,9 +1,9 @@
 import { scaleLinear } from 'd3-scale';
 import range from 'lodash/range';
 
-import { getSpan, padInterval, type Interval } from './interval';
-import { formatNumber } from '../formatting/formatNumber';
-import { formatWithPrefix } from '../formatting/siPrefix';
+import { formatNumber } from '../../formatting/formatNumber';
+import { formatWithPrefix } from '../../formatting/siPrefix';
+import { getSpan, padInterval, type Interval } from '../interval';
 
 interface Tick {
   /** In plot coordinates. */

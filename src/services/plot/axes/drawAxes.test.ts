@@ -5,9 +5,9 @@ import { createTestPlot } from '@/tests/support/plotFixtures';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
 import { drawAxes } from './drawAxes';
-import { createCenteredInterval, widenInterval } from './interval';
-import { createPanes, layoutPanes } from './pane';
-import { estimateLabelWidth, LABEL_FONT_SIZE } from './paneShapes';
+import { createCenteredInterval, widenInterval } from '../interval';
+import { createPanes, layoutPanes } from '../pane';
+import { estimateLabelWidth, LABEL_FONT_SIZE } from '../paneShapes';
 
 /** Ranges centred within ±`maxCenter`, with spans from 1e−6 to 10^`maxSpanExponent`. */
 function createRangeArbitrary(maxCenter, maxSpanExponent) {

@@ -3,12 +3,11 @@ import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import sortedIndex from 'lodash/sortedIndex';
 
-import type { WorkspaceTrace } from './drawTrace';
-import { getSpan } from './interval';
-import { projectX, projectY, type Pane } from './pane';
-import type { Curve, PlotView } from './plotView';
-import type { Point } from '../drawing/shapes';
-import type { WorkspaceId } from '../workspace/workspaceId';
+import type { Point } from '../../drawing/shapes';
+import type { WorkspaceId } from '../../workspace/workspaceId';
+import { getSpan } from '../interval';
+import { projectX, projectY, type Pane } from '../pane';
+import type { Curve, PlotView, WorkspaceTrace } from '../plotView';
 
 export interface Crosshair {
   readonly workspaceId: WorkspaceId;
@@ -43,7 +42,7 @@ const MAX_TAP_DISTANCE = 32;
 const STEP_COUNT = 20;
 
 /** The significant digits that a double holds. */
-const MAX_DIGITS = 15;
+const DOUBLE_PRECISION_DIGITS = 15;
 
 /** Returns the point of `curve` nearest to the canvas point `touch`, or null if it has none. */
 function findNearestPosition(
@@ -89,7 +88,7 @@ function findColumnPosition({ xs }: Curve, pane: Pane, touch: Point): CurvePosit
 function roundWithin(value: number, tolerance: number): number {
   const candidates = [
     0,
-    ...range(1, MAX_DIGITS).map((digits) => Number(value.toPrecision(digits))),
+    ...range(1, DOUBLE_PRECISION_DIGITS).map((digits) => Number(value.toPrecision(digits))),
   ];
   return candidates.find((candidate) => Math.abs(candidate - value) <= tolerance) ?? value;
 }

@@ -1,6 +1,7 @@
 // These functions run on the UI thread. A worklet captures the worklets that it calls when it is
 // defined, so each one comes after those that it uses.
-import type { AxisLimits } from './axes';
+import type { Point } from '../../drawing/shapes';
+import type { AxisLimits } from '../axes/axes';
 import {
   clampToInterval,
   createCenteredInterval,
@@ -9,11 +10,10 @@ import {
   getSpan,
   includeValue,
   type Interval,
-} from './interval';
-import type { Pane } from './pane';
-import type { Viewport } from './plotState';
-import type { PlotGeometry } from './viewport';
-import type { Point } from '../drawing/shapes';
+} from '../interval';
+import type { Pane } from '../pane';
+import type { Viewport } from '../plotState';
+import type { PlotGeometry } from '../viewport';
 
 /** Carries the canvas point `from` to `to`, and magnifies about it. */
 interface Motion {
@@ -30,36 +30,36 @@ type ViewTransform = [
   { scaleY: number },
 ];
 
-/** In points. Fingers closer than this along an axis do not scale it, so a level pinch keeps y. */
-const MIN_FINGER_SPREAD = 40;
+/** In points. Pointers closer than this along an axis do not scale it, so a level pinch keeps y. */
+const MIN_POINTER_SPREAD = 40;
 
 function getSpreadRatio(startSpread: number, endSpread: number): number {
   'worklet';
   return (
-    Math.max(Math.abs(endSpread), MIN_FINGER_SPREAD) /
-    Math.max(Math.abs(startSpread), MIN_FINGER_SPREAD)
+    Math.max(Math.abs(endSpread), MIN_POINTER_SPREAD) /
+    Math.max(Math.abs(startSpread), MIN_POINTER_SPREAD)
   );
 }
 
-/** Returns the midpoint and the separation of the first two fingers; one finger has no separation. */
-export function measureFingers(fingers: readonly Point[]): { focus: Point; spread: Point } {
+/** Returns the midpoint and the separation of the first two pointers; one pointer has no separation. */
+export function measurePointers(pointers: readonly Point[]): { focus: Point; spread: Point } {
   'worklet';
-  const first = fingers[0];
-  const second = fingers[1] ?? first;
+  const first = pointers[0];
+  const second = pointers[1] ?? first;
   return {
     focus: { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 },
     spread: { x: second.x - first.x, y: second.y - first.y },
   };
 }
 
-export function getFingerMotion(
-  startFingers: readonly Point[],
-  endFingers: readonly Point[],
+export function getPointerMotion(
+  startPointers: readonly Point[],
+  endPointers: readonly Point[],
   hasEqualScales: boolean,
 ): Motion {
   'worklet';
-  const { focus: from, spread: start } = measureFingers(startFingers);
-  const { focus: to, spread: end } = measureFingers(endFingers);
+  const { focus: from, spread: start } = measurePointers(startPointers);
+  const { focus: to, spread: end } = measurePointers(endPointers);
   if (hasEqualScales) {
     const scale = getSpreadRatio(Math.hypot(start.x, start.y), Math.hypot(end.x, end.y));
     return { from, to, xScale: scale, yScale: scale };

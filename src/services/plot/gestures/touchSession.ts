@@ -1,11 +1,11 @@
-import type { Pane } from './pane';
-import type { Viewport } from './plotState';
-import { measureFingers } from './viewportMotion';
-import type { Point } from '../drawing/shapes';
+import type { Pane } from '../pane';
+import type { Viewport } from '../plotState';
+import { measurePointers } from './viewportMotion';
+import type { Point } from '../../drawing/shapes';
 
-/** The state of a gesture since its set of fingers last changed. */
+/** The state of a gesture since its set of pointers last changed. */
 export interface TouchSession {
-  readonly startFingers: readonly Point[];
+  readonly startPointers: readonly Point[];
   readonly startViewport: Viewport;
   /** The pane whose y range the gesture moves. */
   readonly paneIndex: number;
@@ -14,13 +14,13 @@ export interface TouchSession {
   readonly isOnCrosshair: boolean;
 }
 
-/** Where a drag takes hold of the crosshair: a column when `y` is null, otherwise a point. */
+/** The hit area of the crosshair: a column when `y` is null, otherwise a point. */
 export interface CrosshairHandle {
   readonly x: number;
   readonly y: number | null;
 }
 
-/** In points. A finger that stays within this distance taps. */
+/** In points. A pointer that stays within this distance taps. */
 export const TAP_SLOP = 6;
 
 /** In points. Half of a touch target. */
@@ -39,24 +39,28 @@ function isOnHandle({ x, y }: Point, handle: CrosshairHandle | null): boolean {
 }
 
 export function startTouchSession(
-  fingers: readonly Point[],
+  pointers: readonly Point[],
   viewport: Viewport,
   panes: readonly Pane[],
   handle: CrosshairHandle | null,
 ): TouchSession {
   'worklet';
   return {
-    startFingers: fingers,
+    startPointers: pointers,
     startViewport: viewport,
-    paneIndex: findPaneIndex(panes, measureFingers(fingers).focus),
-    hasMoved: fingers.length > 1,
-    isOnCrosshair: fingers.length === 1 && isOnHandle(fingers[0], handle),
+    paneIndex: findPaneIndex(panes, measurePointers(pointers).focus),
+    hasMoved: pointers.length > 1,
+    isOnCrosshair: pointers.length === 1 && isOnHandle(pointers[0], handle),
   };
 }
 
-export function isWithinTapSlop({ hasMoved, startFingers }: TouchSession, finger: Point): boolean {
+export function isWithinTapSlop(
+  { hasMoved, startPointers }: TouchSession,
+  pointer: Point,
+): boolean {
   'worklet';
   return (
-    !hasMoved && Math.hypot(finger.x - startFingers[0].x, finger.y - startFingers[0].y) < TAP_SLOP
+    !hasMoved &&
+    Math.hypot(pointer.x - startPointers[0].x, pointer.y - startPointers[0].y) < TAP_SLOP
   );
 }

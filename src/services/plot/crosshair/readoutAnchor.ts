@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy';
 
-import { containsPoint, type Pane } from './pane';
-import type { Point, Size } from '../drawing/shapes';
+import type { Point, Size } from '../../drawing/shapes';
+import { containsPoint, type Pane } from '../pane';
 
 /** The canvas point from which the crosshair's readout extends, and its direction from there. */
 interface CornerAnchor extends Point {

@@ -1,13 +1,13 @@
 import type { Crosshair } from './crosshair';
-import { projectCurve, type WorkspaceTrace } from './drawTrace';
-import { containsPoint, projectPoint, type Pane } from './pane';
-import { drawHorizontalLine, type LineStyle } from './paneShapes';
-import type { PlotView } from './plotView';
-import { formatPath } from './polylines';
 import { findCornerAnchor, getGapAnchor, type ReadoutAnchor } from './readoutAnchor';
-import type { CrosshairHandle } from './touchSession';
-import type { Shape } from '../drawing/shapes';
-import { getWorkspaceColorRole } from '../workspace/workspaceId';
+import type { Shape } from '../../drawing/shapes';
+import { getWorkspaceColorRole } from '../../workspace/workspaceId';
+import { projectCurve } from '../drawTrace';
+import type { CrosshairHandle } from '../gestures/touchSession';
+import { containsPoint, projectPoint, type Pane } from '../pane';
+import { drawHorizontalLine, type LineStyle } from '../paneShapes';
+import { formatPath } from '../paths/polylines';
+import type { PlotView, WorkspaceTrace } from '../plotView';
 
 interface CrosshairDrawing {
   readonly shapes: readonly Shape[];
