@@ -1,8 +1,8 @@
 import { drawExpression } from '@/src/services/typesetting/drawExpression';
-
-import { pressKeys } from '../support/pressKeys';
-import { pressButton, renderApp } from '../support/renderApp';
-import { typeKeys } from '../support/typeKeys';
+import { pressButton } from '@/tests/support/screen/controls';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { renderApp } from '@/tests/support/screen/renderApp';
+import { typeKeys } from '@/tests/support/typeKeys';
 
 it('check 12: Export, then PDF, shares a file with the expression and the plot', async () => {
   const keys = '1 a/b s + 1';

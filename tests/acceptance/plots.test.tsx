@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectCloseTo } from '../support/expectCloseTo';
-import { findCrossing } from '../support/plotPaths';
-import { listDrawnTexts, readCurve } from '../support/plotScreen';
-import { pressKeys } from '../support/pressKeys';
-import { pressButton, pressTab, renderApp } from '../support/renderApp';
-import { startSliderDrag } from '../support/sliderActions';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { findCrossing } from '@/tests/support/plotPaths';
+import { pressButton, pressTab } from '@/tests/support/screen/controls';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { listDrawnTexts, readCurve, readCurveAt } from '@/tests/support/screen/readPlot';
+import { renderApp } from '@/tests/support/screen/renderApp';
+import { startSliderDrag } from '@/tests/support/screen/sliderActions';
 
 async function plotKeys(keys: string) {
   await pressKeys(keys);
@@ -24,8 +25,8 @@ it('check 3: 1/(s+1) is drawn through −3.01 dB and −45° at 1 rad/s', async 
   await plotKeys('1 a/b s + 1');
 
   expect(listDrawnTexts()).toContain('ω (rad/s)');
-  expectCloseTo(findCrossing(readCurve('magnitude')[0], 'x', 1).y, -3.01, { absolute: 0.06 });
-  expectCloseTo(findCrossing(readCurve('phase')[0], 'x', 1).y, -45, { absolute: 0.1 });
+  expectCloseTo(readCurveAt('magnitude', 1), -3.01, { absolute: 0.06 });
+  expectCloseTo(readCurveAt('phase', 1), -45, { absolute: 0.1 });
 });
 
 it('check 4: the Nyquist view draws a circle through 1 and 0, with a dashed conjugate', async () => {
@@ -76,6 +77,7 @@ it('check 6: sin(2πt) is drawn with 10 cycles from 0 to 10', async () => {
 it('check 7: the corner of 1/(s+a) moves to 5 rad/s before the drag ends', async () => {
   await renderApp();
   await plotKeys('1 a/b s + a');
+  expect(screen.getByRole('adjustable', { name: 'a' })).toHaveAccessibilityValue({ text: '1' });
   expectCloseTo(readCornerFrequency(), 1, { relative: 0.03 });
 
   const drag = await startSliderDrag('a');

@@ -1,20 +1,14 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { parseKeypadKeys } from '@/tests/support/keypadControls';
-
+import { expectExpression } from './support/expectExpression';
 import { openApp } from './support/openApp';
 import { locateKey, tapKeys } from './support/tapKeys';
 import { getCenter, startTouch, swipeBy } from './support/touch';
 
-async function expectExpression(page: Page, text: string) {
-  const editor = page.getByLabel('Expression', { exact: true });
-  await expect(editor).toHaveAttribute('aria-valuetext', text);
-}
-
 /** Puts each finger down before the previous one lifts, without waiting for a frame. */
 async function tapKeysOverlapping(page: Page, keys: string) {
   const touches = await Promise.all(
-    parseKeypadKeys(keys).map(async (keyId, index) => ({
+    keys.split(' ').map(async (keyId, index) => ({
       ...(await getCenter(locateKey(page, keyId))),
       id: index % 2,
     })),
@@ -38,15 +32,21 @@ for (const joystick of [false, true]) {
   });
 }
 
+test('a page tab responds while a key is still touched', async ({ page }) => {
+  await openApp(page);
+  await tapKeysOverlapping(page, '2 abc');
+  await expect(page.getByRole('tab', { name: 'abc', selected: true })).toBeVisible();
+});
+
 test('a key looks pressed only while it is touched', async ({ page }) => {
   await openApp(page);
   const key = locateKey(page, '7');
-  const restingImage = await key.screenshot();
+  const idleImage = await key.screenshot();
 
   const touch = await startTouch(page, await getCenter(key));
-  expect(await key.screenshot()).not.toEqual(restingImage);
+  expect(await key.screenshot()).not.toEqual(idleImage);
   await touch.endTouch();
-  expect(await key.screenshot()).toEqual(restingImage);
+  expect(await key.screenshot()).toEqual(idleImage);
 });
 
 test('a tap in the gap beside a key types it', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { locateEditor } from './support/locators';
 import { DEVICES, openApp } from './support/openApp';
 
 const MIN_EDITOR_HEIGHT = 80;
@@ -66,7 +67,7 @@ for (const device of Object.keys(DEVICES) as (keyof typeof DEVICES)[]) {
 
     test('the editor keeps 80 pt beside a plot preview and sliders', async ({ page }) => {
       await openApp(page, { device, expressions: [TRANSFER_FUNCTION] });
-      const bounds = await page.getByLabel('Expression', { exact: true }).boundingBox();
+      const bounds = await locateEditor(page).boundingBox();
       expect(bounds?.height).toBeGreaterThanOrEqual(MIN_EDITOR_HEIGHT);
     });
   });

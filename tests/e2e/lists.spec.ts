@@ -1,10 +1,10 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
-import type { Point } from '@/src/services/drawing/shapes';
+import { buildHistory } from '@/tests/support/historyFixtures';
 
+import { locateResult } from './support/locators';
 import { DEVICES, openApp } from './support/openApp';
-import { getCenter, swipeBy } from './support/touch';
-import { buildHistory } from '../support/historyFixtures';
+import { getCenter, startTouch, swipeBy } from './support/touch';
 
 const STORED_VALUE = { name: 'A', re: 5, im: 0, createdAt: '2027-03-10T09:00:00.000Z' };
 
@@ -15,17 +15,6 @@ function locateHistoryRow(page: Page, index: number) {
 async function getBottom(locator: Locator) {
   const { y, height } = (await locator.boundingBox())!;
   return y + height;
-}
-
-/** Swipes horizontally by `offsetX`, then cancels the touch as Android's back gesture does. */
-async function cancelSwipe(page: Page, { x, y }: Point, offsetX: number) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-  for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
-    const touchPoints = [{ x: x + fraction * offsetX, y }];
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
 }
 
 test.describe('a history row', () => {
@@ -40,7 +29,7 @@ test.describe('a history row', () => {
     await expect(page.getByRole('alert')).toHaveText('Calculation deleted');
     await expect(locateHistoryRow(page, 1)).toHaveCount(0);
     await page.getByRole('button', { name: 'Back', exact: true }).tap();
-    await expect(page.getByLabel('Result', { exact: true })).toContainText('42');
+    await expect(locateResult(page)).toHaveText('42');
   });
 
   test('is visible again after Undo', async ({ page }) => {
@@ -63,7 +52,9 @@ test.describe('a history row', () => {
   test('springs back when the system cancels the swipe', async ({ page }) => {
     const center = await getCenter(locateHistoryRow(page, 1));
 
-    await cancelSwipe(page, center, -150);
+    const touch = await startTouch(page, center);
+    await touch.moveTo({ ...center, x: center.x - 150 });
+    await touch.cancelTouch();
 
     await expect.poll(() => getCenter(locateHistoryRow(page, 1))).toEqual(center);
   });
@@ -71,7 +62,7 @@ test.describe('a history row', () => {
   test('is loaded by a tap', async ({ page }) => {
     await locateHistoryRow(page, 3).tap();
 
-    await expect(page.getByLabel('Result', { exact: true })).toContainText('3');
+    await expect(locateResult(page)).toHaveText('3');
   });
 
   test('scrolls with the list in a vertical swipe', async ({ page }) => {

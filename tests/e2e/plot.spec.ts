@@ -2,6 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createLongSum } from '@/tests/support/reportFixtures';
 
+import { locateSlider } from './support/locators';
 import { DEVICES, openApp, type OpenOptions } from './support/openApp';
 import { getCenter, startTouch, swipeBy } from './support/touch';
 
@@ -17,7 +18,7 @@ async function getGridPoint(page: Page, xLabel: string, yLabel: string) {
   return { x, y };
 }
 
-function getTicks(page: Page, axis: 'x' | 'y0') {
+function locateTicks(page: Page, axis: 'x' | 'y0') {
   return page.getByTestId(new RegExp(`^${axis}-tick-`));
 }
 
@@ -39,7 +40,7 @@ test('a pan keeps the plot under the finger', async ({ page }) => {
 
 test('a level pinch zooms x alone, about its focal point', async ({ page }) => {
   await openPlot(page, 't');
-  const yLabels = await getTicks(page, 'y0').allTextContents();
+  const yLabels = await locateTicks(page, 'y0').allTextContents();
   const [left, innerLeft, innerRight, right] = await Promise.all(
     ['0', '4', '6', '10'].map((x) => getGridPoint(page, x, '4')),
   );
@@ -48,8 +49,8 @@ test('a level pinch zooms x alone, about its focal point', async ({ page }) => {
   await touch.moveTo(left, right);
   await touch.endTouch();
 
-  await expect(getTicks(page, 'x')).toContainText(['4.5', '5', '5.5']);
-  await expect(getTicks(page, 'y0')).toHaveText(yLabels);
+  await expect(locateTicks(page, 'x')).toContainText(['4.5', '5', '5.5']);
+  await expect(locateTicks(page, 'y0')).toHaveText(yLabels);
 });
 
 test('a level pinch on the Nyquist view zooms both axes before the fingers lift', async ({
@@ -85,7 +86,7 @@ test('the crosshair appears at a tap and follows a drag', async ({ page }) => {
 
 test('a slider drag moves the crossover before the finger lifts', async ({ page }) => {
   await openPlot(page, 'K/s');
-  const slider = page.getByRole('slider', { name: 'K', exact: true });
+  const slider = locateSlider(page, 'K');
   // A trial tap waits until the drawer is at rest.
   await slider.tap({ trial: true });
   const start = await getCenter(slider);
@@ -121,20 +122,20 @@ test.describe('the closed-loop step response of K/(s(s + 2))', () => {
     await touch.moveTo({ x: x - 100, y }, { x: x + 100, y });
     await touch.endTouch();
 
-    await expect(getTicks(page, 'x')).toContainText(['1.4', '1.6']);
+    await expect(locateTicks(page, 'x')).toContainText(['1.4', '1.6']);
     await expect.poll(async () => (await getCenter(page.getByTestId('peak'))).x).toBeCloseTo(x, 0);
   });
 
   test('holds still while a slider drag replaces the tiles with a statement', async ({ page }) => {
     const paneBox = await getShapeBox(page, 'pane-0');
-    const labels = await getTicks(page, 'x').allTextContents();
-    const start = await getCenter(page.getByRole('slider', { name: 'K', exact: true }));
+    const labels = await locateTicks(page, 'x').allTextContents();
+    const start = await getCenter(locateSlider(page, 'K'));
 
     const touch = await startTouch(page, start);
     await touch.moveTo({ x: start.x - 150, y: start.y });
 
     await expect(page.getByText(/has a final value of 0/)).toBeVisible();
-    await expect(getTicks(page, 'x')).toHaveText(labels);
+    await expect(locateTicks(page, 'x')).toHaveText(labels);
     expect(await getShapeBox(page, 'pane-0')).toEqual(paneBox);
   });
 });

@@ -1,13 +1,10 @@
-import { expect, type Locator, type Page, test } from '@playwright/test';
+import { expect, type Locator, test } from '@playwright/test';
 
+import { locateEditor, locateResult } from './support/locators';
 import { openApp } from './support/openApp';
 import { getCenter, startTouch, swipeBy } from './support/touch';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
-
-function getResult(page: Page) {
-  return page.getByLabel('Result', { exact: true });
-}
 
 /** Holds a finger on `target` until `outcome` is visible. */
 async function longPress(target: Locator, outcome: Locator) {
@@ -40,34 +37,34 @@ async function measureGap(upper: Locator, lower: Locator) {
 test('check 9: a 40 pt swipe to the right turns 1.2345e6 into 123.45e4', async ({ page }) => {
   await openApp(page, { expressions: ['1.2345e6'] });
 
-  await swipeBy(page, await getCenter(getResult(page)), { x: 40 });
+  await swipeBy(page, await getCenter(locateResult(page)), { x: 40 });
 
-  await expect(getResult(page)).toHaveText('123.45e4');
+  await expect(locateResult(page)).toHaveText('123.45e4');
 });
 
 test('a tap on the result changes its notation', async ({ page }) => {
   await openApp(page, { expressions: ['47000'] });
 
-  await getResult(page).tap();
+  await locateResult(page).tap();
 
-  await expect(getResult(page)).toHaveText('4.7e4');
+  await expect(locateResult(page)).toHaveText('4.7e4');
 });
 
 test('a result copied by a long press pastes into another workspace', async ({ page }) => {
   await openApp(page, { expressions: ['(1+j)^3', '5+'] });
   const pasteButton = page.getByRole('button', { name: 'Paste' });
 
-  await longPress(getResult(page), page.getByText('Result copied'));
+  await longPress(locateResult(page), page.getByText('Result copied'));
   await page.getByRole('tab', { name: /Workspace 2/ }).tap();
-  await longPress(page.getByLabel('Expression', { exact: true }), pasteButton);
+  await longPress(locateEditor(page), pasteButton);
   await pasteButton.tap();
 
-  await expect(getResult(page)).toHaveText('3 + 2j');
+  await expect(locateResult(page)).toHaveText('3 + 2j');
 });
 
 test('the clipboard menu stays above the expression', async ({ page }) => {
   await openApp(page, { expressions: ['1/(1+1/(1+1/2))'], device: '360x640' });
-  const editor = page.getByLabel('Expression', { exact: true });
+  const editor = locateEditor(page);
   const pasteButton = page.getByRole('button', { name: 'Paste' });
 
   await longPress(editor, pasteButton);
@@ -77,10 +74,10 @@ test('the clipboard menu stays above the expression', async ({ page }) => {
 
 test('a toast on the calculator stays above the expression and the keypad', async ({ page }) => {
   await openApp(page, { expressions: ['1'], device: '360x640' });
-  const editor = page.getByLabel('Expression', { exact: true });
+  const editor = locateEditor(page);
   const toast = page.getByText('Result copied');
 
-  await longPress(getResult(page), toast);
+  await longPress(locateResult(page), toast);
 
   expect(await measureGap(toast, editor)).toBeGreaterThanOrEqual(0);
 });
@@ -93,7 +90,7 @@ for (const expression of ['-pi', '-pi*1e-300', '-pi-e*j', '-(pi+e*j)*1e-300']) {
       device: '360x640',
     });
 
-    expect(await measureOverflow(getResult(page))).toBeLessThanOrEqual(0);
+    expect(await measureOverflow(locateResult(page))).toBeLessThanOrEqual(0);
   });
 }
 

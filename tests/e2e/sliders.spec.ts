@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { locateResult, locateSlider } from './support/locators';
 import { openApp } from './support/openApp';
 import { getCenter, startTouch, swipeBy } from './support/touch';
 
@@ -7,14 +8,10 @@ const CENTERED_SLIDER = { expressions: ['2a'], sliders: { a: { value: 5 } } };
 
 const TWELVE_PARAMETERS = 'a+b+c+d+g+h+k+m+n+p+q+r';
 
-function locateTrack(page: Page) {
-  return page.getByRole('slider', { name: 'a', exact: true }).last();
-}
-
 /** Drags the thumb from the centre past the right end, and keeps the finger down. */
 async function dragToMaximum(page: Page) {
-  await locateTrack(page).tap({ trial: true });
-  const center = await getCenter(locateTrack(page));
+  await locateSlider(page, 'a').tap({ trial: true });
+  const center = await getCenter(locateSlider(page, 'a'));
   const touch = await startTouch(page, center);
   await touch.moveTo({ ...center, x: center.x + 100 });
 }
@@ -22,7 +19,7 @@ async function dragToMaximum(page: Page) {
 test('the result follows the thumb before the finger lifts', async ({ page }) => {
   await openApp(page, CENTERED_SLIDER);
   await dragToMaximum(page);
-  await expect(page.getByLabel('Result', { exact: true })).toHaveText('20');
+  await expect(locateResult(page)).toHaveText('20');
 });
 
 test('a slider in the drawer takes a horizontal drag', async ({ page }) => {
@@ -30,35 +27,35 @@ test('a slider in the drawer takes a horizontal drag', async ({ page }) => {
   await page.getByRole('button', { name: 'All sliders' }).tap();
   await expect(page.getByRole('heading', { name: 'Sliders' })).toBeInViewport();
   await dragToMaximum(page);
-  await expect(page.getByLabel('Result', { exact: true })).toHaveText('20');
+  await expect(locateResult(page)).toHaveText('20');
 });
 
 test('a tap on the start of the track sets the minimum', async ({ page }) => {
   await openApp(page, CENTERED_SLIDER);
-  await locateTrack(page).tap({ trial: true });
-  await locateTrack(page).tap({ position: { x: 10, y: 22 } });
-  await expect(page.getByLabel('Result', { exact: true })).toHaveText('0');
+  await locateSlider(page, 'a').tap({ trial: true });
+  await locateSlider(page, 'a').tap({ position: { x: 10, y: 22 } });
+  await expect(locateResult(page)).toHaveText('0');
 });
 
 test('a slanted swipe over a track scrolls the drawer and changes no value', async ({ page }) => {
   await openApp(page, { expressions: [TWELVE_PARAMETERS] });
   await page.getByRole('button', { name: 'All sliders' }).tap();
-  const track = page.getByRole('slider', { name: 'h', exact: true });
-  await expect(page.getByRole('slider', { name: 'k', exact: true })).toBeInViewport();
+  const track = locateSlider(page, 'h');
+  await expect(locateSlider(page, 'k')).toBeInViewport();
   await track.tap({ trial: true });
 
   await swipeBy(page, await getCenter(track), { x: 60, y: -230 });
 
-  await expect(page.getByRole('slider', { name: 'r', exact: true })).toBeInViewport();
-  await expect(page.getByLabel('Result', { exact: true })).toHaveText('12');
+  await expect(locateSlider(page, 'r')).toBeInViewport();
+  await expect(locateResult(page)).toHaveText('12');
 });
 
 test('a drag continues in fine steps above the drawer', async ({ page }) => {
   await openApp(page, { expressions: [TWELVE_PARAMETERS], sliders: { a: { value: 5 } } });
   await page.getByRole('button', { name: 'All sliders' }).tap();
-  await expect(page.getByRole('slider', { name: 'k', exact: true })).toBeInViewport();
-  await locateTrack(page).tap({ trial: true });
-  const { x, y } = await getCenter(locateTrack(page));
+  await expect(locateSlider(page, 'k')).toBeInViewport();
+  await locateSlider(page, 'a').tap({ trial: true });
+  const { x, y } = await getCenter(locateSlider(page, 'a'));
 
   const touch = await startTouch(page, { x, y });
   await touch.moveTo({ x: x + 30, y });
@@ -99,20 +96,20 @@ test('a tap on a partly hidden chip brings it into view', async ({ page }) => {
 test.describe("a tap on the handle of the plot's drawer", () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page, { expressions: ['1/(s+a)'], path: '/plot' });
-    await expect(locateTrack(page)).toBeInViewport();
+    await expect(locateSlider(page, 'a')).toBeInViewport();
     await page.getByRole('button', { name: 'Show or hide the sliders' }).tap();
   });
 
   test('hides the sliders', async ({ page }) => {
-    await expect(locateTrack(page)).toHaveCount(0);
+    await expect(locateSlider(page, 'a')).toHaveCount(0);
   });
 
   test('shows hidden sliders again', async ({ page }) => {
-    await locateTrack(page).waitFor({ state: 'detached' });
+    await locateSlider(page, 'a').waitFor({ state: 'detached' });
 
     await page.getByRole('button', { name: 'Show or hide the sliders' }).tap();
 
-    await expect(locateTrack(page)).toBeInViewport({ ratio: 1 });
+    await expect(locateSlider(page, 'a')).toBeInViewport({ ratio: 1 });
   });
 });
 

@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectResult } from '../support/expectDisplay';
-import { pressKeys } from '../support/pressKeys';
-import {
-  advanceTime,
-  pressButton,
-  readStoredData,
-  renderApp,
-  waitForWrites,
-} from '../support/renderApp';
+import { pressButton } from '@/tests/support/screen/controls';
+import { expectResult } from '@/tests/support/screen/expectDisplay';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { readStoredData, renderApp } from '@/tests/support/screen/renderApp';
+import { advanceTime, waitForWrites } from '@/tests/support/screen/timers';
 
 const DOUBLE_INTEGRAL = 'integral(integral(x*y,y,0,2),x,0,3)';
 

@@ -2,10 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { describeRow } from '@/src/services/typesetting/describeRow';
 import { parseText } from '@/tests/support/parseText';
-import { pressAndroidBack } from '@/tests/support/pressAndroidBack';
-import { pressKeys } from '@/tests/support/pressKeys';
-import { pressButton, renderApp } from '@/tests/support/renderApp';
-import { fireGesture, getResultText } from '@/tests/support/resultActions';
+import { fireGesture, pressButton } from '@/tests/support/screen/controls';
+import { expectAlert, expectExpression, expectResult } from '@/tests/support/screen/expectDisplay';
+import { pressAndroidBack } from '@/tests/support/screen/pressAndroidBack';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { renderApp } from '@/tests/support/screen/renderApp';
 
 async function openMenu({ expressions = ['1+'], clipboardText = '' } = {}) {
   const { clipboard } = await renderApp({ expressions });
@@ -14,10 +15,8 @@ async function openMenu({ expressions = ['1+'], clipboardText = '' } = {}) {
   return clipboard;
 }
 
-function expectExpression(text: string) {
-  expect(screen.getByLabelText('Expression')).toHaveAccessibilityValue({
-    text: describeRow(parseText(text)),
-  });
+function expectExpressionOfText(text: string) {
+  expectExpression(describeRow(parseText(text)));
 }
 
 function expectClosedMenu() {
@@ -65,7 +64,7 @@ describe('Copy', () => {
     await pressButton('Copy');
 
     expect(clipboard.text).toBe('10/(s^2+2*s)');
-    expect(screen.getByRole('alert')).toHaveTextContent('Expression copied');
+    expectAlert('Expression copied');
   });
 
   it('is disabled for an empty expression', async () => {
@@ -80,7 +79,7 @@ describe('Copy', () => {
 
     await pressButton('Copy');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t copy to the clipboard');
+    expectAlert('Couldn’t copy to the clipboard');
   });
 });
 
@@ -90,7 +89,7 @@ describe('Paste', () => {
 
     await pressButton('Paste');
 
-    expect(getResultText()).toBe('3');
+    expectResult('3');
   });
 
   it('inserts a sum as one operand', async () => {
@@ -98,7 +97,7 @@ describe('Paste', () => {
 
     await pressButton('Paste');
 
-    expect(getResultText()).toBe('14');
+    expectResult('14');
   });
 
   it('starts a new expression after "="', async () => {
@@ -108,7 +107,7 @@ describe('Paste', () => {
 
     await pressButton('Paste');
 
-    expectExpression('7');
+    expectExpressionOfText('7');
   });
 
   it('is one undo step', async () => {
@@ -117,7 +116,7 @@ describe('Paste', () => {
 
     await pressButton('Undo');
 
-    expectExpression('1+');
+    expectExpressionOfText('1+');
   });
 
   it.each([
@@ -132,8 +131,8 @@ describe('Paste', () => {
 
     await pressButton('Paste');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(message);
-    expectExpression('1+');
+    expectAlert(message);
+    expectExpressionOfText('1+');
   });
 
   it('reports a clipboard failure and changes nothing', async () => {
@@ -142,8 +141,8 @@ describe('Paste', () => {
 
     await pressButton('Paste');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t read the clipboard');
-    expectExpression('1+');
+    expectAlert('Couldn’t read the clipboard');
+    expectExpressionOfText('1+');
   });
 
   it.each([
@@ -156,7 +155,7 @@ describe('Paste', () => {
 
     await pressButton(choice);
 
-    expectExpression(expected);
+    expectExpressionOfText(expected);
     expect(screen.queryByText(/Which logarithm/)).toBeNull();
   });
 });

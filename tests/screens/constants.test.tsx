@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_NODE_COUNT } from '@/src/services/editor/limits';
-
-import { expectExpression, expectResult } from '../support/expectDisplay';
-import { enterSearchQuery, insertConstant } from '../support/listActions';
-import { pressKeys } from '../support/pressKeys';
-import { pressButton, renderApp, restartApp } from '../support/renderApp';
-import { enterSliderField } from '../support/sliderActions';
+import { pressButton } from '@/tests/support/screen/controls';
+import { expectAlert, expectExpression, expectResult } from '@/tests/support/screen/expectDisplay';
+import { enterSearchQuery, insertConstant } from '@/tests/support/screen/listActions';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { renderApp, restartApp } from '@/tests/support/screen/renderApp';
+import { enterSliderField } from '@/tests/support/screen/sliderActions';
 
 function getRows() {
   return screen.queryAllByHintText('Inserts the constant');
@@ -66,7 +66,7 @@ describe('a tapped constant', () => {
 
     await insertConstant('Planck constant');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/too long/);
+    expectAlert(/too long/);
     expect(screen.getByRole('heading', { name: 'Constants' })).toBeOnTheScreen();
   });
 

@@ -1,10 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { GRAPHITE_LIGHT, PHOSPHOR } from '@/src/services/theme/palettes';
-
-import { pressAndroidBack } from '../support/pressAndroidBack';
-import { pressKeys } from '../support/pressKeys';
-import { pressButton, pressTab, renderApp } from '../support/renderApp';
+import { pressButton, pressTab } from '@/tests/support/screen/controls';
+import { expectAlert } from '@/tests/support/screen/expectDisplay';
+import { pressAndroidBack } from '@/tests/support/screen/pressAndroidBack';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { listDrawnTexts } from '@/tests/support/screen/readPlot';
+import { renderApp } from '@/tests/support/screen/renderApp';
 
 const CALCULATION = { expressions: ['3-sqrt(-16)'] };
 const PLOT = {
@@ -24,10 +26,7 @@ function querySheetTitle() {
 }
 
 function listCardTexts() {
-  return screen
-    .getByTestId('export-card')
-    .queryAll(({ type }) => type === 'RNSVGTSpan')
-    .map(({ props }) => props.content);
+  return listDrawnTexts(screen.getByTestId('export-card'));
 }
 
 /** Keeps calls of a method pending. Returns a function that resolves them. */
@@ -79,6 +78,13 @@ describe('the PNG', () => {
     const card = screen.getByTestId('export-card');
     expect(card).toHaveProp('collapsable', false);
     expect(card).toHaveStyle({ backgroundColor: GRAPHITE_LIGHT.surface });
+  });
+
+  it('holds no control', async () => {
+    await openExportSheet(PLOT);
+
+    const card = within(screen.getByTestId('export-card'));
+    expect(card.queryAllByRole(/button|tab|adjustable/, { hidden: true })).toEqual([]);
   });
 
   it('shows the result of a calculation', async () => {
@@ -251,7 +257,7 @@ describe('a failure', () => {
 
     await pressButton(buttonName);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(expected);
+    expectAlert(expected);
   });
 
   it('does not block the next attempt', async () => {

@@ -1,21 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 
-import { pressKeys } from '@/tests/support/pressKeys';
-import { renderApp } from '@/tests/support/renderApp';
-
-async function fireEditorGesture(testId, event = {}) {
-  await act(async () => fireGestureHandler(getByGestureTestId(testId), [event]));
-}
+import { fireGesture, runAccessibilityAction } from '@/tests/support/screen/controls';
+import { expectExpression } from '@/tests/support/screen/expectDisplay';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { renderApp } from '@/tests/support/screen/renderApp';
 
 describe('the expression editor', () => {
   beforeEach(() => renderApp());
 
   it('inserts at the tapped position', async () => {
     await pressKeys('2 + 3');
-    await fireEditorGesture('editor-tap', { x: 0, y: 0 });
+    await fireGesture('editor-tap', { x: 0, y: 0 });
     await pressKeys('1');
-    expect(screen.getByLabelText('Expression')).toHaveAccessibilityValue({ text: '12 plus 3' });
+    expectExpression('12 plus 3');
   });
 
   it('hides the cursor while the result is final', async () => {
@@ -25,7 +22,7 @@ describe('the expression editor', () => {
 
   it('shows the cursor again after a tap on a final expression', async () => {
     await pressKeys('2 =');
-    await fireEditorGesture('editor-tap', { x: 300, y: 0 });
+    await fireGesture('editor-tap', { x: 300, y: 0 });
     expect(screen.getByTestId('editor-cursor')).toBeOnTheScreen();
   });
 
@@ -40,14 +37,12 @@ describe('the expression editor', () => {
   });
 
   it('offers Paste on a long press', async () => {
-    await fireEditorGesture('editor-long-press');
+    await fireGesture('editor-long-press');
     expect(screen.getByLabelText('Paste')).toBeOnTheScreen();
   });
 
   it('offers Paste through an accessibility action', async () => {
-    await fireEvent(screen.getByLabelText('Expression'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'longpress' },
-    });
+    await runAccessibilityAction(screen.getByLabelText('Expression'), 'longpress');
     expect(screen.getByLabelText('Paste')).toBeOnTheScreen();
   });
 });

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
-import { expectResult } from '../support/expectDisplay';
-import { buildHistory, buildHistoryEntry } from '../support/historyFixtures';
-import { deleteRow } from '../support/listActions';
-import { pressKeys } from '../support/pressKeys';
-import { pressButton, readStoredData, renderApp, restartApp } from '../support/renderApp';
+import { buildHistory, buildHistoryEntry } from '@/tests/support/historyFixtures';
+import { pressButton } from '@/tests/support/screen/controls';
+import { expectResult } from '@/tests/support/screen/expectDisplay';
+import { deleteRow } from '@/tests/support/screen/listActions';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { readStoredData, renderApp, restartApp } from '@/tests/support/screen/renderApp';
 
 function renderHistoryScreen(history: unknown[], options = {}) {
   return renderApp({ initialUrl: '/history', data: { history }, ...options });

@@ -5,9 +5,15 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as keyColors from '@/components/keypad/keyColors';
 import { REPEAT_DELAY_MS, REPEAT_INTERVAL_MS } from '@/src/services/keypad/touchTracker';
-import { expectExpression, expectResult } from '@/tests/support/expectDisplay';
-import { pressKeys } from '@/tests/support/pressKeys';
-import { advanceTime, pressButton, pressTab, renderApp } from '@/tests/support/renderApp';
+import { pressButton, pressTab } from '@/tests/support/screen/controls';
+import {
+  expectExpression,
+  expectResult,
+  expectSecondLine,
+} from '@/tests/support/screen/expectDisplay';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { renderApp } from '@/tests/support/screen/renderApp';
+import { advanceTime } from '@/tests/support/screen/timers';
 
 /** Calls a touch callback of a key's gesture, since `fireGestureHandler` sends no touch events. */
 async function fireKeyTouch(keyId, callbackName, { x = 0, y = 0 } = {}) {
@@ -44,6 +50,18 @@ describe('pages', () => {
     await pressTab(tab);
     await pressKeys(keyId);
     expect(screen.getByRole('tab', { name: expected })).toBeSelected();
+  });
+
+  it('types a key and then opens a page when their touches overlap', async () => {
+    await fireKeyTouch('s', 'onTouchesDown');
+    await touchKey('abc');
+    expectExpression('s');
+    expect(screen.getByRole('tab', { name: 'abc' })).toBeSelected();
+  });
+
+  it.each(['R 1 ( 1 + s C 1 )', 'ζ ( τ s + 1 )'])('types %s without leaving abc', async (keys) => {
+    await pressKeys(keys);
+    expect(screen.getByRole('tab', { name: 'abc' })).toBeSelected();
   });
 
   it('types capitals, subscripts and Greek letters', async () => {
@@ -127,6 +145,6 @@ describe('typed examples', () => {
   it('shows 2 ∠ −23.13° under 10∠30° over 3+4j', async () => {
     await renderApp({ settings: { sigDigits: 4 } });
     await pressKeys('1 0 ∠ 3 0 a/b 3 + 4 j');
-    expect(screen.getByLabelText('Other form')).toHaveAccessibilityValue({ text: '2 ∠ −23.13°' });
+    expectSecondLine('2 ∠ −23.13°');
   });
 });

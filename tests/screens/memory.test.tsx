@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectResult } from '../support/expectDisplay';
-import { deleteRow } from '../support/listActions';
-import { pressKeys } from '../support/pressKeys';
-import { pressButton, renderApp, restartApp } from '../support/renderApp';
+import { pressButton } from '@/tests/support/screen/controls';
+import { expectAlert, expectResult } from '@/tests/support/screen/expectDisplay';
+import { deleteRow } from '@/tests/support/screen/listActions';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { renderApp, restartApp } from '@/tests/support/screen/renderApp';
 
 const VALUE_A = { name: 'A', re: 5, im: 0, createdAt: '2027-03-10T09:00:00.000Z' };
 const VALUE_B = { ...VALUE_A, name: 'B', re: 7 };
@@ -87,7 +88,7 @@ describe('Store', () => {
 
     await pressButton('Store');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(expectedReason);
+    expectAlert(expectedReason);
   });
 });
 

@@ -1,17 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectCloseTo } from '../support/expectCloseTo';
-import { findCrossing } from '../support/plotPaths';
-import { listDrawnTexts, listTickLabels, readCurve, renderPlot } from '../support/plotScreen';
-import { pressKeys } from '../support/pressKeys';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { findCrossing } from '@/tests/support/plotPaths';
+import { pressButton, pressTab } from '@/tests/support/screen/controls';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
 import {
-  advanceTime,
-  pressButton,
-  pressTab,
+  listDrawnTexts,
+  listTickLabels,
+  readCurve,
+  readCurveAt,
+} from '@/tests/support/screen/readPlot';
+import {
   readStoredData,
   renderApp,
+  renderPlot,
   restartApp,
-} from '../support/renderApp';
+} from '@/tests/support/screen/renderApp';
+import { advanceTime } from '@/tests/support/screen/timers';
 
 describe('the calculator', () => {
   it('redraws its thumbnail as the expression is typed', async () => {
@@ -50,7 +55,7 @@ describe('the Bode view', () => {
   it('draws 1/s³ at −270°', async () => {
     await renderPlot(['1/s^3']);
 
-    expectCloseTo(findCrossing(readCurve('phase')[0], 'x', 1).y, -270, { absolute: 0.2 });
+    expectCloseTo(readCurveAt('phase', 1), -270, { absolute: 0.2 });
   });
 
   it('gives a screen reader a summary', async () => {
@@ -92,8 +97,8 @@ describe('the time view', () => {
   it('draws both parts of a complex value', async () => {
     await renderPlot(['exp(j*t)']);
 
-    expectCloseTo(findCrossing(readCurve('real')[0], 'x', 1).y, Math.cos(1), { absolute: 0.01 });
-    expectCloseTo(findCrossing(readCurve('imaginary')[0], 'x', 1).y, Math.sin(1), {
+    expectCloseTo(readCurveAt('real', 1), Math.cos(1), { absolute: 0.01 });
+    expectCloseTo(readCurveAt('imaginary', 1), Math.sin(1), {
       absolute: 0.01,
     });
   });

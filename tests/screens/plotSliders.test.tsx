@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectCloseTo } from '../support/expectCloseTo';
-import { findCrossing } from '../support/plotPaths';
-import {
-  getGridPoint,
-  listTickLabels,
-  readCurve,
-  renderPlot,
-  tapPlot,
-} from '../support/plotScreen';
-import { pressButton, waitForWrites } from '../support/renderApp';
-import { startSliderDrag } from '../support/sliderActions';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { findCrossing } from '@/tests/support/plotPaths';
+import { pressButton } from '@/tests/support/screen/controls';
+import { getElementName, listRenderedNames } from '@/tests/support/screen/listRenderedNames';
+import { getGridPoint, listTickLabels, readCurve } from '@/tests/support/screen/readPlot';
+import { renderPlot } from '@/tests/support/screen/renderApp';
+import { startSliderDrag } from '@/tests/support/screen/sliderActions';
+import { waitForWrites } from '@/tests/support/screen/timers';
+import { tapPlot } from '@/tests/support/screen/touchPlot';
 
 describe('during a slider drag', () => {
   it('the margins follow', async () => {
@@ -65,15 +63,11 @@ describe('during a slider drag', () => {
     await pressButton('Overlay');
     const drag = await startSliderDrag('K');
     await drag.moveTo(0.2);
-    const getName = ({ props }) => props.testID ?? props.accessibilityLabel ?? props['aria-label'];
-    const elements = screen.container.queryAll(getName);
-    const previousProps = elements.map(({ props }) => props);
+    const elements = screen.container.queryAll(getElementName);
 
-    await drag.moveTo(0.3);
+    const renderedNames = await listRenderedNames(elements, () => drag.moveTo(0.3));
 
-    // A host element gets a new props object each time that it renders.
-    const renderedElements = elements.filter(({ props }, index) => props !== previousProps[index]);
-    expect(new Set(renderedElements.map(getName))).toEqual(
+    expect(new Set(renderedNames)).toEqual(
       new Set([
         'magnitude-trace-1',
         'gain-crossover',

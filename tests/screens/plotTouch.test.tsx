@@ -1,18 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { expectCloseTo } from '../support/expectCloseTo';
-import { parsePath } from '../support/plotPaths';
-import {
-  dragPlot,
-  getGridPoint,
-  listTickLabels,
-  readCurve,
-  renderPlot,
-  startPlotTouch,
-  tapPlot,
-} from '../support/plotScreen';
-import { pressKeys } from '../support/pressKeys';
-import { pressButton, pressTab, restartApp, waitForWrites } from '../support/renderApp';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { parsePath } from '@/tests/support/plotPaths';
+import { pressButton, pressTab, runAccessibilityAction } from '@/tests/support/screen/controls';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { getGridPoint, listTickLabels, readCurve } from '@/tests/support/screen/readPlot';
+import { renderPlot, restartApp } from '@/tests/support/screen/renderApp';
+import { waitForWrites } from '@/tests/support/screen/timers';
+import { dragPlot, startPlotTouch, tapPlot } from '@/tests/support/screen/touchPlot';
 
 const DEFAULT_TIME_LABELS = ['0', '2', '4', '6', '8', '10'];
 const PANNED_TIME_LABELS = ['4', '6', '8', '10', '12', '14'];
@@ -21,10 +16,6 @@ async function renderPannedPlot() {
   const services = await renderPlot(['t']);
   await dragPlot(getGridPoint('6', '4'), getGridPoint('2', '4'));
   return services;
-}
-
-async function runAccessibilityAction(actionName: string) {
-  await fireEvent(screen.getByRole('img'), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 describe('a pan', () => {
@@ -114,7 +105,7 @@ describe('the viewport', () => {
   it('zooms by a screen reader action', async () => {
     await renderPlot(['t']);
 
-    await runAccessibilityAction('zoomIn');
+    await runAccessibilityAction(screen.getByRole('img'), 'zoomIn');
 
     expect(listTickLabels('x')).toEqual(['3', '4', '5', '6', '7']);
   });
@@ -169,7 +160,7 @@ describe('the crosshair', () => {
   it('starts at the left edge by a screen reader action', async () => {
     await renderPlot(['t+1']);
 
-    await runAccessibilityAction('nextPoint');
+    await runAccessibilityAction(screen.getByRole('img'), 'nextPoint');
 
     expect(screen.getByLabelText('Crosshair: t = 0 s, y = 1')).toBeOnTheScreen();
   });

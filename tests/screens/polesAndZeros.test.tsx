@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderPlot } from '../support/plotScreen';
-import { pressButton, pressTab } from '../support/renderApp';
+import { pressButton, pressTab } from '@/tests/support/screen/controls';
+import { renderPlot } from '@/tests/support/screen/renderApp';
 
 async function openSheet(text: string, options = {}) {
   await renderPlot([text], options);

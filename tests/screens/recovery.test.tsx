@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildHistoryEntry } from '../support/historyFixtures';
-import { parseText } from '../support/parseText';
-import { pressButton, readStoredData, renderApp } from '../support/renderApp';
+import { buildHistoryEntry } from '@/tests/support/historyFixtures';
+import { parseText } from '@/tests/support/parseText';
+import { pressButton } from '@/tests/support/screen/controls';
+import { readStoredData, renderApp } from '@/tests/support/screen/renderApp';
 
 const FAULTY_EXPRESSION = 'sqrt(2)';
 

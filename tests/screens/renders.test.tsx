@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressKeys } from '../support/pressKeys';
-import { pressButton, renderApp } from '../support/renderApp';
-import { startSliderDrag } from '../support/sliderActions';
+import { pressButton } from '@/tests/support/screen/controls';
+import { listRenderedNames } from '@/tests/support/screen/listRenderedNames';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { renderApp } from '@/tests/support/screen/renderApp';
+import { startSliderDrag } from '@/tests/support/screen/sliderActions';
 
 /** Returns the labels of the buttons that `action` re-renders, on covered screens too. */
-async function listRenderedButtons(action: () => Promise<void>) {
-  const buttons = screen.getAllByRole('button', { includeHiddenElements: true });
-  const previousProps = buttons.map(({ props }) => props);
-  await action();
-  // A host element gets a new props object each time that it renders.
-  return buttons
-    .filter(({ props }, index) => props !== previousProps[index])
-    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+function listRenderedButtons(action: () => Promise<void>) {
+  return listRenderedNames(screen.getAllByRole('button', { hidden: true }), action);
 }
 
 it('a digit re-renders no button but the result', async () => {

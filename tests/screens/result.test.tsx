@@ -1,22 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { GRAPHITE_LIGHT } from '@/src/services/theme/palettes';
-import { pressKeys } from '@/tests/support/pressKeys';
-import { advanceTime, readStoredData, renderApp } from '@/tests/support/renderApp';
-import {
-  fireGesture,
-  getResultText,
-  querySecondLineText,
-  swipeResult,
-} from '@/tests/support/resultActions';
+import { fireGesture, runAccessibilityAction } from '@/tests/support/screen/controls';
+import { expectAlert, expectResult, expectSecondLine } from '@/tests/support/screen/expectDisplay';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { readStoredData, renderApp } from '@/tests/support/screen/renderApp';
+import { swipeResult } from '@/tests/support/screen/swipeResult';
+import { advanceTime } from '@/tests/support/screen/timers';
 
 const DOUBLE_INTEGRAL = 'integral(integral(x*y,y,0,x),x,0,2)';
 
-async function fireAccessibilityAction(label: string) {
+async function runResultAction(label: string) {
   const result = screen.getByLabelText('Result');
   const { name } = result.props.accessibilityActions.find((action) => action.label === label);
-  await fireEvent(result, 'accessibilityAction', { nativeEvent: { actionName: name } });
+  await runAccessibilityAction(result, name);
 }
 
 describe('the result line', () => {
@@ -31,14 +29,14 @@ describe('the result line', () => {
 
     await pressKeys('1 0 ∠ 3 0 a/b 3 + 4 j');
 
-    expect(querySecondLineText()).toBe('2 ∠ −23.13010235°');
+    expectSecondLine('2 ∠ −23.13010235°');
   });
 
   it('has no second line on a short screen', async () => {
     await renderApp({ expressions: ['1/3'], windowSize: { width: 360, height: 640 } });
 
-    expect(getResultText()).toBe('0.3333333333');
-    expect(querySecondLineText()).toBeUndefined();
+    expectResult('0.3333333333');
+    expect(screen.queryByLabelText('Other form')).toBeNull();
   });
 
   it('is quiet while the expression is unfinished', async () => {
@@ -62,6 +60,25 @@ describe('the result line', () => {
     await pressKeys('1 . 2 . 3');
 
     expect(screen.getByText(/only one decimal point/)).toBeVisible();
+  });
+
+  it.each([
+    ['integral(1/x,x,0,1)', 'Integral did not converge'],
+    ['s+t', 'Mix of time and frequency variables'],
+  ])('shows no number for %s, and says "%s"', async (expression, expected) => {
+    await renderApp({ expressions: [expression] });
+
+    await pressKeys('=');
+    await advanceTime(100);
+
+    expect(screen.getByText(expected)).toBeVisible();
+    expect(screen.queryByLabelText('Result')).toBeNull();
+  });
+
+  it('shows "undefined" for 0/0', async () => {
+    await renderApp({ expressions: ['0/0'] });
+
+    expectResult('undefined');
   });
 
   it('turns to the accent colour when it is final', async () => {
@@ -94,21 +111,18 @@ describe('the result line', () => {
     expect(screen.getByText('Calculating…')).toBeVisible();
 
     await advanceTime(100);
-    expect(getResultText()).toBe('2');
+    expectResult('2');
   });
 });
 
 describe('a tap', () => {
   it('cycles through scientific, engineering and automatic notation', async () => {
     await renderApp({ expressions: ['47000'] });
-    const texts = [];
 
-    for (let tapIndex = 0; tapIndex < 3; tapIndex += 1) {
+    for (const expected of ['4.7e4', '47e3', '47000']) {
       await fireGesture('result-tap');
-      texts.push(getResultText());
+      expectResult(expected);
     }
-
-    expect(texts).toEqual(['4.7e4', '47e3', '47000']);
   });
 });
 
@@ -119,7 +133,7 @@ describe('a long press', () => {
     await fireGesture('result-long-press');
 
     expect(clipboard.text).toBe('-2 + 2j');
-    expect(screen.getByRole('alert')).toHaveTextContent('Result copied');
+    expectAlert('Result copied');
   });
 
   it('reports a clipboard failure', async () => {
@@ -128,7 +142,7 @@ describe('a long press', () => {
 
     await fireGesture('result-long-press');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t copy to the clipboard');
+    expectAlert('Couldn’t copy to the clipboard');
   });
 });
 
@@ -146,7 +160,7 @@ describe('a swipe', () => {
 
     await swipeResult(...distances);
 
-    expect(getResultText()).toBe(expected);
+    expectResult(expected);
   });
 
   it('continues from the previous swipe', async () => {
@@ -155,7 +169,7 @@ describe('a swipe', () => {
     await swipeResult(40);
     await swipeResult(20);
 
-    expect(getResultText()).toBe('1234.5e3');
+    expectResult('1234.5e3');
   });
 
   it('ticks once for each step', async () => {
@@ -182,7 +196,7 @@ describe('a swipe', () => {
 
     await swipeResult(40);
 
-    expect(getResultText()).toBe(expected);
+    expectResult(expected);
     expect(haptics.tickCount).toBe(0);
   });
 
@@ -192,7 +206,7 @@ describe('a swipe', () => {
 
     await pressKeys('x²');
 
-    expect(getResultText()).toBe('1.52399025e12');
+    expectResult('1.52399025e12');
   });
 
   it('leaves the value for Ans unchanged', async () => {
@@ -213,15 +227,15 @@ describe('a screen reader', () => {
   ])('has the action "%s"', async (label, expected) => {
     await renderApp({ expressions: ['47000'] });
 
-    await fireAccessibilityAction(label);
+    await runResultAction(label);
 
-    expect(getResultText()).toBe(expected);
+    expectResult(expected);
   });
 
   it('has the action "Copy"', async () => {
     const { clipboard } = await renderApp({ expressions: ['47000'] });
 
-    await fireAccessibilityAction('Copy');
+    await runResultAction('Copy');
 
     expect(clipboard.text).toBe('47000');
   });

@@ -2,16 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '@/src/services/settings/settings';
-
-import { expectResult } from '../support/expectDisplay';
-import {
-  LAYOUT_SIZE,
-  pressButton,
-  pressTab,
-  readStoredData,
-  renderApp,
-  restartApp,
-} from '../support/renderApp';
+import { pressButton, pressControl, pressTab } from '@/tests/support/screen/controls';
+import { expectAlert, expectResult } from '@/tests/support/screen/expectDisplay';
+import { LAYOUT_SIZE } from '@/tests/support/screen/layoutEvents';
+import { readStoredData, renderApp, restartApp } from '@/tests/support/screen/renderApp';
 
 function renderSettingsScreen(options = {}) {
   return renderApp({ initialUrl: '/settings', settings: DEFAULT_SETTINGS, ...options });
@@ -100,7 +94,7 @@ describe('plot defaults', () => {
 
     await enterField(label, text);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(expectedReason);
+    expectAlert(expectedReason);
     expect(await readStoredData(services, 'settings')).toEqual(DEFAULT_SETTINGS);
   });
 
@@ -140,9 +134,7 @@ describe('plot defaults', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      'Time range not changed. Min must be less than max.',
-    );
+    expectAlert('Time range not changed. Min must be less than max.');
   });
 });
 
@@ -158,7 +150,7 @@ it('keeps the settings after a restart', async () => {
   await pressTab('j2πf');
   await pressTab('Degrees');
   await pressButton('More significant digits');
-  await fireEvent.press(screen.getByRole('switch', { name: 'Joystick mode (beta)' }));
+  await pressControl('switch', 'Joystick mode (beta)');
   await enterField('Maximum frequency', '2e6');
 
   await restartApp(services, '/settings');

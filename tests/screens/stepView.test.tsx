@@ -1,19 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { expectCloseTo } from '../support/expectCloseTo';
-import { findCrossing, parsePath } from '../support/plotPaths';
+import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { findCrossing, parsePath } from '@/tests/support/plotPaths';
+import { pressButton, pressTab, runAccessibilityAction } from '@/tests/support/screen/controls';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
 import {
-  dragPlot,
   getGridPoint,
   listDrawnTexts,
   listTickLabels,
   readCurve,
-  renderPlot,
-  tapPlot,
-} from '../support/plotScreen';
-import { pressKeys } from '../support/pressKeys';
-import { pressButton, pressTab, renderApp, restartApp } from '../support/renderApp';
-import { startSliderDrag } from '../support/sliderActions';
+  readCurveAt,
+} from '@/tests/support/screen/readPlot';
+import { renderApp, renderPlot, restartApp } from '@/tests/support/screen/renderApp';
+import { startSliderDrag } from '@/tests/support/screen/sliderActions';
+import { dragPlot, tapPlot } from '@/tests/support/screen/touchPlot';
 
 const UNDERDAMPED = '4/(s^2+1.2*s+4)';
 
@@ -25,10 +25,6 @@ async function renderStep(expressions: string[], options = {}) {
 
 function queryTile(name: string | RegExp) {
   return screen.queryByRole('button', { name });
-}
-
-function readValueAt(time: number, workspaceId = 1) {
-  return findCrossing(readCurve('real', workspaceId)[0], 'x', time).y;
 }
 
 function readEndTime(workspaceId = 1) {
@@ -64,7 +60,7 @@ describe('the curve', () => {
   it('is the step response of H', async () => {
     await renderStep(['1/(s+1)']);
 
-    expectCloseTo(readValueAt(1), 1 - Math.exp(-1), { absolute: 0.002 });
+    expectCloseTo(readCurveAt('real', 1), 1 - Math.exp(-1), { absolute: 0.002 });
   });
 
   it('is the step response of H/(1 + H) with the closed loop selected', async () => {
@@ -72,7 +68,7 @@ describe('the curve', () => {
 
     await pressTab('Closed loop');
 
-    expectCloseTo(readValueAt(1), (1 - Math.exp(-2)) / 2, { absolute: 0.002 });
+    expectCloseTo(readCurveAt('real', 1), (1 - Math.exp(-2)) / 2, { absolute: 0.002 });
   });
 
   it('jumps at t = 0 with direct feedthrough', async () => {
@@ -201,9 +197,7 @@ describe('the viewport', () => {
     await renderStep(['1/(1e-9*s+1)']);
     const endTime = readEndTime();
 
-    await fireEvent(screen.getByRole('img', { name: /^Step response/ }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'zoomOut' },
-    });
+    await runAccessibilityAction(screen.getByRole('img', { name: /^Step response/ }), 'zoomOut');
 
     expectCloseTo(readEndTime(), 1.5 * endTime, { relative: 0.05 });
   });
@@ -252,7 +246,7 @@ describe('a slider drag', () => {
 
     await (await startSliderDrag('a')).moveTo(0);
 
-    expectCloseTo(readValueAt(1), 1 - Math.exp(-1), { absolute: 0.002 });
+    expectCloseTo(readCurveAt('real', 1), 1 - Math.exp(-1), { absolute: 0.002 });
   });
 });
 
@@ -263,7 +257,7 @@ describe('the overlay', () => {
 
     await pressTab('Closed loop');
 
-    expectCloseTo(readValueAt(1, 2), 1 - Math.exp(-2), { absolute: 0.002 });
+    expectCloseTo(readCurveAt('real', 1, 2), 1 - Math.exp(-2), { absolute: 0.002 });
   });
 
   it('names the workspaces that have no step response', async () => {

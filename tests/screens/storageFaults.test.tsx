@@ -1,17 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakeServices } from '@/dev/createFakeServices';
-
-import { pressKeys } from '../support/pressKeys';
-import { renderApp, waitForWrites } from '../support/renderApp';
+import { expectAlert, expectResult } from '@/tests/support/screen/expectDisplay';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { renderApp } from '@/tests/support/screen/renderApp';
+import { waitForWrites } from '@/tests/support/screen/timers';
 
 it('opens and calculates when every read fails', async () => {
   const services = createFakeServices();
   jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('I/O error'));
   await renderApp({ services });
   await pressKeys('6 × 7');
-  expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '42' });
+  expectResult('42');
 });
 
 describe('a failed write', () => {
@@ -23,11 +24,11 @@ describe('a failed write', () => {
   });
 
   it('shows a toast', () => {
-    expect(screen.getByRole('alert')).toHaveTextContent(/Could not save/);
+    expectAlert(/Could not save/);
   });
 
   it('keeps the state in memory', () => {
-    expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text: '42' });
+    expectResult('42');
   });
 });
 

@@ -1,11 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 
 import { createFakeServices } from '@/dev/createFakeServices';
 import { GRAPHITE_LIGHT, PAPER, PHOSPHOR } from '@/src/services/theme/palettes';
-
-import { createStoredItems } from '../support/createStoredItems';
-import { advanceTime, pressButton, renderApp, restartApp } from '../support/renderApp';
+import { createStoredItems } from '@/tests/support/createStoredItems';
+import { pressButton, pressControl } from '@/tests/support/screen/controls';
+import { expectAlert } from '@/tests/support/screen/expectDisplay';
+import { renderApp, restartApp } from '@/tests/support/screen/renderApp';
+import { advanceTime } from '@/tests/support/screen/timers';
 
 const STORE_LATENCY_MS = 5000;
 
@@ -16,8 +18,7 @@ async function openThemePicker(storeState = {}) {
 }
 
 async function pressTheme(name: string) {
-  await fireEvent.press(screen.getByRole('radio', { name: new RegExp(`^${name}`) }));
-  await advanceTime(0);
+  await pressControl('radio', new RegExp(`^${name}`));
 }
 
 function expectActiveTheme(name: string) {
@@ -59,7 +60,7 @@ describe('a purchase', () => {
     await pressButton('Unlock all themes');
 
     expect(countLockedThemes()).toBe(0);
-    expect(screen.getByRole('alert')).toHaveTextContent('All themes are unlocked');
+    expectAlert('All themes are unlocked');
   });
 
   it('removes the offer', async () => {
@@ -101,7 +102,7 @@ describe('a purchase', () => {
 
     await pressTheme('Amber');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/^The purchase didn’t go through/);
+    expectAlert(/^The purchase didn’t go through/);
   });
 
   it.each(['failed', 'unreachable', 'cancelled'])('unlocks nothing on "%s"', async (result) => {
@@ -132,7 +133,7 @@ describe('Restore', () => {
 
     await pressButton('Restore purchase');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(expected);
+    expectAlert(expected);
     expect(countLockedThemes()).toBe(5);
   });
 });

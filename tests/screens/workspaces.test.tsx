@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_DEPTH, MAX_NODE_COUNT } from '@/src/services/editor/limits';
 import { WORKSPACE_IDS } from '@/src/services/workspace/workspaceId';
-import { expectExpression, expectResult } from '@/tests/support/expectDisplay';
-import { pressKeys } from '@/tests/support/pressKeys';
-import { pressButton, pressTab, renderApp, restartApp } from '@/tests/support/renderApp';
+import { pressButton, pressTab } from '@/tests/support/screen/controls';
+import { expectExpression, expectResult } from '@/tests/support/screen/expectDisplay';
+import { pressKeys } from '@/tests/support/screen/pressKeys';
+import { renderApp, restartApp } from '@/tests/support/screen/renderApp';
 
 describe('after a restart', () => {
   beforeEach(async () => {

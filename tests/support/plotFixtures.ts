@@ -7,7 +7,7 @@ import { runToCompletion } from '@/src/services/scheduling/task';
 import { DEFAULT_SETTINGS, type Settings } from '@/src/services/settings/settings';
 import { WORKSPACE_IDS } from '@/src/services/workspace/workspaceId';
 
-import { parseText } from './parseText';
+import { createWorkspace, type SliderOverrides } from './createWorkspace';
 
 export const CANVAS_SIZE = { width: 364, height: 440 };
 
@@ -22,28 +22,35 @@ export const SQUARE_PANE: Pane = {
   yRange: { min: 0, max: 10 },
 };
 
-type PlotOptions = Partial<PlotState> & { settings?: Partial<Settings> };
+type PlotOptions = Partial<PlotState> & { settings?: Partial<Settings>; sliders?: SliderOverrides };
 
-/** Plots the first of `texts`, overlaid with the others, through the functions that the screen calls. */
-export function createTestPlot(texts: string[], { settings, ...plotState }: PlotOptions = {}) {
+/** Plots the first of `texts`, overlaid with the others. */
+export function createPlotFromTexts(
+  texts: string[],
+  { settings, sliders, ...plotState }: PlotOptions = {},
+) {
   const sources = texts.map((text, index) =>
-    createPlotSource(WORKSPACE_IDS[index], { row: parseText(text), sliders: [] }),
+    createPlotSource(WORKSPACE_IDS[index], createWorkspace(text, sliders)),
   );
-  const plot = createPlot(
+  return createPlot(
     sources,
     1,
     { ...DEFAULT_PLOT_STATE, isOverlayEnabled: true, ...plotState },
     { ...DEFAULT_SETTINGS, ...settings },
   )!;
-  const { view, viewport, activeSource, overlaySources } = plot;
+}
+
+/** Also samples and scales the plot, through the functions that the screen calls. */
+export function createTestPlot(texts: string[], options?: PlotOptions) {
+  const plot = createPlotFromTexts(texts, options);
+  const { view, viewport, sources } = plot;
   const rectangles = layoutPanes(CANVAS_SIZE, view.yAxes.length);
   const request = {
     viewport,
     sampleCount: DEFAULT_SETTINGS.samples,
     columnCount: rectangles[0].width,
   };
-  const traces = runToCompletion(sampleSources(view, [activeSource, ...overlaySources], request));
+  const traces = runToCompletion(sampleSources(view, sources, request));
   const geometry = createPlotGeometry(view, traces, viewport, rectangles);
-  const analysis = runToCompletion(view.createModel(activeSource.tree, {}).computeAnalysis());
-  return { plot, view, traces, geometry, panes: geometry.panes, analysis };
+  return { plot, view, traces, geometry, panes: geometry.panes };
 }

@@ -31,7 +31,7 @@ it('copies the margins of every curve in an overlay', () => {
 });
 
 it('gives the reason instead of a plot when there is no step response', () => {
-  expect(createTestPlotReport(['exp(-s)'], {}, 'step')).toMatchObject({
+  expect(createTestPlotReport(['exp(-s)'], { frequencyViewId: 'step' })).toMatchObject({
     plot: null,
     entries: [{ statement: 'H has dead time, so its step response can’t be drawn.' }],
   });
@@ -42,7 +42,7 @@ it('does not mention margins under a time plot', () => {
 });
 
 it('copies a time plot as its expression and parameters', () => {
-  expect(createTestPlotReport(['b+t^a'], { a: 2, b: -0.5 }).clipboardText).toBe(
-    'b+t^a\na = 2, b = -0.5',
-  );
+  const sliders = { a: { value: 2 }, b: { value: -0.5 } };
+
+  expect(createTestPlotReport(['b+t^a'], { sliders }).clipboardText).toBe('b+t^a\na = 2, b = -0.5');
 });

@@ -15,7 +15,7 @@ it.each([
   ['gain margin', '−6.02 dB'],
   ['stability verdict', 'Closed loop is unstable'],
 ])('prints the %s', (_, expected) => {
-  const report = createTestPlotReport(['K/(s+1)^3'], { K: 16 });
+  const report = createTestPlotReport(['K/(s+1)^3'], { sliders: { K: { value: 16 } } });
 
   expect(createHtml(report)).toContain(`>${expected}`);
 });

@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Point } from '@/src/services/drawing/shapes';
 
+type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
+
 export const MOVE_STEP_COUNT = 10;
 
 export async function getCenter(locator: Locator): Promise<Point> {
@@ -14,7 +16,7 @@ export async function startTouch(page: Page, ...startPoints: Point[]) {
   const session = await page.context().newCDPSession(page);
   let currentPoints = startPoints;
 
-  async function sendTouchEvent(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) {
+  async function sendTouchEvent(type: TouchEventType, points: Point[]) {
     const touchPoints = points.map((point, id) => ({ ...point, id }));
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
     await page.evaluate(() => new Promise(requestAnimationFrame));
@@ -33,6 +35,8 @@ export async function startTouch(page: Page, ...startPoints: Point[]) {
       currentPoints = endPoints;
     },
     endTouch: () => sendTouchEvent('touchEnd', []),
+    /** Android's back gesture ends a touch in this way. */
+    cancelTouch: () => sendTouchEvent('touchCancel', []),
   };
 }
 

@@ -8,3 +8,12 @@ export function expectExpression(text: string | RegExp) {
 export function expectResult(text: string | RegExp) {
   expect(screen.getByLabelText('Result')).toHaveAccessibilityValue({ text });
 }
+
+export function expectSecondLine(text: string) {
+  expect(screen.getByLabelText('Other form')).toHaveAccessibilityValue({ text });
+}
+
+/** An alert is a toast or a field's error. */
+export function expectAlert(text: string | RegExp) {
+  expect(screen.getByRole('alert')).toHaveTextContent(text);
+}

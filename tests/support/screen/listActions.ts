@@ -1,12 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from './renderApp';
+import { pressButton, runAccessibilityAction } from './controls';
 
 /** Runs a row's accessibility action. The swipe needs a layout engine, so tests/e2e covers it. */
 export async function deleteRow(name: string | RegExp) {
-  await fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
+  await runAccessibilityAction(screen.getByRole('button', { name }), 'delete');
 }
 
 export async function enterSearchQuery(query: string) {

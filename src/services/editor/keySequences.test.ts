@@ -1,7 +1,8 @@
-import { evaluateRow } from '@/src/services/expression/evaluateRow';
-import { listParameters } from '@/src/services/expression/listParameters';
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { typeKeys } from '@/tests/support/typeKeys';
+
+import { evaluateRow } from '../expression/evaluateRow';
+import { listParameters } from '../expression/listParameters';
 
 const PARAMETER_VALUES = { x: 2, R_1: 3, R_2: 6, K_p: 5, ω_n: 7, ω_0: 10 };
 const TOLERANCE = { relative: 1e-9 };

@@ -1,18 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 const TOUCH_START_X = 150;
 
 /** A pan reports `translationX` from where it activated, and not from the first touch. */
 const ACTIVATION_DISTANCE = 16;
-
-export function getResultText(): string {
-  return screen.getByLabelText('Result').props['aria-valuetext'];
-}
-
-export function querySecondLineText(): string | undefined {
-  return screen.queryByLabelText('Other form')?.props['aria-valuetext'];
-}
 
 /** Swipes over the result through each of `distances`, in points from the first touch. */
 export async function swipeResult(...distances: number[]) {
@@ -28,14 +20,4 @@ export async function swipeResult(...distances: number[]) {
     await act(async () => controller.update(event));
   }
   await act(async () => controller.end());
-}
-
-/** Performs the tap or long press with the given test id. */
-export async function fireGesture(testId: string) {
-  const controller = createGestureController(testId);
-  await act(async () => {
-    controller.begin();
-    controller.activate();
-    controller.end();
-  });
 }

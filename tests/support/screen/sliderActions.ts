@@ -4,9 +4,9 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { THUMB_SIZE } from '@/components/sliders/useSliderGesture';
 import { MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
-import { advanceTime, LAYOUT_SIZE, pressButton } from './renderApp';
-
-const FRAME_DURATION_MS = 17;
+import { pressButton } from './controls';
+import { LAYOUT_SIZE } from './layoutEvents';
+import { advanceFrame } from './timers';
 
 /** Puts a finger on the track of a visible slider. Positions are fractions of its range. */
 export async function startSliderDrag(symbolId: string) {
@@ -19,15 +19,15 @@ export async function startSliderDrag(symbolId: string) {
     async moveTo(fraction: number, verticalDistance = 0) {
       const x = THUMB_SIZE / 2 + fraction * (LAYOUT_SIZE.width - THUMB_SIZE);
       await act(async () => controller.update({ x, y: MIN_TOUCH_SIZE / 2 + verticalDistance }));
-      await advanceTime(FRAME_DURATION_MS);
+      await advanceFrame();
     },
     async cancelDrag() {
       await act(async () => controller.cancel());
-      await advanceTime(FRAME_DURATION_MS);
+      await advanceFrame();
     },
     async endDrag() {
       await act(async () => controller.end());
-      await advanceTime(FRAME_DURATION_MS);
+      await advanceFrame();
     },
   };
 }

@@ -1,45 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
 import { AppProviders } from '@/src/context/AppProviders';
-import { MAX_WRITE_DELAY_MS } from '@/src/services/storage/writeQueue';
 
-import { createStoredItems, type StoredState } from './createStoredItems';
-
-/** The size that every measured view reports, since Jest has no layout engine. */
-export const LAYOUT_SIZE = { width: 366, height: 440 };
+import { createStoredItems, type StoredState } from '../createStoredItems';
+import { fireLayoutEvents } from './layoutEvents';
+import { advanceTime, waitForWrites } from './timers';
 
 interface RenderOptions extends StoredState {
   initialUrl?: string;
   /** Replaces the stand-ins, and with them the stored state. */
   services?: FakeServices;
   windowSize?: { width: number; height: number };
-}
-
-const measuredViews = new WeakSet<object>();
-
-/** Sends a layout event to each view that waits for its first one. */
-async function fireLayoutEvents() {
-  const views = screen.container.queryAll(
-    (view) => view.type === 'View' && view.props.onLayout && !measuredViews.has(view),
-  );
-  if (views.length === 0) return;
-  await act(async () => {
-    for (const view of views) {
-      measuredViews.add(view);
-      view.props.onLayout({
-        nativeEvent: { layout: { x: 0, y: 0, ...LAYOUT_SIZE } },
-        persist() {},
-      });
-    }
-  });
-  await fireLayoutEvents();
-}
-
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Renders the real routes with stand-in services, under fake timers. */
@@ -59,10 +33,6 @@ export async function renderApp({
   return services;
 }
 
-export async function waitForWrites() {
-  await advanceTime(MAX_WRITE_DELAY_MS);
-}
-
 /** Returns the data that the app has saved under `key`. */
 export async function readStoredData(services: FakeServices, key: string) {
   await waitForWrites();
@@ -76,16 +46,7 @@ export async function restartApp(services: FakeServices, initialUrl = '/') {
   return renderApp({ initialUrl, services: createFakeServices(services.storage.items) });
 }
 
-async function pressControl(role: string, name: string | RegExp) {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-  await fireLayoutEvents();
-}
-
-export async function pressButton(name: string | RegExp) {
-  await pressControl('button', name);
-}
-
-export async function pressTab(name: string | RegExp) {
-  await pressControl('tab', name);
+/** Opens the plot screen on the first of `expressions`. */
+export function renderPlot(expressions: string[], options: RenderOptions = {}) {
+  return renderApp({ initialUrl: '/plot', expressions, ...options });
 }
