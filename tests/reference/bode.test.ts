@@ -33,7 +33,7 @@ function findDrawnPeak(response, { kind, omega }) {
   return { omega: omegas[magnitudesDb.indexOf(magnitudeDb)], magnitudeDb };
 }
 
-it.each(reference.cases.map((testCase) => [testCase.id, testCase]))(
+it.each(reference.cases.map((referenceCase) => [referenceCase.id, referenceCase]))(
   '%s',
   (_id, { expression, expected, tolerance }) => {
     const response = createResponse(expression);

@@ -19,7 +19,7 @@ function expectCrossovers(actual, expected, marginName, tolerance) {
   });
 }
 
-it.each(reference.cases.map((testCase) => [testCase.id, testCase]))(
+it.each(reference.cases.map((referenceCase) => [referenceCase.id, referenceCase]))(
   '%s',
   (_id, { expression, expected, tolerance }) => {
     const response = createResponse(expression);

@@ -17,7 +17,7 @@ function expectRoots(actual, expected, tolerance) {
   }
 }
 
-it.each(reference.cases.map((testCase) => [testCase.id, testCase]))(
+it.each(reference.cases.map((referenceCase) => [referenceCase.id, referenceCase]))(
   '%s',
   (_id, { expression, expected, tolerance }) => {
     const { poles, zeros } = listPolesAndZeros(createTransferFunction(expression));

@@ -10,7 +10,7 @@ function expectMetric(actual = null, expected, tolerance) {
   else expectCloseTo(actual, expected, tolerance);
 }
 
-it.each(reference.cases.map((testCase) => [testCase.id, testCase]))(
+it.each(reference.cases.map((referenceCase) => [referenceCase.id, referenceCase]))(
   '%s',
   (_id, { expression, expected, tolerance }) => {
     const step = createStep(expression);

@@ -21,7 +21,7 @@ function listSymbolIds(row: Row) {
 }
 
 describe('text reference cases', () => {
-  it.each(acceptedCases.map((testCase) => [testCase.id, testCase]))(
+  it.each(acceptedCases.map((referenceCase) => [referenceCase.id, referenceCase]))(
     '%s',
     (_id, { text, expected }) => {
       const actualRow = parseText(text);
@@ -34,7 +34,7 @@ describe('text reference cases', () => {
     },
   );
 
-  it.each(refusedCases.map((testCase) => [testCase.id, testCase]))(
+  it.each(refusedCases.map((referenceCase) => [referenceCase.id, referenceCase]))(
     '%s',
     (_id, { text, expected }) => {
       expect(getPasteError(text)).toContain(expected.errorIncludes);

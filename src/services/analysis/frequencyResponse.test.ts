@@ -7,8 +7,8 @@ import { parseTextToTree } from '@/tests/support/parseText';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
 import { evaluateResponse, listCornerFrequencies } from './frequencyResponse';
-import { DEGREES_PER_RADIAN } from '../math/angles';
 import { compileExpression } from '../expression/compileExpression';
+import { DEGREES_PER_RADIAN } from '../math/angles';
 
 function expectEvaluatorValue(text, omega, angleUnit = 'rad') {
   const options = { angleUnit, parameterValues: {}, profile: 'plot' };

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
-import { createRationalLogarithm } from './factorization/continuousLogarithm';
 import type { Quantity } from './extrema';
+import { createRationalLogarithm } from './factorization/continuousLogarithm';
 import type { FrequencyResponse } from './frequencyResponse';
 import { probeResponse } from './gridEvaluation';
 import { DECIBELS_PER_NEPER, isFinitePoint, type ResponsePoint } from './responsePoint';

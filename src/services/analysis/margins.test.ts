@@ -6,8 +6,8 @@ import { loopArbitrary } from '@/tests/support/loopArbitrary';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
 import { computeMargins } from './margins';
-import { DEGREES_PER_RADIAN } from '../math/angles';
 import { sampleFrequencyResponse } from './sampleFrequencyResponse';
+import { DEGREES_PER_RADIAN } from '../math/angles';
 import { runToCompletion } from '../scheduling/task';
 
 function getMargins(text) {

@@ -14,8 +14,9 @@ function evaluateConstantTree(tree: SyntaxNode, options: EvaluationOptions): Eva
     // Adding zero turns a -0 part into +0.
     return { status: 'value', value: isNanComplex(value) ? UNDEFINED : addComplex(value, ZERO) };
   }
-  if (failure.reason === 'overBudget' && options.profile === 'live')
+  if (failure.reason === 'overBudget' && options.profile === 'live') {
     return { status: 'overBudget' };
+  }
   return { status: 'error', error: { message: failure.message, path: failure.path } };
 }
 

@@ -6,6 +6,8 @@ import {
   createRationalLogarithm,
   wrapGainPhase,
 } from './continuousLogarithm';
+import { type Complex, INFINITY, ONE, ZERO } from '../../math/complex';
+import type { Task } from '../../scheduling/task';
 import {
   createMonomial,
   isZeroFunction,
@@ -13,8 +15,6 @@ import {
   raiseRational,
   type RationalFunction,
 } from '../rational/rationalFunction';
-import { type Complex, INFINITY, ONE, ZERO } from '../../math/complex';
-import type { Task } from '../../scheduling/task';
 
 interface IrrationalFactor {
   readonly logarithm: ContinuousLogarithm;

@@ -1,11 +1,11 @@
 import type { Factorization } from './factorization';
-import type { RationalFunction } from '../rational/rationalFunction';
-import { createSumContext, type SumContext } from '../rational/rationalSum';
 import { compileExpression } from '../../expression/compileExpression';
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
 import { listChildren } from '../../expression/treeQueries';
 import type { Complex } from '../../math/complex';
+import type { RationalFunction } from '../rational/rationalFunction';
+import { createSumContext, type SumContext } from '../rational/rationalSum';
 
 /** The state shared by the factorization of one tree. */
 export interface FactorizationContext {

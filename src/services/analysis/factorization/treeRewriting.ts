@@ -47,15 +47,18 @@ export function listFactors(product: BinaryNode): SyntaxNode[] {
  * so a subtree needs this before it moves into or out of one.
  */
 export function resolveDegrees(node: SyntaxNode, angleUnit: AngleUnit): SyntaxNode {
-  const resolve = (child: SyntaxNode): SyntaxNode => resolveDegrees(child, angleUnit);
+  const resolveChild = (child: SyntaxNode): SyntaxNode => resolveDegrees(child, angleUnit);
   switch (node.type) {
     case 'degrees':
-      return createMultiple(resolve(node.operand), angleUnit === 'deg' ? 1 : RADIANS_PER_DEGREE);
+      return createMultiple(
+        resolveChild(node.operand),
+        angleUnit === 'deg' ? 1 : RADIANS_PER_DEGREE,
+      );
     case 'negate':
-      return { type: 'negate', operand: resolve(node.operand) };
+      return { type: 'negate', operand: resolveChild(node.operand) };
     case 'binary':
       if (node.operator === 'phasor' || node.operator === 'power') return node;
-      return createBinaryNode(node.operator, resolve(node.left), resolve(node.right));
+      return createBinaryNode(node.operator, resolveChild(node.left), resolveChild(node.right));
     default:
       return node;
   }

@@ -3,8 +3,8 @@ import sumBy from 'lodash/sumBy';
 
 import { ceilToPowerOfTwo, expandClusters, expandPartialFractions } from './modalExpansion';
 import { type Mode, sumModes, type TimeSample } from './modes';
-import { listPoles, type RationalFunction } from '../rational/rationalFunction';
 import { getMagnitude } from '../../math/complex';
+import { listPoles, type RationalFunction } from '../rational/rationalFunction';
 
 /** The function of time t ≥ 0 that has a given rational Laplace transform. */
 export interface InverseTransform {

@@ -33,6 +33,7 @@ interface IntervalSearch {
 
 /** One pole pair takes about 50, at any damping. Only several barely damped pairs come near. */
 const MAX_INTERVAL_COUNT = 200_000;
+/** About a millisecond of work without a JIT. */
 const INTERVALS_PER_YIELD = 128;
 
 /**

@@ -22,7 +22,7 @@ interface StepSamplingOptions {
 }
 
 /** Parallel arrays in ascending time. */
-export interface StepSamples {
+interface StepSamples {
   readonly times: number[];
   readonly values: number[];
 }
@@ -35,6 +35,7 @@ const PROBE_FRACTIONS = [0, 0.13, 0.29, 0.62, 1];
 
 /** Samples in a column at which searching each column for its envelope becomes cheaper. */
 const MAX_SAMPLES_PER_COLUMN = 64;
+/** A few milliseconds of work without a JIT. */
 const SAMPLES_PER_YIELD = 2048;
 
 /** Radians of the fastest mode. A secant over this step finds a crest to 1e-3 of its height. */

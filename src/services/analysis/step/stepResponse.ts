@@ -20,7 +20,7 @@ export type NoStepReason = NonRationalReason | 'improper';
  * Only 'settling' has metrics. 'hiddenUnstable' is a closed loop in which a zero cancels a
  * right-half-plane pole: its output does not show the mode that diverges inside the loop.
  */
-export type StepBehavior =
+type StepBehavior =
   'settling' | 'zeroFinalValue' | 'integrating' | 'undamped' | 'unstable' | 'hiddenUnstable';
 
 /** The response y(t) to a unit step at t = 0. */

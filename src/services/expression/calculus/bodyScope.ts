@@ -1,7 +1,7 @@
+import type { ComplexFunction } from '../../math/complex';
 import type { Binding, CompileContext, CompiledNode } from '../compileContext';
 import { getTreeCost, limitToBudget } from '../costs';
 import type { SyntaxNode } from '../syntaxTree';
-import type { ComplexFunction } from '../../math/complex';
 
 /** The inside of an integral or a derivative. */
 export interface BodyScope {

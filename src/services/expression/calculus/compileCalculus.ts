@@ -2,8 +2,8 @@ import type { BodyScope } from './bodyScope';
 import type { CompiledNode, Evaluator } from '../compileContext';
 import { compileDerivative } from './compileDerivative';
 import { compileIntegral } from './compileIntegral';
-import type { CalculusNode } from '../syntaxTree';
 import { isNanComplex, UNDEFINED } from '../../math/complex';
+import type { CalculusNode } from '../syntaxTree';
 
 /** `operands` are the lower and upper limit of an integral, or the point of a derivative. */
 export function compileCalculus(

@@ -1,9 +1,9 @@
 import type { BodyScope } from './bodyScope';
 import { type CompiledNode, type Evaluator, recordFailure } from '../compileContext';
 import { differentiateTree } from './differentiateTree';
-import type { CalculusNode } from '../syntaxTree';
 import { hasImaginaryPart, UNDEFINED } from '../../math/complex';
 import { roundToError, snapToShortDecimal } from '../../math/estimate';
+import type { CalculusNode } from '../syntaxTree';
 
 export function compileDerivative(
   { body, path }: CalculusNode,

@@ -4,9 +4,6 @@ import { type CompiledNode, type Evaluator, recordFailure } from '../compileCont
 import { SAMPLE_COSTS } from '../costs';
 import { listNonlinearTerms } from './nonlinearTerms';
 import { findProbeGrid, listProbePoints } from './probePoints';
-import { PROFILE_LIMITS } from '../profiles';
-import type { CalculusNode, SyntaxNode } from '../syntaxTree';
-import { isCalculusNode, listNodes } from '../treeQueries';
 import {
   type ComplexFunction,
   hasImaginaryPart,
@@ -15,6 +12,9 @@ import {
 } from '../../math/complex';
 import { computeIntegral, type IntegrandFeatures } from '../../math/integral/computeIntegral';
 import { createSearchGrid, findZeros } from '../../math/integral/zeroSearch';
+import { PROFILE_LIMITS } from '../profiles';
+import type { CalculusNode, SyntaxNode } from '../syntaxTree';
+import { isCalculusNode, listNodes } from '../treeQueries';
 
 /** Each split costs about 1,000 evaluations, so more zeros than this become probes. */
 const MAX_ZERO_SPLIT_COUNT = 16;

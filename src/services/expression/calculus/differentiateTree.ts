@@ -5,11 +5,6 @@
  */
 import { type BodyScope, createTermFunction, isScopeVariable } from './bodyScope';
 import { type AppliedOperation, applyChainRule } from './chainRule';
-import type { Operation } from '../compileContext';
-import { SAMPLE_COSTS } from '../costs';
-import { PROFILE_LIMITS } from '../profiles';
-import { isOperationNode, type OperationNode, type SyntaxNode } from '../syntaxTree';
-import { isCalculusNode, listChildren } from '../treeQueries';
 import {
   type Complex,
   createComplex,
@@ -21,6 +16,11 @@ import {
 } from '../../math/complex';
 import { estimateDerivative } from '../../math/derivative/estimateDerivative';
 import { addEstimates, type Estimate, getRoundingError } from '../../math/estimate';
+import type { Operation } from '../compileContext';
+import { SAMPLE_COSTS } from '../costs';
+import { PROFILE_LIMITS } from '../profiles';
+import { isOperationNode, type OperationNode, type SyntaxNode } from '../syntaxTree';
+import { isCalculusNode, listChildren } from '../treeQueries';
 
 /** The value of a subtree at the point, with its rounding error and its slope. */
 interface Tangent extends Estimate {

@@ -141,8 +141,9 @@ function findBestEstimate(
   let best: SlopeEstimate | null = null;
   for (const estimate of estimates) {
     if (isCorner(estimate, x)) return null;
-    if (estimate.secantSlope === 0 && estimate.step < MIN_CONSTANT_STEP * (Math.abs(x) || 1))
+    if (estimate.secantSlope === 0 && estimate.step < MIN_CONSTANT_STEP * (Math.abs(x) || 1)) {
       continue;
+    }
     const isBetter = isImprovement(estimate, best, hasSteps);
     const isLast = isRoundingLimited(estimate, visited.at(-1), x);
     if ((isBetter || isLast) && !best && !hasSteps && isRoundingSawtooth(estimate, visited)) {

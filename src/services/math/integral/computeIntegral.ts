@@ -101,7 +101,7 @@ export function computeIntegral(
 ): Complex | null {
   if (lower === upper) return ZERO;
   let evaluationCount = 0;
-  const limited: ComplexFunction = (x) =>
+  const evaluateWithinLimit: ComplexFunction = (x) =>
     ++evaluationCount > MAX_EVALUATION_COUNT ? UNDEFINED : f(x);
 
   const points = listSplitPoints(
@@ -109,7 +109,12 @@ export function computeIntegral(
     Math.max(lower, upper),
     options.breakpoints,
   );
-  const segments = createSegments(limited, points, options.panelCount, options.probePoints);
+  const segments = createSegments(
+    evaluateWithinLimit,
+    points,
+    options.panelCount,
+    options.probePoints,
+  );
   const estimate = segments && integrateSegments(segments, options);
   if (!estimate) return null;
   const value = snapToShortDecimal(estimate);

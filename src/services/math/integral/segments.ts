@@ -43,10 +43,10 @@ function createSegment(
   }
   if (upper === Infinity) {
     // x = 1/v maps [lower, ∞) to (0, 1/lower].
-    const inverted: ComplexFunction = (v) =>
+    const evaluateInverted: ComplexFunction = (v) =>
       v === 0 ? UNDEFINED : scaleComplex(f(1 / v), 1 / v / v);
     const invertedPoints = probePoints.map((x) => 1 / x);
-    return createSegment(inverted, 0, 1 / lower, panelCount, invertedPoints);
+    return createSegment(evaluateInverted, 0, 1 / lower, panelCount, invertedPoints);
   }
   const lowerTail = computeTail(f, lower, upper);
   const upperTail = lowerTail && computeTail(f, upper, lower);

@@ -9,13 +9,13 @@ import {
   getMagnitude,
   subtractComplex,
 } from '../complex';
-import { differentiatePolynomial, type Polynomial, type Root } from './polynomial';
 import type { RootEstimate } from './aberth';
 import {
   createCompensatedEvaluator,
   createPolynomialEvaluator,
   type PolynomialEvaluator,
 } from './evaluators';
+import { differentiatePolynomial, type Polynomial, type Root } from './polynomial';
 
 /** Relative change of the coefficients, a few roundings, within which roots count as repeated. */
 export const REPEATED_ROOT_TOLERANCE = 16 * Number.EPSILON;

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 
-import { findPeak, getHeight, type PeakSearch, type TimeBounds } from './peakSearch';
 import { getTolerance, isBend } from './partScale';
+import { findPeak, getHeight, type PeakSearch, type TimeBounds } from './peakSearch';
 import type { Sample } from './sampleSource';
 import type { Task } from '../../scheduling/task';
 
@@ -202,8 +202,9 @@ function* searchSharpPeaks(search: PeakSearch, samples: readonly Sample[]): Task
 
   let nearbyPeakRadius = Infinity;
   for (const column of columns) {
-    if (column.needsSearch && search.source.hasBudget())
+    if (column.needsSearch && search.source.hasBudget()) {
       yield* searchColumn(search, column, column.best, nearbyPeakRadius);
+    }
     nearbyPeakRadius = column.peakRadius;
   }
   return columns;

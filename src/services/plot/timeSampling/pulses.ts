@@ -1,5 +1,5 @@
-import { findPeak } from './peakSearch';
 import { getTolerance, measureScales, type PartScale } from './partScale';
+import { findPeak } from './peakSearch';
 import type { Sample, SampleSource } from './sampleSource';
 import type { Task } from '../../scheduling/task';
 
