@@ -19,10 +19,8 @@ export function roundToMultiple(omega: number, fundamental: number): number {
 }
 
 /** Returns a frequency whose multiples stay within a radian of all `omegas` over `duration`. */
-function findFundamental(omegas: readonly number[], duration: number): number | undefined {
+export function findFundamental(omegas: readonly number[], duration: number): number | undefined {
   const maxOmega = Math.max(...omegas);
-  const beatCount = ((maxOmega - Math.min(...omegas)) * duration) / RADIANS_PER_TURN;
-  if (omegas.length === 0 || beatCount < MIN_BEAT_COUNT) return undefined;
   return range(2, MAX_HARMONIC + 1)
     .map((harmonic) => maxOmega / harmonic)
     .find((fundamental) =>
@@ -53,7 +51,10 @@ export function boundHarmonicValues(curve: TimeCurve, interval: TimeInterval): V
   const { start, end } = interval;
   const { modes, maxStep } = curve.getStage(start.time);
   const omegas = modes.map(({ pole }) => pole.im).filter((omega) => omega > 0);
-  const fundamental = findFundamental(omegas, end.time - start.time);
+  const duration = end.time - start.time;
+  const beatCount = ((Math.max(...omegas) - Math.min(...omegas)) * duration) / RADIANS_PER_TURN;
+  if (omegas.length === 0 || beatCount < MIN_BEAT_COUNT) return null;
+  const fundamental = findFundamental(omegas, duration);
   if (!fundamental) return null;
 
   const period = RADIANS_PER_TURN / fundamental;

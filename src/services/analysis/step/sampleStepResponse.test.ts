@@ -27,8 +27,9 @@ function listColumnHeights(text, tMax) {
 it('draws feedthrough as a vertical edge at t = 0', () => {
   const { times, values } = sampleText('(3*s+1)/(s+1)', -1, 5);
 
-  expect(zip(times, values).slice(0, 3)).toEqual([
+  expect(zip(times, values).slice(0, 4)).toEqual([
     [-1, 0],
+    [-6 / COLUMN_COUNT, 0],
     [0, 0],
     [0, expect.closeTo(3, 12)],
   ]);
@@ -65,8 +66,18 @@ it('fills the sum of the envelopes of two modes that are no harmonics', () => {
   expect(heights).toEqual(Array(COLUMN_COUNT / 2).fill(expect.closeTo(4, 9)));
 });
 
+it.each([
+  ['a beat over many columns', '1/(s^2+1)+1/(s^2+1.00004)', 4],
+  ['a beat over two columns', '1/(s^2+1)+1/(s^2+1.0004)', 4],
+  ['three modes', '1/(s^2+1)+2/(s^2+2)+5/(s^2+5)', 6],
+])('reaches the highest crest of %s', (_title, text, expected) => {
+  const { values } = sampleText(text, 1e5, 1e6);
+
+  expect(Math.max(...values)).toBeCloseTo(expected, 1);
+});
+
 it('does not break the line where the cycles are finer than the resolution of t', () => {
-  const { values } = sampleText('9/((s^2+1)*(s^2+9))', 0, 1e18);
+  const { values } = sampleText('1/((s^2+1)*(s^2+2)*(s^2+9))', 0, 1e18);
 
   expect(values.every(Number.isFinite)).toBe(true);
 });

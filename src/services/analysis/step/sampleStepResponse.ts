@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-import { findDenseRinging } from './denseRinging';
+import { findDenseRinging, listRecurringExtremeTimes } from './denseRinging';
 import type { TimeSample } from './modes';
 import { hasExtremum } from './solveSample';
 import type { StepResponse } from './stepResponse';
@@ -47,40 +47,57 @@ function estimateHeight(step: StepResponse, { tMin, tMax }: StepSamplingOptions)
   return Math.max(0, Math.max(...finiteValues) - Math.min(...finiteValues));
 }
 
+/** Appends the sample at `time`, after the extremum before it if there is one. */
+function appendStep(samples: TimeSample[], curve: TimeCurve, time: number): void {
+  const start = samples[samples.length - 1];
+  const end = curve.takeSample(time);
+  if (hasExtremum(start, end)) {
+    const slopeBracket = createBracket(start.time, start.slope, end.time, end.slope);
+    samples.push(curve.takeSample(getSecantPoint(slopeBracket)));
+  }
+  samples.push(end);
+}
+
 /**
- * Follows the cycles and adds their extrema, or follows their envelope where they fill it. Stops
- * short of `tMax` if harmonics, which do not fill it, ring too densely to follow.
+ * Follows the cycles, or only their envelope where they share a column. Stops short of `tMax` if
+ * they are too dense to follow and `findDenseRinging` knows no envelope for them.
  */
 function* traceCurve(curve: TimeCurve, options: StepSamplingOptions): Task<StepSamples> {
   const { tMin, tMax, sampleCount, columnCount } = options;
   const columnWidth = (tMax - tMin) / columnCount;
   const baseStep = Math.max(columnWidth, (tMax - tMin) / (sampleCount - 1));
   const maxSampleCount = MAX_SAMPLES_PER_COLUMN * columnCount;
-  let start = curve.takeSample(tMin);
+
+  const samples = [curve.takeSample(tMin)];
+  let time = tMin;
+  let periodStartTime = tMin;
   let stage = curve.getStage(tMin);
   let ringing = findDenseRinging(stage.modes, columnWidth);
-  const samples: Pick<TimeSample, 'time' | 'value'>[] = [start];
-  for (let stepCount = 1; start.time < tMax && samples.length < maxSampleCount; stepCount++) {
+  for (let stepCount = 1; time < tMax && samples.length < maxSampleCount; stepCount++) {
     if (stepCount % SAMPLES_PER_YIELD === 0) yield UNKNOWN_PROGRESS;
-    if (start.time >= stage.endTime) {
-      stage = curve.getStage(start.time);
+    if (time >= stage.endTime) {
+      stage = curve.getStage(time);
       ringing = findDenseRinging(stage.modes, columnWidth);
+      periodStartTime = time;
     }
-    const isDense = start.time >= ringing.startTime;
-    const step = isDense ? columnWidth : Math.min(baseStep, STEP_ANGLE * stage.maxStep);
-    const end = curve.takeSample(Math.min(start.time + step, tMax));
-    if (isDense) {
-      const { min, max } = getEnvelope(end, ringing.bands);
-      samples.push({ time: end.time, value: min }, { time: end.time, value: max });
-    } else if (hasExtremum(start, end)) {
-      const slopeBracket = createBracket(start.time, start.slope, end.time, end.slope);
-      samples.push(curve.takeSample(getSecantPoint(slopeBracket)), end);
+    if (ringing.type === 'envelope' && time >= ringing.startTime) {
+      const sample = curve.takeSample(Math.min(time + ringing.maxStep, tMax));
+      const { min, max } = getEnvelope(sample, ringing.bands);
+      samples.push({ ...sample, value: min }, { ...sample, value: max });
+    } else if (ringing.type === 'periodic' && time - ringing.period > periodStartTime) {
+      const times = listRecurringExtremeTimes(samples, ringing.period, columnWidth);
+      samples.push(...times.filter((extremeTime) => extremeTime < tMax).map(curve.takeSample));
+      periodStartTime = samples[samples.length - 1].time;
     } else {
-      samples.push(end);
+      appendStep(
+        samples,
+        curve,
+        Math.min(time + baseStep, time + STEP_ANGLE * stage.maxStep, tMax),
+      );
     }
-    start = end;
+    time = samples[samples.length - 1].time;
   }
-  return { times: samples.map(({ time }) => time), values: samples.map(({ value }) => value) };
+  return { times: samples.map((sample) => sample.time), values: samples.map(({ value }) => value) };
 }
 
 /** Searches each column after `startTime` for the lowest and highest value. */
@@ -123,7 +140,9 @@ export function* sampleStepResponse(
   const curve = createTimeCurve(step, estimateHeight(step, causalOptions), DRAWING_TOLERANCE);
   const trace = yield* traceCurve(curve, causalOptions);
   const remainder = yield* searchColumns(curve, causalOptions, trace.times[trace.times.length - 1]);
-  const preStepTimes = tMin > 0 ? [] : uniq([tMin, 0]);
+  // A plot keeps only the extremes of a column, so the column before the step needs its own sample.
+  const previousColumnTime = Math.max(tMin, (tMin - tMax) / causalOptions.columnCount);
+  const preStepTimes = tMin > 0 ? [] : uniq([tMin, previousColumnTime, 0]);
   return {
     times: preStepTimes.concat(trace.times, remainder.times),
     values: preStepTimes.map(() => 0).concat(trace.values, remainder.values),

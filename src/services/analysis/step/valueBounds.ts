@@ -21,7 +21,8 @@ export interface Band {
   readonly modes: Mode[];
 }
 
-function listBands(modes: readonly Mode[], duration: number): Band[] {
+/** The first band holds the modes that turn by at most a radian over `duration`. */
+export function listBands(modes: readonly Mode[], duration: number): Band[] {
   const bands: Band[] = [{ carrier: 0, modes: [] }];
   for (const mode of modes) {
     const band = bands.find(({ carrier }) => Math.abs(mode.pole.im - carrier) * duration <= 1);
