@@ -25,4 +25,6 @@ module.exports = {
   },
   // The first screen test of a run also transpiles React Native.
   testTimeout: 180_000,
+  // A worker that has loaded React Native needs longer than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
 };
