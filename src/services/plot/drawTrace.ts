@@ -57,7 +57,10 @@ export function drawTrace(
       };
       if (!view.isParametric) return [line];
       const id = `${curve.name}-arrows-${trace.workspaceId}`;
-      return [line, { kind: 'path', id, d: formatPath(createArrowheads(polylines)), fill: color }];
+      return [
+        line,
+        { kind: 'path', id, d: formatPath(createArrowheads(polylines, pane)), fill: color },
+      ];
     });
 }
 

@@ -157,10 +157,22 @@ describe('the Nyquist figure', () => {
     expect(Math.sign(tip.x - corner.x)).toBe(expectedSign);
   });
 
-  it('draws two arrows on a curve whose crossover marker could hide one', () => {
-    const { d } = createFigure(['1/(s*(s+1))'], NYQUIST).findShape('nyquist-arrows-1');
+  it.each(['3/(s*(s+1)*(s+2))', '1/(s*(s+1))', '2/(s+1)^3'])(
+    'keeps the arrows of %s clear of its markers',
+    (text) => {
+      const { findShape, shapes } = createFigure([text], NYQUIST);
+      const vertices = parsePath(findShape('nyquist-arrows-1').d).flat();
 
-    expect(parsePath(d)).toHaveLength(2);
+      const distances = shapes
+        .filter(({ id }) => id?.endsWith('-crossover'))
+        .flatMap((marker) => vertices.map((vertex) => getDistance(marker, vertex)));
+
+      expect(minBy(distances)).toBeGreaterThan(6);
+    },
+  );
+
+  it('draws arrows on an all-pass, which follows the unit circle', () => {
+    expect(createFigure(['(1-s)/(1+s)'], NYQUIST).findShape('nyquist-arrows-1').d).not.toBe('');
   });
 });
 
