@@ -4,20 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { DrawingView } from '@/components/ui/DrawingView';
 import type { Row } from '@/src/services/editor/nodes';
-import type { ColorRole } from '@/src/services/theme/palettes';
-import { drawExpression } from '@/src/services/typesetting/drawExpression';
+import { drawExpression, type ExpressionOptions } from '@/src/services/typesetting/drawExpression';
 
 /** Points. Android draws an Svg into one bitmap, which this keeps within its size limit. */
 const DEFAULT_MAX_SIZE = 1000;
 
 const ELLIPSIS_WIDTH = 20;
 
-interface MathViewProps {
+interface MathViewProps extends ExpressionOptions {
   readonly row: Row;
-  readonly fontSize: number;
-  readonly color?: ColorRole;
-  readonly maxWidth?: number;
-  readonly maxHeight?: number;
 }
 
 /**

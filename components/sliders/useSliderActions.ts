@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { useSliderDrag } from '@/src/context/SliderDragContext';
+import { useIsMountedRef } from '@/src/context/useIsMountedRef';
 import { useWorkspaceActions } from '@/src/context/workspaces';
 import { getValueAtFraction, type Slider } from '@/src/services/sliders/slider';
 
@@ -16,15 +17,9 @@ export function useSliderActions(slider: Slider): SliderActions {
   const { setSlider } = useWorkspaceActions();
   const { updateDrag, endDrag } = useSliderDrag();
   // Calls that the UI thread has queued can arrive after the unmount.
-  const isMountedRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
 
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-      endDrag();
-    };
-  }, [endDrag]);
+  useEffect(() => () => endDrag(), [endDrag]);
 
   function previewFraction(fraction: number): void {
     if (!isMountedRef.current) return;

@@ -1,5 +1,3 @@
-import { useEffect, useRef } from 'react';
-
 import {
   createFileName,
   type FileFormat,
@@ -13,6 +11,7 @@ import type { ViewRef } from '@/src/services/services';
 import { useServices } from './ServicesContext';
 import { useShowToast } from './ToastContext';
 import { useExclusiveAction } from './useExclusiveAction';
+import { useIsMountedRef } from './useIsMountedRef';
 
 interface FileExport {
   /** Non-null from the tap until the share sheet closes. */
@@ -30,13 +29,7 @@ export function useFileExport(cardRef: ViewRef): FileExport {
   const { fileExporter } = useServices();
   const showToast = useShowToast();
   const { pendingRequest, runAction } = useExclusiveAction<FileFormat>();
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   function writeFile(report: Report, fileFormat: FileFormat): Promise<string> {
     const date = new Date();

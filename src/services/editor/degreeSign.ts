@@ -15,15 +15,13 @@ import {
 } from './cursor';
 import type { EditorNode, EditorState, Row } from './nodes';
 import { DEGREE_SIGN, isDegreeSign, isOperator, isPlainSymbol, isSign } from './tokens';
-import type { FunctionName } from '../expression/functionTable';
-
-const ANGLE_FUNCTIONS: readonly FunctionName[] = ['asin', 'acos', 'atan', 'arg'];
+import { FUNCTION_TABLE } from '../expression/functionTable';
 
 /** Tells whether an angle that holds `node` is in the current angle unit and not in degrees. */
 function hasOwnAngleUnit(node: EditorNode): boolean {
   return (
     isPlainSymbol(node, 'π') ||
-    (node.type === 'function' && ANGLE_FUNCTIONS.includes(node.name)) ||
+    (node.type === 'function' && FUNCTION_TABLE[node.name].angleRole === 'result') ||
     node.type === 'atan2'
   );
 }

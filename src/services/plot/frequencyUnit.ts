@@ -1,5 +1,6 @@
 import type { SyntaxNode } from '../expression/syntaxTree';
 import { listVariables } from '../expression/treeQueries';
+import { RADIANS_PER_TURN } from '../math/angles';
 import type { SDefinition } from '../settings/settings';
 
 export interface FrequencyUnit {
@@ -8,7 +9,7 @@ export interface FrequencyUnit {
   readonly radiansPerSecond: number;
 }
 
-const HERTZ: FrequencyUnit = { variable: 'f', symbol: 'Hz', radiansPerSecond: 2 * Math.PI };
+const HERTZ: FrequencyUnit = { variable: 'f', symbol: 'Hz', radiansPerSecond: RADIANS_PER_TURN };
 const RADIANS_PER_SECOND: FrequencyUnit = { variable: 'ω', symbol: 'rad/s', radiansPerSecond: 1 };
 
 export function selectFrequencyUnit(tree: SyntaxNode, sDefinition: SDefinition): FrequencyUnit {

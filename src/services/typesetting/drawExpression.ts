@@ -16,7 +16,7 @@ const CROPPED_FONT_SIZE = 14;
 /** Points. An overflow this small is rounding error from fitting the font size. */
 const OVERFLOW_TOLERANCE = 0.01;
 
-interface ExpressionOptions {
+export interface ExpressionOptions {
   readonly fontSize: number;
   readonly color?: ColorRole;
   readonly maxWidth?: number;

@@ -4,6 +4,7 @@ import range from 'lodash/range';
 
 import type { GainCrossover, Margins, PhaseCrossover } from '../../analysis/margins';
 import type { Point, Shape } from '../../drawing/shapes';
+import { RADIANS_PER_DEGREE, RADIANS_PER_TURN } from '../../math/angles';
 import { getCenter, getSpan } from '../interval';
 import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
@@ -45,7 +46,7 @@ function formatUnitArc(pane: Pane, startAngle: number, sweepAngle: number): stri
 function drawUnitCircle(pane: Pane): Shape {
   const centerAngle = Math.atan2(getCenter(pane.yRange), getCenter(pane.xRange));
   const diagonal = Math.hypot(getSpan(pane.xRange), getSpan(pane.yRange));
-  const sweepAngle = Math.min(4 * diagonal, 2 * Math.PI);
+  const sweepAngle = Math.min(4 * diagonal, RADIANS_PER_TURN);
   const d = formatUnitArc(pane, centerAngle - sweepAngle / 2, sweepAngle);
   return { kind: 'path', id: 'unit-circle', d, ...DOTTED_LINE };
 }
@@ -74,7 +75,7 @@ export function drawNyquistGuides(pane: Pane): Shape[] {
 }
 
 function getGainCrossoverPoint({ phaseMarginDeg }: GainCrossover): Point {
-  const angle = (phaseMarginDeg * Math.PI) / 180;
+  const angle = phaseMarginDeg * RADIANS_PER_DEGREE;
   return { x: -Math.cos(angle), y: -Math.sin(angle) };
 }
 
@@ -107,7 +108,7 @@ function drawPointLabel(
 function drawPhaseMargin(pane: Pane, crossover: GainCrossover): Shape[] {
   const { phaseMarginDeg } = crossover;
   const point = getGainCrossoverPoint(crossover);
-  const sweepAngle = (clamp(phaseMarginDeg, -360, 360) * Math.PI) / 180;
+  const sweepAngle = clamp(phaseMarginDeg, -360, 360) * RADIANS_PER_DEGREE;
   const label = formatPhaseMarginLabel(phaseMarginDeg);
   const yOffset = point.y > 0 ? -MARKER_LABEL_OFFSET : MARKER_LABEL_OFFSET;
   const d = formatUnitArc(pane, Math.PI, sweepAngle);
