@@ -2,6 +2,7 @@ import {
   formatDecibels,
   formatDegrees,
   formatExactQuantity,
+  formatPercent,
   formatQuantity,
 } from './formatQuantities';
 
@@ -27,4 +28,13 @@ it('keeps the trailing zeros of a readout before its prefix', () => {
 
 it('shows a round number with no more digits than it has', () => {
   expect(formatExactQuantity(0.0025, 's')).toBe('2.5 ms');
+});
+
+it.each([
+  [0, '0%'],
+  [6.24e-5, '<0.01%'],
+  [0.01, '0.0100%'],
+  [21.66, '21.7%'],
+])('formats the percentage %d as %s', (value, expected) => {
+  expect(formatPercent(value)).toBe(expected);
 });

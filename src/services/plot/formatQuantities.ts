@@ -14,6 +14,9 @@ export const MAX_DIGITS = 13;
 /** In dB or degrees. Anything smaller is the rounding error of 0, as in an all-pass's magnitude. */
 const MIN_LEVEL = 1e-11;
 
+/** In percent. A smaller overshoot is negligible, and its digits would overflow a tile. */
+const MIN_PERCENT = 0.01;
+
 /** Restores the trailing zeros of a formatted non-zero number, which keep a live readout steady. */
 function padDigits(text: string, significantDigits: number): string {
   const digits = text.replace('.', '').match(/^−?0*([1-9]\d*)$/)?.[1];
@@ -57,6 +60,7 @@ export function formatDecibels(value: number, significantDigits = READOUT_DIGITS
 }
 
 export function formatPercent(value: number): string {
+  if (value >= MIN_LEVEL && value < MIN_PERCENT) return `<${MIN_PERCENT}%`;
   return `${formatLevel(value, READOUT_DIGITS)}%`;
 }
 
