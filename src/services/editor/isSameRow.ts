@@ -14,7 +14,10 @@ function isSameNode(left: EditorNode, right: EditorNode): boolean {
 
 /** Compares by value. `isEqual` on whole rows is quadratic in depth, because it tracks cycles. */
 export function isSameRow(left: Row, right: Row): boolean {
-  return (
-    left.length === right.length && left.every((node, index) => isSameNode(node, right[index]))
-  );
+  if (left.length !== right.length) return false;
+  // Hermes limits nested calls through built-ins, so a second `every` per level could overflow.
+  for (let index = 0; index < left.length; index++) {
+    if (!isSameNode(left[index], right[index])) return false;
+  }
+  return true;
 }

@@ -1,3 +1,5 @@
+import map from 'lodash/map';
+
 import { abbreviateRow, type Abbreviation } from './abbreviateRow';
 import { alignBaselines, drawText, type LineDrawing, stackLines } from './composeDrawings';
 import { TEXT_STYLES } from './reportStyle';
@@ -14,7 +16,8 @@ const MIN_FONT_SIZE = 11;
 
 /** The editor draws an implied bracket faintly, which in print would look like a defect. */
 function addImpliedBrackets(row: Row): Row {
-  return balanceBrackets(row).map((node) =>
+  // Hermes limits nested calls through built-ins, which lodash's `map` is not.
+  return map(balanceBrackets(row), (node) =>
     isStructure(node) ? { ...node, slots: node.slots.map(addImpliedBrackets) } : node,
   );
 }

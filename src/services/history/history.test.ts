@@ -1,5 +1,4 @@
-import sumBy from 'lodash/sumBy';
-
+import { countNodes } from '@/tests/support/countNodes';
 import { buildHistory, buildHistoryEntry } from '@/tests/support/historyFixtures';
 
 import {
@@ -9,17 +8,12 @@ import {
   restoreHistoryEntry,
   type History,
 } from './history';
-import { isStructure, type Row } from '../editor/nodes';
 import { listParameters } from '../expression/listParameters';
 
 const SLIDER = { symbolId: 'a', value: 1, min: 0, max: 10 };
 
 function listIds(history: History) {
   return history.map(({ id }) => id);
-}
-
-function countNodes(row: Row): number {
-  return sumBy(row, (node) => 1 + (isStructure(node) ? sumBy(node.slots, countNodes) : 0));
 }
 
 describe('addHistoryEntry', () => {

@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import takeWhile from 'lodash/takeWhile';
 import { z } from 'zod';
 
+import { isSameRow } from '../editor/isSameRow';
 import type { Row } from '../editor/nodes';
 import { rowSchema } from '../editor/rowSchema';
 import type { AngleUnit, PlotMode } from '../expression/evaluation';
@@ -53,7 +54,7 @@ function isSameCalculation(first: HistoryEntry, second: HistoryEntry): boolean {
     first.workspaceId === second.workspaceId &&
     first.resultText === second.resultText &&
     first.angleUnit === second.angleUnit &&
-    isEqual(first.row, second.row) &&
+    isSameRow(first.row, second.row) &&
     isEqual(getParameterValues(first.sliders), getParameterValues(second.sliders))
   );
 }

@@ -132,7 +132,8 @@ function appendItem(items: FragmentItem[], node: EditorNode, fragment: Fragment)
 function formatRow(row: Row): Fragment {
   const nodes = balanceBrackets(row);
   const groups: OpenGroup[] = [{ openingText: '', items: [] }];
-  nodes.forEach((node, index) => {
+  // Hermes limits nested calls through built-ins, so `forEach` could overflow on a deep row.
+  for (const [index, node] of nodes.entries()) {
     const { openingText, items } = groups[groups.length - 1];
     const fragment = isStructure(node) ? formatStructure(node) : createAtom(formatToken(node));
     if (isOpeningBracket(node)) {
@@ -145,7 +146,7 @@ function formatRow(row: Row): Fragment {
     } else {
       appendItem(items, node, fragment);
     }
-  });
+  }
   return joinItems(groups[0].items);
 }
 
