@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 
-import { formatParameterValue, sortSliders } from './symbolValues';
+import { formatParameterValue } from './symbolValues';
 import type { CalculationInput } from '../calculation/calculationInput';
 import type { Drawing } from '../drawing/shapes';
 import type { AngleUnit } from '../expression/evaluation';
@@ -45,7 +45,7 @@ function formatReadout({ label, value, detail }: Readout): string {
 }
 
 function formatEntry({ row, sliders, readouts, statement }: FigureEntry): string {
-  const parameters = sortSliders(sliders).map(
+  const parameters = sliders.map(
     ({ symbolId, value }) => `${formatSymbolId(symbolId)} = ${formatParameterValue(value)}`,
   );
   const lines = [

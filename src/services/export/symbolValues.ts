@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-
 import { PHYSICAL_CONSTANTS } from '../constants/catalogue';
 import { formatConstantValue } from '../constants/formatConstantValue';
 import { isStructure, type Row, type Token } from '../editor/nodes';
@@ -19,19 +17,9 @@ export function formatParameterValue(value: number): string {
   return formatWithPrefix(value, SIGNIFICANT_DIGITS);
 }
 
-/** Sorts as a parts list does: C₁, C₂, R₁, R₂, R₁₀. */
-export function sortSliders(sliders: readonly Slider[]): Slider[] {
-  return sortBy(
-    sliders,
-    ({ symbolId }) => parseSymbolId(symbolId).name,
-    ({ symbolId }) => symbolId.length,
-    ({ symbolId }) => symbolId,
-  );
-}
-
 function listConstantIds(row: Row): string[] {
   return row.flatMap((node) => {
-    if (isStructure(node)) return node.slots.flatMap(listConstantIds);
+    if (isStructure(node)) return listConstantIds(node.slots.flat());
     return node.type === 'constant' ? [node.id] : [];
   });
 }
@@ -41,7 +29,7 @@ export function listSymbolValues(row: Row, sliders: readonly Slider[]): SymbolVa
   const constantIds = listConstantIds(row);
   const constants = PHYSICAL_CONSTANTS.filter(({ id }) => constantIds.includes(id));
   return [
-    ...sortSliders(sliders).map(({ symbolId, value }) => ({
+    ...sliders.map(({ symbolId, value }) => ({
       token: parseSymbolId(symbolId),
       valueText: formatParameterValue(value),
     })),
