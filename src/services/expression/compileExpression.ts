@@ -178,7 +178,7 @@ export function compileExpression(
   // A constant subtree that failed makes every point fail.
   if (state.failure) return { evaluate: () => UNDEFINED, getFailure };
 
-  function evaluate(x: number): Complex {
+  function evaluateExpression(x: number): Complex {
     state.x = x;
     state.s = { re: 0, im: x };
     state.remainingBudget = budget;
@@ -194,5 +194,5 @@ export function compileExpression(
     }
     return state.failure === null ? value : UNDEFINED;
   }
-  return { evaluate, getFailure };
+  return { evaluate: evaluateExpression, getFailure };
 }

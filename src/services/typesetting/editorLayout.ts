@@ -1,4 +1,4 @@
-import { clamp } from './clamp';
+import { clampNumber } from './clampNumber';
 import { fitFontSize, getLineExtent, type RowFrame } from './frame';
 import { layoutRow } from './layoutRow';
 import { LINE_DEPTH, UNITS_PER_EM } from './mathStyle';
@@ -40,7 +40,11 @@ export interface EditorLayout {
 /** Sets `row` left-aligned and vertically centred, as large as fits within the font size limits. */
 export function layoutEditor(row: Row, viewportSize: Size): EditorLayout {
   const box = layoutRow(row);
-  const maxFontSize = clamp(viewportSize.width / EMS_PER_LINE, PHONE_FONT_SIZE, TABLET_FONT_SIZE);
+  const maxFontSize = clampNumber(
+    viewportSize.width / EMS_PER_LINE,
+    PHONE_FONT_SIZE,
+    TABLET_FONT_SIZE,
+  );
   // A cursor in the lowest row reaches this far below the glyphs.
   const verticalPadding = Math.ceil((LINE_DEPTH / UNITS_PER_EM) * maxFontSize);
   const innerSize = {
@@ -66,7 +70,7 @@ export function layoutEditor(row: Row, viewportSize: Size): EditorLayout {
 }
 
 function clampScrollOffset({ maxScrollOffset }: EditorLayout, { x, y }: Point): Point {
-  return { x: clamp(x, 0, maxScrollOffset.x), y: clamp(y, 0, maxScrollOffset.y) };
+  return { x: clampNumber(x, 0, maxScrollOffset.x), y: clampNumber(y, 0, maxScrollOffset.y) };
 }
 
 /** `freeLength` is the viewport's length less the target's. */
@@ -77,7 +81,7 @@ function getAxisOffset(
   maxMargin: number,
 ): number {
   const margin = Math.min(maxMargin, freeLength / 2);
-  return clamp(offset, targetStart + margin - freeLength, targetStart - margin);
+  return clampNumber(offset, targetStart + margin - freeLength, targetStart - margin);
 }
 
 /** Returns the scroll offset nearest to `scrollOffset` at which `target` is in view. */

@@ -1,5 +1,5 @@
 import type { RowBox, VerticalExtent } from './boxes';
-import { clamp } from './clamp';
+import { clampNumber } from './clampNumber';
 import { DISPLAY_STYLE, LINE_DEPTH, LINE_HEIGHT, UNITS_PER_EM } from './mathStyle';
 import type { Point, Size } from '../drawing/shapes';
 
@@ -32,5 +32,5 @@ export function fitFontSize(
     size.width / Math.max(box.width, 1),
     size.height / (height + depth),
   );
-  return clamp(pointsPerUnit * UNITS_PER_EM, minFontSize, maxFontSize);
+  return clampNumber(pointsPerUnit * UNITS_PER_EM, minFontSize, maxFontSize);
 }

@@ -52,7 +52,7 @@ export function createRationalLogarithm(
   const phaseOffset =
     gainPhase + sumBy(terms, (term) => term.phaseWeight * Math.atan2(term.center, term.width));
 
-  function evaluate(omega: number): Complex {
+  function evaluateLogarithm(omega: number): Complex {
     let re = logGain;
     let im = phaseOffset;
     for (let index = 0; index < terms.length; index++) {
@@ -64,5 +64,5 @@ export function createRationalLogarithm(
     return { re, im: im - delay * omega };
   }
 
-  return { evaluate, getGainPhase: () => gainPhase };
+  return { evaluate: evaluateLogarithm, getGainPhase: () => gainPhase };
 }

@@ -98,7 +98,7 @@ export function createProductLogarithm(factorization: Factorization): Continuous
   );
   const getGainPhase = once(() => wrapGainPhase(sumGainPhases()));
 
-  function evaluate(omega: number): Complex {
+  function evaluateLogarithm(omega: number): Complex {
     let re = 0;
     let im = getGainPhase() - sumGainPhases();
     for (const { logarithm, order } of factors) {
@@ -115,5 +115,5 @@ export function createProductLogarithm(factorization: Factorization): Continuous
     }
   }
 
-  return { evaluate, prepare, getGainPhase };
+  return { evaluate: evaluateLogarithm, prepare, getGainPhase };
 }

@@ -166,7 +166,7 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
     return terms[dominantIndex].evaluate(omega).im + offset;
   }
 
-  function evaluate(omega: number): Complex {
+  function evaluateUnwrappedLogarithm(omega: number): Complex {
     // An enclosing sum can ask twice, which would double the cost at each level of nesting.
     if (latest?.omega === omega) return latest.logarithm;
     if (!isPrepared(omega)) runToCompletion(prepare(omega));
@@ -180,5 +180,5 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
     return gainPhase;
   }
 
-  return { evaluate, prepare, getGainPhase };
+  return { evaluate: evaluateUnwrappedLogarithm, prepare, getGainPhase };
 }

@@ -6,7 +6,7 @@ import { UNDEFINED } from '../complex';
 
 const { cos, exp, PI } = Math;
 
-function differentiate(body, point) {
+function differentiateBody(body, point) {
   return evaluateValue(`derivative(${body},x,${point})`);
 }
 
@@ -18,7 +18,7 @@ it.each([
   ['1e9+x', 0.3, 1],
   ['x+1e-6*sin(1e4*x)', 0.3, 1 + 0.01 * cos(3000)],
 ])('finds the scale of %s at %p', (body, point, expected) => {
-  expectCloseTo(differentiate(body, point), expected, { relative: 1e-8 });
+  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-8 });
 });
 
 it.each([
@@ -26,14 +26,14 @@ it.each([
   ['abs(x)', 1e-20, 1],
   ['x-floor(x)', 1000.001, 1],
 ])('ignores the singularity of %s near %p', (body, point, expected) => {
-  expectCloseTo(differentiate(body, point), expected, { relative: 1e-8 });
+  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-8 });
 });
 
 it.each([
   ['(1-cos(x))/x^2', 1e-4, -1e-4 / 12],
   ['(1+1/x)^x', 1e6, Math.E / 2e12],
 ])('does not take the slope of the rounding error of %s at %p', (body, point, expected) => {
-  expectCloseTo(differentiate(body, point), expected, { absolute: 1e-7 });
+  expectCloseTo(differentiateBody(body, point), expected, { absolute: 1e-7 });
 });
 
 it.each([
@@ -48,19 +48,19 @@ it.each([
   ['x||1', 1e15, 1e-30],
   ['x^x', 1e-20, Math.log(1e-20) + 1],
 ])('keeps the tiny slope of %s at %p', (body, point, expected) => {
-  expectCloseTo(differentiate(body, point), expected, { relative: 1e-10 });
+  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-10 });
 });
 
 it.each([
   ['sin(2*pi*1e6*x)', 10, 2e6 * PI],
   ['sin(x+1e9)', 0, cos(1e9)],
 ])('keeps ten digits of %s at %p despite the large phase', (body, point, expected) => {
-  expectCloseTo(differentiate(body, point), expected, { relative: 1e-10 });
+  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-10 });
 });
 
 it('drops the digits that the rounding of a phase makes uncertain', () => {
   // The derivative is -1941611.0387.
-  expect(differentiate('sin(2*pi*1e6*x)', 10.1234567).re).toBe(-1941611);
+  expect(differentiateBody('sin(2*pi*1e6*x)', 10.1234567).re).toBe(-1941611);
 });
 
 it('reports a phase that rounding has made meaningless', () => {
@@ -76,15 +76,15 @@ it.each([
   ['ln(1+exp(x))', 800, 1],
   ['x*1e200*1e200/1e300', 1, 1e100],
 ])('differentiates %s at %p, where a part of it has no finite slope', (body, point, expected) => {
-  expectCloseTo(differentiate(body, point), expected, { relative: 1e-9 });
+  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-9 });
 });
 
 it('resolves a fast triangle wave', () => {
-  expectCloseTo(differentiate('asin(sin(1000*x))', '2*pi+1e-4'), 1000, { relative: 1e-8 });
+  expectCloseTo(differentiateBody('asin(sin(1000*x))', '2*pi+1e-4'), 1000, { relative: 1e-8 });
 });
 
 it('differentiates a complex-valued function', () => {
-  expectCloseTo(differentiate('exp(3*j*x)', 0), { re: 0, im: 3 }, { relative: 1e-10 });
+  expectCloseTo(differentiateBody('exp(3*j*x)', 0), { re: 0, im: 3 }, { relative: 1e-10 });
 });
 
 it.each([
@@ -94,7 +94,7 @@ it.each([
   ['floor(x)', 1000.5],
   ['sin(x)^2+cos(x)^2', 1],
 ])('returns exactly 0 for %s at %s', (body, point) => {
-  expect(differentiate(body, point)).toEqual({ re: 0, im: 0 });
+  expect(differentiateBody(body, point)).toEqual({ re: 0, im: 0 });
 });
 
 it.each([
@@ -111,5 +111,5 @@ it.each([
   ['sqrt(abs(x))', 0],
   ['tan(x)', 'pi/2'],
 ])('is undefined for %s at %s', (body, point) => {
-  expect(differentiate(body, point)).toEqual(UNDEFINED);
+  expect(differentiateBody(body, point)).toEqual(UNDEFINED);
 });

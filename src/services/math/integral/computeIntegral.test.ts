@@ -11,7 +11,7 @@ import { computeIntegral } from './computeIntegral';
 const { cos, exp, LN2, log, PI, sin, sqrt, SQRT2 } = Math;
 const TOLERANCE = { relative: 1e-9 };
 
-function integrate(body, lower, upper) {
+function integrateBody(body, lower, upper) {
   return evaluateValue(`integral(${body},x,${lower},${upper})`);
 }
 
@@ -98,7 +98,7 @@ const CONVERGENT_CASES = {
 
 describe.each(Object.entries(CONVERGENT_CASES))('with %s', (_title, cases) => {
   it.each(cases)('integrates %s from %s to %s', (body, lower, upper, expected) => {
-    expectCloseTo(integrate(body, lower, upper), expected, TOLERANCE);
+    expectCloseTo(integrateBody(body, lower, upper), expected, TOLERANCE);
   });
 });
 
@@ -124,7 +124,7 @@ it.each([
   ['sin(x)', 0, '100*pi', 0],
   ['1/x', 2, 2, 0],
 ])('returns the exact integral of %s from %s to %s', (body, lower, upper, expected) => {
-  expect(integrate(body, lower, upper)).toEqual({ re: expected, im: 0 });
+  expect(integrateBody(body, lower, upper)).toEqual({ re: expected, im: 0 });
 });
 
 it('finds a pulse of any width at any position', () => {
@@ -132,7 +132,11 @@ it('finds a pulse of any width at any position', () => {
   const width = fc.constantFrom(1, 1e-2, 1e-4);
   fc.assert(
     fc.property(start, width, (a, w) => {
-      expectCloseTo(integrate(`x*(u(x-${a})-u(x-${a}-${w}))`, 0, 10), w * (a + w / 2), TOLERANCE);
+      expectCloseTo(
+        integrateBody(`x*(u(x-${a})-u(x-${a}-${w}))`, 0, 10),
+        w * (a + w / 2),
+        TOLERANCE,
+      );
     }),
     { ...PROPERTY_OPTIONS, numRuns: Math.ceil(PROPERTY_OPTIONS.numRuns / 10) },
   );

@@ -12,13 +12,16 @@ const MAX_COORDINATE = 1e150;
  */
 function clipEndpoint(point: Point, other: Point, rectangle: Rectangle): Point {
   const x = clamp(point.x, rectangle.x, rectangle.x + rectangle.width);
-  const y = x === point.x ? point.y : interpolate(other.x, other.y, point.x, point.y, x);
+  const y = x === point.x ? point.y : interpolateCoordinate(other.x, other.y, point.x, point.y, x);
   const clippedY = clamp(y, rectangle.y, rectangle.y + rectangle.height);
-  return { x: clippedY === y ? x : interpolate(other.y, other.x, y, x, clippedY), y: clippedY };
+  return {
+    x: clippedY === y ? x : interpolateCoordinate(other.y, other.x, y, x, clippedY),
+    y: clippedY,
+  };
 }
 
 /** Returns v at `u` on the segment from (u0, v0) to (u1, v1), or NaN when `u` is beyond its ends. */
-function interpolate(u0: number, v0: number, u1: number, v1: number, u: number): number {
+function interpolateCoordinate(u0: number, v0: number, u1: number, v1: number, u: number): number {
   const fraction = (u - u0) / (u1 - u0);
   return fraction >= 0 && fraction <= 1 ? v0 + fraction * (v1 - v0) : NaN;
 }
