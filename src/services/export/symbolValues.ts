@@ -1,3 +1,5 @@
+import flatMap from 'lodash/flatMap';
+
 import { PHYSICAL_CONSTANTS } from '../constants/catalogue';
 import { formatConstantValue } from '../constants/formatConstantValue';
 import { isStructure, type Row, type Token } from '../editor/nodes';
@@ -18,7 +20,8 @@ export function formatParameterValue(value: number): string {
 }
 
 function listConstantIds(row: Row): string[] {
-  return row.flatMap((node) => {
+  // Hermes limits nested calls through built-ins, which lodash's `flatMap` is not.
+  return flatMap(row, (node) => {
     if (isStructure(node)) return listConstantIds(node.slots.flat());
     return node.type === 'constant' ? [node.id] : [];
   });
