@@ -41,8 +41,8 @@ it('does not mention margins under a time plot', () => {
   expect(createTestPlotReport(['exp(-t)']).notes).toEqual([]);
 });
 
-it('copies a time plot as its expression and parameters', () => {
+it('copies a time plot as its expression and its parameters in slider order', () => {
   const sliders = { a: { value: 2 }, b: { value: -0.5 } };
 
-  expect(createTestPlotReport(['b+t^a'], { sliders }).clipboardText).toBe('b+t^a\na = 2, b = -0.5');
+  expect(createTestPlotReport(['b+t^a'], { sliders }).clipboardText).toBe('b+t^a\nb = -0.5, a = 2');
 });
