@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StoreBar } from '@/components/memory/StoreBar';
 import { StoredValueList } from '@/components/memory/StoredValueList';
 import { StoreSheet } from '@/components/memory/StoreSheet';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { useCalculation } from '@/src/context/CalculationContext';
 import { useSetting } from '@/src/context/settings';
 import { useShowToast } from '@/src/context/ToastContext';
@@ -20,7 +21,7 @@ export default function MemoryScreen(): ReactNode {
 
   return (
     <Screen>
-      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.content}>
+      <UnderlyingContent isCovered={isSheetOpen} style={styles.content}>
         <ScreenHeader title="Memory" />
         <StoredValueList />
         {result.status === 'available' ? (
@@ -31,7 +32,7 @@ export default function MemoryScreen(): ReactNode {
         ) : (
           <StoreBar resultText={null} onStore={() => showToast(result.reason)} />
         )}
-      </View>
+      </UnderlyingContent>
       {result.status === 'available' && (
         <StoreSheet
           value={result.value}

@@ -5,6 +5,7 @@ import { ExportSheet } from '@/components/export/ExportSheet';
 import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadSliderDrawer } from '@/components/sliders/KeypadSliderDrawer';
 import { Screen } from '@/components/ui/Screen';
+import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { type ScreenLayout, useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useActiveWorkspace } from '@/src/context/workspaces';
 import { SCREEN_MARGIN } from '@/src/services/theme/tokens';
@@ -38,10 +39,8 @@ export function CalculatorScreen(): ReactNode {
   const { isLandscape, bottomMargin } = layout;
   return (
     <Screen>
-      {/* Without `collapsable`, a change of `aria-hidden` would reparent every native child. */}
-      <View
-        collapsable={false}
-        aria-hidden={openSheet === 'export'}
+      <UnderlyingContent
+        isCovered={openSheet === 'export'}
         style={[styles.panes, isLandscape && styles.landscapePanes]}
       >
         <View
@@ -63,12 +62,12 @@ export function CalculatorScreen(): ReactNode {
             { paddingBottom: bottomMargin },
           ]}
         >
-          <View collapsable={false} aria-hidden={openSheet === 'sliders'}>
+          <UnderlyingContent isCovered={openSheet === 'sliders'}>
             <Keypad {...getKeyHeights(layout)} />
-          </View>
+          </UnderlyingContent>
           {openSheet === 'sliders' && <KeypadSliderDrawer onClose={closeSheet} />}
         </View>
-      </View>
+      </UnderlyingContent>
       <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />
     </Screen>
   );

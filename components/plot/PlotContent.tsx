@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ExportSheet } from '@/components/export/ExportSheet';
+import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { PlotModelProvider } from '@/src/context/plotModel';
 import type { Plot } from '@/src/services/plot/plot';
@@ -36,7 +37,7 @@ export function PlotContent({ plot }: { readonly plot: Plot }): ReactNode {
     );
   return (
     <PlotModelProvider plot={plot}>
-      <View collapsable={false} aria-hidden={openSheet !== null} style={styles.content}>
+      <UnderlyingContent isCovered={openSheet !== null} style={styles.content}>
         <PlotLayout
           renderToolbar={(content) => (
             <PlotToolbar plot={plot} onExport={() => setOpenSheet('export')}>
@@ -47,7 +48,7 @@ export function PlotContent({ plot }: { readonly plot: Plot }): ReactNode {
           card={<PlotCard plot={plot} />}
           readouts={plot.frequencyViewId && readouts}
         />
-      </View>
+      </UnderlyingContent>
       <AnalysisSheet
         plot={plot}
         firstSection={openSheet === 'export' ? null : openSheet}
