@@ -4,6 +4,29 @@ const expoConfig = require('eslint-config-expo/flat');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 const SHIPPED_FILES = ['index.tsx', 'app/**', 'components/**', 'src/**'];
 
+/** The directories of `src/services`, lowest first. Each may import only those before it. */
+const SERVICE_DIRECTORIES = [
+  ...['math', 'scheduling', 'theme', 'drawing', 'formatting', 'storage', 'constants'],
+  ...['editor', 'expression', 'typesetting', 'text'],
+  'analysis',
+  ...['variables', 'settings', 'workspace', 'history', 'memory', 'purchase'],
+  ...['keypad', 'plot', 'export'],
+  ...['stores', 'device'],
+];
+
+/** The same for `components`. */
+const COMPONENT_DIRECTORIES = [
+  ...['ui', 'lists', 'result', 'editor'],
+  ...['keypad', 'solve', 'sliders', 'variables'],
+  ...['themes', 'settings', 'constants', 'history', 'memory'],
+  ...['export', 'plot', 'calculator'],
+];
+
+function createOrderZones(parentDirectory, directories) {
+  const paths = directories.map((directory) => `${parentDirectory}/${directory}`);
+  return paths.slice(0, -1).map((target, index) => ({ target, from: paths.slice(index + 1) }));
+}
+
 /** Each zone forbids files under `target` to import files under `from`. */
 const LAYER_ZONES = [
   { target: './components', from: './app' },
@@ -13,7 +36,8 @@ const LAYER_ZONES = [
     target: ['./app/**', './components/**', './src/*.tsx', './src/context/**'],
     from: './src/services/device',
   },
-  { target: './src/services/!(device)/**', from: './src/services/device' },
+  ...createOrderZones('./src/services', SERVICE_DIRECTORIES),
+  ...createOrderZones('./components', COMPONENT_DIRECTORIES),
   {
     target: ['./index.tsx', './app', './components', './src'],
     from: ['./dev', './tests', './benchmarks', './scripts'],

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './scripts/chromium';
 
-const PREVIEW_PORT = 8090;
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 
 export default defineConfig({
   timeout: 180_000,

@@ -8,8 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { useCalculation } from '@/src/context/CalculationContext';
-import { useSetting } from '@/src/context/settings';
 import { useShowToast } from '@/src/context/ToastContext';
+import { useSetting } from '@/src/context/useSettings';
 import { formatComplex } from '@/src/services/formatting/formatComplex';
 import { getStorableResult } from '@/src/services/memory/storableResult';
 

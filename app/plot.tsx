@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { returnToCalculator, ScreenHeader } from '@/components/ui/ScreenHeader';
-import { usePlot } from '@/src/context/plot';
+import { usePlot } from '@/src/context/usePlot';
 
 export default function PlotScreen(): ReactNode {
   const plot = usePlot();

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@/src/services/services';
+import type { KeyValueStore } from '@/src/services/storage/storageDefinition';
 
 export interface MemoryStore extends KeyValueStore {
   /** The current contents. Passing them to a new store simulates a restart. */

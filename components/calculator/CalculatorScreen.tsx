@@ -7,7 +7,7 @@ import { KeypadSliderDrawer } from '@/components/sliders/KeypadSliderDrawer';
 import { Screen } from '@/components/ui/Screen';
 import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { type ScreenLayout, useScreenLayout } from '@/components/ui/useScreenLayout';
-import { useActiveWorkspace } from '@/src/context/workspaces';
+import { useActiveWorkspace } from '@/src/context/useWorkspace';
 import { SCREEN_MARGIN } from '@/src/services/theme/tokens';
 
 import { DisplayCard } from './DisplayCard';

@@ -6,7 +6,7 @@ import { SliderPanel } from '@/components/sliders/SliderPanel';
 import { Card } from '@/components/ui/Card';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { useActiveWorkspaceId } from '@/src/context/workspaces';
+import { useActiveWorkspaceId } from '@/src/context/useWorkspace';
 import { KEY_GAP, SPACING } from '@/src/services/theme/tokens';
 
 import { CalculationEditor } from './CalculationEditor';

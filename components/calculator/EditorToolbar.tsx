@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useCalculation, useCalculationActions } from '@/src/context/CalculationContext';
-import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/workspaces';
+import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/useWorkspace';
 import { listVariables } from '@/src/services/expression/treeQueries';
 import { KEY_GAP, SPACING } from '@/src/services/theme/tokens';
 
-import { AngleUnitChip, SDefinitionChip } from './SettingChips';
+import { AngleUnitChip, SDefinitionChip } from '../settings/SettingChips';
 
 export function EditorToolbar({ onOpenExport }: { readonly onOpenExport: () => void }): ReactNode {
   const { evaluation } = useCalculation();

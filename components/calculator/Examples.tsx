@@ -5,9 +5,9 @@ import { MathView } from '@/components/editor/MathView';
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { TouchTarget } from '@/components/ui/TouchTarget';
-import { useWorkspaceActions } from '@/src/context/workspaces';
-import { EXAMPLES } from '@/src/services/calculation/examples';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import { KEY_GAP, RADII } from '@/src/services/theme/tokens';
+import { EXAMPLES } from '@/src/services/workspace/examples';
 
 /** The room for an example's expression on the narrowest phone, in points. */
 const EXPRESSION_SIZE = { maxWidth: 88, maxHeight: 38 };

@@ -6,9 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useCalculationActions } from '@/src/context/CalculationContext';
-import { PLOT_TITLES } from '@/src/services/calculation/calculationInput';
 import type { PlotMode } from '@/src/services/expression/evaluation';
 import { SPACING } from '@/src/services/theme/tokens';
+import { PLOT_TITLES } from '@/src/services/workspace/calculationInput';
 
 export const PlotPreview = memo(function PlotPreview({
   mode,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useWorkspaceActions } from '@/src/context/workspaces';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 
 /** Replaces the app after a render error. Clearing escapes an error that stored input repeats. */
 export function RecoveryScreen({ onRetry }: { readonly onRetry: () => void }): ReactNode {

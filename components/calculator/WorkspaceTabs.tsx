@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { WorkspaceDot } from '@/components/ui/WorkspaceDot';
-import { useActiveWorkspaceId, useWorkspace, useWorkspaceActions } from '@/src/context/workspaces';
+import {
+  useActiveWorkspaceId,
+  useWorkspace,
+  useWorkspaceActions,
+} from '@/src/context/useWorkspace';
 import { WORKSPACE_IDS, type WorkspaceId } from '@/src/services/workspace/workspaceId';
 
 function InUseIndicator({ workspaceId }: { readonly workspaceId: WorkspaceId }): ReactNode {

@@ -4,7 +4,7 @@ import { MathView } from '@/components/editor/MathView';
 import { RowBadge } from '@/components/lists/RowBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { returnToCalculator } from '@/components/ui/ScreenHeader';
-import { useWorkspaceActions } from '@/src/context/workspaces';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import type { PhysicalConstant } from '@/src/services/constants/catalogue';
 import { formatConstantValue } from '@/src/services/constants/formatConstantValue';
 import type { Row } from '@/src/services/editor/nodes';

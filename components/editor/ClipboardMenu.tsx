@@ -4,7 +4,7 @@ import { useCopyText } from '@/components/result/useCopyText';
 import { Dialog } from '@/components/ui/Dialog';
 import { useServices } from '@/src/context/ServicesContext';
 import { useShowToast } from '@/src/context/ToastContext';
-import { useWorkspaceActions } from '@/src/context/workspaces';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import type { Row } from '@/src/services/editor/nodes';
 import type { BareLog } from '@/src/services/text/callTable';
 import { formatExpressionText } from '@/src/services/text/formatExpressionText';

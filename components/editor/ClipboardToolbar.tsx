@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useBackButton } from '@/components/ui/useBackButton';
-import { useActiveWorkspace } from '@/src/context/workspaces';
+import { useActiveWorkspace } from '@/src/context/useWorkspace';
 import type { Row } from '@/src/services/editor/nodes';
 import { SPACING } from '@/src/services/theme/tokens';
 

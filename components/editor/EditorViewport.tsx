@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useActiveWorkspace } from '@/src/context/workspaces';
+import { useActiveWorkspace } from '@/src/context/useWorkspace';
 import type { NodePath } from '@/src/services/editor/nodes';
 import { type EditorLayout, listVisibleTiles } from '@/src/services/typesetting/editorLayout';
 import { getCursorRectangle, getNodeRectangle } from '@/src/services/typesetting/geometry';

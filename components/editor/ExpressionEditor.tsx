@@ -2,7 +2,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { useActiveWorkspace } from '@/src/context/workspaces';
+import { useActiveWorkspace } from '@/src/context/useWorkspace';
 import type { NodePath } from '@/src/services/editor/nodes';
 import { describeRow } from '@/src/services/typesetting/describeRow';
 import { layoutEditor } from '@/src/services/typesetting/editorLayout';

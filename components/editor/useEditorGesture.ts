@@ -6,7 +6,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-import { useWorkspaceActions } from '@/src/context/workspaces';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import type { Point } from '@/src/services/drawing/shapes';
 import { findNearestCursor } from '@/src/services/typesetting/findNearestCursor';
 import type { RowFrame } from '@/src/services/typesetting/frame';

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useCopyText } from '@/components/result/useCopyText';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useCalculation } from '@/src/context/CalculationContext';
-import { useFileExport } from '@/src/context/exportFile';
-import { useActiveReport } from '@/src/context/exportReport';
+import { useActiveReport } from '@/src/context/useActiveReport';
+import { useFileExport } from '@/src/context/useFileExport';
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { ExportOptionRow } from './ExportOptionRow';

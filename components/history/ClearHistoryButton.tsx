@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { useHistory, useHistoryActions } from '@/src/context/history';
+import { useHistory, useHistoryActions } from '@/src/context/useHistory';
 
 /** Clears the history after a confirmation. Hidden while the history is empty. */
 export function ClearHistoryButton(): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { GroupedList } from '@/components/lists/GroupedList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useHistory, useHistoryActions } from '@/src/context/history';
+import { useHistory, useHistoryActions } from '@/src/context/useHistory';
 import { formatDay, groupByDay } from '@/src/services/history/groupByDay';
 
 import { HistoryRow } from './HistoryRow';

@@ -8,7 +8,7 @@ import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign'
 import { useListLayout } from '@/components/lists/useListLayout';
 import { AppText } from '@/components/ui/AppText';
 import { WorkspaceDot } from '@/components/ui/WorkspaceDot';
-import { formatParameter } from '@/src/services/formatting/formatSymbol';
+import { formatParameter } from '@/src/services/editor/formatSymbol';
 import type { HistoryEntry } from '@/src/services/history/history';
 import { ANGLE_UNIT_NAMES } from '@/src/services/settings/unitNames';
 import { SPACING } from '@/src/services/theme/tokens';

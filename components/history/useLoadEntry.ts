@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
 import { returnToCalculator } from '@/components/ui/ScreenHeader';
-import { useSetting, useUpdateSettings } from '@/src/context/settings';
 import { useShowToast } from '@/src/context/ToastContext';
-import { useWorkspaceActions } from '@/src/context/workspaces';
+import { useSetting, useUpdateSettings } from '@/src/context/useSettings';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import type { HistoryEntry } from '@/src/services/history/history';
 import { ANGLE_UNIT_NAMES } from '@/src/services/settings/unitNames';
 

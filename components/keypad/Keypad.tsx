@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SegmentTrack } from '@/components/ui/SegmentTrack';
-import { useActiveWorkspace } from '@/src/context/workspaces';
+import { useActiveWorkspace } from '@/src/context/useWorkspace';
 import {
   ARROW_ROWS,
   KEYPAD_TABS,

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useCalculationActions } from '@/src/context/CalculationContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { useStores } from '@/src/context/StoresContext';
-import { useWorkspaceActions } from '@/src/context/workspaces';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import {
   createKeypadController,
   type KeypadController,

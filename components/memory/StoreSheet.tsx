@@ -5,8 +5,8 @@ import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign'
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
 import { Sheet } from '@/components/ui/Sheet';
-import { useMemory, useMemoryActions } from '@/src/context/memory';
-import { useSetting } from '@/src/context/settings';
+import { useMemory, useMemoryActions } from '@/src/context/useMemory';
+import { useSetting } from '@/src/context/useSettings';
 import { formatComplex } from '@/src/services/formatting/formatComplex';
 import type { Complex } from '@/src/services/math/complex';
 import type { StoredValue } from '@/src/services/memory/memory';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { GroupedList } from '@/components/lists/GroupedList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useMemory } from '@/src/context/memory';
+import { useMemory } from '@/src/context/useMemory';
 
 import { StoredValueRow } from './StoredValueRow';
 

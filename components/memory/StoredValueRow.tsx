@@ -6,9 +6,9 @@ import { RowBadge } from '@/components/lists/RowBadge';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { returnToCalculator } from '@/components/ui/ScreenHeader';
-import { useMemoryActions } from '@/src/context/memory';
-import { useSetting } from '@/src/context/settings';
-import { useWorkspaceActions } from '@/src/context/workspaces';
+import { useMemoryActions } from '@/src/context/useMemory';
+import { useSetting } from '@/src/context/useSettings';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import { formatComplex } from '@/src/services/formatting/formatComplex';
 import type { StoredValue } from '@/src/services/memory/memory';
 

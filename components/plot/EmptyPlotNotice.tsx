@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { useSetting } from '@/src/context/settings';
+import { useSetting } from '@/src/context/useSettings';
 import { findFailureMessage, NOTHING_TO_PLOT_TEXT } from '@/src/services/plot/emptyPlot';
 import type { PlotSource } from '@/src/services/plot/plotSource';
 import type { Trace } from '@/src/services/plot/plotView';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlotModel } from '@/src/context/plotModel';
+import { usePlotModel } from '@/src/context/PlotModelContext';
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { PlotVerdict } from './PlotVerdict';

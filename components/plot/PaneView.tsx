@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { getPaneTransform } from '@/src/services/plot/gestures/viewportMotion';
 import type { Pane } from '@/src/services/plot/pane';
-import type { Viewport } from '@/src/services/plot/plotState';
 import type { PlotGeometry } from '@/src/services/plot/viewport';
+import type { Viewport } from '@/src/services/workspace/plotState';
 
 interface PaneViewProps {
   /** The pane as `children` draw it. During a gesture it lags behind the fingers. */

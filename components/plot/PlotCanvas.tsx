@@ -8,9 +8,9 @@ import { drawCrosshair } from '@/src/services/plot/crosshair/drawCrosshair';
 import { drawBackground, drawForeground } from '@/src/services/plot/drawLayers';
 import { createPanes, layoutPanes } from '@/src/services/plot/pane';
 import type { Plot } from '@/src/services/plot/plot';
-import type { Viewport } from '@/src/services/plot/plotState';
 import type { PlotAnalysis, WorkspaceTrace } from '@/src/services/plot/plotView';
 import { createPlotGeometry } from '@/src/services/plot/viewport';
+import type { Viewport } from '@/src/services/workspace/plotState';
 
 import { CrosshairReadout } from './CrosshairReadout';
 import { PaneView } from './PaneView';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AngleUnitChip } from '@/components/calculator/SettingChips';
+import { AngleUnitChip } from '@/components/settings/SettingChips';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { dependsOnAngleUnit } from '@/src/services/expression/treeQueries';
 import type { Plot } from '@/src/services/plot/plot';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { usePlotModel } from '@/src/context/plotModel';
+import { usePlotModel } from '@/src/context/PlotModelContext';
 import { describeMissingOverlays } from '@/src/services/plot/describeMissingOverlays';
 import type { Plot } from '@/src/services/plot/plot';
 import { SPACING } from '@/src/services/theme/tokens';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ExportSheet } from '@/components/export/ExportSheet';
 import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { PlotModelProvider } from '@/src/context/plotModel';
+import { PlotModelProvider } from '@/src/context/PlotModelContext';
 import type { Plot } from '@/src/services/plot/plot';
 
 import { AnalysisSheet, type AnalysisSection } from './analysisSheet/AnalysisSheet';

@@ -6,7 +6,7 @@ import { SliderDrawer } from '@/components/sliders/SliderDrawer';
 import { SliderList } from '@/components/sliders/SliderList';
 import { Card } from '@/components/ui/Card';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { useActiveWorkspace } from '@/src/context/workspaces';
+import { useActiveWorkspace } from '@/src/context/useWorkspace';
 import { SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
 
 interface PlotLayoutProps {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { WorkspaceDot } from '@/components/ui/WorkspaceDot';
-import { useSelectTrace } from '@/src/context/plot';
+import { useSelectTrace } from '@/src/context/usePlot';
 import type { Plot } from '@/src/services/plot/plot';
 import { describeRow } from '@/src/services/typesetting/describeRow';
 

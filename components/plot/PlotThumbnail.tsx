@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { DrawingView } from '@/components/ui/DrawingView';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { usePlotSource } from '@/src/context/plot';
-import { useSettings } from '@/src/context/settings';
 import { useIsSliderDragging, useParameterValues } from '@/src/context/SliderDragContext';
+import { usePlotSource } from '@/src/context/usePlot';
+import { useSettings } from '@/src/context/useSettings';
 import { useTask } from '@/src/context/useTask';
-import { useActiveWorkspaceId } from '@/src/context/workspaces';
+import { useActiveWorkspaceId } from '@/src/context/useWorkspace';
 import type { Size } from '@/src/services/drawing/shapes';
 import type { ParameterValues } from '@/src/services/expression/evaluation';
 import { drawThumbnail } from '@/src/services/plot/drawThumbnail';

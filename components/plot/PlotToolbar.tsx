@@ -4,9 +4,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useShowToast } from '@/src/context/ToastContext';
-import { useWorkspaceActions } from '@/src/context/workspaces';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import type { Plot } from '@/src/services/plot/plot';
-import { FREQUENCY_VIEW_IDS, type FrequencyViewId } from '@/src/services/plot/plotState';
+import { FREQUENCY_VIEW_IDS, type FrequencyViewId } from '@/src/services/workspace/plotState';
 
 interface PlotToolbarProps {
   readonly plot: Plot;

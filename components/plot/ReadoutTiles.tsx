@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { TouchTarget } from '@/components/ui/TouchTarget';
-import { usePlotModel } from '@/src/context/plotModel';
+import { usePlotModel } from '@/src/context/PlotModelContext';
 import type { Readout } from '@/src/services/plot/plotView';
 import { DISABLED_OPACITY, RADII, SPACING } from '@/src/services/theme/tokens';
 

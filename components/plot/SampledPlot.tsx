@@ -1,12 +1,12 @@
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { useFitViewport, useSetViewport } from '@/src/context/plot';
-import { usePlotModel, usePlotTraces } from '@/src/context/plotModel';
+import { usePlotModel, usePlotTraces } from '@/src/context/PlotModelContext';
+import { useFitViewport, useSetViewport } from '@/src/context/usePlot';
 import type { Size } from '@/src/services/drawing/shapes';
 import { hasFiniteSample } from '@/src/services/plot/emptyPlot';
 import { layoutPanes } from '@/src/services/plot/pane';
 import type { Plot } from '@/src/services/plot/plot';
-import type { Viewport } from '@/src/services/plot/plotState';
+import type { Viewport } from '@/src/services/workspace/plotState';
 
 import { EmptyPlotNotice } from './EmptyPlotNotice';
 import { PlotCanvas } from './PlotCanvas';

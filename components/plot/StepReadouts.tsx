@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/workspaces';
+import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/useWorkspace';
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { LoopSwitch } from './LoopSwitch';

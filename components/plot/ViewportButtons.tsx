@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TouchTarget } from '@/components/ui/TouchTarget';
-import { useSetViewport } from '@/src/context/plot';
+import { useSetViewport } from '@/src/context/usePlot';
 import { PANE_INSETS } from '@/src/services/plot/pane';
 import type { Plot } from '@/src/services/plot/plot';
 import { RADII, SPACING } from '@/src/services/theme/tokens';

@@ -12,8 +12,8 @@ import {
   type TouchSession,
 } from '@/src/services/plot/gestures/touchSession';
 import { getPointerMotion, moveViewport } from '@/src/services/plot/gestures/viewportMotion';
-import type { Viewport } from '@/src/services/plot/plotState';
 import type { PlotGeometry } from '@/src/services/plot/viewport';
+import type { Viewport } from '@/src/services/workspace/plotState';
 
 export interface PlotGestureOptions {
   readonly geometry: PlotGeometry;

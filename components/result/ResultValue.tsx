@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useSetting } from '@/src/context/settings';
+import { useSetting } from '@/src/context/useSettings';
 import { replaceMinusSigns } from '@/src/services/formatting/decimalDigits';
 import { fitResult } from '@/src/services/formatting/fitText';
 import { formatComplex } from '@/src/services/formatting/formatComplex';

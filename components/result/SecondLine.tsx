@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { useSetting } from '@/src/context/settings';
 import { useTheme } from '@/src/context/ThemeContext';
-import { useActiveWorkspace } from '@/src/context/workspaces';
+import { useSetting } from '@/src/context/useSettings';
+import { useActiveWorkspace } from '@/src/context/useWorkspace';
+import { formatSecondLine } from '@/src/services/expression/formatSecondLine';
 import { fitFontSize } from '@/src/services/formatting/fitText';
-import { formatSecondLine } from '@/src/services/formatting/formatSecondLine';
 import type { Complex } from '@/src/services/math/complex';
 
 const MAX_FONT_SIZE = 15;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Divider } from '@/components/lists/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
-import { useSettings, useUpdateSettings } from '@/src/context/settings';
+import { useSettings, useUpdateSettings } from '@/src/context/useSettings';
 import type { AngleUnit } from '@/src/services/expression/evaluation';
 import type { SDefinition } from '@/src/services/settings/settings';
 import { FREQUENCY_UNIT_NAMES } from '@/src/services/settings/unitNames';

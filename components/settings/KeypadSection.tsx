@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useSetting, useUpdateSettings } from '@/src/context/settings';
 import { useTheme } from '@/src/context/ThemeContext';
+import { useSetting, useUpdateSettings } from '@/src/context/useSettings';
 
 import { SettingsSection } from './SettingsSection';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { NumberField } from '@/components/ui/NumberField';
-import { useSettings } from '@/src/context/settings';
+import { useSettings } from '@/src/context/useSettings';
 import type { NumericSettingName } from '@/src/services/settings/parseSettingDrafts';
 import { SPACING } from '@/src/services/theme/tokens';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Divider } from '@/components/lists/Divider';
-import { useSetting } from '@/src/context/settings';
+import { useSetting } from '@/src/context/useSettings';
 import { formatWithPrefix } from '@/src/services/formatting/siPrefix';
 import { MAX_SIGNIFICANT_DIGITS, type SDefinition } from '@/src/services/settings/settings';
 

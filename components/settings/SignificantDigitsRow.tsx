@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSetting, useUpdateSettings } from '@/src/context/settings';
+import { useSetting, useUpdateSettings } from '@/src/context/useSettings';
 import { formatNumber } from '@/src/services/formatting/formatNumber';
 import { MAX_SIGNIFICANT_DIGITS, MIN_SIGNIFICANT_DIGITS } from '@/src/services/settings/settings';
 import { RADII } from '@/src/services/theme/tokens';

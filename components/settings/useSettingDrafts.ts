@@ -2,8 +2,8 @@ import isEmpty from 'lodash/isEmpty';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useSettings, useUpdateSettings } from '@/src/context/settings';
 import { useShowToast } from '@/src/context/ToastContext';
+import { useSettings, useUpdateSettings } from '@/src/context/useSettings';
 import {
   parseSettingDrafts,
   type NumericSettingName,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SI_PREFIX_EXPONENTS } from '@/src/services/editor/nodes';
+import { SI_PREFIX_EXPONENTS } from '@/src/services/formatting/siPrefix';
 import { KEY_GAP } from '@/src/services/theme/tokens';
 
 import { NumberPadKey } from './NumberPadKey';

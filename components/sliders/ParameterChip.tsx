@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { useLiveSliderField } from '@/src/context/SliderDragContext';
-import { formatParameter } from '@/src/services/formatting/formatSymbol';
-import { formatSliderNumber, type Slider } from '@/src/services/sliders/slider';
+import { formatParameter } from '@/src/services/editor/formatSymbol';
+import { formatSliderNumber, type Slider } from '@/src/services/variables/sliders/slider';
 
 import { ParameterName } from './ParameterName';
 

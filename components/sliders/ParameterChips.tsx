@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useIsSliderDragging } from '@/src/context/SliderDragContext';
-import type { Slider } from '@/src/services/sliders/slider';
 import { KEY_GAP, SPACING } from '@/src/services/theme/tokens';
+import type { Slider } from '@/src/services/variables/sliders/slider';
 
 import { EdgeFade, FADE_WIDTH } from './EdgeFade';
 import { ParameterChip } from './ParameterChip';

@@ -5,7 +5,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { SHEET_HANDLE_HEIGHT, SheetSurface } from '@/components/ui/SheetSurface';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { useActiveWorkspace } from '@/src/context/workspaces';
+import { useActiveWorkspace } from '@/src/context/useWorkspace';
 import { MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
 import { DrawerHandle } from './DrawerHandle';

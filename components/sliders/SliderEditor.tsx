@@ -6,15 +6,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ModalCard } from '@/components/ui/ModalCard';
 import { NumberField } from '@/components/ui/NumberField';
 import { Toast } from '@/components/ui/Toast';
-import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/workspaces';
+import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/useWorkspace';
 import { formatWithPrefix } from '@/src/services/formatting/siPrefix';
 import { MAX_SIGNIFICANT_DIGITS } from '@/src/services/settings/settings';
+import { FONT_SIZES, SPACING } from '@/src/services/theme/tokens';
 import {
   describeSliderField,
   editSlider,
   type SliderField,
-} from '@/src/services/sliders/editSlider';
-import { FONT_SIZES, SPACING } from '@/src/services/theme/tokens';
+} from '@/src/services/variables/sliders/editSlider';
 
 import { NumberPad } from './NumberPad';
 import { ParameterName } from './ParameterName';

@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useLiveSliderField } from '@/src/context/SliderDragContext';
-import { describeSliderField, type SliderField } from '@/src/services/sliders/editSlider';
-import { formatSliderNumber, type Slider } from '@/src/services/sliders/slider';
 import { RADII, SPACING } from '@/src/services/theme/tokens';
+import { describeSliderField, type SliderField } from '@/src/services/variables/sliders/editSlider';
+import { formatSliderNumber, type Slider } from '@/src/services/variables/sliders/slider';
 
 interface SliderFieldButtonProps {
   readonly slider: Slider;

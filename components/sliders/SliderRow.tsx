@@ -1,8 +1,8 @@
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SliderField } from '@/src/services/sliders/editSlider';
-import type { Slider } from '@/src/services/sliders/slider';
+import type { SliderField } from '@/src/services/variables/sliders/editSlider';
+import type { Slider } from '@/src/services/variables/sliders/slider';
 
 import { ParameterName } from './ParameterName';
 import { SliderEditor } from './SliderEditor';

@@ -5,9 +5,13 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { formatSymbolId } from '@/src/services/formatting/formatSymbol';
-import { formatSliderNumber, getThumbFraction, type Slider } from '@/src/services/sliders/slider';
+import { formatSymbolId } from '@/src/services/editor/formatSymbol';
 import { MIN_TOUCH_SIZE, RADII } from '@/src/services/theme/tokens';
+import {
+  formatSliderNumber,
+  getThumbFraction,
+  type Slider,
+} from '@/src/services/variables/sliders/slider';
 
 import { useSliderActions } from './useSliderActions';
 import { THUMB_SIZE, useSliderGesture } from './useSliderGesture';

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { useSliderDrag } from '@/src/context/SliderDragContext';
 import { useIsMountedRef } from '@/src/context/useIsMountedRef';
-import { useWorkspaceActions } from '@/src/context/workspaces';
-import { getValueAtFraction, type Slider } from '@/src/services/sliders/slider';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
+import { getValueAtFraction, type Slider } from '@/src/services/variables/sliders/slider';
 
 /** `fraction` is a thumb position, from 0 at the minimum to 1 at the maximum. */
 export interface SliderActions {

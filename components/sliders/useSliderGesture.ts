@@ -11,9 +11,9 @@ import { clamp, type SharedValue, useSharedValue } from 'react-native-reanimated
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SCROLL_DISTANCE, type ScrollableGestureConfig } from '@/components/ui/scrollableGesture';
-import { getDragGain } from '@/src/services/sliders/dragGain';
-import { getThumbFraction, type Slider } from '@/src/services/sliders/slider';
 import { MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
+import { getDragGain } from '@/src/services/variables/sliders/dragGain';
+import { getThumbFraction, type Slider } from '@/src/services/variables/sliders/slider';
 
 import type { SliderActions } from './useSliderActions';
 

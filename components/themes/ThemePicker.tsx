@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { usePurchase } from '@/src/context/purchase';
-import { useUpdateSettings } from '@/src/context/settings';
 import { useActiveThemeId } from '@/src/context/ThemeContext';
+import { usePurchase } from '@/src/context/usePurchase';
+import { useUpdateSettings } from '@/src/context/useSettings';
 import { isThemeLocked, THEME_IDS, type ThemeId } from '@/src/services/theme/themes';
 import { SPACING } from '@/src/services/theme/tokens';
 

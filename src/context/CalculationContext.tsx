@@ -9,22 +9,22 @@ import {
 } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import {
-  type CalculationInput,
-  evaluateInput,
-  getActiveInput,
-  PLOT_TITLES,
-} from '@/src/services/calculation/calculationInput';
 import { evaluateRow } from '@/src/services/expression/evaluateRow';
 import type { Evaluation } from '@/src/services/expression/evaluation';
 import { formatComplex } from '@/src/services/formatting/formatComplex';
+import { getActiveInput } from '@/src/services/stores/appStores';
+import {
+  type CalculationInput,
+  evaluateInput,
+  PLOT_TITLES,
+} from '@/src/services/workspace/calculationInput';
 
 import { createRequiredContext } from './createRequiredContext';
-import { useHistoryActions } from './history';
-import { useSetting } from './settings';
 import { useIsSliderDragging, useParameterValues } from './SliderDragContext';
 import { useStores } from './StoresContext';
-import { useActiveWorkspace, useActiveWorkspaceId, useWorkspaceActions } from './workspaces';
+import { useHistoryActions } from './useHistory';
+import { useSetting } from './useSettings';
+import { useActiveWorkspace, useActiveWorkspaceId, useWorkspaceActions } from './useWorkspace';
 
 interface CalculationState {
   readonly evaluation: Evaluation;

@@ -3,13 +3,13 @@ import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react
 import { useStore } from 'zustand';
 
 import type { ParameterValues } from '@/src/services/expression/evaluation';
-import type { SliderField } from '@/src/services/sliders/editSlider';
-import { getParameterValues, type Slider } from '@/src/services/sliders/slider';
-import { createSliderDrag, type SliderDrag } from '@/src/services/sliders/sliderDrag';
+import type { SliderField } from '@/src/services/variables/sliders/editSlider';
+import { getParameterValues, type Slider } from '@/src/services/variables/sliders/slider';
+import { createSliderDrag, type SliderDrag } from '@/src/services/variables/sliders/sliderDrag';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
 import { createRequiredContext } from './createRequiredContext';
-import { useActiveWorkspaceId, useWorkspace } from './workspaces';
+import { useActiveWorkspaceId, useWorkspace } from './useWorkspace';
 
 const [SliderDragContext, useSliderDrag] = createRequiredContext<SliderDrag>('SliderDragContext');
 export { useSliderDrag };

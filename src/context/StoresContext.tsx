@@ -1,8 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { type AppStores, loadAppStores } from '@/src/services/storage/appStores';
 import { createWriteQueue } from '@/src/services/storage/writeQueue';
+import { type AppStores, loadAppStores } from '@/src/services/stores/appStores';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';

@@ -10,8 +10,8 @@ import {
 } from '@/src/services/theme/themes';
 
 import { createRequiredContext } from './createRequiredContext';
-import { useSetting } from './settings';
 import { useStores } from './StoresContext';
+import { useSetting } from './useSettings';
 
 const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');
 export { useTheme };

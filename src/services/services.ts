@@ -1,12 +1,7 @@
 import type { Size } from './drawing/shapes';
 import type { Entitlements } from './purchase/entitlements';
+import type { KeyValueStore } from './storage/storageDefinition';
 import type { ColorScheme } from './theme/themes';
-
-export interface KeyValueStore {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
 
 export interface Haptics {
   playTick(): void;

@@ -2,10 +2,10 @@ import mapKeys from 'lodash/mapKeys';
 import mapValues from 'lodash/mapValues';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '@/src/services/services';
-import { loadAppStores } from '@/src/services/storage/appStores';
+import type { KeyValueStore } from '@/src/services/storage/storageDefinition';
 import { updateStore } from '@/src/services/storage/updateStore';
 import { createWriteQueue } from '@/src/services/storage/writeQueue';
+import { loadAppStores } from '@/src/services/stores/appStores';
 
 import version1 from './version1.json';
 

@@ -1,5 +1,5 @@
 import { listParameters } from '@/src/services/expression/listParameters';
-import { createSlider, type Slider } from '@/src/services/sliders/slider';
+import { createSlider, type Slider } from '@/src/services/variables/sliders/slider';
 import { EMPTY_WORKSPACE } from '@/src/services/workspace/workspace';
 import { loadExpression } from '@/src/services/workspace/workspaceEdits';
 

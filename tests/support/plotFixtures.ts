@@ -1,10 +1,10 @@
 import { layoutPanes, type Pane } from '@/src/services/plot/pane';
 import { createPlot, sampleSources } from '@/src/services/plot/plot';
 import { createPlotSource } from '@/src/services/plot/plotSource';
-import { DEFAULT_PLOT_STATE, type PlotState } from '@/src/services/plot/plotState';
 import { createPlotGeometry } from '@/src/services/plot/viewport';
 import { runToCompletion } from '@/src/services/scheduling/task';
 import { DEFAULT_SETTINGS, type Settings } from '@/src/services/settings/settings';
+import { DEFAULT_PLOT_STATE, type PlotState } from '@/src/services/workspace/plotState';
 import { WORKSPACE_IDS } from '@/src/services/workspace/workspaceId';
 
 import { createWorkspace, type SliderOverrides } from './createWorkspace';

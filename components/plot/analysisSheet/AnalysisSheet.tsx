@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSettings } from '@/src/context/settings';
+import { useSettings } from '@/src/context/useSettings';
 import { selectFrequencyUnit } from '@/src/services/plot/frequencyUnit';
 import type { Plot } from '@/src/services/plot/plot';
 import { createPlotResponse } from '@/src/services/plot/plotResponse';
-import { getParameterValues } from '@/src/services/sliders/slider';
 import { SPACING } from '@/src/services/theme/tokens';
+import { getParameterValues } from '@/src/services/variables/sliders/slider';
 
 import { CrossoverList } from './CrossoverList';
 import { PoleZeroSection } from './PoleZeroSection';

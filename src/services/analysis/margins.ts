@@ -42,7 +42,7 @@ const MAX_LISTED_COUNT = 8;
 /** Evaluations that the search takes for a typical response without a closed form. */
 const EXPECTED_STEP_COUNT = 600;
 
-function removeResidue(margin: number): number {
+function removeRoundoff(margin: number): number {
   return Math.abs(margin) < RESIDUE_THRESHOLD ? 0 : margin;
 }
 
@@ -53,17 +53,17 @@ function listUnwrappedCrossovers(
   const criticalPhaseDeg = response.hasDelay ? getCriticalPhaseDeg(response) : -180;
   return gainPoints.map(({ omega, phaseDeg }) => ({
     omega,
-    phaseMarginDeg: removeResidue(phaseDeg - criticalPhaseDeg),
+    phaseMarginDeg: removeRoundoff(phaseDeg - criticalPhaseDeg),
   }));
 }
 
 function wrapCrossover({ omega, phaseMarginDeg }: GainCrossover): GainCrossover {
   const turnCount = Math.ceil((phaseMarginDeg - 180 - RESIDUE_THRESHOLD) / 360);
-  return { omega, phaseMarginDeg: removeResidue(phaseMarginDeg - 360 * turnCount) };
+  return { omega, phaseMarginDeg: removeRoundoff(phaseMarginDeg - 360 * turnCount) };
 }
 
 function createPhaseCrossover({ omega, magnitudeDb }: ResponsePoint): PhaseCrossover {
-  return { omega, gainMarginDb: removeResidue(-magnitudeDb) };
+  return { omega, gainMarginDb: removeRoundoff(-magnitudeDb) };
 }
 
 /** A factor such as tanh(s) has crossovers without end; keeps the first few and `critical`. */

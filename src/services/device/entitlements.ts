@@ -1,7 +1,7 @@
 import type { Entitlements } from '../purchase/entitlements';
 import { UNLOCKED_STORAGE } from '../purchase/unlockedStorage';
-import type { KeyValueStore } from '../services';
 import { loadValue } from '../storage/loadValue';
+import type { KeyValueStore } from '../storage/storageDefinition';
 
 /** No store's billing is connected, so every request fails. See docs/releasing.md. */
 export function createEntitlements(storage: KeyValueStore): Entitlements {

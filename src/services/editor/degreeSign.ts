@@ -13,15 +13,15 @@ import {
   replacePreviousNode,
   splitAtCursor,
 } from './cursor';
+import { ANGLE_FUNCTIONS } from './functionNames';
 import type { EditorNode, EditorState, Row } from './nodes';
 import { DEGREE_SIGN, isDegreeSign, isOperator, isPlainSymbol, isSign } from './tokens';
-import { FUNCTION_TABLE } from '../expression/functionTable';
 
 /** Tells whether an angle that holds `node` is in the current angle unit and not in degrees. */
 function hasOwnAngleUnit(node: EditorNode): boolean {
   return (
     isPlainSymbol(node, 'π') ||
-    (node.type === 'function' && FUNCTION_TABLE[node.name].angleRole === 'result') ||
+    (node.type === 'function' && ANGLE_FUNCTIONS.includes(node.name)) ||
     node.type === 'atan2'
   );
 }

@@ -1,5 +1,5 @@
+import type { FunctionName } from './functionNames';
 import { DIGITS, OPERATORS, type SiPrefix } from './nodes';
-import type { FunctionName } from '../expression/functionTable';
 
 // prettier-ignore
 const LOWERCASE_LETTERS = [

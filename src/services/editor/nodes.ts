@@ -1,10 +1,10 @@
-import type { FunctionName } from '../expression/functionTable';
+import type { FunctionName } from './functionNames';
+import { SI_PREFIX_EXPONENTS } from '../formatting/siPrefix';
 import type { Complex } from '../math/complex';
 
 export const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9', '.'] as const;
 export const OPERATORS = ['+', '−', '×', '÷', '∥', '∠'] as const;
 export const POSTFIX_OPERATORS = ['!', '°'] as const;
-export const SI_PREFIX_EXPONENTS = { p: -12, n: -9, µ: -6, m: -3, k: 3, M: 6, G: 9 } as const;
 
 export type Digit = (typeof DIGITS)[number];
 export type Operator = (typeof OPERATORS)[number];

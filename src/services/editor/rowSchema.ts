@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { FUNCTION_NAMES } from './functionNames';
 import { findLimitError } from './limits';
 import {
   DIGITS,
@@ -11,7 +12,6 @@ import {
   SLOT_NAMES,
   STRUCTURE_TYPES,
 } from './nodes';
-import { FUNCTION_NAMES } from '../expression/functionTable';
 
 /** A finite value: `z.number()` rejects NaN and the infinities. */
 export const complexSchema = z.object({ re: z.number(), im: z.number() });

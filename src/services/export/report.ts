@@ -2,19 +2,19 @@ import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 
 import { formatParameterValue } from './symbolValues';
-import type { CalculationInput } from '../calculation/calculationInput';
 import type { Drawing } from '../drawing/shapes';
+import { formatSymbolId } from '../editor/formatSymbol';
 import type { AngleUnit } from '../expression/evaluation';
+import { formatSecondLine } from '../expression/formatSecondLine';
 import { parseRow } from '../expression/parser/parseRow';
 import { dependsOnAngleUnit } from '../expression/treeQueries';
 import { replaceMinusSigns } from '../formatting/decimalDigits';
 import { formatComplex } from '../formatting/formatComplex';
-import { formatSecondLine } from '../formatting/formatSecondLine';
-import { formatSymbolId } from '../formatting/formatSymbol';
 import type { Complex } from '../math/complex';
 import type { FigureEntry, PlotFigure } from '../plot/plotFigure';
 import type { Readout } from '../plot/plotView';
 import { formatExpressionText } from '../text/formatExpressionText';
+import type { CalculationInput } from '../workspace/calculationInput';
 
 /** The content of an export, independent of its format. */
 export interface Report {

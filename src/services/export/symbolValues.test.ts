@@ -1,7 +1,7 @@
 import { parseText } from '@/tests/support/parseText';
 
 import { listSymbolValues } from './symbolValues';
-import { createSlider } from '../sliders/slider';
+import { createSlider } from '../variables/sliders/slider';
 
 it.each([
   [4700, '4.7k'],

@@ -5,7 +5,7 @@ import { formatConstantValue } from '../constants/formatConstantValue';
 import { isStructure, type Row, type Token } from '../editor/nodes';
 import { parseSymbolId } from '../editor/symbols';
 import { formatWithPrefix } from '../formatting/siPrefix';
-import type { Slider } from '../sliders/slider';
+import type { Slider } from '../variables/sliders/slider';
 
 export interface SymbolValue {
   readonly token: Token;

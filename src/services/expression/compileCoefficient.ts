@@ -1,7 +1,7 @@
 import type { CompiledNode, Evaluator } from './compileContext';
 import type { BinaryOperator } from './syntaxTree';
 import { computeIntegerPower } from '../math/powers';
-import { addReals } from '../math/residue';
+import { addReals } from '../math/roundoff';
 
 /** Returns the value of a node that is a finite, non-zero, real constant. */
 function findCoefficient({ constant }: CompiledNode): number | null {

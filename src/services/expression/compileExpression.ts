@@ -17,7 +17,7 @@ import { isChildInExponent, isStepFunction, listChildren } from './treeQueries';
 import type { PlotVariable } from '../editor/symbols';
 import { RADIANS_PER_TURN } from '../math/angles';
 import { type Complex, createComplex, UNDEFINED, ZERO } from '../math/complex';
-import { snapToInteger } from '../math/residue';
+import { snapToInteger } from '../math/roundoff';
 import type { ExtendedComplex } from '../math/scaledComplex';
 
 interface CompiledExpression {

@@ -1,9 +1,11 @@
 import {
   defineBinary,
   defineUnary,
+  type FunctionDefinition,
   type FunctionTraits,
   type UnaryFunction,
 } from './functionDefinition';
+import type { FunctionName } from '../editor/functionNames';
 import {
   type Complex,
   conjugateComplex,
@@ -85,7 +87,7 @@ function createLogarithmTraits(base: number): FunctionTraits {
   return { hasOwnZeros: true, computeScaled: createScaledLogarithm(base) };
 }
 
-export const FUNCTION_TABLE = {
+export const FUNCTION_TABLE: Readonly<Record<FunctionName, FunctionDefinition>> = {
   sin: defineUnary('sin', 'sine', computeSin, {
     angleRole: 'argument',
     computeScaled: (angle, _, unit) => computeScaledSin(angle, unit),
@@ -166,8 +168,4 @@ export const FUNCTION_TABLE = {
     isNonAnalytic: true,
     steps: 'single',
   }),
-} as const;
-
-export type FunctionName = keyof typeof FUNCTION_TABLE;
-
-export const FUNCTION_NAMES = Object.keys(FUNCTION_TABLE) as readonly FunctionName[];
+};

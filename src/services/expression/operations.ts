@@ -5,8 +5,9 @@ import {
   recordFailure,
 } from './compileContext';
 import type { EvaluationFailure } from './evaluation';
-import { FUNCTION_TABLE, type FunctionName } from './functionTable';
+import { FUNCTION_TABLE } from './functionTable';
 import type { BinaryOperator, CallNode, OperationNode } from './syntaxTree';
+import type { FunctionName } from '../editor/functionNames';
 import { type AngleUnit, convertFromRadians, RADIANS_PER_DEGREE } from '../math/angles';
 import { combineInParallel, createPhasor } from '../math/circuitOperators';
 import {
@@ -20,15 +21,15 @@ import {
 } from '../math/complex';
 import { computePower } from '../math/powers';
 import {
-  addWithoutResidue,
+  addWithoutRoundoff,
   snapCancelledSum,
   snapToAxis,
-  subtractWithoutResidue,
-} from '../math/residue';
+  subtractWithoutRoundoff,
+} from '../math/roundoff';
 
 const ARITHMETIC_OPERATIONS: Readonly<Record<Exclude<BinaryOperator, 'phasor'>, Operation>> = {
-  add: addWithoutResidue,
-  subtract: subtractWithoutResidue,
+  add: addWithoutRoundoff,
+  subtract: subtractWithoutRoundoff,
   multiply: multiplyComplex,
   divide: divideComplex,
   power: computePower,
@@ -56,8 +57,8 @@ function createBinaryOperation(
   if (left.constant && right.constant) {
     // This residue shows in a result, but is far below a pixel or a tolerance.
     const isSum = operator === 'add' || operator === 'subtract';
-    const removeResidue = isSum ? snapCancelledSum : snapToAxis;
-    return (a, b) => removeResidue(operation(a, b), a);
+    const removeRoundoff = isSum ? snapCancelledSum : snapToAxis;
+    return (a, b) => removeRoundoff(operation(a, b), a);
   }
   const isGated = operator === 'multiply' && (left.hasSteps || right.hasSteps);
   return isGated ? createGatedProduct(left, right) : operation;

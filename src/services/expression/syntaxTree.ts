@@ -1,4 +1,4 @@
-import type { FunctionName } from './functionTable';
+import type { FunctionName } from '../editor/functionNames';
 import type { NodePath } from '../editor/nodes';
 import type { PlotVariable } from '../editor/symbols';
 import { type Complex, createComplex } from '../math/complex';

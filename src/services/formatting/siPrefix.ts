@@ -2,7 +2,9 @@ import invert from 'lodash/invert';
 
 import { formatMantissa, roundToDigits } from './decimalDigits';
 import { formatNumber, getEngineeringExponent } from './formatNumber';
-import { SI_PREFIX_EXPONENTS } from '../editor/nodes';
+
+/** The prefixes that have a key. */
+export const SI_PREFIX_EXPONENTS = { p: -12, n: -9, µ: -6, m: -3, k: 3, M: 6, G: 9 } as const;
 
 /** The keypad's prefixes, plus femto and tera, whose letters are symbols in an expression. */
 export const PREFIX_EXPONENTS: Readonly<Record<string, number>> = {

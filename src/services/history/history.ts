@@ -6,10 +6,10 @@ import { isSameRow } from '../editor/isSameRow';
 import type { Row } from '../editor/nodes';
 import { rowSchema } from '../editor/rowSchema';
 import type { AngleUnit, PlotMode } from '../expression/evaluation';
-import { getParameterValues, sliderSchema, type Slider } from '../sliders/slider';
 import { recoverItems } from '../storage/recovery';
 import { takeWithinBytes } from '../storage/sizeLimit';
 import type { StorageDefinition } from '../storage/storageDefinition';
+import { getParameterValues, sliderSchema, type Slider } from '../variables/sliders/slider';
 import { workspaceIdSchema, type WorkspaceId } from '../workspace/workspaceId';
 
 const MAX_ENTRY_COUNT = 500;

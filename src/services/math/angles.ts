@@ -1,5 +1,5 @@
 import { type Complex, getArgument, scaleComplex, UNDEFINED, ZERO } from './complex';
-import { addReals, isResidue } from './residue';
+import { addReals, isRoundoff } from './roundoff';
 
 export type AngleUnit = 'rad' | 'deg';
 
@@ -42,7 +42,7 @@ export function getUnitPhasor(angle: number, unit: AngleUnit): Complex {
   const im = Math.sin(angle);
   // Near an axis, sin·cos is the distance to it.
   const isOnAxis =
-    isResidue(re * im, angle) && Math.abs(angle) <= MAX_SNAPPED_QUARTER_TURNS * (Math.PI / 2);
+    isRoundoff(re * im, angle) && Math.abs(angle) <= MAX_SNAPPED_QUARTER_TURNS * (Math.PI / 2);
   return isOnAxis ? { re: Math.round(re), im: Math.round(im) } : { re, im };
 }
 

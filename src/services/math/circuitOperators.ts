@@ -11,7 +11,7 @@ import {
   UNDEFINED,
   ZERO,
 } from './complex';
-import { addWithoutResidue } from './residue';
+import { addWithoutRoundoff } from './roundoff';
 
 /** Returns a∥b = ab/(a + b). Zero is a short circuit and infinity an open circuit. */
 export function combineInParallel(a: Complex, b: Complex): Complex {
@@ -20,7 +20,7 @@ export function combineInParallel(a: Complex, b: Complex): Complex {
   if (!isFiniteComplex(a)) return b;
   if (!isFiniteComplex(b)) return a;
 
-  const sum = addWithoutResidue(a, b);
+  const sum = addWithoutRoundoff(a, b);
   if (isZeroComplex(sum)) return INFINITY;
   const product = multiplyComplex(a, b);
   return isInNormalRange(product)

@@ -9,7 +9,7 @@ import {
   scaleComplex,
   UNDEFINED,
 } from './complex';
-import { addReals, snapToInteger } from './residue';
+import { addReals, snapToInteger } from './roundoff';
 
 export function computeExp(z: Complex): Complex {
   const magnitude = Math.exp(z.re);

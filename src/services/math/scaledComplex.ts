@@ -10,7 +10,7 @@ import {
   ONE,
   scaleComplex,
 } from './complex';
-import { addWithoutResidue } from './residue';
+import { addWithoutRoundoff } from './roundoff';
 
 /** The value mantissa·2^exponent. A mantissa that is zero, infinite or NaN has the exponent 0. */
 export interface ScaledComplex {
@@ -73,7 +73,7 @@ export function addScaled(a: ScaledComplex, b: ScaledComplex): ScaledComplex {
   if (a.exponent < b.exponent) return addScaled(b, a);
   if (isZeroComplex(a.mantissa)) return b;
   const shift = a.exponent === b.exponent ? 0 : b.exponent - a.exponent;
-  const sum = addWithoutResidue(a.mantissa, scaleByPowerOfTwo(b.mantissa, shift));
+  const sum = addWithoutRoundoff(a.mantissa, scaleByPowerOfTwo(b.mantissa, shift));
   return createScaled(sum, a.exponent);
 }
 

@@ -21,7 +21,7 @@ import {
   MIN_STIRLING_ARGUMENT,
 } from './factorial';
 import { computePower, computeRoot } from './powers';
-import { isResidue } from './residue';
+import { isRoundoff } from './roundoff';
 import {
   addScaled,
   convertFromScaled,
@@ -185,6 +185,6 @@ export function extrapolatePowerLaw(
 
   const order = Math.round(Math.log2(getMagnitude(valueAtQuadruple) / getMagnitude(value))) / 2;
   const fitError = getDistance(scaleComplex(value, 4 ** order), valueAtQuadruple);
-  if (!isResidue(fitError, getMagnitude(valueAtQuadruple))) return null;
+  if (!isRoundoff(fitError, getMagnitude(valueAtQuadruple))) return null;
   return createScaled(value, order * (exponent - sampleExponent));
 }

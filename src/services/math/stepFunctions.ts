@@ -1,6 +1,6 @@
 /** Piecewise constant functions of the real part. Residue never moves a value across a step. */
 import { type Complex, createComplex, ONE, UNDEFINED, ZERO } from './complex';
-import { snapToInteger } from './residue';
+import { snapToInteger } from './roundoff';
 
 export function computeFloor({ re }: Complex): Complex {
   return createComplex(Math.floor(snapToInteger(re)));

@@ -1,5 +1,5 @@
 import type { Plot } from './plot';
-import { getParameterValues } from '../sliders/slider';
+import { getParameterValues } from '../variables/sliders/slider';
 
 /** Returns a sentence on the overlaid workspaces that are not drawn, or null when all of them are. */
 export function describeMissingOverlays({ view, overlaySources }: Plot): string | null {

@@ -2,13 +2,13 @@ import { drawTrace } from './drawTrace';
 import { createPanes } from './pane';
 import { drawHorizontalLine } from './paneShapes';
 import type { PlotSource } from './plotSource';
-import { DEFAULT_PLOT_STATE } from './plotState';
 import { autoscaleViewport } from './viewport';
 import { createPlotView } from './views/createPlotView';
 import type { Drawing, Size } from '../drawing/shapes';
 import type { ParameterValues } from '../expression/evaluation';
 import type { Task } from '../scheduling/task';
 import type { Settings } from '../settings/settings';
+import { DEFAULT_PLOT_STATE } from '../workspace/plotState';
 
 /** Draws the magnitude or the time curve of `source` over the default range, with only its zero line. */
 export function* drawThumbnail(

@@ -2,7 +2,7 @@ import type { PlotSource } from './plotSource';
 import type { Trace } from './plotView';
 import { compileExpression } from '../expression/compileExpression';
 import type { AngleUnit } from '../expression/evaluation';
-import { getParameterValues } from '../sliders/slider';
+import { getParameterValues } from '../variables/sliders/slider';
 
 export const NOTHING_TO_PLOT_TEXT = 'Nothing to plot in this range';
 

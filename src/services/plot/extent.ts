@@ -1,7 +1,7 @@
 import sortedIndex from 'lodash/sortedIndex';
 
-import { clampToInterval, getSpan, type Interval } from './interval';
 import type { CurveCoordinates } from './plotView';
+import { clampToInterval, getSpan, type Interval } from '../math/interval';
 
 /** Values beyond this are out of reach, so that spans and their multiples stay finite. */
 const PLOTTABLE_VALUES: Interval = { min: -1e300, max: 1e300 };

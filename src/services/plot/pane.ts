@@ -1,6 +1,6 @@
-import { getSpan, type Interval } from './interval';
-import type { Viewport } from './plotState';
 import type { Point, Rectangle, Size } from '../drawing/shapes';
+import { getSpan, type Interval } from '../math/interval';
+import type { Viewport } from '../workspace/plotState';
 
 /** A plotting area: its rectangle on the canvas and the ranges that it shows. */
 export interface Pane extends Rectangle {

@@ -1,14 +1,14 @@
 import compact from 'lodash/compact';
 
 import type { PlotSource } from './plotSource';
-import type { FrequencyViewId, PlotState, Viewport } from './plotState';
 import type { PlotAnalysis, PlotModel, PlotView, SampleRequest, WorkspaceTrace } from './plotView';
 import { frameBounds } from './viewport';
+import type { FrequencyViewId, PlotState, Viewport } from '../workspace/plotState';
 import { createPlotView } from './views/createPlotView';
 import { mapProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 import type { Settings } from '../settings/settings';
-import { getParameterValues } from '../sliders/slider';
+import { getParameterValues } from '../variables/sliders/slider';
 import type { WorkspaceId } from '../workspace/workspaceId';
 
 /** What the plot screen shows, and what an export draws. */

@@ -3,7 +3,7 @@ import { detectPlotMode } from '../expression/detectPlotMode';
 import type { PlotMode } from '../expression/evaluation';
 import { parseRow } from '../expression/parser/parseRow';
 import type { SyntaxNode } from '../expression/syntaxTree';
-import type { Slider } from '../sliders/slider';
+import type { Slider } from '../variables/sliders/slider';
 import type { WorkspaceId } from '../workspace/workspaceId';
 
 /** A workspace that has something to plot. */

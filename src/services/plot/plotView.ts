@@ -1,11 +1,11 @@
 import type { Axis } from './axes/axes';
-import type { Interval } from './interval';
 import type { Pane } from './pane';
-import type { PlotViewId, Viewport } from './plotState';
 import type { Point, Shape } from '../drawing/shapes';
 import type { ParameterValues } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
+import type { Interval } from '../math/interval';
 import type { Task } from '../scheduling/task';
+import type { PlotViewId, Viewport } from '../workspace/plotState';
 import type { WorkspaceId } from '../workspace/workspaceId';
 
 /**

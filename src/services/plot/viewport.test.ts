@@ -1,7 +1,7 @@
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { createTestPlot } from '@/tests/support/plotFixtures';
 
-import { getSpan } from './interval';
+import { getSpan } from '../math/interval';
 
 /** Asserts that `range` contains `inner` and lies within `outer`. */
 function expectBetween(range, inner, outer) {

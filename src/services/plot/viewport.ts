@@ -1,16 +1,16 @@
 import type { Axis, AxisLimits } from './axes/axes';
 import { findExtent } from './extent';
+import { createPanes, type Pane } from './pane';
+import type { Bounds, PlotView, Trace } from './plotView';
+import type { Rectangle, Size } from '../drawing/shapes';
 import {
   createCenteredInterval,
   getCenter,
   getSpan,
   uniteIntervals,
   type Interval,
-} from './interval';
-import { createPanes, type Pane } from './pane';
-import type { Viewport } from './plotState';
-import type { Bounds, PlotView, Trace } from './plotView';
-import type { Rectangle, Size } from '../drawing/shapes';
+} from '../math/interval';
+import type { Viewport } from '../workspace/plotState';
 
 interface ViewportLimits {
   readonly x: AxisLimits;

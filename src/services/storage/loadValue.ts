@@ -1,6 +1,5 @@
 import { decodeValue } from './envelope';
-import type { StorageDefinition } from './storageDefinition';
-import type { KeyValueStore } from '../services';
+import type { StorageDefinition, KeyValueStore } from './storageDefinition';
 
 export type LoadResult<Value> =
   | { readonly status: 'loaded'; readonly value: Value }

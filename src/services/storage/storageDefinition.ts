@@ -1,5 +1,11 @@
 import type { ZodType } from 'zod';
 
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
 /** Describes the value under one storage key. */
 export interface StorageDefinition<Value> {
   readonly key: string;

@@ -1,7 +1,6 @@
 import { encodeValue } from './envelope';
 import type { LoadResult } from './loadValue';
-import type { StorageDefinition } from './storageDefinition';
-import type { KeyValueStore } from '../services';
+import type { StorageDefinition, KeyValueStore } from './storageDefinition';
 
 /**
  * Returns a function that writes one key. Text that `loadResult` could not load is first copied to

@@ -1,5 +1,6 @@
 import { bracketBase, createDigits, createStructure } from './rowBuilders';
 import { TextError } from './textError';
+import { FUNCTION_NAMES, type FunctionName } from '../editor/functionNames';
 import type { Row } from '../editor/nodes';
 import {
   CLOSE_BRACKET,
@@ -8,7 +9,6 @@ import {
   DEGREE_SIGN,
   FACTORIAL_SIGN,
 } from '../editor/tokens';
-import { FUNCTION_NAMES, type FunctionName } from '../expression/functionTable';
 
 export type BareLog = 'log10' | 'ln';
 

@@ -10,9 +10,10 @@ import { getScriptStyle, type MathStyle } from './mathStyle';
 import { formatRecalledValue } from './recalledValue';
 import { layoutChip, layoutPlaceholder } from './rectangleBoxes';
 import { findConstant } from '../constants/catalogue';
+import type { FunctionName } from '../editor/functionNames';
 import type { SymbolToken, Token } from '../editor/nodes';
 import { hasOpenSubscript } from '../editor/subscripts';
-import { FUNCTION_TABLE, type FunctionName } from '../expression/functionTable';
+import { FUNCTION_TABLE } from '../expression/functionTable';
 
 const SUPERSCRIPT_SUFFIX = /⁻¹$/;
 const SUBSCRIPT_SUFFIX = /[₀-₉]+$/;

@@ -1,7 +1,7 @@
+import { DEFAULT_PLOT_STATE, type PlotState } from './plotState';
 import { type EditorState, EMPTY_EDITOR_STATE } from '../editor/nodes';
 import type { Complex } from '../math/complex';
-import { DEFAULT_PLOT_STATE, type PlotState } from '../plot/plotState';
-import type { Slider } from '../sliders/slider';
+import type { Slider } from '../variables/sliders/slider';
 
 /** Snapshots in an undo stack. Past it, the oldest one is dropped. */
 export const MAX_UNDO_DEPTH = 100;

@@ -16,7 +16,7 @@ import {
   setSlider,
   undoEdit,
 } from './workspaceEdits';
-import { createSlider } from '../sliders/slider';
+import { createSlider } from '../variables/sliders/slider';
 
 const RESISTOR_SLIDER = { symbolId: 'R', value: 4700, min: 0, max: 47000 };
 

@@ -1,13 +1,13 @@
 import isEqual from 'lodash/isEqual';
 
+import { resetViewports } from './plotState';
 import { MAX_UNDO_DEPTH, type Workspace, type WorkspaceSnapshot } from './workspace';
 import { isSameRow } from '../editor/isSameRow';
 import type { CursorPath, Row } from '../editor/nodes';
 import { isValidCursor } from '../editor/paths';
 import { listParameters } from '../expression/listParameters';
 import { type Complex, isFiniteComplex } from '../math/complex';
-import { resetViewports } from '../plot/plotState';
-import { type Slider, syncSliders } from '../sliders/slider';
+import { type Slider, syncSliders } from '../variables/sliders/slider';
 
 function takeSnapshot({ row, cursor, sliders }: Workspace): WorkspaceSnapshot {
   return { row, cursor, sliders };

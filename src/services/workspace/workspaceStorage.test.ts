@@ -8,9 +8,9 @@ import { EMPTY_WORKSPACE } from './workspace';
 import { markResultFinal, setSlider, undoEdit } from './workspaceEdits';
 import { createWorkspaceStorage } from './workspaceStorage';
 import { MAX_DEPTH, MAX_NODE_COUNT } from '../editor/limits';
-import { createSlider } from '../sliders/slider';
 import { decodeValue, encodeValue } from '../storage/envelope';
 import { getByteLength } from '../storage/sizeLimit';
+import { createSlider } from '../variables/sliders/slider';
 
 const STORAGE = createWorkspaceStorage(1);
 

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 
+import { plotStateSchema } from './plotState';
 import { EMPTY_WORKSPACE, type Workspace } from './workspace';
 import { WORKSPACE_IDS, type WorkspaceId, workspaceIdSchema } from './workspaceId';
 import type { EditorState } from '../editor/nodes';
 import { isValidCursor } from '../editor/paths';
 import { complexSchema, rowSchema } from '../editor/rowSchema';
 import { listParameters } from '../expression/listParameters';
-import { plotStateSchema } from '../plot/plotState';
-import { sliderSchema, syncSliders } from '../sliders/slider';
 import { recoverFields, recoverItems } from '../storage/recovery';
 import { getByteLength, takeWithinBytes } from '../storage/sizeLimit';
 import type { StorageDefinition } from '../storage/storageDefinition';
+import { sliderSchema, syncSliders } from '../variables/sliders/slider';
 
 /** Bytes of JSON: 0.35 MB less the envelope. Android's store holds 6 MB, backups included. */
 const MAX_WORKSPACE_BYTES = 349_900;

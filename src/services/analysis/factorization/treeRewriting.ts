@@ -1,4 +1,4 @@
-import type { FunctionName } from '../../expression/functionTable';
+import type { FunctionName } from '../../editor/functionNames';
 import {
   type BinaryNode,
   type BinaryOperator,

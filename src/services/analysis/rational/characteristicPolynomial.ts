@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy';
 import without from 'lodash/without';
 
-import { removeResidue, solveProductSum, type SumSolution } from './productSum';
+import { removeRoundoff, solveProductSum, type SumSolution } from './productSum';
 import { createMonomial, type LinearFactor, type RationalFunction } from './rationalFunction';
 import { collectTerms } from './rationalSum';
 import {
@@ -51,8 +51,8 @@ function findPoleNear(openLoop: RationalFunction, factor: LinearFactor): Complex
   const quotient = convertFromScaled(raiseScaled(cofactor, -factor.order));
   if (!(getMagnitude(quotient) * logDerivativeBound < MAX_RELATIVE_OFFSET)) return null;
 
-  const offset = removeResidue(negateComplex(quotient), getMagnitude(quotient));
-  const correction = multiplyComplex(offset, removeResidue(logDerivative, logDerivativeBound));
+  const offset = removeRoundoff(negateComplex(quotient), getMagnitude(quotient));
+  const correction = multiplyComplex(offset, removeRoundoff(logDerivative, logDerivativeBound));
   const ratio = subtractComplex(ONE, scaleComplex(correction, factor.order));
   return addComplex(factor.root, multiplyComplex(offset, ratio));
 }

@@ -88,7 +88,7 @@ function chooseScaling(products: readonly Product[]): {
 }
 
 /** Sets a part of a sum to 0 if it is rounding error beside `bound`, the size of the terms. */
-export function removeResidue({ re, im }: Complex, bound: number): Complex {
+export function removeRoundoff({ re, im }: Complex, bound: number): Complex {
   const threshold = CANCELLATION_TOLERANCE * bound;
   return createComplex(Math.abs(re) < threshold ? 0 : re, Math.abs(im) < threshold ? 0 : im);
 }
@@ -104,7 +104,7 @@ function addExpansions(expansions: readonly Expansion[]): Polynomial {
       sumBounds[power] += bounds[power];
     });
   }
-  const coefficients = sums.map((sum, power) => removeResidue(sum, sumBounds[power]));
+  const coefficients = sums.map((sum, power) => removeRoundoff(sum, sumBounds[power]));
   return dropRightWhile(coefficients, isZeroComplex);
 }
 

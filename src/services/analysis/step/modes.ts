@@ -21,7 +21,7 @@ export interface TimeSample {
 }
 
 /** A sum this small beside its terms is rounding residue, as at t = 0 without feedthrough. */
-const RESIDUE_RATIO = 16 * Number.EPSILON;
+const ROUNDOFF_RATIO = 16 * Number.EPSILON;
 
 /** The innermost loop of a plot, so it allocates no complex numbers. */
 export function sumModes(modes: readonly Mode[], time: number): TimeSample {
@@ -56,7 +56,7 @@ export function sumModes(modes: readonly Mode[], time: number): TimeSample {
     slope += slopeRe * exponentialRe - slopeIm * exponentialIm;
     termMagnitude += magnitude * decay;
   }
-  if (abs(value) < RESIDUE_RATIO * termMagnitude) value = 0;
+  if (abs(value) < ROUNDOFF_RATIO * termMagnitude) value = 0;
   return { time, value, slope, termMagnitude, modes };
 }
 

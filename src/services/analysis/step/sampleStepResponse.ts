@@ -8,9 +8,9 @@ import { createTimeCurve, type TimeCurve } from './timeCurve';
 import { getEnvelope } from './valueBounds';
 import { createComplex } from '../../math/complex';
 import { createBracket, getSecantPoint } from '../../math/rootBracket';
-import { sampleTimeFunction } from '../../plot/timeSampling/sampleTimeFunction';
 import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
+import { sampleTimeFunction } from '../timeSampling/sampleTimeFunction';
 
 interface StepSamplingOptions {
   readonly tMin: number;

@@ -1,6 +1,7 @@
 import { ParseFailure } from './parseFailure';
-import { type NodePath, type Row, SI_PREFIX_EXPONENTS } from '../../editor/nodes';
+import type { NodePath, Row } from '../../editor/nodes';
 import { formatSubscript, formatSuperscript } from '../../formatting/scriptDigits';
+import { SI_PREFIX_EXPONENTS } from '../../formatting/siPrefix';
 import { createComplex, isInNormalRange } from '../../math/complex';
 import { createBinaryNode, createNumberNode, type SyntaxNode } from '../syntaxTree';
 

@@ -2,6 +2,7 @@ import { ParseFailure } from './parseFailure';
 import { parseNumber } from './parseNumber';
 import { EULER_NUMBER_NODE, parseOperators, type RowItem } from './parseOperators';
 import { findConstant } from '../../constants/catalogue';
+import type { FunctionName } from '../../editor/functionNames';
 import {
   type EditorNode,
   type NodePath,
@@ -14,7 +15,7 @@ import {
 import { getSymbolId, PLOT_VARIABLES } from '../../editor/symbols';
 import type { ExpressionError } from '../evaluation';
 import { findBoundSymbolId } from '../freeSymbols';
-import { FUNCTION_TABLE, type FunctionName } from '../functionTable';
+import { FUNCTION_TABLE } from '../functionTable';
 import { createBinaryNode, createNumberNode, type SyntaxNode } from '../syntaxTree';
 
 type ParseResult =

@@ -1,10 +1,10 @@
 import range from 'lodash/range';
 
 import { formatWithPrefix } from '../../formatting/siPrefix';
+import { getSpan } from '../../math/interval';
 import { createValueAxis, type Axis } from '../axes/axes';
 import { findExtent } from '../extent';
 import { READOUT_DIGITS } from '../formatQuantities';
-import { getSpan } from '../interval';
 
 /** One axis of the pole-zero map. */
 interface RootScale {

@@ -1,4 +1,3 @@
-import type { FrequencyUnit } from '../frequencyUnit';
 import {
   createCenteredInterval,
   getCenter,
@@ -6,7 +5,8 @@ import {
   padInterval,
   widenInterval,
   type Interval,
-} from '../interval';
+} from '../../math/interval';
+import type { FrequencyUnit } from '../frequencyUnit';
 import { createLinearTicks, createLogTicks, createSteppedTicks, type Ticks } from './ticks';
 
 /** The values that the centre and the span of an axis's range may take in a gesture. */

@@ -5,7 +5,7 @@ import { createTestPlot } from '@/tests/support/plotFixtures';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
 import { drawAxes } from './drawAxes';
-import { createCenteredInterval, widenInterval } from '../interval';
+import { createCenteredInterval, widenInterval } from '../../math/interval';
 import { createPanes, layoutPanes } from '../pane';
 import { estimateLabelWidth, LABEL_FONT_SIZE } from '../paneShapes';
 

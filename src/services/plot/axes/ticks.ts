@@ -3,7 +3,7 @@ import range from 'lodash/range';
 
 import { formatNumber } from '../../formatting/formatNumber';
 import { formatWithPrefix } from '../../formatting/siPrefix';
-import { getSpan, padInterval, type Interval } from '../interval';
+import { getSpan, padInterval, type Interval } from '../../math/interval';
 
 interface Tick {
   /** In plot coordinates. */

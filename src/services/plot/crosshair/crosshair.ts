@@ -4,8 +4,8 @@ import range from 'lodash/range';
 import sortedIndex from 'lodash/sortedIndex';
 
 import type { Point } from '../../drawing/shapes';
+import { getSpan } from '../../math/interval';
 import type { WorkspaceId } from '../../workspace/workspaceId';
-import { getSpan } from '../interval';
 import { projectX, projectY, type Pane } from '../pane';
 import type { Curve, PlotView, WorkspaceTrace } from '../plotView';
 

@@ -1,7 +1,7 @@
-import type { Pane } from '../pane';
-import type { Viewport } from '../plotState';
 import { measurePointers } from './viewportMotion';
 import type { Point } from '../../drawing/shapes';
+import type { Viewport } from '../../workspace/plotState';
+import type { Pane } from '../pane';
 
 /** The state of a gesture since its set of pointers last changed. */
 export interface TouchSession {

@@ -1,4 +1,4 @@
-import type { Viewport } from '../plotState';
+import type { Viewport } from '../../workspace/plotState';
 import type { PlotGeometry } from '../viewport';
 import { moveViewport } from './viewportMotion';
 

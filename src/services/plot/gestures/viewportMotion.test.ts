@@ -1,7 +1,7 @@
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { createTestPlot, SQUARE_PANE } from '@/tests/support/plotFixtures';
 
-import { getCenter, getSpan } from '../interval';
+import { getCenter, getSpan } from '../../math/interval';
 import { createPanes, projectPoint } from '../pane';
 import { getPointerMotion, getPaneTransform, moveViewport } from './viewportMotion';
 

@@ -1,7 +1,6 @@
 // These functions run on the UI thread. A worklet captures the worklets that it calls when it is
 // defined, so each one comes after those that it uses.
 import type { Point } from '../../drawing/shapes';
-import type { AxisLimits } from '../axes/axes';
 import {
   clampToInterval,
   createCenteredInterval,
@@ -10,9 +9,10 @@ import {
   getSpan,
   includeValue,
   type Interval,
-} from '../interval';
+} from '../../math/interval';
+import type { Viewport } from '../../workspace/plotState';
+import type { AxisLimits } from '../axes/axes';
 import type { Pane } from '../pane';
-import type { Viewport } from '../plotState';
 import type { PlotGeometry } from '../viewport';
 
 /** Carries the canvas point `from` to `to`, and magnifies about it. */

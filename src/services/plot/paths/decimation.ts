@@ -1,4 +1,4 @@
-import { getSpan } from '../interval';
+import { getSpan } from '../../math/interval';
 import type { Pane } from '../pane';
 import type { CurveCoordinates } from '../plotView';
 

@@ -1,6 +1,6 @@
 import { clipSegment } from './clipSegment';
 import { BREAK_INDEX, selectColumnExtremes, selectSignificantPoints } from './decimation';
-import { getSpan } from '../interval';
+import { getSpan } from '../../math/interval';
 import type { Pane } from '../pane';
 import type { CurveCoordinates } from '../plotView';
 import type { Polyline } from './polylines';

@@ -16,6 +16,7 @@ import {
   type FrequencySamples,
 } from '../../analysis/sampleFrequencyResponse';
 import type { SyntaxNode } from '../../expression/syntaxTree';
+import { widenInterval, type Interval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
 import { createFrequencyAxis, FREQUENCY_LIMITS, MAGNITUDE_AXIS, PHASE_AXIS } from '../axes/axes';
@@ -23,7 +24,6 @@ import { describeValues } from '../describeValues';
 import { findExtent, findExtentWithoutPoles } from '../extent';
 import { formatDecibels, formatDegrees, formatFrequency } from '../formatQuantities';
 import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
-import { widenInterval, type Interval } from '../interval';
 import { drawZeroLine } from '../paneShapes';
 import { createPlotResponse } from '../plotResponse';
 import type { PlotView, Trace, TraceValue } from '../plotView';

@@ -3,8 +3,8 @@ import { createNyquistView } from './nyquistView';
 import { createStepView } from './stepView';
 import { createTimeView } from './timeView';
 import type { Settings } from '../../settings/settings';
+import type { PlotState } from '../../workspace/plotState';
 import type { PlotSource } from '../plotSource';
-import type { PlotState } from '../plotState';
 import type { PlotView } from '../plotView';
 
 /** Returns the view in which `sources` are plotted. The active workspace comes first. */

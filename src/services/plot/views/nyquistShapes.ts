@@ -5,7 +5,7 @@ import range from 'lodash/range';
 import type { GainCrossover, Margins, PhaseCrossover } from '../../analysis/margins';
 import type { Point, Shape } from '../../drawing/shapes';
 import { RADIANS_PER_DEGREE, RADIANS_PER_TURN } from '../../math/angles';
-import { getCenter, getSpan } from '../interval';
+import { getCenter, getSpan } from '../../math/interval';
 import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
   DOTTED_LINE,

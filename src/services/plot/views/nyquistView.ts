@@ -5,6 +5,7 @@ import { computeMargins } from '../../analysis/margins';
 import type { FrequencySamples } from '../../analysis/sampleFrequencyResponse';
 import { sampleNyquistCurve } from '../../analysis/sampleNyquistCurve';
 import type { SyntaxNode } from '../../expression/syntaxTree';
+import { getSpan, padInterval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
 import { createValueAxis } from '../axes/axes';
@@ -12,7 +13,6 @@ import { describeValues } from '../describeValues';
 import { findExtent } from '../extent';
 import { formatReadoutValue } from '../formatQuantities';
 import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
-import { getSpan, padInterval } from '../interval';
 import { createPlotResponse } from '../plotResponse';
 import type { Bounds, PlotView, SampleRequest, Trace, TraceValue } from '../plotView';
 

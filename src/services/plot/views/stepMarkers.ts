@@ -1,8 +1,8 @@
 import { SETTLING_BAND, type StepMetrics } from '../../analysis/step/stepMetrics';
 import type { StepResponse } from '../../analysis/step/stepResponse';
 import type { Shape } from '../../drawing/shapes';
+import { clampToInterval } from '../../math/interval';
 import { formatPreciseValue } from '../formatQuantities';
-import { clampToInterval } from '../interval';
 import { containsPoint, projectPoint, projectY, type Pane } from '../pane';
 import {
   drawHorizontalLine,

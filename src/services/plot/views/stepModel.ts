@@ -4,9 +4,9 @@ import { sampleStepResponse } from '../../analysis/step/sampleStepResponse';
 import { findStepDuration } from '../../analysis/step/stepDuration';
 import type { StepResponse } from '../../analysis/step/stepResponse';
 import { createComplex } from '../../math/complex';
+import type { Interval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
 import { findExtent } from '../extent';
-import type { Interval } from '../interval';
 import type { Bounds, PlotModel, SampleRequest, Trace } from '../plotView';
 
 const EMPTY_BOUNDS: Bounds = { xExtent: null, yExtents: [null] };

@@ -1,9 +1,9 @@
 import findLastIndex from 'lodash/findLastIndex';
 import mean from 'lodash/mean';
 
+import { getMinResolvableSpan, getSpan, widenInterval, type Interval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
 import { findExtent } from '../extent';
-import { getMinResolvableSpan, getSpan, widenInterval, type Interval } from '../interval';
 import type { Bounds, Curve, Trace } from '../plotView';
 
 /** A fraction of a curve's extent. Within this distance of its last value it is drawn as flat. */

@@ -1,5 +1,7 @@
+import type { TimeSamples } from '../../analysis/timeSampling/sampleTimeFunction';
 import { formatComplex } from '../../formatting/formatComplex';
 import type { Complex } from '../../math/complex';
+import { uniteIntervals, type Interval } from '../../math/interval';
 import { describeValues } from '../describeValues';
 import { findExtentWithoutPoles } from '../extent';
 import {
@@ -8,9 +10,7 @@ import {
   formatReadoutValue,
   PRECISE_DIGITS,
 } from '../formatQuantities';
-import { uniteIntervals, type Interval } from '../interval';
 import type { Curve, Trace } from '../plotView';
-import type { TimeSamples } from '../timeSampling/sampleTimeFunction';
 
 function createCurves({ times, re, im, isComplex }: TimeSamples): Curve[] {
   const real = { name: 'real', paneIndex: 0, inputs: times, xs: times, ys: re };

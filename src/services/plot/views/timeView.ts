@@ -1,14 +1,14 @@
 import { findTimeFitBounds } from './timeFit';
 import { createTimeTrace } from './timeTrace';
+import { sampleTimeFunction } from '../../analysis/timeSampling/sampleTimeFunction';
+import { findTimeFeatures } from '../../analysis/timeSampling/timeFeatures';
 import { compileExpression } from '../../expression/compileExpression';
+import { widenInterval, type Interval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
 import { createTimeAxis, createValueAxis } from '../axes/axes';
-import { widenInterval, type Interval } from '../interval';
 import { drawZeroLine } from '../paneShapes';
 import type { PlotAnalysis, PlotView, SampleRequest, Trace } from '../plotView';
-import { sampleTimeFunction } from '../timeSampling/sampleTimeFunction';
-import { findTimeFeatures } from '../timeSampling/timeFeatures';
 
 const EMPTY_ANALYSIS: PlotAnalysis = {
   readouts: [],

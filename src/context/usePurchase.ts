@@ -11,10 +11,10 @@ import { updateStore } from '@/src/services/storage/updateStore';
 import type { ThemeId } from '@/src/services/theme/themes';
 
 import { useServices } from './ServicesContext';
-import { useUpdateSettings } from './settings';
 import { useStores } from './StoresContext';
 import { useShowToast } from './ToastContext';
 import { useExclusiveAction } from './useExclusiveAction';
+import { useUpdateSettings } from './useSettings';
 
 interface StoreRequest {
   readonly type: 'purchase' | 'restore';

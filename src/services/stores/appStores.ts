@@ -1,14 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { loadValue } from './loadValue';
-import type { StorageDefinition } from './storageDefinition';
-import { createValueWriter } from './valueWriter';
-import type { WriteQueue } from './writeQueue';
 import { HISTORY_STORAGE, type History } from '../history/history';
 import { MEMORY_STORAGE, type Memory } from '../memory/memory';
 import { UNLOCKED_STORAGE } from '../purchase/unlockedStorage';
-import type { KeyValueStore } from '../services';
 import { type Settings, SETTINGS_STORAGE } from '../settings/settings';
+import { loadValue } from '../storage/loadValue';
+import type { StorageDefinition, KeyValueStore } from '../storage/storageDefinition';
+import { createValueWriter } from '../storage/valueWriter';
+import type { WriteQueue } from '../storage/writeQueue';
+import type { CalculationInput } from '../workspace/calculationInput';
 import type { Workspace } from '../workspace/workspace';
 import { WORKSPACE_IDS, type WorkspaceId } from '../workspace/workspaceId';
 import { ACTIVE_WORKSPACE_STORAGE, createWorkspaceStorage } from '../workspace/workspaceStorage';
@@ -48,4 +48,10 @@ export async function loadAppStores(
     ]);
   const workspaces = { 1: first, 2: second, 3: third, 4: fourth };
   return { settings, history, memory, isUnlocked, activeWorkspaceId, workspaces };
+}
+
+export function getActiveInput(stores: AppStores): CalculationInput {
+  const workspaceId = stores.activeWorkspaceId.getState();
+  const { row, sliders } = stores.workspaces[workspaceId].getState();
+  return { workspaceId, row, sliders, angleUnit: stores.settings.getState().angleUnit };
 }

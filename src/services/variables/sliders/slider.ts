@@ -1,10 +1,10 @@
 import clamp from 'lodash/clamp';
 import { z } from 'zod';
 
-import type { SymbolToken } from '../editor/nodes';
-import { getSymbolId, parseSymbolId } from '../editor/symbols';
-import type { ParameterValues } from '../expression/evaluation';
-import { formatWithPrefix } from '../formatting/siPrefix';
+import type { SymbolToken } from '../../editor/nodes';
+import { getSymbolId, parseSymbolId } from '../../editor/symbols';
+import type { ParameterValues } from '../../expression/evaluation';
+import { formatWithPrefix } from '../../formatting/siPrefix';
 
 export interface Slider {
   readonly symbolId: string;
@@ -82,6 +82,6 @@ export function getThumbFraction({ value, min, max }: Slider): number {
 export function getValueAtFraction({ min, max }: Slider, fraction: number): number {
   const stepIndex = Math.round(clamp(fraction, 0, 1) * STEP_COUNT);
   const value = (min * (STEP_COUNT - stepIndex) + max * stepIndex) / STEP_COUNT;
-  const isResidueOfZero = Math.abs(value) < (max - min) * Number.EPSILON;
-  return clamp(isResidueOfZero ? 0 : removeRoundingError(value), min, max);
+  const isRoundoff = Math.abs(value) < (max - min) * Number.EPSILON;
+  return clamp(isRoundoff ? 0 : removeRoundingError(value), min, max);
 }

@@ -1,6 +1,6 @@
 import type { Row } from '../editor/nodes';
-import type { Slider } from '../sliders/slider';
 import { parseExpressionText } from '../text/parseExpressionText';
+import type { Slider } from '../variables/sliders/slider';
 
 interface Example {
   readonly title: string;

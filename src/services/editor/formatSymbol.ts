@@ -1,6 +1,6 @@
-import { formatSubscript } from './scriptDigits';
-import { formatWithPrefix } from './siPrefix';
-import { parseSymbolId } from '../editor/symbols';
+import { parseSymbolId } from './symbols';
+import { formatSubscript } from '../formatting/scriptDigits';
+import { formatWithPrefix } from '../formatting/siPrefix';
 
 /** Shows a typed component value or a slider step in full, and hides binary rounding error. */
 const PARAMETER_SIGNIFICANT_DIGITS = 6;

@@ -2,17 +2,17 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { createPlot, fitViewport, type Plot } from '@/src/services/plot/plot';
 import { createPlotSource, type PlotSource } from '@/src/services/plot/plotSource';
-import { setViewport, type PlotViewId, type Viewport } from '@/src/services/plot/plotState';
+import { setViewport, type PlotViewId, type Viewport } from '@/src/services/workspace/plotState';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
-import { useSettings } from './settings';
+import { useSettings } from './useSettings';
 import { useTask } from './useTask';
 import {
   useActiveWorkspace,
   useActiveWorkspaceId,
   useWorkspace,
   useWorkspaceActions,
-} from './workspaces';
+} from './useWorkspace';
 
 export function usePlotSource(workspaceId: WorkspaceId): PlotSource | null {
   const row = useWorkspace(workspaceId, (workspace) => workspace.row);

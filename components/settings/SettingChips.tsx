@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
-import { useSetting, useUpdateSettings } from '@/src/context/settings';
+import { useSetting, useUpdateSettings } from '@/src/context/useSettings';
 
 export const AngleUnitChip = memo(function AngleUnitChip(): ReactNode {
   const isRadians = useSetting('angleUnit') === 'rad';

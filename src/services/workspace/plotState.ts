@@ -1,7 +1,7 @@
 import omit from 'lodash/omit';
 import { z } from 'zod';
 
-import type { Interval } from './interval';
+import type { Interval } from '../math/interval';
 
 /** The views of an expression in s, ω or f, in the order of the toggle. */
 export const FREQUENCY_VIEW_IDS = ['bode', 'nyquist', 'step'] as const;

@@ -1,8 +1,8 @@
 import clamp from 'lodash/clamp';
 
 import { removeRoundingError, type Slider, STEP_COUNT } from './slider';
-import { formatSymbolId } from '../formatting/formatSymbol';
-import { parseNumberInput } from '../formatting/parseNumberInput';
+import { formatSymbolId } from '../../editor/formatSymbol';
+import { parseNumberInput } from '../../formatting/parseNumberInput';
 
 export type SliderField = 'value' | 'min' | 'max';
 

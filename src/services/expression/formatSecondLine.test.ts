@@ -5,7 +5,7 @@ import { parseText } from '@/tests/support/parseText';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
 import { formatSecondLine } from './formatSecondLine';
-import { findSimpleFraction } from './simpleFraction';
+import { findSimpleFraction } from '../formatting/simpleFraction';
 
 function getSecondLine(text: string) {
   return formatSecondLine(parseText(text), evaluateText(text).value, 10);

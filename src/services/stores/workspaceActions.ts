@@ -1,6 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Workspace } from './workspace';
+import type { AppStores } from './appStores';
+import type { CursorPath, Row } from '../editor/nodes';
+import type { Complex } from '../math/complex';
+import { updateStore } from '../storage/updateStore';
+import type { Slider } from '../variables/sliders/slider';
+import type { PlotState } from '../workspace/plotState';
+import type { Workspace } from '../workspace/workspace';
 import {
   loadExpression,
   markResultFinal,
@@ -8,15 +14,14 @@ import {
   setCursor,
   setSlider,
   undoEdit,
-} from './workspaceEdits';
-import type { WorkspaceId } from './workspaceId';
-import { type InputResult, insertNodes, pressKey, type WorkspaceKeyId } from './workspaceInput';
-import type { CursorPath, Row } from '../editor/nodes';
-import type { Complex } from '../math/complex';
-import type { PlotState } from '../plot/plotState';
-import type { Slider } from '../sliders/slider';
-import type { AppStores } from '../storage/appStores';
-import { updateStore } from '../storage/updateStore';
+} from '../workspace/workspaceEdits';
+import type { WorkspaceId } from '../workspace/workspaceId';
+import {
+  type InputResult,
+  insertNodes,
+  pressKey,
+  type WorkspaceKeyId,
+} from '../workspace/workspaceInput';
 
 /** Each action applies to the workspace that is active when it is called. */
 export interface WorkspaceActions {

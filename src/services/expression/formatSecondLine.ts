@@ -1,11 +1,11 @@
-import { MINUS_SIGN } from './decimalDigits';
-import { dropNegligiblePart } from './formatComplex';
-import { formatNumber } from './formatNumber';
-import { findSimpleFraction } from './simpleFraction';
-import { findPrefixedForm } from './siPrefix';
 import { findConstant } from '../constants/catalogue';
 import type { EditorNode, Row } from '../editor/nodes';
 import { isOperator } from '../editor/tokens';
+import { MINUS_SIGN } from '../formatting/decimalDigits';
+import { dropNegligiblePart } from '../formatting/formatComplex';
+import { formatNumber } from '../formatting/formatNumber';
+import { findSimpleFraction } from '../formatting/simpleFraction';
+import { findPrefixedForm } from '../formatting/siPrefix';
 import {
   getArgument,
   getMagnitude,

@@ -1,12 +1,12 @@
 import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
 import { sampleSources, type Plot } from '@/src/services/plot/plot';
-import type { Viewport } from '@/src/services/plot/plotState';
 import type { PlotAnalysis, PlotModel, WorkspaceTrace } from '@/src/services/plot/plotView';
+import type { Viewport } from '@/src/services/workspace/plotState';
 
 import { createRequiredContext } from './createRequiredContext';
-import { useSetting } from './settings';
 import { useParameterValues } from './SliderDragContext';
+import { useSetting } from './useSettings';
 import { useTask } from './useTask';
 
 interface PlotModelState {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Workspace } from '@/src/services/workspace/workspace';
 import {
   createWorkspaceActions,
   type WorkspaceActions,
-} from '@/src/services/workspace/workspaceActions';
+} from '@/src/services/stores/workspaceActions';
+import type { Workspace } from '@/src/services/workspace/workspace';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
 import { useStores } from './StoresContext';

@@ -1,9 +1,8 @@
+import type { WorkspaceId } from './workspaceId';
 import type { Row } from '../editor/nodes';
 import { evaluateRow } from '../expression/evaluateRow';
 import type { AngleUnit, Evaluation, EvaluationProfile, PlotMode } from '../expression/evaluation';
-import { getParameterValues, type Slider } from '../sliders/slider';
-import type { AppStores } from '../storage/appStores';
-import type { WorkspaceId } from '../workspace/workspaceId';
+import { getParameterValues, type Slider } from '../variables/sliders/slider';
 
 /** Everything that the result of a workspace depends on. */
 export interface CalculationInput {
@@ -17,12 +16,6 @@ export const PLOT_TITLES: Readonly<Record<PlotMode, string>> = {
   frequency: 'Bode plot',
   time: 'Time plot',
 };
-
-export function getActiveInput(stores: AppStores): CalculationInput {
-  const workspaceId = stores.activeWorkspaceId.getState();
-  const { row, sliders } = stores.workspaces[workspaceId].getState();
-  return { workspaceId, row, sliders, angleUnit: stores.settings.getState().angleUnit };
-}
 
 export function evaluateInput(
   { row, sliders, angleUnit }: CalculationInput,

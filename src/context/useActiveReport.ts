@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 
-import { getActiveInput } from '@/src/services/calculation/calculationInput';
 import {
   createCalculationReport,
   createPlotReport,
@@ -9,11 +8,12 @@ import {
 import { REPORT_PLOT_SIZE } from '@/src/services/export/reportStyle';
 import { createPlotFigure } from '@/src/services/plot/plotFigure';
 import type { Task } from '@/src/services/scheduling/task';
+import { getActiveInput } from '@/src/services/stores/appStores';
 
 import { useCalculation } from './CalculationContext';
-import { usePlot } from './plot';
-import { useSetting } from './settings';
 import { useStores } from './StoresContext';
+import { usePlot } from './usePlot';
+import { useSetting } from './useSettings';
 import { useTask } from './useTask';
 
 /** Returns null while a slow plot is being sampled, and when there is no result or plot. */
