@@ -11,6 +11,7 @@ import { useCalculation } from '@/src/context/CalculationContext';
 import { useShowToast } from '@/src/context/ToastContext';
 import { useSetting } from '@/src/context/useSettings';
 import { formatComplex } from '@/src/services/formatting/formatComplex';
+import { convertToDoubles } from '@/src/services/math/decimal/decimalValue';
 import { getStorableResult } from '@/src/services/memory/storableResult';
 
 export default function MemoryScreen(): ReactNode {
@@ -26,7 +27,7 @@ export default function MemoryScreen(): ReactNode {
         <StoredValueList />
         {result.status === 'available' ? (
           <StoreBar
-            resultText={formatComplex(result.value, significantDigits)}
+            resultText={formatComplex(convertToDoubles(result.value), significantDigits)}
             onStore={() => setIsSheetOpen(true)}
           />
         ) : (

@@ -10,7 +10,7 @@ import { createOutline, type PathSegment } from '@/src/services/typesetting/outl
 const FONT_MODULE = '@expo-google-fonts/stix-two-math/400Regular/STIXTwoMath_400Regular.ttf';
 const OUTPUT_PATH = 'src/services/typesetting/glyphs.generated.json';
 
-const UPRIGHT_SYMBOLS = '0123456789 .,+−×÷=/∥∠°!?()∫√∞ħℏµ';
+const UPRIGHT_SYMBOLS = '0123456789 .,+−×÷=/∥∠°!?()∫∑⋅√∞ħℏµ';
 
 /** Each alphabet's first and last letter, and the first letter of its mathematical italic. */
 const ALPHABETS = [
@@ -23,8 +23,8 @@ const ALPHABETS = [
 /** Unicode encodes the italic h outside its alphabet. */
 const ITALIC_H = '\u210e';
 
-/** The font's display integral is 2.35 em tall. This factor matches it to a simple fraction. */
-const DISPLAY_INTEGRAL_SCALE = 0.82;
+/** Factors that match the font's display operators to the height of a simple fraction. */
+const DISPLAY_OPERATOR_SCALES: Partial<Record<string, number>> = { '∫': 0.82, '∑': 0.9 };
 
 const SEGMENT_COMMANDS = {
   moveTo: 'm',
@@ -61,11 +61,11 @@ const glyphsByName = new Map(
 function extractGlyph(character: string, { level, scale }: MathStyle): Glyph {
   const [fontGlyph] = font.glyphsForString(character);
   if (fontGlyph.id === 0) throw new Error(`${font.fullName} has no glyph for "${character}"`);
-  const isDisplayIntegral = character === '∫' && level === 0;
-  const suffix = isDisplayIntegral ? '.dsp' : ['', '.ssty', '.ssty2'][level];
+  const displayScale = level === 0 ? DISPLAY_OPERATOR_SCALES[character] : undefined;
+  const suffix = displayScale ? '.dsp' : ['', '.ssty', '.ssty2'][level];
   return convertGlyph(
     glyphsByName.get(fontGlyph.name + suffix) ?? fontGlyph,
-    isDisplayIntegral ? DISPLAY_INTEGRAL_SCALE : scale,
+    displayScale ?? scale,
   );
 }
 

@@ -7,7 +7,7 @@ import { KeypadSliderDrawer } from '@/components/sliders/KeypadSliderDrawer';
 import { Screen } from '@/components/ui/Screen';
 import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { type ScreenLayout, useScreenLayout } from '@/components/ui/useScreenLayout';
-import { useActiveWorkspace } from '@/src/context/useWorkspace';
+import { useActiveSliders } from '@/src/context/useWorkspace';
 import { SCREEN_MARGIN } from '@/src/services/theme/tokens';
 
 import { DisplayCard } from './DisplayCard';
@@ -31,7 +31,7 @@ function getKeyHeights({ isTablet, isShort, isLandscape, safeHeight }: ScreenLay
 
 export function CalculatorScreen(): ReactNode {
   const layout = useScreenLayout();
-  const hasSliders = useActiveWorkspace((workspace) => workspace.sliders.length > 0);
+  const hasSliders = useActiveSliders().length > 0;
   const [openSheet, setOpenSheet] = useState<'sliders' | 'export' | null>(null);
   const closeSheet = useCallback(() => setOpenSheet(null), []);
   if (openSheet === 'sliders' && !hasSliders) setOpenSheet(null);

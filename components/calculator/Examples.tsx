@@ -17,11 +17,11 @@ export function Examples({ isCompact }: { readonly isCompact: boolean }): ReactN
   const { loadExpression } = useWorkspaceActions();
   return (
     <View style={styles.examples}>
-      {EXAMPLES.map(({ title, row, sliders }) => (
+      {EXAMPLES.map(({ title, row, variables }) => (
         <TouchTarget
           key={title}
           aria-label={`Example: ${title}`}
-          onPress={() => loadExpression(row, sliders)}
+          onPress={() => loadExpression(row, variables)}
           style={styles.example}
         >
           <View style={styles.expression}>

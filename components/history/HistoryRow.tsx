@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import dayjs from 'dayjs';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import type { HistoryEntry } from '@/src/services/history/history';
 import { ANGLE_UNIT_NAMES } from '@/src/services/settings/unitNames';
 import { SPACING } from '@/src/services/theme/tokens';
 import { describeRow } from '@/src/services/typesetting/describeRow';
+import { listSliders } from '@/src/services/variables/variable';
 
 interface HistoryRowProps {
   readonly entry: HistoryEntry;
@@ -37,8 +38,10 @@ export const HistoryRow = memo(function HistoryRow({
   const { fontScale } = useWindowDimensions();
   const { columnWidth } = useListLayout();
   const caption = formatCaption(entry);
-  const time = format(entry.createdAt, 'HH:mm');
-  const parameters = entry.sliders.map(({ symbolId, value }) => formatParameter(symbolId, value));
+  const time = dayjs(entry.createdAt).format('HH:mm');
+  const parameters = listSliders(entry.variables).map(({ symbolId, value }) =>
+    formatParameter(symbolId, value),
+  );
 
   return (
     <DeletableRow

@@ -18,8 +18,8 @@ export function useLoadEntry(): (entry: HistoryEntry) => void {
   const showToast = useShowToast();
 
   return useCallback(
-    ({ row, sliders, angleUnit }) => {
-      loadExpression(row, sliders);
+    ({ row, variables, angleUnit }) => {
+      loadExpression(row, variables);
       returnToCalculator();
       if (angleUnit !== null && angleUnit !== currentAngleUnit) {
         showToast(`This was calculated in ${ANGLE_UNIT_NAMES[angleUnit]}`, {

@@ -49,6 +49,8 @@ const KEY_LABELS: Partial<Record<KeypadKeyId, KeyLabelContent>> = {
   '10ˣ': createMathLabel(createDigit('1'), createDigit('0'), createPower([X])),
   '√': createMathLabel({ type: 'sqrt', slots: [[X]] }),
   'ⁿ√': createMathLabel({ type: 'root', slots: [[N], [X]] }),
+  Σ: createMathLabel(createSymbol('∑')),
+  '∞': createMathLabel({ type: 'infinity' }),
   'n!': createMathLabel(N, FACTORIAL_SIGN),
   '°': createMathLabel(X, DEGREE_SIGN),
   xₙ: createMathLabel(createSymbol('x', 'n')),

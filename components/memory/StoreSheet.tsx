@@ -8,14 +8,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useMemory, useMemoryActions } from '@/src/context/useMemory';
 import { useSetting } from '@/src/context/useSettings';
 import { formatComplex } from '@/src/services/formatting/formatComplex';
-import type { Complex } from '@/src/services/math/complex';
+import { convertToDoubles, type DecimalValue } from '@/src/services/math/decimal/decimalValue';
 import type { StoredValue } from '@/src/services/memory/memory';
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { LetterGrid } from './LetterGrid';
 
 interface StoreSheetProps {
-  readonly value: Complex;
+  readonly value: DecimalValue;
   readonly isOpen: boolean;
   readonly onClose: () => void;
 }
@@ -27,8 +27,8 @@ export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNo
   const significantDigits = useSetting('sigDigits');
   const [valueToReplace, setValueToReplace] = useState<StoredValue | null>(null);
 
-  function formatValue(complex: Complex): string {
-    return preventBreakAfterSign(formatComplex(complex, significantDigits));
+  function formatValue(number: DecimalValue): string {
+    return preventBreakAfterSign(formatComplex(convertToDoubles(number), significantDigits));
   }
 
   function storeAndClose(name: string): void {
@@ -55,7 +55,7 @@ export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNo
       {valueToReplace && (
         <Dialog
           title={`Replace ${valueToReplace.name}?`}
-          message={`Its value ${formatValue(valueToReplace)} will be replaced with ${formatValue(value)}.`}
+          message={`Its value ${formatValue(valueToReplace.value)} will be replaced with ${formatValue(value)}.`}
           actions={[
             {
               label: 'Replace',

@@ -10,16 +10,17 @@ import { useMemoryActions } from '@/src/context/useMemory';
 import { useSetting } from '@/src/context/useSettings';
 import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import { formatComplex } from '@/src/services/formatting/formatComplex';
+import { convertToDoubles } from '@/src/services/math/decimal/decimalValue';
 import type { StoredValue } from '@/src/services/memory/memory';
 
 export function StoredValueRow({ storedValue }: { readonly storedValue: StoredValue }): ReactNode {
   const { insertNodes } = useWorkspaceActions();
   const { deleteValue } = useMemoryActions();
-  const { name, re, im } = storedValue;
-  const valueText = formatComplex({ re, im }, useSetting('sigDigits'));
+  const { name, value } = storedValue;
+  const valueText = formatComplex(convertToDoubles(value), useSetting('sigDigits'));
 
   function insertValue(): void {
-    if (insertNodes([{ type: 'recalled', label: name, value: { re, im } }])) returnToCalculator();
+    if (insertNodes([{ type: 'recalled', label: name, value }])) returnToCalculator();
   }
 
   return (

@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { useSetting } from '@/src/context/useSettings';
 import { findFailureMessage, NOTHING_TO_PLOT_TEXT } from '@/src/services/plot/emptyPlot';
 import type { PlotSource } from '@/src/services/plot/plotSource';
 import type { Trace } from '@/src/services/plot/plotView';
@@ -13,10 +12,6 @@ interface EmptyPlotNoticeProps {
 }
 
 export function EmptyPlotNotice({ source, trace }: EmptyPlotNoticeProps): ReactNode {
-  const angleUnit = useSetting('angleUnit');
-  const detail = useMemo(
-    () => findFailureMessage(source, trace, angleUnit),
-    [source, trace, angleUnit],
-  );
+  const detail = useMemo(() => findFailureMessage(source, trace), [source, trace]);
   return <PlotNotice text={NOTHING_TO_PLOT_TEXT} detail={detail} />;
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AngleUnitChip } from '@/components/settings/SettingChips';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { dependsOnAngleUnit } from '@/src/services/expression/treeQueries';
 import type { Plot } from '@/src/services/plot/plot';
 import { SPACING } from '@/src/services/theme/tokens';
 
@@ -14,7 +13,7 @@ import { PlotLegend } from './PlotLegend';
 export function PlotCaption({ plot }: { readonly plot: Plot }): ReactNode {
   const { sources, activeSource, isOverlayEnabled } = plot;
   const { isShort } = useScreenLayout();
-  const hasAngleUnit = sources.some(({ tree }) => dependsOnAngleUnit(tree));
+  const hasAngleUnit = sources.some((source) => source.dependsOnAngleUnit);
   return (
     <View style={[styles.caption, !isShort && styles.spaciousCaption]}>
       <CaptionExpression key={activeSource.workspaceId} source={activeSource} />

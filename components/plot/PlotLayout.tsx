@@ -6,7 +6,7 @@ import { SliderDrawer } from '@/components/sliders/SliderDrawer';
 import { SliderList } from '@/components/sliders/SliderList';
 import { Card } from '@/components/ui/Card';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { useActiveWorkspace } from '@/src/context/useWorkspace';
+import { useActiveSliders } from '@/src/context/useWorkspace';
 import { SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
 
 interface PlotLayoutProps {
@@ -25,7 +25,7 @@ const SIDE_COLUMN_WIDTH = 360;
 const MAX_SIDE_COLUMN_WIDTH = '52%';
 
 function useHasSliders(): boolean {
-  return useActiveWorkspace((workspace) => workspace.sliders.length > 0);
+  return useActiveSliders().length > 0;
 }
 
 /** The plot takes the height that the drawer leaves. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useCalculation } from '@/src/context/CalculationContext';
+import { convertToDoubles } from '@/src/services/math/decimal/decimalValue';
 
 import { ResultError, ResultHint } from './ResultMessage';
 import { ResultValue } from './ResultValue';
@@ -19,7 +20,9 @@ function ResultContent(props: ResultViewProps & { readonly width: number }): Rea
   const { evaluation, isSubmitted, isCalculating } = useCalculation();
   switch (evaluation.status) {
     case 'value':
-      return <ResultValue {...props} value={evaluation.value} isFinal={isSubmitted} />;
+      return (
+        <ResultValue {...props} value={convertToDoubles(evaluation.value)} isFinal={isSubmitted} />
+      );
     case 'error':
       return <ResultError message={evaluation.error.message} />;
     case 'incomplete':

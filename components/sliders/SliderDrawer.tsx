@@ -5,7 +5,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { SHEET_HANDLE_HEIGHT, SheetSurface } from '@/components/ui/SheetSurface';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { useActiveWorkspace } from '@/src/context/useWorkspace';
+import { useActiveSliders } from '@/src/context/useWorkspace';
 import { MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
 import { DrawerHandle } from './DrawerHandle';
@@ -47,7 +47,7 @@ export const SliderDrawer = memo(function SliderDrawer({
   onHeightChange,
 }: SliderDrawerProps): ReactNode {
   const { isShort, bottomMargin } = useScreenLayout();
-  const sliderCount = useActiveWorkspace((workspace) => workspace.sliders.length);
+  const sliderCount = useActiveSliders().length;
   const [snapIndex, setSnapIndex] = useState(OPEN_INDEX);
   // Without sliders the sheet unmounts, and the next one starts open.
   if (sliderCount === 0 && snapIndex !== OPEN_INDEX) setSnapIndex(OPEN_INDEX);

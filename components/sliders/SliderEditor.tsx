@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ModalCard } from '@/components/ui/ModalCard';
 import { NumberField } from '@/components/ui/NumberField';
 import { Toast } from '@/components/ui/Toast';
-import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/useWorkspace';
+import { useActiveSliders, useWorkspaceActions } from '@/src/context/useWorkspace';
 import { formatWithPrefix } from '@/src/services/formatting/siPrefix';
 import { MAX_SIGNIFICANT_DIGITS } from '@/src/services/settings/settings';
 import { FONT_SIZES, SPACING } from '@/src/services/theme/tokens';
@@ -28,7 +28,7 @@ interface SliderEditorProps {
 
 /** Edits a slider's field on a pad of its own, since no system keyboard has 4.7k on one page. */
 export function SliderEditor({ symbolId, field, onClose }: SliderEditorProps): ReactNode {
-  const sliders = useActiveWorkspace((workspace) => workspace.sliders);
+  const sliders = useActiveSliders();
   const { setSlider } = useWorkspaceActions();
   const [sliderIndex, setSliderIndex] = useState(
     sliders.findIndex((slider) => slider.symbolId === symbolId),

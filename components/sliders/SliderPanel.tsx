@@ -2,7 +2,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useActiveWorkspace } from '@/src/context/useWorkspace';
+import { useActiveSliders } from '@/src/context/useWorkspace';
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { ParameterChips } from './ParameterChips';
@@ -21,7 +21,7 @@ export const SliderPanel = memo(function SliderPanel({
   isCompact,
   onOpenDrawer,
 }: SliderPanelProps): ReactNode {
-  const sliders = useActiveWorkspace((workspace) => workspace.sliders);
+  const sliders = useActiveSliders();
   const [selectedSymbolId, setSelectedSymbolId] = useState<string | null>(null);
   const [editedSymbolId, setEditedSymbolId] = useState<string | null>(null);
   if (sliders.length === 0) return null;

@@ -7,24 +7,28 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { evaluateRow } from '@/src/services/expression/evaluateRow';
 import type { Evaluation } from '@/src/services/expression/evaluation';
 import { formatComplex } from '@/src/services/formatting/formatComplex';
+import { convertToDoubles } from '@/src/services/math/decimal/decimalValue';
 import { getActiveInput } from '@/src/services/stores/appStores';
-import {
-  type CalculationInput,
-  evaluateInput,
-  PLOT_TITLES,
-} from '@/src/services/workspace/calculationInput';
+import { createSliderVariable, mergeVariables } from '@/src/services/variables/variable';
+import { type CalculationInput, PLOT_TITLES } from '@/src/services/workspace/calculationInput';
 
 import { createRequiredContext } from './createRequiredContext';
-import { useIsSliderDragging, useParameterValues } from './SliderDragContext';
+import { useIsSliderDragging, useSliderDrag } from './SliderDragContext';
 import { useStores } from './StoresContext';
 import { useHistoryActions } from './useHistory';
 import { useSetting } from './useSettings';
-import { useActiveWorkspace, useActiveWorkspaceId, useWorkspaceActions } from './useWorkspace';
+import {
+  useActiveWorkspace,
+  useActiveWorkspaceId,
+  useUsedVariables,
+  useWorkspaceActions,
+} from './useWorkspace';
 
 interface CalculationState {
   readonly evaluation: Evaluation;
@@ -57,21 +61,23 @@ export { useCalculation, useCalculationActions };
 function useActiveInput(): CalculationInput {
   const workspaceId = useActiveWorkspaceId();
   const row = useActiveWorkspace((workspace) => workspace.row);
-  const sliders = useActiveWorkspace((workspace) => workspace.sliders);
+  const variables = useUsedVariables(workspaceId);
   const angleUnit = useSetting('angleUnit');
   return useMemo(
-    () => ({ workspaceId, row, sliders, angleUnit }),
-    [workspaceId, row, sliders, angleUnit],
+    () => ({ workspaceId, row, variables, angleUnit }),
+    [workspaceId, row, variables, angleUnit],
   );
 }
 
 /** A value follows a slider drag. A plot's evaluation is only its tree, which no drag changes. */
 function useLiveEvaluation(input: CalculationInput): Evaluation {
-  const evaluation = useMemo(() => evaluateInput(input, 'live'), [input]);
-  const parameterValues = useParameterValues(input.workspaceId);
-  const followsDrag = useIsSliderDragging() && evaluation.status !== 'plot';
-  if (!followsDrag) return evaluation;
-  return evaluateRow(input.row, { angleUnit: input.angleUnit, parameterValues, profile: 'live' });
+  const evaluation = useMemo(() => evaluateRow(input, 'live'), [input]);
+  const draggedSlider = useStore(useSliderDrag().store, (slider) =>
+    evaluation.status === 'plot' ? null : slider,
+  );
+  if (!draggedSlider) return evaluation;
+  const variables = mergeVariables(input.variables, [createSliderVariable(draggedSlider)]);
+  return evaluateRow({ ...input, variables }, 'live');
 }
 
 function useCommitResult(): (submission: Submission) => void {
@@ -79,14 +85,17 @@ function useCommitResult(): (submission: Submission) => void {
   const { addEntry } = useHistoryActions();
   const { markResultFinal } = useWorkspaceActions();
   return useCallback(
-    ({ input: { workspaceId, row, sliders }, evaluation }) => {
+    ({ input: { workspaceId, row, variables }, evaluation }) => {
       if (evaluation.status === 'value') {
-        const resultText = formatComplex(evaluation.value, settings.getState().sigDigits);
-        addEntry({ workspaceId, row, sliders, resultText, plotMode: null });
+        const resultText = formatComplex(
+          convertToDoubles(evaluation.value),
+          settings.getState().sigDigits,
+        );
+        addEntry({ workspaceId, row, variables, resultText, plotMode: null });
         markResultFinal(evaluation.value);
       } else if (evaluation.status === 'plot') {
         const plotMode = evaluation.mode;
-        addEntry({ workspaceId, row, sliders, resultText: PLOT_TITLES[plotMode], plotMode });
+        addEntry({ workspaceId, row, variables, resultText: PLOT_TITLES[plotMode], plotMode });
         router.navigate('/plot');
       }
     },
@@ -114,7 +123,7 @@ export function CalculationProvider({ children }: PropsWithChildren): ReactNode 
       const activeInput = getActiveInput(stores);
       const nextSubmission = {
         input: activeInput,
-        evaluation: evaluateInput(activeInput, profile),
+        evaluation: evaluateRow(activeInput, profile),
       };
       setLastSubmission(nextSubmission);
       commitResult(nextSubmission);

@@ -6,10 +6,11 @@ import type { ParameterValues } from '@/src/services/expression/evaluation';
 import type { SliderField } from '@/src/services/variables/sliders/editSlider';
 import { getParameterValues, type Slider } from '@/src/services/variables/sliders/slider';
 import { createSliderDrag, type SliderDrag } from '@/src/services/variables/sliders/sliderDrag';
+import { listSliders } from '@/src/services/variables/variable';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
 import { createRequiredContext } from './createRequiredContext';
-import { useActiveWorkspaceId, useWorkspace } from './useWorkspace';
+import { useActiveWorkspaceId, useUsedVariables } from './useWorkspace';
 
 const [SliderDragContext, useSliderDrag] = createRequiredContext<SliderDrag>('SliderDragContext');
 export { useSliderDrag };
@@ -26,7 +27,8 @@ export function useIsSliderDragging(): boolean {
 /** Returns the slider values of a workspace, including the value of a drag in progress. */
 export function useParameterValues(workspaceId: WorkspaceId): ParameterValues {
   const isActive = useActiveWorkspaceId() === workspaceId;
-  const sliders = useWorkspace(workspaceId, (workspace) => workspace.sliders);
+  const variables = useUsedVariables(workspaceId);
+  const sliders = useMemo(() => listSliders(variables), [variables]);
   const draggedSlider = useStore(useSliderDrag().store, (slider) => (isActive ? slider : null));
   return useMemo(
     () => getParameterValues(draggedSlider ? [...sliders, draggedSlider] : sliders),

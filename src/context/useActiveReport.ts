@@ -6,6 +6,7 @@ import {
   type Report,
 } from '@/src/services/export/report';
 import { REPORT_PLOT_SIZE } from '@/src/services/export/reportStyle';
+import { convertToDoubles } from '@/src/services/math/decimal/decimalValue';
 import { createPlotFigure } from '@/src/services/plot/plotFigure';
 import type { Task } from '@/src/services/scheduling/task';
 import { getActiveInput } from '@/src/services/stores/appStores';
@@ -28,7 +29,11 @@ export function useActiveReport(): Report | null {
     function* (): Task<Report | null> {
       const input = getActiveInput(stores);
       if (evaluation.status === 'value') {
-        return createCalculationReport(input, evaluation.value, significantDigits);
+        return createCalculationReport(
+          input,
+          convertToDoubles(evaluation.value),
+          significantDigits,
+        );
       }
       if (!plot) return null;
       const figure = yield* createPlotFigure(plot, REPORT_PLOT_SIZE, sampleCount);

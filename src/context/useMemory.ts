@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Complex } from '@/src/services/math/complex';
+import type { DecimalValue } from '@/src/services/math/decimal/decimalValue';
 import {
   removeStoredValue,
   setStoredValue,
@@ -15,7 +15,7 @@ import { useShowToast } from './ToastContext';
 
 interface MemoryActions {
   /** Replaces any value stored under `name`. */
-  readonly storeValue: (name: string, value: Complex) => void;
+  readonly storeValue: (name: string, value: DecimalValue) => void;
   /** Also shows a toast whose action restores `storedValue`. */
   readonly deleteValue: (storedValue: StoredValue) => void;
 }
@@ -33,8 +33,8 @@ export function useMemoryActions(): MemoryActions {
       updateStore(store, (memory) => setStoredValue(memory, storedValue));
     }
 
-    function storeValue(name: string, { re, im }: Complex): void {
-      setValue({ name, re, im, createdAt: new Date().toISOString() });
+    function storeValue(name: string, value: DecimalValue): void {
+      setValue({ name, value, createdAt: new Date().toISOString() });
       showToast(`Stored as ${name}`);
     }
 

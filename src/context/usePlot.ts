@@ -5,21 +5,23 @@ import { createPlotSource, type PlotSource } from '@/src/services/plot/plotSourc
 import { setViewport, type PlotViewId, type Viewport } from '@/src/services/workspace/plotState';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
-import { useSettings } from './useSettings';
+import { useSetting, useSettings } from './useSettings';
 import { useTask } from './useTask';
 import {
   useActiveWorkspace,
   useActiveWorkspaceId,
+  useUsedVariables,
   useWorkspace,
   useWorkspaceActions,
 } from './useWorkspace';
 
 export function usePlotSource(workspaceId: WorkspaceId): PlotSource | null {
   const row = useWorkspace(workspaceId, (workspace) => workspace.row);
-  const sliders = useWorkspace(workspaceId, (workspace) => workspace.sliders);
+  const variables = useUsedVariables(workspaceId);
+  const angleUnit = useSetting('angleUnit');
   return useMemo(
-    () => createPlotSource(workspaceId, { row, sliders }),
-    [workspaceId, row, sliders],
+    () => createPlotSource({ workspaceId, row, variables, angleUnit }),
+    [workspaceId, row, variables, angleUnit],
   );
 }
 

@@ -1,10 +1,14 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import {
   createWorkspaceActions,
   type WorkspaceActions,
 } from '@/src/services/stores/workspaceActions';
+import type { Slider } from '@/src/services/variables/sliders/slider';
+import { listUsedVariables } from '@/src/services/variables/usedVariables';
+import { listSliders, type Variable } from '@/src/services/variables/variable';
 import type { Workspace } from '@/src/services/workspace/workspace';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
@@ -27,6 +31,19 @@ export function useWorkspace<Value>(
 
 export function useActiveWorkspace<Value>(selector: WorkspaceSelector<Value>): Value {
   return useWorkspace(useActiveWorkspaceId(), selector);
+}
+
+/** Returns the variables that a workspace's expression uses, directly or through a formula. */
+export function useUsedVariables(workspaceId: WorkspaceId): readonly Variable[] {
+  return useWorkspace(
+    workspaceId,
+    useShallow(({ row, variables }) => listUsedVariables(row, variables)),
+  );
+}
+
+export function useActiveSliders(): readonly Slider[] {
+  const variables = useUsedVariables(useActiveWorkspaceId());
+  return useMemo(() => listSliders(variables), [variables]);
 }
 
 export function useWorkspaceActions(): WorkspaceActions {

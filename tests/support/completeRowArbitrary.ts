@@ -12,8 +12,8 @@ import {
   FACTORIAL_SIGN,
   OPEN_BRACKET,
 } from '@/src/services/editor/tokens';
-import { parseRow } from '@/src/services/expression/parser/parseRow';
 
+import { resolveRow } from './resolveText';
 import { typeKeys } from './typeKeys';
 
 const NUMBER_KEYS = ['1', '2', '3', '0', '4 5', '0 . 5', '. 2 5', '7 .', '3 EXP − 2', '1 EXP 2'];
@@ -112,5 +112,5 @@ const createRowArbitrary: fc.Memo<Row> = fc.memo((depth) => {
 
 /** Rows that parse, over every kind of node, and without a plot variable. */
 export const completeRowArbitrary = createRowArbitrary(2).filter(
-  (row) => parseRow(row).status === 'parsed',
+  (row) => resolveRow(row).status === 'resolved',
 );

@@ -1,11 +1,10 @@
 import { createFrequencyResponse } from '@/src/services/analysis/frequencyResponse';
 
-import { parseTextToTree } from './parseText';
+import { resolveText } from './resolveText';
 
 /** Returns the frequency response of an expression in the plain text syntax. */
 export function createResponse(text: string, options = {}) {
-  return createFrequencyResponse(parseTextToTree(text), {
-    angleUnit: 'rad',
+  return createFrequencyResponse(resolveText(text, options), {
     parameterValues: {},
     profile: 'plot',
     ...options,

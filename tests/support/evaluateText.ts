@@ -1,14 +1,14 @@
 import { evaluateRow } from '@/src/services/expression/evaluateRow';
-import type { Evaluation, EvaluationOptions } from '@/src/services/expression/evaluation';
+import type { Evaluation, EvaluationProfile } from '@/src/services/expression/evaluation';
 
 import { parseText } from './parseText';
+import { createInput, type InputOptions } from './resolveText';
 
-/** Evaluates `text` as "=" would. `options` defaults to radians and no parameter values. */
-export function evaluateText(text: string, options: Partial<EvaluationOptions> = {}): Evaluation {
-  return evaluateRow(parseText(text), {
-    angleUnit: 'rad',
-    parameterValues: {},
-    profile: 'final',
-    ...options,
-  });
+export interface TextOptions extends InputOptions {
+  profile?: EvaluationProfile;
+}
+
+/** Evaluates `text` as "=" would. */
+export function evaluateText(text: string, options: TextOptions = {}): Evaluation {
+  return evaluateRow(createInput(parseText(text), options), options.profile ?? 'final');
 }

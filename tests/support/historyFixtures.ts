@@ -13,7 +13,7 @@ export function buildHistoryEntry(
     id: text,
     workspaceId: 1,
     row: parseText(text),
-    sliders: [],
+    variables: [],
     resultText: text,
     plotMode: null,
     angleUnit: null,

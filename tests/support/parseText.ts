@@ -1,6 +1,4 @@
 import type { Row } from '@/src/services/editor/nodes';
-import { parseRow } from '@/src/services/expression/parser/parseRow';
-import type { SyntaxNode } from '@/src/services/expression/syntaxTree';
 import { parseExpressionText } from '@/src/services/text/parseExpressionText';
 
 /** Converts `text` to an editor row, with a bare `log` as base 10. Throws if it is refused. */
@@ -10,13 +8,4 @@ export function parseText(text: string): Row {
     throw new Error(`parseExpressionText("${text}") returned ${JSON.stringify(result)}`);
   }
   return result.row;
-}
-
-/** Converts `text` to a syntax tree. Throws unless it is a complete expression. */
-export function parseTextToTree(text: string): SyntaxNode {
-  const result = parseRow(parseText(text));
-  if (result.status !== 'parsed') {
-    throw new Error(`parseRow for "${text}" returned ${JSON.stringify(result)}`);
-  }
-  return result.tree;
 }

@@ -30,7 +30,11 @@ export function createPlotFromTexts(
   { settings, sliders, ...plotState }: PlotOptions = {},
 ) {
   const sources = texts.map((text, index) =>
-    createPlotSource(WORKSPACE_IDS[index], createWorkspace(text, sliders)),
+    createPlotSource({
+      ...createWorkspace(text, sliders),
+      workspaceId: WORKSPACE_IDS[index],
+      angleUnit: settings?.angleUnit ?? 'rad',
+    }),
   );
   return createPlot(
     sources,

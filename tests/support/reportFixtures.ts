@@ -10,7 +10,7 @@ import { createPlotFromTexts } from './plotFixtures';
 
 export function createTestCalculationReport(text: string) {
   return createCalculationReport(
-    { workspaceId: 1, row: parseText(text), sliders: [], angleUnit: 'rad' },
+    { workspaceId: 1, row: parseText(text), variables: [], angleUnit: 'rad' },
     evaluateValue(text),
     DEFAULT_SETTINGS.sigDigits,
   );

@@ -26,12 +26,12 @@ interface AnalysisSheetProps {
 /** Mounted only while the sheet is open, so that a slider drag lists nothing. */
 function Sections({ plot, firstSection }: Omit<AnalysisSheetProps, 'onClose'>): ReactNode {
   const styles = useStyles();
-  const { angleUnit, sDefinition } = useSettings();
+  const { sDefinition } = useSettings();
   const { tree, sliders } = plot.activeSource;
   const unit = selectFrequencyUnit(tree, sDefinition);
   const response = useMemo(
-    () => createPlotResponse(tree, getParameterValues(sliders), angleUnit),
-    [tree, sliders, angleUnit],
+    () => createPlotResponse(tree, getParameterValues(sliders)),
+    [tree, sliders],
   );
   const crossovers = (
     <>

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { createResponse } from '@/tests/support/createResponse';
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { loopArbitrary } from '@/tests/support/loopArbitrary';
-import { parseTextToTree } from '@/tests/support/parseText';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
+import { resolveText } from '@/tests/support/resolveText';
 
 import { evaluateResponse, listCornerFrequencies } from './frequencyResponse';
 import { compileExpression } from '../expression/compileExpression';
@@ -12,7 +12,7 @@ import { DEGREES_PER_RADIAN } from '../math/angles';
 
 function expectEvaluatorValue(text, omega, angleUnit = 'rad') {
   const options = { angleUnit, parameterValues: {}, profile: 'plot' };
-  const expected = compileExpression(parseTextToTree(text), options).evaluate(omega);
+  const expected = compileExpression(resolveText(text), options).evaluate(omega);
   const { value } = evaluateResponse(createResponse(text, options), omega);
 
   expectCloseTo(value, expected, { relative: 1e-7 });

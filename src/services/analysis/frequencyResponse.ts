@@ -12,7 +12,7 @@ import {
 } from './responsePoint';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
-import { findFunction, isCalculusNode, listNodes, listVariables } from '../expression/treeQueries';
+import { findFunction, isTemplateNode, listNodes, listVariables } from '../expression/treeQueries';
 import { DEGREES_PER_RADIAN } from '../math/angles';
 import { type Complex, ZERO } from '../math/complex';
 import type { Task } from '../scheduling/task';
@@ -65,7 +65,7 @@ export function createFrequencyResponse(
   const logarithm = createProductLogarithm(factorization);
   const nodes = listNodes(tree);
   const isClosedForm = hasClosedForm(factorization);
-  const irrationalKind = nodes.some(isCalculusNode) ? 'calculus' : 'irrational';
+  const irrationalKind = nodes.some(isTemplateNode) ? 'calculus' : 'irrational';
   const hasComplexNotation = nodes.some(isComplexNotation);
   const phaseOffset = hasComplexNotation ? 0 : getRealNotationOffset(factorization.rational);
 

@@ -10,7 +10,7 @@ import { FUNCTION_KEYS, type KeyId, LETTERS, PREFIX_KEYS } from './keys';
 import { moveHorizontally, moveVertically } from './movement';
 import { DIGITS, type EditorState, EMPTY_EDITOR_STATE, OPERATORS } from './nodes';
 import { enterExponent, insertPower } from './powerInsertion';
-import { insertFraction, insertTemplate } from './structureInsertion';
+import { insertFraction, insertStructure } from './structureInsertion';
 import { toggleSubscript } from './subscripts';
 import {
   insertDigit,
@@ -42,15 +42,17 @@ const SYNTAX_COMMANDS = {
   'x²': (state) => insertPower(state, [createDigit('2')]),
   'x⁻¹': (state) => insertPower(state, [createOperator('−'), createDigit('1')]),
   xʸ: enterExponent,
-  eˣ: (state) => insertTemplate(insertAtCursor(state, [createSymbol('e')]), 'power'),
-  '10ˣ': (state) => insertTemplate(insertImpliedNumber(state, ['1', '0']), 'power'),
+  eˣ: (state) => insertStructure(insertAtCursor(state, [createSymbol('e')]), 'power'),
+  '10ˣ': (state) => insertStructure(insertImpliedNumber(state, ['1', '0']), 'power'),
   'a/b': insertFraction,
-  '√': (state) => insertTemplate(state, 'sqrt'),
-  'ⁿ√': (state) => insertTemplate(state, 'root'),
-  atan2: (state) => insertTemplate(state, 'atan2'),
-  log_b: (state) => insertTemplate(state, 'logBase'),
-  '∫': (state) => insertTemplate(state, 'integral'),
-  'd/dx': (state) => insertTemplate(state, 'derivative'),
+  '√': (state) => insertStructure(state, 'sqrt'),
+  'ⁿ√': (state) => insertStructure(state, 'root'),
+  atan2: (state) => insertStructure(state, 'atan2'),
+  log_b: (state) => insertStructure(state, 'logBase'),
+  '∫': (state) => insertStructure(state, 'integral'),
+  'd/dx': (state) => insertStructure(state, 'derivative'),
+  Σ: (state) => insertStructure(state, 'sum'),
+  '∞': (state) => insertAtCursor(state, [{ type: 'infinity' }]),
 } satisfies Partial<Record<KeyId, Command>>;
 
 const COMMANDS: Record<KeyId, Command> = {

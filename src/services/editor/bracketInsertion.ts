@@ -1,6 +1,7 @@
 import { isAtAngleEnd, leaveAngle } from './angles';
 import { hasUnclosedBracket } from './brackets';
 import {
+  type EnclosingSlot,
   findEnclosingSlot,
   getCursorIndex,
   getNextNode,
@@ -11,16 +12,17 @@ import {
 } from './cursor';
 import { removeSuppliedDegreeSign } from './degreeSign';
 import { leaveSlot } from './movement';
-import type { EditorState, SlotName, StructureType, Token } from './nodes';
+import type { EditorState, SlotName, Token } from './nodes';
 import { getRowAtPath } from './paths';
+import { isTemplateName, TEMPLATES } from './templates';
 import { CLOSE_BRACKET } from './tokens';
 
-/** The slots that a structure draws inside brackets of its own. */
-const BRACKETED_SLOTS: Partial<Record<StructureType, readonly SlotName[]>> = {
-  atan2: ['y', 'x'],
-  logBase: ['argument'],
-  derivative: ['body'],
-};
+/** Tells whether the structure draws the slot inside brackets of its own. */
+function isBracketedSlot({ structure: { type }, slotName }: EnclosingSlot): boolean {
+  return isTemplateName(type)
+    ? slotName === 'body' && TEMPLATES[type].hasBracketedBody
+    : type === 'atan2' || slotName === 'argument';
+}
 
 /** A one-line calculator opens a bracket for these slots, so `√ 9 )` and `2 xʸ 3 )` end them. */
 const SLOTS_ENDED_BY_BRACKET: readonly (SlotName | undefined)[] = [
@@ -61,7 +63,7 @@ function closeNearestBracket(state: EditorState): EditorState | null {
   if (!slot) {
     return null;
   }
-  return BRACKETED_SLOTS[slot.structure.type]?.includes(slot.slotName)
+  return isBracketedSlot(slot)
     ? leaveSlot(state, 'right')
     : closeNearestBracket(moveAfterStructure(state));
 }

@@ -75,9 +75,9 @@ export const KEY_IDS = [
   ...LETTERS,
   ...(Object.keys(FUNCTION_KEYS) as (keyof typeof FUNCTION_KEYS)[]),
   ...(Object.keys(PREFIX_KEYS) as (keyof typeof PREFIX_KEYS)[]),
-  ...(['(', ')', '°', 'n!', 'EXP', 'xₙ'] as const),
+  ...(['(', ')', '°', 'n!', 'EXP', 'xₙ', '∞'] as const),
   ...(['x²', 'x⁻¹', 'xʸ', 'eˣ', '10ˣ'] as const),
-  ...(['a/b', '√', 'ⁿ√', 'atan2', 'log_b', '∫', 'd/dx'] as const),
+  ...(['a/b', '√', 'ⁿ√', 'atan2', 'log_b', '∫', 'd/dx', 'Σ'] as const),
   ...(['⌫', 'AC'] as const),
   ...ARROW_KEYS,
 ] as const;

@@ -1,6 +1,8 @@
+import { createRecord } from './createRecord';
 import type { FunctionName } from './functionNames';
+import { TEMPLATE_NAMES, TEMPLATES } from './templates';
 import { SI_PREFIX_EXPONENTS } from '../formatting/siPrefix';
-import type { Complex } from '../math/complex';
+import type { DecimalValue } from '../math/decimal/decimalValue';
 
 export const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9', '.'] as const;
 export const OPERATORS = ['+', '−', '×', '÷', '∥', '∠'] as const;
@@ -22,21 +24,31 @@ export interface SymbolToken {
   readonly isSubscriptOpen?: true;
 }
 
+interface OperatorToken {
+  readonly type: 'operator';
+  readonly value: Operator;
+  /** Present on a typed ∠ until the user deletes its °. */
+  readonly suppliesDegreeSign?: true;
+}
+
 export type Token =
   | SymbolToken
   | { readonly type: 'digit'; readonly value: Digit }
   /** The E of 3E−2. The sign and digits that follow belong to the number. */
   | { readonly type: 'exponentMarker' }
   | { readonly type: 'prefix'; readonly value: SiPrefix }
-  | { readonly type: 'operator'; readonly value: Operator }
-  | { readonly type: 'postfix'; readonly value: PostfixOperator }
+  | OperatorToken
+  /** `isSupplied` marks the ° that `deriveDegreeSigns` maintains. */
+  | { readonly type: 'postfix'; readonly value: PostfixOperator; readonly isSupplied?: true }
   /** A physical constant, by its catalogue id. */
   | { readonly type: 'constant'; readonly id: string }
   /** Ans or a stored value at full precision. `label` is "Ans" or the memory letter. */
-  | { readonly type: 'recalled'; readonly label: string; readonly value: Complex }
+  | { readonly type: 'recalled'; readonly label: string; readonly value: DecimalValue }
+  | { readonly type: 'infinity' }
   /** A one-argument function's name together with its opening bracket. */
   | { readonly type: 'function'; readonly name: FunctionName }
-  | { readonly type: 'openBracket' }
+  /** `hasProductDot` marks a bracket that multiplies the formula before it. */
+  | { readonly type: 'openBracket'; readonly hasProductDot?: true }
   | { readonly type: 'closeBracket' };
 
 /** The slots of each structure, in the order in which the cursor visits them. */
@@ -48,8 +60,7 @@ export const SLOT_NAMES = {
   root: ['degree', 'radicand'],
   atan2: ['y', 'x'],
   logBase: ['base', 'argument'],
-  integral: ['lower', 'upper', 'body', 'variable'],
-  derivative: ['variable', 'body', 'point'],
+  ...createRecord(TEMPLATE_NAMES, (name) => TEMPLATES[name].slotNames),
 } as const;
 
 export type StructureType = keyof typeof SLOT_NAMES;
@@ -66,6 +77,11 @@ export interface Structure {
 export type EditorNode = Token | Structure;
 export type Row = readonly EditorNode[];
 
+/** The row that each letter with a formula stands for, by symbol id. */
+export type Formulas = ReadonlyMap<string, Row>;
+
+export const NO_FORMULAS: Formulas = new Map();
+
 /** Pairs of (node index, slot index) down to a row, then the index of a node in that row. */
 export type NodePath = readonly number[];
 
@@ -81,4 +97,9 @@ export const EMPTY_EDITOR_STATE: EditorState = { row: [], cursor: [0] };
 
 export function isStructure(node: EditorNode): node is Structure {
   return 'slots' in node;
+}
+
+export function getSlot({ type, slots }: Structure, name: SlotName): Row {
+  const slotNames: readonly SlotName[] = SLOT_NAMES[type];
+  return slots[slotNames.indexOf(name)];
 }

@@ -10,15 +10,15 @@ import {
 } from './cursor';
 import type { EditorNode, EditorState, Row } from './nodes';
 import { findAngleSignIndex, findFactorStart, findOperandStart } from './operands';
-import { insertTemplate } from './structureInsertion';
+import { insertStructure } from './structureInsertion';
+import { TEMPLATE_NAMES } from './templates';
 import { createPower, isDegreeSign } from './tokens';
 
 /** An exponent drawn straight after one of these would seem to apply to only a part of it. */
 const AMBIGUOUS_BASE_TYPES: readonly (EditorNode['type'] | undefined)[] = [
   'power',
   'fraction',
-  'integral',
-  'derivative',
+  ...TEMPLATE_NAMES,
 ];
 
 /** Returns where the base at the end of `row` starts, or null if it needs no brackets. */
@@ -53,7 +53,7 @@ function prepareBase(state: EditorState): EditorState {
 export function enterExponent(state: EditorState): EditorState {
   return getNextNode(state)?.type === 'power'
     ? enterSlot(state, 0)
-    : insertTemplate(prepareBase(state), 'power');
+    : insertStructure(prepareBase(state), 'power');
 }
 
 export function insertPower(state: EditorState, exponent: Row): EditorState {

@@ -1,10 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FUNCTION_NAMES } from './functionNames';
 import { findLimitError } from './limits';
 import {
   DIGITS,
   type EditorNode,
+  isStructure,
   OPERATORS,
   POSTFIX_OPERATORS,
   type Row,
@@ -12,39 +13,47 @@ import {
   SLOT_NAMES,
   STRUCTURE_TYPES,
 } from './nodes';
+import { decimalValueSchema } from '../math/decimal/decimalValue';
 
-/** A finite value: `z.number()` rejects NaN and the infinities. */
-export const complexSchema = z.object({ re: z.number(), im: z.number() });
+const flagSchema = v.optional(v.literal(true));
 
-const structureSchema = z
-  .object({
-    type: z.literal(STRUCTURE_TYPES),
-    slots: z.array(z.array(z.lazy(() => nodeSchema))),
-  })
-  .refine(({ type, slots }) => slots.length === SLOT_NAMES[type].length, {
-    error: 'slots must have one row for each name in SLOT_NAMES[type]',
-  });
+const nodeSchema: v.GenericSchema<unknown, EditorNode> = v.pipe(
+  v.variant('type', [
+    v.object({ type: v.literal('digit'), value: v.picklist(DIGITS) }),
+    v.object({
+      type: v.literal('operator'),
+      value: v.picklist(OPERATORS),
+      suppliesDegreeSign: flagSchema,
+    }),
+    v.object({
+      type: v.literal('symbol'),
+      name: v.pipe(v.string(), v.nonEmpty()),
+      subscript: v.optional(v.string()),
+      isSubscriptOpen: flagSchema,
+    }),
+    v.object({ type: v.literal('openBracket'), hasProductDot: flagSchema }),
+    v.object({ type: v.picklist(['closeBracket', 'exponentMarker', 'infinity']) }),
+    v.object({
+      type: v.picklist(STRUCTURE_TYPES),
+      slots: v.array(v.array(v.lazy(() => nodeSchema))),
+    }),
+    v.object({ type: v.literal('function'), name: v.picklist(FUNCTION_NAMES) }),
+    v.object({
+      type: v.literal('postfix'),
+      value: v.picklist(POSTFIX_OPERATORS),
+      isSupplied: flagSchema,
+    }),
+    v.object({ type: v.literal('prefix'), value: v.picklist(SI_PREFIXES) }),
+    v.object({ type: v.literal('constant'), id: v.string() }),
+    v.object({ type: v.literal('recalled'), label: v.string(), value: decimalValueSchema }),
+  ]),
+  v.check(
+    (node) => !isStructure(node) || node.slots.length === SLOT_NAMES[node.type].length,
+    'slots must have one row for each name in SLOT_NAMES[type]',
+  ),
+);
 
-const nodeSchema: z.ZodType<EditorNode> = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('digit'), value: z.literal(DIGITS) }),
-  z.object({ type: z.literal('operator'), value: z.literal(OPERATORS) }),
-  z.object({ type: z.literal('postfix'), value: z.literal(POSTFIX_OPERATORS) }),
-  z.object({ type: z.literal('prefix'), value: z.literal(SI_PREFIXES) }),
-  z.object({
-    type: z.literal('symbol'),
-    name: z.string().min(1),
-    subscript: z.string().optional(),
-    isSubscriptOpen: z.literal(true).optional(),
-  }),
-  z.object({ type: z.literal('constant'), id: z.string() }),
-  z.object({ type: z.literal('recalled'), label: z.string(), value: complexSchema }),
-  z.object({ type: z.literal('function'), name: z.literal(FUNCTION_NAMES) }),
-  z.object({ type: z.literal(['exponentMarker', 'openBracket', 'closeBracket']) }),
-  structureSchema,
-]);
-
-export const rowSchema: z.ZodType<Row> = z
-  .array(nodeSchema)
-  .refine((row) => findLimitError(row) === null, {
-    error: 'row exceeds MAX_NODE_COUNT or MAX_DEPTH',
-  });
+export const rowSchema: v.GenericSchema<unknown, Row> = v.pipe(
+  v.array(nodeSchema),
+  v.check((row) => findLimitError(row) === null, 'row exceeds MAX_NODE_COUNT or MAX_DEPTH'),
+);

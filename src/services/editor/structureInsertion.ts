@@ -3,14 +3,15 @@ import { enterSlot, insertAtCursor, joinAtCursor, splitAtCursor } from './cursor
 import { removeSuppliedDegreeSign } from './degreeSign';
 import { type EditorState, type Row, SLOT_NAMES, type StructureType } from './nodes';
 import { findOperandStart, findProductStart, takeLeadingNumber } from './operands';
+import { isTemplateName, TEMPLATES } from './templates';
 import { createSymbol, isPlainSymbol } from './tokens';
 
-const DEFAULT_BOUND_VARIABLE = createSymbol('x');
-
 /** Inserts an empty structure, with the cursor in its first empty slot. */
-export function insertTemplate(state: EditorState, type: StructureType): EditorState {
+export function insertStructure(state: EditorState, type: StructureType): EditorState {
   const slots = SLOT_NAMES[type].map((name) =>
-    name === 'variable' ? [DEFAULT_BOUND_VARIABLE] : [],
+    name === 'variable' && isTemplateName(type)
+      ? [createSymbol(TEMPLATES[type].defaultVariable)]
+      : [],
   );
   const slotIndex = slots.findIndex((slot) => slot.length === 0);
   const structure = { type, slots };

@@ -8,6 +8,15 @@ export const CONSTANT_LETTERS: readonly string[] = ['j', 'e', 'π'];
 
 const RESERVED_NAMES: ReadonlySet<string> = new Set([...CONSTANT_LETTERS, ...PLOT_VARIABLES]);
 
+export function isPlotVariable(symbolId: string): symbolId is PlotVariable {
+  return (PLOT_VARIABLES as readonly string[]).includes(symbolId);
+}
+
+/** Tells whether a workspace can give `symbolId` a number or a formula. */
+export function isVariableId(symbolId: string): boolean {
+  return !RESERVED_NAMES.has(symbolId);
+}
+
 export function isParameterSymbol(symbol: SymbolToken): boolean {
   return symbol.subscript !== undefined || !RESERVED_NAMES.has(symbol.name);
 }

@@ -2,8 +2,8 @@ import { isOpeningBracket } from '../editor/brackets';
 import { isStructure, type Row, type SymbolToken } from '../editor/nodes';
 import { getSymbolId } from '../editor/symbols';
 import { CLOSE_BRACKET, createSymbol } from '../editor/tokens';
-import { listParameters } from '../expression/listParameters';
 import { measureRow, splitRow } from '../typesetting/lineBreaking';
+import { listUsedVariables } from '../variables/usedVariables';
 
 export interface Abbreviation {
   readonly symbol: SymbolToken;
@@ -18,7 +18,7 @@ interface AbbreviatedRow {
 
 /** Yields A₁, A₂, … without the parameters of `row`. */
 function* generateUnusedSymbols(row: Row): Generator<SymbolToken, never> {
-  const parameterIds = listParameters(row);
+  const parameterIds = listUsedVariables(row, []).map(({ symbolId }) => symbolId);
   for (let index = 1; ; index += 1) {
     const symbol = createSymbol('A', String(index));
     if (!parameterIds.includes(getSymbolId(symbol))) yield symbol;

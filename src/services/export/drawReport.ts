@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import dayjs from 'dayjs';
 import compact from 'lodash/compact';
 
 import { drawText, stackDrawings } from './composeDrawings';
@@ -14,7 +14,7 @@ function drawHeader(title: string, date: Date): Drawing {
   const dateLabel: TextShape = {
     ...TEXT_STYLES.caption,
     kind: 'text',
-    text: `Rolloff · ${format(date, 'd MMMM yyyy')}`,
+    text: `Rolloff · ${dayjs(date).format('D MMMM YYYY')}`,
     textAnchor: 'end',
     x: REPORT_WIDTH,
     y: heading.baseline,

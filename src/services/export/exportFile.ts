@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import dayjs from 'dayjs';
 import kebabCase from 'lodash/kebabCase';
 
 import type { Size } from '../drawing/shapes';
@@ -21,5 +21,5 @@ export function selectPageSize(locale: string): Size {
 
 /** Returns a name such as "rolloff-bode-plot-2027-01-07-143205.pdf". */
 export function createFileName(title: string, date: Date, fileFormat: FileFormat): string {
-  return `rolloff-${kebabCase(title)}-${format(date, 'yyyy-MM-dd-HHmmss')}.${fileFormat}`;
+  return `rolloff-${kebabCase(title)}-${dayjs(date).format('YYYY-MM-DD-HHmmss')}.${fileFormat}`;
 }

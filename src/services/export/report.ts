@@ -6,14 +6,14 @@ import type { Drawing } from '../drawing/shapes';
 import { formatSymbolId } from '../editor/formatSymbol';
 import type { AngleUnit } from '../expression/evaluation';
 import { formatSecondLine } from '../expression/formatSecondLine';
-import { parseRow } from '../expression/parser/parseRow';
-import { dependsOnAngleUnit } from '../expression/treeQueries';
+import { resolveExpression } from '../expression/resolve/resolveExpression';
 import { replaceMinusSigns } from '../formatting/decimalDigits';
 import { formatComplex } from '../formatting/formatComplex';
 import type { Complex } from '../math/complex';
 import type { FigureEntry, PlotFigure } from '../plot/plotFigure';
 import type { Readout } from '../plot/plotView';
 import { formatExpressionText } from '../text/formatExpressionText';
+import { listSliders } from '../variables/variable';
 import type { CalculationInput } from '../workspace/calculationInput';
 
 /** The content of an export, independent of its format. */
@@ -33,9 +33,9 @@ const ANGLE_UNIT_NOTES: Record<AngleUnit, string> = {
 };
 
 function findAngleUnitNote(entries: readonly FigureEntry[], angleUnit: AngleUnit): string | null {
-  const hasAngle = entries.some(({ row }) => {
-    const parseResult = parseRow(row);
-    return parseResult.status === 'parsed' && dependsOnAngleUnit(parseResult.tree);
+  const hasAngle = entries.some(({ row, variables }) => {
+    const resolution = resolveExpression(row, variables, angleUnit);
+    return resolution.status === 'resolved' && resolution.dependsOnAngleUnit;
   });
   return hasAngle ? ANGLE_UNIT_NOTES[angleUnit] : null;
 }
@@ -72,7 +72,7 @@ export function createCalculationReport(
   const resultText = formatComplex(value, significantDigits);
   const secondLine = formatSecondLine(input.row, value, significantDigits);
   const readouts = [{ label: 'Result', value: resultText, detail: secondLine ?? undefined }];
-  const entries = [{ ...input, readouts, statement: null }];
+  const entries = [{ ...input, sliders: listSliders(input.variables), readouts, statement: null }];
   return {
     title: 'Calculation',
     entries,

@@ -3,7 +3,7 @@
  * corners, poles and narrow peaks lie at breakpoints, where sampling alone could miss them.
  */
 import type { SyntaxNode } from './syntaxTree';
-import { isCalculusNode, listChildren } from './treeQueries';
+import { isTemplateNode, listChildren } from './treeQueries';
 import {
   type ComplexFunction,
   createComplex,
@@ -25,7 +25,7 @@ const SECANT_LENGTH = 2 ** 300;
 /** Returns the polynomial degree of `node`: 0, 1, or more if it is not linear. */
 function combineDegrees(node: SyntaxNode, childDegrees: readonly number[]): number {
   const maxDegree = Math.max(0, ...childDegrees);
-  if (maxDegree === 0 || node.type === 'negate' || node.type === 'degrees') return maxDegree;
+  if (maxDegree === 0 || node.type === 'negate') return maxDegree;
   const [leftDegree, rightDegree] = childDegrees;
   switch (node.type === 'binary' && node.operator) {
     case 'add':
@@ -48,7 +48,7 @@ function mapDegrees(
   const degrees = new Map<SyntaxNode, number>();
 
   function visitNode(node: SyntaxNode): number {
-    if (isCalculusNode(node)) return Infinity;
+    if (isTemplateNode(node)) return Infinity;
     const childDegrees: number[] = [];
     for (const child of listChildren(node)) childDegrees.push(visitNode(child));
     const degree = isVariable(node) ? 1 : combineDegrees(node, childDegrees);

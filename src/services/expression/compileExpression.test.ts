@@ -1,13 +1,13 @@
 import { evaluateValue } from '@/tests/support/evaluateValue';
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
-import { parseTextToTree } from '@/tests/support/parseText';
+import { resolveText } from '@/tests/support/resolveText';
 
 import { compileExpression } from './compileExpression';
 
 const TOLERANCE = { relative: 1e-14 };
 
 function compileText(text, parameterValues = {}) {
-  return compileExpression(parseTextToTree(text), {
+  return compileExpression(resolveText(text), {
     angleUnit: 'rad',
     parameterValues,
     profile: 'plot',

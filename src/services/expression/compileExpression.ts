@@ -12,8 +12,8 @@ import type { EvaluationFailure, EvaluationOptions } from './evaluation';
 import { extendRange } from './extendedRange';
 import { createOperation } from './operations';
 import { PROFILE_LIMITS } from './profiles';
-import type { CalculusNode, OperationNode, SyntaxNode } from './syntaxTree';
-import { isChildInExponent, isStepFunction, listChildren } from './treeQueries';
+import type { TemplateNode, OperationNode, SyntaxNode } from './syntaxTree';
+import { isStepFunction, listChildren } from './treeQueries';
 import type { PlotVariable } from '../editor/symbols';
 import { RADIANS_PER_TURN } from '../math/angles';
 import { type Complex, createComplex, UNDEFINED, ZERO } from '../math/complex';
@@ -70,14 +70,13 @@ function compileOperationNode(
   node: OperationNode,
   children: readonly CompiledNode[],
   context: CompileContext,
-  isInExponent: boolean,
 ): CompiledNode {
   const first = children[0];
   const last = children[children.length - 1];
   const variableDepth = Math.min(first.variableDepth, last.variableDepth);
   const hasSteps = first.hasSteps || last.hasSteps || isStepFunction(node);
   const staysInDoubles = variableDepth === 0 && !context.hasExtendedRange;
-  const plainOperation = createOperation(node, children, context, isInExponent);
+  const plainOperation = createOperation(node, children, context);
   const operation = staysInDoubles ? plainOperation : extendRange(node, plainOperation, context);
   if (first.constant && last.constant) {
     return foldConstant(operation(first.constant, last.constant), hasSteps);
@@ -90,11 +89,7 @@ function compileOperationNode(
   return { evaluate, operation, constant: null, variableDepth, hasSteps };
 }
 
-function compileCalculusNode(
-  node: CalculusNode,
-  context: CompileContext,
-  isInExponent: boolean,
-): CompiledNode {
+function compileTemplateNode(node: TemplateNode, context: CompileContext): CompiledNode {
   const binding = { symbolId: node.symbolId, value: ZERO };
   const bodyContext: CompileContext = {
     ...context,
@@ -102,16 +97,9 @@ function compileCalculusNode(
     compiledNodes: new Map(),
     hasExtendedRange: true,
   };
-  const compileTerm = (term: SyntaxNode): CompiledNode =>
-    compileNode(term, bodyContext, isInExponent);
+  const compileTerm = (term: SyntaxNode): CompiledNode => compileNode(term, bodyContext);
   const body = compileTerm(node.body);
-  const operands =
-    node.type === 'integral'
-      ? [
-          compileNode(node.lower, context, isInExponent),
-          compileNode(node.upper, context, isInExponent),
-        ]
-      : [compileNode(node.point, context, isInExponent)];
+  const operands = node.operands.map((operand) => compileNode(operand, context));
 
   const evaluate = compileCalculus(node, operands, { binding, compileTerm, context });
   const variableDepth = Math.min(...[body, ...operands].map((slot) => slot.variableDepth));
@@ -121,25 +109,20 @@ function compileCalculusNode(
     : foldConstant(evaluate());
 }
 
-function compileNode(
-  node: SyntaxNode,
-  context: CompileContext,
-  isInExponent: boolean,
-): CompiledNode {
+function compileNode(node: SyntaxNode, context: CompileContext): CompiledNode {
   let compiled = context.compiledNodes?.get(node);
   if (compiled) return compiled;
   switch (node.type) {
     case 'number':
       return compileConstant(node.value);
     case 'parameter':
-      return compileConstant(createComplex(context.options.parameterValues[node.symbolId] ?? 1));
+      return compileConstant(createComplex(context.options.parameterValues[node.symbolId]));
     case 'variable':
       return createVariableNode(compilePlotVariable(node.name, context.state), 0);
     case 'boundVariable':
       return compileBoundVariable(node.symbolId, context.bindings);
-    case 'integral':
-    case 'derivative':
-      compiled = compileCalculusNode(node, context, isInExponent);
+    case 'template':
+      compiled = compileTemplateNode(node, context);
       break;
     default: {
       // A loop costs one stack frame per level. Recursing through Array.map would add a native
@@ -147,10 +130,9 @@ function compileNode(
       const childNodes = listChildren(node);
       const children: CompiledNode[] = [];
       for (let index = 0; index < childNodes.length; index++) {
-        const child = childNodes[index];
-        children.push(compileNode(child, context, isChildInExponent(node, child, isInExponent)));
+        children.push(compileNode(childNodes[index], context));
       }
-      compiled = compileOperationNode(node, children, context, isInExponent);
+      compiled = compileOperationNode(node, children, context);
     }
   }
   context.compiledNodes?.set(node, compiled);
@@ -169,7 +151,7 @@ export function compileExpression(
   const state: EvaluationState = { x: 0, s: ZERO, remainingBudget: budget, failure: null };
   const compileTree = (hasExtendedRange: boolean): CompiledNode => {
     const context = { options, state, bindings: [], compiledNodes: null, hasExtendedRange };
-    return compileNode(tree, context, false);
+    return compileNode(tree, context);
   };
   const { evaluate: evaluateInDoubles, constant } = compileTree(false);
   let evaluateInExtendedRange: Evaluator | null = null;

@@ -1,31 +1,43 @@
-import { compileExpression } from './compileExpression';
-import { detectPlotMode } from './detectPlotMode';
-import type { Evaluation, EvaluationOptions } from './evaluation';
-import { parseRow } from './parser/parseRow';
-import type { SyntaxNode } from './syntaxTree';
-import type { Row } from '../editor/nodes';
-import { addComplex, isNanComplex, UNDEFINED, ZERO } from '../math/complex';
+import mapValues from 'lodash/mapValues';
 
-function evaluateConstantTree(tree: SyntaxNode, options: EvaluationOptions): Evaluation {
-  const expression = compileExpression(tree, options);
+import { compileExpression } from './compileExpression';
+import type { AngleUnit, Evaluation, EvaluationProfile } from './evaluation';
+import type { Definition } from './resolve/definitions';
+import { type ResolvedExpression, resolveExpression } from './resolve/resolveExpression';
+import type { Row } from '../editor/nodes';
+import { isNanComplex, UNDEFINED } from '../math/complex';
+import { createExactValue } from '../math/decimal/decimalValue';
+
+/** Everything that a result depends on. */
+export interface ExpressionInput {
+  readonly row: Row;
+  readonly variables: readonly Definition[];
+  readonly angleUnit: AngleUnit;
+}
+
+function evaluateConstantTree(
+  { tree, parameters }: ResolvedExpression,
+  profile: EvaluationProfile,
+): Evaluation {
+  const parameterValues = mapValues(parameters, ({ re }) => Number(re));
+  const expression = compileExpression(tree, { parameterValues, profile });
   const value = expression.evaluate(0);
   const failure = expression.getFailure();
   if (!failure) {
-    // Adding zero turns a -0 part into +0.
-    return { status: 'value', value: isNanComplex(value) ? UNDEFINED : addComplex(value, ZERO) };
+    const { re, im } = isNanComplex(value) ? UNDEFINED : value;
+    return { status: 'value', value: createExactValue(re, im) };
   }
-  if (failure.reason === 'overBudget' && options.profile === 'live') {
-    return { status: 'overBudget' };
-  }
+  if (failure.reason === 'overBudget' && profile === 'live') return { status: 'overBudget' };
   return { status: 'error', error: { message: failure.message, path: failure.path } };
 }
 
 /** Returns the value of `row`, the plot that it defines, or the reason why it has neither. */
-export function evaluateRow(row: Row, options: EvaluationOptions): Evaluation {
-  const parsed = parseRow(row);
-  if (parsed.status !== 'parsed') return parsed;
-  const detection = detectPlotMode(row);
-  if (detection.status === 'error') return detection;
-  if (detection.mode) return { status: 'plot', mode: detection.mode, tree: parsed.tree };
-  return evaluateConstantTree(parsed.tree, options);
+export function evaluateRow(
+  { row, variables, angleUnit }: ExpressionInput,
+  profile: EvaluationProfile,
+): Evaluation {
+  const resolution = resolveExpression(row, variables, angleUnit);
+  if (resolution.status !== 'resolved') return resolution;
+  const { mode, tree } = resolution;
+  return mode ? { status: 'plot', mode, tree } : evaluateConstantTree(resolution, profile);
 }

@@ -1,9 +1,8 @@
 import type { SyntaxNode } from './syntaxTree';
 import type { NodePath } from '../editor/nodes';
-import type { AngleUnit } from '../math/angles';
-import type { Complex } from '../math/complex';
+import type { DecimalValue } from '../math/decimal/decimalValue';
 
-export type { AngleUnit };
+export type AngleUnit = 'rad' | 'deg';
 export type PlotMode = 'time' | 'frequency';
 
 /** Slider values by symbol id. */
@@ -13,7 +12,6 @@ export type ParameterValues = Readonly<Record<string, number>>;
 export type EvaluationProfile = 'live' | 'final' | 'plot';
 
 export interface EvaluationOptions {
-  readonly angleUnit: AngleUnit;
   readonly parameterValues: ParameterValues;
   readonly profile: EvaluationProfile;
 }
@@ -38,5 +36,5 @@ export type Evaluation =
   /** The live budget ran out; the final budget may suffice. */
   | { readonly status: 'overBudget' }
   /** `value` has an infinite part for "∞", and otherwise a NaN part for "undefined". */
-  | { readonly status: 'value'; readonly value: Complex }
+  | { readonly status: 'value'; readonly value: DecimalValue }
   | { readonly status: 'plot'; readonly mode: PlotMode; readonly tree: SyntaxNode };

@@ -42,12 +42,12 @@ function repeatInExtendedRange(
   node: OperationNode,
   operation: Operation,
   [first, second]: readonly ExtendedComplex[],
-  { options, state }: CompileContext,
+  { state }: CompileContext,
 ): ExtendedComplex {
   state.remainingBudget -= getExtendedRangeCost(node);
   const scaledOperation = findScaledOperation(node);
   const scaled = scaledOperation
-    ? scaledOperation(convertToScaled(first), convertToScaled(second), options.angleUnit)
+    ? scaledOperation(convertToScaled(first), convertToScaled(second))
     : extrapolatePowerLaw((z) => operation(z, z), convertToScaled(first));
   // This NaN is no indeterminate form, but the unknown phase of sin(171!) or (-1)^171!.
   const isUnknown = !scaled || (isNanComplex(scaled.mantissa) && second.scaled !== undefined);

@@ -1,12 +1,9 @@
-import type { AngleUnit } from '../math/angles';
 import type { Complex } from '../math/complex';
 import type { Difference } from '../math/derivative/differences';
 import type { ScaledOperation } from '../math/scaledFunctions';
 
 /** Every trait is optional. Without any, a function is taken to be smooth and analytic. */
 export interface FunctionTraits {
-  /** Which of the two is an angle in the current angle unit. */
-  readonly angleRole?: 'argument' | 'result';
   /** True if the function has no meaning for a complex argument. */
   readonly isRealOnly?: boolean;
   /** True if it has no complex derivative, so that applying it to s gives no transfer function. */
@@ -31,7 +28,7 @@ interface FunctionDescription extends FunctionTraits {
 
 export interface UnaryFunction extends FunctionDescription {
   readonly arity: 1;
-  readonly compute: (z: Complex, angleUnit: AngleUnit) => Complex;
+  readonly compute: (z: Complex) => Complex;
 }
 
 /** The arguments are in the order of the text syntax: atan2(y, x), log(x, base), root(x, n). */

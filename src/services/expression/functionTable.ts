@@ -89,33 +89,27 @@ function createLogarithmTraits(base: number): FunctionTraits {
 
 export const FUNCTION_TABLE: Readonly<Record<FunctionName, FunctionDefinition>> = {
   sin: defineUnary('sin', 'sine', computeSin, {
-    angleRole: 'argument',
-    computeScaled: (angle, _, unit) => computeScaledSin(angle, unit),
+    computeScaled: computeScaledSin,
   }),
   cos: defineUnary('cos', 'cosine', computeCos, {
-    angleRole: 'argument',
-    computeScaled: (angle, _, unit) => computeScaledCos(angle, unit),
+    computeScaled: computeScaledCos,
     computeDifference: subtractCosines,
   }),
-  tan: defineUnary('tan', 'tangent', computeTan, { angleRole: 'argument' }),
+  tan: defineUnary('tan', 'tangent', computeTan),
   sec: defineUnary('sec', 'secant', computeSec, {
-    angleRole: 'argument',
-    computeScaled: (angle, _, unit) => invertScaled(computeScaledCos(angle, unit)),
+    computeScaled: (angle) => invertScaled(computeScaledCos(angle)),
     computeDifference: subtractSecants,
   }),
   csc: defineUnary('csc', 'cosecant', computeCsc, {
-    angleRole: 'argument',
-    computeScaled: (angle, _, unit) => invertScaled(computeScaledSin(angle, unit)),
+    computeScaled: (angle) => invertScaled(computeScaledSin(angle)),
   }),
-  cot: defineUnary('cot', 'cotangent', computeCot, { angleRole: 'argument' }),
-  asin: defineUnary('sin⁻¹', 'inverse sine', computeAsin, { angleRole: 'result', cost: 20 }),
-  acos: defineUnary('cos⁻¹', 'inverse cosine', computeAcos, { angleRole: 'result', cost: 20 }),
+  cot: defineUnary('cot', 'cotangent', computeCot),
+  asin: defineUnary('sin⁻¹', 'inverse sine', computeAsin, { cost: 20 }),
+  acos: defineUnary('cos⁻¹', 'inverse cosine', computeAcos, { cost: 20 }),
   atan: defineUnary('tan⁻¹', 'inverse tangent', computeAtan, {
-    angleRole: 'result',
     computeDifference: subtractArctangents,
   }),
   atan2: defineBinary('atan2', 'two-argument arctangent', computeAtan2, {
-    angleRole: 'result',
     isRealOnly: true,
     isNonAnalytic: true,
     computeScaled: computeScaledAtan2,
@@ -150,7 +144,6 @@ export const FUNCTION_TABLE: Readonly<Record<FunctionName, FunctionDefinition>> 
     computeDifference: subtractMagnitudes,
   }),
   arg: defineUnary('arg', 'argument', wrapRealResult(getArgument), {
-    angleRole: 'result',
     isNonAnalytic: true,
     hasOwnZeros: true,
   }),

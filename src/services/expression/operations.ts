@@ -7,16 +7,13 @@ import {
 import type { EvaluationFailure } from './evaluation';
 import { FUNCTION_TABLE } from './functionTable';
 import type { BinaryOperator, CallNode, OperationNode } from './syntaxTree';
-import type { FunctionName } from '../editor/functionNames';
-import { type AngleUnit, convertFromRadians, RADIANS_PER_DEGREE } from '../math/angles';
-import { combineInParallel, createPhasor } from '../math/circuitOperators';
+import { combineInParallel } from '../math/circuitOperators';
 import {
   divideComplex,
   hasImaginaryPart,
   isZeroComplex,
   multiplyComplex,
   negateComplex,
-  scaleComplex,
   ZERO,
 } from '../math/complex';
 import { computePower } from '../math/powers';
@@ -27,7 +24,7 @@ import {
   subtractWithoutRoundoff,
 } from '../math/roundoff';
 
-const ARITHMETIC_OPERATIONS: Readonly<Record<Exclude<BinaryOperator, 'phasor'>, Operation>> = {
+const ARITHMETIC_OPERATIONS: Readonly<Record<BinaryOperator, Operation>> = {
   add: addWithoutRoundoff,
   subtract: subtractWithoutRoundoff,
   multiply: multiplyComplex,
@@ -48,12 +45,8 @@ function createBinaryOperation(
   operator: BinaryOperator,
   left: CompiledNode,
   right: CompiledNode,
-  angleUnit: AngleUnit,
 ): Operation {
-  const operation: Operation =
-    operator === 'phasor'
-      ? (magnitude, angle) => createPhasor(magnitude, angle, angleUnit)
-      : ARITHMETIC_OPERATIONS[operator];
+  const operation = ARITHMETIC_OPERATIONS[operator];
   if (left.constant && right.constant) {
     // This residue shows in a result, but is far below a pixel or a tolerance.
     const isSum = operator === 'add' || operator === 'subtract';
@@ -64,19 +57,8 @@ function createBinaryOperation(
   return isGated ? createGatedProduct(left, right) : operation;
 }
 
-function bindAngleUnit(name: FunctionName, angleUnit: AngleUnit): Operation {
-  const { arity, compute, angleRole } = FUNCTION_TABLE[name];
-  const operation: Operation = arity === 1 ? (z) => compute(z, angleUnit) : compute;
-  return angleRole === 'result'
-    ? (first, second) => convertFromRadians(operation(first, second), angleUnit)
-    : operation;
-}
-
-function createCallOperation(
-  { name, path }: CallNode,
-  { options, state }: CompileContext,
-): Operation {
-  const operation = bindAngleUnit(name, options.angleUnit);
+function createCallOperation({ name, path }: CallNode, { state }: CompileContext): Operation {
+  const operation: Operation = FUNCTION_TABLE[name].compute;
   const { isRealOnly, label } = FUNCTION_TABLE[name];
   if (!isRealOnly) return operation;
   const message = `${label} is not defined for complex numbers`;
@@ -92,19 +74,13 @@ export function createOperation(
   node: OperationNode,
   children: readonly CompiledNode[],
   context: CompileContext,
-  isInExponent: boolean,
 ): Operation {
-  const { angleUnit } = context.options;
   switch (node.type) {
     case 'binary':
-      return createBinaryOperation(node.operator, children[0], children[1], angleUnit);
+      return createBinaryOperation(node.operator, children[0], children[1]);
     case 'call':
       return createCallOperation(node, context);
     case 'negate':
       return negateComplex;
-    case 'degrees': {
-      const degree = angleUnit === 'deg' && !isInExponent ? 1 : RADIANS_PER_DEGREE;
-      return (z) => scaleComplex(z, degree);
-    }
   }
 }

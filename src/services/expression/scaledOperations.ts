@@ -1,11 +1,7 @@
 import type { BinaryOperator, OperationNode } from './syntaxTree';
 import { findFunction } from './treeQueries';
-import { createPhasor } from '../math/circuitOperators';
-import { ONE } from '../math/complex';
 import {
   addScaled,
-  convertFromScaled,
-  createScaled,
   divideScaled,
   invertScaled,
   isSpecialValue,
@@ -38,8 +34,6 @@ const SCALED_OPERATORS: Readonly<Record<BinaryOperator, ScaledOperation>> = {
   divide: requireDigits(divideScaled),
   power: computeScaledPower,
   parallel: (a, b) => invertScaled(addScaled(invertScaled(a), invertScaled(b))),
-  phasor: (magnitude, angle, unit) =>
-    multiplyScaled(magnitude, createScaled(createPhasor(ONE, convertFromScaled(angle), unit))),
 };
 
 /** Returns null for an operation that follows a power law beyond the range of doubles. */

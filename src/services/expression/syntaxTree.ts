@@ -1,61 +1,68 @@
 import type { FunctionName } from '../editor/functionNames';
 import type { NodePath } from '../editor/nodes';
 import type { PlotVariable } from '../editor/symbols';
+import type { TemplateName } from '../editor/templates';
 import { type Complex, createComplex } from '../math/complex';
+import { convertToDoubles, type DecimalValue } from '../math/decimal/decimalValue';
 
-export type BinaryOperator =
-  'add' | 'subtract' | 'multiply' | 'divide' | 'power' | 'parallel' | 'phasor';
+export type BinaryOperator = 'add' | 'subtract' | 'multiply' | 'divide' | 'power' | 'parallel';
 
+/** A literal, j, e, π, ∞, a physical constant, a recalled value or a complex variable. */
+export interface NumberNode {
+  readonly type: 'number';
+  readonly value: Complex;
+  /** All the digits. Absent where `value` is exact, or the tree is only evaluated in doubles. */
+  readonly decimal?: DecimalValue;
+}
+
+export interface NegateNode<Child = SyntaxNode> {
+  readonly type: 'negate';
+  readonly operand: Child;
+}
+
+export interface BinaryNode<Child = SyntaxNode> {
+  readonly type: 'binary';
+  readonly operator: BinaryOperator;
+  readonly left: Child;
+  readonly right: Child;
+}
+
+export interface CallNode<Child = SyntaxNode> {
+  readonly type: 'call';
+  readonly name: FunctionName;
+  readonly args: readonly Child[];
+  readonly path: NodePath;
+}
+
+/** An integral, a derivative or a sum. It binds `symbolId` in `body`. */
+export interface TemplateNode<Child = SyntaxNode> {
+  readonly type: 'template';
+  readonly name: TemplateName;
+  readonly symbolId: string;
+  readonly body: Child;
+  /** One for each of `TEMPLATES[name].operandNames`. */
+  readonly operands: readonly Child[];
+  readonly path: NodePath;
+}
+
+/** A node of a resolved tree. Every angle is in radians, and a power of e is a call to `exp`. */
 export type SyntaxNode =
-  /** A literal, j, e, π, a physical constant or a recalled value. */
-  | { readonly type: 'number'; readonly value: Complex }
+  | NumberNode
   | { readonly type: 'variable'; readonly name: PlotVariable }
   | { readonly type: 'parameter'; readonly symbolId: string }
   | { readonly type: 'boundVariable'; readonly symbolId: string }
-  | { readonly type: 'negate'; readonly operand: SyntaxNode }
-  /** `operand`°. Inside an exponent one degree is π/180 in either angle unit. */
-  | { readonly type: 'degrees'; readonly operand: SyntaxNode }
-  | {
-      readonly type: 'binary';
-      readonly operator: BinaryOperator;
-      readonly left: SyntaxNode;
-      readonly right: SyntaxNode;
-    }
-  /** A power of e is a call to `exp`. */
-  | {
-      readonly type: 'call';
-      readonly name: FunctionName;
-      readonly args: readonly SyntaxNode[];
-      readonly path: NodePath;
-    }
-  | {
-      readonly type: 'integral';
-      readonly symbolId: string;
-      readonly body: SyntaxNode;
-      readonly lower: SyntaxNode;
-      readonly upper: SyntaxNode;
-      readonly path: NodePath;
-    }
-  | {
-      readonly type: 'derivative';
-      readonly symbolId: string;
-      readonly body: SyntaxNode;
-      readonly point: SyntaxNode;
-      readonly path: NodePath;
-    };
+  | NegateNode<SyntaxNode>
+  | BinaryNode<SyntaxNode>
+  | CallNode<SyntaxNode>
+  | TemplateNode<SyntaxNode>;
 
-export type CallNode = Extract<SyntaxNode, { type: 'call' }>;
-export type BinaryNode = Extract<SyntaxNode, { type: 'binary' }>;
+export type OperationNode = NegateNode | BinaryNode | CallNode;
 
-export type CalculusNode = Extract<SyntaxNode, { type: 'integral' | 'derivative' }>;
-
-export type OperationNode = Extract<SyntaxNode, { type: 'negate' | 'degrees' | 'binary' | 'call' }>;
-
-export type OperationName = BinaryOperator | FunctionName | 'negate' | 'degrees';
+export type OperationName = BinaryOperator | FunctionName | 'negate';
 
 export function isOperationNode(node: SyntaxNode): node is OperationNode {
   const { type } = node;
-  return type === 'binary' || type === 'call' || type === 'negate' || type === 'degrees';
+  return type === 'binary' || type === 'call' || type === 'negate';
 }
 
 export function getOperationName(node: OperationNode): OperationName {
@@ -63,8 +70,12 @@ export function getOperationName(node: OperationNode): OperationName {
   return node.type === 'call' ? node.name : node.type;
 }
 
-export function createNumberNode(re: number, im = 0): SyntaxNode {
+export function createNumberNode(re: number, im = 0): NumberNode {
   return { type: 'number', value: createComplex(re, im) };
+}
+
+export function createDecimalNode(decimal: DecimalValue): NumberNode {
+  return { type: 'number', value: convertToDoubles(decimal), decimal };
 }
 
 export function createBinaryNode(

@@ -2,13 +2,12 @@ import uuid from 'react-native-uuid';
 
 import type { Calculation, HistoryEntry } from './history';
 import type { AngleUnit } from '../expression/evaluation';
-import { parseRow } from '../expression/parser/parseRow';
-import { dependsOnAngleUnit } from '../expression/treeQueries';
+import { resolveExpression } from '../expression/resolve/resolveExpression';
 
 /** Returns an entry for `calculation`, evaluated now under `angleUnit`. */
 export function createHistoryEntry(calculation: Calculation, angleUnit: AngleUnit): HistoryEntry {
-  const parseResult = parseRow(calculation.row);
-  const usesAngleUnit = parseResult.status === 'parsed' && dependsOnAngleUnit(parseResult.tree);
+  const resolution = resolveExpression(calculation.row, calculation.variables, angleUnit);
+  const usesAngleUnit = resolution.status === 'resolved' && resolution.dependsOnAngleUnit;
   return {
     ...calculation,
     id: uuid.v4(),

@@ -1,6 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
+import dayjs from 'dayjs';
 import groupBy from 'lodash/groupBy';
 
 import type { History } from './history';
@@ -12,12 +10,8 @@ export function groupByDay(history: History): Record<string, History> {
 
 /** Returns the heading of the local calendar day that contains `timestamp`. */
 export function formatDay(timestamp: string, now: Date): string {
-  switch (differenceInCalendarDays(now, timestamp)) {
-    case 0:
-      return 'Today';
-    case 1:
-      return 'Yesterday';
-    default:
-      return format(timestamp, isSameYear(timestamp, now) ? 'EEEE, d MMMM' : 'd MMMM yyyy');
-  }
+  const day = dayjs(timestamp);
+  if (day.isSame(now, 'day')) return 'Today';
+  if (day.add(1, 'day').isSame(now, 'day')) return 'Yesterday';
+  return day.format(day.isSame(now, 'year') ? 'dddd, D MMMM' : 'D MMMM YYYY');
 }

@@ -1,15 +1,16 @@
 import isEqual from 'lodash/isEqual';
 import takeWhile from 'lodash/takeWhile';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isSameRow } from '../editor/isSameRow';
 import type { Row } from '../editor/nodes';
 import { rowSchema } from '../editor/rowSchema';
 import type { AngleUnit, PlotMode } from '../expression/evaluation';
-import { recoverItems } from '../storage/recovery';
+import { mapItems, recoverItems } from '../storage/recovery';
 import { takeWithinBytes } from '../storage/sizeLimit';
 import type { StorageDefinition } from '../storage/storageDefinition';
-import { getParameterValues, sliderSchema, type Slider } from '../variables/sliders/slider';
+import { migrateExpression } from '../variables/migrateVersion1';
+import { type Variable, variableSchema } from '../variables/variable';
 import { workspaceIdSchema, type WorkspaceId } from '../workspace/workspaceId';
 
 const MAX_ENTRY_COUNT = 500;
@@ -20,7 +21,8 @@ const MAX_STORED_BYTES = 1_499_000;
 export interface Calculation {
   readonly workspaceId: WorkspaceId;
   readonly row: Row;
-  readonly sliders: readonly Slider[];
+  /** Those that `row` uses. */
+  readonly variables: readonly Variable[];
   /** The result line, or "Bode plot" or "Time plot". */
   readonly resultText: string;
   /** Null for a numeric result. */
@@ -38,16 +40,20 @@ export interface HistoryEntry extends Calculation {
 /** Newest first. */
 export type History = readonly HistoryEntry[];
 
-const entrySchema = z.object({
-  id: z.string(),
+const entrySchema = v.object({
+  id: v.string(),
   workspaceId: workspaceIdSchema,
   row: rowSchema,
-  sliders: z.array(sliderSchema),
-  resultText: z.string(),
-  plotMode: z.enum(['time', 'frequency']).nullable(),
-  angleUnit: z.enum(['rad', 'deg']).nullable(),
-  createdAt: z.iso.datetime(),
+  variables: v.array(variableSchema),
+  resultText: v.string(),
+  plotMode: v.nullable(v.picklist(['time', 'frequency'])),
+  angleUnit: v.nullable(v.picklist(['rad', 'deg'])),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
 });
+
+function listDefinitions({ variables }: HistoryEntry): unknown[] {
+  return variables.map((variable) => (variable.kind === 'number' ? variable.value : variable.row));
+}
 
 function isSameCalculation(first: HistoryEntry, second: HistoryEntry): boolean {
   return (
@@ -55,7 +61,7 @@ function isSameCalculation(first: HistoryEntry, second: HistoryEntry): boolean {
     first.resultText === second.resultText &&
     first.angleUnit === second.angleUnit &&
     isSameRow(first.row, second.row) &&
-    isEqual(getParameterValues(first.sliders), getParameterValues(second.sliders))
+    isEqual(listDefinitions(first), listDefinitions(second))
   );
 }
 
@@ -80,8 +86,9 @@ export function restoreHistoryEntry(history: History, entry: HistoryEntry): Hist
 
 export const HISTORY_STORAGE: StorageDefinition<History> = {
   key: 'history',
-  schema: z.array(entrySchema),
+  schema: v.array(entrySchema),
   defaultValue: [],
+  migrateVersion1: (data) => mapItems(data, migrateExpression),
   recoverValue: (data) => recoverItems(entrySchema, data),
   limitSize: (history) => takeWithinBytes(history, MAX_STORED_BYTES),
 };

@@ -37,6 +37,8 @@ const SPOKEN_LABELS: Partial<Record<KeypadKeyId, string>> = {
   log_b: 'Logarithm to a base',
   '∫': 'Integral',
   'd/dx': 'Derivative',
+  Σ: 'Sum',
+  '∞': 'Infinity',
   '⌫': 'Backspace',
   AC: 'All clear',
   '←': 'Move left',

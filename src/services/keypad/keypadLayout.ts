@@ -26,8 +26,8 @@ export const PAGE_ROWS: Readonly<Record<KeypadPage, KeyRows>> = {
     ['sec', 'csc', 'cot', 'floor', 'ceil', 'round'],
   ],
   More: [
-    ['∫', 'd/dx', 'ⁿ√', 'log_b', '10ˣ', 'n!'],
-    ['abs', 'arg', 'Re', 'Im', 'conj', '∥'],
+    ['∫', 'd/dx', 'Σ', 'ⁿ√', 'log_b', '10ˣ', 'n!'],
+    ['abs', 'arg', 'Re', 'Im', 'conj', '∥', '∞'],
     ['prefix:p', 'prefix:n', 'prefix:µ', 'prefix:m', 'prefix:k', 'prefix:M', 'prefix:G'],
   ],
   abc: [

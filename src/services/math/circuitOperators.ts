@@ -1,4 +1,3 @@
-import { type AngleUnit, convertToRadians, createFromPolar } from './angles';
 import {
   type Complex,
   divideComplex,
@@ -26,10 +25,4 @@ export function combineInParallel(a: Complex, b: Complex): Complex {
   return isInNormalRange(product)
     ? divideComplex(product, sum)
     : multiplyComplex(a, divideComplex(b, sum));
-}
-
-/** Returns magnitude∠angle = magnitude·e^(j·angle). */
-export function createPhasor(magnitude: Complex, angle: Complex, unit: AngleUnit): Complex {
-  const attenuation = Math.exp(-convertToRadians(angle.im, unit));
-  return multiplyComplex(magnitude, createFromPolar(attenuation, angle.re, unit));
 }

@@ -13,7 +13,7 @@ import { addReals, snapToInteger } from './roundoff';
 
 export function computeExp(z: Complex): Complex {
   const magnitude = Math.exp(z.re);
-  return z.im === 0 ? { re: magnitude, im: 0 } : createFromPolar(magnitude, z.im, 'rad');
+  return z.im === 0 ? { re: magnitude, im: 0 } : createFromPolar(magnitude, z.im);
 }
 
 /** Returns ln|z| without forming |z|, which can overflow or round to 1. */

@@ -71,7 +71,7 @@ function computeShiftedFactorial(z: Complex): Complex {
 /** Returns z!·(-z)! = πz / sin(πz). Subtracting the nearest integer first keeps the sine accurate. */
 export function computeReflectionProduct(z: Complex): Complex {
   const integer = Math.round(z.re);
-  const sine = computeSin(scaleComplex({ re: z.re - integer, im: z.im }, Math.PI), 'rad');
+  const sine = computeSin(scaleComplex({ re: z.re - integer, im: z.im }, Math.PI));
   const numerator = scaleComplex(z, integer % 2 === 0 ? Math.PI : -Math.PI);
   return divideComplex(numerator, sine);
 }

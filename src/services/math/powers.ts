@@ -19,7 +19,7 @@ import { computeExp, computeLn } from './exponentials';
 export function computeSqrt(z: Complex): Complex {
   const { re, im } = z;
   if (im === 0) return re < 0 ? { re: 0, im: Math.sqrt(-re) } : { re: Math.sqrt(re), im: 0 };
-  if (!isFiniteComplex(z)) return createFromPolar(getMagnitude(z), getArgument(z) / 2, 'rad');
+  if (!isFiniteComplex(z)) return createFromPolar(getMagnitude(z), getArgument(z) / 2);
 
   const larger = Math.sqrt((Math.abs(re) + getMagnitude(z)) / 2);
   if (larger === Infinity) return scaleComplex(computeSqrt(scaleComplex(z, 1 / 4)), 2);
@@ -62,7 +62,7 @@ export function computePower(base: Complex, exponent: Complex): Complex {
   if (Number.isInteger(exponent.re)) return computeIntegerPower(base, exponent.re);
   if (exponent.re === 0.5) return computeSqrt(base);
   if (base.im === 0 && base.re >= 0) return createComplex(base.re ** exponent.re);
-  return createFromPolar(getMagnitude(base) ** exponent.re, getArgument(base) * exponent.re, 'rad');
+  return createFromPolar(getMagnitude(base) ** exponent.re, getArgument(base) * exponent.re);
 }
 
 /** Returns x^(1/degree) for x >= 0, exact when the root is an integer. */
@@ -82,5 +82,5 @@ export function computeRoot(z: Complex, degree: Complex): Complex {
   }
   const magnitude = computeRealRoot(getMagnitude(z), degree.re);
   if (z.im === 0 && z.re < 0 && degree.re % 2 !== 0) return createComplex(-magnitude);
-  return createFromPolar(magnitude, getArgument(z) / degree.re, 'rad');
+  return createFromPolar(magnitude, getArgument(z) / degree.re);
 }

@@ -1,5 +1,4 @@
 /** Functions whose argument or result lies beyond the range of doubles. */
-import { type AngleUnit, convertFromRadians, convertToRadians } from './angles';
 import {
   addComplex,
   type Complex,
@@ -37,11 +36,7 @@ import {
 } from './scaledComplex';
 
 /** Returns null if the result cannot be known. */
-export type ScaledOperation = (
-  first: ScaledComplex,
-  second: ScaledComplex,
-  unit: AngleUnit,
-) => ScaledComplex | null;
+export type ScaledOperation = (first: ScaledComplex, second: ScaledComplex) => ScaledComplex | null;
 
 /** Up to this binary exponent, about 10^(10⁷), a power keeps 11 digits. Beyond it only its size is known. */
 export const MAX_ACCURATE_EXPONENT = 2 ** 25;
@@ -85,26 +80,17 @@ export function computeScaledCosh(z: ScaledComplex): ScaledComplex {
   return divideScaled(addScaled(computeScaledExp(z), computeScaledExp(negateScaled(z))), TWO);
 }
 
-/** Returns j·angle in radians, which turns a circular function into a hyperbolic one. */
-function rotateAngle(angle: ScaledComplex, unit: AngleUnit): ScaledComplex {
-  return multiplyScaled(angle, createScaled(createComplex(0, convertToRadians(1, unit))));
+export function computeScaledSin(angle: ScaledComplex): ScaledComplex {
+  return divideScaled(computeScaledSinh(multiplyScaled(angle, IMAGINARY_UNIT)), IMAGINARY_UNIT);
 }
 
-export function computeScaledSin(angle: ScaledComplex, unit: AngleUnit): ScaledComplex {
-  return divideScaled(computeScaledSinh(rotateAngle(angle, unit)), IMAGINARY_UNIT);
+export function computeScaledCos(angle: ScaledComplex): ScaledComplex {
+  return computeScaledCosh(multiplyScaled(angle, IMAGINARY_UNIT));
 }
 
-export function computeScaledCos(angle: ScaledComplex, unit: AngleUnit): ScaledComplex {
-  return computeScaledCosh(rotateAngle(angle, unit));
-}
-
-export function computeScaledAtan2(
-  y: ScaledComplex,
-  x: ScaledComplex,
-  unit: AngleUnit,
-): ScaledComplex {
+export function computeScaledAtan2(y: ScaledComplex, x: ScaledComplex): ScaledComplex {
   const { mantissa } = addScaled(x, multiplyScaled(y, IMAGINARY_UNIT));
-  return createScaled(convertFromRadians(createComplex(getArgument(mantissa)), unit));
+  return createScaled(createComplex(getArgument(mantissa)));
 }
 
 function computeScaledLn({ mantissa, exponent }: ScaledComplex): ScaledComplex {

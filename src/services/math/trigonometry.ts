@@ -1,4 +1,4 @@
-import { type AngleUnit, convertToRadians, getUnitPhasor, rotateByQuarterTurns } from './angles';
+import { getUnitPhasor, rotateByQuarterTurns } from './angles';
 import { type Complex, divideComplex, INFINITY, ONE } from './complex';
 
 /** Returns sin(x + jy) = sin x·cosh y + j·cos x·sinh y. A zero factor cancels an overflow. */
@@ -18,47 +18,47 @@ function combineTangent(sinX: number, cosX: number, y: number): Complex {
   return { re: (sinX * cosX) / Math.cosh(y) ** 2 / norm / norm, im: tanhY / norm / norm };
 }
 
-export function computeSin(z: Complex, unit: AngleUnit): Complex {
-  const { re: cosX, im: sinX } = getUnitPhasor(z.re, unit);
-  return combineSine(sinX, cosX, convertToRadians(z.im, unit));
+export function computeSin(z: Complex): Complex {
+  const { re: cosX, im: sinX } = getUnitPhasor(z.re);
+  return combineSine(sinX, cosX, z.im);
 }
 
 /** cos z = sin(π/2 - z). */
-export function computeCos(z: Complex, unit: AngleUnit): Complex {
-  const { re: cosX, im: sinX } = getUnitPhasor(z.re, unit);
-  return combineSine(cosX, sinX, -convertToRadians(z.im, unit));
+export function computeCos(z: Complex): Complex {
+  const { re: cosX, im: sinX } = getUnitPhasor(z.re);
+  return combineSine(cosX, sinX, -z.im);
 }
 
-export function computeTan(z: Complex, unit: AngleUnit): Complex {
-  const { re: cosX, im: sinX } = getUnitPhasor(z.re, unit);
-  return combineTangent(sinX, cosX, convertToRadians(z.im, unit));
+export function computeTan(z: Complex): Complex {
+  const { re: cosX, im: sinX } = getUnitPhasor(z.re);
+  return combineTangent(sinX, cosX, z.im);
 }
 
 /** cot z = tan(π/2 - z). */
-export function computeCot(z: Complex, unit: AngleUnit): Complex {
-  const { re: cosX, im: sinX } = getUnitPhasor(z.re, unit);
-  return combineTangent(cosX, sinX, -convertToRadians(z.im, unit));
+export function computeCot(z: Complex): Complex {
+  const { re: cosX, im: sinX } = getUnitPhasor(z.re);
+  return combineTangent(cosX, sinX, -z.im);
 }
 
-export function computeSec(z: Complex, unit: AngleUnit): Complex {
-  return divideComplex(ONE, computeCos(z, unit));
+export function computeSec(z: Complex): Complex {
+  return divideComplex(ONE, computeCos(z));
 }
 
-export function computeCsc(z: Complex, unit: AngleUnit): Complex {
-  return divideComplex(ONE, computeSin(z, unit));
+export function computeCsc(z: Complex): Complex {
+  return divideComplex(ONE, computeSin(z));
 }
 
 /** sinh z = -j·sin(jz). */
 export function computeSinh(z: Complex): Complex {
-  return rotateByQuarterTurns(computeSin(rotateByQuarterTurns(z, 1), 'rad'), -1);
+  return rotateByQuarterTurns(computeSin(rotateByQuarterTurns(z, 1)), -1);
 }
 
 /** cosh z = cos(jz). */
 export function computeCosh(z: Complex): Complex {
-  return computeCos(rotateByQuarterTurns(z, 1), 'rad');
+  return computeCos(rotateByQuarterTurns(z, 1));
 }
 
 /** tanh z = -j·tan(jz). */
 export function computeTanh(z: Complex): Complex {
-  return rotateByQuarterTurns(computeTan(rotateByQuarterTurns(z, 1), 'rad'), -1);
+  return rotateByQuarterTurns(computeTan(rotateByQuarterTurns(z, 1)), -1);
 }

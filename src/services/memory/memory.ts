@@ -1,20 +1,21 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { recoverItems } from '../storage/recovery';
+import { decimalValueSchema } from '../math/decimal/decimalValue';
+import { getFields, mapItems, recoverItems } from '../storage/recovery';
 import type { StorageDefinition } from '../storage/storageDefinition';
+import { migrateValue } from '../variables/migrateVersion1';
 
 export const MEMORY_NAMES: readonly string[] = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
-const storedValueSchema = z.object({
-  name: z.enum(MEMORY_NAMES),
-  re: z.number(),
-  im: z.number(),
-  createdAt: z.iso.datetime(),
+const storedValueSchema = v.object({
+  name: v.picklist(MEMORY_NAMES),
+  value: decimalValueSchema,
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
 });
 
-export type StoredValue = Readonly<z.infer<typeof storedValueSchema>>;
+export type StoredValue = Readonly<v.InferOutput<typeof storedValueSchema>>;
 
 /** Sorted by `name`, which is unique. */
 export type Memory = readonly StoredValue[];
@@ -32,9 +33,18 @@ function hasUniqueNames(memory: Memory): boolean {
   return uniqBy(memory, 'name').length === memory.length;
 }
 
+function migrateStoredValue(data: unknown): unknown {
+  const { re, im, ...fields } = getFields(data);
+  return { ...fields, value: migrateValue({ re, im }) };
+}
+
 export const MEMORY_STORAGE: StorageDefinition<Memory> = {
   key: 'memory',
-  schema: z.array(storedValueSchema).refine(hasUniqueNames),
+  schema: v.pipe(
+    v.array(storedValueSchema),
+    v.check((memory) => hasUniqueNames(memory)),
+  ),
   defaultValue: [],
+  migrateVersion1: (data) => mapItems(data, migrateStoredValue),
   recoverValue: (data) => uniqBy(recoverItems(storedValueSchema, data), 'name'),
 };

@@ -1,8 +1,8 @@
 import type { Evaluation } from '../expression/evaluation';
-import { isFiniteComplex, type Complex } from '../math/complex';
+import { type DecimalValue, isFiniteValue } from '../math/decimal/decimalValue';
 
 type StorableResult =
-  | { readonly status: 'available'; readonly value: Complex }
+  | { readonly status: 'available'; readonly value: DecimalValue }
   /** `reason` is shown to the user. */
   | { readonly status: 'unavailable'; readonly reason: string };
 
@@ -14,7 +14,7 @@ function createUnavailableResult(reason: string): StorableResult {
 export function getStorableResult(evaluation: Evaluation): StorableResult {
   switch (evaluation.status) {
     case 'value':
-      return isFiniteComplex(evaluation.value)
+      return isFiniteValue(evaluation.value)
         ? { status: 'available', value: evaluation.value }
         : createUnavailableResult('An infinite or undefined result can’t be stored.');
     case 'empty':

@@ -1,7 +1,6 @@
 import type { PlotSource } from './plotSource';
 import type { Trace } from './plotView';
 import { compileExpression } from '../expression/compileExpression';
-import type { AngleUnit } from '../expression/evaluation';
 import { getParameterValues } from '../variables/sliders/slider';
 
 export const NOTHING_TO_PLOT_TEXT = 'Nothing to plot in this range';
@@ -14,11 +13,10 @@ export function hasFiniteSample(traces: readonly Trace[]): boolean {
 export function findFailureMessage(
   { mode, tree, sliders }: PlotSource,
   trace: Trace,
-  angleUnit: AngleUnit,
 ): string | undefined {
   const { inputs } = trace.curves[0];
   const parameterValues = getParameterValues(sliders);
-  const expression = compileExpression(tree, { angleUnit, parameterValues, profile: 'plot' });
+  const expression = compileExpression(tree, { parameterValues, profile: 'plot' });
   const { re, im } = expression.evaluate(inputs[Math.floor(inputs.length / 2)]);
   if (mode !== 'time' && re === 0 && im === 0) return 'The value is 0, which is −∞ dB';
   return expression.getFailure()?.message;

@@ -10,7 +10,10 @@ import type { Drawing, Size } from '../drawing/shapes';
 import type { Task } from '../scheduling/task';
 
 /** An expression with its results. */
-export interface FigureEntry extends Pick<PlotSource, 'workspaceId' | 'row' | 'sliders'> {
+export interface FigureEntry extends Pick<
+  PlotSource,
+  'workspaceId' | 'row' | 'variables' | 'sliders'
+> {
   readonly readouts: readonly Readout[];
   /** One sentence under the readouts, such as the stability verdict. */
   readonly statement: string | null;

@@ -4,15 +4,14 @@ import {
   getTransferFunction,
   type TransferFunction,
 } from '../analysis/transferFunction';
-import type { AngleUnit, ParameterValues } from '../expression/evaluation';
+import type { ParameterValues } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
 
 export function createPlotResponse(
   tree: SyntaxNode,
   parameterValues: ParameterValues,
-  angleUnit: AngleUnit,
 ): FrequencyResponse {
-  return createFrequencyResponse(tree, { angleUnit, parameterValues, profile: 'plot' });
+  return createFrequencyResponse(tree, { parameterValues, profile: 'plot' });
 }
 
 /** Returns H or, with `isClosedLoop`, H/(1 + H). */

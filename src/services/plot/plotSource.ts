@@ -1,29 +1,24 @@
-import type { Row } from '../editor/nodes';
-import { detectPlotMode } from '../expression/detectPlotMode';
 import type { PlotMode } from '../expression/evaluation';
-import { parseRow } from '../expression/parser/parseRow';
+import { resolveExpression } from '../expression/resolve/resolveExpression';
 import type { SyntaxNode } from '../expression/syntaxTree';
 import type { Slider } from '../variables/sliders/slider';
-import type { WorkspaceId } from '../workspace/workspaceId';
+import { listSliders } from '../variables/variable';
+import type { CalculationInput } from '../workspace/calculationInput';
 
 /** A workspace that has something to plot. */
-export interface PlotSource {
-  readonly workspaceId: WorkspaceId;
-  readonly row: Row;
+export interface PlotSource extends CalculationInput {
   readonly sliders: readonly Slider[];
   readonly mode: PlotMode;
   readonly tree: SyntaxNode;
+  readonly dependsOnAngleUnit: boolean;
 }
 
-/** Returns null when `row` is unfinished, invalid or has no plot variable. */
-export function createPlotSource(
-  workspaceId: WorkspaceId,
-  { row, sliders }: Pick<PlotSource, 'row' | 'sliders'>,
-): PlotSource | null {
-  const parseResult = parseRow(row);
-  const detection = detectPlotMode(row);
-  if (parseResult.status !== 'parsed' || detection.status !== 'detected') return null;
+/** Returns null when the expression is unfinished, invalid or has no plot variable. */
+export function createPlotSource(input: CalculationInput): PlotSource | null {
+  const resolution = resolveExpression(input.row, input.variables, input.angleUnit);
+  if (resolution.status !== 'resolved') return null;
+  const { mode, tree, dependsOnAngleUnit } = resolution;
   return (
-    detection.mode && { workspaceId, row, sliders, mode: detection.mode, tree: parseResult.tree }
+    mode && { ...input, sliders: listSliders(input.variables), mode, tree, dependsOnAngleUnit }
   );
 }

@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { StorageDefinition } from '../storage/storageDefinition';
 
 export const UNLOCKED_STORAGE: StorageDefinition<boolean> = {
   key: 'unlocked',
-  schema: z.boolean(),
+  schema: v.boolean(),
   defaultValue: false,
 };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { recoverFields } from '../storage/recovery';
 import type { StorageDefinition } from '../storage/storageDefinition';
@@ -18,25 +18,34 @@ const MAX_FREQUENCY = 1e15;
 const MAX_TIME = 1e15;
 
 // The Settings screen shows the messages of these schemas beside the rejected field.
-const frequencySchema = z
-  .number()
-  .positive('A frequency must be greater than 0.')
-  .min(MIN_FREQUENCY, 'A frequency must be at least 1e−12.')
-  .max(MAX_FREQUENCY, 'A frequency must be at most 1e15.');
+const frequencySchema = v.pipe(
+  v.number(),
+  v.gtValue(0, 'A frequency must be greater than 0.'),
+  v.minValue(MIN_FREQUENCY, 'A frequency must be at least 1e−12.'),
+  v.maxValue(MAX_FREQUENCY, 'A frequency must be at most 1e15.'),
+);
 
-const timeSchema = z.number('A time must be between −1e15 and 1e15.').min(-MAX_TIME).max(MAX_TIME);
+const timeSchema = v.message(
+  v.pipe(v.number(), v.minValue(-MAX_TIME), v.maxValue(MAX_TIME)),
+  'A time must be between −1e15 and 1e15.',
+);
 
-const sampleCountSchema = z
-  .int('Samples must be a whole number from 100 to 10000.')
-  .min(MIN_SAMPLE_COUNT)
-  .max(MAX_SAMPLE_COUNT);
+const sampleCountSchema = v.message(
+  v.pipe(v.number(), v.integer(), v.minValue(MIN_SAMPLE_COUNT), v.maxValue(MAX_SAMPLE_COUNT)),
+  'Samples must be a whole number from 100 to 10000.',
+);
 
-const fieldsSchema = z.object({
-  theme: z.enum(THEME_IDS),
-  sDefinition: z.enum(['jw', 'j2pif']),
-  angleUnit: z.enum(['rad', 'deg']),
-  sigDigits: z.int().min(MIN_SIGNIFICANT_DIGITS).max(MAX_SIGNIFICANT_DIGITS),
-  joystick: z.boolean(),
+const fieldsSchema = v.object({
+  theme: v.picklist(THEME_IDS),
+  sDefinition: v.picklist(['jw', 'j2pif']),
+  angleUnit: v.picklist(['rad', 'deg']),
+  sigDigits: v.pipe(
+    v.number(),
+    v.integer(),
+    v.minValue(MIN_SIGNIFICANT_DIGITS),
+    v.maxValue(MAX_SIGNIFICANT_DIGITS),
+  ),
+  joystick: v.boolean(),
   /** `freqMin` and `freqMax` are in the unit of the plot's axis: Hz or rad/s. */
   freqMin: frequencySchema,
   freqMax: frequencySchema,
@@ -45,7 +54,7 @@ const fieldsSchema = z.object({
   samples: sampleCountSchema,
 });
 
-export type Settings = Readonly<z.infer<typeof fieldsSchema>>;
+export type Settings = Readonly<v.InferOutput<typeof fieldsSchema>>;
 export type SDefinition = Settings['sDefinition'];
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -63,18 +72,22 @@ export const DEFAULT_SETTINGS: Settings = {
 
 const RANGE_ORDER_MESSAGE = 'Min must be less than max.';
 
-const settingsSchema = fieldsSchema
-  .refine(({ freqMin, freqMax }) => freqMin < freqMax, RANGE_ORDER_MESSAGE)
-  .refine(({ tMin, tMax }) => tMin < tMax, RANGE_ORDER_MESSAGE);
+const settingsSchema = v.pipe(
+  fieldsSchema,
+  v.check(
+    ({ freqMin, freqMax, tMin, tMax }) => freqMin < freqMax && tMin < tMax,
+    RANGE_ORDER_MESSAGE,
+  ),
+);
 
 /** Returns the user's message for the first rule that `settings` violates, or null. */
 export function findSettingsError(settings: Settings): string | null {
-  return settingsSchema.safeParse(settings).error?.issues[0].message ?? null;
+  return v.safeParse(settingsSchema, settings).issues?.[0].message ?? null;
 }
 
 /** Resets each invalid field, and both limits of a range whose min is not below its max. */
 function recoverSettings(data: unknown): Settings {
-  const settings = recoverFields(fieldsSchema, data, DEFAULT_SETTINGS);
+  const settings = recoverFields(fieldsSchema.entries, data, DEFAULT_SETTINGS);
   const { freqMin, freqMax } = settings.freqMin < settings.freqMax ? settings : DEFAULT_SETTINGS;
   const { tMin, tMax } = settings.tMin < settings.tMax ? settings : DEFAULT_SETTINGS;
   return { ...settings, freqMin, freqMax, tMin, tMax };

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { StorageDefinition } from './storageDefinition';
 
-const STORAGE_VERSION = 1;
+export const STORAGE_VERSION = 2;
 
-const envelopeSchema = z.object({ version: z.literal(STORAGE_VERSION), data: z.unknown() });
+const envelopeSchema = v.object({ version: v.picklist([1, STORAGE_VERSION]), data: v.unknown() });
 
 interface DecodedValue<Value> {
   readonly value: Value;
@@ -18,13 +18,15 @@ export function encodeValue<Value>(definition: StorageDefinition<Value>, value: 
 }
 
 export function decodeValue<Value>(
-  { schema, recoverValue, defaultValue }: StorageDefinition<Value>,
+  { schema, migrateVersion1, recoverValue, defaultValue }: StorageDefinition<Value>,
   text: string,
 ): DecodedValue<Value> {
   try {
-    const { data } = envelopeSchema.parse(JSON.parse(text));
-    const result = schema.safeParse(data);
-    if (result.success) return { value: result.data, isComplete: true };
+    const envelope = v.parse(envelopeSchema, JSON.parse(text));
+    const data =
+      envelope.version === 1 && migrateVersion1 ? migrateVersion1(envelope.data) : envelope.data;
+    const result = v.safeParse(schema, data);
+    if (result.success) return { value: result.output, isComplete: true };
     return { value: recoverValue?.(data) ?? defaultValue, isComplete: false };
   } catch {
     return { value: defaultValue, isComplete: false };

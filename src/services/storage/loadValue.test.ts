@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createMemoryStore } from '@/dev/memoryStore';
 
@@ -7,9 +7,9 @@ import { recoverItems } from './recovery';
 
 const DEFINITION = {
   key: 'numbers',
-  schema: z.array(z.number()),
+  schema: v.array(v.number()),
   defaultValue: [0],
-  recoverValue: (data: unknown) => recoverItems(z.number(), data),
+  recoverValue: (data: unknown) => recoverItems(v.number(), data),
 };
 
 it('loads the default value of a missing key', async () => {

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createMemoryStore } from '@/dev/memoryStore';
 
 import { createValueWriter } from './valueWriter';
 
-const DEFINITION = { key: 'count', schema: z.number(), defaultValue: 0 };
+const DEFINITION = { key: 'count', schema: v.number(), defaultValue: 0 };
 const ENCODED_SEVEN = '{"version":1,"data":7}';
 const LOADED = { status: 'loaded', value: 0 } as const;
 const INVALID = { status: 'invalid', value: 0, storedText: '{"ver' } as const;

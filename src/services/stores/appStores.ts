@@ -8,6 +8,7 @@ import { loadValue } from '../storage/loadValue';
 import type { StorageDefinition, KeyValueStore } from '../storage/storageDefinition';
 import { createValueWriter } from '../storage/valueWriter';
 import type { WriteQueue } from '../storage/writeQueue';
+import { listUsedVariables } from '../variables/usedVariables';
 import type { CalculationInput } from '../workspace/calculationInput';
 import type { Workspace } from '../workspace/workspace';
 import { WORKSPACE_IDS, type WorkspaceId } from '../workspace/workspaceId';
@@ -52,6 +53,11 @@ export async function loadAppStores(
 
 export function getActiveInput(stores: AppStores): CalculationInput {
   const workspaceId = stores.activeWorkspaceId.getState();
-  const { row, sliders } = stores.workspaces[workspaceId].getState();
-  return { workspaceId, row, sliders, angleUnit: stores.settings.getState().angleUnit };
+  const { row, variables } = stores.workspaces[workspaceId].getState();
+  return {
+    workspaceId,
+    row,
+    variables: listUsedVariables(row, variables),
+    angleUnit: stores.settings.getState().angleUnit,
+  };
 }

@@ -2,9 +2,10 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppStores } from './appStores';
 import type { CursorPath, Row } from '../editor/nodes';
-import type { Complex } from '../math/complex';
+import type { DecimalValue } from '../math/decimal/decimalValue';
 import { updateStore } from '../storage/updateStore';
 import type { Slider } from '../variables/sliders/slider';
+import type { Variable } from '../variables/variable';
 import type { PlotState } from '../workspace/plotState';
 import type { Workspace } from '../workspace/workspace';
 import {
@@ -30,12 +31,12 @@ export interface WorkspaceActions {
   readonly setCursor: (cursor: CursorPath) => void;
   /** Returns false when the insertion is refused. */
   readonly insertNodes: (row: Row) => boolean;
-  readonly loadExpression: (row: Row, sliders: readonly Slider[]) => void;
+  readonly loadExpression: (row: Row, variables: readonly Variable[]) => void;
   readonly undoEdit: () => void;
   readonly redoEdit: () => void;
   readonly setSlider: (slider: Slider) => void;
   readonly updatePlotState: (getNextState: (plotState: PlotState) => PlotState) => void;
-  readonly markResultFinal: (value: Complex) => void;
+  readonly markResultFinal: (value: DecimalValue) => void;
 }
 
 /** `onRefuse` receives the user's message for an edit that exceeds a size limit. */
@@ -66,8 +67,8 @@ export function createWorkspaceActions(
     pressKey: (keyId) => applyInput((workspace) => pressKey(workspace, keyId)),
     setCursor: (cursor) => updateWorkspace((workspace) => setCursor(workspace, cursor)),
     insertNodes: (row) => applyInput((workspace) => insertNodes(workspace, row)),
-    loadExpression: (row, sliders) =>
-      updateWorkspace((workspace) => loadExpression(workspace, row, sliders)),
+    loadExpression: (row, variables) =>
+      updateWorkspace((workspace) => loadExpression(workspace, row, variables)),
     undoEdit: () => updateWorkspace(undoEdit),
     redoEdit: () => updateWorkspace(redoEdit),
     setSlider: (slider) => updateWorkspace((workspace) => setSlider(workspace, slider)),

@@ -1,7 +1,16 @@
+import zipObject from 'lodash/zipObject';
+
 import { bracketBase, createDigits, createStructure } from './rowBuilders';
 import { TextError } from './textError';
+import { createRecord } from '../editor/createRecord';
 import { FUNCTION_NAMES, type FunctionName } from '../editor/functionNames';
 import type { Row } from '../editor/nodes';
+import {
+  listArgumentNames,
+  TEMPLATE_NAMES,
+  type TemplateName,
+  TEMPLATES,
+} from '../editor/templates';
 import {
   CLOSE_BRACKET,
   createPower,
@@ -38,11 +47,20 @@ function defineDegreeCall(name: FunctionName): CallDefinition {
   return defineCall(1, (angle) => buildFunction(name, [...bracketBase(angle), DEGREE_SIGN]));
 }
 
-function checkVariable(variable: Row, usage: string): Row {
+function checkVariable(variable: Row, usage: string): void {
   if (variable.length > 1 || variable.some((node) => node.type !== 'symbol')) {
     throw new TextError(`The variable must be one letter, as in ${usage}.`);
   }
-  return variable;
+}
+
+function defineTemplateCall(name: TemplateName): CallDefinition {
+  const { slotNames, exampleText } = TEMPLATES[name];
+  const argumentNames = listArgumentNames(name);
+  return defineCall(argumentNames.length, (...args) => {
+    const rowsByName = zipObject(argumentNames, args);
+    checkVariable(rowsByName.variable, exampleText);
+    return [createStructure(name, ...slotNames.map((slotName) => rowsByName[slotName]))];
+  });
 }
 
 /** Calls that arrive as anything other than a function token and its argument. */
@@ -60,12 +78,7 @@ const TYPESET_CALLS: Readonly<Record<string, CallDefinition>> = {
   sind: defineDegreeCall('sin'),
   cosd: defineDegreeCall('cos'),
   tand: defineDegreeCall('tan'),
-  integral: defineCall(4, (body, variable, lower, upper) => [
-    createStructure('integral', lower, upper, body, checkVariable(variable, 'integral(x^2,x,0,1)')),
-  ]),
-  derivative: defineCall(3, (body, variable, point) => [
-    createStructure('derivative', checkVariable(variable, 'derivative(x^2,x,1)'), body, point),
-  ]),
+  ...createRecord(TEMPLATE_NAMES, defineTemplateCall),
 };
 
 /** The names that MATLAB, Python, spreadsheets and textbooks use. */

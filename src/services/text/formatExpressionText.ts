@@ -1,3 +1,5 @@
+import zipObject from 'lodash/zipObject';
+
 import { CAPITAL_EULER_NUMBER } from './capitalConstants';
 import {
   closePhasor,
@@ -22,8 +24,9 @@ import {
   type Token,
 } from '../editor/nodes';
 import { isNumberPart, isSuffix } from '../editor/operands';
+import { listArgumentNames, TEMPLATES } from '../editor/templates';
 import { isDegreeSign, isOperator } from '../editor/tokens';
-import type { Complex } from '../math/complex';
+import type { DecimalValue } from '../math/decimal/decimalValue';
 
 /** A bracket group whose closing bracket has not been reached. */
 interface OpenGroup {
@@ -31,12 +34,11 @@ interface OpenGroup {
   readonly items: FragmentItem[];
 }
 
-/** `String` gives the shortest digits that convert back to the same double. */
-function formatRecalledValue({ re, im }: Complex): string {
-  if (im === 0) {
+function formatRecalledValue({ re, im }: DecimalValue): string {
+  if (im === '0') {
     return `(${re})`;
   }
-  return re === 0 ? `(${im}j)` : `(${re}${im < 0 ? '' : '+'}${im}j)`;
+  return re === '0' ? `(${im}j)` : `(${re}${im.startsWith('-') ? '' : '+'}${im}j)`;
 }
 
 function formatSymbol({ name, subscript }: SymbolToken): string {
@@ -62,6 +64,8 @@ function formatToken(token: Token): string {
       return `const(${token.id})`;
     case 'recalled':
       return formatRecalledValue(token.value);
+    case 'infinity':
+      return 'inf';
     case 'function':
       return `${token.name}(`;
     case 'openBracket':
@@ -93,13 +97,9 @@ function formatStructure({ type, slots }: Structure): Fragment {
       const [base, argument] = fragments;
       return formatCall('log', argument, base);
     }
-    case 'integral': {
-      const [lower, upper, body, variable] = fragments;
-      return formatCall('integral', body, variable, lower, upper);
-    }
-    case 'derivative': {
-      const [variable, body, point] = fragments;
-      return formatCall('derivative', body, variable, point);
+    default: {
+      const fragmentsByName = zipObject(TEMPLATES[type].slotNames, fragments);
+      return formatCall(type, ...listArgumentNames(type).map((name) => fragmentsByName[name]));
     }
   }
 }

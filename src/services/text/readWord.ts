@@ -96,6 +96,9 @@ export function readWord(text: string, index: number): Lexeme[] | null {
   if (!word) {
     return null;
   }
+  if (word === 'inf') {
+    return [{ kind: 'symbol', text: word, nodes: [{ type: 'infinity' }] }];
+  }
   const calledName = matchAt(CALLED_NAME, text, index)?.[0];
   const namedLexeme =
     readConstant(text, index) ??

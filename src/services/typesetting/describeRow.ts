@@ -10,6 +10,7 @@ import {
   type Structure,
   type Token,
 } from '../editor/nodes';
+import { TEMPLATES } from '../editor/templates';
 import { FUNCTION_TABLE } from '../expression/functionTable';
 
 const EMPTY_SLOT_TEXT = 'blank';
@@ -53,10 +54,12 @@ function describeToken(token: Token): string {
       return findConstant(token.id)?.name ?? 'unknown constant';
     case 'recalled':
       return `${token.label} (${formatRecalledValue(token.value)})`;
+    case 'infinity':
+      return 'infinity';
     case 'function':
       return `${FUNCTION_TABLE[token.name].spokenName} open bracket`;
     case 'openBracket':
-      return 'open bracket';
+      return token.hasProductDot ? 'times open bracket' : 'open bracket';
     case 'closeBracket':
       return 'close bracket';
   }
@@ -84,10 +87,8 @@ function describeStructure({ type, slots }: Structure): string {
       return `${FUNCTION_TABLE.atan2.spokenName} open bracket ${texts[0]} comma ${texts[1]} close bracket`;
     case 'logBase':
       return `log base ${texts[0]} open bracket ${texts[1]} close bracket`;
-    case 'integral':
-      return `integral from ${texts[0]} to ${texts[1]} of ${texts[2]} d ${texts[3]}, end integral`;
-    case 'derivative':
-      return `derivative with respect to ${texts[0]} of ${texts[1]} at ${texts[2]}, end derivative`;
+    default:
+      return TEMPLATES[type].describeSlots(texts);
   }
 }
 

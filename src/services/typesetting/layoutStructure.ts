@@ -8,9 +8,9 @@ import {
   type RowBox,
 } from './boxes';
 import { layoutParentheses } from './layoutBrackets';
-import { layoutDerivative, layoutIntegral } from './layoutCalculus';
 import { getFractionPartStyle, layoutFraction } from './layoutFraction';
 import { layoutRadical } from './layoutRadical';
+import { TEMPLATE_LAYOUTS } from './layoutTemplates';
 import {
   getSubscriptOverlap,
   getSubscriptShift,
@@ -21,6 +21,7 @@ import {
 import { getScriptStyle, type MathStyle } from './mathStyle';
 import { layoutPlaceholder } from './rectangleBoxes';
 import { SLOT_NAMES, type Structure } from '../editor/nodes';
+import { isTemplateName } from '../editor/templates';
 
 /** Font units at scale 1. Separates an exponent, and its first cursor position, from the base. */
 const SPACE_BEFORE_EXPONENT = 25;
@@ -31,7 +32,7 @@ export function getSlotStyle({ type }: Structure, slotIndex: number, style: Math
     case 'denominator':
       return getFractionPartStyle(style);
     case 'variable':
-      return type === 'derivative' ? getFractionPartStyle(style) : style;
+      return isTemplateName(type) ? TEMPLATE_LAYOUTS[type].getVariableStyle(style) : style;
     case 'exponent':
     case 'base':
     case 'lower':
@@ -110,9 +111,7 @@ export function layoutStructure(
       return layoutAtan2(slots, style);
     case 'logBase':
       return layoutLogBase(slots, style);
-    case 'integral':
-      return layoutIntegral(slots, style);
-    case 'derivative':
-      return layoutDerivative(slots, structure.slots[0], style);
+    default:
+      return TEMPLATE_LAYOUTS[structure.type].layoutSlots(slots, style, structure);
   }
 }

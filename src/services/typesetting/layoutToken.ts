@@ -75,9 +75,12 @@ export function layoutToken(token: Token, style: MathStyle): NodeBox {
       return paintBox(layoutConstant(token.id, style), 'accent');
     case 'recalled':
       return layoutChip(layoutText(formatRecalledValue(token.value), 'upright', style), style);
+    case 'infinity':
+      return layoutGlyph('∞', 'upright', style);
     case 'function':
       return layoutFunctionName(token.name, style);
     case 'openBracket':
+      return token.hasProductDot ? layoutGlyph('⋅', 'upright', style) : EMPTY_BOX;
     case 'closeBracket':
       return EMPTY_BOX;
   }

@@ -2,6 +2,7 @@ import type { MathStyle } from './mathStyle';
 import { findConstant } from '../constants/catalogue';
 import { type EditorNode, isStructure, type Operator, type Row } from '../editor/nodes';
 import { isOperandEnd } from '../editor/operands';
+import { isTemplateName } from '../editor/templates';
 
 /** Font units on the main line: TeX's medium and thin spaces, and the space around ∠ and E. */
 const OPERATOR_SPACE = 200;
@@ -30,12 +31,11 @@ function startsWithName(node: EditorNode): boolean {
     case 'function':
     case 'atan2':
     case 'logBase':
-    case 'integral':
       return true;
     case 'constant':
       return findConstant(node.id)?.symbol.length !== 1;
     default:
-      return false;
+      return isTemplateName(node.type);
   }
 }
 

@@ -1,5 +1,5 @@
 import omit from 'lodash/omit';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Interval } from '../math/interval';
 
@@ -29,17 +29,18 @@ export interface PlotState {
   readonly viewports: Readonly<Partial<Record<PlotViewId, Viewport>>>;
 }
 
-const intervalSchema = z
-  .object({ min: z.number(), max: z.number() })
-  .refine(({ min, max }) => min < max, 'min must be < max');
+const intervalSchema = v.pipe(
+  v.object({ min: v.number(), max: v.number() }),
+  v.check(({ min, max }) => min < max, 'min must be < max'),
+);
 
-const viewportSchema = z.object({ xRange: intervalSchema, yRanges: z.array(intervalSchema) });
+const viewportSchema = v.object({ xRange: intervalSchema, yRanges: v.array(intervalSchema) });
 
-export const plotStateSchema: z.ZodType<PlotState> = z.object({
-  frequencyViewId: z.enum(FREQUENCY_VIEW_IDS),
-  isClosedLoop: z.boolean(),
-  isOverlayEnabled: z.boolean(),
-  viewports: z.partialRecord(z.enum(PLOT_VIEW_IDS), viewportSchema),
+export const plotStateSchema: v.GenericSchema<PlotState> = v.object({
+  frequencyViewId: v.picklist(FREQUENCY_VIEW_IDS),
+  isClosedLoop: v.boolean(),
+  isOverlayEnabled: v.boolean(),
+  viewports: v.record(v.picklist(PLOT_VIEW_IDS), viewportSchema),
 });
 
 export const DEFAULT_PLOT_STATE: PlotState = {

@@ -5,24 +5,24 @@ import { MAX_UNDO_DEPTH, type Workspace, type WorkspaceSnapshot } from './worksp
 import { isSameRow } from '../editor/isSameRow';
 import type { CursorPath, Row } from '../editor/nodes';
 import { isValidCursor } from '../editor/paths';
-import { listParameters } from '../expression/listParameters';
-import { type Complex, isFiniteComplex } from '../math/complex';
-import { type Slider, syncSliders } from '../variables/sliders/slider';
+import { type DecimalValue, isFiniteValue } from '../math/decimal/decimalValue';
+import type { Slider } from '../variables/sliders/slider';
+import { createSliderVariable, mergeVariables, type Variable } from '../variables/variable';
 
-function takeSnapshot({ row, cursor, sliders }: Workspace): WorkspaceSnapshot {
-  return { row, cursor, sliders };
+function takeSnapshot({ row, cursor, variables }: Workspace): WorkspaceSnapshot {
+  return { row, cursor, variables };
 }
 
 function applySnapshot(
   { ans, plot }: Workspace,
-  { row, cursor, sliders }: WorkspaceSnapshot,
+  { row, cursor, variables }: WorkspaceSnapshot,
   undoStack: readonly WorkspaceSnapshot[],
   redoStack: readonly WorkspaceSnapshot[],
 ): Workspace {
   return {
     row,
     cursor,
-    sliders,
+    variables,
     undoStack,
     redoStack,
     ans,
@@ -39,25 +39,28 @@ export function setCursor(workspace: Workspace, cursor: CursorPath): Workspace {
     : { ...workspace, cursor, isFinal: false };
 }
 
-/** Records one undo step, unless only the cursor changes. Sliders follow the row's parameters. */
+/** Records one undo step, unless only the cursor changes. */
 export function commitEdit(workspace: Workspace, edit: WorkspaceSnapshot): Workspace {
-  const { row, cursor } = edit;
-  if (isSameRow(row, workspace.row) && isEqual(edit.sliders, workspace.sliders)) {
+  const { row, cursor, variables } = edit;
+  if (isSameRow(row, workspace.row) && isEqual(variables, workspace.variables)) {
     return setCursor(workspace, cursor);
   }
-  const sliders = syncSliders(listParameters(row), edit.sliders);
   const undoStack = workspace.undoStack.slice(0, MAX_UNDO_DEPTH - 1);
   undoStack.unshift(takeSnapshot(workspace));
-  return applySnapshot(workspace, { row, cursor, sliders }, undoStack, []);
+  return applySnapshot(workspace, { row, cursor, variables }, undoStack, []);
 }
 
-/** Replaces the expression and its sliders in one undo step. */
+/** Replaces the expression and its variables in one undo step. */
 export function loadExpression(
   workspace: Workspace,
   row: Row,
-  sliders: readonly Slider[],
+  variables: readonly Variable[],
 ): Workspace {
-  return commitEdit(workspace, { row, cursor: [row.length], sliders });
+  return commitEdit(workspace, {
+    row,
+    cursor: [row.length],
+    variables: mergeVariables(workspace.variables, variables),
+  });
 }
 
 export function undoEdit(workspace: Workspace): Workspace {
@@ -80,12 +83,10 @@ export function redoEdit(workspace: Workspace): Workspace {
 
 /** Replaces the slider that has the same `symbolId`. It is not an undo step. */
 export function setSlider(workspace: Workspace, slider: Slider): Workspace {
-  const sliders = workspace.sliders.map((current) =>
-    current.symbolId === slider.symbolId ? slider : current,
-  );
-  return { ...workspace, sliders, isFinal: false };
+  const variables = mergeVariables(workspace.variables, [createSliderVariable(slider)]);
+  return { ...workspace, variables, isFinal: false };
 }
 
-export function markResultFinal(workspace: Workspace, value: Complex): Workspace {
-  return { ...workspace, isFinal: true, ans: isFiniteComplex(value) ? value : workspace.ans };
+export function markResultFinal(workspace: Workspace, value: DecimalValue): Workspace {
+  return { ...workspace, isFinal: true, ans: isFiniteValue(value) ? value : workspace.ans };
 }

@@ -5,7 +5,7 @@ import { ARROW_KEYS, type KeyId } from '../editor/keys';
 import { findLimitError } from '../editor/limits';
 import { type EditorState, EMPTY_EDITOR_STATE, OPERATORS, type Row } from '../editor/nodes';
 import { insertRow } from '../editor/rowInsertion';
-import type { Complex } from '../math/complex';
+import type { DecimalValue } from '../math/decimal/decimalValue';
 
 export type WorkspaceKeyId = KeyId | 'Ans';
 
@@ -19,7 +19,7 @@ const LEFT_OPERAND_KEYS: readonly KeyId[] = [...OPERATORS, 'a/b', 'x²', 'xʸ', 
 /** After "=", these keys edit the submitted expression. */
 const EDITING_KEYS: readonly KeyId[] = [...ARROW_KEYS, '⌫'];
 
-function createAnsRow(value: Complex): Row {
+function createAnsRow(value: DecimalValue): Row {
   return [{ type: 'recalled', label: 'Ans', value }];
 }
 
@@ -39,8 +39,8 @@ function commitWithinLimits(workspace: Workspace, { row, cursor }: EditorState):
   if (message !== null) {
     return { status: 'refused', message };
   }
-  const { sliders } = workspace;
-  return { status: 'applied', workspace: commitEdit(workspace, { row, cursor, sliders }) };
+  const { variables } = workspace;
+  return { status: 'applied', workspace: commitEdit(workspace, { row, cursor, variables }) };
 }
 
 /** Inserts a constant, a recalled value or a pasted row. After "=" it starts a new expression. */

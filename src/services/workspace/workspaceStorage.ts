@@ -1,57 +1,68 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { plotStateSchema } from './plotState';
 import { EMPTY_WORKSPACE, type Workspace } from './workspace';
 import { WORKSPACE_IDS, type WorkspaceId, workspaceIdSchema } from './workspaceId';
-import type { EditorState } from '../editor/nodes';
 import { isValidCursor } from '../editor/paths';
-import { complexSchema, rowSchema } from '../editor/rowSchema';
-import { listParameters } from '../expression/listParameters';
-import { recoverFields, recoverItems } from '../storage/recovery';
+import { rowSchema } from '../editor/rowSchema';
+import { decimalValueSchema } from '../math/decimal/decimalValue';
+import { getFields, mapItems, recoverFields, recoverItems } from '../storage/recovery';
 import { getByteLength, takeWithinBytes } from '../storage/sizeLimit';
 import type { StorageDefinition } from '../storage/storageDefinition';
-import { sliderSchema, syncSliders } from '../variables/sliders/slider';
+import { migrateExpression, migrateValue } from '../variables/migrateVersion1';
+import { variableSchema } from '../variables/variable';
 
 /** Bytes of JSON: 0.35 MB less the envelope. Android's store holds 6 MB, backups included. */
 const MAX_WORKSPACE_BYTES = 349_900;
 
+const CURSOR_MESSAGE = 'cursor must address a position in row';
+
 const snapshotShape = {
   row: rowSchema,
-  cursor: z.array(z.int()),
-  sliders: z.array(sliderSchema),
+  cursor: v.array(v.number()),
+  variables: v.array(variableSchema),
 };
 
-const cursorCheck = z.refine<EditorState>(({ row, cursor }) => isValidCursor(row, cursor), {
-  error: 'cursor must address a position in row',
-});
-
-const snapshotSchema = z.object(snapshotShape).check(cursorCheck);
+const snapshotSchema = v.pipe(
+  v.object(snapshotShape),
+  v.check(({ row, cursor }) => isValidCursor(row, cursor), CURSOR_MESSAGE),
+);
 
 const workspaceShape = {
   ...snapshotShape,
-  undoStack: z.array(snapshotSchema),
-  redoStack: z.array(snapshotSchema),
-  ans: complexSchema.nullable(),
-  isFinal: z.boolean(),
+  undoStack: v.array(snapshotSchema),
+  redoStack: v.array(snapshotSchema),
+  ans: v.nullable(decimalValueSchema),
+  isFinal: v.boolean(),
   plot: plotStateSchema,
 };
 
-/** Like `workspaceShape`, but each array drops its invalid items instead of failing. */
-const recoveryShape = {
-  ...workspaceShape,
-  cursor: workspaceShape.cursor.catch([]),
-  sliders: z.transform((data) => recoverItems(sliderSchema, data)),
-  undoStack: z.transform((data) => recoverItems(snapshotSchema, data)),
-  redoStack: z.transform((data) => recoverItems(snapshotSchema, data)),
-};
+const workspaceSchema = v.pipe(
+  v.object(workspaceShape),
+  v.check(({ row, cursor }) => isValidCursor(row, cursor), CURSOR_MESSAGE),
+);
 
+/** Each array drops its invalid items, and each other invalid field is reset. */
 function recoverWorkspace(data: unknown): Workspace {
-  const workspace = recoverFields({ shape: recoveryShape }, data, EMPTY_WORKSPACE);
-  const { row, cursor, sliders } = workspace;
+  const { variables, undoStack, redoStack } = getFields(data);
+  const workspace = recoverFields(workspaceShape, data, { ...EMPTY_WORKSPACE, cursor: [] });
+  const { row, cursor } = workspace;
   return {
     ...workspace,
     cursor: isValidCursor(row, cursor) ? cursor : [row.length],
-    sliders: syncSliders(listParameters(row), sliders),
+    variables: recoverItems(variableSchema, variables),
+    undoStack: recoverItems(snapshotSchema, undoStack),
+    redoStack: recoverItems(snapshotSchema, redoStack),
+  };
+}
+
+function migrateWorkspace(data: unknown): unknown {
+  const workspace = migrateExpression(data);
+  return {
+    ...workspace,
+    undoStack: mapItems(workspace.undoStack, migrateExpression),
+    redoStack: mapItems(workspace.redoStack, migrateExpression),
+    ans: migrateValue(workspace.ans),
   };
 }
 
@@ -71,8 +82,9 @@ function limitWorkspaceSize(workspace: Workspace): Workspace {
 export function createWorkspaceStorage(workspaceId: WorkspaceId): StorageDefinition<Workspace> {
   return {
     key: `workspace:${workspaceId}`,
-    schema: z.object(workspaceShape).check(cursorCheck),
+    schema: workspaceSchema,
     defaultValue: EMPTY_WORKSPACE,
+    migrateVersion1: migrateWorkspace,
     recoverValue: recoverWorkspace,
     limitSize: limitWorkspaceSize,
   };

@@ -27,10 +27,8 @@ import {
   listExponentialTerms,
   listFactors,
   listTerms,
-  resolveDegrees,
   rewriteCall,
   rewriteParallel,
-  rewritePhasor,
   rewritePower,
 } from './treeRewriting';
 import type { PlotVariable } from '../../editor/symbols';
@@ -132,7 +130,7 @@ function factorizeQuotient(node: BinaryNode, context: FactorizationContext): Fac
 }
 
 function factorizePower(node: BinaryNode, context: FactorizationContext): Factorization {
-  const power = evaluateConstant(resolveDegrees(node.right, 'rad'), context);
+  const power = evaluateConstant(node.right, context);
   if (power?.re === 0 && power.im === 0) return factorizeMonomial(ONE);
 
   const base = factorizeNode(node.left, context);
@@ -142,8 +140,10 @@ function factorizePower(node: BinaryNode, context: FactorizationContext): Factor
   return factorizeNode(rewritePower(node.left, node.right), context);
 }
 
-function factorizeExponential(argument: SyntaxNode, context: FactorizationContext): Factorization {
-  const exponentNode = resolveDegrees(argument, 'rad');
+function factorizeExponential(
+  exponentNode: SyntaxNode,
+  context: FactorizationContext,
+): Factorization {
   const exponent = factorizeNode(exponentNode, context);
   recordOperands([exponent], context);
   if (!isNonZero(exponent)) return factorizeMonomial(ONE);
@@ -159,7 +159,7 @@ function factorizeCall(node: CallNode, context: FactorizationContext): Factoriza
   const operands = factorizeNodes(node.args, context);
   recordOperands(operands, context);
   if (node.name === 'abs') return createModulusFactor(operands[0]);
-  const termNodes = listExponentialTerms(node, context.options.angleUnit);
+  const termNodes = listExponentialTerms(node);
   return createUnwrappedFactor(node, factorizeNodes(termNodes, context), context);
 }
 
@@ -174,8 +174,6 @@ function factorizeBinary(node: BinaryNode, context: FactorizationContext): Facto
       return factorizeQuotient(node, context);
     case 'power':
       return factorizePower(node, context);
-    case 'phasor':
-      return factorizeNode(rewritePhasor(node, context.options.angleUnit), context);
     case 'parallel':
       return factorizeNode(rewriteParallel(node), context);
   }

@@ -15,7 +15,7 @@ import { createUnwrappedLogarithm } from './phaseUnwrapping';
 import { compileExpression } from '../../expression/compileExpression';
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
-import { containsCalculus } from '../../expression/treeQueries';
+import { containsTemplate } from '../../expression/treeQueries';
 import {
   addComplex,
   type Complex,
@@ -99,7 +99,7 @@ export function createUnwrappedFactor(
       terms: sortBy(followedTerms, 'delay').map(createProductLogarithm),
       omegaMin: START_FREQUENCY_RATIO * (listScaleFrequencies(operands)[0] ?? 1),
       resonances: listResonances(operands),
-      maxStepCount: containsCalculus(node) ? MAX_CALCULUS_STEP_COUNT : MAX_STEP_COUNT,
+      maxStepCount: containsTemplate(node) ? MAX_CALCULUS_STEP_COUNT : MAX_STEP_COUNT,
     }),
   );
 }

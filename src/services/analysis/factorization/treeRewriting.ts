@@ -7,7 +7,6 @@ import {
   createNumberNode,
   type SyntaxNode,
 } from '../../expression/syntaxTree';
-import { type AngleUnit, convertToRadians, RADIANS_PER_DEGREE } from '../../math/angles';
 
 function createCall(name: FunctionName, argument: SyntaxNode): SyntaxNode {
   return { type: 'call', name, args: [argument], path: [] };
@@ -42,41 +41,9 @@ export function listFactors(product: BinaryNode): SyntaxNode[] {
   return listChainOperands(product, ['multiply']);
 }
 
-/**
- * Replaces ° by its size in `angleUnit`. The value of ° depends on whether it is inside an exponent,
- * so a subtree needs this before it moves into or out of one.
- */
-export function resolveDegrees(node: SyntaxNode, angleUnit: AngleUnit): SyntaxNode {
-  const resolveChild = (child: SyntaxNode): SyntaxNode => resolveDegrees(child, angleUnit);
-  switch (node.type) {
-    case 'degrees':
-      return createMultiple(
-        resolveChild(node.operand),
-        angleUnit === 'deg' ? 1 : RADIANS_PER_DEGREE,
-      );
-    case 'negate':
-      return { type: 'negate', operand: resolveChild(node.operand) };
-    case 'binary':
-      if (node.operator === 'phasor' || node.operator === 'power') return node;
-      return createBinaryNode(node.operator, resolveChild(node.left), resolveChild(node.right));
-    default:
-      return node;
-  }
-}
-
 /** The principal power aᵇ = exp(b·ln a). */
 export function rewritePower(base: SyntaxNode, exponent: SyntaxNode): SyntaxNode {
   return createCall('exp', createBinaryNode('multiply', exponent, createCall('ln', base)));
-}
-
-/** r∠θ = r·exp(jθ). */
-export function rewritePhasor({ left, right }: BinaryNode, angleUnit: AngleUnit): SyntaxNode {
-  const exponent = createMultiple(
-    resolveDegrees(right, angleUnit),
-    0,
-    convertToRadians(1, angleUnit),
-  );
-  return createBinaryNode('multiply', left, createCall('exp', exponent));
 }
 
 /** a∥b∥… = 1/(1/a + 1/b + …). */
@@ -106,13 +73,9 @@ export function rewriteCall({ name, args: [argument] }: CallNode): SyntaxNode | 
 }
 
 /** Returns the two exponentials whose sum is a circular or hyperbolic sine or cosine, or none. */
-export function listExponentialTerms(
-  { name, args: [argument] }: CallNode,
-  angleUnit: AngleUnit,
-): SyntaxNode[] {
+export function listExponentialTerms({ name, args: [argument] }: CallNode): SyntaxNode[] {
   const createExponential = (re: number, im = 0): SyntaxNode =>
-    createCall('exp', createMultiple(resolveDegrees(argument, angleUnit), re, im));
-  const rate = convertToRadians(1, angleUnit);
+    createCall('exp', createMultiple(argument, re, im));
   const signs = [1, -1];
   switch (name) {
     case 'sinh':
@@ -120,9 +83,9 @@ export function listExponentialTerms(
     case 'cosh':
       return signs.map((sign) => createMultiple(createExponential(sign), 1 / 2));
     case 'sin':
-      return signs.map((sign) => createMultiple(createExponential(0, sign * rate), 0, -sign / 2));
+      return signs.map((sign) => createMultiple(createExponential(0, sign), 0, -sign / 2));
     case 'cos':
-      return signs.map((sign) => createMultiple(createExponential(0, sign * rate), 1 / 2));
+      return signs.map((sign) => createMultiple(createExponential(0, sign), 1 / 2));
     default:
       return [];
   }

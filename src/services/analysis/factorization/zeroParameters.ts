@@ -25,7 +25,7 @@ function extractPower(node: SyntaxNode, symbolId: string): ParameterPower {
     const { cofactor, power } = extractPower(node.operand, symbolId);
     return { cofactor: { type: 'negate', operand: cofactor }, power };
   }
-  if (node.type !== 'binary' || node.operator === 'phasor') return { cofactor: node, power: 0 };
+  if (node.type !== 'binary') return { cofactor: node, power: 0 };
 
   const { operator } = node;
   const left = extractPower(node.left, symbolId);

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import sortedIndex from 'lodash/sortedIndex';
 
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
-import { parseTextToTree } from '@/tests/support/parseText';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
+import { resolveText } from '@/tests/support/resolveText';
 
 import { sampleTimeFunction } from './sampleTimeFunction';
 import { findTimeFeatures } from './timeFeatures';
@@ -14,7 +14,7 @@ const GRID = { tMin: 0, tMax: 10, sampleCount: 1000, columnCount: 340 };
 const COLUMN_WIDTH = GRID.tMax / GRID.columnCount;
 
 function createTask(text, onEvaluate = () => {}) {
-  const tree = parseTextToTree(text);
+  const tree = resolveText(text);
   const options = { angleUnit: 'rad', parameterValues: {}, profile: 'plot' };
   const { evaluate } = compileExpression(tree, options);
   function evaluateAndNotify(t) {

@@ -1,10 +1,10 @@
-import { parseTextToTree } from '@/tests/support/parseText';
+import { resolveText } from '@/tests/support/resolveText';
 
 import { findTimeFeatures } from './timeFeatures';
 
 function findFeatures(text) {
   const options = { angleUnit: 'rad', parameterValues: { a: 4 }, profile: 'plot' };
-  return findTimeFeatures(parseTextToTree(text), options);
+  return findTimeFeatures(resolveText(text), options);
 }
 
 it.each([

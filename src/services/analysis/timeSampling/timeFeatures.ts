@@ -3,7 +3,7 @@ import { compileExpression } from '../../expression/compileExpression';
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
 import {
-  containsCalculus,
+  containsTemplate,
   findFunction,
   listChildren,
   listNodes,
@@ -26,7 +26,7 @@ const MAX_STEP_ARGUMENT_COUNT = 4;
 export function findTimeFeatures(tree: SyntaxNode, options: EvaluationOptions): TimeFeatures {
   const compileTerm = (term: SyntaxNode): ComplexFunction =>
     compileExpression(term, options).evaluate;
-  const isCostly = containsCalculus(tree);
+  const isCostly = containsTemplate(tree);
   const linearTerms = listLinearTerms(tree, ({ type }) => type === 'variable').map(
     ({ node }) => node,
   );

@@ -1,5 +1,5 @@
 /** The slope of one operation from the slopes of its operands, with a bound on its error. */
-import { type AngleUnit, convertToRadians, reduceAngle } from '../../math/angles';
+import { reduceAngle } from '../../math/angles';
 import {
   type Complex,
   createComplex,
@@ -49,7 +49,6 @@ function findArithmeticPartial(
 ): Estimate | null {
   switch (getOperationName(node)) {
     case 'negate':
-    case 'degrees':
       return { value: operation(ONE, ONE), error: 0 };
     case 'add':
     case 'subtract':
@@ -78,10 +77,9 @@ function createPartialFunction(
   { node, operation, operands }: AppliedOperation,
   index: number,
   center: Complex,
-  angleUnit: AngleUnit,
 ): (z: Complex) => Complex {
   const difference = findFunction(node)?.computeDifference;
-  if (difference) return (z) => difference(z, center, angleUnit);
+  if (difference) return (z) => difference(z, center);
   if (operands.length === 1) return (z) => operation(z, z);
   const other = operands[1 - index].value;
   if (index === 1) return (z) => operation(other, z);
@@ -94,13 +92,13 @@ function estimatePartial(
   applied: AppliedOperation,
   index: number,
   part: keyof Complex,
-  { options: { angleUnit, profile }, state }: CompileContext,
+  { options: { profile }, state }: CompileContext,
 ): Estimate | null {
   const { node, operands } = applied;
   const { value, error } = operands[index];
   const isAngle = isCircularFunction(node);
-  const center = isAngle ? createComplex(reduceAngle(value.re, angleUnit), value.im) : value;
-  const f = createPartialFunction(applied, index, center, angleUnit);
+  const center = isAngle ? createComplex(reduceAngle(value.re), value.im) : value;
+  const f = createPartialFunction(applied, index, center);
   const evaluateAt = (x: number): Complex =>
     f(part === 're' ? createComplex(x, center.im) : createComplex(center.re, x));
 
@@ -112,7 +110,7 @@ function estimatePartial(
   );
   if (!partial) return null;
   if (hasSteps) return { value: ZERO, error: 0 };
-  const hasDigits = !isAngle || convertToRadians(error, angleUnit) < MAX_ANGLE_ERROR;
+  const hasDigits = !isAngle || error < MAX_ANGLE_ERROR;
   const partialError = hasDigits ? partial.error + partial.curvature * error : Infinity;
   return { value: partial.value, error: partialError };
 }

@@ -1,7 +1,7 @@
 import { evaluateText } from '@/tests/support/evaluateText';
 import { evaluateValue } from '@/tests/support/evaluateValue';
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
-import { parseTextToTree } from '@/tests/support/parseText';
+import { resolveText } from '@/tests/support/resolveText';
 
 import { compileExpression } from '../compileExpression';
 
@@ -62,7 +62,7 @@ describe('the live budget', () => {
 describe('the plot budget', () => {
   function compilePlot(text) {
     const options = { angleUnit: 'rad', parameterValues: {}, profile: 'plot' };
-    return compileExpression(parseTextToTree(text), options);
+    return compileExpression(resolveText(text), options);
   }
 
   it('covers a double integral at each point', () => {

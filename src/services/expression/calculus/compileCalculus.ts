@@ -2,19 +2,26 @@ import type { BodyScope } from './bodyScope';
 import type { CompiledNode, Evaluator } from '../compileContext';
 import { compileDerivative } from './compileDerivative';
 import { compileIntegral } from './compileIntegral';
+import { compileSum } from './compileSum';
+import type { TemplateName } from '../../editor/templates';
 import { isNanComplex, UNDEFINED } from '../../math/complex';
-import type { CalculusNode } from '../syntaxTree';
+import type { TemplateNode } from '../syntaxTree';
 
-/** `operands` are the lower and upper limit of an integral, or the point of a derivative. */
+const TEMPLATE_COMPILERS: Readonly<Record<TemplateName, typeof compileCalculus>> = {
+  integral: compileIntegral,
+  derivative: compileDerivative,
+  sum: compileSum,
+};
+
+/** `operands` are `node.operands`, compiled. */
 export function compileCalculus(
-  node: CalculusNode,
+  node: TemplateNode,
   operands: readonly CompiledNode[],
   scope: BodyScope,
 ): Evaluator {
   const { state } = scope.context;
-  const compile = node.type === 'integral' ? compileIntegral : compileDerivative;
-  const evaluate = compile(node, operands, scope);
-  const message = `This ${node.type} takes too long to calculate`;
+  const evaluate = TEMPLATE_COMPILERS[node.name](node, operands, scope);
+  const message = `This ${node.name} takes too long to calculate`;
 
   return () => {
     const earlierFailure = state.failure;

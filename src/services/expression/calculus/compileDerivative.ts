@@ -3,10 +3,10 @@ import { type CompiledNode, type Evaluator, recordFailure } from '../compileCont
 import { differentiateTree } from './differentiateTree';
 import { hasImaginaryPart, UNDEFINED } from '../../math/complex';
 import { roundToError, snapToShortDecimal } from '../../math/estimate';
-import type { CalculusNode } from '../syntaxTree';
+import type { TemplateNode } from '../syntaxTree';
 
 export function compileDerivative(
-  { body, path }: CalculusNode,
+  { body, path }: TemplateNode,
   [pointOperand]: readonly CompiledNode[],
   scope: BodyScope,
 ): Evaluator {

@@ -13,8 +13,8 @@ import {
 import { computeIntegral, type IntegrandFeatures } from '../../math/integral/computeIntegral';
 import { createSearchGrid, findZeros } from '../../math/integral/zeroSearch';
 import { PROFILE_LIMITS } from '../profiles';
-import type { CalculusNode, SyntaxNode } from '../syntaxTree';
-import { isCalculusNode, listNodes } from '../treeQueries';
+import type { TemplateNode, SyntaxNode } from '../syntaxTree';
+import { isTemplateNode, listNodes } from '../treeQueries';
 
 /** Each split costs about 1,000 evaluations, so more zeros than this become probes. */
 const MAX_ZERO_SPLIT_COUNT = 16;
@@ -32,7 +32,7 @@ function compileFeatureSearch(
   const linearFunctions = linearTerms.map(({ node }) => createFunction(node));
   const nonlinearFunctions = listNonlinearTerms(body, isVariable).map(createFunction);
   const periodicTerms = linearTerms.flatMap(({ parent }, index) => {
-    const probeGrid = findProbeGrid(parent, scope.context.options.angleUnit);
+    const probeGrid = findProbeGrid(parent);
     return probeGrid ? [{ evaluate: linearFunctions[index], probeGrid }] : [];
   });
 
@@ -49,13 +49,13 @@ function compileFeatureSearch(
 }
 
 export function compileIntegral(
-  { body, path }: CalculusNode,
+  { body, path }: TemplateNode,
   [lowerLimit, upperLimit]: readonly CompiledNode[],
   scope: BodyScope,
 ): Evaluator {
   const { options, state, bindings } = scope.context;
   const { tolerance, panelCounts } = PROFILE_LIMITS[options.profile];
-  const nestingLevel = bindings.length + listNodes(body).filter(isCalculusNode).length;
+  const nestingLevel = bindings.length + listNodes(body).filter(isTemplateNode).length;
   const panelCount = panelCounts[Math.min(nestingLevel, panelCounts.length - 1)];
   const integrand = createTermFunction(body, scope, SAMPLE_COSTS.integral);
   const findFeatures = compileFeatureSearch(body, scope, panelCount);

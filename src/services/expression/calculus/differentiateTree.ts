@@ -20,7 +20,7 @@ import type { Operation } from '../compileContext';
 import { SAMPLE_COSTS } from '../costs';
 import { PROFILE_LIMITS } from '../profiles';
 import { isOperationNode, type OperationNode, type SyntaxNode } from '../syntaxTree';
-import { isCalculusNode, listChildren } from '../treeQueries';
+import { isTemplateNode, listChildren } from '../treeQueries';
 
 /** The value of a subtree at the point, with its rounding error and its slope. */
 interface Tangent extends Estimate {
@@ -119,7 +119,7 @@ function computeTangent(node: SyntaxNode, x: number, scope: BodyScope): Tangent 
   scope.context.state.remainingBudget -= SAMPLE_COSTS.chainRule;
   if (isScopeVariable(node, scope)) return createLeafTangent(createComplex(x), UNIT_SLOPE);
   const { evaluate, operation, constant } = scope.compileTerm(node);
-  if (isCalculusNode(node) && !constant) {
+  if (isTemplateNode(node) && !constant) {
     scope.binding.value = createComplex(x);
     return createLeafTangent(evaluate(), differentiateDirectly(node, x, scope));
   }
@@ -150,7 +150,7 @@ export function differentiateTree(body: SyntaxNode, x: number, scope: BodyScope)
   if (!isSmooth && hasSlopeJump(body, x, scope)) return null;
   const { tolerance } = PROFILE_LIMITS[scope.context.options.profile];
   const isInaccurate = slope.error > tolerance * getMagnitude(slope.value);
-  if (!isInaccurate || slope.error === Infinity || isCalculusNode(body)) return slope;
+  if (!isInaccurate || slope.error === Infinity || isTemplateNode(body)) return slope;
 
   // The terms of the chain rule cancel for a body such as sin(x)/x near 0, which is smooth as a whole.
   const direct = differentiateDirectly(body, x, scope);

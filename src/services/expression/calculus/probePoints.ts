@@ -1,5 +1,4 @@
 /** The narrow peaks of a periodic integrand, such as sin(x)¹⁰⁰⁰ or a pulse train, lie at these points. */
-import type { AngleUnit } from '../../math/angles';
 import type { ComplexFunction } from '../../math/complex';
 import { sortDistinct } from '../../math/sortDistinct';
 import { invertLinearTerm } from '../breakpoints';
@@ -25,10 +24,9 @@ const STEP_GRID: ProbeGrid = { spacing: 1 / 2, offsets: [-1e-9, 1e-9] };
 const MAX_GRID_POINT_COUNT = 5000;
 
 /** Returns the arguments at which `node` has an extreme, a zero or a step, if it is periodic. */
-export function findProbeGrid(node: SyntaxNode, angleUnit: AngleUnit): ProbeGrid | null {
+export function findProbeGrid(node: SyntaxNode): ProbeGrid | null {
   if (findFunction(node)?.steps === 'periodic') return STEP_GRID;
-  const quarterTurn = angleUnit === 'deg' ? 90 : Math.PI / 2;
-  return isCircularFunction(node) ? { spacing: quarterTurn, offsets: [0] } : null;
+  return isCircularFunction(node) ? { spacing: Math.PI / 2, offsets: [0] } : null;
 }
 
 function listGridPoints(

@@ -1,9 +1,11 @@
+import { joinOperands, type ParsedNode } from './parsedTree';
 import { ParseFailure } from './parseFailure';
 import type { NodePath, Row } from '../../editor/nodes';
 import { formatSubscript, formatSuperscript } from '../../formatting/scriptDigits';
 import { SI_PREFIX_EXPONENTS } from '../../formatting/siPrefix';
-import { createComplex, isInNormalRange } from '../../math/complex';
-import { createBinaryNode, createNumberNode, type SyntaxNode } from '../syntaxTree';
+import { isInNormalRange } from '../../math/complex';
+import { createExactValue } from '../../math/decimal/decimalValue';
+import { createDecimalNode, createNumberNode } from '../syntaxTree';
 
 interface Scan<Value> {
   readonly value: Value;
@@ -25,7 +27,8 @@ function scanDigits(row: Row, startIndex: number): Scan<string> {
   return { value, endIndex: startIndex + value.length };
 }
 
-function describeAmbiguousDigits(letter: string, digits: string): string {
+function describeAmbiguousDigits(letter: string, digits: string, isAfterNumber: boolean): string {
+  if (letter === 'e' && isAfterNumber) return 'For a power of ten, use the EXP key instead of e';
   if (digits.includes('.')) return `Put × between ${letter} and the number`;
   return `Did you mean ${letter}${formatSuperscript(digits)} or ${letter}${formatSubscript(digits)}?`;
 }
@@ -34,7 +37,8 @@ function scanMantissa(row: Row, startIndex: number, rowPath: NodePath): Scan<str
   const mantissa = scanDigits(row, startIndex);
   const previous = startIndex > 0 ? row[startIndex - 1] : null;
   if (previous?.type === 'symbol' && !previous.subscript && AMBIGUOUS_LETTERS.has(previous.name)) {
-    const message = describeAmbiguousDigits(previous.name, mantissa.value);
+    const isAfterNumber = row[startIndex - 2]?.type === 'digit';
+    const message = describeAmbiguousDigits(previous.name, mantissa.value, isAfterNumber);
     throw new ParseFailure('error', message, [...rowPath, startIndex]);
   }
   const secondPointOffset = mantissa.value.indexOf('.', mantissa.value.indexOf('.') + 1);
@@ -66,29 +70,29 @@ function scanExponent(row: Row, startIndex: number, rowPath: NodePath): Scan<num
   return { value: operator === '−' ? -magnitude : magnitude, endIndex: digits.endIndex };
 }
 
-/**
- * The decimal text is converted once, so the value is the nearest double. A number beyond the range
- * of doubles becomes a product, which is evaluated in the extended range.
- */
-function createDecimalNode(digits: string, exponent: number): SyntaxNode {
-  const value = Number(`${digits}e${exponent}`);
-  if (isInNormalRange(createComplex(value)) || Number(digits) === 0) return createNumberNode(value);
-  const power = createBinaryNode('power', createNumberNode(10), createNumberNode(exponent));
-  return createBinaryNode('multiply', createNumberNode(Number(digits)), power);
+/** A number beyond the range of doubles becomes a product, whose factors are within it. */
+function createLiteralNode(digits: string, exponent: number): ParsedNode {
+  const node = createDecimalNode(createExactValue(`${digits}e${exponent}`));
+  if (isInNormalRange(node.value) || Number(digits) === 0) return node;
+  const power = joinOperands('power', createNumberNode(10), createNumberNode(exponent));
+  return joinOperands('multiply', createDecimalNode(createExactValue(digits)), power);
 }
 
 /** Parses the number at `startIndex`, with its exponent and SI prefix. 4k7 is 4.7k. */
-export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Scan<SyntaxNode> {
+export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Scan<ParsedNode> {
   const mantissa = scanMantissa(row, startIndex, rowPath);
   const nextType = row[mantissa.endIndex]?.type;
   if (nextType !== 'exponentMarker' && nextType !== 'prefix') {
-    return { value: createNumberNode(Number(mantissa.value)), endIndex: mantissa.endIndex };
+    return {
+      value: createDecimalNode(createExactValue(mantissa.value)),
+      endIndex: mantissa.endIndex,
+    };
   }
   const exponent = scanExponent(row, mantissa.endIndex, rowPath);
   const prefix = row[exponent.endIndex];
   if (prefix?.type !== 'prefix') {
     return {
-      value: createDecimalNode(mantissa.value, exponent.value),
+      value: createLiteralNode(mantissa.value, exponent.value),
       endIndex: exponent.endIndex,
     };
   }
@@ -100,6 +104,6 @@ export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Sc
     const message = `Put an operator between ${prefix.value} and the next number`;
     throw new ParseFailure('error', message, [...rowPath, exponent.endIndex + 1]);
   }
-  const value = createDecimalNode(digits, exponent.value + SI_PREFIX_EXPONENTS[prefix.value]);
+  const value = createLiteralNode(digits, exponent.value + SI_PREFIX_EXPONENTS[prefix.value]);
   return { value, endIndex: decimals.endIndex };
 }

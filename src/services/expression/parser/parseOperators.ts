@@ -12,25 +12,18 @@
  */
 import { ParseFailure } from './parseFailure';
 import type { NodePath, Operator, PostfixOperator } from '../../editor/nodes';
-import {
-  type BinaryOperator,
-  createBinaryNode,
-  createNumberNode,
-  type SyntaxNode,
-} from '../syntaxTree';
+import type { BinaryOperator } from '../syntaxTree';
+import { joinOperands, type ParsedNode } from './parsedTree';
 
 /** An element of a row whose numbers, structures and bracket groups are already parsed. */
 export type RowItem =
-  | { readonly kind: 'operand' | 'exponent'; readonly tree: SyntaxNode; readonly path: NodePath }
+  | { readonly kind: 'operand' | 'exponent'; readonly tree: ParsedNode; readonly path: NodePath }
   | { readonly kind: Operator | PostfixOperator; readonly path: NodePath };
 
 interface ItemStream {
   readonly items: readonly RowItem[];
   index: number;
 }
-
-/** Compared by identity, so that only the letter e turns its power into a call to exp. */
-export const EULER_NUMBER_NODE = createNumberNode(Math.E);
 
 const INFIX_OPERATORS: Partial<
   Record<RowItem['kind'], { operator: BinaryOperator; precedence: number }>
@@ -61,12 +54,10 @@ function createMissingOperandFailure(stream: ItemStream): ParseFailure {
   return new ParseFailure(status, `Enter a value before ${item.kind}`, item.path);
 }
 
-function applySuffix(operand: SyntaxNode, item: RowItem | undefined): SyntaxNode | null {
+function applySuffix(operand: ParsedNode, item: RowItem | undefined): ParsedNode | null {
   switch (item?.kind) {
     case 'exponent':
-      return operand === EULER_NUMBER_NODE
-        ? { type: 'call', name: 'exp', args: [item.tree], path: item.path }
-        : createBinaryNode('power', operand, item.tree);
+      return joinOperands('power', operand, item.tree);
     case '!':
       return { type: 'call', name: 'factorial', args: [operand], path: item.path };
     case '°':
@@ -76,7 +67,7 @@ function applySuffix(operand: SyntaxNode, item: RowItem | undefined): SyntaxNode
   }
 }
 
-function parseSuffixes(stream: ItemStream, operand: SyntaxNode, terminator?: '°'): SyntaxNode {
+function parseSuffixes(stream: ItemStream, operand: ParsedNode, terminator?: '°'): ParsedNode {
   let tree = operand;
   for (let item = peekItem(stream); item?.kind !== terminator; item = peekItem(stream)) {
     if (item?.kind === 'exponent' && stream.items[stream.index - 1].kind === 'exponent') {
@@ -90,7 +81,7 @@ function parseSuffixes(stream: ItemStream, operand: SyntaxNode, terminator?: '°
   return tree;
 }
 
-function parseFactor(stream: ItemStream, terminator?: '°'): SyntaxNode {
+function parseFactor(stream: ItemStream, terminator?: '°'): ParsedNode {
   const item = peekItem(stream);
   if (item?.kind !== 'operand') throw createMissingOperandFailure(stream);
   stream.index++;
@@ -99,8 +90,8 @@ function parseFactor(stream: ItemStream, terminator?: '°'): SyntaxNode {
 
 function parseSigned(
   stream: ItemStream,
-  parseOperand: (stream: ItemStream) => SyntaxNode,
-): SyntaxNode {
+  parseOperand: (stream: ItemStream) => ParsedNode,
+): ParsedNode {
   let isNegative = false;
   for (
     let item = peekItem(stream);
@@ -115,44 +106,44 @@ function parseSigned(
 }
 
 /** A ° ends the angle, so 2∠30°(1 + j) multiplies the phasor and not its angle. */
-function parseAngle(stream: ItemStream): SyntaxNode {
+function parseAngle(stream: ItemStream): ParsedNode {
   let angle = parseFactor(stream, '°');
   while (peekItem(stream)?.kind === 'operand') {
-    angle = createBinaryNode('multiply', angle, parseFactor(stream, '°'));
+    angle = joinOperands('multiply', angle, parseFactor(stream, '°'));
   }
   if (peekItem(stream)?.kind !== '°') return angle;
   stream.index++;
   return { type: 'degrees', operand: angle };
 }
 
-function parseJuxtaposed(stream: ItemStream): SyntaxNode {
+function parseJuxtaposed(stream: ItemStream): ParsedNode {
   let tree = parseFactor(stream);
   for (;;) {
-    const kind = peekItem(stream)?.kind;
-    if (kind === 'operand') {
-      tree = createBinaryNode('multiply', tree, parseFactor(stream));
-    } else if (kind === '∠') {
+    const item = peekItem(stream);
+    if (item?.kind === 'operand') {
+      tree = joinOperands('multiply', tree, parseFactor(stream));
+    } else if (item?.kind === '∠') {
       stream.index++;
       const angle = parseSigned(stream, parseAngle);
-      tree = parseSuffixes(stream, createBinaryNode('phasor', tree, angle));
+      tree = parseSuffixes(stream, { type: 'phasor', magnitude: tree, angle, path: item.path });
     } else {
       return tree;
     }
   }
 }
 
-function parseInfix(stream: ItemStream, minPrecedence: number): SyntaxNode {
+function parseInfix(stream: ItemStream, minPrecedence: number): ParsedNode {
   let tree = parseSigned(stream, parseJuxtaposed);
   for (let item = peekItem(stream); item; item = peekItem(stream)) {
     const infix = INFIX_OPERATORS[item.kind];
     if (!infix || infix.precedence < minPrecedence) break;
     stream.index++;
-    tree = createBinaryNode(infix.operator, tree, parseInfix(stream, infix.precedence + 1));
+    tree = joinOperands(infix.operator, tree, parseInfix(stream, infix.precedence + 1));
   }
   return tree;
 }
 
 /** Combines `items`, which must not be empty, into one tree. Throws a ParseFailure. */
-export function parseOperators(items: readonly RowItem[]): SyntaxNode {
+export function parseOperators(items: readonly RowItem[]): ParsedNode {
   return parseInfix({ items, index: 0 }, 1);
 }

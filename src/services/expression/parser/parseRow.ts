@@ -1,10 +1,17 @@
+import without from 'lodash/without';
+
+import { joinOperands, type ParsedNode } from './parsedTree';
 import { ParseFailure } from './parseFailure';
 import { parseNumber } from './parseNumber';
-import { EULER_NUMBER_NODE, parseOperators, type RowItem } from './parseOperators';
+import { parseOperators, type RowItem } from './parseOperators';
 import { findConstant } from '../../constants/catalogue';
+import { createRecord } from '../../editor/createRecord';
+import { FORMULA_ARGUMENT_LENGTH, isFormulaCall } from '../../editor/formulaCalls';
+import { findBoundSymbolId } from '../../editor/freeSymbols';
 import type { FunctionName } from '../../editor/functionNames';
 import {
   type EditorNode,
+  type Formulas,
   type NodePath,
   type Row,
   SLOT_NAMES,
@@ -12,19 +19,11 @@ import {
   type Structure,
   type SymbolToken,
 } from '../../editor/nodes';
-import { getSymbolId, PLOT_VARIABLES } from '../../editor/symbols';
-import type { ExpressionError } from '../evaluation';
-import { findBoundSymbolId } from '../freeSymbols';
+import { getSymbolId } from '../../editor/symbols';
+import { TEMPLATES } from '../../editor/templates';
+import { createExactValue } from '../../math/decimal/decimalValue';
 import { FUNCTION_TABLE } from '../functionTable';
-import { createBinaryNode, createNumberNode, type SyntaxNode } from '../syntaxTree';
-
-type ParseResult =
-  | { readonly status: 'parsed'; readonly tree: SyntaxNode }
-  | { readonly status: 'empty' }
-  | { readonly status: 'incomplete' | 'error'; readonly error: ExpressionError };
-
-/** The symbol ids that the enclosing integrals and derivatives bind. */
-type BoundIds = readonly string[];
+import { createDecimalNode, createNumberNode } from '../syntaxTree';
 
 /** A node that is neither part of a number's digits nor a bracket. */
 type StandaloneNode = Exclude<
@@ -56,34 +55,25 @@ const SLOT_DESCRIPTIONS: Readonly<Record<SlotName, string>> = {
   point: 'the point of the derivative',
 };
 
-const RESERVED_SYMBOL_NODES = new Map<string, SyntaxNode>([
-  ['j', createNumberNode(0, 1)],
-  ['π', createNumberNode(Math.PI)],
-  ['e', EULER_NUMBER_NODE],
-  ...PLOT_VARIABLES.map((name) => [name, { type: 'variable', name }] as const),
-]);
-
-function parseSymbol(symbol: SymbolToken, path: NodePath, boundIds: BoundIds): SyntaxNode {
+function parseSymbol(symbol: SymbolToken, path: NodePath): ParsedNode {
   if (symbol.subscript === '') {
     throw new ParseFailure('incomplete', `Enter the subscript of ${symbol.name}`, path);
   }
-  const symbolId = getSymbolId(symbol);
-  if (boundIds.includes(symbolId)) return { type: 'boundVariable', symbolId };
-  return RESERVED_SYMBOL_NODES.get(symbolId) ?? { type: 'parameter', symbolId };
+  return { type: 'symbol', symbolId: getSymbolId(symbol), path };
 }
 
-function parseConstant(id: string, path: NodePath): SyntaxNode {
+function parseConstant(id: string, path: NodePath): ParsedNode {
   const constant = findConstant(id);
   if (!constant) throw new ParseFailure('error', `Unknown constant “${id}”`, path);
-  return createNumberNode(constant.value);
+  return createDecimalNode(createExactValue(constant.value));
 }
 
 /** Returns the tree of a structure, or of the exponent alone for a power. */
-function parseStructure(structure: Structure, path: NodePath, boundIds: BoundIds): SyntaxNode {
+function parseStructure(structure: Structure, path: NodePath, formulas: Formulas): ParsedNode {
   const { type, slots } = structure;
   const slotNames: readonly SlotName[] = SLOT_NAMES[type];
 
-  function parseSlot(name: SlotName, slotBoundIds = boundIds): SyntaxNode {
+  function parseSlot(name: SlotName): ParsedNode {
     const slotIndex = slotNames.indexOf(name);
     if (slots[slotIndex].length === 0) {
       throw new ParseFailure('incomplete', `Enter ${SLOT_DESCRIPTIONS[name]}`, [
@@ -92,12 +82,12 @@ function parseStructure(structure: Structure, path: NodePath, boundIds: BoundIds
         0,
       ]);
     }
-    return parseNodes(slots[slotIndex], [...path, slotIndex], slotBoundIds);
+    return parseNodes(slots[slotIndex], [...path, slotIndex], formulas);
   }
 
-  function parseBinding(): { symbolId: string; body: SyntaxNode } {
+  function parseVariable(): string {
     const symbolId = findBoundSymbolId(structure);
-    if (symbolId) return { symbolId, body: parseSlot('body', [...boundIds, symbolId]) };
+    if (symbolId) return symbolId;
     const slotIndex = slotNames.indexOf('variable');
     const variablePath = [...path, slotIndex, 0];
     throw slots[slotIndex].length === 0
@@ -107,7 +97,7 @@ function parseStructure(structure: Structure, path: NodePath, boundIds: BoundIds
 
   switch (type) {
     case 'fraction':
-      return createBinaryNode('divide', parseSlot('numerator'), parseSlot('denominator'));
+      return joinOperands('divide', parseSlot('numerator'), parseSlot('denominator'));
     case 'power':
       return parseSlot('exponent');
     case 'sqrt':
@@ -118,37 +108,36 @@ function parseStructure(structure: Structure, path: NodePath, boundIds: BoundIds
       return { type: 'call', name: type, args: [parseSlot('y'), parseSlot('x')], path };
     case 'logBase':
       return { type: 'call', name: type, args: [parseSlot('argument'), parseSlot('base')], path };
-    case 'integral':
-      return {
-        type,
-        lower: parseSlot('lower'),
-        upper: parseSlot('upper'),
-        ...parseBinding(),
-        path,
-      };
-    case 'derivative':
-      return { type, ...parseBinding(), point: parseSlot('point'), path };
+    default: {
+      const symbolId = parseVariable();
+      // In cursor order, so that the first unfinished slot is the one reported.
+      const trees = createRecord(without(slotNames, 'variable'), parseSlot);
+      const operands = TEMPLATES[type].operandNames.map((name) => trees[name]);
+      return { type: 'template', name: type, symbolId, body: trees.body, operands, path };
+    }
   }
 }
 
-function parseItem(node: StandaloneNode, path: NodePath, boundIds: BoundIds): RowItem {
+function parseItem(node: StandaloneNode, path: NodePath, formulas: Formulas): RowItem {
   switch (node.type) {
     case 'operator':
     case 'postfix':
       return { kind: node.value, path };
     case 'symbol':
-      return { kind: 'operand', tree: parseSymbol(node, path, boundIds), path };
+      return { kind: 'operand', tree: parseSymbol(node, path), path };
     case 'constant':
       return { kind: 'operand', tree: parseConstant(node.id, path), path };
     case 'recalled':
-      return { kind: 'operand', tree: { type: 'number', value: node.value }, path };
+      return { kind: 'operand', tree: createDecimalNode(node.value), path };
+    case 'infinity':
+      return { kind: 'operand', tree: createNumberNode(Infinity), path };
     case 'exponentMarker':
       throw new ParseFailure('error', 'E goes once in a number, straight after its digits', path);
     case 'prefix':
       throw new ParseFailure('error', `The prefix ${node.value} must follow a number`, path);
     default: {
       const kind = node.type === 'power' ? 'exponent' : 'operand';
-      return { kind, tree: parseStructure(node, path, boundIds), path };
+      return { kind, tree: parseStructure(node, path, formulas), path };
     }
   }
 }
@@ -164,7 +153,7 @@ function reduceGroup(items: RowItem[], { itemIndex, path, functionName }: Bracke
     throw new ParseFailure('incomplete', `Enter a value ${location}`, path);
   }
   const content = parseOperators(items.splice(itemIndex));
-  const tree: SyntaxNode = functionName
+  const tree: ParsedNode = functionName
     ? { type: 'call', name: functionName, args: [content], path }
     : content;
   items.push({ kind: 'operand', tree, path });
@@ -174,7 +163,7 @@ function reduceGroup(items: RowItem[], { itemIndex, path, functionName }: Bracke
  * Parses a row that is not empty. Brackets use an explicit stack, so only structures add to the
  * call depth. An unmatched bracket is closed at the edge of the row.
  */
-function parseNodes(row: Row, rowPath: NodePath, boundIds: BoundIds): SyntaxNode {
+function parseNodes(row: Row, rowPath: NodePath, formulas: Formulas): ParsedNode {
   const items: RowItem[] = [];
   const openGroups: BracketGroup[] = [];
   for (let index = 0; index < row.length; index++) {
@@ -191,20 +180,15 @@ function parseNodes(row: Row, rowPath: NodePath, boundIds: BoundIds): SyntaxNode
     } else if (node.type === 'closeBracket') {
       reduceGroup(items, openGroups.pop() ?? { itemIndex: 0, path });
     } else {
-      items.push(parseItem(node, path, boundIds));
+      items.push(parseItem(node, path, formulas));
+      if (isFormulaCall(row, index, formulas)) index += FORMULA_ARGUMENT_LENGTH;
     }
   }
   for (let group = openGroups.pop(); group; group = openGroups.pop()) reduceGroup(items, group);
   return parseOperators(items);
 }
 
-/** Builds the syntax tree of an editor row, or reports the first unfinished or invalid node. */
-export function parseRow(row: Row): ParseResult {
-  if (row.length === 0) return { status: 'empty' };
-  try {
-    return { status: 'parsed', tree: parseNodes(row, [], []) };
-  } catch (failure) {
-    if (!(failure instanceof ParseFailure)) throw failure;
-    return { status: failure.status, error: { message: failure.message, path: failure.path } };
-  }
+/** Parses a row that is not empty. Throws a ParseFailure at its first unfinished or invalid node. */
+export function parseRow(row: Row, formulas: Formulas): ParsedNode {
+  return parseNodes(row, [], formulas);
 }

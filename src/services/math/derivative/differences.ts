@@ -2,7 +2,7 @@
  * f(z) - f(c) for the functions that level off at a value other than 0. Subtracting their values
  * there would leave no digits, so these forms avoid it. They hold for z near c.
  */
-import { type AngleUnit, convertFromRadians, rotateByQuarterTurns } from '../angles';
+import { rotateByQuarterTurns } from '../angles';
 import {
   addComplex,
   type Complex,
@@ -18,24 +18,24 @@ import { computeExp, computeLn } from '../exponentials';
 import { computeAtan } from '../inverseTrigonometry';
 import { computeCos, computeCosh, computeSin, computeSinh } from '../trigonometry';
 
-export type Difference = (z: Complex, c: Complex, unit: AngleUnit) => Complex;
+export type Difference = (z: Complex, c: Complex) => Complex;
 
 /** cos z - cos c = -2·sin((z + c)/2)·sin((z - c)/2). */
-export function subtractCosines(z: Complex, c: Complex, unit: AngleUnit): Complex {
-  const sumSine = computeSin(scaleComplex(addComplex(z, c), 1 / 2), unit);
-  const differenceSine = computeSin(scaleComplex(subtractComplex(z, c), 1 / 2), unit);
+export function subtractCosines(z: Complex, c: Complex): Complex {
+  const sumSine = computeSin(scaleComplex(addComplex(z, c), 1 / 2));
+  const differenceSine = computeSin(scaleComplex(subtractComplex(z, c), 1 / 2));
   return scaleComplex(multiplyComplex(sumSine, differenceSine), -2);
 }
 
 /** sec z - sec c = (cos c - cos z)/(cos z·cos c). */
-export function subtractSecants(z: Complex, c: Complex, unit: AngleUnit): Complex {
-  const product = multiplyComplex(computeCos(z, unit), computeCos(c, unit));
-  return divideComplex(subtractCosines(c, z, unit), product);
+export function subtractSecants(z: Complex, c: Complex): Complex {
+  const product = multiplyComplex(computeCos(z), computeCos(c));
+  return divideComplex(subtractCosines(c, z), product);
 }
 
 /** cosh z = cos(jz). */
 export function subtractHyperbolicCosines(z: Complex, c: Complex): Complex {
-  return subtractCosines(rotateByQuarterTurns(z, 1), rotateByQuarterTurns(c, 1), 'rad');
+  return subtractCosines(rotateByQuarterTurns(z, 1), rotateByQuarterTurns(c, 1));
 }
 
 /** tanh z - tanh c = sinh(z - c)/(cosh z·cosh c). */
@@ -45,9 +45,9 @@ export function subtractHyperbolicTangents(z: Complex, c: Complex): Complex {
 }
 
 /** atan z - atan c = atan((z - c)/(1 + zc)). */
-export function subtractArctangents(z: Complex, c: Complex, unit: AngleUnit): Complex {
+export function subtractArctangents(z: Complex, c: Complex): Complex {
   const tangent = divideComplex(subtractComplex(z, c), addComplex(ONE, multiplyComplex(z, c)));
-  return convertFromRadians(computeAtan(tangent), unit);
+  return computeAtan(tangent);
 }
 
 /** |z| - |c| = (|z|² - |c|²)/(|z| + |c|). */

@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { ticks as listTicks } from 'd3-array';
 import range from 'lodash/range';
 
 import { formatNumber } from '../../formatting/formatNumber';
@@ -37,7 +37,7 @@ const RANGE_TOLERANCE = 1e-6;
 
 function listRoundValues(interval: Interval, tickCount: number): number[] {
   const { min, max } = padInterval(interval, RANGE_TOLERANCE);
-  return scaleLinear().domain([min, max]).ticks(tickCount);
+  return listTicks(min, max, tickCount);
 }
 
 /** Labels evenly spaced `values`. */

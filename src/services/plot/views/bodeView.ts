@@ -121,7 +121,7 @@ function* findFitRange(response: FrequencyResponse): Task<Interval | null> {
 
 /** `activeTree` selects the frequency unit, which overlaid expressions share. */
 export function createBodeView(activeTree: SyntaxNode, settings: Settings): PlotView {
-  const { angleUnit, sDefinition, freqMin, freqMax } = settings;
+  const { sDefinition, freqMin, freqMax } = settings;
   const unit = selectFrequencyUnit(activeTree, sDefinition);
   const defaultRange = widenInterval(
     {
@@ -140,7 +140,7 @@ export function createBodeView(activeTree: SyntaxNode, settings: Settings): Plot
     inputScale: unit.radiansPerSecond,
     drawGuides: (pane) => (pane.index === MAGNITUDE_PANE_INDEX ? drawZeroLine(pane) : []),
     createModel: (tree, parameterValues) => {
-      const response = createPlotResponse(tree, parameterValues, angleUnit);
+      const response = createPlotResponse(tree, parameterValues);
       return {
         sampleTrace: ({ viewport, sampleCount }) =>
           sampleBode(response, unit, viewport?.xRange ?? defaultRange, sampleCount),

@@ -21,6 +21,6 @@ export function createPlotView(
     case 'nyquist':
       return createNyquistView(tree, settings);
     case 'step':
-      return createStepView(sources, settings, isClosedLoop);
+      return createStepView(sources, isClosedLoop);
   }
 }

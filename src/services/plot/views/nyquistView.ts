@@ -141,10 +141,7 @@ function* findFitBounds(response: FrequencyResponse, request: SampleRequest): Ta
 }
 
 /** `activeTree` selects the frequency unit of the readouts. */
-export function createNyquistView(
-  activeTree: SyntaxNode,
-  { angleUnit, sDefinition }: Settings,
-): PlotView {
+export function createNyquistView(activeTree: SyntaxNode, { sDefinition }: Settings): PlotView {
   const unit = selectFrequencyUnit(activeTree, sDefinition);
   return {
     id: 'nyquist',
@@ -156,7 +153,7 @@ export function createNyquistView(
     inputScale: unit.radiansPerSecond,
     drawGuides: drawNyquistGuides,
     createModel: (tree, parameterValues) => {
-      const response = createPlotResponse(tree, parameterValues, angleUnit);
+      const response = createPlotResponse(tree, parameterValues);
       return {
         sampleTrace: (request) => sampleNyquist(response, unit, request),
         findFitBounds: (request) => findFitBounds(response, request),

@@ -10,7 +10,6 @@ import type { ParameterValues } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
 import type { Interval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
-import type { Settings } from '../../settings/settings';
 import { getParameterValues } from '../../variables/sliders/slider';
 import { createValueAxis, STEP_TIME_AXIS } from '../axes/axes';
 import { drawZeroLine } from '../paneShapes';
@@ -23,16 +22,12 @@ import { describeCause } from '../unavailableCauses';
 const MAX_OVERLAY_DURATION_FACTOR = 5;
 
 /** `sources` are the plotted workspaces, the active one first. They set the default time range. */
-export function createStepView(
-  sources: readonly PlotSource[],
-  { angleUnit }: Settings,
-  isClosedLoop: boolean,
-): PlotView {
+export function createStepView(sources: readonly PlotSource[], isClosedLoop: boolean): PlotView {
   function solveStep(
     tree: SyntaxNode,
     parameterValues: ParameterValues,
   ): ReturnType<typeof createStepResponse> {
-    const response = createPlotResponse(tree, parameterValues, angleUnit);
+    const response = createPlotResponse(tree, parameterValues);
     return createStepResponse(selectTransferFunction(response, isClosedLoop));
   }
 

@@ -17,7 +17,6 @@ const EMPTY_ANALYSIS: PlotAnalysis = {
 };
 
 export function createTimeView(settings: Settings): PlotView {
-  const { angleUnit } = settings;
   const defaultRange = widenInterval({ min: settings.tMin, max: settings.tMax });
   const getTimeRange = ({ viewport }: SampleRequest): Interval => viewport?.xRange ?? defaultRange;
   return {
@@ -29,7 +28,7 @@ export function createTimeView(settings: Settings): PlotView {
     inputScale: 1,
     drawGuides: drawZeroLine,
     createModel: (tree, parameterValues) => {
-      const evaluationOptions = { angleUnit, parameterValues, profile: 'plot' } as const;
+      const evaluationOptions = { parameterValues, profile: 'plot' } as const;
       const { evaluate } = compileExpression(tree, evaluationOptions);
       const features = findTimeFeatures(tree, evaluationOptions);
 

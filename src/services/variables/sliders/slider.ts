@@ -1,21 +1,23 @@
 import clamp from 'lodash/clamp';
-import { z } from 'zod';
 
-import type { SymbolToken } from '../../editor/nodes';
-import { getSymbolId, parseSymbolId } from '../../editor/symbols';
 import type { ParameterValues } from '../../expression/evaluation';
 import { formatWithPrefix } from '../../formatting/siPrefix';
 
-export interface Slider {
-  readonly symbolId: string;
-  readonly value: number;
+export const SLIDER_SCALES = ['linear', 'logarithmic'] as const;
+
+export interface SliderRange {
   readonly min: number;
   readonly max: number;
+  readonly scale: (typeof SLIDER_SCALES)[number];
+  /** True once the user has typed `min` or `max`. */
+  readonly isRangeTyped: boolean;
 }
 
-export const sliderSchema = z
-  .object({ symbolId: z.string().min(1), value: z.number(), min: z.number(), max: z.number() })
-  .refine(({ min, max }) => min < max);
+/** A real variable, as its control and the plots see it. */
+export interface Slider extends SliderRange {
+  readonly symbolId: string;
+  readonly value: number;
+}
 
 /** The number of steps between `min` and `max`. */
 export const STEP_COUNT = 1000;
@@ -35,38 +37,7 @@ export function removeRoundingError(value: number): number {
 }
 
 export function createSlider(symbolId: string): Slider {
-  return { symbolId, value: 1, min: 0, max: 10 };
-}
-
-function getNumericSubscript({ subscript }: SymbolToken): number {
-  return Number(subscript) || 0;
-}
-
-/** Groups ids by letter and orders numeric subscripts, as a parts list does: R₁ R₂ R₁₀ C₁ C₂. */
-function sortSymbolIds(symbolIds: readonly string[]): string[] {
-  const symbols = symbolIds.map(parseSymbolId);
-  const names = symbols.map(({ name }) => name);
-  return symbols
-    .sort(
-      (first, second) =>
-        names.indexOf(first.name) - names.indexOf(second.name) ||
-        getNumericSubscript(first) - getNumericSubscript(second),
-    )
-    .map(getSymbolId);
-}
-
-/** Returns one slider for each of `symbolIds`, or `sliders` itself when it already matches. */
-export function syncSliders(
-  symbolIds: readonly string[],
-  sliders: readonly Slider[],
-): readonly Slider[] {
-  const syncedSliders = sortSymbolIds(symbolIds).map(
-    (symbolId) => sliders.find((slider) => slider.symbolId === symbolId) ?? createSlider(symbolId),
-  );
-  const isUnchanged =
-    syncedSliders.length === sliders.length &&
-    syncedSliders.every((slider, index) => slider === sliders[index]);
-  return isUnchanged ? sliders : syncedSliders;
+  return { symbolId, value: 1, min: 0, max: 10, scale: 'linear', isRangeTyped: false };
 }
 
 export function getParameterValues(sliders: readonly Slider[]): ParameterValues {

@@ -9,11 +9,21 @@ import {
   type RowBox,
 } from './boxes';
 import { layoutParentheses, layoutVerticalBar } from './layoutBrackets';
-import { placeFractionParts } from './layoutFraction';
+import { getFractionPartStyle, placeFractionParts } from './layoutFraction';
 import { layoutGlyph } from './layoutText';
 import { layoutToken } from './layoutToken';
-import type { MathStyle } from './mathStyle';
-import type { Row } from '../editor/nodes';
+import { getScriptStyle, type MathStyle } from './mathStyle';
+import { getSlot, type Row, type Structure } from '../editor/nodes';
+import type { TemplateName } from '../editor/templates';
+
+interface TemplateLayout {
+  readonly getVariableStyle: (style: MathStyle) => MathStyle;
+  readonly layoutSlots: (
+    slots: readonly RowBox[],
+    style: MathStyle,
+    structure: Structure,
+  ) => NodeBox;
+}
 
 /** Font units at scale 1. */
 const INTEGRAL = {
@@ -31,8 +41,11 @@ const LOWER_LIMIT_RATIO = 0.62;
 /** Font units at scale 1. */
 const DERIVATIVE = { bodyGap: 90, pointInset: 430, spaceAfter: 80 };
 
+/** Font units at scale 1. */
+const SUM = { limitGap: 110, bodyGap: 60 };
+
 /** Sets ∫ with its limits, the body, and d with the variable. */
-export function layoutIntegral(
+function layoutIntegral(
   [lowerBox, upperBox, bodyBox, variableBox]: readonly RowBox[],
   style: MathStyle,
 ): NodeBox {
@@ -68,10 +81,10 @@ function layoutPointLabel(variable: Row, style: MathStyle): Box {
 }
 
 /** Sets d/dx, the body in brackets, and an evaluation bar with the point at its foot. */
-export function layoutDerivative(
+function layoutDerivative(
   [variableBox, bodyBox, pointBox]: readonly RowBox[],
-  variableRow: Row,
   style: MathStyle,
+  structure: Structure,
 ): NodeBox {
   const { scale } = style;
   const letterD = layoutGlyph('d', 'upright', variableBox.style);
@@ -91,6 +104,7 @@ export function layoutDerivative(
   const extent = groupBoxes([numerator, denominator, close]);
   const evaluationBar = placeAfter(close, layoutVerticalBar(extent, style));
   const pointY = extent.depth - DERIVATIVE.pointInset * scale + pointBox.height;
+  const variableRow = getSlot(structure, 'variable');
   const label = placeAfter(evaluationBar, layoutPointLabel(variableRow, pointBox.style), 0, pointY);
   return createStructureBox(
     [variable, body, placeAfter(label, pointBox, 0, pointY)],
@@ -98,3 +112,40 @@ export function layoutDerivative(
     DERIVATIVE.spaceAfter * scale,
   );
 }
+
+/** Sets Σ with "n =" and the lower limit under it, the upper limit over it, and the body in brackets. */
+function layoutSum(
+  [variableBox, lowerBox, upperBox, bodyBox]: readonly RowBox[],
+  style: MathStyle,
+): NodeBox {
+  const signBox = layoutGlyph('∑', 'upright', style);
+  const equalsBox = layoutGlyph('=', 'upright', lowerBox.style);
+  const startBox = concatenateBoxes([variableBox, equalsBox, lowerBox]);
+  const width = Math.max(signBox.width, startBox.width, upperBox.width);
+  const gap = SUM.limitGap * style.scale;
+  const lowerY = signBox.depth + gap + startBox.height;
+
+  const sign = placeBox(signBox, (width - signBox.width) / 2);
+  const variable = placeBox(variableBox, (width - startBox.width) / 2, lowerY);
+  const equals = placeAfter(variable, equalsBox, 0, lowerY);
+  const lower = placeAfter(equals, lowerBox, 0, lowerY);
+  const upper = placeBox(
+    upperBox,
+    (width - upperBox.width) / 2,
+    -signBox.height - gap - upperBox.depth,
+  );
+
+  const brackets = layoutParentheses(bodyBox, style);
+  const open = placeBox(brackets.open, width + SUM.bodyGap * style.scale);
+  const body = placeAfter(open, bodyBox);
+  return createStructureBox(
+    [variable, lower, upper, body],
+    [sign, equals, open, placeAfter(body, brackets.close)],
+  );
+}
+
+export const TEMPLATE_LAYOUTS: Readonly<Record<TemplateName, TemplateLayout>> = {
+  integral: { getVariableStyle: (style) => style, layoutSlots: layoutIntegral },
+  derivative: { getVariableStyle: getFractionPartStyle, layoutSlots: layoutDerivative },
+  sum: { getVariableStyle: getScriptStyle, layoutSlots: layoutSum },
+};
