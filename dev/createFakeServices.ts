@@ -37,6 +37,7 @@ export function createFakeServices(storedItems?: Record<string, string>): FakeSe
       },
       async setText(text) {
         services.clipboard.text = text;
+        return true;
       },
     },
     systemUi: {

@@ -9,7 +9,8 @@ export interface Haptics {
 
 export interface Clipboard {
   getText(): Promise<string>;
-  setText(text: string): Promise<void>;
+  /** Resolves to whether the clipboard accepted `text`. */
+  setText(text: string): Promise<boolean>;
 }
 
 export interface SystemAppearance {

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { applyKey } from '@/src/services/editor/applyKey';
 import { ARROW_KEYS, KEY_IDS, type KeyId } from '@/src/services/editor/keys';
 import { DIGITS, EMPTY_EDITOR_STATE, OPERATORS } from '@/src/services/editor/nodes';
+
+import { typeKey } from './typeKeys';
 
 /** Equally likely groups. A uniform choice from `KEY_IDS` would be mostly letters and functions. */
 const KEY_GROUPS: readonly (readonly KeyId[])[] = [
@@ -20,5 +21,5 @@ export const keyArbitrary = fc.oneof(...KEY_GROUPS.map((keyIds) => fc.constantFr
 export const keySequenceArbitrary = fc.array(keyArbitrary, { maxLength: 48, size: 'max' });
 
 export const editorStateArbitrary = keySequenceArbitrary.map((keyIds) =>
-  keyIds.reduce(applyKey, EMPTY_EDITOR_STATE),
+  keyIds.reduce(typeKey, EMPTY_EDITOR_STATE),
 );

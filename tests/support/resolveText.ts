@@ -1,6 +1,7 @@
 import type { Row } from '@/src/services/editor/nodes';
 import type { ExpressionInput } from '@/src/services/expression/evaluateRow';
 import type { AngleUnit, ParameterValues } from '@/src/services/expression/evaluation';
+import { getFormulas } from '@/src/services/expression/resolve/definitions';
 import { resolveExpression } from '@/src/services/expression/resolve/resolveExpression';
 import { createSlider } from '@/src/services/variables/sliders/slider';
 import { listUsedVariables } from '@/src/services/variables/usedVariables';
@@ -24,6 +25,10 @@ export function createVariables({ parameterValues = {}, formulas = {} }: InputOp
       ([symbolId, text]) => ({ kind: 'formula', symbolId, row: parseText(text) }) as const,
     ),
   ];
+}
+
+export function createFormulas(formulas: Record<string, string>) {
+  return getFormulas(createVariables({ formulas }));
 }
 
 /** `options` defaults to radians, and to 1 for each letter. */

@@ -1,6 +1,7 @@
 import { applyKey } from '@/src/services/editor/applyKey';
-import { KEY_IDS } from '@/src/services/editor/keys';
-import { type EditorState, EMPTY_EDITOR_STATE } from '@/src/services/editor/nodes';
+import { deriveMarks } from '@/src/services/editor/deriveMarks';
+import { KEY_IDS, type KeyId } from '@/src/services/editor/keys';
+import { type EditorState, EMPTY_EDITOR_STATE, NO_FORMULAS } from '@/src/services/editor/nodes';
 
 /** Splits space-separated key ids, and throws on one that is not in `validKeyIds`. */
 export function parseKeys<Id extends string>(keys: string, validKeyIds: readonly Id[]): Id[] {
@@ -13,7 +14,11 @@ export function parseKeys<Id extends string>(keys: string, validKeyIds: readonly
   });
 }
 
+export function typeKey(state: EditorState, keyId: KeyId): EditorState {
+  return deriveMarks(applyKey(state, keyId), NO_FORMULAS);
+}
+
 /** Applies space-separated key ids, such as '1 a/b s + 1', to an editor state. */
 export function typeKeys(keys: string, state: EditorState = EMPTY_EDITOR_STATE): EditorState {
-  return parseKeys(keys, KEY_IDS).reduce(applyKey, state);
+  return parseKeys(keys, KEY_IDS).reduce(typeKey, state);
 }

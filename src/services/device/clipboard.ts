@@ -4,7 +4,5 @@ import type { Clipboard } from '../services';
 
 export const clipboard: Clipboard = {
   getText: () => getStringAsync(),
-  async setText(text) {
-    await setStringAsync(text);
-  },
+  setText: (text) => setStringAsync(text),
 };

@@ -3,21 +3,19 @@ import fc from 'fast-check';
 import { editorStateArbitrary, keySequenceArbitrary } from '@/tests/support/arbitraries';
 import { listCursorPaths } from '@/tests/support/listCursorPaths';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
-import { typeKeys } from '@/tests/support/typeKeys';
+import { createInput } from '@/tests/support/resolveText';
+import { typeKey, typeKeys } from '@/tests/support/typeKeys';
 
-import { applyKey } from './applyKey';
 import { ARROW_KEYS } from './keys';
 import { EMPTY_EDITOR_STATE } from './nodes';
 import { isValidCursor } from './paths';
 import { evaluateRow } from '../expression/evaluateRow';
 import { drawExpression } from '../typesetting/drawExpression';
 
-const OPTIONS = { angleUnit: 'rad', parameterValues: { x: 2 }, profile: 'live' };
-
 describe('any key sequence', () => {
   function listStates(keyIds, initialState = EMPTY_EDITOR_STATE) {
     const states = [initialState];
-    keyIds.forEach((keyId) => states.push(applyKey(states.at(-1), keyId)));
+    keyIds.forEach((keyId) => states.push(typeKey(states.at(-1), keyId)));
     return states;
   }
 
@@ -40,11 +38,13 @@ describe('any key sequence', () => {
   });
 
   it('can be evaluated after each key', () => {
-    assertForEachState(({ row }) => expect(() => evaluateRow(row, OPTIONS)).not.toThrow());
+    assertForEachState(({ row }) =>
+      expect(() => evaluateRow(createInput(row), 'live')).not.toThrow(),
+    );
   });
 
   it.each(ARROW_KEYS)('keeps its row when %s follows', (keyId) => {
-    assertForEachState((state) => expect(applyKey(state, keyId).row).toBe(state.row));
+    assertForEachState((state) => expect(typeKey(state, keyId).row).toBe(state.row));
   });
 
   it.each([

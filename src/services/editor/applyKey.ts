@@ -1,9 +1,9 @@
 import mapValues from 'lodash/mapValues';
 
+import { insertDegreeSign } from './angles';
 import { insertClosingBracket, insertOpeningBracket } from './bracketInsertion';
 import { createRecord } from './createRecord';
 import { insertAtCursor } from './cursor';
-import { insertDegreeSign } from './degreeSign';
 import { deleteBackward } from './deletion';
 import { leaveName } from './implicitMoves';
 import { FUNCTION_KEYS, type KeyId, LETTERS, PREFIX_KEYS } from './keys';

@@ -1,4 +1,4 @@
-import { isAtAngleEnd, leaveAngle } from './angles';
+import { isInAngleTail, leaveAngle } from './angles';
 import { hasUnclosedBracket } from './brackets';
 import {
   type EnclosingSlot,
@@ -10,7 +10,6 @@ import {
   offsetCursor,
   splitAtCursor,
 } from './cursor';
-import { removeSuppliedDegreeSign } from './degreeSign';
 import { leaveSlot } from './movement';
 import type { EditorState, SlotName, Token } from './nodes';
 import { getRowAtPath } from './paths';
@@ -35,8 +34,7 @@ const SLOTS_ENDED_BY_BRACKET: readonly (SlotName | undefined)[] = [
 
 /** In a phasor's angle the partner is inserted too: an implied one would enclose the °. */
 export function insertOpeningBracket(state: EditorState, token: Token): EditorState {
-  const targetState = removeSuppliedDegreeSign(state, token);
-  return insertAtCursor(targetState, [token], isAtAngleEnd(targetState) ? [CLOSE_BRACKET] : []);
+  return insertAtCursor(state, [token], isInAngleTail(state) ? [CLOSE_BRACKET] : []);
 }
 
 /** Tells whether the next node already is the closing bracket that the key would insert. */
@@ -45,7 +43,7 @@ function isClosedByNextNode(state: EditorState): boolean {
     return false;
   }
   const row = getRowAtPath(state.row, state.cursor);
-  return isAtAngleEnd(offsetCursor(state, 1)) || !hasUnclosedBracket(row, getCursorIndex(state));
+  return isInAngleTail(state) || !hasUnclosedBracket(row, getCursorIndex(state));
 }
 
 function closeBracketInRow(state: EditorState): EditorState {

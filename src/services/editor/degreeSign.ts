@@ -1,97 +1,126 @@
-import dropRightWhile from 'lodash/dropRightWhile';
-import takeWhile from 'lodash/takeWhile';
-
-import { isOpeningBracket } from './brackets';
-import {
-  findEnclosingSlot,
-  getNextNode,
-  getPreviousNode,
-  insertAtCursor,
-  moveAfterStructure,
-  moveBeforeStructure,
-  offsetCursor,
-  replacePreviousNode,
-  splitAtCursor,
-} from './cursor';
+/** The ° that ∠ supplies is derived from the finished angle, so the order of keys cannot matter. */
+import { hasUnclosedBracket, isOpeningBracket, matchBrackets } from './brackets';
 import { ANGLE_FUNCTIONS } from './functionNames';
-import type { EditorNode, EditorState, Row } from './nodes';
-import { DEGREE_SIGN, isDegreeSign, isOperator, isPlainSymbol, isSign } from './tokens';
+import {
+  type EditorNode,
+  type EditorState,
+  type Formulas,
+  isStructure,
+  type Row,
+  SLOT_NAMES,
+} from './nodes';
+import { findProductEnd } from './operands';
+import { applySplice, type Splice } from './paths';
+import { getSymbolId } from './symbols';
+import {
+  CLOSE_BRACKET,
+  isDegreeSign,
+  isOperator,
+  isSuppliedDegreeSign,
+  SUPPLIED_DEGREE_SIGN,
+} from './tokens';
 
-/** Tells whether an angle that holds `node` is in the current angle unit and not in degrees. */
-function hasOwnAngleUnit(node: EditorNode): boolean {
-  return (
-    isPlainSymbol(node, 'π') ||
-    (node.type === 'function' && ANGLE_FUNCTIONS.includes(node.name)) ||
-    node.type === 'atan2'
-  );
+function isTypedDegreeSign(node: EditorNode | undefined): boolean {
+  return isDegreeSign(node) && !isSuppliedDegreeSign(node);
 }
 
-/** Returns the nodes before the cursor, without a final coefficient such as 2 or 2×. */
-function getNodesBeforeCoefficient(state: EditorState): Row {
-  const { before } = splitAtCursor(state);
-  return dropRightWhile(before, (node) => node.type === 'digit' || isOperator(node, '×'));
+function returnsAngle(node: EditorNode): boolean {
+  return node.type === 'atan2' || (node.type === 'function' && ANGLE_FUNCTIONS.includes(node.name));
 }
 
-/** Returns `termEnd` moved past the angle's closing brackets, or null if the term starts no angle. */
-function findEndOfAngleTerm(beforeTerm: Row, termEnd: EditorState): EditorState | null {
-  const beforeAngle = dropRightWhile(
-    beforeTerm,
-    (node) => isSign(node) || node.type === 'openBracket',
-  );
-  if (!isOperator(beforeAngle.at(-1), '∠')) {
-    return null;
+/**
+ * Tells whether `angle`, with its formulas written out, holds π outside a denominator, a function
+ * that returns an angle, or a ° that the user typed.
+ */
+function hasOwnUnit(angle: Row, formulas: Formulas): boolean {
+  const numeratorRows = new Set([angle]);
+  const denominatorRows = new Set<Row>();
+  // A set's iterator also visits the rows added meanwhile, each once, so a cycle of formulas ends.
+  for (const rows of [numeratorRows, denominatorRows]) {
+    for (const row of rows) {
+      let divisorEnd = 0;
+      for (const [index, node] of row.entries()) {
+        const nodeRows = index < divisorEnd ? denominatorRows : rows;
+        if (isTypedDegreeSign(node) || returnsAngle(node)) return true;
+        if (isOperator(node, '÷')) {
+          divisorEnd = Math.max(divisorEnd, findProductEnd(row, index + 1));
+        } else if (node.type === 'symbol') {
+          const symbolId = getSymbolId(node);
+          if (symbolId === 'π' && nodeRows === numeratorRows) return true;
+          nodeRows.add(formulas.get(symbolId) ?? []);
+        } else if (isStructure(node)) {
+          node.slots.forEach((slot, slotIndex) =>
+            (SLOT_NAMES[node.type][slotIndex] === 'denominator' ? denominatorRows : nodeRows).add(
+              slot,
+            ),
+          );
+        }
+      }
+    }
   }
-  const openBrackets = beforeTerm.slice(beforeAngle.length).filter(isOpeningBracket);
-  const closingBrackets = takeWhile(
-    splitAtCursor(termEnd).after.slice(0, openBrackets.length),
-    ({ type }) => type === 'closeBracket',
+  return false;
+}
+
+/**
+ * Returns the index at which the ° of the angle that starts at `startIndex` belongs.
+ * `claimedIndices` are the supplied signs of later angles.
+ */
+function findAngleEnd(row: Row, startIndex: number, claimedIndices: readonly number[]): number {
+  const productEnd = findProductEnd(row, startIndex);
+  const pairs = matchBrackets(row);
+  for (let index = startIndex; index < productEnd; index++) {
+    const node = row[index];
+    // A supplied ° never splits a number, as it would once the + of 10∠3°+0 is deleted.
+    const isFreeSign =
+      isSuppliedDegreeSign(node) &&
+      !claimedIndices.includes(index) &&
+      row[index + 1]?.type !== 'digit';
+    if (isFreeSign || isTypedDegreeSign(node)) return index;
+    if (isOpeningBracket(node)) {
+      index = pairs.find(({ openIndex }) => openIndex === index)?.closeIndex ?? index;
+    }
+  }
+  return productEnd;
+}
+
+/** Returns one change that brings the supplied signs of `row` itself closer to the rule. */
+function findRowCorrection(row: Row, formulas: Formulas): Splice | null {
+  const claimedIndices: number[] = [];
+  for (let index = row.length - 1; index >= 0; index--) {
+    const node = row[index];
+    if (node.type !== 'operator' || !node.suppliesDegreeSign) continue;
+    const endIndex = findAngleEnd(row, index + 1, claimedIndices);
+    const angle = row.slice(index + 1, endIndex);
+    if (isTypedDegreeSign(row[endIndex]) || hasOwnUnit(angle, formulas)) continue;
+    // The implied partner of a bracket would enclose the °.
+    if (hasUnclosedBracket(angle))
+      return { path: [endIndex], removeCount: 0, nodes: [CLOSE_BRACKET] };
+    if (!isSuppliedDegreeSign(row[endIndex]))
+      return { path: [endIndex], removeCount: 0, nodes: [SUPPLIED_DEGREE_SIGN] };
+    claimedIndices.push(endIndex);
+  }
+  const strayIndex = row.findIndex(
+    (node, index) => isSuppliedDegreeSign(node) && !claimedIndices.includes(index),
   );
-  return offsetCursor(termEnd, closingBrackets.length);
+  return strayIndex < 0 ? null : { path: [strayIndex], removeCount: 1, nodes: [] };
 }
 
-/** Moves the cursor to where the ° belongs, or returns null outside the first term of an angle. */
-function findAngleEnd(state: EditorState): EditorState | null {
-  const beforeTerm = getNodesBeforeCoefficient(state);
-  const startsNumerator =
-    findEnclosingSlot(state)?.slotName === 'numerator' && beforeTerm.every(isSign);
-  return startsNumerator
-    ? findEndOfAngleTerm(
-        splitAtCursor(moveBeforeStructure(state)).before,
-        moveAfterStructure(state),
-      )
-    : findEndOfAngleTerm(beforeTerm, state);
-}
-
-/** Removes the ° that ∠ supplied, if the node about to be inserted gives the angle a unit. */
-export function removeSuppliedDegreeSign(state: EditorState, node: EditorNode): EditorState {
-  const angleEnd = hasOwnAngleUnit(node) || isDegreeSign(node) ? findAngleEnd(state) : null;
-  return angleEnd && isDegreeSign(getNextNode(angleEnd))
-    ? { row: replacePreviousNode(offsetCursor(angleEnd, 1), []).row, cursor: state.cursor }
-    : state;
-}
-
-/** Reverses `removeSuppliedDegreeSign` once `deletedNode` is gone. */
-export function restoreSuppliedDegreeSign(
-  state: EditorState,
-  deletedNode: EditorNode,
-): EditorState {
-  const angleEnd = hasOwnAngleUnit(deletedNode) ? findAngleEnd(state) : null;
-  // Outside brackets, a × multiplies the phasor and not its angle.
-  if (!angleEnd || isOperator(getPreviousNode(angleEnd), '×')) {
-    return state;
+function findCorrection(row: Row, formulas: Formulas): Splice | null {
+  let hasAngle = false;
+  for (let index = 0; index < row.length; index++) {
+    const node = row[index];
+    hasAngle ||= 'suppliesDegreeSign' in node || 'isSupplied' in node;
+    if (!isStructure(node)) continue;
+    for (let slotIndex = 0; slotIndex < node.slots.length; slotIndex++) {
+      const splice = findCorrection(node.slots[slotIndex], formulas);
+      if (splice) return { ...splice, path: [index, slotIndex, ...splice.path] };
+    }
   }
-  const next = getNextNode(angleEnd);
-  return !next || next.type === 'operator' || next.type === 'closeBracket'
-    ? { row: insertAtCursor(angleEnd, [DEGREE_SIGN]).row, cursor: state.cursor }
-    : state;
+  return hasAngle ? findRowCorrection(row, formulas) : null;
 }
 
-/** Never doubles a °, because a second one would scale the angle again. */
-export function insertDegreeSign(state: EditorState): EditorState {
-  if (isDegreeSign(getNextNode(state))) {
-    return offsetCursor(state, 1);
-  }
-  return isDegreeSign(getPreviousNode(state))
-    ? state
-    : insertAtCursor(removeSuppliedDegreeSign(state, DEGREE_SIGN), [DEGREE_SIGN]);
+/** Puts a ° after the whole angle of each ∠ that supplies one, unless the angle has its own unit. */
+export function deriveDegreeSigns(state: EditorState, formulas: Formulas): EditorState {
+  const splice = findCorrection(state.row, formulas);
+  return splice ? deriveDegreeSigns(applySplice(state, splice), formulas) : state;
 }

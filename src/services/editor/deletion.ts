@@ -1,4 +1,4 @@
-import { isAtAngleEnd, isAtCompleteAngleEnd } from './angles';
+import { deleteDegreeSign, isAtAngleEnd, isAtCompleteAngleEnd } from './angles';
 import { isOpeningBracket } from './brackets';
 import {
   type EnclosingSlot,
@@ -12,7 +12,6 @@ import {
   replacePreviousNode,
   splitAtCursor,
 } from './cursor';
-import { restoreSuppliedDegreeSign } from './degreeSign';
 import { moveHorizontally } from './movement';
 import {
   type EditorNode,
@@ -44,10 +43,6 @@ function isAngleTerminator(state: EditorState, previous: EditorNode): boolean {
     : isAtCompleteAngleEnd(offsetCursor(state, -1)) && !isDegreeSign(getNextNode(state));
 }
 
-function removePreviousNode(state: EditorState, previous: EditorNode): EditorState {
-  return restoreSuppliedDegreeSign(replacePreviousNode(state, []), previous);
-}
-
 /** Replaces the enclosing structure by `before` and `after`, with the cursor between them. */
 function unwrapStructure(state: EditorState, before: Row, after: Row): EditorState {
   return insertAtCursor(replacePreviousNode(moveAfterStructure(state), []), before, after);
@@ -70,7 +65,7 @@ function deleteAfterNode(state: EditorState, previous: EditorNode): EditorState 
       createSymbol(previous.name, previous.subscript.slice(0, -1)),
     ]);
   }
-  return removePreviousNode(state, previous);
+  return isDegreeSign(previous) ? deleteDegreeSign(state) : replacePreviousNode(state, []);
 }
 
 function deleteAtSlotStart(
@@ -79,7 +74,7 @@ function deleteAtSlotStart(
 ): EditorState {
   const { slots } = structure;
   if (isEmptyStructure(structure)) {
-    return removePreviousNode(moveAfterStructure(state), structure);
+    return replacePreviousNode(moveAfterStructure(state), []);
   }
   if (slotName === 'denominator' || (slotName === 'numerator' && slots[slotIndex].length === 0)) {
     const [numerator, denominator] = slots;

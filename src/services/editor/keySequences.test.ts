@@ -1,15 +1,16 @@
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { createInput } from '@/tests/support/resolveText';
 import { typeKeys } from '@/tests/support/typeKeys';
 
 import { evaluateRow } from '../expression/evaluateRow';
-import { listParameters } from '../expression/listParameters';
+import { convertToDoubles } from '../math/decimal/decimalValue';
 
 const PARAMETER_VALUES = { x: 2, R_1: 3, R_2: 6, K_p: 5, ω_n: 7, ω_0: 10 };
 const TOLERANCE = { relative: 1e-9 };
 
 function evaluateKeys(keys, angleUnit = 'rad') {
-  const options = { angleUnit, parameterValues: PARAMETER_VALUES, profile: 'live' };
-  return evaluateRow(typeKeys(keys).row, options);
+  const options = { angleUnit, parameterValues: PARAMETER_VALUES };
+  return evaluateRow(createInput(typeKeys(keys).row, options), 'live');
 }
 
 function createPhasor(magnitude, angleDeg) {
@@ -80,8 +81,14 @@ it.each([
   ['8 xʸ 1 a/b 3 ) + 1', 3],
   ['∫ 0 → π → sin x ) ) + 1', 3],
   ['2 ∠ a/b π → 6', createPhasor(2, 30)],
+  ['1 0 ∠ ( 9 0 − ( 1 0 + 5', createPhasor(10, 75)],
+  ['1 0 ∠ ( 2 a/b 3 → π )', createPhasor(10, 120)],
+  ['1 0 ∠ ( . 5 + π )', createPhasor(10, 180 + 90 / Math.PI)],
+  ['1 0 ∠ ( π + . 5 )', createPhasor(10, 180 + 90 / Math.PI)],
+  ['Σ 1 → 4 → n x² ) + 1', 31],
+  ['∫ 0 → ∞ → eˣ − x', 1],
 ])('%s gives %j', (keys, expected) => {
-  expectCloseTo(evaluateKeys(keys).value, expected, TOLERANCE);
+  expectCloseTo(convertToDoubles(evaluateKeys(keys).value), expected, TOLERANCE);
 });
 
 describe.each(['rad', 'deg'])('with the angle unit %s', (angleUnit) => {
@@ -95,7 +102,7 @@ describe.each(['rad', 'deg'])('with the angle unit %s', (angleUnit) => {
     ['1 0 ∠ − cos⁻¹ . 8', { re: 8, im: -6 }],
     ['2 ∠ ( 3 0 ° + 1 5 ° )', createPhasor(2, 45)],
   ])('%s gives %j', (keys, expected) => {
-    expectCloseTo(evaluateKeys(keys, angleUnit).value, expected, TOLERANCE);
+    expectCloseTo(convertToDoubles(evaluateKeys(keys, angleUnit).value), expected, TOLERANCE);
   });
 });
 
@@ -104,7 +111,7 @@ it.each([
   ['tan⁻¹ 1', 45],
   ['arg j', 90],
 ])('%s gives %j in degrees', (keys, expected) => {
-  expectCloseTo(evaluateKeys(keys, 'deg').value, expected, TOLERANCE);
+  expectCloseTo(convertToDoubles(evaluateKeys(keys, 'deg').value), expected, TOLERANCE);
 });
 
 it.each([
@@ -128,5 +135,7 @@ it.each([
   ['ζ ω xₙ n', ['ζ', 'ω_n']],
   ['∫ 0 → a → x', ['a']],
 ])('%s has the parameters %j', (keys, expected) => {
-  expect(listParameters(typeKeys(keys).row)).toEqual(expected);
+  expect(createInput(typeKeys(keys).row).variables.map(({ symbolId }) => symbolId)).toEqual(
+    expected,
+  );
 });

@@ -1,6 +1,6 @@
 import takeWhile from 'lodash/takeWhile';
 
-import { matchBrackets } from './brackets';
+import { isOpeningBracket, matchBrackets } from './brackets';
 import type { EditorNode, Row } from './nodes';
 import { isOperator, isSign } from './tokens';
 
@@ -86,4 +86,17 @@ export function findOperandStart(row: Row, endIndex: number): number {
     return endIndex;
   }
   return findProductStart(row, findAngleSignIndex(row, endIndex) ?? endIndex);
+}
+
+/** Returns the index after the product, with any leading signs, that starts at `startIndex`. */
+export function findProductEnd(row: Row, startIndex: number): number {
+  let index = startIndex;
+  while (isSign(row[index])) index += 1;
+  for (let depth = 0; index < row.length; index++) {
+    if (isOpeningBracket(row[index])) depth += 1;
+    if (row[index].type === 'closeBracket') depth -= 1;
+    const isInfixOperator = row[index].type === 'operator' && !isNumberPart(row, index);
+    if (depth < 0 || (depth === 0 && isInfixOperator)) break;
+  }
+  return index;
 }

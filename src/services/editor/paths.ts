@@ -1,4 +1,11 @@
-import { type CursorPath, isStructure, type Row, type Structure } from './nodes';
+import {
+  type CursorPath,
+  type EditorState,
+  isStructure,
+  type NodePath,
+  type Row,
+  type Structure,
+} from './nodes';
 
 function findRowAtPath(root: Row, path: readonly number[]): Row | undefined {
   let row: Row | undefined = root;
@@ -46,4 +53,29 @@ export function isValidCursor(root: Row, cursor: CursorPath): boolean {
     index >= 0 &&
     index <= row.length
   );
+}
+
+/** Replaces `removeCount` nodes, from `path` on, by `nodes`. */
+export interface Splice {
+  readonly path: NodePath;
+  readonly removeCount: number;
+  readonly nodes: Row;
+}
+
+/** The cursor stays with its neighbours, and before any nodes inserted at its position. */
+export function applySplice(
+  { row, cursor }: EditorState,
+  { path, removeCount, nodes }: Splice,
+): EditorState {
+  const level = path.length - 1;
+  const splicedRow = getRowAtPath(row, path).slice();
+  splicedRow.splice(path[level], removeCount, ...nodes);
+
+  const isInRow = path.slice(0, level).every((index, offset) => index === cursor[offset]);
+  const isInStructure = cursor.length > path.length;
+  const isAfterSplice =
+    cursor[level] > path[level] || (cursor[level] === path[level] && isInStructure);
+  const nextCursor = cursor.slice();
+  if (isInRow && isAfterSplice) nextCursor[level] += nodes.length - removeCount;
+  return { row: replaceRowAtPath(row, path, splicedRow), cursor: nextCursor };
 }

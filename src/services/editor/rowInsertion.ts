@@ -9,7 +9,7 @@ import {
   isOperandEnd,
   isSuffix,
 } from './operands';
-import { isOperator, isSign } from './tokens';
+import { isOperator, isSign, isSuppliedDegreeSign } from './tokens';
 
 /** Tells whether nothing that binds tighter than addition is adjacent to the cursor. */
 function isBetweenTerms({ before, after }: SplitRow): boolean {
@@ -40,7 +40,7 @@ function needsBrackets(row: Row, splitRow: SplitRow): boolean {
   return (
     isAmbiguousJoin(before, row) ||
     isAmbiguousJoin(row, after) ||
-    (isSuffix(after[0]) && !isPrimary)
+    (isSuffix(after[0]) && !isSuppliedDegreeSign(after[0]) && !isPrimary)
   );
 }
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import { editorStateArbitrary } from '@/tests/support/arbitraries';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
@@ -10,7 +11,7 @@ import { rowSchema } from './rowSchema';
 it('accepts any typed row unchanged', () => {
   fc.assert(
     fc.property(editorStateArbitrary, ({ row }) => {
-      expect(rowSchema.parse(row)).toStrictEqual(row);
+      expect(v.parse(rowSchema, row)).toStrictEqual(row);
     }),
     PROPERTY_OPTIONS,
   );
@@ -24,5 +25,5 @@ it.each([
   ['a recalled value without a number', [{ type: 'recalled', label: 'A', value: { re: null } }]],
   ['a row past the limits', typeKeys('√ '.repeat(MAX_DEPTH + 1)).row],
 ])('rejects %s', (_title, row) => {
-  expect(rowSchema.safeParse(row).success).toBe(false);
+  expect(v.safeParse(rowSchema, row).success).toBe(false);
 });

@@ -1,6 +1,5 @@
 import { leaveAngle } from './angles';
 import { enterSlot, insertAtCursor, joinAtCursor, splitAtCursor } from './cursor';
-import { removeSuppliedDegreeSign } from './degreeSign';
 import { type EditorState, type Row, SLOT_NAMES, type StructureType } from './nodes';
 import { findOperandStart, findProductStart, takeLeadingNumber } from './operands';
 import { isTemplateName, TEMPLATES } from './templates';
@@ -14,9 +13,7 @@ export function insertStructure(state: EditorState, type: StructureType): Editor
       : [],
   );
   const slotIndex = slots.findIndex((slot) => slot.length === 0);
-  const structure = { type, slots };
-  const targetState = removeSuppliedDegreeSign(state, structure);
-  return enterSlot(insertAtCursor(targetState, [], [structure]), slotIndex);
+  return enterSlot(insertAtCursor(state, [], [{ type, slots }]), slotIndex);
 }
 
 /** A phasor's angle that ends in π continues as a fraction, as in 1∠π/6. */

@@ -1,6 +1,5 @@
 import { insertAngleSign, leaveAngle } from './angles';
 import { getPreviousNode, insertAtCursor, joinAtCursor, replacePreviousNode } from './cursor';
-import { removeSuppliedDegreeSign } from './degreeSign';
 import { isInVariableSlot, leaveName, leaveTerm } from './implicitMoves';
 import type { Letter } from './keys';
 import type { Digit, EditorState, Operator } from './nodes';
@@ -27,7 +26,7 @@ export function insertLetter(state: EditorState, letter: Letter): EditorState {
   }
   const isAfterNumber = previous?.type === 'digit' || previous?.type === 'prefix';
   const symbol = createSymbol(letter === 'i' && isAfterNumber ? 'j' : letter);
-  return insertAtCursor(removeSuppliedDegreeSign(leaveName(state), symbol), [symbol]);
+  return insertAtCursor(leaveName(state), [symbol]);
 }
 
 export function insertOperator(state: EditorState, operator: Operator): EditorState {

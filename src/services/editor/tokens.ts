@@ -13,6 +13,7 @@ import {
 export const OPEN_BRACKET: Token = { type: 'openBracket' };
 export const CLOSE_BRACKET: Token = { type: 'closeBracket' };
 export const DEGREE_SIGN: Token = { type: 'postfix', value: '°' };
+export const SUPPLIED_DEGREE_SIGN: Token = { type: 'postfix', value: '°', isSupplied: true };
 export const FACTORIAL_SIGN: Token = { type: 'postfix', value: '!' };
 
 /** Layout is cached by node identity, so each digit is typeset once however often it is typed. */
@@ -44,6 +45,10 @@ export function isSign(node: EditorNode | undefined): boolean {
 
 export function isDegreeSign(node: EditorNode | undefined): boolean {
   return node?.type === 'postfix' && node.value === '°';
+}
+
+export function isSuppliedDegreeSign(node: EditorNode | undefined): boolean {
+  return node?.type === 'postfix' && node.isSupplied === true;
 }
 
 /** Tells whether `node` is a symbol without a subscript whose letter occurs in `letters`. */

@@ -1,6 +1,7 @@
 import { typeKeys } from '@/tests/support/typeKeys';
 
 import { describeRow } from './describeRow';
+import { createExactValue } from '../math/decimal/decimalValue';
 
 describe('describeRow', () => {
   it.each([
@@ -30,7 +31,7 @@ describe('describeRow', () => {
   });
 
   it('reads a recalled value with its label, rounded as it is shown', () => {
-    const token = { type: 'recalled', label: 'Ans', value: { re: 1 / 3, im: 0 } };
+    const token = { type: 'recalled', label: 'Ans', value: createExactValue(1 / 3) };
     expect(describeRow([token])).toBe('Ans (0.333333)');
   });
 });

@@ -11,7 +11,7 @@ import {
 } from './boxes';
 import { layoutAbsoluteValueBars, layoutParentheses } from './layoutBrackets';
 import { getSlotStyle, layoutStructure } from './layoutStructure';
-import { getSubscriptOverlap } from './layoutText';
+import { getSubscriptOverlap, layoutGlyph } from './layoutText';
 import { layoutToken } from './layoutToken';
 import { CAP_HEIGHT, DISPLAY_STYLE, MATH_STYLES, type MathStyle } from './mathStyle';
 import { layoutPlaceholder } from './rectangleBoxes';
@@ -67,6 +67,20 @@ function isPowerBase(node: EditorNode | undefined): boolean {
   return isOperandEnd(node) && node?.type !== 'power';
 }
 
+function isDigit(node: EditorNode): boolean {
+  return node.type === 'digit';
+}
+
+/** Tells whether a digit at `index` precedes a fraction of numbers: 2½ would not read as 2 × ½. */
+function resemblesMixedNumber(row: Row, index: number): boolean {
+  const next = row[index + 1];
+  return next?.type === 'fraction' && isDigit(row[index]) && next.slots.flat().every(isDigit);
+}
+
+function appendTimesSign(box: NodeBox, style: MathStyle): NodeBox {
+  return concatenateBoxes([box, layoutGlyph('×', 'upright', style)]);
+}
+
 /** Extends `boxes`, which holds the first nodes of `row`, up to `endIndex`. */
 function appendNodeBoxes(boxes: NodeBox[], row: Row, endIndex: number, style: MathStyle): void {
   const cache = nodeCaches[style.level];
@@ -78,7 +92,7 @@ function appendNodeBoxes(boxes: NodeBox[], row: Row, endIndex: number, style: Ma
       cached = { box: layoutNode(node, base, style), base };
       cache.set(node, cached);
     }
-    boxes.push(cached.box);
+    boxes.push(resemblesMixedNumber(row, index) ? appendTimesSign(cached.box, style) : cached.box);
   }
 }
 

@@ -42,7 +42,7 @@ const LOWER_LIMIT_RATIO = 0.62;
 const DERIVATIVE = { bodyGap: 90, pointInset: 430, spaceAfter: 80 };
 
 /** Font units at scale 1. */
-const SUM = { limitGap: 110, bodyGap: 60 };
+const SUM = { limitGap: 110, sideMargin: 50 };
 
 /** Sets ∫ with its limits, the body, and d with the variable. */
 function layoutIntegral(
@@ -121,7 +121,8 @@ function layoutSum(
   const signBox = layoutGlyph('∑', 'upright', style);
   const equalsBox = layoutGlyph('=', 'upright', lowerBox.style);
   const startBox = concatenateBoxes([variableBox, equalsBox, lowerBox]);
-  const width = Math.max(signBox.width, startBox.width, upperBox.width);
+  const width =
+    Math.max(signBox.width, startBox.width, upperBox.width) + 2 * SUM.sideMargin * style.scale;
   const gap = SUM.limitGap * style.scale;
   const lowerY = signBox.depth + gap + startBox.height;
 
@@ -136,7 +137,7 @@ function layoutSum(
   );
 
   const brackets = layoutParentheses(bodyBox, style);
-  const open = placeBox(brackets.open, width + SUM.bodyGap * style.scale);
+  const open = placeBox(brackets.open, width);
   const body = placeAfter(open, bodyBox);
   return createStructureBox(
     [variable, lower, upper, body],

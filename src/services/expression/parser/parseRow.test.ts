@@ -1,16 +1,16 @@
 import { evaluateValue } from '@/tests/support/evaluateValue';
+import { createInput, resolveRow } from '@/tests/support/resolveText';
 import { typeKeys } from '@/tests/support/typeKeys';
 
+import { convertToDoubles } from '../../math/decimal/decimalValue';
 import { evaluateRow } from '../evaluateRow';
-import { parseRow } from './parseRow';
 
 function parseKeys(keys) {
-  return parseRow(typeKeys(keys).row);
+  return resolveRow(typeKeys(keys).row);
 }
 
 function evaluateKeys(keys) {
-  return evaluateRow(typeKeys(keys).row, { angleUnit: 'rad', parameterValues: {}, profile: 'live' })
-    .value;
+  return convertToDoubles(evaluateRow(createInput(typeKeys(keys).row), 'live').value);
 }
 
 describe('precedence', () => {
@@ -47,12 +47,12 @@ describe('numbers', () => {
     ['4 prefix:k 7', 4700],
     ['1 EXP 3 prefix:m', 1],
   ])('reads %s as %p', (keys, expected) => {
-    expect(parseKeys(keys).tree).toEqual({ type: 'number', value: { re: expected, im: 0 } });
+    expect(parseKeys(keys).tree).toMatchObject({ type: 'number', value: { re: expected, im: 0 } });
   });
 });
 
 it('reports an empty row', () => {
-  expect(parseRow([])).toEqual({ status: 'empty' });
+  expect(resolveRow([])).toEqual({ status: 'empty' });
 });
 
 it.each([
@@ -75,6 +75,7 @@ it.each([
   ['1 . 2 . 3', 'A number can have only one decimal point', [3]],
   ['1 EXP 2 . 5', 'The power of ten after E must be a whole number', [1]],
   ['s 2', 'Did you mean s² or s₂?', [1]],
+  ['1 . 2 e 1 6', 'For a power of ten, use the EXP key instead of e', [4]],
   ['t . 5', 'Put × between t and the number', [1]],
   ['π prefix:k', 'The prefix k must follow a number', [1]],
   ['4 . 7 prefix:k 2', 'Put an operator between k and the next number', [4]],
@@ -86,7 +87,7 @@ it.each([
 
 it('requires a letter as the variable of an integral', () => {
   const one = typeKeys('1').row;
-  expect(parseRow([{ type: 'integral', slots: [one, one, one, one] }]).error).toEqual({
+  expect(resolveRow([{ type: 'integral', slots: [one, one, one, one] }]).error).toEqual({
     message: 'The variable must be a single letter',
     path: [0, 3, 0],
   });
