@@ -7,6 +7,7 @@ import { type ResolvedExpression, resolveExpression } from './resolve/resolveExp
 import type { Row } from '../editor/nodes';
 import { isNanComplex, UNDEFINED } from '../math/complex';
 import { createExactValue } from '../math/decimal/decimalValue';
+import type { Task } from '../scheduling/task';
 
 /** Everything that a result depends on. */
 export interface ExpressionInput {
@@ -40,4 +41,10 @@ export function evaluateRow(
   if (resolution.status !== 'resolved') return resolution;
   const { mode, tree } = resolution;
   return mode ? { status: 'plot', mode, tree } : evaluateConstantTree(resolution, profile);
+}
+
+/** The evaluation for "=": `evaluateRow` with the final budget, in steps that can be interrupted. */
+export function* createEvaluationTask(input: ExpressionInput): Task<Evaluation> {
+  yield 0;
+  return evaluateRow(input, 'final');
 }

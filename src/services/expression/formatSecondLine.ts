@@ -13,6 +13,7 @@ import {
   isZeroComplex,
   type Complex,
 } from '../math/complex';
+import { convertToDoubles, type DecimalValue } from '../math/decimal/decimalValue';
 
 /** Relative: the rounding error of a short calculation or a smooth integral. */
 const CALCULATION_TOLERANCE = 8 * Number.EPSILON;
@@ -58,9 +59,10 @@ function findLoneConstantUnit(row: Row): string | undefined {
 /** Returns the other useful form of `value`, the result of `row`, or null if it has none. */
 export function formatSecondLine(
   row: Row,
-  value: Complex,
+  result: Complex | DecimalValue,
   significantDigits: number,
 ): string | null {
+  const value = 'error' in result ? convertToDoubles(result) : result;
   const unit = findLoneConstantUnit(row);
   // A dimensionless constant has no second line, where the prefix m would read as metres.
   if (unit !== undefined) {
