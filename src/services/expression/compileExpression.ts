@@ -1,4 +1,4 @@
-import { compileCalculus } from './calculus/compileCalculus';
+import { compileTemplate } from './calculus/compileTemplate';
 import { compileCoefficientOperator } from './compileCoefficient';
 import type {
   Binding,
@@ -12,7 +12,7 @@ import type { EvaluationFailure, EvaluationOptions } from './evaluation';
 import { extendRange } from './extendedRange';
 import { createOperation } from './operations';
 import { PROFILE_LIMITS } from './profiles';
-import type { TemplateNode, OperationNode, SyntaxNode } from './syntaxTree';
+import type { OperationNode, SyntaxNode } from './syntaxTree';
 import { isStepFunction, listChildren } from './treeQueries';
 import type { PlotVariable } from '../editor/symbols';
 import { RADIANS_PER_TURN } from '../math/angles';
@@ -89,27 +89,7 @@ function compileOperationNode(
   return { evaluate, operation, constant: null, variableDepth, hasSteps };
 }
 
-function compileTemplateNode(node: TemplateNode, context: CompileContext): CompiledNode {
-  const binding = { symbolId: node.symbolId, value: ZERO };
-  const bodyContext: CompileContext = {
-    ...context,
-    bindings: [...context.bindings, binding],
-    compiledNodes: new Map(),
-    hasExtendedRange: true,
-  };
-  const compileTerm = (term: SyntaxNode): CompiledNode => compileNode(term, bodyContext);
-  const body = compileTerm(node.body);
-  const operands = node.operands.map((operand) => compileNode(operand, context));
-
-  const evaluate = compileCalculus(node, operands, { binding, compileTerm, context });
-  const variableDepth = Math.min(...[body, ...operands].map((slot) => slot.variableDepth));
-  const readsOuterVariable = variableDepth <= context.bindings.length;
-  return readsOuterVariable
-    ? createVariableNode(evaluate, variableDepth)
-    : foldConstant(evaluate());
-}
-
-function compileNode(node: SyntaxNode, context: CompileContext): CompiledNode {
+export function compileNode(node: SyntaxNode, context: CompileContext): CompiledNode {
   let compiled = context.compiledNodes?.get(node);
   if (compiled) return compiled;
   switch (node.type) {
@@ -122,7 +102,7 @@ function compileNode(node: SyntaxNode, context: CompileContext): CompiledNode {
     case 'boundVariable':
       return compileBoundVariable(node.symbolId, context.bindings);
     case 'template':
-      compiled = compileTemplateNode(node, context);
+      compiled = compileTemplate(node, context, compileNode);
       break;
     default: {
       // A loop costs one stack frame per level. Recursing through Array.map would add a native
