@@ -19,6 +19,7 @@ const VIEW_LABELS: Record<FrequencyViewId, string> = {
   bode: 'Bode',
   nyquist: 'Nyquist',
   step: 'Step',
+  roots: 'Roots',
 };
 const VIEW_OPTIONS = FREQUENCY_VIEW_IDS.map((value) => ({ value, label: VIEW_LABELS[value] }));
 

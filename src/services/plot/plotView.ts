@@ -5,7 +5,8 @@ import type { ParameterValues } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
 import type { Interval } from '../math/interval';
 import type { Task } from '../scheduling/task';
-import type { PlotViewId, Viewport } from '../workspace/plotState';
+import type { ColorRole } from '../theme/palettes';
+import type { PlotState, PlotViewId, Viewport } from '../workspace/plotState';
 import type { WorkspaceId } from '../workspace/workspaceId';
 
 /**
@@ -25,9 +26,21 @@ export interface PlotView {
   readonly isParametric: boolean;
   /** The displayed unit of `Curve.inputs`, in which the crosshair picks round numbers: 2π for Hz. */
   readonly inputScale: number;
+  /** The choices that the top pane's title opens. */
+  readonly menuOptions?: readonly MenuOption[];
   /** Draws the reference lines that depend on no expression. */
   readonly drawGuides: (pane: Pane) => Shape[];
   readonly createModel: (tree: SyntaxNode, parameterValues: ParameterValues) => PlotModel;
+}
+
+export interface MenuOption {
+  readonly label: string;
+  readonly detail?: string;
+  /** The radio options of a menu exclude each other. */
+  readonly role: 'radio' | 'checkbox';
+  readonly isChecked: boolean;
+  /** What a tap stores. */
+  readonly change: Partial<PlotState>;
 }
 
 /** One expression in one view, with fixed parameter values. */
@@ -62,8 +75,8 @@ export interface Trace {
   readonly curves: readonly Curve[];
   /** Returns the region that autoscaling frames. */
   readonly findBounds: () => Bounds;
-  /** Evaluates the expression exactly at a value between `Curve.inputs`. */
-  readonly evaluateAt: (input: number) => TraceValue;
+  /** Evaluates the expression exactly at a value between the inputs of `curves[curveIndex]`. */
+  readonly evaluateAt: (input: number, curveIndex: number) => TraceValue;
   /** Returns the summary that a screen reader speaks. */
   readonly getSummary: () => string;
 }
@@ -77,12 +90,14 @@ export interface Curve {
   /** The first part of the id of the curve's shape: "magnitude" in "magnitude-trace-1". */
   readonly name: string;
   readonly paneIndex: number;
-  /** The independent variable: ω in rad/s or t in seconds, ascending. */
+  /** The independent variable, ascending: ω in rad/s, t in seconds or a slider's value. */
   readonly inputs: readonly number[];
   readonly xs: readonly number[];
   readonly ys: readonly number[];
   readonly isDashed?: boolean;
   readonly legendLabel?: string;
+  /** Present where the samples are separate points, such as poles. It replaces the line. */
+  readonly drawPoints?: (pane: Pane, color: ColorRole) => Shape[];
 }
 
 export type CurveCoordinates = Pick<Curve, 'xs' | 'ys'>;
@@ -92,12 +107,28 @@ export interface TraceValue {
   readonly points: readonly (Point & { readonly paneIndex: number })[];
   /** The input, then the values there. */
   readonly lines: readonly string[];
+  /** The slider value that the crosshair's readout offers to apply. */
+  readonly assignment?: { readonly symbolId: string; readonly value: number };
+}
+
+/** A number in a tile, which Solve can target. */
+export interface Quantity {
+  /** The same for every slider value, such as "phaseMargin". */
+  readonly id: string;
+  /** Shown to the user: "Phase margin". */
+  readonly name: string;
+  /** In `unit`, without a prefix. */
+  readonly value: number;
+  /** The unit that the tile shows, such as "Hz" or "°". Empty for a ratio. */
+  readonly unit: string;
 }
 
 export interface Readout {
   readonly label: string;
   readonly value: string;
   readonly detail?: string;
+  /** The numbers in `value` and `detail`. */
+  readonly quantities?: readonly Quantity[];
 }
 
 /** The conclusion of an analysis, such as whether the closed loop is stable. */
@@ -110,5 +141,7 @@ export interface PlotAnalysis {
   /** The tiles beside the plot. */
   readonly readouts: readonly Readout[];
   readonly verdict: Verdict | null;
+  /** The values of one slider for which the closed loop is stable. An end may be infinite. */
+  readonly stableValues?: { readonly symbolId: string; readonly intervals: readonly Interval[] };
   readonly drawMarkers: (pane: Pane) => Shape[];
 }

@@ -42,7 +42,7 @@ export function drawCrosshair(
 ): CrosshairDrawing | null {
   const trace = traces.find((candidate) => candidate.workspaceId === workspaceId);
   if (!trace || trace.curves.length === 0) return null;
-  const { points, lines } = trace.evaluateAt(input);
+  const { points, lines } = trace.evaluateAt(input, 0);
   const topPane = panes[0];
   const bottomPane = panes[panes.length - 1];
   const { x, y } = projectPoint(topPane, points[0]);

@@ -21,6 +21,7 @@ export function createPlotView(
     case 'nyquist':
       return createNyquistView(tree, settings);
     case 'step':
-      return createStepView(sources, isClosedLoop);
+    case 'roots':
+      return createStepView(sources, isClosedLoop ?? false);
   }
 }
