@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
+import type { EditorState } from '@/src/services/editor/nodes';
 import {
   createWorkspaceActions,
   type WorkspaceActions,
@@ -9,7 +10,8 @@ import {
 import type { Slider } from '@/src/services/variables/sliders/slider';
 import { listUsedVariables } from '@/src/services/variables/usedVariables';
 import { listSliders, type Variable } from '@/src/services/variables/variable';
-import type { Workspace } from '@/src/services/workspace/workspace';
+import { listShownVariables } from '@/src/services/workspace/shownVariables';
+import { getEditorState, type Workspace } from '@/src/services/workspace/workspace';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
 import { useStores } from './StoresContext';
@@ -41,8 +43,18 @@ export function useUsedVariables(workspaceId: WorkspaceId): readonly Variable[] 
   );
 }
 
+/** Selects from what the editor shows: the open formula, or else the expression. */
+export function useEditorState<Value>(selector: (editorState: EditorState) => Value): Value {
+  return useActiveWorkspace((workspace) => selector(getEditorState(workspace)));
+}
+
+/** Returns the variables that the active expression or its open formula uses. */
+export function useShownVariables(): readonly Variable[] {
+  return useActiveWorkspace(useShallow(listShownVariables));
+}
+
 export function useActiveSliders(): readonly Slider[] {
-  const variables = useUsedVariables(useActiveWorkspaceId());
+  const variables = useShownVariables();
   return useMemo(() => listSliders(variables), [variables]);
 }
 

@@ -2,78 +2,127 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppStores } from './appStores';
 import type { CursorPath, Row } from '../editor/nodes';
+import type { AngleUnit } from '../expression/evaluation';
 import type { DecimalValue } from '../math/decimal/decimalValue';
 import { updateStore } from '../storage/updateStore';
 import type { Slider } from '../variables/sliders/slider';
-import type { Variable } from '../variables/variable';
+import { createSliderVariable, type Variable } from '../variables/variable';
+import { nameExpression } from '../workspace/naming';
 import type { PlotState } from '../workspace/plotState';
+import { supersedeNumber } from '../workspace/storedNumbers';
+import {
+  closeFormula,
+  deleteVariable,
+  editFormula,
+  setNumber,
+  setVariables,
+} from '../workspace/variableEdits';
 import type { Workspace } from '../workspace/workspace';
 import {
   loadExpression,
   markResultFinal,
   redoEdit,
   setCursor,
-  setSlider,
   undoEdit,
 } from '../workspace/workspaceEdits';
 import type { WorkspaceId } from '../workspace/workspaceId';
 import {
+  checkVariableLimits,
   type InputResult,
   insertNodes,
   pressKey,
+  refreshAns,
   type WorkspaceKeyId,
 } from '../workspace/workspaceInput';
 
-/** Each action applies to the workspace that is active when it is called. */
+/**
+ * Each action applies to the workspace that is active when it is called, and is at most one undo
+ * step. Those that return a boolean return false when they are refused.
+ */
 export interface WorkspaceActions {
   readonly selectWorkspace: (workspaceId: WorkspaceId) => void;
   readonly pressKey: (keyId: WorkspaceKeyId) => void;
   readonly setCursor: (cursor: CursorPath) => void;
-  /** Returns false when the insertion is refused. */
-  readonly insertNodes: (row: Row) => boolean;
-  readonly loadExpression: (row: Row, variables: readonly Variable[]) => void;
+  readonly insertNodes: (row: Row, variables?: readonly Variable[]) => boolean;
+  readonly loadExpression: (row: Row, variables: readonly Variable[]) => boolean;
   readonly undoEdit: () => void;
   readonly redoEdit: () => void;
   readonly setSlider: (slider: Slider) => void;
+  readonly setVariables: (variables: readonly Variable[]) => boolean;
+  readonly setNumber: (symbolId: string, value: DecimalValue) => boolean;
+  readonly deleteVariable: (symbolId: string) => void;
+  readonly nameExpression: (symbolId: string) => boolean;
+  readonly editFormula: (symbolId: string) => void;
+  readonly closeFormula: () => void;
+  /** Tells every workspace that Memory has just stored a number under `symbolId`. */
+  readonly supersedeNumbers: (symbolId: string) => void;
   readonly updatePlotState: (getNextState: (plotState: PlotState) => PlotState) => void;
   readonly markResultFinal: (value: DecimalValue) => void;
 }
 
-/** `onRefuse` receives the user's message for an edit that exceeds a size limit. */
+/** `onRefuse` receives the user's message for a refused edit. */
 export function createWorkspaceActions(
-  stores: Pick<AppStores, 'activeWorkspaceId' | 'workspaces'>,
+  stores: Pick<AppStores, 'activeWorkspaceId' | 'workspaces' | 'memory' | 'settings'>,
   onRefuse: (message: string) => void,
 ): WorkspaceActions {
+  const getMemory = stores.memory.getState;
+
+  function getAngleUnit(): AngleUnit {
+    return stores.settings.getState().angleUnit;
+  }
+
   function getActiveStore(): StoreApi<Workspace> {
     return stores.workspaces[stores.activeWorkspaceId.getState()];
   }
 
   function updateWorkspace(transition: (workspace: Workspace) => Workspace): void {
-    updateStore(getActiveStore(), transition);
+    updateStore(getActiveStore(), (workspace) => transition(refreshAns(workspace, getAngleUnit())));
   }
 
   function applyInput(transition: (workspace: Workspace) => InputResult): boolean {
-    const result = transition(getActiveStore().getState());
-    if (result.status === 'refused') {
-      onRefuse(result.message);
-      return false;
+    const result = transition(refreshAns(getActiveStore().getState(), getAngleUnit()));
+    if (result.status === 'refused') onRefuse(result.message);
+    else updateStore(getActiveStore(), () => result.workspace);
+    return result.status === 'applied';
+  }
+
+  function applyWithinLimits(transition: (workspace: Workspace) => Workspace): boolean {
+    return applyInput((workspace) => checkVariableLimits(workspace, transition(workspace)));
+  }
+
+  function supersedeNumbers(symbolId: string): void {
+    for (const store of Object.values(stores.workspaces)) {
+      updateStore(store, (workspace) => supersedeNumber(workspace, symbolId));
     }
-    updateWorkspace(() => result.workspace);
-    return true;
   }
 
   return {
     selectWorkspace: (workspaceId) => updateStore(stores.activeWorkspaceId, () => workspaceId),
-    pressKey: (keyId) => applyInput((workspace) => pressKey(workspace, keyId)),
+    pressKey: (keyId) => applyInput((workspace) => pressKey(workspace, keyId, getMemory())),
     setCursor: (cursor) => updateWorkspace((workspace) => setCursor(workspace, cursor)),
-    insertNodes: (row) => applyInput((workspace) => insertNodes(workspace, row)),
+    insertNodes: (row, variables) =>
+      applyInput((workspace) => insertNodes(workspace, row, variables, getMemory())),
     loadExpression: (row, variables) =>
-      updateWorkspace((workspace) => loadExpression(workspace, row, variables)),
+      applyWithinLimits((workspace) => loadExpression(workspace, row, variables)),
     undoEdit: () => updateWorkspace(undoEdit),
     redoEdit: () => updateWorkspace(redoEdit),
-    setSlider: (slider) => updateWorkspace((workspace) => setSlider(workspace, slider)),
+    setSlider: (slider) =>
+      applyWithinLimits((workspace) => setVariables(workspace, [createSliderVariable(slider)])),
+    setVariables: (variables) =>
+      applyWithinLimits((workspace) => setVariables(workspace, variables)),
+    setNumber: (symbolId, value) =>
+      applyWithinLimits((workspace) => setNumber(workspace, symbolId, value)),
+    deleteVariable: (symbolId) =>
+      updateWorkspace((workspace) => deleteVariable(workspace, symbolId)),
+    nameExpression: (symbolId) =>
+      applyInput((workspace) => nameExpression(workspace, symbolId, getAngleUnit())),
+    editFormula: (symbolId) =>
+      applyWithinLimits((workspace) => editFormula(workspace, symbolId, getMemory())),
+    closeFormula: () => updateWorkspace(closeFormula),
+    supersedeNumbers,
     updatePlotState: (getNextState) =>
       updateWorkspace((workspace) => ({ ...workspace, plot: getNextState(workspace.plot) })),
-    markResultFinal: (value) => updateWorkspace((workspace) => markResultFinal(workspace, value)),
+    markResultFinal: (value) =>
+      updateWorkspace((workspace) => markResultFinal(workspace, value, getAngleUnit())),
   };
 }

@@ -1,16 +1,8 @@
-import memoize from 'lodash/memoize';
-
-import { createSlider } from './sliders/slider';
-import { createSliderVariable, type Variable } from './variable';
+import { getVariable, type Variable } from './variable';
 import { listFreeSymbols } from '../editor/freeSymbols';
 import type { Row, SymbolToken } from '../editor/nodes';
 import { getSymbolId, isVariableId, parseSymbolId } from '../editor/symbols';
 import { getFormulas } from '../expression/resolve/definitions';
-
-/** One object for each letter, so that unchanged lists compare equal item by item. */
-const getDefaultVariable = memoize((symbolId: string) =>
-  createSliderVariable(createSlider(symbolId)),
-);
 
 function getNumericSubscript({ subscript }: SymbolToken): number {
   return Number(subscript) || 0;
@@ -32,8 +24,5 @@ function sortSymbolIds(symbolIds: readonly string[]): string[] {
 /** Lists the variables that `row` uses, directly or through a formula. A letter never set is 1. */
 export function listUsedVariables(row: Row, variables: readonly Variable[]): Variable[] {
   const symbolIds = listFreeSymbols(row, getFormulas(variables)).filter(isVariableId);
-  return sortSymbolIds(symbolIds).map(
-    (symbolId) =>
-      variables.find((variable) => variable.symbolId === symbolId) ?? getDefaultVariable(symbolId),
-  );
+  return sortSymbolIds(symbolIds).map((symbolId) => getVariable(variables, symbolId));
 }

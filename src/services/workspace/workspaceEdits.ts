@@ -1,92 +1,101 @@
-import isEqual from 'lodash/isEqual';
-
 import { resetViewports } from './plotState';
-import { MAX_UNDO_DEPTH, type Workspace, type WorkspaceSnapshot } from './workspace';
+import { assignVariables, deriveAllMarks, setEditorState, setExpression } from './snapshotEdits';
+import {
+  getEditorState,
+  MAX_UNDO_DEPTH,
+  type Workspace,
+  type WorkspaceSnapshot,
+} from './workspace';
 import { isSameRow } from '../editor/isSameRow';
 import type { CursorPath, Row } from '../editor/nodes';
 import { isValidCursor } from '../editor/paths';
+import type { AngleUnit } from '../expression/evaluation';
 import { type DecimalValue, isFiniteValue } from '../math/decimal/decimalValue';
-import type { Slider } from '../variables/sliders/slider';
-import { createSliderVariable, mergeVariables, type Variable } from '../variables/variable';
+import {
+  findVariable,
+  hasSameFormulas,
+  isDefaultVariable,
+  type Variable,
+} from '../variables/variable';
 
-function takeSnapshot({ row, cursor, variables }: Workspace): WorkspaceSnapshot {
-  return { row, cursor, variables };
+function takeSnapshot(source: WorkspaceSnapshot): WorkspaceSnapshot {
+  const { row, cursor, variables, supersededIds, openFormula } = source;
+  return { row, cursor, variables, supersededIds, openFormula };
 }
 
+/** A plot keeps its zoom when only numbers change. */
 function applySnapshot(
-  { ans, plot }: Workspace,
-  { row, cursor, variables }: WorkspaceSnapshot,
+  workspace: Workspace,
+  snapshot: WorkspaceSnapshot,
   undoStack: readonly WorkspaceSnapshot[],
   redoStack: readonly WorkspaceSnapshot[],
 ): Workspace {
+  const isSameExpression =
+    isSameRow(snapshot.row, workspace.row) &&
+    hasSameFormulas(snapshot.variables, workspace.variables);
   return {
-    row,
-    cursor,
-    variables,
+    ...takeSnapshot(snapshot),
     undoStack,
     redoStack,
-    ans,
+    ans: workspace.ans,
+    ansAngleUnit: null,
     isFinal: false,
-    plot: resetViewports(plot),
+    plot: isSameExpression ? workspace.plot : resetViewports(workspace.plot),
   };
 }
 
-/** Ignores an invalid `cursor`: a tap can be resolved against the layout of an earlier row. */
-export function setCursor(workspace: Workspace, cursor: CursorPath): Workspace {
-  const isUnchanged = !workspace.isFinal && isEqual(cursor, workspace.cursor);
-  return isUnchanged || !isValidCursor(workspace.row, cursor)
-    ? workspace
-    : { ...workspace, cursor, isFinal: false };
-}
-
-/** Records one undo step, unless only the cursor changes. */
+/** Records one undo step, unless `edit` changes neither the expression nor a variable. */
 export function commitEdit(workspace: Workspace, edit: WorkspaceSnapshot): Workspace {
-  const { row, cursor, variables } = edit;
-  if (isSameRow(row, workspace.row) && isEqual(variables, workspace.variables)) {
-    return setCursor(workspace, cursor);
+  const snapshot = deriveAllMarks(edit, workspace);
+  if (snapshot.variables === workspace.variables && isSameRow(snapshot.row, workspace.row)) {
+    return { ...workspace, ...snapshot, row: workspace.row, isFinal: false };
   }
   const undoStack = workspace.undoStack.slice(0, MAX_UNDO_DEPTH - 1);
   undoStack.unshift(takeSnapshot(workspace));
-  return applySnapshot(workspace, { row, cursor, variables }, undoStack, []);
-}
-
-/** Replaces the expression and its variables in one undo step. */
-export function loadExpression(
-  workspace: Workspace,
-  row: Row,
-  variables: readonly Variable[],
-): Workspace {
-  return commitEdit(workspace, {
-    row,
-    cursor: [row.length],
-    variables: mergeVariables(workspace.variables, variables),
-  });
+  return applySnapshot(workspace, snapshot, undoStack, []);
 }
 
 export function undoEdit(workspace: Workspace): Workspace {
   const [snapshot, ...undoStack] = workspace.undoStack;
-  if (!snapshot) {
-    return workspace;
-  }
+  if (!snapshot) return workspace;
   const redoStack = [takeSnapshot(workspace), ...workspace.redoStack];
   return applySnapshot(workspace, snapshot, undoStack, redoStack);
 }
 
 export function redoEdit(workspace: Workspace): Workspace {
   const [snapshot, ...redoStack] = workspace.redoStack;
-  if (!snapshot) {
-    return workspace;
-  }
+  if (!snapshot) return workspace;
   const undoStack = [takeSnapshot(workspace), ...workspace.undoStack];
   return applySnapshot(workspace, snapshot, undoStack, redoStack);
 }
 
-/** Replaces the slider that has the same `symbolId`. It is not an undo step. */
-export function setSlider(workspace: Workspace, slider: Slider): Workspace {
-  const variables = mergeVariables(workspace.variables, [createSliderVariable(slider)]);
-  return { ...workspace, variables, isFinal: false };
+/** Ignores an invalid `cursor`: a tap can be resolved against the layout of an earlier row. */
+export function setCursor(workspace: Workspace, cursor: CursorPath): Workspace {
+  const { row } = getEditorState(workspace);
+  if (!isValidCursor(row, cursor)) return workspace;
+  return commitEdit(workspace, setEditorState(workspace, { row, cursor }));
 }
 
-export function markResultFinal(workspace: Workspace, value: DecimalValue): Workspace {
-  return { ...workspace, isFinal: true, ans: isFiniteValue(value) ? value : workspace.ans };
+/** Replaces the expression and assigns its `variables`. A letter that was never set stays so. */
+export function loadExpression(
+  workspace: Workspace,
+  row: Row,
+  variables: readonly Variable[],
+): Workspace {
+  const changes = variables.filter(
+    (variable) =>
+      !isDefaultVariable(variable) || findVariable(workspace.variables, variable.symbolId),
+  );
+  return commitEdit(workspace, assignVariables(setExpression(workspace, row), changes));
+}
+
+/** Records that the expression has `value` under `angleUnit`. Only a finite value becomes Ans. */
+export function markResultFinal(
+  workspace: Workspace,
+  value: DecimalValue | null,
+  angleUnit: AngleUnit,
+): Workspace {
+  return value && isFiniteValue(value)
+    ? { ...workspace, isFinal: true, ans: value, ansAngleUnit: angleUnit }
+    : { ...workspace, isFinal: true, ansAngleUnit: null };
 }

@@ -1,6 +1,8 @@
+import unionBy from 'lodash/unionBy';
 import * as v from 'valibot';
 
 import { plotStateSchema } from './plotState';
+import { decodeStack, encodeStack, type StoredSnapshot } from './storedStacks';
 import { EMPTY_WORKSPACE, type Workspace } from './workspace';
 import { WORKSPACE_IDS, type WorkspaceId, workspaceIdSchema } from './workspaceId';
 import { isValidCursor } from '../editor/paths';
@@ -10,36 +12,84 @@ import { getFields, mapItems, recoverFields, recoverItems } from '../storage/rec
 import { getByteLength, takeWithinBytes } from '../storage/sizeLimit';
 import type { StorageDefinition } from '../storage/storageDefinition';
 import { migrateExpression, migrateValue } from '../variables/migrateVersion1';
-import { variableSchema } from '../variables/variable';
+import {
+  isDefaultVariable,
+  numberVariableSchema,
+  symbolIdSchema,
+  variableSchema,
+} from '../variables/variable';
 
-/** Bytes of JSON: 0.35 MB less the envelope. Android's store holds 6 MB, backups included. */
-const MAX_WORKSPACE_BYTES = 349_900;
+interface StoredWorkspace extends Omit<Workspace, 'undoStack' | 'redoStack'> {
+  readonly undoStack: readonly StoredSnapshot[];
+  readonly redoStack: readonly StoredSnapshot[];
+}
+
+/** Bytes of JSON for both stacks. Android's store holds 6 MB in all. */
+const MAX_STACK_BYTES = 300_000;
 
 const CURSOR_MESSAGE = 'cursor must address a position in row';
 
+const editorStateShape = { row: rowSchema, cursor: v.array(v.number()) };
+
+const openFormulaSchema = v.pipe(
+  v.object({
+    ...editorStateShape,
+    symbolId: symbolIdSchema,
+    previousNumber: v.nullable(numberVariableSchema),
+  }),
+  v.check(({ row, cursor }) => isValidCursor(row, cursor), CURSOR_MESSAGE),
+);
+
 const snapshotShape = {
-  row: rowSchema,
-  cursor: v.array(v.number()),
-  variables: v.array(variableSchema),
+  ...editorStateShape,
+  supersededIds: v.array(symbolIdSchema),
+  openFormula: v.nullable(openFormulaSchema),
 };
 
 const snapshotSchema = v.pipe(
-  v.object(snapshotShape),
+  v.object({
+    ...snapshotShape,
+    variables: v.optional(v.array(v.union([symbolIdSchema, variableSchema]))),
+  }),
   v.check(({ row, cursor }) => isValidCursor(row, cursor), CURSOR_MESSAGE),
 );
 
 const workspaceShape = {
   ...snapshotShape,
+  variables: v.array(variableSchema),
   undoStack: v.array(snapshotSchema),
   redoStack: v.array(snapshotSchema),
   ans: v.nullable(decimalValueSchema),
+  ansAngleUnit: v.nullable(v.picklist(['rad', 'deg'])),
   isFinal: v.boolean(),
   plot: plotStateSchema,
 };
 
+/** Leaves out the snapshots furthest from the present. Redo gets at most half of the space. */
+function encodeWorkspace(workspace: Workspace): StoredWorkspace {
+  const { variables, undoStack, redoStack } = workspace;
+  const storedRedoStack = takeWithinBytes(encodeStack(redoStack, variables), MAX_STACK_BYTES / 2);
+  const freeByteCount = MAX_STACK_BYTES - getByteLength(JSON.stringify(storedRedoStack));
+  return {
+    ...workspace,
+    undoStack: takeWithinBytes(encodeStack(undoStack, variables), freeByteCount),
+    redoStack: storedRedoStack,
+  };
+}
+
+function decodeWorkspace(workspace: StoredWorkspace): Workspace {
+  const { variables, undoStack, redoStack } = workspace;
+  return {
+    ...workspace,
+    undoStack: decodeStack(undoStack, variables),
+    redoStack: decodeStack(redoStack, variables),
+  };
+}
+
 const workspaceSchema = v.pipe(
   v.object(workspaceShape),
   v.check(({ row, cursor }) => isValidCursor(row, cursor), CURSOR_MESSAGE),
+  v.transform((workspace) => decodeWorkspace(workspace)),
 );
 
 /** Each array drops its invalid items, and each other invalid field is reset. */
@@ -47,36 +97,48 @@ function recoverWorkspace(data: unknown): Workspace {
   const { variables, undoStack, redoStack } = getFields(data);
   const workspace = recoverFields(workspaceShape, data, { ...EMPTY_WORKSPACE, cursor: [] });
   const { row, cursor } = workspace;
-  return {
+  return decodeWorkspace({
     ...workspace,
     cursor: isValidCursor(row, cursor) ? cursor : [row.length],
     variables: recoverItems(variableSchema, variables),
     undoStack: recoverItems(snapshotSchema, undoStack),
     redoStack: recoverItems(snapshotSchema, redoStack),
-  };
+    // A lost field may have changed the value of the expression.
+    ansAngleUnit: null,
+  });
+}
+
+/** Version 1 also stored the sliders that were never set. Memory's numbers supersede those alone. */
+function migrateSnapshot(data: unknown): Record<string, unknown> {
+  const snapshot = migrateExpression(data);
+  const supersededIds = recoverItems(variableSchema, snapshot.variables)
+    .filter(isDefaultVariable)
+    .map(({ symbolId }) => symbolId);
+  return { ...snapshot, supersededIds, openFormula: null };
+}
+
+/**
+ * Version 1 recorded no step for a slider, so its snapshots lack the values set since. Each takes the
+ * most recent value of every slider, or the first Undo would reset them.
+ */
+function migrateStack(stack: unknown, workspaceSliders: unknown): unknown {
+  let sliders = recoverItems(v.unknown(), workspaceSliders);
+  return mapItems(stack, (item) => {
+    const snapshot = getFields(item);
+    sliders = unionBy(sliders, recoverItems(v.unknown(), snapshot.sliders), 'symbolId');
+    return migrateSnapshot({ ...snapshot, sliders });
+  });
 }
 
 function migrateWorkspace(data: unknown): unknown {
-  const workspace = migrateExpression(data);
+  const { sliders, undoStack, redoStack, ans } = getFields(data);
   return {
-    ...workspace,
-    undoStack: mapItems(workspace.undoStack, migrateExpression),
-    redoStack: mapItems(workspace.redoStack, migrateExpression),
-    ans: migrateValue(workspace.ans),
+    ...migrateSnapshot(data),
+    undoStack: migrateStack(undoStack, sliders),
+    redoStack: migrateStack(redoStack, sliders),
+    ans: migrateValue(ans),
+    ansAngleUnit: null,
   };
-}
-
-function getFreeByteCount(workspace: Workspace): number {
-  return MAX_WORKSPACE_BYTES - getByteLength(JSON.stringify(workspace));
-}
-
-/** Leaves out the snapshots furthest from the present. Redo gets at most half of the space. */
-function limitWorkspaceSize(workspace: Workspace): Workspace {
-  const withoutStacks = { ...workspace, undoStack: [], redoStack: [] };
-  const redoStack = takeWithinBytes(workspace.redoStack, getFreeByteCount(withoutStacks) / 2);
-  const withRedoStack = { ...withoutStacks, redoStack };
-  const undoStack = takeWithinBytes(workspace.undoStack, getFreeByteCount(withRedoStack));
-  return { ...withRedoStack, undoStack };
 }
 
 export function createWorkspaceStorage(workspaceId: WorkspaceId): StorageDefinition<Workspace> {
@@ -86,7 +148,7 @@ export function createWorkspaceStorage(workspaceId: WorkspaceId): StorageDefinit
     defaultValue: EMPTY_WORKSPACE,
     migrateVersion1: migrateWorkspace,
     recoverValue: recoverWorkspace,
-    limitSize: limitWorkspaceSize,
+    limitSize: (workspace) => encodeWorkspace(workspace) as Workspace,
   };
 }
 

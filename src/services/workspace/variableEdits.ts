@@ -1,0 +1,58 @@
+import without from 'lodash/without';
+
+import { assignVariables } from './snapshotEdits';
+import { adoptStoredNumbers } from './storedNumbers';
+import type { Workspace } from './workspace';
+import { commitEdit } from './workspaceEdits';
+import type { DecimalValue } from '../math/decimal/decimalValue';
+import { createEditableRow, findPlainNumber } from '../variables/numberRows';
+import { assignNumber, getVariable, type StoredNumber, type Variable } from '../variables/variable';
+
+export function setVariables(workspace: Workspace, changes: readonly Variable[]): Workspace {
+  return commitEdit(workspace, assignVariables(workspace, changes));
+}
+
+/** Gives `symbolId` a number. Its slider's range follows as it does for a typed value. */
+export function setNumber(workspace: Workspace, symbolId: string, value: DecimalValue): Workspace {
+  return setVariables(workspace, [assignNumber(getVariable(workspace.variables, symbolId), value)]);
+}
+
+/** Where the letter is still in use, it counts as never set. */
+export function deleteVariable(workspace: Workspace, symbolId: string): Workspace {
+  const { variables, supersededIds, openFormula } = workspace;
+  return commitEdit(workspace, {
+    ...workspace,
+    variables: variables.filter((variable) => variable.symbolId !== symbolId),
+    supersededIds: without(supersededIds, symbolId),
+    openFormula: openFormula?.symbolId === symbolId ? null : openFormula,
+  });
+}
+
+/** Returns to the expression. A formula that is a plain number becomes a slider. */
+export function closeFormula(workspace: Workspace): Workspace {
+  if (!workspace.openFormula) return workspace;
+  const { symbolId, row, previousNumber } = workspace.openFormula;
+  const variable = getVariable(workspace.variables, symbolId);
+  const value = variable.kind === 'formula' && findPlainNumber(row);
+  return value
+    ? setVariables(workspace, [assignNumber(previousNumber ?? variable, value)])
+    : { ...workspace, openFormula: null };
+}
+
+/** Shows the formula of `symbolId` in the editor. A number stays as it is until the first edit. */
+export function editFormula(
+  workspace: Workspace,
+  symbolId: string,
+  storedNumbers: readonly StoredNumber[],
+): Workspace {
+  if (workspace.openFormula?.symbolId === symbolId) return workspace;
+  const closed = closeFormula(workspace);
+  const variable = getVariable(closed.variables, symbolId);
+  const row = variable.kind === 'formula' ? variable.row : createEditableRow(variable.value);
+  const previousNumber = variable.kind === 'number' ? variable : null;
+  const opened = {
+    ...closed,
+    openFormula: { symbolId, row, cursor: [row.length], previousNumber },
+  };
+  return commitEdit(closed, adoptStoredNumbers(opened, closed, storedNumbers));
+}
