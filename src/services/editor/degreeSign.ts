@@ -1,4 +1,6 @@
 /** The ° that ∠ supplies is derived from the finished angle, so the order of keys cannot matter. */
+import range from 'lodash/range';
+
 import { hasUnclosedBracket, isOpeningBracket, matchBrackets } from './brackets';
 import { ANGLE_FUNCTIONS } from './functionNames';
 import {
@@ -19,6 +21,9 @@ import {
   isSuppliedDegreeSign,
   SUPPLIED_DEGREE_SIGN,
 } from './tokens';
+
+/** Closes a bracket that is left open in an angle. Its implied partner would enclose the °. */
+const SUPPLIED_BRACKET: EditorNode = { type: 'closeBracket', isSupplied: true };
 
 function isTypedDegreeSign(node: EditorNode | undefined): boolean {
   return isDegreeSign(node) && !isSuppliedDegreeSign(node);
@@ -63,7 +68,7 @@ function hasOwnUnit(angle: Row, formulas: Formulas): boolean {
 
 /**
  * Returns the index at which the ° of the angle that starts at `startIndex` belongs.
- * `claimedIndices` are the supplied signs of later angles.
+ * `claimedIndices` are the nodes that belong to later angles.
  */
 function findAngleEnd(row: Row, startIndex: number, claimedIndices: readonly number[]): number {
   const productEnd = findProductEnd(row, startIndex);
@@ -91,16 +96,18 @@ function findRowCorrection(row: Row, formulas: Formulas): Splice | null {
     if (node.type !== 'operator' || !node.suppliesDegreeSign) continue;
     const endIndex = findAngleEnd(row, index + 1, claimedIndices);
     const angle = row.slice(index + 1, endIndex);
+    claimedIndices.push(
+      ...range(index, endIndex).filter((nodeIndex) => !isDegreeSign(row[nodeIndex])),
+    );
     if (isTypedDegreeSign(row[endIndex]) || hasOwnUnit(angle, formulas)) continue;
-    // The implied partner of a bracket would enclose the °.
     if (hasUnclosedBracket(angle))
-      return { path: [endIndex], removeCount: 0, nodes: [CLOSE_BRACKET] };
+      return { path: [endIndex], removeCount: 0, nodes: [SUPPLIED_BRACKET] };
     if (!isSuppliedDegreeSign(row[endIndex]))
       return { path: [endIndex], removeCount: 0, nodes: [SUPPLIED_DEGREE_SIGN] };
     claimedIndices.push(endIndex);
   }
   const strayIndex = row.findIndex(
-    (node, index) => isSuppliedDegreeSign(node) && !claimedIndices.includes(index),
+    (node, index) => 'isSupplied' in node && !claimedIndices.includes(index),
   );
   return strayIndex < 0 ? null : { path: [strayIndex], removeCount: 1, nodes: [] };
 }

@@ -38,7 +38,7 @@ export type Token =
   | { readonly type: 'exponentMarker' }
   | { readonly type: 'prefix'; readonly value: SiPrefix }
   | OperatorToken
-  /** `isSupplied` marks the ° that `deriveDegreeSigns` maintains. */
+  /** `isSupplied` marks a ° or a closing bracket that `deriveDegreeSigns` maintains. */
   | { readonly type: 'postfix'; readonly value: PostfixOperator; readonly isSupplied?: true }
   /** A physical constant, by its catalogue id. */
   | { readonly type: 'constant'; readonly id: string }
@@ -49,7 +49,7 @@ export type Token =
   | { readonly type: 'function'; readonly name: FunctionName }
   /** `hasProductDot` marks a bracket that multiplies the formula before it. */
   | { readonly type: 'openBracket'; readonly hasProductDot?: true }
-  | { readonly type: 'closeBracket' };
+  | { readonly type: 'closeBracket'; readonly isSupplied?: true };
 
 /** The slots of each structure, in the order in which the cursor visits them. */
 export const SLOT_NAMES = {
