@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Services } from '@/src/services/services';
 
+import { PlotOwnerProvider } from './PlotOwnerContext';
 import { ServicesContext } from './ServicesContext';
 import { StoresProvider } from './StoresContext';
 import { ThemeProvider } from './ThemeContext';
@@ -18,7 +19,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
     <ServicesContext value={services}>
       <ToastProvider>
         <StoresProvider>
-          <ThemeProvider>{children}</ThemeProvider>
+          <ThemeProvider>
+            <PlotOwnerProvider>{children}</PlotOwnerProvider>
+          </ThemeProvider>
         </StoresProvider>
       </ToastProvider>
     </ServicesContext>

@@ -91,6 +91,11 @@ export function resetViewports(plotState: PlotState): PlotState {
     : { ...plotState, viewports: {} };
 }
 
+/** For a new expression: returns each choice that describes H to its automatic value. */
+export function resetPlotChoices(plotState: PlotState): PlotState {
+  return { ...plotState, bodeMode: null, isClosedLoop: null, locusSymbolId: null, viewports: {} };
+}
+
 /** A null `viewport` returns the view `viewId` to its default range. */
 export function setViewport(
   plotState: PlotState,

@@ -15,10 +15,10 @@ import {
   sampleFrequencyResponse,
   type FrequencySamples,
 } from '../../analysis/sampleFrequencyResponse';
-import type { SyntaxNode } from '../../expression/syntaxTree';
 import { widenInterval, type Interval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
+import type { PlotState } from '../../workspace/plotState';
 import { createFrequencyAxis, FREQUENCY_LIMITS, MAGNITUDE_AXIS, PHASE_AXIS } from '../axes/axes';
 import { describeValues } from '../describeValues';
 import { findExtent, findExtentWithoutPoles } from '../extent';
@@ -26,6 +26,7 @@ import { formatDecibels, formatDegrees, formatFrequency } from '../formatQuantit
 import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
 import { drawZeroLine } from '../paneShapes';
 import { createPlotResponse } from '../plotResponse';
+import type { PlotSource } from '../plotSource';
 import type { PlotView, Trace, TraceValue } from '../plotView';
 
 /** In dB. The least height or depth shown of a pole or zero on the imaginary axis. */
@@ -120,7 +121,11 @@ function* findFitRange(response: FrequencyResponse): Task<Interval | null> {
 }
 
 /** `activeTree` selects the frequency unit, which overlaid expressions share. */
-export function createBodeView(activeTree: SyntaxNode, settings: Settings): PlotView {
+export function createBodeView(
+  { tree: activeTree }: PlotSource,
+  _plotState: PlotState,
+  settings: Settings,
+): PlotView {
   const { sDefinition, freqMin, freqMax } = settings;
   const unit = selectFrequencyUnit(activeTree, sDefinition);
   const defaultRange = widenInterval(

@@ -10,18 +10,18 @@ import type { PlotView } from '../plotView';
 /** Returns the view in which `sources` are plotted. The active workspace comes first. */
 export function createPlotView(
   sources: readonly PlotSource[],
-  { frequencyViewId, isClosedLoop }: PlotState,
+  plotState: PlotState,
   settings: Settings,
 ): PlotView {
   const [{ mode, tree }] = sources;
   if (mode === 'time') return createTimeView(settings);
-  switch (frequencyViewId) {
+  switch (plotState.frequencyViewId) {
     case 'bode':
-      return createBodeView(tree, settings);
+      return createBodeView(sources[0], plotState, settings);
     case 'nyquist':
       return createNyquistView(tree, settings);
     case 'step':
     case 'roots':
-      return createStepView(sources, isClosedLoop ?? false);
+      return createStepView(sources, plotState.isClosedLoop ?? false);
   }
 }
