@@ -6,10 +6,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RecoveryScreen } from '@/components/calculator/RecoveryScreen';
+import { SliderPadHost } from '@/components/sliders/pad/SliderPad';
 import { SystemBars } from '@/components/themes/SystemBars';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { CalculationProvider } from '@/src/context/CalculationContext';
 import { SliderDragProvider } from '@/src/context/SliderDragContext';
+import { SliderPadProvider } from '@/src/context/SliderPadContext';
 import { useTheme } from '@/src/context/ThemeContext';
 
 /** Puts the calculator under a screen that a link opens directly. */
@@ -37,14 +39,17 @@ export default function RootLayout(): ReactNode {
       <SafeAreaProvider>
         <SliderDragProvider>
           <CalculationProvider>
-            <Stack
-              screenOptions={{
-                headerShown: false,
-                // On iOS 26 the back swipe would take the horizontal drags of the whole screen.
-                fullScreenGestureEnabled: false,
-                contentStyle: { backgroundColor: palette.background },
-              }}
-            />
+            <SliderPadProvider>
+              <Stack
+                screenOptions={{
+                  headerShown: false,
+                  // On iOS 26 the back swipe would take the horizontal drags of the whole screen.
+                  fullScreenGestureEnabled: false,
+                  contentStyle: { backgroundColor: palette.background },
+                }}
+              />
+              <SliderPadHost />
+            </SliderPadProvider>
           </CalculationProvider>
         </SliderDragProvider>
         <ToastHost />

@@ -1,36 +1,31 @@
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SliderField } from '@/src/services/variables/sliders/editSlider';
-import type { Slider } from '@/src/services/variables/sliders/slider';
+import { formatSliderField, type Slider } from '@/src/services/variables/sliders/slider';
 
 import { ParameterName } from './ParameterName';
-import { SliderEditor } from './SliderEditor';
-import { SliderFieldButton } from './SliderFieldButton';
+import { LimitField, RangeField, ValueField } from './SliderFields';
 import { SliderTrack } from './SliderTrack';
+
+/** In characters of both limits. At the track's ends, more would leave a 360 pt screen little track. */
+const MAX_LIMITS_LENGTH = 12;
 
 export const SliderRow = memo(function SliderRow({
   slider,
 }: {
   readonly slider: Slider;
 }): ReactNode {
-  const [editedField, setEditedField] = useState<SliderField | null>(null);
+  const limitsText = formatSliderField(slider, 'min') + formatSliderField(slider, 'max');
+  const hasShortLimits = limitsText.length <= MAX_LIMITS_LENGTH;
   return (
     <View style={styles.row}>
       <View style={styles.name}>
         <ParameterName symbolId={slider.symbolId} fontSize={20} />
       </View>
-      <SliderFieldButton slider={slider} field="value" onPress={setEditedField} />
-      <SliderFieldButton slider={slider} field="min" onPress={setEditedField} />
+      <ValueField slider={slider} />
+      {hasShortLimits && <LimitField slider={slider} field="min" />}
       <SliderTrack slider={slider} />
-      <SliderFieldButton slider={slider} field="max" onPress={setEditedField} />
-      {editedField && (
-        <SliderEditor
-          symbolId={slider.symbolId}
-          field={editedField}
-          onClose={() => setEditedField(null)}
-        />
-      )}
+      {hasShortLimits ? <LimitField slider={slider} field="max" /> : <RangeField slider={slider} />}
     </View>
   );
 });

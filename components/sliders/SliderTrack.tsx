@@ -7,19 +7,14 @@ import { createUseStyles } from '@/components/ui/createUseStyles';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { formatSymbolId } from '@/src/services/editor/formatSymbol';
 import { MIN_TOUCH_SIZE, RADII } from '@/src/services/theme/tokens';
-import {
-  formatSliderNumber,
-  getThumbFraction,
-  type Slider,
-} from '@/src/services/variables/sliders/slider';
+import { formatSliderField, type Slider } from '@/src/services/variables/sliders/slider';
 
+import { TrackMarks } from './TrackMarks';
 import { useSliderActions } from './useSliderActions';
 import { THUMB_SIZE, useSliderGesture } from './useSliderGesture';
 
 const RAIL_HEIGHT = 4;
 
-/** The fraction of the range that one screen reader adjustment moves. */
-const ACCESSIBILITY_STEP = 0.05;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function SliderTrack({ slider }: { readonly slider: Slider }): ReactNode {
@@ -37,8 +32,7 @@ export function SliderTrack({ slider }: { readonly slider: Slider }): ReactNode 
   }));
 
   function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    actions.commitFraction(getThumbFraction(slider) + direction * ACCESSIBILITY_STEP);
+    actions.adjustValue(nativeEvent.actionName === 'increment' ? 1 : -1);
   }
 
   return (
@@ -47,7 +41,7 @@ export function SliderTrack({ slider }: { readonly slider: Slider }): ReactNode 
         accessible
         accessibilityRole="adjustable"
         aria-label={formatSymbolId(slider.symbolId)}
-        aria-valuetext={formatSliderNumber(slider.value)}
+        aria-valuetext={formatSliderField(slider, 'value')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={adjustValue}
         onLayout={onLayout}
@@ -56,6 +50,7 @@ export function SliderTrack({ slider }: { readonly slider: Slider }): ReactNode 
         <View style={styles.rail}>
           {size && <Animated.View style={[styles.fill, fillStyle]} />}
         </View>
+        <TrackMarks slider={slider} />
         {size && <Animated.View style={[styles.thumb, thumbStyle]} />}
       </View>
     </GestureDetector>

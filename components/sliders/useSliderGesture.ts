@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { SCROLL_DISTANCE, type ScrollableGestureConfig } from '@/components/ui/scrollableGesture';
 import { MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 import { getDragGain } from '@/src/services/variables/sliders/dragGain';
-import { getThumbFraction, type Slider } from '@/src/services/variables/sliders/slider';
+import { getTrackFraction, type Slider } from '@/src/services/variables/sliders/slider';
 
 import type { SliderActions } from './useSliderActions';
 
@@ -39,14 +39,19 @@ export function useSliderGesture(
   travelDistance: number,
   { previewFraction, commitFraction, cancelPreview }: SliderActions,
 ): SliderGesture {
-  const storedFraction = getThumbFraction(slider);
+  const storedFraction = getTrackFraction(slider, slider.value);
   const thumbFraction = useSharedValue(storedFraction);
   /** The finger's last position, and the thumb's left edge before it is clamped to the track. */
   const drag = useSharedValue({ fingerX: 0, thumbX: 0 });
 
   useEffect(() => {
-    thumbFraction.set(getThumbFraction(slider));
-  }, [slider, thumbFraction]);
+    thumbFraction.set(storedFraction);
+  }, [storedFraction, thumbFraction]);
+
+  /** The effect above misses a release that rounds back to the stored value. */
+  function releaseThumb(fraction: number): void {
+    thumbFraction.set(commitFraction(fraction));
+  }
 
   const panConfig: ScrollableGestureConfig<PanGestureConfig> = {
     testID: `slider-${slider.symbolId}`,
@@ -74,7 +79,7 @@ export function useSliderGesture(
         thumbFraction.set(storedFraction);
         scheduleOnRN(cancelPreview);
       } else {
-        scheduleOnRN(commitFraction, thumbFraction.get());
+        scheduleOnRN(releaseThumb, thumbFraction.get());
       }
     },
   };

@@ -3,10 +3,14 @@ import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react
 import { useStore } from 'zustand';
 
 import type { ParameterValues } from '@/src/services/expression/evaluation';
-import type { SliderField } from '@/src/services/variables/sliders/editSlider';
-import { getParameterValues, type Slider } from '@/src/services/variables/sliders/slider';
+import { createExactValue } from '@/src/services/math/decimal/decimalValue';
+import {
+  formatSliderField,
+  getParameterValues,
+  type Slider,
+} from '@/src/services/variables/sliders/slider';
 import { createSliderDrag, type SliderDrag } from '@/src/services/variables/sliders/sliderDrag';
-import { listSliders } from '@/src/services/variables/variable';
+import { listSliders, type Variable } from '@/src/services/variables/variable';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
 import { createRequiredContext } from './createRequiredContext';
@@ -21,25 +25,46 @@ export function SliderDragProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 export function useIsSliderDragging(): boolean {
-  return useStore(useSliderDrag().store, (draggedSlider) => draggedSlider !== null);
+  return useStore(useSliderDrag().valuesStore, (values) => values !== null);
 }
 
-/** Returns the slider values of a workspace, including the value of a drag in progress. */
+function useDraggedValues(isEnabled: boolean): ParameterValues | null {
+  return useStore(useSliderDrag().valuesStore, (values) => (isEnabled ? values : null));
+}
+
+/** Returns the slider values of a workspace, including those of the drags in progress. */
 export function useParameterValues(workspaceId: WorkspaceId): ParameterValues {
-  const isActive = useActiveWorkspaceId() === workspaceId;
   const variables = useUsedVariables(workspaceId);
-  const sliders = useMemo(() => listSliders(variables), [variables]);
-  const draggedSlider = useStore(useSliderDrag().store, (slider) => (isActive ? slider : null));
-  return useMemo(
-    () => getParameterValues(draggedSlider ? [...sliders, draggedSlider] : sliders),
-    [sliders, draggedSlider],
-  );
+  const storedValues = useMemo(() => getParameterValues(listSliders(variables)), [variables]);
+  const draggedValues = useDraggedValues(useActiveWorkspaceId() === workspaceId);
+  return useMemo(() => ({ ...storedValues, ...draggedValues }), [storedValues, draggedValues]);
 }
 
-/** Returns a field of `slider`, following a drag of it unless another screen covers the caller. */
-export function useLiveSliderField(slider: Slider, field: SliderField): number {
+/** Returns `variables` with the values of the drags in progress, which it ignores unless `isEnabled`. */
+export function useDraggedVariables(
+  variables: readonly Variable[],
+  isEnabled: boolean,
+): readonly Variable[] {
+  const draggedValues = useDraggedValues(isEnabled);
+  return useMemo(() => {
+    if (!draggedValues) return variables;
+    return variables.map((variable) =>
+      variable.kind === 'number' && variable.symbolId in draggedValues
+        ? { ...variable, value: createExactValue(draggedValues[variable.symbolId]) }
+        : variable,
+    );
+  }, [variables, draggedValues]);
+}
+
+/** Returns the text of a slider's value, following a drag unless another screen covers the caller. */
+export function useLiveSliderText(slider: Slider): string {
+  return formatSliderField({ ...slider, value: useLiveSliderField(slider, 'value') }, 'value');
+}
+
+export function useLiveSliderField(slider: Slider, field: 'value'): number {
   const isFocused = useIsFocused();
-  return useStore(useSliderDrag().store, (draggedSlider) =>
-    isFocused && draggedSlider?.symbolId === slider.symbolId ? draggedSlider[field] : slider[field],
+  const draggedValue = useStore(useSliderDrag().valuesStore, (values) =>
+    isFocused ? values?.[slider.symbolId] : undefined,
   );
+  return draggedValue ?? slider[field];
 }

@@ -81,7 +81,7 @@ interface NumberPadFormProps extends NumberPadHeading {
   /** A row of controls above the keys. */
   readonly children?: ReactNode;
   /** The Next key of a single field. Among several fields, Next selects the following one. */
-  readonly onNext?: () => void;
+  readonly onNext?: (() => void) | null;
 }
 
 /** The content of a number pad. A single field shares the title's row, and several have their own. */

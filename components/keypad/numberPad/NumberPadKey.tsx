@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/src/context/ThemeContext';
 import type { KeypadKeyId } from '@/src/services/keypad/keypadLayout';
 import type { TouchTracker } from '@/src/services/keypad/touchTracker';
-import { PRESSED_OPACITY, RADII } from '@/src/services/theme/tokens';
+import { DISABLED_OPACITY, PRESSED_OPACITY, RADII } from '@/src/services/theme/tokens';
 
 import { KeyButton } from '../KeyButton';
 import { useKeypadGesture } from '../useKeypadGesture';
@@ -32,6 +32,7 @@ interface NumberPadKeyProps {
   readonly keyId: KeypadKeyId;
   readonly label: string;
   readonly variant: NumberPadKeyVariant;
+  readonly isDisabled: boolean;
   readonly controller: NumberPadController;
 }
 
@@ -39,11 +40,18 @@ export const NumberPadKey = memo(function NumberPadKey({
   keyId,
   label,
   variant,
+  isDisabled,
   controller,
 }: NumberPadKeyProps): ReactNode {
   const { palette } = useTheme();
-  const { gesture, isPressed } = useKeypadGesture(controller.touchTracker, keyId);
-  const pressedStyle = useAnimatedStyle(() => ({ opacity: isPressed.get() ? PRESSED_OPACITY : 1 }));
+  const { gesture, isPressed } = useKeypadGesture(
+    controller.touchTracker,
+    isDisabled ? null : keyId,
+  );
+  const opacityStyle = useAnimatedStyle(() => {
+    if (isDisabled) return { opacity: DISABLED_OPACITY };
+    return { opacity: isPressed.get() ? PRESSED_OPACITY : 1 };
+  });
   const { fill, color, size } = VARIANTS[variant];
   return (
     <GestureDetector gesture={gesture}>
@@ -51,9 +59,9 @@ export const NumberPadKey = memo(function NumberPadKey({
         role="button"
         label={label}
         isSelected={false}
-        onPress={() => controller.pressKey(keyId)}
+        onPress={isDisabled ? undefined : () => controller.pressKey(keyId)}
       >
-        <Animated.View style={[styles.face, { backgroundColor: palette[fill] }, pressedStyle]}>
+        <Animated.View style={[styles.face, { backgroundColor: palette[fill] }, opacityStyle]}>
           {keyId === '⌫' ? (
             <Icon name="backspace-outline" color={color} />
           ) : (

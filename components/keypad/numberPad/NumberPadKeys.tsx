@@ -28,8 +28,8 @@ const RESERVED_HEIGHT = 176;
 interface NumberPadKeysProps {
   readonly doneLabel?: string;
   readonly onEditText: (editText: (text: string) => string) => void;
-  /** Absent for a pad without a Next key. */
-  readonly onNext?: () => void;
+  /** Absent for a pad without a Next key. Null disables the key, so that Done keeps its position. */
+  readonly onNext?: (() => void) | null;
   readonly onDone: () => void;
 }
 
@@ -80,7 +80,16 @@ export function NumberPadKeys({
   });
 
   function renderKey(keyId: KeypadKeyId, label: string, variant: NumberPadKeyVariant): ReactNode {
-    return <NumberPadKey key={keyId} {...{ keyId, label, variant, controller }} />;
+    return (
+      <NumberPadKey
+        key={keyId}
+        keyId={keyId}
+        label={label}
+        variant={variant}
+        isDisabled={keyId === NEXT_KEY_ID && !onNext}
+        controller={controller}
+      />
+    );
   }
 
   function renderDigitRow(...digits: (Digit | '−')[]): ReactNode {
@@ -109,7 +118,7 @@ export function NumberPadKeys({
           {renderKey('⌫', 'Backspace', 'function')}
         </View>
         <View style={rowStyle}>
-          {onNext && renderKey(NEXT_KEY_ID, 'Next', 'secondary')}
+          {onNext !== undefined && renderKey(NEXT_KEY_ID, 'Next', 'secondary')}
           {renderKey(DONE_KEY_ID, doneLabel, 'primary')}
         </View>
       </View>

@@ -1,11 +1,23 @@
+import Decimal from 'decimal.js';
+
 import { normalizeCharacters } from './normalizeCharacters';
 import { quoteText } from './quoteText';
 import { resolveSeparators } from './resolveSeparators';
 import { PREFIX_EXPONENTS } from './siPrefix';
 
+/** How a number was written: 4700, 4.7e3 or 4.7k. */
+export type InputNotation = 'plain' | 'exponent' | 'prefix';
+
+export interface NumberInput {
+  readonly status: 'parsed';
+  readonly value: number;
+  /** The number with every typed digit, of which `value` is the nearest double. */
+  readonly decimalText: string;
+  readonly notation: InputNotation;
+}
+
 export type NumberInputResult =
-  | { readonly status: 'parsed'; readonly value: number }
-  | { readonly status: 'error'; readonly message: string };
+  NumberInput | { readonly status: 'error'; readonly message: string };
 
 /** In characters; several times the longest form of a double. */
 const MAX_INPUT_LENGTH = 100;
@@ -56,18 +68,26 @@ export function parseNumberInput(text: string): NumberInputResult {
   if (!match || SUBSCRIPT_DIGIT.test(text)) {
     return createError(`${quotedText} is not a number. Try 0.5, 4.7k or 1e-7.`);
   }
-  const [, sign, mantissaText, exponentText = '0', suffix] = match;
+  const [, sign, mantissaText, exponentText, suffix] = match;
   const mantissa = resolveSeparators(mantissaText);
   if (mantissa.status === 'error') {
     return mantissa;
   }
-  // A single decimal conversion makes 100n equal 1e-7, which 100 * 1e-9 does not.
-  const exponent = Number(exponentText) + (suffix ? SUFFIX_EXPONENTS[suffix] : 0);
-  const value = Number(`${sign}${mantissa.literal}e${exponent}`);
   if (Number(mantissa.literal) === 0) {
-    return { status: 'parsed', value: 0 };
+    return { status: 'parsed', value: 0, decimalText: '0', notation: 'plain' };
   }
-  return Number.isFinite(value) && value !== 0
-    ? { status: 'parsed', value }
-    : createError(`${quotedText} is too ${exponent > 0 ? 'large' : 'small'}.`);
+  // A single decimal conversion makes 100n equal 1e-7, which 100 * 1e-9 does not.
+  const exponent = Number(exponentText ?? 0) + (suffix ? SUFFIX_EXPONENTS[suffix] : 0);
+  const literal = `${sign}${mantissa.literal}e${exponent}`;
+  const value = Number(literal);
+  if (!Number.isFinite(value) || value === 0) {
+    return createError(`${quotedText} is too ${exponent > 0 ? 'large' : 'small'}.`);
+  }
+  const unprefixedNotation = exponentText ? 'exponent' : 'plain';
+  return {
+    status: 'parsed',
+    value,
+    decimalText: new Decimal(literal).toString(),
+    notation: suffix ? 'prefix' : unprefixedNotation,
+  };
 }

@@ -1,34 +1,46 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Slider } from './slider';
+import type { ParameterValues } from '../../expression/evaluation';
+import { updateStore } from '../../storage/updateStore';
 
-/** The slider under the finger. It stays outside the workspace, so a drag writes nothing. */
+/** The sliders under the fingers. They stay outside the workspace, so a drag writes nothing. */
 export interface SliderDrag {
-  /** Holds null between drags, and changes at most once a frame during one. */
   readonly store: StoreApi<Slider | null>;
+  /** Holds null between drags, and changes at most once a frame during them. */
+  readonly valuesStore: StoreApi<ParameterValues | null>;
   readonly updateDrag: (slider: Slider) => void;
-  readonly endDrag: () => void;
+  readonly endDrag: (symbolId: string) => void;
 }
 
 export function createSliderDrag(): SliderDrag {
   const store = createStore<Slider | null>(() => null);
-  let pendingSlider: Slider | null = null;
+  const valuesStore = createStore<ParameterValues | null>(() => null);
+  const values = new Map<string, number>();
+  let isFrameRequested = false;
 
-  function publishPendingSlider(): void {
-    if (pendingSlider) store.setState(pendingSlider);
-    pendingSlider = null;
+  function publishValues(): void {
+    updateStore(valuesStore, () => (values.size > 0 ? Object.fromEntries(values) : null));
   }
 
   // A throttle would replay the touch events that queue up behind a slow frame; this skips them.
   function updateDrag(slider: Slider): void {
-    if (!pendingSlider) requestAnimationFrame(publishPendingSlider);
-    pendingSlider = slider;
+    const { symbolId, value } = slider;
+    store.setState(slider);
+    if (values.get(symbolId) === value) return;
+    values.set(symbolId, value);
+    if (isFrameRequested) return;
+    isFrameRequested = true;
+    requestAnimationFrame(() => {
+      isFrameRequested = false;
+      publishValues();
+    });
   }
 
-  function endDrag(): void {
-    pendingSlider = null;
+  function endDrag(symbolId: string): void {
     store.setState(null);
+    if (values.delete(symbolId)) publishValues();
   }
 
-  return { store, updateDrag, endDrag };
+  return { store, valuesStore, updateDrag, endDrag };
 }

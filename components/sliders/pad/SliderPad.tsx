@@ -1,0 +1,147 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NumberPadForm } from '@/components/keypad/numberPad/NumberPadForm';
+import { type NumberPadField, useNumberPad } from '@/components/keypad/numberPad/useNumberPad';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ModalCard } from '@/components/ui/ModalCard';
+import { returnToCalculator } from '@/components/ui/ScreenHeader';
+import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
+import { useOpenSliderPad, useSliderPadTarget } from '@/src/context/SliderPadContext';
+import {
+  useActiveSliders,
+  useActiveWorkspace,
+  useWorkspaceActions,
+} from '@/src/context/useWorkspace';
+import { SPACING } from '@/src/services/theme/tokens';
+import {
+  formatInRange,
+  MAX_SLIDER_PRECISION,
+  type Slider,
+  type SliderField,
+} from '@/src/services/variables/sliders/slider';
+import {
+  describeSliderField,
+  editSliderLimits,
+  editSliderScale,
+  editSliderValue,
+} from '@/src/services/variables/sliders/sliderEdits';
+import type { SliderScale } from '@/src/services/variables/sliders/sliderRange';
+import { getVariable, listSliders } from '@/src/services/variables/variable';
+
+import { ParameterName } from '../ParameterName';
+import { SliderStepper } from './SliderStepper';
+import { type CreateSliderEdit, useEditSlider } from './useEditSlider';
+
+const SCALE_OPTIONS: readonly SegmentOption<SliderScale>[] = [
+  { value: 'linear', label: 'Linear' },
+  { value: 'logarithmic', label: 'Log' },
+];
+
+function createPadField(slider: Slider, field: SliderField): NumberPadField {
+  return {
+    label: describeSliderField(slider.symbolId, field),
+    caption: field === 'value' ? undefined : field,
+    value: slider[field],
+    placeholder: formatInRange(slider[field], slider, MAX_SLIDER_PRECISION),
+  };
+}
+
+interface SliderPadProps {
+  readonly slider: Slider;
+  /** For 'min' and 'max' the pad has a field for each, and starts in this one. */
+  readonly field: SliderField;
+}
+
+function SliderPad({ slider, field }: SliderPadProps): ReactNode {
+  const { symbolId } = slider;
+  const openSliderPad = useOpenSliderPad();
+  const editSlider = useEditSlider(symbolId);
+  const { editFormula } = useWorkspaceActions();
+  const symbolIds = useActiveSliders().map((activeSlider) => activeSlider.symbolId);
+  const nextSymbolId = symbolIds.find((_, index) => symbolIds[index - 1] === symbolId);
+
+  const fieldNames: SliderField[] = field === 'value' ? ['value'] : ['min', 'max'];
+  const pad = useNumberPad({
+    fields: fieldNames.map((name) => createPadField(slider, name)),
+    initialFieldIndex: fieldNames.indexOf(field),
+    onSubmit: ([min, max], texts) =>
+      editSlider((variable) =>
+        field === 'value'
+          ? editSliderValue(variable, texts[0])
+          : editSliderLimits(variable, { min, max }, texts),
+      ),
+    onClose: () => openSliderPad(null),
+  });
+
+  function submitAndEdit(createEdit: CreateSliderEdit): void {
+    if (pad.submitTexts()) pad.setRejection(editSlider(createEdit));
+  }
+
+  function showNextSlider(): void {
+    if (nextSymbolId && pad.submitTexts()) openSliderPad({ symbolId: nextSymbolId, field });
+  }
+
+  function openFormula(): void {
+    if (!pad.submitTexts()) return;
+    pad.closePad();
+    editFormula(symbolId);
+    returnToCalculator();
+  }
+
+  const name = <ParameterName symbolId={symbolId} fontSize={26} />;
+  const scaleControl = (
+    <SegmentedControl
+      label="Scale"
+      options={SCALE_OPTIONS}
+      value={slider.scale}
+      onChange={(scale) => submitAndEdit((variable) => editSliderScale(variable, scale))}
+    />
+  );
+  const valueForm = (
+    <NumberPadForm
+      pad={pad}
+      title={name}
+      trailing={<SliderStepper slider={slider} onEdit={submitAndEdit} />}
+      onNext={nextSymbolId ? showNextSlider : null}
+    >
+      <View style={styles.options}>
+        {scaleControl}
+        <View style={styles.actions}>
+          <Button label="Formula…" variant="plain" onPress={openFormula} />
+        </View>
+      </View>
+    </NumberPadForm>
+  );
+  const rangeTitle = (
+    <>
+      {name}
+      <AppText color="secondaryText" isControlLabel>
+        range
+      </AppText>
+    </>
+  );
+  const rangeForm = <NumberPadForm pad={pad} title={rangeTitle} trailing={scaleControl} />;
+
+  return (
+    <ModalCard position="keypad" onDismiss={pad.dismissPad}>
+      {field === 'value' ? valueForm : rangeForm}
+    </ModalCard>
+  );
+}
+
+/** Shows the pad that `useOpenSliderPad` opens, above whichever screen is in front. */
+export function SliderPadHost(): ReactNode {
+  const target = useSliderPadTarget();
+  const variable = useActiveWorkspace(
+    ({ variables }) => target && getVariable(variables, target.symbolId),
+  );
+  const slider = variable && listSliders([variable]).at(0);
+  return target && slider && <SliderPad slider={slider} field={target.field} />;
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  actions: { flexDirection: 'row', marginRight: -SPACING.sm },
+});
