@@ -1,8 +1,6 @@
-const cloneDeepWith = require('lodash/cloneDeepWith');
+const omit = require('lodash/omit');
 
 const appConfig = require('../app.json');
 
-// Expo resolves asset paths against the project root, which here is dev/.
-module.exports = cloneDeepWith(appConfig, (value) =>
-  typeof value === 'string' ? value.replace('./assets/', '../assets/') : undefined,
-);
+// The dev server serves icons only from inside its project root, which here is dev/.
+module.exports = omit(appConfig, ['expo.icon', 'expo.android.adaptiveIcon']);

@@ -1,5 +1,6 @@
 import resolveConfig from '@/app.config';
 import appConfig from '@/app.json';
+import devConfig from '@/dev/app.config';
 import easConfig from '@/eas.json';
 
 function listBlockedPermissions(environment) {
@@ -20,4 +21,9 @@ it('lets a development build reach Metro', () => {
   expect(listBlockedPermissions(easConfig.build.development.env)).not.toContain(
     'android.permission.INTERNET',
   );
+});
+
+it('asks the dev server for no icon, since it cannot serve one from outside dev/', () => {
+  const { plugins, ...manifestFields } = devConfig.expo;
+  expect(JSON.stringify(manifestFields)).not.toContain('.png');
 });

@@ -15,14 +15,12 @@ const VIEW_REF = { current: { nodeType: 1 } };
 const PAGE_SIZE = { width: 595, height: 842 };
 
 const outputDirectory = new Directory(Paths.cache, 'exports');
-const printedFile = new File(Paths.cache, 'printed.pdf');
 
 beforeEach(() => {
   if (outputDirectory.exists) outputDirectory.delete();
   captureRef.mockResolvedValue(btoa('pixels'));
   printToFileAsync.mockImplementation(async ({ html }) => {
-    await printedFile.write(html);
-    return { uri: printedFile.uri };
+    return { uri: 'file:///print/printed.pdf', base64: btoa(html) };
   });
 });
 
@@ -50,14 +48,18 @@ describe('printPdf', () => {
   it('prints at the given page size, whatever the system font size', async () => {
     await fileExporter.printPdf('<p>', PAGE_SIZE, 'plot.pdf');
 
-    expect(printToFileAsync).toHaveBeenLastCalledWith({ html: '<p>', ...PAGE_SIZE, textZoom: 100 });
+    expect(printToFileAsync).toHaveBeenLastCalledWith({
+      html: '<p>',
+      ...PAGE_SIZE,
+      textZoom: 100,
+      base64: true,
+    });
   });
 
-  it('moves the printed file to the given name', async () => {
+  it('saves the printed file under the given name', async () => {
     const uri = await fileExporter.printPdf('<p>', PAGE_SIZE, 'plot.pdf');
 
     expect(uri).toMatch(/^file:\/\/.*\/exports\/plot\.pdf$/);
-    expect(printedFile.exists).toBe(false);
   });
 
   it('replaces a file of the same name', async () => {

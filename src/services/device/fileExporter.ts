@@ -12,8 +12,8 @@ import type { FileExporter } from '../services';
  */
 const RETAINED_FILE_COUNT = 4;
 
-/** Deletes the oldest exports and returns the location for a new one. */
-function prepareOutputFile(fileName: string): File {
+/** Deletes the oldest exports and writes a new one. Returns its URI. */
+async function writeOutputFile(fileName: string, base64: string): Promise<string> {
   const outputDirectory = new Directory(Paths.cache, 'exports');
   outputDirectory.create({ idempotent: true });
 
@@ -21,7 +21,9 @@ function prepareOutputFile(fileName: string): File {
   const staleFiles = orderBy(files, (file) => file.lastModified, 'desc').slice(RETAINED_FILE_COUNT);
   for (const file of staleFiles) file.delete();
 
-  return new File(outputDirectory, fileName);
+  const outputFile = new File(outputDirectory, fileName);
+  await outputFile.write(base64, { encoding: 'base64' });
+  return outputFile.uri;
 }
 
 export const fileExporter: FileExporter = {
@@ -33,17 +35,15 @@ export const fileExporter: FileExporter = {
       result: 'base64',
       useRenderInContext: true,
     });
-    const outputFile = prepareOutputFile(fileName);
-    await outputFile.write(base64, { encoding: 'base64' });
-    return outputFile.uri;
+    return writeOutputFile(fileName, base64);
   },
 
   async printPdf(html, pageSize, fileName) {
     // Android's web view scales text by the system font size unless textZoom is given.
-    const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: 100 });
-    const outputFile = prepareOutputFile(fileName);
-    await new File(uri).move(outputFile, { overwrite: true });
-    return outputFile.uri;
+    // In Expo Go the printed file lies outside the directories that the app may move it from.
+    const { base64 } = await printToFileAsync({ html, ...pageSize, textZoom: 100, base64: true });
+    if (!base64) throw new Error('printToFileAsync returned no base64');
+    return writeOutputFile(fileName, base64);
   },
 
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
