@@ -7,7 +7,7 @@ import { listUnitTerms, normalizeUnit } from './units';
 type Matcher = (constant: PhysicalConstant, query: string) => boolean;
 
 /** Ignored after the first word, so that "mass of the electron" finds "Electron mass". */
-const STOP_WORD_PATTERN = / (of|the|an?)(?= )/g;
+const STOP_WORD_PATTERN = / (of|the|an?|on|in|for)(?= )/g;
 
 /** NFKC maps variants such as µ, ℏ, ϵ and subscript digits to the characters of the catalogue. */
 function splitWords(text: string): string[] {
