@@ -72,13 +72,16 @@ describe.each([false, true])('with isJoystickEnabled = %s', (isJoystickEnabled) 
     expect(pressedKeyIds).toEqual([]);
   });
 
-  it.each(['←', '→', '⌫'])('repeats %s only while it is held', (keyId) => {
-    tracker.beginTouch(FIRST_TOUCH, keyId);
-    jest.advanceTimersByTime(REPEAT_DELAY_MS + 2 * REPEAT_INTERVAL_MS);
-    tracker.endTouch(FIRST_TOUCH);
-    jest.advanceTimersByTime(REPEAT_DELAY_MS);
-    expect(pressedKeyIds).toEqual([keyId, keyId, keyId]);
-  });
+  it.each(isJoystickEnabled ? ['←', '→'] : ['←', '→', '⌫'])(
+    'repeats %s only while it is held',
+    (keyId) => {
+      tracker.beginTouch(FIRST_TOUCH, keyId);
+      jest.advanceTimersByTime(REPEAT_DELAY_MS + 2 * REPEAT_INTERVAL_MS);
+      tracker.endTouch(FIRST_TOUCH);
+      jest.advanceTimersByTime(REPEAT_DELAY_MS);
+      expect(pressedKeyIds).toEqual([keyId, keyId, keyId]);
+    },
+  );
 
   it('presses a held digit once', () => {
     tracker.beginTouch(FIRST_TOUCH, '7');
@@ -101,7 +104,7 @@ describe('a swipe that starts on ⌫', () => {
 
   // prettier-ignore
   it.each([
-    [[[23, 0]], ''],
+    [[[23, 0]], '⌫'],
     [[[24, 0]], '→'],
     [[[-72, 0]], '← ← ←'],
     [[[71.99999, 0]], '→ → →'],
@@ -111,6 +114,14 @@ describe('a swipe that starts on ⌫', () => {
     [[[24, 10], [48, 20], [72, 30], [80, 33]], '→ → →'],
   ])('through %j presses "%s" in joystick mode', (offsets, expected) => {
     expect(listKeysForSwipe(offsets, { isJoystickEnabled: true })).toBe(expected);
+  });
+
+  it('deletes nothing after a rest', () => {
+    const { tracker, pressedKeyIds } = setUpTracker({ isJoystickEnabled: true });
+    tracker.beginTouch(FIRST_TOUCH, '⌫');
+    jest.advanceTimersByTime(3 * REPEAT_DELAY_MS);
+    tracker.endTouch(offsetTouch(FIRST_TOUCH, -24));
+    expect(pressedKeyIds).toEqual(['←']);
   });
 
   it('presses nothing outside joystick mode', () => {

@@ -7,7 +7,6 @@ const JOYSTICK_STEP = 24;
 
 /** Points of travel at which a touch stops being a tap. A fast thumb slides on a key as it lifts. */
 const MAX_TAP_DISTANCE = 32;
-const MAX_JOYSTICK_TAP_DISTANCE = JOYSTICK_STEP / 2;
 
 export const REPEAT_DELAY_MS = 400;
 export const REPEAT_INTERVAL_MS = 70;
@@ -101,6 +100,7 @@ export function createTouchTracker({
   function moveJoystick(touch: ActiveTouch, position: Point): void {
     let step = findJoystickStep(touch.anchor, position);
     while (step) {
+      cancelPress(touch);
       touch.anchor = step.anchor;
       playTick();
       pressKey(step.keyId);
@@ -113,7 +113,9 @@ export function createTouchTracker({
     activeTouch = { start, anchor: start, pendingKeyId: keyId };
     if (keyId) {
       playTick();
-      if (CURSOR_KEYS.includes(keyId)) {
+      // A thumb may rest on any key before it swipes, and that must delete nothing.
+      const mayDeleteByAccident = keyId === '⌫' && isJoystickEnabled();
+      if (CURSOR_KEYS.includes(keyId) && !mayDeleteByAccident) {
         scheduleRepeat(activeTouch, keyId, REPEAT_DELAY_MS);
       }
     }
@@ -125,7 +127,7 @@ export function createTouchTracker({
       return;
     }
     const distance = Math.hypot(position.x - touch.start.x, position.y - touch.start.y);
-    if (distance > (isJoystickEnabled() ? MAX_JOYSTICK_TAP_DISTANCE : MAX_TAP_DISTANCE)) {
+    if (distance > MAX_TAP_DISTANCE) {
       cancelPress(touch);
     }
     if (isJoystickEnabled()) {
