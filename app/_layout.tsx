@@ -1,18 +1,18 @@
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RecoveryScreen } from '@/components/calculator/RecoveryScreen';
 import { SliderPadHost } from '@/components/sliders/pad/SliderPad';
 import { SystemBars } from '@/components/themes/SystemBars';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { TouchRoot } from '@/components/ui/TouchRoot';
 import { CalculationProvider } from '@/src/context/CalculationContext';
 import { SliderDragProvider } from '@/src/context/SliderDragContext';
 import { SliderPadProvider } from '@/src/context/SliderPadContext';
 import { useTheme } from '@/src/context/ThemeContext';
+import { useTouchLock } from '@/src/context/TouchLockContext';
 
 /** Puts the calculator under a screen that a link opens directly. */
 export const unstable_settings = { anchor: 'index' };
@@ -29,18 +29,20 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 
 export default function RootLayout(): ReactNode {
   const { palette } = useTheme();
+  const { lockTouches } = useTouchLock();
 
   useEffect(() => {
     hideSplashScreen();
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <TouchRoot>
       <SafeAreaProvider>
         <SliderDragProvider>
           <CalculationProvider>
             <SliderPadProvider>
               <Stack
+                screenListeners={{ focus: lockTouches }}
                 screenOptions={{
                   headerShown: false,
                   // On iOS 26 the back swipe would take the horizontal drags of the whole screen.
@@ -55,9 +57,6 @@ export default function RootLayout(): ReactNode {
         <ToastHost />
         <SystemBars />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </TouchRoot>
   );
 }
-
-// Mathematics, the keypad and the sliders read left to right in every system language.
-const styles = StyleSheet.create({ root: { flex: 1, direction: 'ltr' } });

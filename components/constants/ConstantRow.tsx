@@ -2,9 +2,8 @@ import { memo, type ReactNode } from 'react';
 
 import { MathView } from '@/components/editor/MathView';
 import { RowBadge } from '@/components/lists/RowBadge';
+import { useInsertAndReturn } from '@/components/lists/useInsertAndReturn';
 import { ListRow } from '@/components/ui/ListRow';
-import { returnToCalculator } from '@/components/ui/ScreenHeader';
-import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import type { PhysicalConstant } from '@/src/services/constants/catalogue';
 import { formatConstantValue } from '@/src/services/constants/formatConstantValue';
 import type { Row } from '@/src/services/editor/nodes';
@@ -16,13 +15,9 @@ interface ConstantRowProps {
 }
 
 export const ConstantRow = memo(function ConstantRow({ constant }: ConstantRowProps): ReactNode {
-  const { insertNodes } = useWorkspaceActions();
+  const insertAndReturn = useInsertAndReturn();
   const nodes: Row = [{ type: 'constant', id: constant.id }];
   const valueText = formatConstantValue(constant);
-
-  function insertConstant(): void {
-    if (insertNodes(nodes)) returnToCalculator();
-  }
 
   return (
     <ListRow
@@ -35,7 +30,7 @@ export const ConstantRow = memo(function ConstantRow({ constant }: ConstantRowPr
           <MathView row={nodes} fontSize={SYMBOL_FONT_SIZE} />
         </RowBadge>
       }
-      onPress={insertConstant}
+      onPress={() => insertAndReturn(nodes)}
     />
   );
 });

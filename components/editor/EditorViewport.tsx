@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useActiveWorkspace } from '@/src/context/useWorkspace';
+import { useActiveWorkspace, useEditorState } from '@/src/context/useWorkspace';
 import type { NodePath } from '@/src/services/editor/nodes';
 import { type EditorLayout, listVisibleTiles } from '@/src/services/typesetting/editorLayout';
 import { getCursorRectangle, getNodeRectangle } from '@/src/services/typesetting/geometry';
@@ -24,7 +24,7 @@ interface EditorViewportProps {
 /** Draws the visible part of `layout` with the cursor, and handles touches on it. */
 export function EditorViewport({ layout, errorPath, onLongPress }: EditorViewportProps): ReactNode {
   const { frame, viewportSize, maxScrollOffset } = layout;
-  const cursor = useActiveWorkspace((workspace) => workspace.cursor);
+  const cursor = useEditorState((state) => state.cursor);
   const isFinal = useActiveWorkspace((workspace) => workspace.isFinal);
   const scroll = useEditorScroll(layout);
   const gesture = useEditorGesture(frame, scroll, onLongPress);

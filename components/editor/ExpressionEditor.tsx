@@ -1,8 +1,9 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ToastSlot } from '@/components/ui/ToastSlot';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { useActiveWorkspace } from '@/src/context/useWorkspace';
+import { useEditorState } from '@/src/context/useWorkspace';
 import type { NodePath } from '@/src/services/editor/nodes';
 import { describeRow } from '@/src/services/typesetting/describeRow';
 import { layoutEditor } from '@/src/services/typesetting/editorLayout';
@@ -22,21 +23,26 @@ export const ExpressionEditor = memo(function ExpressionEditor({
   errorPath,
   onLongPress,
 }: ExpressionEditorProps): ReactNode {
-  const row = useActiveWorkspace((workspace) => workspace.row);
+  const row = useEditorState((state) => state.row);
   const { size, onLayout } = useLayoutSize();
   const layout = useMemo(() => size && layoutEditor(row, size), [row, size]);
   return (
-    <View
-      accessible
-      accessibilityRole="text"
-      aria-label="Expression"
-      aria-valuetext={describeRow(row)}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onLongPress()}
-      onLayout={onLayout}
-      style={styles.editor}
-    >
-      {layout && <EditorViewport layout={layout} errorPath={errorPath} onLongPress={onLongPress} />}
+    <View style={styles.editor}>
+      <View
+        accessible
+        accessibilityRole="text"
+        aria-label="Expression"
+        aria-valuetext={describeRow(row)}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={() => onLongPress()}
+        onLayout={onLayout}
+        style={styles.editor}
+      >
+        {layout && (
+          <EditorViewport layout={layout} errorPath={errorPath} onLongPress={onLongPress} />
+        )}
+      </View>
+      <ToastSlot isFloating />
     </View>
   );
 });

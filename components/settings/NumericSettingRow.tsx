@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
@@ -33,9 +33,15 @@ export function NumericSettingRow({
   formatValue,
 }: NumericSettingRowProps): ReactNode {
   const settings = useSettings();
-  const { drafts, errorMessage, setDraft, submitDrafts } = useSettingDrafts(title);
+  const { drafts, errorMessage, setDraft, setIsEditing } = useSettingDrafts(title);
+  const lastFieldRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const nextFieldProps: TextInputProps = {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => lastFieldRef.current?.focus(),
+  };
 
-  function renderField({ name, label, caption }: FieldDefinition): ReactNode {
+  function renderField({ name, label, caption }: FieldDefinition, index: number): ReactNode {
     return (
       <View key={name} style={styles.field}>
         {caption && (
@@ -48,7 +54,9 @@ export function NumericSettingRow({
           value={drafts[name] ?? formatValue(settings[name])}
           isInvalid={errorMessage !== null && name in drafts}
           onChangeText={(text) => setDraft(name, text)}
-          onBlur={submitDrafts}
+          onFocus={() => setIsEditing(true)}
+          onBlur={() => setIsEditing(false)}
+          {...(index < fields.length - 1 ? nextFieldProps : { ref: lastFieldRef })}
           style={styles.input}
         />
       </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/src/context/ThemeContext';
 import type { ColorRole } from '@/src/services/theme/palettes';
@@ -38,6 +38,7 @@ export function AppText({
       {...(isControlLabel && { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE })}
       {...textProps}
       style={[
+        styles.text,
         { color: palette[color], fontFamily: FONT_FAMILIES[weight], fontSize: FONT_SIZES[size] },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
@@ -45,3 +46,6 @@ export function AppText({
     />
   );
 }
+
+// Android's default font padding makes Inter 18% taller, which overflows controls of fixed size.
+const styles = StyleSheet.create({ text: { includeFontPadding: false } });

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { Platform, TextInput } from 'react-native';
 
 import { useTheme } from '@/src/context/ThemeContext';
 import { FONT_FAMILIES, FONT_SIZES, MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
@@ -7,7 +7,10 @@ import { FONT_FAMILIES, FONT_SIZES, MIN_TOUCH_SIZE } from '@/src/services/theme/
 import { createUseStyles } from './createUseStyles';
 
 /** A themed input for symbols and numbers, which the system must not correct or capitalize. */
-export function AppTextInput({ style, ...inputProps }: TextInputProps): ReactNode {
+export function AppTextInput({
+  style,
+  ...inputProps
+}: ComponentPropsWithRef<typeof TextInput>): ReactNode {
   const { palette, isDark } = useTheme();
   const styles = useStyles();
   return (

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDoubleTapGuard } from '@/src/context/TouchLockContext';
 import { SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
 
 import { Card } from './Card';
 import { createUseStyles } from './createUseStyles';
+import { TouchRoot } from './TouchRoot';
 import { useScreenLayout } from './useScreenLayout';
 
 export const SCRIM_OPACITY = 0.5;
@@ -13,8 +15,8 @@ export const SCRIM_OPACITY = 0.5;
 interface ModalCardProps {
   /** Called by a tap outside the card and by Android's back button. */
   readonly onDismiss: () => void;
-  /** 'keypad' covers the keypad's part of the screen and leaves the result in view. */
-  readonly position?: 'center' | 'keypad';
+  /** 'keypad' leaves the result in view. 'top' stays clear of the system keyboard. */
+  readonly position?: 'center' | 'keypad' | 'top';
   readonly children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function ModalCard({ onDismiss, position = 'center', children }: ModalCar
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isLandscape, bottomMargin } = useScreenLayout();
+  useDoubleTapGuard();
   return (
     <Modal
       transparent
@@ -32,30 +35,34 @@ export function ModalCard({ onDismiss, position = 'center', children }: ModalCar
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onDismiss}
     >
-      <Pressable role="button" aria-label="Dismiss" onPress={onDismiss} style={styles.scrim} />
-      <View
-        style={[
-          styles.frame,
-          position === 'keypad' && styles.bottom,
-          position === 'keypad' && isLandscape && styles.right,
-          {
-            marginTop: insets.top,
-            paddingBottom: bottomMargin,
-            marginLeft: insets.left,
-            marginRight: insets.right,
-          },
-        ]}
-      >
-        <Card testID="modal-card" style={styles.card} onAccessibilityEscape={onDismiss}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="always"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        </Card>
-      </View>
+      <TouchRoot>
+        {' '}
+        <Pressable role="button" aria-label="Dismiss" onPress={onDismiss} style={styles.scrim} />
+        <View
+          style={[
+            styles.frame,
+            position === 'top' && styles.top,
+            position === 'keypad' && styles.bottom,
+            position === 'keypad' && isLandscape && styles.right,
+            {
+              marginTop: insets.top,
+              paddingBottom: bottomMargin,
+              marginLeft: insets.left,
+              marginRight: insets.right,
+            },
+          ]}
+        >
+          <Card testID="modal-card" style={styles.card} onAccessibilityEscape={onDismiss}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="always"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          </Card>
+        </View>
+      </TouchRoot>
     </Modal>
   );
 }
@@ -64,12 +71,12 @@ const useStyles = createUseStyles((palette) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim, opacity: SCRIM_OPACITY },
   frame: {
     flex: 1,
-    direction: 'ltr',
     alignItems: 'center',
     justifyContent: 'center',
     padding: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
+  top: { justifyContent: 'flex-start' },
   bottom: { justifyContent: 'flex-end' },
   right: { alignItems: 'flex-end' },
   card: {

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { Platform, type TextInputProps } from 'react-native';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { FONT_FAMILIES, RADII, SPACING } from '@/src/services/theme/tokens';
 
@@ -7,7 +7,7 @@ import { MAX_CONTROL_FONT_SCALE } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { createUseStyles } from './createUseStyles';
 
-interface NumberFieldProps extends Omit<TextInputProps, 'onFocus'> {
+interface NumberFieldProps extends ComponentProps<typeof AppTextInput> {
   /** The accessibility label. */
   readonly label: string;
   readonly isInvalid: boolean;
@@ -20,6 +20,7 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visib
 export function NumberField({
   label,
   isInvalid,
+  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -34,7 +35,10 @@ export function NumberField({
       returnKeyType="done"
       selectTextOnFocus
       {...inputProps}
-      onFocus={() => setIsFocused(true)}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
       onBlur={(event) => {
         setIsFocused(false);
         onBlur?.(event);

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Segment } from './Segment';
 import { SegmentTrack } from './SegmentTrack';
@@ -39,6 +40,7 @@ export function SegmentedControl<Value extends string | number>({
           aria-label={option.accessibilityLabel ?? option.label}
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={styles.option}
         >
           <Segment
             label={option.label}
@@ -51,3 +53,5 @@ export function SegmentedControl<Value extends string | number>({
     </SegmentTrack>
   );
 }
+
+const styles = StyleSheet.create({ option: { flexGrow: 1 } });

@@ -25,7 +25,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
     <BottomSheetBackdrop
       {...props}
-      accessibilityLabel="Dismiss"
+      // Its tap is a gesture, which a screen reader cannot perform. Close does the same.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={SCRIM_OPACITY}

@@ -5,6 +5,7 @@ import { SPACING } from '@/src/services/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ToastSlot } from './ToastSlot';
 import { useBackButton } from './useBackButton';
 
 interface SheetHeaderProps {
@@ -17,9 +18,13 @@ export function SheetHeader({ title, onClose }: SheetHeaderProps): ReactNode {
   useBackButton(onClose);
   return (
     <View style={styles.header}>
-      <AppText role="heading" size="title" weight="semibold" isControlLabel style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <ToastSlot>
+          <AppText role="heading" size="title" weight="semibold" isControlLabel>
+            {title}
+          </AppText>
+        </ToastSlot>
+      </View>
       <IconButton icon="close" label="Close" onPress={onClose} />
     </View>
   );

@@ -7,11 +7,9 @@ import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/service
 import { AppText } from './AppText';
 import { createUseStyles } from './createUseStyles';
 import { TouchTarget } from './TouchTarget';
-import { useAnnouncement } from './useAnnouncement';
 
 export function Toast({ message, action }: ToastContent): ReactNode {
   const styles = useStyles();
-  useAnnouncement(message);
   return (
     <View style={[styles.toast, !action && styles.passive]}>
       <AppText role="alert" size="label" color="surface" style={styles.message}>

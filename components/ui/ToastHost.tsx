@@ -1,39 +1,36 @@
-import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { useToast } from '@/src/context/ToastContext';
+import { useToast, useToastSlots } from '@/src/context/ToastContext';
 import { SPACING } from '@/src/services/theme/tokens';
 
+import { createUseStyles } from './createUseStyles';
 import { Toast } from './Toast';
+import { useAnnouncement } from './useAnnouncement';
 import { useScreenLayout } from './useScreenLayout';
 
-/** Keeps the toast above a screen's bottom bar, in points. */
-const BOTTOM_OFFSET = 88;
-
-/** Shows the current toast above every screen: at the bottom, or at the top to clear the keypad. */
+/** Announces each toast, and shows it below a screen that has no `ToastSlot`. */
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
   const toast = useToast();
+  const hasSlot = useStore(useToastSlots(), (slotIds) => slotIds.length > 0);
   const { bottomMargin } = useScreenLayout();
-  const insets = useSafeAreaInsets();
-  const hasKeypad = usePathname() === '/';
-  if (!toast) return null;
-  const position = hasKeypad ? { top: insets.top } : { bottom: bottomMargin + BOTTOM_OFFSET };
+  useAnnouncement(toast?.message ?? null);
+  if (!toast || hasSlot) return null;
   return (
-    <View style={[styles.host, position]}>
+    <View style={[styles.host, { paddingBottom: bottomMargin }]}>
       <Toast {...toast} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles((palette) => ({
   host: {
-    position: 'absolute',
-    left: SPACING.xl,
-    right: SPACING.xl,
     flexDirection: 'row',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    backgroundColor: palette.background,
   },
-});
+}));

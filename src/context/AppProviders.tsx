@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import type { Services } from '@/src/services/services';
 
 import { PlotOwnerProvider } from './PlotOwnerContext';
+import { PurchaseProvider } from './PurchaseContext';
 import { ServicesContext } from './ServicesContext';
 import { StoresProvider } from './StoresContext';
 import { ThemeProvider } from './ThemeContext';
 import { ToastProvider } from './ToastContext';
+import { TouchLockProvider } from './TouchLockContext';
 
 interface AppProvidersProps {
   readonly services: Services;
@@ -20,7 +22,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
       <ToastProvider>
         <StoresProvider>
           <ThemeProvider>
-            <PlotOwnerProvider>{children}</PlotOwnerProvider>
+            <PlotOwnerProvider>
+              <TouchLockProvider>
+                <PurchaseProvider>{children}</PurchaseProvider>
+              </TouchLockProvider>
+            </PlotOwnerProvider>
           </ThemeProvider>
         </StoresProvider>
       </ToastProvider>

@@ -1,4 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createRequiredContext } from './createRequiredContext';
 
@@ -14,6 +15,9 @@ export interface ToastContent {
 
 type ShowToast = (message: string, action?: ToastAction) => void;
 
+/** The ids of the positions that can show the toast. The last one does. */
+type ToastSlots = StoreApi<readonly string[]>;
+
 /** A toast stays for the time to notice it, to read it and to reach its action. */
 const MIN_DURATION_MS = 2000;
 const READING_DURATION_PER_CHARACTER_MS = 50;
@@ -21,7 +25,8 @@ const ACTION_DURATION_MS = 3000;
 
 const [ToastContext, useToast] = createRequiredContext<ToastContent | null>('ToastContext');
 const [ShowToastContext, useShowToast] = createRequiredContext<ShowToast>('ShowToastContext');
-export { useShowToast, useToast };
+const [ToastSlotsContext, useToastSlots] = createRequiredContext<ToastSlots>('ToastSlotsContext');
+export { useShowToast, useToast, useToastSlots };
 
 function getDurationMs({ message, action }: ToastContent): number {
   const readingDurationMs = message.length * READING_DURATION_PER_CHARACTER_MS;
@@ -30,6 +35,7 @@ function getDurationMs({ message, action }: ToastContent): number {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<ToastContent | null>(null);
+  const [slots] = useState<ToastSlots>(() => createStore<readonly string[]>(() => []));
 
   const showToast = useCallback<ShowToast>((message, action) => {
     const dismissAndRunAction = (): void => {
@@ -47,7 +53,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ShowToastContext value={showToast}>
-      <ToastContext value={toast}>{children}</ToastContext>
+      <ToastSlotsContext value={slots}>
+        <ToastContext value={toast}>{children}</ToastContext>
+      </ToastSlotsContext>
     </ShowToastContext>
   );
 }

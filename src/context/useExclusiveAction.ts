@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-interface ExclusiveAction<Request> {
+export interface ExclusiveAction<Request> {
   /** The request of the running action, or null. */
   readonly pendingRequest: Request | null;
   /** Does nothing while another action is running. `action` handles its own failures. */

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, AppState, DeviceEventEmitter } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '@/src/services/settings/settings';
 import { pressButton, pressControl, pressTab } from '@/tests/support/screen/controls';
@@ -117,6 +117,37 @@ describe('plot defaults', () => {
       freqMin: 1e6,
       freqMax: 1e9,
     });
+  });
+
+  it('does not judge a min while the max is being entered', async () => {
+    await renderSettingsScreen();
+    await enterField('Minimum frequency', '1M');
+
+    await fireEvent(screen.getByLabelText('Maximum frequency'), 'focus');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('saves a range in Hz once the definition of s is changed as advised', async () => {
+    const services = await renderSettingsScreen();
+    await enterField('Maximum frequency', '20 kHz');
+
+    await pressTab('j2πf');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(await readStoredData(services, 'settings')).toMatchObject({ freqMax: 20e3 });
+  });
+
+  it('saves a field that is still focused when the app closes', async () => {
+    AppState.addEventListener.mockClear();
+    const { storage } = await renderSettingsScreen();
+    await fireEvent.changeText(screen.getByLabelText('Maximum time'), '25');
+
+    await act(async () =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
+
+    expect(JSON.parse(storage.items.settings).data).toMatchObject({ tMax: 25 });
   });
 
   it('saves a field that is still focused when the screen closes', async () => {

@@ -54,6 +54,18 @@ describe('before the purchase', () => {
 });
 
 describe('a purchase', () => {
+  it('is not started twice by reopening Settings', async () => {
+    const { entitlements } = await openThemePicker({ latencyMs: STORE_LATENCY_MS });
+    const purchase = jest.spyOn(entitlements, 'purchase');
+    await pressTheme('Amber');
+    await pressButton('Back');
+    await pressButton('Settings');
+
+    await pressTheme('Paper');
+
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
   it('unlocks every theme', async () => {
     await openThemePicker();
 

@@ -14,13 +14,7 @@ import {
 import { findProductEnd } from './operands';
 import { applySplice, type Splice } from './paths';
 import { getSymbolId } from './symbols';
-import {
-  CLOSE_BRACKET,
-  isDegreeSign,
-  isOperator,
-  isSuppliedDegreeSign,
-  SUPPLIED_DEGREE_SIGN,
-} from './tokens';
+import { isDegreeSign, isOperator, isSuppliedDegreeSign, SUPPLIED_DEGREE_SIGN } from './tokens';
 
 /** Closes a bracket that is left open in an angle. Its implied partner would enclose the °. */
 const SUPPLIED_BRACKET: EditorNode = { type: 'closeBracket', isSupplied: true };

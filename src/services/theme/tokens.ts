@@ -11,6 +11,9 @@ export const MAX_CONTENT_WIDTH = 640;
 export const PRESSED_OPACITY = 0.55;
 export const DISABLED_OPACITY = 0.35;
 
+/** Invisible. Android's gesture handler passes touches through a view that has no background. */
+export const TOUCH_BLOCKING_COLOR = '#00000001';
+
 export const FONT_SIZES = { caption: 13, label: 14, body: 16, title: 19, display: 34 } as const;
 
 /** Each weight is a family of its own, because a loaded font file has exactly one name. */

@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import { useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import {
@@ -10,10 +10,11 @@ import {
 import { updateStore } from '@/src/services/storage/updateStore';
 import type { ThemeId } from '@/src/services/theme/themes';
 
+import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';
 import { useStores } from './StoresContext';
 import { useShowToast } from './ToastContext';
-import { useExclusiveAction } from './useExclusiveAction';
+import { type ExclusiveAction, useExclusiveAction } from './useExclusiveAction';
 import { useUpdateSettings } from './useSettings';
 
 interface StoreRequest {
@@ -37,6 +38,14 @@ const OUTCOME_MESSAGES: Record<Exclude<StoreOutcome, 'cancelled'>, string> = {
   notPurchased: 'No earlier purchase was found for this account',
 };
 
+const [PurchaseContext, useStoreAction] =
+  createRequiredContext<ExclusiveAction<StoreRequest>>('PurchaseContext');
+
+/** Holds the request in progress, which outlives the Settings screen that started it. */
+export function PurchaseProvider({ children }: PropsWithChildren): ReactNode {
+  return <PurchaseContext value={useExclusiveAction<StoreRequest>()}>{children}</PurchaseContext>;
+}
+
 /** Picks up a purchase that completed outside the app, such as one that awaited approval. */
 function useEntitlementSync(): void {
   const { entitlements } = useServices();
@@ -56,7 +65,7 @@ export function usePurchase(): Purchase {
   const isUnlocked = useStore(unlockedStore);
   const updateSettings = useUpdateSettings();
   const showToast = useShowToast();
-  const { pendingRequest, runAction } = useExclusiveAction<StoreRequest>();
+  const { pendingRequest, runAction } = useStoreAction();
   useEntitlementSync();
 
   function applyOutcome(outcome: StoreOutcome): void {
