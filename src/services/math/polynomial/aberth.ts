@@ -1,15 +1,10 @@
+/** The Aberth–Ehrlich iteration for all roots of a polynomial, with Bini's initial values. */
 import type { PolynomialEvaluator } from './evaluators';
 import type { Polynomial } from './polynomial';
+import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
+import type { Task } from '../../scheduling/task';
 import { RADIANS_PER_TURN } from '../angles';
-import {
-  type Complex,
-  createComplex,
-  divideComplex,
-  getMagnitude,
-  isFiniteComplex,
-  multiplyComplex,
-  subtractComplex,
-} from '../complex';
+import { type Complex, createComplex, divideComplex, getMagnitude } from '../complex';
 
 export interface RootEstimate {
   readonly value: Complex;
@@ -20,7 +15,7 @@ export interface RootEstimate {
 /** Sweeps over all roots. Simple roots need about 6; a cluster converges only linearly. */
 const MAX_SWEEP_COUNT = 80;
 
-/** Relative size of a residual or a step that is rounding noise. */
+/** Relative size of a residual or a step that is roundoff. */
 const CONVERGENCE_TOLERANCE = 2 * Number.EPSILON;
 
 /** Radians. Keeps initial values off the real axis, which a real iteration could not leave. */
@@ -57,8 +52,9 @@ function sumReciprocalDistances(roots: readonly Complex[], rootIndex: number): C
   let re = 0;
   let im = 0;
   for (let index = 0; index < roots.length; index++) {
-    const deltaRe = x - roots[index].re;
-    const deltaIm = y - roots[index].im;
+    const other = roots[index];
+    const deltaRe = x - other.re;
+    const deltaIm = y - other.im;
     const squaredDistance = deltaRe * deltaRe + deltaIm * deltaIm;
     if (squaredDistance === 0) continue;
     re += deltaRe / squaredDistance;
@@ -67,29 +63,41 @@ function sumReciprocalDistances(roots: readonly Complex[], rootIndex: number): C
   return { re, im };
 }
 
-/** Refines all roots together by the Aberth–Ehrlich iteration. */
-export function iterateRoots(
+/**
+ * Refines all roots together, and yields between sweeps. A root has converged once its Newton
+ * correction, relative to its magnitude, is within `tolerance`.
+ */
+export function* iterateRoots(
   evaluate: PolynomialEvaluator,
   initialRoots: readonly Complex[],
-): RootEstimate[] {
-  const roots = [...initialRoots];
+  tolerance = CONVERGENCE_TOLERANCE,
+): Task<RootEstimate[]> {
+  const { hypot } = Math;
+  const roots = initialRoots.slice();
   const errorRadii = roots.map(() => Infinity);
 
   /** Returns whether the root needs a further step. */
   function stepRoot(index: number): boolean {
-    const { value, derivative, bound } = evaluate(roots[index]);
-    errorRadii[index] = (Number.EPSILON * bound) / getMagnitude(derivative);
-    if (getMagnitude(value) <= CONVERGENCE_TOLERANCE * bound) return false;
+    const root = roots[index];
+    const { value, derivative, bound } = evaluate(root);
+    const residual = hypot(value.re, value.im);
+    const slope = hypot(derivative.re, derivative.im);
+    errorRadii[index] = (Number.EPSILON * bound) / slope;
+    if (residual <= CONVERGENCE_TOLERANCE * bound) return false;
 
-    const correction = multiplyComplex(value, sumReciprocalDistances(roots, index));
-    const step = divideComplex(value, subtractComplex(derivative, correction));
-    if (!isFiniteComplex(step)) return false;
-    roots[index] = subtractComplex(roots[index], step);
-    return getMagnitude(step) > CONVERGENCE_TOLERANCE * getMagnitude(roots[index]);
+    const sum = sumReciprocalDistances(roots, index);
+    const step = divideComplex(value, {
+      re: derivative.re - (value.re * sum.re - value.im * sum.im),
+      im: derivative.im - (value.re * sum.im + value.im * sum.re),
+    });
+    if (!Number.isFinite(step.re + step.im)) return false;
+    roots[index] = { re: root.re - step.re, im: root.im - step.im };
+    return residual > tolerance * slope * hypot(root.re, root.im);
   }
 
-  let activeIndices = roots.map((_, index) => index);
-  for (let sweepIndex = 0; sweepIndex < MAX_SWEEP_COUNT && activeIndices.length > 0; sweepIndex++) {
+  let activeIndices = roots.map((_, index) => index).filter(stepRoot);
+  for (let sweepCount = 1; sweepCount < MAX_SWEEP_COUNT && activeIndices.length > 0; sweepCount++) {
+    yield UNKNOWN_PROGRESS;
     activeIndices = activeIndices.filter(stepRoot);
   }
   return roots.map((value, index) => ({ value, errorRadius: errorRadii[index] }));

@@ -1,4 +1,4 @@
-import { addComplex, type Complex, divideComplex, multiplyComplex, ONE } from '../complex';
+import { type Complex, divideComplex, multiplyComplex, ONE, ZERO } from '../complex';
 import type { FactoredPolynomial, Polynomial } from './polynomial';
 
 /** All three fields share an unspecified non-zero scale, so only their ratios have a meaning. */
@@ -12,6 +12,8 @@ interface PolynomialValue {
 export type PolynomialEvaluator = (point: Complex) => PolynomialValue;
 
 type HornerScheme = (polynomial: Polynomial, point: Complex) => PolynomialValue;
+
+const ZERO_VALUE: PolynomialValue = { value: ZERO, derivative: ZERO, bound: 0 };
 
 /** 2²⁷ + 1, which splits a double into two halves whose products are exact (Dekker). */
 const SPLIT_FACTOR = 134217729;
@@ -117,20 +119,23 @@ export function createCompensatedEvaluator(polynomial: Polynomial): PolynomialEv
   return createScaledEvaluator(polynomial, applyCompensatedHorner);
 }
 
-function applyProductRule(
+/** Returns `sum` plus the value of a term at `point`, whose derivative is by the product rule. */
+function addFactoredTerm(
+  sum: PolynomialValue,
   { leadingCoefficient, roots }: FactoredPolynomial,
-  point: Complex,
+  { re: pointRe, im: pointIm }: Complex,
 ): PolynomialValue {
-  const { sqrt } = Math;
-  const radius = Math.hypot(point.re, point.im);
+  const { abs, sqrt } = Math;
+  const radius = abs(pointRe) + abs(pointIm);
   let { re, im } = leadingCoefficient;
-  let magnitude = Math.hypot(re, im);
+  let magnitude = abs(re) + abs(im);
   let derivativeRe = 0;
   let derivativeIm = 0;
   let bound = magnitude;
-  for (const { value, multiplicity } of roots) {
-    const x = point.re - value.re;
-    const y = point.im - value.im;
+  for (let index = 0; index < roots.length; index++) {
+    const { value, multiplicity } = roots[index];
+    const x = pointRe - value.re;
+    const y = pointIm - value.im;
     const distance = sqrt(x * x + y * y);
     for (let repeatIndex = 0; repeatIndex < multiplicity; repeatIndex++) {
       const nextDerivativeRe = derivativeRe * x - derivativeIm * y + re;
@@ -143,20 +148,23 @@ function applyProductRule(
       magnitude *= distance;
     }
   }
-  return { value: { re, im }, derivative: { re: derivativeRe, im: derivativeIm }, bound };
+  return {
+    value: { re: sum.value.re + re, im: sum.value.im + im },
+    derivative: { re: sum.derivative.re + derivativeRe, im: sum.derivative.im + derivativeIm },
+    bound: sum.bound + bound,
+  };
 }
 
 /**
  * Evaluates the sum of `terms` without multiplying them out. The roots of (z + 1)…(z + 40) + K are
- * well conditioned in this form, whereas rounding its coefficients destroys them.
+ * well conditioned in this form, and ill conditioned with respect to its coefficients.
  */
 export function createFactoredEvaluator(terms: readonly FactoredPolynomial[]): PolynomialEvaluator {
-  return (point) =>
-    terms
-      .map((term) => applyProductRule(term, point))
-      .reduce((sum, term) => ({
-        value: addComplex(sum.value, term.value),
-        derivative: addComplex(sum.derivative, term.derivative),
-        bound: sum.bound + term.bound,
-      }));
+  return (point) => {
+    let sum = ZERO_VALUE;
+    for (let index = 0; index < terms.length; index++) {
+      sum = addFactoredTerm(sum, terms[index], point);
+    }
+    return sum;
+  };
 }

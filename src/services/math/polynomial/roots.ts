@@ -15,6 +15,7 @@ import {
   type Root,
 } from './polynomial';
 import { findRepeatedRoots, isRoot, REPEATED_ROOT_TOLERANCE } from './repeatedRoots';
+import { runToCompletion, type Task } from '../../scheduling/task';
 import {
   type Complex,
   conjugateComplex,
@@ -63,24 +64,27 @@ export function areRootsAccurate(polynomial: Polynomial, roots: readonly Root[])
   });
 }
 
-function estimateRoots(polynomial: Polynomial): RootEstimate[] {
-  return iterateRoots(createPolynomialEvaluator(polynomial), createInitialRoots(polynomial));
+function* estimateRoots(polynomial: Polynomial): Task<RootEstimate[]> {
+  return yield* iterateRoots(createPolynomialEvaluator(polynomial), createInitialRoots(polynomial));
 }
 
 function isWellConditioned({ value, errorRadius }: RootEstimate): boolean {
   return errorRadius <= WELL_CONDITIONED_RADIUS * getMagnitude(value);
 }
 
-function refineEstimates(evaluate: PolynomialEvaluator, estimates: RootEstimate[]): RootEstimate[] {
+function* refineEstimates(
+  evaluate: PolynomialEvaluator,
+  estimates: RootEstimate[],
+): Task<RootEstimate[]> {
   if (estimates.every(isWellConditioned)) return estimates;
-  return iterateRoots(
+  return yield* iterateRoots(
     evaluate,
     estimates.map(({ value }) => value),
   );
 }
 
-function refineSimpleRoots(polynomial: Polynomial, estimates: RootEstimate[]): Root[] {
-  const refined = refineEstimates(createCompensatedEvaluator(polynomial), estimates);
+function* refineSimpleRoots(polynomial: Polynomial, estimates: RootEstimate[]): Task<Root[]> {
+  const refined = yield* refineEstimates(createCompensatedEvaluator(polynomial), estimates);
   return refined.map(({ value }) => ({ value, multiplicity: 1 }));
 }
 
@@ -92,41 +96,44 @@ function divideByRoots(polynomial: Polynomial, roots: readonly Root[]): Polynomi
 
 /**
  * Makes the roots of a real polynomial exactly real or exactly conjugate, by averaging each with the
- * mirror image of its partner. A real root is its own partner.
+ * conjugate of the root nearest to its own conjugate. For a real root that is the root itself.
  */
 function symmetrizeRoots(polynomial: Polynomial, roots: Root[]): Root[] {
   if (!isRealPolynomial(polynomial)) return roots;
   const values = roots.map(({ value }) => value);
   return roots.map(({ value, multiplicity }) => {
     const conjugate = conjugateComplex(value);
-    const partner = minBy(values, (other) => getDistance(other, conjugate)) ?? value;
-    const mean = createComplex((value.re + partner.re) / 2, (value.im - partner.im) / 2);
+    const nearest = minBy(values, (other) => getDistance(other, conjugate)) ?? value;
+    const mean = createComplex((value.re + nearest.re) / 2, (value.im - nearest.im) / 2);
     return { value: mean, multiplicity };
   });
 }
 
 /** Returns the estimates from the factored `terms` if all are well conditioned in that form. */
-function estimateSumRoots(
+function* estimateSumRoots(
   polynomial: Polynomial,
   terms: readonly FactoredPolynomial[],
-): RootEstimate[] {
-  const estimates = estimateRoots(polynomial);
+): Task<RootEstimate[]> {
+  const estimates = yield* estimateRoots(polynomial);
   if (terms.length === 0) return estimates;
-  const refined = refineEstimates(createFactoredEvaluator(terms), estimates);
+  const refined = yield* refineEstimates(createFactoredEvaluator(terms), estimates);
   return refined.every(isWellConditioned) ? refined : estimates;
 }
 
-function solveIteratively(polynomial: Polynomial, terms: readonly FactoredPolynomial[]): Root[] {
-  const estimates = estimateSumRoots(polynomial, terms);
+function* solveIteratively(
+  polynomial: Polynomial,
+  terms: readonly FactoredPolynomial[],
+): Task<Root[]> {
+  const estimates = yield* estimateSumRoots(polynomial, terms);
   const illConditioned = estimates.filter((estimate) => !isWellConditioned(estimate));
   const repeatedRoots = findRepeatedRoots(polynomial, illConditioned);
   if (repeatedRoots.length > 0) {
     const quotient = divideByRoots(polynomial, repeatedRoots);
-    const simpleRoots = refineSimpleRoots(quotient, estimateRoots(quotient));
+    const simpleRoots = yield* refineSimpleRoots(quotient, yield* estimateRoots(quotient));
     const roots = symmetrizeRoots(polynomial, [...repeatedRoots, ...simpleRoots]);
     if (areRootsAccurate(polynomial, roots)) return roots;
   }
-  return symmetrizeRoots(polynomial, refineSimpleRoots(polynomial, estimates));
+  return symmetrizeRoots(polynomial, yield* refineSimpleRoots(polynomial, estimates));
 }
 
 /** Moves a root onto the imaginary axis when rounding could account for its real part. */
@@ -137,10 +144,14 @@ function snapToImaginaryAxis(polynomial: Polynomial, root: Root): Root {
   return isOnAxis ? { value: projection, multiplicity: root.multiplicity } : root;
 }
 
-function findNonZeroRoots(polynomial: Polynomial, terms: readonly FactoredPolynomial[]): Root[] {
+function* findNonZeroRoots(
+  polynomial: Polynomial,
+  terms: readonly FactoredPolynomial[],
+): Task<Root[]> {
   const degree = polynomial.length - 1;
   if (degree === 0) return [];
-  if (degree > 2 || !isRealPolynomial(polynomial)) return solveIteratively(polynomial, terms);
+  if (degree > 2 || !isRealPolynomial(polynomial))
+    return yield* solveIteratively(polynomial, terms);
 
   const constant = polynomial[0].re / polynomial[degree].re;
   if (degree === 1) return [createSimpleRoot(-constant)];
@@ -153,18 +164,26 @@ function findNonZeroRoots(polynomial: Polynomial, terms: readonly FactoredPolyno
  * cluster of high degree the roots can be inaccurate, which `areRootsAccurate` detects. `terms`,
  * if given, add up to a multiple of `polynomial`.
  */
-export function findPolynomialRoots(
+export function* solvePolynomial(
   polynomial: Polynomial,
   terms: readonly FactoredPolynomial[] = [],
-): Root[] {
+): Task<Root[]> {
   const originMultiplicity = polynomial.findIndex((coefficient) => !isZeroComplex(coefficient));
   const quotient = polynomial.slice(originMultiplicity);
   const quotientTerms = originMultiplicity === 0 ? terms : [];
-  const roots = findNonZeroRoots(quotient, quotientTerms).map((root) =>
+  const roots = (yield* findNonZeroRoots(quotient, quotientTerms)).map((root) =>
     snapToImaginaryAxis(quotient, root),
   );
   if (originMultiplicity > 0) {
     roots.push({ value: ZERO, multiplicity: originMultiplicity });
   }
   return roots;
+}
+
+/** Runs `solvePolynomial` without interruption. */
+export function findPolynomialRoots(
+  polynomial: Polynomial,
+  terms?: readonly FactoredPolynomial[],
+): Root[] {
+  return runToCompletion(solvePolynomial(polynomial, terms));
 }
