@@ -36,7 +36,6 @@ export function ModalCard({ onDismiss, position = 'center', children }: ModalCar
       onRequestClose={onDismiss}
     >
       <TouchRoot>
-        {' '}
         <Pressable role="button" aria-label="Dismiss" onPress={onDismiss} style={styles.scrim} />
         <View
           style={[

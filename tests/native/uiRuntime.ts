@@ -2,9 +2,13 @@
 import isPlainObject from 'lodash/isPlainObject';
 import mapValues from 'lodash/mapValues';
 import { createContext, runInContext } from 'node:vm';
+import { cancelAnimation } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const context = createContext({ performance });
+
+/** Worklets on a phone, whose variants for Jest lack the directive. */
+const LIBRARY_WORKLETS = [cancelAnimation];
 
 /** The function of the JS thread that each stub stands for. */
 const remoteFunctions = new WeakMap();
@@ -25,6 +29,7 @@ function copyFunction(original) {
   if (original === scheduleOnRN) {
     return (stub, ...args) => scheduleOnRN(remoteFunctions.get(stub), ...args);
   }
+  if (LIBRARY_WORKLETS.includes(original)) return original;
   if (!original.__workletHash) return createRemoteStub(original);
   if (!isAppWorklet(original)) return original;
   const worklet = runInContext(`(${original.__initData.code})`, context);

@@ -29,7 +29,7 @@ function mockRecordHooks(moduleName, namePattern) {
 jest.mock('react-native-gesture-handler', () =>
   mockRecordHooks('react-native-gesture-handler', /^use\w+Gesture$/),
 );
-jest.mock('react-native-reanimated/mock', () =>
+jest.mock('react-native-reanimated', () =>
   mockRecordHooks('react-native-reanimated', /^use(Animated(Style|Props|Reaction)|DerivedValue)$/),
 );
 

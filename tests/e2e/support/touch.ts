@@ -13,6 +13,7 @@ export async function getCenter(locator: Locator): Promise<Point> {
 
 /** Puts one finger on each of `startPoints`, as real touch input. */
 export async function startTouch(page: Page, ...startPoints: Point[]) {
+  await page.getByTestId('touch-lock').first().waitFor({ state: 'detached' });
   const session = await page.context().newCDPSession(page);
   let currentPoints = startPoints;
 
