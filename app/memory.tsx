@@ -1,18 +1,19 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { StoreBar } from '@/components/memory/StoreBar';
 import { StoredValueList } from '@/components/memory/StoredValueList';
 import { StoreSheet } from '@/components/memory/StoreSheet';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ToastSlot } from '@/components/ui/ToastSlot';
 import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { useCalculation } from '@/src/context/CalculationContext';
 import { useShowToast } from '@/src/context/ToastContext';
 import { useSetting } from '@/src/context/useSettings';
-import { formatComplex } from '@/src/services/formatting/formatComplex';
-import { convertToDoubles } from '@/src/services/math/decimal/decimalValue';
+import { formatValue } from '@/src/services/formatting/formatValue';
 import { getStorableResult } from '@/src/services/memory/storableResult';
+import { SPACING } from '@/src/services/theme/tokens';
 
 export default function MemoryScreen(): ReactNode {
   const result = getStorableResult(useCalculation().evaluation);
@@ -25,9 +26,12 @@ export default function MemoryScreen(): ReactNode {
       <UnderlyingContent isCovered={isSheetOpen} style={styles.content}>
         <ScreenHeader title="Memory" />
         <StoredValueList />
+        <View style={styles.toast}>
+          <ToastSlot />
+        </View>
         {result.status === 'available' ? (
           <StoreBar
-            resultText={formatComplex(convertToDoubles(result.value), significantDigits)}
+            resultText={formatValue(result.value, significantDigits)}
             onStore={() => setIsSheetOpen(true)}
           />
         ) : (
@@ -45,4 +49,7 @@ export default function MemoryScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  toast: { paddingHorizontal: SPACING.xl },
+});

@@ -3,10 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useHistory, useHistoryActions } from '@/src/context/useHistory';
+import { isNamedEntry } from '@/src/services/history/history';
 
-/** Clears the history after a confirmation. Hidden while the history is empty. */
+/** Clears the history after a confirmation. Hidden while there is nothing to clear. */
 export function ClearHistoryButton(): ReactNode {
-  const hasEntries = useHistory().length > 0;
+  const history = useHistory();
   const { clearHistory } = useHistoryActions();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
@@ -15,14 +16,14 @@ export function ClearHistoryButton(): ReactNode {
     setIsDialogOpen(false);
   }
 
-  if (!hasEntries) return null;
+  if (history.every(isNamedEntry)) return null;
   return (
     <>
       <Button label="Clear all" variant="destructive" onPress={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
         <Dialog
           title="Clear all history?"
-          message="This can’t be undone. Workspaces and stored values are kept."
+          message="This can’t be undone. Pinned calculations, workspaces and stored values are kept."
           actions={[{ label: 'Clear history', variant: 'destructive', onPress: confirmClear }]}
           onDismiss={() => setIsDialogOpen(false)}
         />

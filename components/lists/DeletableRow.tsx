@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { SPACING } from '@/src/services/theme/tokens';
 
@@ -15,6 +16,8 @@ interface DeletableRowProps {
   readonly label: string;
   /** The accessibility hint, which says what `onPress` does. */
   readonly hint: string;
+  /** A button at the top right. It lies outside the row's own, which would hide it from VoiceOver. */
+  readonly cornerButton?: ComponentProps<typeof IconButton>;
   readonly onPress: () => void;
   readonly onDelete: () => void;
   readonly children: ReactNode;
@@ -26,6 +29,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 export function DeletableRow({
   label,
   hint,
+  cornerButton,
   onPress,
   onDelete,
   children,
@@ -35,6 +39,10 @@ export function DeletableRow({
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   // An opaque background would tint the anti-aliased edges of the row at rest.
   const opacityStyle = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
+
+  function pressUnlessSwiped(handlePress: () => void): void {
+    if (offset.get() === 0) handlePress();
+  }
 
   return (
     <GestureDetector gesture={gesture}>
@@ -50,13 +58,18 @@ export function DeletableRow({
             onAccessibilityAction={({ nativeEvent }) => {
               if (nativeEvent.actionName === 'delete') onDelete();
             }}
-            onPress={() => {
-              const isAtRest = offset.get() === 0;
-              if (isAtRest) onPress();
-            }}
+            onPress={() => pressUnlessSwiped(onPress)}
           >
             {children}
           </TouchTarget>
+          {cornerButton && (
+            <View style={styles.corner}>
+              <IconButton
+                {...cornerButton}
+                onPress={() => pressUnlessSwiped(cornerButton.onPress)}
+              />
+            </View>
+          )}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -65,6 +78,7 @@ export function DeletableRow({
 
 const useStyles = createUseStyles((palette) => ({
   row: { backgroundColor: palette.surface },
+  corner: { position: 'absolute', top: 0, right: SPACING.xs },
   background: {
     ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',

@@ -2,5 +2,5 @@ const NO_BREAK_SPACE = '\u00a0';
 
 /** Makes "a − bj" wrap before the sign, so that a second line does not read as a positive number. */
 export function preventBreakAfterSign(valueText: string): string {
-  return valueText.replace(/([+−]) /, `$1${NO_BREAK_SPACE}`);
+  return valueText.replace(/([+−]) /g, `$1${NO_BREAK_SPACE}`);
 }

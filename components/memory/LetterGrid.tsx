@@ -1,20 +1,28 @@
+import compact from 'lodash/compact';
 import floor from 'lodash/floor';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
+import { Icon } from '@/components/ui/Icon';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { MEMORY_NAMES } from '@/src/services/memory/memory';
+import { WorkspaceDot } from '@/components/ui/WorkspaceDot';
+import type { LetterUses } from '@/src/services/memory/letterUses';
 import { KEY_GAP, MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/services/theme/tokens';
 
 interface LetterGridProps {
-  readonly usedNames: readonly string[];
-  readonly onSelect: (name: string) => void;
+  readonly letters: readonly LetterUses[];
+  readonly onSelect: (letter: LetterUses) => void;
 }
 
-export function LetterGrid({ usedNames, onSelect }: LetterGridProps): ReactNode {
+function describeLetter({ name, storedValue, workspaceUses }: LetterUses): string {
+  const workspaceTexts = workspaceUses.map(({ workspaceId }) => `set in workspace ${workspaceId}`);
+  return compact([name, storedValue && 'in use', ...workspaceTexts]).join(', ');
+}
+
+export function LetterGrid({ letters, onSelect }: LetterGridProps): ReactNode {
   const styles = useStyles();
   const { isLandscape, isTablet } = useScreenLayout();
   const columnCount = isLandscape || isTablet ? 9 : 7;
@@ -23,24 +31,34 @@ export function LetterGrid({ usedNames, onSelect }: LetterGridProps): ReactNode 
 
   return (
     <View style={styles.grid}>
-      {MEMORY_NAMES.map((name) => {
-        const isUsed = usedNames.includes(name);
-        return (
-          <TouchTarget
-            key={name}
-            aria-label={isUsed ? `${name}, in use` : name}
-            onPress={() => onSelect(name)}
-            style={[styles.cell, { width: `${widthPercent}%` }]}
-          >
-            <View style={[styles.key, isUsed && styles.usedKey]}>
-              <AppText weight="semibold" color={isUsed ? 'accent' : 'text'} isControlLabel>
-                {name}
-              </AppText>
-              {isUsed && <View style={styles.usedMarker} />}
+      {letters.map((letter) => (
+        <TouchTarget
+          key={letter.name}
+          aria-label={describeLetter(letter)}
+          onPress={() => onSelect(letter)}
+          style={[styles.cell, { width: `${widthPercent}%` }]}
+        >
+          <View style={[styles.key, letter.storedValue && styles.storedKey]}>
+            <AppText
+              weight="semibold"
+              color={letter.storedValue ? 'accent' : 'text'}
+              isControlLabel
+            >
+              {letter.name}
+            </AppText>
+            {letter.storedValue && (
+              <View style={styles.storedMarker}>
+                <Icon name="bookmark" size={12} color="accent" />
+              </View>
+            )}
+            <View style={styles.workspaceMarkers}>
+              {letter.workspaceUses.map(({ workspaceId }) => (
+                <WorkspaceDot key={workspaceId} workspaceId={workspaceId} />
+              ))}
             </View>
-          </TouchTarget>
-        );
-      })}
+          </View>
+        </TouchTarget>
+      ))}
     </View>
   );
 }
@@ -55,14 +73,7 @@ const useStyles = createUseStyles((palette) => ({
     borderRadius: RADII.key,
     backgroundColor: palette.background,
   },
-  usedKey: { backgroundColor: palette.accentContainer },
-  usedMarker: {
-    position: 'absolute',
-    top: 6,
-    right: 6,
-    width: 6,
-    height: 6,
-    borderRadius: RADII.pill,
-    backgroundColor: palette.accent,
-  },
+  storedKey: { backgroundColor: palette.accentContainer },
+  storedMarker: { position: 'absolute', top: 3, right: 2 },
+  workspaceMarkers: { position: 'absolute', bottom: 3, flexDirection: 'row', gap: 1 },
 }));

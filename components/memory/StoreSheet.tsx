@@ -5,11 +5,17 @@ import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign'
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
 import { Sheet } from '@/components/ui/Sheet';
-import { useMemory, useMemoryActions } from '@/src/context/useMemory';
+import { useStores } from '@/src/context/StoresContext';
+import { useMemory, useStoreValue } from '@/src/context/useMemory';
 import { useSetting } from '@/src/context/useSettings';
-import { formatComplex } from '@/src/services/formatting/formatComplex';
-import { convertToDoubles, type DecimalValue } from '@/src/services/math/decimal/decimalValue';
-import type { StoredValue } from '@/src/services/memory/memory';
+import { formatValue } from '@/src/services/formatting/formatValue';
+import type { DecimalValue } from '@/src/services/math/decimal/decimalValue';
+import {
+  describeStoreEffects,
+  findLetterUses,
+  type LetterUses,
+} from '@/src/services/memory/letterUses';
+import { MEMORY_NAMES } from '@/src/services/memory/memory';
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { LetterGrid } from './LetterGrid';
@@ -20,50 +26,53 @@ interface StoreSheetProps {
   readonly onClose: () => void;
 }
 
-/** Stores `value` under the letter that the user picks, after confirming a replacement. */
+/** Stores `value` under the letter that the user picks. It asks first if the letter is taken. */
 export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNode {
   const memory = useMemory();
-  const { storeValue } = useMemoryActions();
+  const { workspaces } = useStores();
+  const storeValue = useStoreValue();
   const significantDigits = useSetting('sigDigits');
-  const [valueToReplace, setValueToReplace] = useState<StoredValue | null>(null);
-
-  function formatValue(number: DecimalValue): string {
-    return preventBreakAfterSign(formatComplex(convertToDoubles(number), significantDigits));
-  }
+  const [takenLetter, setTakenLetter] = useState<LetterUses | null>(null);
+  const letters = MEMORY_NAMES.map((name) =>
+    findLetterUses(name, memory, (workspaceId) => workspaces[workspaceId].getState()),
+  );
 
   function storeAndClose(name: string): void {
     storeValue(name, value);
-    setValueToReplace(null);
+    setTakenLetter(null);
     onClose();
   }
 
-  function selectName(name: string): void {
-    const existingValue = memory.find((storedValue) => storedValue.name === name);
-    if (existingValue) {
-      setValueToReplace(existingValue);
-    } else {
-      storeAndClose(name);
-    }
+  function selectLetter(letter: LetterUses): void {
+    if (letter.storedValue || letter.workspaceUses.length > 0) setTakenLetter(letter);
+    else storeAndClose(letter.name);
   }
 
   return (
     <Sheet title="Store under a letter" isOpen={isOpen} onClose={onClose}>
       <AppText color="secondaryText" style={styles.value}>
-        {formatValue(value)}
+        {preventBreakAfterSign(formatValue(value, significantDigits))}
       </AppText>
-      <LetterGrid usedNames={memory.map(({ name }) => name)} onSelect={selectName} />
-      {valueToReplace && (
+      <LetterGrid letters={letters} onSelect={selectLetter} />
+      {letters.some(({ workspaceUses }) => workspaceUses.length > 0) && (
+        <AppText size="caption" color="secondaryText" style={styles.footnote}>
+          A dot marks a letter that a workspace has set.
+        </AppText>
+      )}
+      {takenLetter && (
         <Dialog
-          title={`Replace ${valueToReplace.name}?`}
-          message={`Its value ${formatValue(valueToReplace.value)} will be replaced with ${formatValue(value)}.`}
+          title={`${takenLetter.storedValue ? 'Replace' : 'Store as'} ${takenLetter.name}?`}
+          message={preventBreakAfterSign(
+            describeStoreEffects(takenLetter, value, significantDigits).join('\n\n'),
+          )}
           actions={[
             {
-              label: 'Replace',
+              label: takenLetter.storedValue ? 'Replace' : `Store as ${takenLetter.name}`,
               variant: 'destructive',
-              onPress: () => storeAndClose(valueToReplace.name),
+              onPress: () => storeAndClose(takenLetter.name),
             },
           ]}
-          onDismiss={() => setValueToReplace(null)}
+          onDismiss={() => setTakenLetter(null)}
         />
       )}
     </Sheet>
@@ -72,4 +81,5 @@ export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNo
 
 const styles = StyleSheet.create({
   value: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

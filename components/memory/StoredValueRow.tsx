@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
 import { DeletableRow } from '@/components/lists/DeletableRow';
@@ -5,33 +6,40 @@ import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign'
 import { RowBadge } from '@/components/lists/RowBadge';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
-import { returnToCalculator } from '@/components/ui/ScreenHeader';
-import { useMemoryActions } from '@/src/context/useMemory';
 import { useSetting } from '@/src/context/useSettings';
-import { useWorkspaceActions } from '@/src/context/useWorkspace';
-import { formatComplex } from '@/src/services/formatting/formatComplex';
-import { convertToDoubles } from '@/src/services/math/decimal/decimalValue';
+import type { Row } from '@/src/services/editor/nodes';
+import { formatPolar, formatValue } from '@/src/services/formatting/formatValue';
 import type { StoredValue } from '@/src/services/memory/memory';
 
-export function StoredValueRow({ storedValue }: { readonly storedValue: StoredValue }): ReactNode {
-  const { insertNodes } = useWorkspaceActions();
-  const { deleteValue } = useMemoryActions();
-  const { name, value } = storedValue;
-  const valueText = formatComplex(convertToDoubles(value), useSetting('sigDigits'));
+interface StoredValueRowProps {
+  readonly storedValue: StoredValue;
+  readonly onInsert: (row: Row) => void;
+  readonly onDelete: (storedValue: StoredValue) => void;
+}
 
-  function insertValue(): void {
-    if (insertNodes([{ type: 'recalled', label: name, value }])) returnToCalculator();
-  }
+export function StoredValueRow({
+  storedValue,
+  onInsert,
+  onDelete,
+}: StoredValueRowProps): ReactNode {
+  const significantDigits = useSetting('sigDigits');
+  const { name, formerName, value } = storedValue;
+  const valueText = formatValue(value, significantDigits);
+  const details = compact([
+    formatPolar(value, significantDigits),
+    formerName && `Recovered from ${formerName}`,
+  ]);
 
   return (
     <DeletableRow
-      label={`${name} = ${valueText}`}
+      label={[`${name} = ${valueText}`, ...details].join(', ')}
       hint="Inserts the value"
-      onPress={insertValue}
-      onDelete={() => deleteValue(storedValue)}
+      onPress={() => onInsert([{ type: 'recalled', label: name, value }])}
+      onDelete={() => onDelete(storedValue)}
     >
       <ListRow
         title={preventBreakAfterSign(valueText)}
+        subtitle={details.length > 0 ? details.join('\n') : undefined}
         leading={
           <RowBadge>
             <AppText size="title" weight="semibold" color="accent" isControlLabel>

@@ -1,13 +1,11 @@
-import {
-  BottomSheetHandle,
-  type BottomSheetHandleProps,
-  useBottomSheet,
-} from '@gorhom/bottom-sheet';
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
+import { SheetHandle } from '@/components/ui/SheetSurface';
+
 /** The handle of a drawer with two snap points. A tap switches between them, as a drag does. */
-export function DrawerHandle(props: BottomSheetHandleProps): ReactNode {
+export function DrawerHandle(): ReactNode {
   const { animatedIndex, collapse, expand } = useBottomSheet();
 
   function toggleDrawer(): void {
@@ -18,7 +16,7 @@ export function DrawerHandle(props: BottomSheetHandleProps): ReactNode {
 
   return (
     <Pressable role="button" aria-label="Show or hide the sliders" onPress={toggleDrawer}>
-      <BottomSheetHandle {...props} accessible={false} accessibilityRole={null} />
+      <SheetHandle />
     </Pressable>
   );
 }

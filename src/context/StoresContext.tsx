@@ -2,7 +2,8 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { AppState } from 'react-native';
 
 import { createWriteQueue } from '@/src/services/storage/writeQueue';
-import { type AppStores, loadAppStores } from '@/src/services/stores/appStores';
+import { type AppStores, loadAppStores, retryReads } from '@/src/services/stores/appStores';
+import { reportLoadStatuses } from '@/src/services/stores/loadMessages';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';
@@ -21,12 +22,22 @@ export function StoresProvider({ children }: PropsWithChildren): ReactNode {
     const writeQueue = createWriteQueue(() =>
       showToast('Could not save your changes. Check the free space on this device.'),
     );
-    loadAppStores(storage, writeQueue).then(setStores);
+    loadAppStores(storage, writeQueue).then((loadedStores) => {
+      reportLoadStatuses(loadedStores, showToast);
+      setStores(loadedStores);
+    });
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') writeQueue.flushWrites();
+      writeQueue.setIsForeground(appState === 'active');
     });
     return () => subscription.remove();
   }, [storage, showToast]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (stores && appState === 'active') retryReads(stores);
+    });
+    return () => subscription.remove();
+  }, [stores]);
 
   return stores && <StoresContext value={stores}>{children}</StoresContext>;
 }

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS, type Settings } from '@/src/services/settings/settings';
-import { STORAGE_VERSION } from '@/src/services/storage/envelope';
+import { STORAGE_VERSION } from '@/src/services/storage/storageDefinition';
 
 import { createWorkspace, type SliderOverrides } from './createWorkspace';
 

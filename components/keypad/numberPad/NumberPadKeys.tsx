@@ -1,7 +1,6 @@
 import clamp from 'lodash/clamp';
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useServices } from '@/src/context/ServicesContext';
@@ -101,8 +100,7 @@ export function NumberPadKeys({
   }
 
   return (
-    // On Android a modal is a window of its own, outside the app's gesture root.
-    <GestureHandlerRootView style={styles.keys}>
+    <View style={styles.keys}>
       <View style={styles.column}>
         {renderDigitRow('7', '8', '9')}
         {renderDigitRow('4', '5', '6')}
@@ -122,7 +120,7 @@ export function NumberPadKeys({
           {renderKey(DONE_KEY_ID, doneLabel, 'primary')}
         </View>
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

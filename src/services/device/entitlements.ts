@@ -1,6 +1,6 @@
 import type { Entitlements } from '../purchase/entitlements';
 import { UNLOCKED_STORAGE } from '../purchase/unlockedStorage';
-import { loadValue } from '../storage/loadValue';
+import { loadValue } from '../storage/persistentStore';
 import type { KeyValueStore } from '../storage/storageDefinition';
 
 /** No store's billing is connected, so every request fails. See docs/releasing.md. */

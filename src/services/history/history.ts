@@ -1,22 +1,25 @@
 import isEqual from 'lodash/isEqual';
-import takeWhile from 'lodash/takeWhile';
-import * as v from 'valibot';
+import omit from 'lodash/omit';
+import orderBy from 'lodash/orderBy';
+import reject from 'lodash/reject';
+import unionBy from 'lodash/unionBy';
 
 import { isSameRow } from '../editor/isSameRow';
 import type { Row } from '../editor/nodes';
-import { rowSchema } from '../editor/rowSchema';
 import type { AngleUnit, PlotMode } from '../expression/evaluation';
-import { mapItems, recoverItems } from '../storage/recovery';
-import { takeWithinBytes } from '../storage/sizeLimit';
-import type { StorageDefinition } from '../storage/storageDefinition';
-import { migrateExpression } from '../variables/migrateVersion1';
-import { type Variable, variableSchema } from '../variables/variable';
-import { workspaceIdSchema, type WorkspaceId } from '../workspace/workspaceId';
+import type { DecimalValue } from '../math/decimal/decimalValue';
+import { getByteLength } from '../storage/storageDefinition';
+import type { Variable } from '../variables/variable';
+import type { WorkspaceId } from '../workspace/workspaceId';
 
+/** Named entries do not count. */
 const MAX_ENTRY_COUNT = 500;
 
-/** Android cannot read a value over about 2 MB. This is 1.5 MB less a margin for the envelope. */
-const MAX_STORED_BYTES = 1_499_000;
+/** Bytes of JSON: half of the stored history, so that the rest remains for new calculations. */
+const MAX_NAMED_BYTES = 850_000;
+
+/** In characters: about one line on a phone. */
+export const MAX_ENTRY_NAME_LENGTH = 40;
 
 export interface Calculation {
   readonly workspaceId: WorkspaceId;
@@ -25,12 +28,18 @@ export interface Calculation {
   readonly variables: readonly Variable[];
   /** The result line, or "Bode plot" or "Time plot". */
   readonly resultText: string;
+  /** Absent for a plot. */
+  readonly value?: DecimalValue;
   /** Null for a numeric result. */
   readonly plotMode: PlotMode | null;
 }
 
-export interface HistoryEntry extends Calculation {
+export interface HistoryEntry extends Omit<Calculation, 'value'> {
   readonly id: string;
+  /** A named entry is pinned: it is never updated, trimmed or cleared. */
+  readonly name?: string;
+  /** The polar form of a complex result. */
+  readonly polarText?: string;
   /** Null when the result does not depend on the angle unit. */
   readonly angleUnit: AngleUnit | null;
   /** An ISO 8601 timestamp in UTC. */
@@ -40,21 +49,22 @@ export interface HistoryEntry extends Calculation {
 /** Newest first. */
 export type History = readonly HistoryEntry[];
 
-const entrySchema = v.object({
-  id: v.string(),
-  workspaceId: workspaceIdSchema,
-  row: rowSchema,
-  variables: v.array(variableSchema),
-  resultText: v.string(),
-  plotMode: v.nullable(v.picklist(['time', 'frequency'])),
-  angleUnit: v.nullable(v.picklist(['rad', 'deg'])),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
-});
+export function isNamedEntry(entry: HistoryEntry): boolean {
+  return entry.name !== undefined;
+}
+
+/** Keeps every named entry, and the newest `entryCount` of the others. */
+export function trimHistory(history: History, entryCount: number): History {
+  const unnamedEntries = reject(history, isNamedEntry);
+  const droppedEntries = new Set(unnamedEntries.slice(entryCount));
+  return history.filter((entry) => !droppedEntries.has(entry));
+}
 
 function listDefinitions({ variables }: HistoryEntry): unknown[] {
   return variables.map((variable) => (variable.kind === 'number' ? variable.value : variable.row));
 }
 
+/** Ignores the sliders' ranges, which do not affect the result. */
 function isSameCalculation(first: HistoryEntry, second: HistoryEntry): boolean {
   return (
     first.workspaceId === second.workspaceId &&
@@ -65,30 +75,55 @@ function isSameCalculation(first: HistoryEntry, second: HistoryEntry): boolean {
   );
 }
 
-/** Returns `history` itself when `entry` repeats the newest calculation. */
+function replaceEntry(history: History, replacement: HistoryEntry): History {
+  return history.map((entry) => (entry.id === replacement.id ? replacement : entry));
+}
+
+/** A repeat of the newest calculation adds nothing, but passes on any change to its ranges. */
 export function addHistoryEntry(history: History, entry: HistoryEntry): History {
-  if (history.length > 0 && isSameCalculation(history[0], entry)) {
-    return history;
+  const newestEntry = history.at(0);
+  if (!newestEntry || !isSameCalculation(newestEntry, entry)) {
+    return trimHistory([entry, ...history], MAX_ENTRY_COUNT);
   }
-  return [entry, ...history].slice(0, MAX_ENTRY_COUNT);
+  if (isNamedEntry(newestEntry) || isEqual(newestEntry.variables, entry.variables)) return history;
+  return replaceEntry(history, { ...newestEntry, variables: entry.variables });
+}
+
+/**
+ * Gives the variables of `tunedEntry` to the newest entry for the same calculation as `openedEntry`.
+ * If that is named or there is none, `tunedEntry` is added instead.
+ */
+export function updateHistoryEntry(
+  history: History,
+  openedEntry: HistoryEntry,
+  tunedEntry: HistoryEntry,
+): History {
+  const entry = history.find((candidate) => isSameCalculation(candidate, openedEntry));
+  return entry && !isNamedEntry(entry)
+    ? replaceEntry(history, { ...entry, variables: tunedEntry.variables })
+    : addHistoryEntry(history, tunedEntry);
+}
+
+/** A blank `name` unpins the entry. Returns null if storage has no room for another named entry. */
+export function nameHistoryEntry(
+  history: History,
+  entry: HistoryEntry,
+  name: string,
+): History | null {
+  if (name.trim() === '') return replaceEntry(history, omit(entry, 'name'));
+  const nextHistory = replaceEntry(history, { ...entry, name: name.trim() });
+  const namedByteCount = getByteLength(JSON.stringify(nextHistory.filter(isNamedEntry)));
+  return isNamedEntry(entry) || namedByteCount <= MAX_NAMED_BYTES ? nextHistory : null;
 }
 
 export function removeHistoryEntry(history: History, entryId: string): History {
   return history.filter((entry) => entry.id !== entryId);
 }
 
-/** Reinserts a removed `entry` by its timestamp, since entries may have been added meanwhile. */
-export function restoreHistoryEntry(history: History, entry: HistoryEntry): History {
-  const newerEntries = takeWhile(history, ({ createdAt }) => createdAt > entry.createdAt);
-  const olderEntries = history.slice(newerEntries.length);
-  return [...newerEntries, entry, ...olderEntries].slice(0, MAX_ENTRY_COUNT);
+/** Inserts `entries`, which were deleted or read late, by their timestamps. */
+export function mergeHistory(entries: History, history: History): History {
+  const merged = orderBy(unionBy(history, entries, 'id'), 'createdAt', 'desc');
+  return trimHistory(merged, MAX_ENTRY_COUNT);
 }
 
-export const HISTORY_STORAGE: StorageDefinition<History> = {
-  key: 'history',
-  schema: v.array(entrySchema),
-  defaultValue: [],
-  migrateVersion1: (data) => mapItems(data, migrateExpression),
-  recoverValue: (data) => recoverItems(entrySchema, data),
-  limitSize: (history) => takeWithinBytes(history, MAX_STORED_BYTES),
-};
+export { HISTORY_STORAGE } from './historyStorage';

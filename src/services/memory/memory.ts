@@ -1,4 +1,8 @@
+import difference from 'lodash/difference';
+import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
 import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
 import uniqBy from 'lodash/uniqBy';
 import * as v from 'valibot';
 
@@ -11,6 +15,8 @@ export const MEMORY_NAMES: readonly string[] = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ']
 
 const storedValueSchema = v.object({
   name: v.picklist(MEMORY_NAMES),
+  /** The letter that the value had before a merge found it taken. */
+  formerName: v.optional(v.picklist(MEMORY_NAMES)),
   value: decimalValueSchema,
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
 });
@@ -27,6 +33,23 @@ export function setStoredValue(memory: Memory, storedValue: StoredValue): Memory
 
 export function removeStoredValue(memory: Memory, name: string): Memory {
   return memory.filter((storedValue) => storedValue.name !== name);
+}
+
+/**
+ * Adds `olderValues`, which were deleted or read late. One whose letter has since been given to
+ * another number takes the first free letter, if there is one.
+ */
+export function mergeMemory(olderValues: Memory, memory: Memory): Memory {
+  const merged = unionBy(memory, olderValues, 'name');
+  const freeNames = difference(MEMORY_NAMES, map(merged, 'name'));
+  const renamedValues = olderValues
+    .filter(
+      (older) =>
+        !merged.some(({ name, value }) => name === older.name && isEqual(value, older.value)),
+    )
+    .slice(0, freeNames.length)
+    .map((older, index) => ({ ...older, name: freeNames[index], formerName: older.name }));
+  return sortBy([...merged, ...renamedValues], 'name');
 }
 
 function hasUniqueNames(memory: Memory): boolean {

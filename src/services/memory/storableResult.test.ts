@@ -8,7 +8,7 @@ describe('getStorableResult', () => {
   it('returns a finite complex value', () => {
     expect(getStorableResult(evaluateText('3+4j'))).toEqual({
       status: 'available',
-      value: { re: 3, im: 4 },
+      value: { re: '3', im: '4', error: '0' },
     });
   });
 

@@ -2,8 +2,8 @@ import { createWriteQueue, MAX_WRITE_DELAY_MS } from './writeQueue';
 
 beforeEach(() => jest.useFakeTimers());
 
-const createWrite = () => jest.fn(async () => {});
-const createFailingWrite = () => createWrite().mockRejectedValue(new Error('disk full'));
+const createWrite = () => jest.fn(async () => true);
+const createFailingWrite = () => jest.fn(async () => false);
 const waitForBatch = () => jest.advanceTimersByTimeAsync(MAX_WRITE_DELAY_MS);
 
 it('runs a burst of requests as one write', async () => {
@@ -33,6 +33,16 @@ it('flushes without waiting for the delay', async () => {
   expect(write).toHaveBeenCalledTimes(1);
 });
 
+it('writes without a delay outside the foreground', async () => {
+  const write = createWrite();
+  const { scheduleWrite, setIsForeground } = createWriteQueue(jest.fn());
+  setIsForeground(false);
+  await jest.advanceTimersByTimeAsync(0);
+  scheduleWrite(write);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(write).toHaveBeenCalledTimes(1);
+});
+
 it('retries a failed write on the next change of any key', async () => {
   const failingWrite = createFailingWrite();
   const { scheduleWrite } = createWriteQueue(jest.fn());
@@ -58,7 +68,7 @@ it('reports a new failure after a successful write', async () => {
   const { scheduleWrite, flushWrites } = createWriteQueue(onFailure);
   scheduleWrite(write);
   await flushWrites();
-  write.mockResolvedValueOnce();
+  write.mockResolvedValueOnce(true);
   await flushWrites();
   scheduleWrite(write);
   await flushWrites();

@@ -6,13 +6,16 @@ const WRITE_DELAY_MS = 400;
 /** Bounds what a crash during continuous typing can lose. */
 export const MAX_WRITE_DELAY_MS = 3000;
 
-type Write = () => Promise<void>;
+/** Resolves to false if the write failed. */
+type Write = () => Promise<boolean>;
 
 export interface WriteQueue {
   /** Schedules `write`. A function that is already pending runs only once. */
   readonly scheduleWrite: (write: Write) => void;
   /** Runs the pending writes without waiting for the delay. */
   readonly flushWrites: () => Promise<void>;
+  /** Outside the foreground the system may end the app at any time, so no write waits. */
+  readonly setIsForeground: (isForeground: boolean) => void;
 }
 
 /** A failed write stays pending. `onFailure` is called once for consecutive failing batches. */
@@ -20,12 +23,13 @@ export function createWriteQueue(onFailure: () => void): WriteQueue {
   const pendingWrites = new Set<Write>();
   let lastBatch = Promise.resolve();
   let hasLastBatchFailed = false;
+  let isDelayEnabled = true;
 
   async function runBatch(): Promise<void> {
     const writes = [...pendingWrites];
     pendingWrites.clear();
-    const results = await Promise.allSettled(writes.map((write) => write()));
-    const failedWrites = writes.filter((_, index) => results[index].status === 'rejected');
+    const results = await Promise.all(writes.map((write) => write()));
+    const failedWrites = writes.filter((_, index) => !results[index]);
     failedWrites.forEach((write) => pendingWrites.add(write));
     if (failedWrites.length > 0 && !hasLastBatchFailed) onFailure();
     hasLastBatchFailed = failedWrites.length > 0;
@@ -41,8 +45,14 @@ export function createWriteQueue(onFailure: () => void): WriteQueue {
 
   function scheduleWrite(write: Write): void {
     pendingWrites.add(write);
-    flushAfterDelay();
+    if (isDelayEnabled) flushAfterDelay();
+    else flushWrites();
   }
 
-  return { scheduleWrite, flushWrites };
+  function setIsForeground(isForeground: boolean): void {
+    isDelayEnabled = isForeground;
+    if (!isForeground) flushWrites();
+  }
+
+  return { scheduleWrite, flushWrites, setIsForeground };
 }

@@ -1,12 +1,15 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
-import { HISTORY_STORAGE, type History } from '../history/history';
-import { MEMORY_STORAGE, type Memory } from '../memory/memory';
+import { mergeSettings, mergeWorkspaces } from './mergeLateValues';
+import { type History, mergeHistory } from '../history/history';
+import { HISTORY_STORAGE } from '../history/historyStorage';
+import { MEMORY_STORAGE, type Memory, mergeMemory } from '../memory/memory';
 import { UNLOCKED_STORAGE } from '../purchase/unlockedStorage';
 import { type Settings, SETTINGS_STORAGE } from '../settings/settings';
-import { loadValue } from '../storage/loadValue';
+import {
+  loadPersistentStore,
+  type MergeValues,
+  type PersistentStore,
+} from '../storage/persistentStore';
 import type { StorageDefinition, KeyValueStore } from '../storage/storageDefinition';
-import { createValueWriter } from '../storage/valueWriter';
 import type { WriteQueue } from '../storage/writeQueue';
 import { listUsedVariables } from '../variables/usedVariables';
 import type { CalculationInput } from '../workspace/calculationInput';
@@ -16,12 +19,12 @@ import { ACTIVE_WORKSPACE_STORAGE, createWorkspaceStorage } from '../workspace/w
 
 /** One store for each storage key. */
 export interface AppStores {
-  readonly settings: StoreApi<Settings>;
-  readonly history: StoreApi<History>;
-  readonly memory: StoreApi<Memory>;
-  readonly isUnlocked: StoreApi<boolean>;
-  readonly activeWorkspaceId: StoreApi<WorkspaceId>;
-  readonly workspaces: Readonly<Record<WorkspaceId, StoreApi<Workspace>>>;
+  readonly settings: PersistentStore<Settings>;
+  readonly history: PersistentStore<History>;
+  readonly memory: PersistentStore<Memory>;
+  readonly isUnlocked: PersistentStore<boolean>;
+  readonly activeWorkspaceId: PersistentStore<WorkspaceId>;
+  readonly workspaces: Readonly<Record<WorkspaceId, PersistentStore<Workspace>>>;
 }
 
 /** Loads every store from `storage`. Each later change is saved through `writeQueue`. */
@@ -29,26 +32,33 @@ export async function loadAppStores(
   storage: KeyValueStore,
   writeQueue: WriteQueue,
 ): Promise<AppStores> {
-  async function loadStore<Value>(definition: StorageDefinition<Value>): Promise<StoreApi<Value>> {
-    const loadResult = await loadValue(storage, definition);
-    const store = createStore(() => loadResult.value);
-    const writeValue = createValueWriter(storage, definition, loadResult);
-    const writeCurrentValue = (): Promise<void> => writeValue(store.getState());
-    store.subscribe(() => writeQueue.scheduleWrite(writeCurrentValue));
-    return store;
+  function loadStore<Value>(
+    definition: StorageDefinition<Value>,
+    mergeValues: MergeValues<Value> = (_olderValue, newerValue) => newerValue,
+  ): Promise<PersistentStore<Value>> {
+    return loadPersistentStore(storage, writeQueue, definition, mergeValues);
   }
 
   const [settings, history, memory, isUnlocked, activeWorkspaceId, [first, second, third, fourth]] =
     await Promise.all([
-      loadStore(SETTINGS_STORAGE),
-      loadStore(HISTORY_STORAGE),
-      loadStore(MEMORY_STORAGE),
+      loadStore(SETTINGS_STORAGE, mergeSettings),
+      loadStore(HISTORY_STORAGE, mergeHistory),
+      loadStore(MEMORY_STORAGE, mergeMemory),
       loadStore(UNLOCKED_STORAGE),
       loadStore(ACTIVE_WORKSPACE_STORAGE),
-      Promise.all(WORKSPACE_IDS.map((id) => loadStore(createWorkspaceStorage(id)))),
+      Promise.all(
+        WORKSPACE_IDS.map((id) => loadStore(createWorkspaceStorage(id), mergeWorkspaces)),
+      ),
     ]);
   const workspaces = { 1: first, 2: second, 3: third, 4: fourth };
   return { settings, history, memory, isUnlocked, activeWorkspaceId, workspaces };
+}
+
+/** Leaves out the active workspace's id, whose late read would switch tabs under the user. */
+export function retryReads({ settings, history, memory, isUnlocked, workspaces }: AppStores): void {
+  for (const store of [settings, history, memory, isUnlocked, ...Object.values(workspaces)]) {
+    store.retryRead();
+  }
 }
 
 export function getActiveInput(stores: AppStores): CalculationInput {

@@ -3,9 +3,12 @@ import clamp from 'lodash/clamp';
 
 import { DEFAULT_SLIDER_RANGE, DRAG_STEP_COUNT, type SliderRange } from './sliderRange';
 import type { ParameterValues } from '../../expression/evaluation';
-import { formatMantissa, roundToDigits } from '../../formatting/decimalDigits';
+import type { NumberDefinition } from '../../expression/resolve/definitions';
+import { formatMantissa, replaceMinusSigns, roundToDigits } from '../../formatting/decimalDigits';
 import { getEngineeringExponent } from '../../formatting/formatNumber';
+import { formatValue } from '../../formatting/formatValue';
 import { formatWithPrefix, SI_PREFIX_EXPONENTS } from '../../formatting/siPrefix';
+import { isRealDouble } from '../../math/decimal/decimalValue';
 
 export { SLIDER_SCALES, type SliderRange } from './sliderRange';
 
@@ -64,6 +67,18 @@ export function formatSliderField(slider: Slider, field: SliderField): string {
   let precision = getDisplayPrecision(slider);
   while (precision < MAX_SLIDER_PRECISION && isAmbiguous(precision)) precision += 1;
   return formatInRange(slider[field], slider, precision);
+}
+
+/** Formats any number variable: a real one as its slider does, and with only its supported digits. */
+export function formatVariableNumber(
+  variable: NumberDefinition & SliderRange,
+  precision = getDisplayPrecision(variable) + 1,
+): string {
+  const text = formatValue(variable.value, Math.min(precision, MAX_SLIDER_PRECISION));
+  const roundedValue = Number(replaceMinusSigns(text));
+  return isRealDouble(variable.value) && Number.isFinite(roundedValue)
+    ? formatInRange(roundedValue, variable, MAX_SLIDER_PRECISION)
+    : text;
 }
 
 /** Returns the most characters that the value's text can take, now and during a drag. */

@@ -105,7 +105,7 @@ export function fitSliderRange(
 ): SliderRange {
   return {
     ...fitLimits(range, value, notation),
-    isLinearChosen: range.isLinearChosen ?? false,
+    ...(range.isLinearChosen && { isLinearChosen: true }),
     isPrefixTyped: notation === 'prefix',
   };
 }
