@@ -32,7 +32,8 @@ const nodeSchema: v.GenericSchema<unknown, EditorNode> = v.pipe(
       isSubscriptOpen: flagSchema,
     }),
     v.object({ type: v.literal('openBracket'), hasProductDot: flagSchema }),
-    v.object({ type: v.picklist(['closeBracket', 'exponentMarker', 'infinity']) }),
+    v.object({ type: v.literal('closeBracket'), isSupplied: flagSchema }),
+    v.object({ type: v.picklist(['exponentMarker', 'infinity']) }),
     v.object({
       type: v.picklist(STRUCTURE_TYPES),
       slots: v.array(v.array(v.lazy(() => nodeSchema))),
