@@ -2,27 +2,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useSetting } from '@/src/context/useSettings';
-import { replaceMinusSigns } from '@/src/services/formatting/decimalDigits';
-import { fitResult } from '@/src/services/formatting/fitText';
-import { formatComplex } from '@/src/services/formatting/formatComplex';
-import type { Complex } from '@/src/services/math/complex';
-import { FONT_SIZES, MIN_TOUCH_SIZE, PRESSED_OPACITY, SPACING } from '@/src/services/theme/tokens';
+import { useActiveWorkspace } from '@/src/context/useWorkspace';
+import { layoutResult } from '@/src/services/expression/layoutResult';
+import { formatAllDigits, hasPolarForm } from '@/src/services/formatting/formatValue';
+import type { DecimalValue } from '@/src/services/math/decimal/decimalValue';
+import { MIN_TOUCH_SIZE, PRESSED_OPACITY, SPACING } from '@/src/services/theme/tokens';
 
-import { SecondLine } from './SecondLine';
+import { ResultText } from './ResultText';
 import { useCopyText } from './useCopyText';
 import { useResultFormat } from './useResultFormat';
 import { useResultGesture } from './useResultGesture';
 
-const COMPACT_FONT_SIZE = 28;
-
-/** Just above Inter's ascent plus descent, so that no platform clips a glyph. */
-const LINE_HEIGHT_RATIO = 1.22;
-
 interface ResultValueProps {
-  readonly value: Complex;
+  readonly value: DecimalValue;
   readonly isFinal: boolean;
   readonly isCompact: boolean;
   /** The available width in points. */
@@ -32,16 +26,21 @@ interface ResultValueProps {
 export function ResultValue({ value, isFinal, isCompact, width }: ResultValueProps): ReactNode {
   const significantDigits = useSetting('sigDigits');
   const copyText = useCopyText();
-  const { format, cycleNotation, moveDecimalPoint } = useResultFormat(value);
-  const text = formatComplex(value, significantDigits, format);
-  const { lines, fontSize } = fitResult(
-    text,
-    width,
-    isCompact ? COMPACT_FONT_SIZE : FONT_SIZES.display,
+  const row = useActiveWorkspace((workspace) => workspace.row);
+  const { form, cycleNotation, moveDecimalPoint } = useResultFormat(
+    value,
+    isCompact && hasPolarForm(value),
   );
-  useAnnouncement(isFinal ? `Equals ${text}` : null);
+  const { main, second } = layoutResult(row, value, {
+    ...form,
+    significantDigits,
+    width,
+    isCompact,
+  });
+  useAnnouncement(isFinal ? `Equals ${main.text}` : null);
 
-  const copyResult = (): Promise<void> => copyText(replaceMinusSigns(text), 'Result copied');
+  const copyResult = (): Promise<void> =>
+    copyText(formatAllDigits(value, form.format), 'Result copied');
   const { gesture, isPressed } = useResultGesture({
     onTap: cycleNotation,
     onLongPress: copyResult,
@@ -56,32 +55,38 @@ export function ResultValue({ value, isFinal, isCompact, width }: ResultValuePro
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        style={[styles.area, isCompact && styles.compactArea, isPressed && styles.pressed]}
-      >
+      <View collapsable={false} style={[styles.area, isPressed && styles.pressed]}>
         <View
           accessible
           role="button"
           aria-label="Result"
-          aria-valuetext={text}
+          aria-valuetext={main.text}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find(({ name }) => name === nativeEvent.actionName)?.run()
           }
-          style={styles.value}
+          style={[
+            isCompact ? styles.compactValue : styles.value,
+            isCompact && second && styles.upperValue,
+          ]}
         >
-          <AppText
+          <ResultText
+            {...main}
             weight={isFinal ? 'semibold' : 'medium'}
             color={isFinal ? 'accent' : 'text'}
-            isTabular
-            allowFontScaling={false}
-            style={[styles.text, { fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) }]}
-          >
-            {lines.join('\n')}
-          </AppText>
+          />
         </View>
-        {!isCompact && <SecondLine value={value} width={width} />}
+        {second && (
+          <View
+            accessible
+            accessibilityRole="text"
+            aria-label="Other form"
+            aria-valuetext={second.text}
+            style={isCompact && styles.compactSecondLine}
+          >
+            <ResultText {...second} weight="regular" color="secondaryText" />
+          </View>
+        )}
       </View>
     </GestureDetector>
   );
@@ -89,9 +94,11 @@ export function ResultValue({ value, isFinal, isCompact, width }: ResultValuePro
 
 const styles = StyleSheet.create({
   // Numbers run left to right in every locale.
-  area: { flex: 1, paddingTop: SPACING.xs, direction: 'ltr' },
-  compactArea: { paddingTop: 0, justifyContent: 'center' },
+  area: { flex: 1, direction: 'ltr' },
   pressed: { opacity: PRESSED_OPACITY },
-  value: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  text: { textAlign: 'right' },
+  value: { height: MIN_TOUCH_SIZE, marginTop: SPACING.xs, justifyContent: 'center' },
+  compactValue: { flex: 1, justifyContent: 'center' },
+  // The compact second line overlaps this padding, so that the button keeps its full height.
+  upperValue: { paddingBottom: SPACING.lg },
+  compactSecondLine: { position: 'absolute', left: 0, right: 0, bottom: SPACING.xs },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useCalculation } from '@/src/context/CalculationContext';
-import { convertToDoubles } from '@/src/services/math/decimal/decimalValue';
 
 import { ResultError, ResultHint } from './ResultMessage';
 import { ResultValue } from './ResultValue';
@@ -12,7 +11,7 @@ import { ResultValue } from './ResultValue';
 const DEFAULT_WIDTH = 304;
 
 interface ResultViewProps {
-  /** Omits the second line. */
+  /** Omits the second line of a real result. */
   readonly isCompact: boolean;
 }
 
@@ -20,9 +19,7 @@ function ResultContent(props: ResultViewProps & { readonly width: number }): Rea
   const { evaluation, isSubmitted, isCalculating } = useCalculation();
   switch (evaluation.status) {
     case 'value':
-      return (
-        <ResultValue {...props} value={convertToDoubles(evaluation.value)} isFinal={isSubmitted} />
-      );
+      return <ResultValue {...props} value={evaluation.value} isFinal={isSubmitted} />;
     case 'error':
       return <ResultError message={evaluation.error.message} />;
     case 'incomplete':

@@ -2,42 +2,56 @@ import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { useServices } from '@/src/context/ServicesContext';
+import type { ResultForm } from '@/src/services/expression/layoutResult';
 import {
   AUTOMATIC_FORMAT,
   getNextFormat,
   getPointShift,
-  type NumberFormat,
   shiftDecimalPoint,
 } from '@/src/services/formatting/numberFormat';
-import { type Complex, isFiniteComplex, isZeroComplex } from '@/src/services/math/complex';
+import { type DecimalValue, isFiniteValue } from '@/src/services/math/decimal/decimalValue';
+
+const INITIAL_FORM: ResultForm = { format: AUTOMATIC_FORMAT, isPolar: false };
 
 interface ResultFormat {
-  readonly format: NumberFormat;
+  readonly form: ResultForm;
   readonly cycleNotation: () => void;
   /** Moves the decimal point `digitCount` digits to the right, with a haptic tick if it moved. */
   readonly moveDecimalPoint: (digitCount: number) => void;
 }
 
-/** Holds the format that the user has chosen for `value`. A new value starts in automatic. */
-export function useResultFormat(value: Complex): ResultFormat {
+/**
+ * Holds the form that the user has chosen for `value`. A new value starts in automatic notation.
+ * With `includesPolar`, the polar form ends the cycle of notations.
+ */
+export function useResultFormat(value: DecimalValue, includesPolar: boolean): ResultFormat {
   const { haptics } = useServices();
-  const [format, setFormat] = useState(AUTOMATIC_FORMAT);
+  const [form, setForm] = useState(INITIAL_FORM);
   const [formattedValue, setFormattedValue] = useState(value);
   if (!shallow(value, formattedValue)) {
     setFormattedValue(value);
-    setFormat(AUTOMATIC_FORMAT);
+    setForm(INITIAL_FORM);
+  }
+
+  function getNextForm({ format, isPolar }: ResultForm): ResultForm {
+    if (isPolar) return INITIAL_FORM;
+    const nextFormat = getNextFormat(format);
+    return { format: nextFormat, isPolar: includesPolar && nextFormat.notation === 'automatic' };
   }
 
   function moveDecimalPoint(digitCount: number): void {
-    const hasDecimalPoint = isFiniteComplex(value) && !isZeroComplex(value);
+    const hasDecimalPoint = isFiniteValue(value) && (value.re !== '0' || value.im !== '0');
     const isAtLimit =
-      getPointShift(shiftDecimalPoint(format, digitCount)) === getPointShift(format);
+      getPointShift(shiftDecimalPoint(form.format, digitCount)) === getPointShift(form.format);
     if (hasDecimalPoint && !isAtLimit) {
       haptics.playTick();
       // Several swipe events can arrive before the next render.
-      setFormat((currentFormat) => shiftDecimalPoint(currentFormat, digitCount));
+      setForm(({ format, isPolar }) => ({
+        format: shiftDecimalPoint(format, digitCount),
+        isPolar,
+      }));
     }
   }
 
-  return { format, cycleNotation: () => setFormat(getNextFormat), moveDecimalPoint };
+  return { form, cycleNotation: () => setForm(getNextForm), moveDecimalPoint };
 }

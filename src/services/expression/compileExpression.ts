@@ -12,13 +12,13 @@ import type { EvaluationFailure, EvaluationOptions } from './evaluation';
 import { extendRange } from './extendedRange';
 import { createOperation } from './operations';
 import { PROFILE_LIMITS } from './profiles';
-import type { OperationNode, SyntaxNode } from './syntaxTree';
+import type { NumberNode, OperationNode, SyntaxNode } from './syntaxTree';
 import { isStepFunction, listChildren } from './treeQueries';
 import type { PlotVariable } from '../editor/symbols';
 import { RADIANS_PER_TURN } from '../math/angles';
-import { type Complex, createComplex, UNDEFINED, ZERO } from '../math/complex';
+import { type Complex, createComplex, isInNormalRange, UNDEFINED, ZERO } from '../math/complex';
 import { snapToInteger } from '../math/roundoff';
-import type { ExtendedComplex } from '../math/scaledComplex';
+import { convertFromScaled, type ExtendedComplex, parseScaled } from '../math/scaledComplex';
 
 interface CompiledExpression {
   /** `x` is t, or ω in rad/s with s = jω and f = ω/2π. A failure gives NaN parts. */
@@ -32,10 +32,15 @@ function compileConstant(value: ExtendedComplex, hasSteps = false): CompiledNode
   return { evaluate, operation: null, constant: value, variableDepth: Infinity, hasSteps };
 }
 
-/** Residue beside an integer would move the argument of ln or acos off the zero or branch point at 1. */
+/** Roundoff beside an integer would move the argument of ln or acos off the zero or branch point at 1. */
 function foldConstant(value: ExtendedComplex, hasSteps = false): CompiledNode {
   if (value.scaled) return compileConstant(value, hasSteps);
   return compileConstant({ re: snapToInteger(value.re), im: snapToInteger(value.im) }, hasSteps);
+}
+
+/** A number beyond the range of doubles, such as Ans after 171!, enters the extended range. */
+function getExtendedValue({ value, decimal }: NumberNode): ExtendedComplex {
+  return !decimal || isInNormalRange(value) ? value : convertFromScaled(parseScaled(decimal));
 }
 
 function createVariableNode(evaluate: Evaluator, variableDepth: number): CompiledNode {
@@ -94,7 +99,7 @@ export function compileNode(node: SyntaxNode, context: CompileContext): Compiled
   if (compiled) return compiled;
   switch (node.type) {
     case 'number':
-      return compileConstant(node.value);
+      return compileConstant(getExtendedValue(node));
     case 'parameter':
       return compileConstant(createComplex(context.options.parameterValues[node.symbolId]));
     case 'variable':
@@ -148,7 +153,7 @@ export function compileExpression(
     let value = evaluateInDoubles();
     const sum = value.re + value.im;
     const isFinite = sum > -Infinity && sum < Infinity;
-    // A plot takes thousands of points per frame, so only one that is not finite pays for the range.
+    // The extended range is slower, so re-evaluate in it only if `value` is not finite.
     if (!isFinite && !constant && state.failure === null) {
       evaluateInExtendedRange ??= compileTree(true).evaluate;
       const { re, im } = evaluateInExtendedRange();

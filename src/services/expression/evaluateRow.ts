@@ -1,13 +1,9 @@
-import mapValues from 'lodash/mapValues';
-
-import { compileExpression } from './compileExpression';
+import { evaluateDecimal } from './decimal/evaluateDecimal';
 import type { AngleUnit, Evaluation, EvaluationProfile } from './evaluation';
 import type { Definition } from './resolve/definitions';
-import { type ResolvedExpression, resolveExpression } from './resolve/resolveExpression';
+import { resolveExpression } from './resolve/resolveExpression';
 import type { Row } from '../editor/nodes';
-import { isNanComplex, UNDEFINED } from '../math/complex';
-import { createExactValue } from '../math/decimal/decimalValue';
-import type { Task } from '../scheduling/task';
+import { runToCompletion, type Task } from '../scheduling/task';
 
 /** Everything that a result depends on. */
 export interface ExpressionInput {
@@ -16,35 +12,26 @@ export interface ExpressionInput {
   readonly angleUnit: AngleUnit;
 }
 
-function evaluateConstantTree(
-  { tree, parameters }: ResolvedExpression,
-  profile: EvaluationProfile,
-): Evaluation {
-  const parameterValues = mapValues(parameters, ({ re }) => Number(re));
-  const expression = compileExpression(tree, { parameterValues, profile });
-  const value = expression.evaluate(0);
-  const failure = expression.getFailure();
-  if (!failure) {
-    const { re, im } = isNanComplex(value) ? UNDEFINED : value;
-    return { status: 'value', value: createExactValue(re, im) };
-  }
-  if (failure.reason === 'overBudget' && profile === 'live') return { status: 'overBudget' };
-  return { status: 'error', error: { message: failure.message, path: failure.path } };
-}
-
-/** Returns the value of `row`, the plot that it defines, or the reason why it has neither. */
-export function evaluateRow(
+/**
+ * Returns the value of `row`, the plot that it defines, or the reason why it has neither. It yields
+ * after each operation that is not cached, and between the samples of a template.
+ */
+export function* createEvaluationTask(
   { row, variables, angleUnit }: ExpressionInput,
-  profile: EvaluationProfile,
-): Evaluation {
+  profile: EvaluationProfile = 'final',
+): Task<Evaluation> {
   const resolution = resolveExpression(row, variables, angleUnit);
   if (resolution.status !== 'resolved') return resolution;
-  const { mode, tree } = resolution;
-  return mode ? { status: 'plot', mode, tree } : evaluateConstantTree(resolution, profile);
+  const { mode, tree, parameters } = resolution;
+  if (mode) return { status: 'plot', mode, tree };
+
+  const outcome = yield* evaluateDecimal(tree, parameters, profile);
+  if (outcome.status === 'value') return outcome;
+  const { reason, message, path } = outcome.failure;
+  if (reason === 'overBudget' && profile === 'live') return { status: 'overBudget' };
+  return { status: 'error', error: { message, path } };
 }
 
-/** The evaluation for "=": `evaluateRow` with the final budget, in steps that can be interrupted. */
-export function* createEvaluationTask(input: ExpressionInput): Task<Evaluation> {
-  yield 0;
-  return evaluateRow(input, 'final');
+export function evaluateRow(input: ExpressionInput, profile: EvaluationProfile): Evaluation {
+  return runToCompletion(createEvaluationTask(input, profile));
 }

@@ -1,7 +1,7 @@
 import { type CompileContext, type Operation, recordFailure } from './compileContext';
 import { getExtendedRangeCost } from './costs';
-import type { EvaluationFailure } from './evaluation';
-import { findScaledOperation } from './scaledOperations';
+import { RANGE_FAILURE } from './failures';
+import { getOperation } from './operatorTable';
 import type { OperationNode } from './syntaxTree';
 import { isCircularFunction } from './treeQueries';
 import { isInNormalRange, isNanComplex } from '../math/complex';
@@ -12,13 +12,6 @@ import {
   isSpecialValue,
 } from '../math/scaledComplex';
 import { extrapolatePowerLaw } from '../math/scaledFunctions';
-
-/** The empty path highlights the whole expression. */
-const RANGE_FAILURE: EvaluationFailure = {
-  reason: 'outOfRange',
-  message: 'A value inside this expression is too large or too small',
-  path: [],
-};
 
 /** Tells whether `result`, which was computed in doubles, may be an overflow or an underflow. */
 function mayBeOutOfRange(
@@ -33,7 +26,7 @@ function mayBeOutOfRange(
   const isExact =
     isSpecialValue(first) ||
     isSpecialValue(second) ||
-    !findScaledOperation(node) ||
+    !getOperation(node).computeScaled ||
     (isCircularFunction(node) && first.im === 0);
   return !isExact && !isInNormalRange(result);
 }
@@ -45,7 +38,7 @@ function repeatInExtendedRange(
   { state }: CompileContext,
 ): ExtendedComplex {
   state.remainingBudget -= getExtendedRangeCost(node);
-  const scaledOperation = findScaledOperation(node);
+  const scaledOperation = getOperation(node).computeScaled;
   const scaled = scaledOperation
     ? scaledOperation(convertToScaled(first), convertToScaled(second))
     : extrapolatePowerLaw((z) => operation(z, z), convertToScaled(first));

@@ -1,41 +1,47 @@
 import { findConstant } from '../constants/catalogue';
-import type { EditorNode, Row } from '../editor/nodes';
-import { isOperator } from '../editor/tokens';
+import type { Row } from '../editor/nodes';
 import { MINUS_SIGN } from '../formatting/decimalDigits';
-import { dropNegligiblePart } from '../formatting/formatComplex';
-import { formatNumber } from '../formatting/formatNumber';
-import { findSimpleFraction } from '../formatting/simpleFraction';
+import { formatPolar, getDisplayedEstimate } from '../formatting/formatValue';
+import { findSimpleFraction, type Fraction } from '../formatting/simpleFraction';
 import { findPrefixedForm } from '../formatting/siPrefix';
+import type { Complex } from '../math/complex';
 import {
-  getArgument,
-  getMagnitude,
-  isFiniteComplex,
-  isZeroComplex,
-  type Complex,
-} from '../math/complex';
-import { convertToDoubles, type DecimalValue } from '../math/decimal/decimalValue';
+  addLogs,
+  countSupportedDigits,
+  type Decimal,
+  DECIMAL_ONE,
+  getLog10,
+  LOG_ROUNDOFF_RATIO,
+  PI,
+} from '../math/decimal/decimal';
+import type { DecimalEstimate } from '../math/decimal/decimalEstimate';
+import { convertFromDoubles, type DecimalValue } from '../math/decimal/decimalValue';
 
-/** Relative: the rounding error of a short calculation or a smooth integral. */
-const CALCULATION_TOLERANCE = 8 * Number.EPSILON;
+/** Relative. However large its error, a value further than this from a fraction is near it by chance. */
+const MAX_FRACTION_DISTANCE = 1e-12;
 
-/** Relative. A typed number is rounded only once, so 3.14159265358979 is not π. */
-const LITERAL_TOLERANCE = Number.EPSILON;
-
-function formatPolar(value: Complex, significantDigits: number): string {
-  const magnitude = formatNumber(getMagnitude(value), significantDigits);
-  const angle = formatNumber((getArgument(value) * 180) / Math.PI, significantDigits);
-  return `${magnitude} ∠ ${angle}°`;
+/** Returns the fraction of `unit` that the magnitude of a real `estimate` is, within its error. */
+function findFractionOf(unit: Decimal, estimate: DecimalEstimate): Fraction | null {
+  const magnitude = estimate.value.re.abs();
+  const fraction = findSimpleFraction(
+    magnitude.toNumber() / unit.toNumber(),
+    MAX_FRACTION_DISTANCE,
+  );
+  if (!fraction) return null;
+  const distance = unit.times(fraction.numerator).div(fraction.denominator).minus(magnitude);
+  const logTolerance = addLogs(estimate.logError, estimate.logMagnitude + LOG_ROUNDOFF_RATIO);
+  return getLog10(distance) <= logTolerance ? fraction : null;
 }
 
-function formatFraction(magnitude: number, tolerance: number): string | null {
-  const fraction = findSimpleFraction(magnitude, tolerance);
+function formatFraction(estimate: DecimalEstimate): string | null {
+  const fraction = findFractionOf(DECIMAL_ONE, estimate);
   return fraction && fraction.denominator > 1
     ? `${fraction.numerator}/${fraction.denominator}`
     : null;
 }
 
-function formatPiMultiple(magnitude: number, tolerance: number): string | null {
-  const fraction = findSimpleFraction(magnitude / Math.PI, tolerance);
+function formatPiMultiple(estimate: DecimalEstimate): string | null {
+  const fraction = findFractionOf(PI, estimate);
   if (!fraction) {
     return null;
   }
@@ -43,13 +49,14 @@ function formatPiMultiple(magnitude: number, tolerance: number): string | null {
   return fraction.denominator === 1 ? multiple : `${multiple}/${fraction.denominator}`;
 }
 
-function formatPrefixed(magnitude: number, significantDigits: number): string | null {
-  const prefixed = findPrefixedForm(magnitude, significantDigits);
+function formatPrefixed(
+  { value, logError }: DecimalEstimate,
+  maxDigitCount: number,
+): string | null {
+  const digitCount = Math.min(maxDigitCount, countSupportedDigits(value.re, logError));
+  const magnitude = value.re.abs().toSignificantDigits(digitCount).toNumber();
+  const prefixed = findPrefixedForm(magnitude, digitCount);
   return prefixed && `${prefixed.mantissa} ${prefixed.prefix}`;
-}
-
-function isLiteralPart(node: EditorNode, index: number): boolean {
-  return node.type === 'digit' || (index === 0 && isOperator(node, '−'));
 }
 
 function findLoneConstantUnit(row: Row): string | undefined {
@@ -59,27 +66,26 @@ function findLoneConstantUnit(row: Row): string | undefined {
 /** Returns the other useful form of `value`, the result of `row`, or null if it has none. */
 export function formatSecondLine(
   row: Row,
-  result: Complex | DecimalValue,
+  result: DecimalValue | Complex,
   significantDigits: number,
 ): string | null {
-  const value = 'error' in result ? convertToDoubles(result) : result;
+  const value = 'error' in result ? result : convertFromDoubles(result);
   const unit = findLoneConstantUnit(row);
   // A dimensionless constant has no second line, where the prefix m would read as metres.
   if (unit !== undefined) {
     return unit || null;
   }
-  if (!isFiniteComplex(value) || isZeroComplex(value)) {
+  const estimate = getDisplayedEstimate(value);
+  const { re, im } = estimate.value;
+  if (!im.isZero()) {
+    return formatPolar(value, significantDigits);
+  }
+  if (!re.isFinite() || re.isZero()) {
     return null;
   }
-  const { re, im } = dropNegligiblePart(value);
-  if (im !== 0) {
-    return formatPolar({ re, im }, significantDigits);
-  }
-  const magnitude = Math.abs(re);
-  const tolerance = row.every(isLiteralPart) ? LITERAL_TOLERANCE : CALCULATION_TOLERANCE;
   const text =
-    formatFraction(magnitude, tolerance) ??
-    formatPiMultiple(magnitude, tolerance) ??
-    formatPrefixed(magnitude, significantDigits);
-  return text && (re < 0 ? MINUS_SIGN + text : text);
+    formatFraction(estimate) ??
+    formatPiMultiple(estimate) ??
+    formatPrefixed(estimate, significantDigits);
+  return text && (re.isNegative() ? MINUS_SIGN + text : text);
 }

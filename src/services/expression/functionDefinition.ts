@@ -1,4 +1,6 @@
 import type { Complex } from '../math/complex';
+import type { DecimalComplex } from '../math/decimal/complex';
+import type { ErrorBound } from '../math/decimal/errorBounds';
 import type { Difference } from '../math/derivative/differences';
 import type { ScaledOperation } from '../math/scaledFunctions';
 
@@ -20,39 +22,27 @@ export interface FunctionTraits {
   readonly computeDifference?: Difference;
 }
 
-interface FunctionDescription extends FunctionTraits {
+/** One operation in both number types. A unary one ignores its second operand. */
+export interface OperationDefinition extends FunctionTraits {
+  /** In doubles, for whatever is sampled. */
+  readonly compute: (first: Complex, second: Complex) => Complex;
+  /** In decimals, for results. */
+  readonly computeDecimal: (first: DecimalComplex, second: DecimalComplex) => DecimalComplex;
+  readonly boundError: ErrorBound;
+}
+
+export interface FunctionDefinition extends OperationDefinition {
   /** The name as it is drawn. */
   readonly label: string;
   readonly spokenName: string;
+  /** 1 if absent. Two arguments are in the order of their text: atan2(y, x), log(x, base), root(x, n). */
+  readonly arity?: 2;
 }
 
-export interface UnaryFunction extends FunctionDescription {
-  readonly arity: 1;
-  readonly compute: (z: Complex) => Complex;
-}
-
-/** The arguments are in the order of the text syntax: atan2(y, x), log(x, base), root(x, n). */
-interface BinaryFunction extends FunctionDescription {
-  readonly arity: 2;
-  readonly compute: (first: Complex, second: Complex) => Complex;
-}
-
-export type FunctionDefinition = UnaryFunction | BinaryFunction;
-
-export function defineUnary(
-  label: string,
-  spokenName: string,
-  compute: UnaryFunction['compute'],
-  traits?: FunctionTraits,
-): UnaryFunction {
-  return { label, spokenName, arity: 1, compute, ...traits };
-}
-
-export function defineBinary(
-  label: string,
-  spokenName: string,
-  compute: BinaryFunction['compute'],
-  traits?: FunctionTraits,
-): BinaryFunction {
-  return { label, spokenName, arity: 2, compute, ...traits };
+export function defineOperation(
+  compute: OperationDefinition['compute'],
+  computeDecimal: OperationDefinition['computeDecimal'],
+  boundError: ErrorBound,
+): OperationDefinition {
+  return { compute, computeDecimal, boundError };
 }

@@ -1,81 +1,15 @@
 import {
-  defineBinary,
-  defineUnary,
+  defineOperation,
   type FunctionDefinition,
   type FunctionTraits,
-  type UnaryFunction,
 } from './functionDefinition';
 import type { FunctionName } from '../editor/functionNames';
-import {
-  type Complex,
-  conjugateComplex,
-  createComplex,
-  getArgument,
-  getMagnitude,
-  isNanComplex,
-  UNDEFINED,
-} from '../math/complex';
-import {
-  subtractArctangents,
-  subtractCosines,
-  subtractHyperbolicCosines,
-  subtractHyperbolicTangents,
-  subtractMagnitudes,
-  subtractSecants,
-} from '../math/derivative/differences';
-import {
-  computeExp,
-  computeLn,
-  computeLog10,
-  computeLog2,
-  computeLogBase,
-} from '../math/exponentials';
-import { computeFactorial } from '../math/factorial';
-import {
-  computeAcos,
-  computeAcosh,
-  computeAsin,
-  computeAsinh,
-  computeAtan,
-  computeAtanh,
-} from '../math/inverseTrigonometry';
-import { computeRoot, computeSqrt } from '../math/powers';
+import * as errors from '../math/decimal/errorBounds';
+import * as decimal from '../math/decimal/functions';
+import * as differences from '../math/derivative/differences';
+import * as double from '../math/functions';
 import { invertScaled } from '../math/scaledComplex';
-import {
-  computeScaledAtan2,
-  computeScaledCos,
-  computeScaledCosh,
-  computeScaledExp,
-  computeScaledFactorial,
-  computeScaledLogBase,
-  computeScaledRoot,
-  computeScaledSin,
-  computeScaledSinh,
-  createScaledLogarithm,
-} from '../math/scaledFunctions';
-import { computeCeil, computeFloor, computeRound, computeUnitStep } from '../math/stepFunctions';
-import {
-  computeCos,
-  computeCosh,
-  computeCot,
-  computeCsc,
-  computeSec,
-  computeSin,
-  computeSinh,
-  computeTan,
-  computeTanh,
-} from '../math/trigonometry';
-
-function wrapRealResult(getResult: (z: Complex) => number): UnaryFunction['compute'] {
-  return (z) => (isNanComplex(z) ? UNDEFINED : createComplex(getResult(z)));
-}
-
-function computeAtan2(y: Complex, x: Complex): Complex {
-  return createComplex(getArgument({ re: x.re, im: y.re }));
-}
-
-const getRealPart = wrapRealResult((z) => z.re);
-const getImaginaryPart = wrapRealResult((z) => z.im);
+import * as scaled from '../math/scaledFunctions';
 
 const ROUNDING_TRAITS: FunctionTraits = {
   isRealOnly: true,
@@ -84,81 +18,220 @@ const ROUNDING_TRAITS: FunctionTraits = {
 };
 
 function createLogarithmTraits(base: number): FunctionTraits {
-  return { hasOwnZeros: true, computeScaled: createScaledLogarithm(base) };
+  return { hasOwnZeros: true, computeScaled: scaled.createScaledLogarithm(base) };
 }
 
 export const FUNCTION_TABLE: Readonly<Record<FunctionName, FunctionDefinition>> = {
-  sin: defineUnary('sin', 'sine', computeSin, {
-    computeScaled: computeScaledSin,
-  }),
-  cos: defineUnary('cos', 'cosine', computeCos, {
-    computeScaled: computeScaledCos,
-    computeDifference: subtractCosines,
-  }),
-  tan: defineUnary('tan', 'tangent', computeTan),
-  sec: defineUnary('sec', 'secant', computeSec, {
-    computeScaled: (angle) => invertScaled(computeScaledCos(angle)),
-    computeDifference: subtractSecants,
-  }),
-  csc: defineUnary('csc', 'cosecant', computeCsc, {
-    computeScaled: (angle) => invertScaled(computeScaledSin(angle)),
-  }),
-  cot: defineUnary('cot', 'cotangent', computeCot),
-  asin: defineUnary('sin⁻¹', 'inverse sine', computeAsin, { cost: 20 }),
-  acos: defineUnary('cos⁻¹', 'inverse cosine', computeAcos, { cost: 20 }),
-  atan: defineUnary('tan⁻¹', 'inverse tangent', computeAtan, {
-    computeDifference: subtractArctangents,
-  }),
-  atan2: defineBinary('atan2', 'two-argument arctangent', computeAtan2, {
+  sin: {
+    label: 'sin',
+    spokenName: 'sine',
+    ...defineOperation(double.computeSin, decimal.computeSin, errors.boundSin),
+    computeScaled: scaled.computeScaledSin,
+  },
+  cos: {
+    label: 'cos',
+    spokenName: 'cosine',
+    ...defineOperation(double.computeCos, decimal.computeCos, errors.boundSin),
+    computeScaled: scaled.computeScaledCos,
+    computeDifference: differences.subtractCosines,
+  },
+  tan: {
+    label: 'tan',
+    spokenName: 'tangent',
+    ...defineOperation(double.computeTan, decimal.computeTan, errors.boundTan),
+  },
+  sec: {
+    label: 'sec',
+    spokenName: 'secant',
+    ...defineOperation(double.computeSec, decimal.computeSec, errors.boundSec),
+    computeScaled: (angle) => invertScaled(scaled.computeScaledCos(angle)),
+    computeDifference: differences.subtractSecants,
+  },
+  csc: {
+    label: 'csc',
+    spokenName: 'cosecant',
+    ...defineOperation(double.computeCsc, decimal.computeCsc, errors.boundSec),
+    computeScaled: (angle) => invertScaled(scaled.computeScaledSin(angle)),
+  },
+  cot: {
+    label: 'cot',
+    spokenName: 'cotangent',
+    ...defineOperation(double.computeCot, decimal.computeCot, errors.boundTan),
+  },
+  asin: {
+    label: 'sin⁻¹',
+    spokenName: 'inverse sine',
+    ...defineOperation(double.computeAsin, decimal.computeAsin, errors.boundAsin),
+    cost: 20,
+  },
+  acos: {
+    label: 'cos⁻¹',
+    spokenName: 'inverse cosine',
+    ...defineOperation(double.computeAcos, decimal.computeAcos, errors.boundAsin),
+    cost: 20,
+  },
+  atan: {
+    label: 'tan⁻¹',
+    spokenName: 'inverse tangent',
+    ...defineOperation(double.computeAtan, decimal.computeAtan, errors.boundAtan),
+    computeDifference: differences.subtractArctangents,
+  },
+  atan2: {
+    label: 'atan2',
+    spokenName: 'two-argument arctangent',
+    arity: 2,
+    ...defineOperation(double.computeAtan2, decimal.computeAtan2, errors.boundAtan2),
     isRealOnly: true,
     isNonAnalytic: true,
-    computeScaled: computeScaledAtan2,
-  }),
-  sinh: defineUnary('sinh', 'hyperbolic sine', computeSinh, { computeScaled: computeScaledSinh }),
-  cosh: defineUnary('cosh', 'hyperbolic cosine', computeCosh, {
-    computeScaled: computeScaledCosh,
-    computeDifference: subtractHyperbolicCosines,
-  }),
-  tanh: defineUnary('tanh', 'hyperbolic tangent', computeTanh, {
-    computeDifference: subtractHyperbolicTangents,
-  }),
-  asinh: defineUnary('sinh⁻¹', 'inverse hyperbolic sine', computeAsinh, { cost: 20 }),
-  acosh: defineUnary('cosh⁻¹', 'inverse hyperbolic cosine', computeAcosh, { cost: 20 }),
-  atanh: defineUnary('tanh⁻¹', 'inverse hyperbolic tangent', computeAtanh, { cost: 20 }),
-  exp: defineUnary('exp', 'exponential', computeExp, { computeScaled: computeScaledExp }),
-  ln: defineUnary('ln', 'natural logarithm', computeLn, createLogarithmTraits(Math.E)),
-  log10: defineUnary('log₁₀', 'logarithm base 10', computeLog10, createLogarithmTraits(10)),
-  log2: defineUnary('log₂', 'logarithm base 2', computeLog2, createLogarithmTraits(2)),
-  logBase: defineBinary('log', 'logarithm', computeLogBase, {
+    computeScaled: scaled.computeScaledAtan2,
+  },
+  sinh: {
+    label: 'sinh',
+    spokenName: 'hyperbolic sine',
+    ...defineOperation(double.computeSinh, decimal.computeSinh, errors.boundSinh),
+    computeScaled: scaled.computeScaledSinh,
+  },
+  cosh: {
+    label: 'cosh',
+    spokenName: 'hyperbolic cosine',
+    ...defineOperation(double.computeCosh, decimal.computeCosh, errors.boundSin),
+    computeScaled: scaled.computeScaledCosh,
+    computeDifference: differences.subtractHyperbolicCosines,
+  },
+  tanh: {
+    label: 'tanh',
+    spokenName: 'hyperbolic tangent',
+    ...defineOperation(double.computeTanh, decimal.computeTanh, errors.boundTanh),
+    computeDifference: differences.subtractHyperbolicTangents,
+  },
+  asinh: {
+    label: 'sinh⁻¹',
+    spokenName: 'inverse hyperbolic sine',
+    ...defineOperation(double.computeAsinh, decimal.computeAsinh, errors.boundAsinh),
+    cost: 20,
+  },
+  acosh: {
+    label: 'cosh⁻¹',
+    spokenName: 'inverse hyperbolic cosine',
+    ...defineOperation(double.computeAcosh, decimal.computeAcosh, errors.boundAsin),
+    cost: 20,
+  },
+  atanh: {
+    label: 'tanh⁻¹',
+    spokenName: 'inverse hyperbolic tangent',
+    ...defineOperation(double.computeAtanh, decimal.computeAtanh, errors.boundAtanh),
+    cost: 20,
+  },
+  exp: {
+    label: 'exp',
+    spokenName: 'exponential',
+    ...defineOperation(double.computeExp, decimal.computeExp, errors.boundExp),
+    computeScaled: scaled.computeScaledExp,
+  },
+  ln: {
+    label: 'ln',
+    spokenName: 'natural logarithm',
+    ...defineOperation(double.computeLn, decimal.computeLn, errors.boundLn),
+    ...createLogarithmTraits(Math.E),
+  },
+  log10: {
+    label: 'log₁₀',
+    spokenName: 'logarithm base 10',
+    ...defineOperation(double.computeLog10, decimal.computeLog10, errors.boundLog10),
+    ...createLogarithmTraits(10),
+  },
+  log2: {
+    label: 'log₂',
+    spokenName: 'logarithm base 2',
+    ...defineOperation(double.computeLog2, decimal.computeLog2, errors.boundLog2),
+    ...createLogarithmTraits(2),
+  },
+  logBase: {
+    label: 'log',
+    spokenName: 'logarithm',
+    arity: 2,
+    ...defineOperation(double.computeLogBase, decimal.computeLogBase, errors.boundLogBase),
     hasOwnZeros: true,
-    computeScaled: computeScaledLogBase,
-  }),
-  sqrt: defineUnary('√', 'square root', computeSqrt),
-  root: defineBinary('ⁿ√', 'root', computeRoot, { cost: 8, computeScaled: computeScaledRoot }),
-  factorial: defineUnary('factorial', 'factorial', computeFactorial, {
+    computeScaled: scaled.computeScaledLogBase,
+  },
+  sqrt: {
+    label: '√',
+    spokenName: 'square root',
+    ...defineOperation(double.computeSqrt, decimal.computeSqrt, errors.boundSqrt),
+  },
+  root: {
+    label: 'ⁿ√',
+    spokenName: 'root',
+    arity: 2,
+    ...defineOperation(double.computeRoot, decimal.computeRoot, errors.boundRoot),
+    cost: 8,
+    computeScaled: scaled.computeScaledRoot,
+  },
+  factorial: {
+    label: 'factorial',
+    spokenName: 'factorial',
+    ...defineOperation(double.computeFactorial, decimal.computeFactorial, errors.boundFactorial),
     cost: 100,
-    computeScaled: computeScaledFactorial,
-  }),
-  abs: defineUnary('abs', 'absolute value', wrapRealResult(getMagnitude), {
+    computeScaled: scaled.computeScaledFactorial,
+  },
+  abs: {
+    label: 'abs',
+    spokenName: 'absolute value',
+    ...defineOperation(double.computeAbs, decimal.computeAbs, errors.boundMagnitude),
     isNonAnalytic: true,
-    computeDifference: subtractMagnitudes,
-  }),
-  arg: defineUnary('arg', 'argument', wrapRealResult(getArgument), {
+    computeDifference: differences.subtractMagnitudes,
+  },
+  arg: {
+    label: 'arg',
+    spokenName: 'argument',
+    ...defineOperation(double.computeArg, decimal.computeArg, errors.boundArg),
     isNonAnalytic: true,
     hasOwnZeros: true,
-  }),
-  re: defineUnary('Re', 'real part', getRealPart, { isNonAnalytic: true, hasOwnZeros: true }),
-  im: defineUnary('Im', 'imaginary part', getImaginaryPart, {
+  },
+  re: {
+    label: 'Re',
+    spokenName: 'real part',
+    ...defineOperation(double.getRealPart, decimal.getRealPart, errors.boundPart),
     isNonAnalytic: true,
     hasOwnZeros: true,
-  }),
-  conj: defineUnary('conj', 'conjugate', conjugateComplex, { isNonAnalytic: true }),
-  floor: defineUnary('floor', 'floor', computeFloor, ROUNDING_TRAITS),
-  ceil: defineUnary('ceil', 'ceiling', computeCeil, ROUNDING_TRAITS),
-  round: defineUnary('round', 'round', computeRound, ROUNDING_TRAITS),
-  u: defineUnary('u', 'unit step', computeUnitStep, {
+  },
+  im: {
+    label: 'Im',
+    spokenName: 'imaginary part',
+    ...defineOperation(double.getImaginaryPart, decimal.getImaginaryPart, errors.boundPart),
+    isNonAnalytic: true,
+    hasOwnZeros: true,
+  },
+  conj: {
+    label: 'conj',
+    spokenName: 'conjugate',
+    ...defineOperation(double.conjugateComplex, decimal.conjugateComplex, errors.boundSignChange),
+    isNonAnalytic: true,
+  },
+  floor: {
+    label: 'floor',
+    spokenName: 'floor',
+    ...defineOperation(double.computeFloor, decimal.computeFloor, errors.boundInteger),
+    ...ROUNDING_TRAITS,
+  },
+  ceil: {
+    label: 'ceil',
+    spokenName: 'ceiling',
+    ...defineOperation(double.computeCeil, decimal.computeCeil, errors.boundInteger),
+    ...ROUNDING_TRAITS,
+  },
+  round: {
+    label: 'round',
+    spokenName: 'round',
+    ...defineOperation(double.computeRound, decimal.computeRound, errors.boundInteger),
+    ...ROUNDING_TRAITS,
+  },
+  u: {
+    label: 'u',
+    spokenName: 'unit step',
+    ...defineOperation(double.computeUnitStep, decimal.computeUnitStep, errors.boundUnitStep),
     isRealOnly: true,
     isNonAnalytic: true,
     steps: 'single',
-  }),
+  },
 };

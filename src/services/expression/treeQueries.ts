@@ -29,6 +29,30 @@ export function listNodes(tree: SyntaxNode): SyntaxNode[] {
   return nodes;
 }
 
+/** Returns `tree` with the result of `findReplacement` in place of each subtree that has one. */
+export function replaceNodes(
+  tree: SyntaxNode,
+  findReplacement: (subtree: SyntaxNode) => SyntaxNode | null,
+): SyntaxNode {
+  const replacement = findReplacement(tree);
+  if (replacement) return replacement;
+  // Array.map would add a native frame, and Hermes allows fewer of those than a tree has levels.
+  const children: SyntaxNode[] = [];
+  for (const child of listChildren(tree)) children.push(replaceNodes(child, findReplacement));
+  switch (tree.type) {
+    case 'negate':
+      return { ...tree, operand: children[0] };
+    case 'binary':
+      return { ...tree, left: children[0], right: children[1] };
+    case 'call':
+      return { ...tree, args: children };
+    case 'template':
+      return { ...tree, operands: children.slice(0, -1), body: children[children.length - 1] };
+    default:
+      return tree;
+  }
+}
+
 export function listVariables(tree: SyntaxNode): ReadonlySet<PlotVariable> {
   const variableNodes = listNodes(tree).filter((node) => node.type === 'variable');
   return new Set(variableNodes.map((node) => node.name));

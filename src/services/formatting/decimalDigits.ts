@@ -1,3 +1,5 @@
+import type { Decimal } from '../math/decimal/decimal';
+
 export const MINUS_SIGN = '−';
 
 /** Prepares a result for the clipboard: spreadsheets and code reject the true minus sign. */
@@ -14,15 +16,17 @@ export interface DecimalDigits {
 }
 
 /** Rounds a finite `value`. A carry (9.996 to 10.0) is reflected in `exponent`. */
-export function roundToDigits(value: number, significantDigits: number): DecimalDigits {
-  const text = Math.abs(value).toExponential(significantDigits - 1);
+export function roundToDigits(value: number | Decimal, significantDigits: number): DecimalDigits {
+  const signedText = value.toExponential(significantDigits - 1);
+  const isNegative = signedText[0] === '-';
+  const text = isNegative ? signedText.slice(1) : signedText;
   const markerIndex = text.indexOf('e');
   let endIndex = markerIndex;
   while (text[endIndex - 1] === '0') {
     endIndex -= 1;
   }
   return {
-    isNegative: value < 0,
+    isNegative,
     digits: text[0] + text.slice(2, endIndex),
     exponent: Number(text.slice(markerIndex + 1)),
   };

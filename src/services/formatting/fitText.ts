@@ -14,9 +14,12 @@ const CHARACTER_WIDTHS: ReadonlyMap<string, number> = new Map([
 const USABLE_WIDTH_RATIO = 0.97;
 
 /** In points. A complex result that would be smaller than this takes two lines of this size. */
-const TWO_LINE_FONT_SIZE = 17;
+export const MIN_RESULT_FONT_SIZE = 17;
 
-interface FittedResult {
+/** A text drops digits down to this count before its font becomes too small to read. */
+const MIN_FITTED_DIGIT_COUNT = 6;
+
+export interface FittedText {
   readonly lines: readonly string[];
   readonly fontSize: number;
 }
@@ -30,13 +33,27 @@ export function fitFontSize(text: string, width: number, maxFontSize: number): n
   return Math.min(maxFontSize, Math.floor((width * USABLE_WIDTH_RATIO) / widthEm));
 }
 
-/** Fits the text from `formatComplex` in `width`, breaking a long one before its imaginary part. */
-export function fitResult(text: string, width: number, maxFontSize: number): FittedResult {
+/** Returns the text with the most digits, up to `maxDigitCount`, that fits `width` at `minFontSize`. */
+export function fitDigits(
+  formatText: (digitCount: number) => string,
+  maxDigitCount: number,
+  width: number,
+  minFontSize: number,
+): string {
+  const text = formatText(maxDigitCount);
+  const isReadable = fitFontSize(text, width, minFontSize) === minFontSize;
+  return isReadable || maxDigitCount <= MIN_FITTED_DIGIT_COUNT
+    ? text
+    : fitDigits(formatText, maxDigitCount - 1, width, minFontSize);
+}
+
+/** Fits a result in `width`, breaking a long one before its imaginary part or its angle. */
+export function fitResult(text: string, width: number, maxFontSize: number): FittedText {
   const fontSize = fitFontSize(text, width, maxFontSize);
-  if (fontSize >= TWO_LINE_FONT_SIZE) {
+  if (fontSize >= MIN_RESULT_FONT_SIZE) {
     return { lines: [text], fontSize };
   }
-  const lines = text.split(/ (?=[+−] )/);
-  const fontSizes = lines.map((line) => fitFontSize(line, width, TWO_LINE_FONT_SIZE));
+  const lines = text.split(/ (?=[+−∠] )/);
+  const fontSizes = lines.map((line) => fitFontSize(line, width, MIN_RESULT_FONT_SIZE));
   return { lines, fontSize: Math.min(...fontSizes) };
 }

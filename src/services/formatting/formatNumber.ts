@@ -25,19 +25,7 @@ function formatNonFinite(value: number): string {
   return value < 0 ? MINUS_SIGN + INFINITY_TEXT : INFINITY_TEXT;
 }
 
-/** Formats a real number with a true minus sign and without trailing zeros. */
-export function formatNumber(
-  value: number,
-  significantDigits: number,
-  format: NumberFormat = AUTOMATIC_FORMAT,
-): string {
-  if (!Number.isFinite(value)) {
-    return formatNonFinite(value);
-  }
-  if (value === 0) {
-    return '0';
-  }
-  const decimal = roundToDigits(value, significantDigits);
+export function formatDigits(decimal: DecimalDigits, format: NumberFormat): string {
   const { exponent } = decimal;
   switch (format.notation) {
     case 'automatic':
@@ -49,4 +37,16 @@ export function formatNumber(
     case 'engineering':
       return formatWithExponent(decimal, getEngineeringExponent(exponent));
   }
+}
+
+/** Formats a real number with a true minus sign and without trailing zeros. */
+export function formatNumber(
+  value: number,
+  significantDigits: number,
+  format: NumberFormat = AUTOMATIC_FORMAT,
+): string {
+  if (!Number.isFinite(value)) {
+    return formatNonFinite(value);
+  }
+  return value === 0 ? '0' : formatDigits(roundToDigits(value, significantDigits), format);
 }

@@ -6,6 +6,7 @@ export type NumberFormat =
   | { readonly notation: 'scientific'; readonly pointShift: number };
 
 export const AUTOMATIC_FORMAT: NumberFormat = { notation: 'automatic' };
+export const SCIENTIFIC_FORMAT: NumberFormat = { notation: 'scientific', pointShift: 0 };
 
 /** In digits. Enough to write pico or tera in full, while the padding zeros still fit on a line. */
 export const MAX_POINT_SHIFT = 12;
@@ -14,7 +15,7 @@ export const MAX_POINT_SHIFT = 12;
 export function getNextFormat({ notation }: NumberFormat): NumberFormat {
   switch (notation) {
     case 'automatic':
-      return { notation: 'scientific', pointShift: 0 };
+      return SCIENTIFIC_FORMAT;
     case 'scientific':
       return { notation: 'engineering' };
     case 'engineering':

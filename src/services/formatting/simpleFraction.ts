@@ -2,7 +2,7 @@
 const MAX_NUMERATOR = 9999;
 const MAX_DENOMINATOR = 999;
 
-interface Fraction {
+export interface Fraction {
   readonly numerator: number;
   readonly denominator: number;
 }

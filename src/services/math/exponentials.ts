@@ -9,7 +9,7 @@ import {
   scaleComplex,
   UNDEFINED,
 } from './complex';
-import { addReals, snapToInteger } from './roundoff';
+import { addReals } from './roundoff';
 
 export function computeExp(z: Complex): Complex {
   const magnitude = Math.exp(z.re);
@@ -42,9 +42,6 @@ export function computeLog2(z: Complex): Complex {
   return scaleComplex(computeLn(z), Math.LOG2E);
 }
 
-/** Returns ln(z)/ln(base), which is exact when `z` is an integer power of `base`. */
 export function computeLogBase(z: Complex, base: Complex): Complex {
-  if (isZeroComplex(base)) return UNDEFINED;
-  const { re, im } = divideComplex(computeLn(z), computeLn(base));
-  return { re: snapToInteger(re), im };
+  return isZeroComplex(base) ? UNDEFINED : divideComplex(computeLn(z), computeLn(base));
 }

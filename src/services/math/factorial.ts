@@ -38,12 +38,14 @@ export const MIN_STIRLING_ARGUMENT = 10;
 /** sin(πz) overflows from an imaginary part of 226. */
 const MAX_REFLECTED_IMAGINARY_PART = 200;
 
-/** Multiplies exactly and rounds once; a product of doubles drifts in the 15th digit. */
-const computeIntegerFactorial = memoize((n: number): number => {
+export function computeExactFactorial(n: number): bigint {
   let product = BigInt(1);
   for (let factor = 2; factor <= n; factor++) product *= BigInt(factor);
-  return Number(product.toString());
-});
+  return product;
+}
+
+/** Rounds once; a product of doubles drifts in the 15th digit. */
+const computeIntegerFactorial = memoize((n: number) => Number(computeExactFactorial(n).toString()));
 
 /** Returns z!/(z/e)^z = √(2πz)·exp(Σ cₖ / z^(2k - 1)). */
 export function computeStirlingFactor(z: Complex): Complex {

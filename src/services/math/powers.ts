@@ -40,10 +40,6 @@ export function computeIntegerPower(base: Complex, exponent: number): Complex {
   const { re, im } = base;
   if (re === 0 && exponent > 0) return computeImaginaryPower(im, exponent);
   if (exponent === 0) return isNanComplex(base) ? UNDEFINED : ONE;
-  // The ** operator can miss the nearest double, as it does for 10²³.
-  if (re === 10 && im === 0 && Number.isSafeInteger(exponent)) {
-    return createComplex(Number(`1e${exponent}`));
-  }
   if (exponent < 0) return divideComplex(ONE, computeIntegerPower(base, -exponent));
   if (im === 0) return { re: re ** exponent, im: 0 };
   if (exponent === 1) return base;

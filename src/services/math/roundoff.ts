@@ -1,5 +1,5 @@
-import { type Complex, createComplex, isFiniteComplex } from './complex';
-import { snapRealToShortDecimal } from './estimate';
+/** The roundoff rules for sampled values, in doubles. `getUnitPhasor` has the one for angles. */
+import type { Complex } from './complex';
 
 /** The relative size of roundoff: a few ulps, which a short chain of operations leaves. */
 const ROUNDOFF_RATIO = 4 * Number.EPSILON;
@@ -29,38 +29,9 @@ export function subtractWithoutRoundoff(a: Complex, b: Complex): Complex {
   return { re: addReals(a.re, -b.re), im: addReals(a.im, -b.im) };
 }
 
-function snapCancelledPart(sum: number, operand: number): number {
-  const hasLostDigits = sum % 1 !== 0 && Math.abs(sum / operand) < 1 / 2;
-  return hasLostDigits ? snapRealToShortDecimal(sum, Number.EPSILON * Math.abs(operand)) : sum;
-}
-
-/** Removes the rounding error of `operand` that cancellation exposes, so 100.1 - 100 is 0.1. */
-export function snapCancelledSum(sum: Complex, operand: Complex): Complex {
-  return { re: snapCancelledPart(sum.re, operand.re), im: snapCancelledPart(sum.im, operand.im) };
-}
-
 /** Returns the nearest integer if `x` differs from it only by roundoff, and otherwise `x`. */
 export function snapToInteger(x: number): number {
   if (x % 1 === 0) return x;
   const integer = Math.round(x);
   return isRoundoff(x - integer, x) && Math.abs(x) < MAX_SNAPPED_INTEGER ? integer : x;
-}
-
-/** Returns the tangent of the angle between `z` and the nearest axis. */
-function getAxisDeviation(z: Complex): number {
-  const slope = Math.abs(z.im / z.re);
-  return Math.min(slope, 1 / slope);
-}
-
-/**
- * Applies the rule of `addReals` to the sums inside a complex product, quotient or power. They
- * cancel when `result` is closer to an axis than rounding the argument of `operand` allows.
- */
-export function snapToAxis(result: Complex, operand: Complex): Complex {
-  if (result.re === 0 || result.im === 0) return result;
-  const isCancelled = getAxisDeviation(result) < 2 * ROUNDOFF_RATIO * getAxisDeviation(operand);
-  if (!isCancelled || !isFiniteComplex(result)) return result;
-  return Math.abs(result.re) > Math.abs(result.im)
-    ? createComplex(result.re)
-    : createComplex(0, result.im);
 }

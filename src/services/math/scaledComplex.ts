@@ -1,4 +1,4 @@
-/** Arithmetic beyond the range of doubles, for intermediate values such as the 171! of 171!/170!. */
+/** Arithmetic beyond the range of doubles, for sampled values such as the eˣ of eˣ/(1 + eˣ). */
 import {
   type Complex,
   divideComplex,
@@ -10,6 +10,9 @@ import {
   ONE,
   scaleComplex,
 } from './complex';
+import { createDecimal } from './decimal/decimal';
+import { parseEstimate } from './decimal/decimalEstimate';
+import type { DecimalValue } from './decimal/decimalValue';
 import { addWithoutRoundoff } from './roundoff';
 
 /** The value mantissa·2^exponent. A mantissa that is zero, infinite or NaN has the exponent 0. */
@@ -46,6 +49,14 @@ export function createScaled(value: Complex, exponent = 0): ScaledComplex {
   const shift = Math.round(Math.log2(getLargestPart(value)));
   if (!Number.isFinite(shift)) return { mantissa: value, exponent: 0 };
   return { mantissa: scaleByPowerOfTwo(value, -shift), exponent: exponent + shift };
+}
+
+export function parseScaled(text: DecimalValue): ScaledComplex {
+  const { value, logMagnitude } = parseEstimate(text);
+  const exponent = Number.isFinite(logMagnitude) ? Math.round(logMagnitude * Math.log2(10)) : 0;
+  const divisor = createDecimal(2).pow(exponent);
+  const mantissa = { re: value.re.div(divisor).toNumber(), im: value.im.div(divisor).toNumber() };
+  return { mantissa, exponent };
 }
 
 export function convertToScaled(z: ExtendedComplex): ScaledComplex {

@@ -39,7 +39,7 @@ import {
 export type ScaledOperation = (first: ScaledComplex, second: ScaledComplex) => ScaledComplex | null;
 
 /** Up to this binary exponent, about 10^(10⁷), a power keeps 11 digits. Beyond it only its size is known. */
-export const MAX_ACCURATE_EXPONENT = 2 ** 25;
+const MAX_ACCURATE_EXPONENT = 2 ** 25;
 
 /** At 2^±500 a function has reached its asymptote, and the square of its argument is in range. */
 const ASYMPTOTIC_EXPONENT = 500;
@@ -47,6 +47,19 @@ const ASYMPTOTIC_EXPONENT = 500;
 const TWO = createScaled(createComplex(2));
 
 const IMAGINARY_UNIT = createScaled(createComplex(0, 1));
+
+/** A product whose exponent is this many times smaller than an operand's has cancelled it. */
+const CANCELLED_EXPONENT_RATIO = 1000;
+
+/** Rejects a product or quotient that cancels an exponent above `MAX_ACCURATE_EXPONENT`. */
+export function requirePrecision(combine: typeof multiplyScaled): ScaledOperation {
+  return (a, b) => {
+    const result = combine(a, b);
+    const maxExponent = Math.max(Math.abs(a.exponent), Math.abs(b.exponent));
+    if (maxExponent <= MAX_ACCURATE_EXPONENT || isSpecialValue(result.mantissa)) return result;
+    return CANCELLED_EXPONENT_RATIO * Math.abs(result.exponent) >= maxExponent ? result : null;
+  };
+}
 
 /**
  * Returns the positive power whose base-2 logarithm is `log2Power`, by squaring a root of it.

@@ -1,4 +1,4 @@
-/** Piecewise constant functions of the real part. Residue never moves a value across a step. */
+/** Piecewise constant functions of the real part. Roundoff never moves a value across a step. */
 import { type Complex, createComplex, ONE, UNDEFINED, ZERO } from './complex';
 import { snapToInteger } from './roundoff';
 

@@ -1,15 +1,17 @@
 import * as v from 'valibot';
 
-import type { Complex } from '../complex';
-import { getRoundingError } from '../estimate';
+import { type Complex, getMagnitude, scaleComplex } from '../complex';
 
 /** A complex number as decimal text. Results are kept and stored in this form, with all digits. */
 export interface DecimalValue {
   readonly re: string;
   readonly im: string;
-  /** A bound on the absolute error. It is '0' when every digit is right. */
+  /** A bound on the absolute error. It is '0' for an exact value. */
   readonly error: string;
 }
+
+/** Relative: what a short calculation in doubles leaves. It supports 15 digits of any value. */
+export const DOUBLE_ERROR_RATIO = 2 * Number.EPSILON;
 
 const finiteTextSchema = v.pipe(v.string(), v.regex(/^-?\d+(\.\d+)?(e[+-]?\d+)?$/));
 
@@ -25,10 +27,14 @@ export function createExactValue(re: string | number, im: string | number = 0): 
   return { re: String(re), im: String(im), error: '0' };
 }
 
-/** Returns a value that was computed in doubles, with their rounding error. */
-export function convertFromDoubles(z: Complex): DecimalValue {
+/** Returns the rounding error of a value that was computed in doubles. An integer has none. */
+export function getDoubleError(z: Complex): number {
   const isInteger = Number.isSafeInteger(z.re) && Number.isSafeInteger(z.im);
-  return { re: String(z.re), im: String(z.im), error: String(isInteger ? 0 : getRoundingError(z)) };
+  return isInteger ? 0 : getMagnitude(scaleComplex(z, DOUBLE_ERROR_RATIO));
+}
+
+export function convertFromDoubles(z: Complex): DecimalValue {
+  return { re: String(z.re), im: String(z.im), error: String(getDoubleError(z)) };
 }
 
 export function convertToDoubles({ re, im }: DecimalValue): Complex {
