@@ -5,44 +5,46 @@ import { renderPlot } from '@/tests/support/screen/renderApp';
 
 async function openSheet(text: string, options = {}) {
   await renderPlot([text], options);
-  await pressButton(/Poles and zeros$/);
+  await pressButton(/Details$/);
 }
 
 function queryRow(name: string | RegExp) {
   return screen.queryByRole('listitem', { name });
 }
 
-describe('the pole-zero map', () => {
-  const queryMap = () => screen.queryByRole('img', { name: 'Pole-zero map' });
+describe('the list of roots', () => {
+  const queryPole = () => queryRow(/^1, unstable/);
 
-  it.each(['Bode', 'Nyquist', 'Step'])('opens from a link in the %s view', async (label) => {
-    await renderPlot(['1/(s-1)']);
-    await pressTab(label);
+  it.each(['Bode', 'Nyquist', 'Step', 'Roots'])(
+    'opens from a link in the %s view',
+    async (label) => {
+      await renderPlot(['1/(s+2)']);
+      await pressTab(label);
 
-    await pressButton('Poles and zeros');
+      await pressButton(/Details$/);
 
-    expect(queryMap()).toBeOnTheScreen();
-  });
+      expect(queryRow(/^−2,/)).toBeOnTheScreen();
+    },
+  );
 
   it('opens from a link on a short screen', async () => {
-    await openSheet('1/s', { windowSize: { width: 360, height: 640 } });
+    await openSheet('1/(s-1)', { windowSize: { width: 360, height: 640 } });
 
-    expect(queryMap()).toBeOnTheScreen();
+    expect(queryPole()).toBeOnTheScreen();
   });
 
   it('shares its sheet with the crossovers', async () => {
-    await renderPlot(['1/s']);
+    await renderPlot(['3/(s-1)']);
 
     await pressButton(/^Phase margin/);
 
-    expect(queryMap()).toBeOnTheScreen();
+    expect(queryPole()).toBeOnTheScreen();
   });
 
-  it('is left out without roots', async () => {
+  it('says so when it is empty', async () => {
     await openSheet('2+0*s');
 
     expect(screen.getByText('There are no poles.')).toBeOnTheScreen();
-    expect(queryMap()).toBeNull();
   });
 });
 
@@ -52,7 +54,7 @@ it.each([
   ['1/(s-2)', '2, unstable, natural frequency 2.00 rad/s, damping ratio −1'],
   ['s^2+9', '±3j, natural frequency 3.00 rad/s, damping ratio 0'],
   ['1/s', '0, natural frequency 0 rad/s'],
-  ['1/(1+j*f/1000)', '−6283, natural frequency 1.00 kHz, damping ratio 1'],
+  ['1/(1+j*f/1000)', '−6283 rad/s, natural frequency 1.00 kHz, damping ratio 1'],
 ])('lists the root of %s as "%s"', async (text, expected) => {
   await openSheet(text);
 

@@ -13,7 +13,6 @@ import { describeCause } from '@/src/services/plot/unavailableCauses';
 import { SPACING } from '@/src/services/theme/tokens';
 
 import { LoopSwitch } from '../LoopSwitch';
-import { PoleZeroMap } from './PoleZeroMap';
 import { RootList } from './RootList';
 import { SectionNote } from './SectionNote';
 
@@ -31,7 +30,6 @@ interface PoleZeroSectionProps {
 function RootDetails({ roots, unit }: RootDetailsProps): ReactNode {
   return (
     <>
-      {roots.poles.length + roots.zeros.length > 0 && <PoleZeroMap roots={roots} />}
       {listRootTables(roots, unit).map((table) => (
         <RootList key={table.title} table={table} />
       ))}

@@ -30,7 +30,8 @@ function formatPart(value: number, significantDigits: number): string {
     : formatNumber(value, significantDigits, { notation: 'scientific', pointShift: 0 });
 }
 
-function formatRoot({ re, im }: Complex, significantDigits: number): string {
+/** Formats a real root, or the conjugate pair of a root in the upper half-plane. */
+export function formatRoot({ re, im }: Complex, significantDigits: number): string {
   const realText = formatPart(re, significantDigits);
   if (im === 0) return realText;
   const coefficient = formatPart(im, significantDigits);
@@ -52,12 +53,14 @@ export function listRootTables(
   unit: FrequencyUnit,
 ): RootTable[] {
   const values = [...poles, ...zeros].map(({ value }) => value);
+  // A root is a value of s, in rad/s, also where its natural frequency is in Hz.
+  const unitSuffix = unit.symbol === 'rad/s' ? '' : ' rad/s';
 
   function createRows(roots: readonly RootDescription[], kind: 'pole' | 'zero'): RootRow[] {
     return roots
       .filter(({ value }) => value.im >= 0)
       .map(({ value, multiplicity, naturalFrequency, dampingRatio }) => ({
-        value: formatRoot(value, findDistinguishingDigits(value, values)),
+        value: formatRoot(value, findDistinguishingDigits(value, values)) + unitSuffix,
         multiplicity,
         naturalFrequency: formatFrequency(naturalFrequency, unit),
         dampingRatio: dampingRatio === null ? null : formatNumber(dampingRatio, READOUT_DIGITS),
