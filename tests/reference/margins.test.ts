@@ -1,23 +1,14 @@
+import { hasEndlessCrossovers } from '@/src/services/analysis/crossovers';
 import { computeMargins } from '@/src/services/analysis/margins';
 import { assessClosedLoop } from '@/src/services/analysis/stability';
 import { runToCompletion } from '@/src/services/scheduling/task';
 
 import reference from './cases/margins.json';
+import { expectCrossovers } from './expectCrossovers';
 import { createResponse } from '../support/createResponse';
-import { expectCloseTo } from '../support/expectCloseTo';
 
 /** With dead time, a case lists this many phase crossovers. */
 const DELAY_CROSSOVER_COUNT = 3;
-
-function expectCrossovers(actual, expected, marginName, tolerance) {
-  expect(actual).toHaveLength(expected.length);
-  expected.forEach((crossover, index) => {
-    expectCloseTo(actual[index].omega, crossover.omega, { relative: tolerance.omegaRelative });
-    expectCloseTo(actual[index][marginName], crossover[marginName], {
-      absolute: tolerance[marginName],
-    });
-  });
-}
 
 it.each(reference.cases.map((referenceCase) => [referenceCase.id, referenceCase]))(
   '%s',
@@ -25,13 +16,13 @@ it.each(reference.cases.map((referenceCase) => [referenceCase.id, referenceCase]
     const response = createResponse(expression);
     const margins = runToCompletion(computeMargins(response));
     const { gainCrossovers, phaseCrossovers } = margins;
-    const hasDelay = expected.closedLoopUnstablePoleCount === null;
-    const listedCrossovers = phaseCrossovers.slice(0, hasDelay ? DELAY_CROSSOVER_COUNT : undefined);
+    const listedCount = hasEndlessCrossovers(response) ? DELAY_CROSSOVER_COUNT : Infinity;
+    const listedCrossovers = phaseCrossovers.slice(0, listedCount);
 
     expectCrossovers(gainCrossovers, expected.gainCrossovers, 'phaseMarginDeg', tolerance);
     expectCrossovers(listedCrossovers, expected.phaseCrossovers, 'gainMarginDb', tolerance);
-    expect(assessClosedLoop(response, margins)?.unstablePoleCount ?? null).toBe(
-      expected.closedLoopUnstablePoleCount,
+    expect(runToCompletion(assessClosedLoop(response)).unstablePoleCount).toEqual(
+      expected.closedLoopUnstablePoleCount ?? expect.any(Number),
     );
   },
 );

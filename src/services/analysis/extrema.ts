@@ -1,70 +1,55 @@
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+import union from 'lodash/union';
+
 import type { FrequencyResponse } from './frequencyResponse';
-import { probeResponse } from './gridEvaluation';
 import type { ResponsePoint } from './responsePoint';
-import type { Task } from '../scheduling/task';
+import { SEARCH_LIMITS } from './searchLimits';
+import { findMaximum, type HeightSample } from '../math/extremum';
+import { UNKNOWN_PROGRESS } from '../scheduling/progress';
+import { runToCompletion, type Task } from '../scheduling/task';
 
 export type Quantity = 'magnitudeDb' | 'phaseDeg';
 
-/** Three points of which the middle one is the most extreme. */
-type Bracket = readonly [left: ResponsePoint, middle: ResponsePoint, right: ResponsePoint];
+/** Both lists hold finite points. */
+export interface Extrema {
+  readonly maxima: ResponsePoint[];
+  readonly minima: ResponsePoint[];
+}
 
-const GOLDEN_SECTION = (3 - Math.sqrt(5)) / 2;
+/** Relative to the first bracket. The value is then exact but for roundoff, which a tangency needs. */
+const BRACKET_TOLERANCE = 1e-6;
 
-/** Narrow the bracket to 1e-3 of its width, from where a parabola is accurate to 1e-6 of it. */
-const GOLDEN_STEP_COUNT = 14;
-
-/** dB or degrees. A smaller bump is rounding noise on a flat trace. */
+/** dB or degrees. A smaller second difference is roundoff on a flat trace. */
 const MIN_PROMINENCE = 1e-10;
 
-/** A comb filter has extrema without end, and past these they share pixels. */
-const MAX_EXTREMUM_COUNTS = { closedForm: 256, irrational: 24, calculus: 4 };
-
-function getParabolaVertex([left, middle, right]: Bracket, quantity: Quantity): number {
-  const leftWidth = middle.omega - left.omega;
-  const rightWidth = right.omega - middle.omega;
-  const leftWeight = rightWidth * (middle[quantity] - left[quantity]);
-  const rightWeight = leftWidth * (middle[quantity] - right[quantity]);
-  const shift = (leftWeight * rightWidth - rightWeight * leftWidth) / (leftWeight + rightWeight);
-  return middle.omega + (Number.isFinite(shift) ? shift / 2 : 0);
-}
-
-function* locateExtremum(
-  response: FrequencyResponse,
-  bracket: Bracket,
-  quantity: Quantity,
-): Task<ResponsePoint> {
-  let [left, best, right] = bracket;
-  const sign = Math.sign(best[quantity] - left[quantity]);
-  for (let stepIndex = 0; stepIndex <= GOLDEN_STEP_COUNT; stepIndex++) {
-    const farEnd = right.omega - best.omega > best.omega - left.omega ? right : left;
-    const omega =
-      stepIndex < GOLDEN_STEP_COUNT
-        ? best.omega + GOLDEN_SECTION * (farEnd.omega - best.omega)
-        : getParabolaVertex([left, best, right], quantity);
-    const probe = yield* probeResponse(response, omega);
-    const isBetter = sign * (probe[quantity] - best[quantity]) > 0;
-    const newEnd = isBetter ? best : probe;
-    if (isBetter) best = probe;
-    if (newEnd.omega < best.omega) left = newEnd;
-    else right = newEnd;
-  }
-  return best;
-}
-
-function listBrackets(points: readonly ResponsePoint[], quantity: Quantity): Bracket[] {
-  const brackets: Bracket[] = [];
+/** Returns the indices of the points at which `quantity` changes direction. */
+function listTurningIndices(points: readonly ResponsePoint[], quantity: Quantity): number[] {
+  const indices: number[] = [];
+  let previous = NaN;
   let previousChange = NaN;
-  for (let index = 1; index < points.length; index++) {
-    const change = points[index][quantity] - points[index - 1][quantity];
-    if (change * previousChange <= 0 && previousChange !== 0) {
+  for (let index = 0; index < points.length; index++) {
+    const value = quantity === 'phaseDeg' ? points[index].phaseDeg : points[index].magnitudeDb;
+    const change = value - previous;
+    if (previousChange > 0 ? change <= 0 : previousChange < 0 && change >= 0) {
       const prominence = Math.abs(change - previousChange);
-      if (prominence > MIN_PROMINENCE && prominence < Infinity) {
-        brackets.push([points[index - 2], points[index - 1], points[index]]);
-      }
+      if (prominence > MIN_PROMINENCE && prominence < Infinity) indices.push(index - 1);
     }
+    previous = value;
     previousChange = change;
   }
-  return brackets;
+  return indices;
+}
+
+/** Of more than `maxCount` extrema, returns the first ones, the highest and the lowest. */
+function limitIndices(
+  indices: readonly number[],
+  maxCount: number,
+  getValue: (index: number) => number,
+): readonly number[] {
+  if (indices.length <= maxCount) return indices;
+  const extremeIndices = [maxBy, minBy].flatMap((select) => select(indices, getValue) ?? []);
+  return union(indices.slice(0, maxCount), extremeIndices);
 }
 
 /** Locates the local extrema of `quantity` that `points` bracket. */
@@ -72,9 +57,26 @@ export function* findExtrema(
   response: FrequencyResponse,
   points: readonly ResponsePoint[],
   quantity: Quantity,
-): Task<ResponsePoint[]> {
-  const brackets = listBrackets(points, quantity).slice(0, MAX_EXTREMUM_COUNTS[response.kind]);
-  const extrema: ResponsePoint[] = [];
-  for (const bracket of brackets) extrema.push(yield* locateExtremum(response, bracket, quantity));
+): Task<Extrema> {
+  const indices = limitIndices(
+    listTurningIndices(points, quantity),
+    SEARCH_LIMITS[response.kind].maxExtremumCount,
+    (index) => points[index][quantity],
+  );
+  const extrema: Extrema = { maxima: [], minima: [] };
+  for (const index of indices) {
+    const sign = Math.sign(points[index][quantity] - points[index - 1][quantity]);
+    const [left, best, right] = points
+      .slice(index - 1, index + 2)
+      .map((point): HeightSample => ({ x: point.omega, height: sign * point[quantity] }));
+    const search = findMaximum(
+      (omega) => sign * response.evaluatePoint(omega)[quantity],
+      [left, best, right],
+      BRACKET_TOLERANCE * (right.x - left.x),
+    );
+    const [, extremum] = response.batchSize === 1 ? yield* search : runToCompletion(search);
+    extrema[sign > 0 ? 'maxima' : 'minima'].push(response.evaluatePoint(extremum.x));
+    yield UNKNOWN_PROGRESS;
+  }
   return extrema;
 }

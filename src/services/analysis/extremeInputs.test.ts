@@ -2,10 +2,10 @@ import range from 'lodash/range';
 
 import { createResponse } from '@/tests/support/createResponse';
 
-import { computeMargins } from './margins';
+import { computeClosedLoopMetrics } from './readouts/closedLoopMetrics';
+import { findFeatures } from './readouts/features';
 import { sampleFrequencyResponse } from './sampleFrequencyResponse';
 import { sampleNyquistCurve } from './sampleNyquistCurve';
-import { assessClosedLoop } from './stability';
 import { runToCompletion } from '../scheduling/task';
 
 const GRID = { omegaMin: 0.01, omegaMax: 1e5, sampleCount: 100 };
@@ -39,9 +39,9 @@ it.each([
   ['90 nested tangents', `${'tan('.repeat(90)}s${')'.repeat(90)}`],
 ])('analyzes %s with a bounded number of points', (_title, text) => {
   const response = createResponse(text);
-  const margins = runToCompletion(computeMargins(response));
 
-  expect(() => assessClosedLoop(response, margins)).not.toThrow();
+  expect(() => runToCompletion(findFeatures(response))).not.toThrow();
+  expect(() => runToCompletion(computeClosedLoopMetrics(response))).not.toThrow();
   for (const sampleResponse of [sampleFrequencyResponse, sampleNyquistCurve]) {
     expect(runToCompletion(sampleResponse(response, GRID)).omegas.length).toBeLessThan(
       MAX_POINT_COUNT,

@@ -9,7 +9,7 @@ import { sortDistinct } from '../math/sortDistinct';
 export const MIN_OMEGA = 1e-60;
 const MAX_OMEGA = 1e60;
 
-function sortFrequencies(omegas: readonly number[]): number[] {
+export function sortFrequencies(omegas: readonly number[]): number[] {
   return sortDistinct(omegas.filter((omega) => omega > MIN_OMEGA && omega < MAX_OMEGA));
 }
 

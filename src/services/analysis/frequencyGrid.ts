@@ -1,9 +1,12 @@
-import { listRoots, listScaleFrequencies, MIN_OMEGA } from './featureFrequencies';
-import type { FrequencyResponse } from './frequencyResponse';
-import type { Complex } from '../math/complex';
+import { getPrincipalRoot, listAliases, listPeriodicRoots } from './factorization/periodicRoots';
+import { listRoots, listScaleFrequencies, MIN_OMEGA, sortFrequencies } from './featureFrequencies';
+import { type FrequencyResponse, isSampledSystem } from './frequencyResponse';
+import { SEARCH_LIMITS } from './searchLimits';
+import { RADIANS_PER_TURN } from '../math/angles';
+import { type Complex, getMagnitude } from '../math/complex';
 
 /** rad/s, with 0 < omegaMin < omegaMax. */
-interface FrequencyRange {
+export interface FrequencyRange {
   readonly omegaMin: number;
   readonly omegaMax: number;
 }
@@ -16,6 +19,8 @@ export interface GridOptions extends FrequencyRange {
 interface RootResolution {
   /** Spacing of the frequencies around a root, relative to their distance from it. */
   readonly relativeStep: number;
+  /** The same for a root on the axis, beside which the traces are monotonic. */
+  readonly axisStep: number;
   /** Relative distance at which the frequencies around a root on the axis begin. */
   readonly axisDistance: number;
 }
@@ -24,24 +29,32 @@ interface RootResolution {
 const DUPLICATE_DISTANCE = 1e-14;
 
 /** Ratio to the outermost corner beyond which a first-order factor is within 0.06° of its limit. */
-const ASYMPTOTE_RATIO = 1e3;
-
-/** rad/s. Where features are searched for when the expression does not reveal all of them. */
-const SEARCH_SCALES = { closedForm: [], irrational: [1e-2, 1e4], calculus: [1e-1, 1e2] };
+export const ASYMPTOTE_RATIO = 1e3;
 
 /** One sample in every two points of a phone's width. */
 const MAX_CALCULUS_SAMPLE_COUNT = 200;
 
-/** Returns the range outside of which H follows its asymptotes. */
+/** Periodic roots are resolved until they are this many base grid steps apart, or else this many. */
+const MIN_ALIAS_SPACING = 2;
+const MIN_ALIAS_COUNT = 8;
+
+/** Returns the natural frequencies of the roots in z, ascending. */
+export function listPeriodicCorners({ factorization }: FrequencyResponse): number[] {
+  return sortFrequencies(listPeriodicRoots(factorization).map(getPrincipalRoot).map(getMagnitude));
+}
+
+/** Returns the range outside of which H follows its asymptotes. For a sampled system it ends at π/T. */
 export function getFeatureRange(response: FrequencyResponse): FrequencyRange {
   const scales = [
     ...listScaleFrequencies([response.factorization.rational, ...response.operands]),
-    ...SEARCH_SCALES[response.kind],
+    ...listPeriodicCorners(response),
+    ...SEARCH_LIMITS[response.kind].assumedScales,
   ];
   if (scales.length === 0) scales.push(1);
+  const omegaMax = Math.max(...scales) * ASYMPTOTE_RATIO;
   return {
     omegaMin: Math.min(...scales) / ASYMPTOTE_RATIO,
-    omegaMax: Math.max(...scales) * ASYMPTOTE_RATIO,
+    omegaMax: isSampledSystem(response) ? response.nyquistFrequency : omegaMax,
   };
 }
 
@@ -65,14 +78,31 @@ function createBaseGrid(options: GridOptions): number[] {
   return omegas;
 }
 
+/** Returns the periodic roots in the range: all up to π/T, and beyond it those that the grid resolves. */
+function listResolvedAliases(response: FrequencyResponse, options: GridOptions): Complex[] {
+  const { omegaMin, omegaMax, sampleCount } = options;
+  const roots = listPeriodicRoots(response.factorization);
+  const resolvedCount = 1 / (MIN_ALIAS_SPACING * getLogStep(options));
+  const periodCount = Math.max(1, Math.max(resolvedCount, MIN_ALIAS_COUNT) / roots.length);
+  const requiredOmega = isSampledSystem(response) ? response.nyquistFrequency : 0;
+  return roots.flatMap((root) => {
+    const spacing = RADIANS_PER_TURN / root.period;
+    const endOmega = Math.min(omegaMax, Math.max(periodCount * spacing, requiredOmega));
+    const count = Math.min(Math.ceil((endOmega - omegaMin) / spacing) + 1, sampleCount);
+    return endOmega > omegaMin ? listAliases(root, omegaMin, count) : [];
+  });
+}
+
 /** Returns frequencies on both sides of `root`, as far out as they are denser than the base grid. */
 function listRootFrequencies(root: Complex, logStep: number, resolution: RootResolution): number[] {
   if (root.im < MIN_OMEGA) return [];
-  const { relativeStep, axisDistance } = resolution;
-  const maxDistance = root.im * Math.min(1, logStep / relativeStep);
-  const omegas = root.re === 0 ? [root.im] : [];
-  const firstOffset =
-    root.re === 0 ? axisDistance * root.im : (relativeStep * Math.abs(root.re)) / 2;
+  const isOnAxis = root.re === 0;
+  const relativeStep = isOnAxis ? resolution.axisStep : resolution.relativeStep;
+  const maxDistance = root.im * Math.min(1, logStep / Math.min(1, relativeStep));
+  const omegas = isOnAxis ? [root.im] : [];
+  const firstOffset = isOnAxis
+    ? resolution.axisDistance * root.im
+    : (relativeStep * Math.abs(root.re)) / 2;
   let offset = Math.max(firstOffset, Number.EPSILON * root.im);
   let distance = Math.hypot(offset, root.re);
   while (distance < maxDistance) {
@@ -83,20 +113,25 @@ function listRootFrequencies(root: Complex, logStep: number, resolution: RootRes
   return omegas;
 }
 
-/** Returns the base grid with extra frequencies at every lightly damped root, ascending. */
+/** Returns the base grid, `extraOmegas`, and frequencies at every lightly damped root, ascending. */
 export function createFrequencyGrid(
   response: FrequencyResponse,
   options: GridOptions,
   resolution: RootResolution,
+  extraOmegas: readonly number[] = [],
 ): number[] {
-  const roots = listRoots([response.factorization.rational, ...response.operands]);
+  const { omegaMin, omegaMax } = options;
+  const roots = [
+    ...listRoots([response.factorization.rational, ...response.operands]),
+    ...listResolvedAliases(response, options),
+  ];
   const baseGrid = createBaseGrid(options);
-  const rootFrequencies = roots
-    .flatMap((root) => listRootFrequencies(root, getLogStep(options), resolution))
-    .filter((omega) => omega > options.omegaMin && omega < options.omegaMax);
-  if (rootFrequencies.length === 0) return baseGrid;
+  const additions = extraOmegas
+    .concat(...roots.map((root) => listRootFrequencies(root, getLogStep(options), resolution)))
+    .filter((omega) => omega > omegaMin && omega < omegaMax * (1 - 2 * DUPLICATE_DISTANCE));
+  if (additions.length === 0) return baseGrid;
 
-  return Array.from(new Float64Array(baseGrid.concat(rootFrequencies)).sort()).filter(
+  return Array.from(new Float64Array(baseGrid.concat(additions)).sort()).filter(
     (omega, index, omegas) =>
       index === 0 ||
       omega - omegas[index - 1] > DUPLICATE_DISTANCE * omega ||

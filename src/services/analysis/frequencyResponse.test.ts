@@ -12,7 +12,7 @@ import { DEGREES_PER_RADIAN } from '../math/angles';
 
 function expectEvaluatorValue(text, omega, angleUnit = 'rad') {
   const options = { angleUnit, parameterValues: {}, profile: 'plot' };
-  const expected = compileExpression(resolveText(text), options).evaluate(omega);
+  const expected = compileExpression(resolveText(text, options), options).evaluate(omega);
   const { value } = evaluateResponse(createResponse(text, options), omega);
 
   expectCloseTo(value, expected, { relative: 1e-7 });

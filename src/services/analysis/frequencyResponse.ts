@@ -1,6 +1,10 @@
-import { getRationalGainPhase, wrapGainPhase } from './factorization/continuousLogarithm';
-import { createProductLogarithm, hasClosedForm } from './factorization/factorization';
+import { wrapGainPhase } from './factorization/continuousLogarithm';
+import { expandSums } from './factorization/expandSums';
+import { type Factorization, hasClosedForm } from './factorization/factorization';
 import { type FactorizedTree, factorizeTree } from './factorization/factorizeTree';
+import { findSamplePeriod } from './factorization/polynomialsInZ';
+import { createProductLogarithm } from './factorization/productLogarithm';
+import { getRationalGainPhase } from './factorization/rationalLogarithm';
 import { cancelZeroParameters } from './factorization/zeroParameters';
 import { listCorners } from './featureFrequencies';
 import { getOrderAt, type RationalFunction } from './rational/rationalFunction';
@@ -10,28 +14,52 @@ import {
   isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
+import type { ResponseKind } from './searchLimits';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
-import { findFunction, isTemplateNode, listNodes, listVariables } from '../expression/treeQueries';
+import {
+  containsTemplate,
+  findFunction,
+  isTemplateNode,
+  listNodes,
+  listVariables,
+} from '../expression/treeQueries';
 import { DEGREES_PER_RADIAN } from '../math/angles';
 import { type Complex, ZERO } from '../math/complex';
-import type { Task } from '../scheduling/task';
+import { runToCompletion, type Task } from '../scheduling/task';
+
+/** What the factors of H do not tell about its expression. */
+interface Notation {
+  readonly nodeCount: number;
+  readonly hasTemplate: boolean;
+  readonly hasVariableExponent: boolean;
+  /** Whether it contains s or j. */
+  readonly isComplex: boolean;
+  /** Whether it applies a function such as abs or conj to the frequency. */
+  readonly hasNonAnalyticCall: boolean;
+}
 
 /** H(jω) for one set of parameter values. */
 export interface FrequencyResponse extends FactorizedTree {
-  /**
-   * 'closedForm': roots and a delay, so every feature is known and no task needs to yield.
-   * 'irrational': features must be searched for. 'calculus': likewise, with few evaluations.
-   */
-  readonly kind: 'closedForm' | 'irrational' | 'calculus';
+  readonly notation: Notation;
+  readonly kind: ResponseKind;
   /** Whether a dead time, lumped or distributed, occurs anywhere in H. */
   readonly hasDelay: boolean;
   /** False for an expression such as |H| or 1/√(1 + ω⁴), which is no analytic function of s. */
   readonly isTransferFunction: boolean;
+  /** Seconds. T if H is a function of z = e^(sT) alone, with or without poles. */
+  readonly samplePeriod: number | null;
+  /** rad/s. π/T for a sampled system, which has a pole other than z = 0, and otherwise Infinity. */
+  readonly nyquistFrequency: number;
+  /** The number of evaluations after which a task yields. */
+  readonly batchSize: number;
   readonly evaluatePoint: (omega: number) => ResponsePoint;
   /** Unwraps the phase up to `omegaMax` in slices, so that `evaluatePoint` never blocks there. */
-  readonly prepare: (omegaMax: number) => Task<void>;
+  readonly unwrapPhase: (omegaMax: number) => Task<void>;
 }
+
+/** Evaluations times nodes between two yields: about a millisecond without a JIT. */
+const BATCH_COST = 20_000;
 
 function hasVariableExponent(node: SyntaxNode): boolean {
   if (node.type === 'call' && node.name === 'exp') return listVariables(node).size > 0;
@@ -47,42 +75,81 @@ function isNonAnalyticCall(node: SyntaxNode): boolean {
   return findFunction(node)?.isNonAnalytic === true && listVariables(node).size > 0;
 }
 
+function inspectNotation(tree: SyntaxNode): Notation {
+  const nodes = listNodes(tree);
+  return {
+    nodeCount: nodes.length,
+    hasTemplate: nodes.some((node) => isTemplateNode(node) && listVariables(node).size > 0),
+    hasVariableExponent: nodes.some(hasVariableExponent),
+    isComplex: nodes.some(isComplexNotation),
+    hasNonAnalyticCall: nodes.some(isNonAnalyticCall),
+  };
+}
+
+function classifyResponse(factorization: Factorization, { hasTemplate }: Notation): ResponseKind {
+  const { irrationalFactors } = factorization;
+  if (hasClosedForm(factorization)) return 'closedForm';
+  if (irrationalFactors.every(({ periodicRoot }) => periodicRoot)) return 'periodic';
+  if (irrationalFactors.every(({ terms }) => terms)) return 'quasiRational';
+  return hasTemplate ? 'calculus' : 'irrational';
+}
+
 /** Written without s or j, 1/ω² is a positive number at 0°, and not −1/s² at −360°. */
 function getRealNotationOffset(rational: RationalFunction): number {
   const phase = getRationalGainPhase(rational) + (getOrderAt(rational, ZERO) * Math.PI) / 2;
   return wrapGainPhase(phase) - phase;
 }
 
+export function assembleResponse(tree: FactorizedTree, notation: Notation): FrequencyResponse {
+  const { factorization } = tree;
+  const { rational, delay, irrationalFactors } = factorization;
+  const { evaluate, unwrapPhase } = createProductLogarithm(factorization);
+  const kind = classifyResponse(factorization, notation);
+  const phaseOffset = notation.isComplex ? 0 : getRealNotationOffset(rational);
+  const samplePeriod = findSamplePeriod(factorization, tree.writtenDelays);
+  const isSampled = samplePeriod !== null && irrationalFactors.some(({ order }) => order < 0);
+  const cost = notation.nodeCount + rational.factors.length + irrationalFactors.length;
+
+  return {
+    ...tree,
+    notation,
+    kind,
+    hasDelay: delay !== 0 || (kind !== 'closedForm' && notation.hasVariableExponent),
+    isTransferFunction: notation.isComplex && !notation.hasNonAnalyticCall,
+    samplePeriod,
+    nyquistFrequency: isSampled ? Math.PI / samplePeriod : Infinity,
+    batchSize: kind === 'calculus' ? 1 : Math.ceil(BATCH_COST / cost),
+    evaluatePoint(omega) {
+      const { re, im } = evaluate(omega);
+      const phaseDeg = (im + phaseOffset) * DEGREES_PER_RADIAN;
+      return { omega, magnitudeDb: re * DECIBELS_PER_NEPER, phaseDeg };
+    },
+    *unwrapPhase(omegaMax) {
+      if (unwrapPhase) yield* unwrapPhase(omegaMax);
+    },
+  };
+}
+
+export function* computeFrequencyResponse(
+  tree: SyntaxNode,
+  options: EvaluationOptions,
+): Task<FrequencyResponse> {
+  const expandedTree = containsTemplate(tree) ? expandSums(tree, options) : tree;
+  const cancelledTree = cancelZeroParameters(expandedTree, options.parameterValues);
+  const factorizedTree = yield* factorizeTree(cancelledTree, options);
+  return assembleResponse(factorizedTree, inspectNotation(expandedTree));
+}
+
+/** The synchronous form of `computeFrequencyResponse`. */
 export function createFrequencyResponse(
   tree: SyntaxNode,
   options: EvaluationOptions,
 ): FrequencyResponse {
-  const factorizedTree = factorizeTree(
-    cancelZeroParameters(tree, options.parameterValues),
-    options,
-  );
-  const { factorization } = factorizedTree;
-  const logarithm = createProductLogarithm(factorization);
-  const nodes = listNodes(tree);
-  const isClosedForm = hasClosedForm(factorization);
-  const irrationalKind = nodes.some(isTemplateNode) ? 'calculus' : 'irrational';
-  const hasComplexNotation = nodes.some(isComplexNotation);
-  const phaseOffset = hasComplexNotation ? 0 : getRealNotationOffset(factorization.rational);
+  return runToCompletion(computeFrequencyResponse(tree, options));
+}
 
-  return {
-    ...factorizedTree,
-    kind: isClosedForm ? 'closedForm' : irrationalKind,
-    hasDelay: factorization.delay !== 0 || (!isClosedForm && nodes.some(hasVariableExponent)),
-    isTransferFunction: hasComplexNotation && !nodes.some(isNonAnalyticCall),
-    evaluatePoint(omega) {
-      const { re, im } = logarithm.evaluate(omega);
-      const phaseDeg = (im + phaseOffset) * DEGREES_PER_RADIAN;
-      return { omega, magnitudeDb: re * DECIBELS_PER_NEPER, phaseDeg };
-    },
-    *prepare(omegaMax) {
-      if (logarithm.prepare) yield* logarithm.prepare(omegaMax);
-    },
-  };
+export function isSampledSystem({ nyquistFrequency }: FrequencyResponse): boolean {
+  return nyquistFrequency < Infinity;
 }
 
 /** Evaluates H on the continuous phase branch. At a zero or a pole the phase is NaN. */

@@ -9,30 +9,35 @@ import type { Task } from '../scheduling/task';
  */
 const FAILURE_STRIDE = 6;
 
-/** Evaluates a frequency up to which `response` is prepared. */
-export function* probeResponse(response: FrequencyResponse, omega: number): Task<ResponsePoint> {
-  if (response.kind !== 'closedForm') yield UNKNOWN_PROGRESS;
-  return response.evaluatePoint(omega);
-}
-
-/** Prepares `response` and evaluates it at the ascending `omegas`. */
-export function* evaluateGrid(
+function* evaluateSkippingFailures(
   response: FrequencyResponse,
   omegas: readonly number[],
 ): Task<ResponsePoint[]> {
-  if (response.kind === 'closedForm') return omegas.map(response.evaluatePoint);
-
-  yield* response.prepare(omegas[omegas.length - 1]);
   const points: ResponsePoint[] = [];
   let failureCount = 0;
   for (const omega of omegas) {
     const isSkipped = failureCount > FAILURE_STRIDE && failureCount % FAILURE_STRIDE !== 0;
-    const point: ResponsePoint = isSkipped
-      ? createBreak(omega)
-      : yield* probeResponse(response, omega);
-    const hasFailed = response.kind === 'calculus' && Number.isNaN(point.magnitudeDb);
-    failureCount = hasFailed ? failureCount + 1 : 0;
+    yield UNKNOWN_PROGRESS;
+    const point: ResponsePoint = isSkipped ? createBreak(omega) : response.evaluatePoint(omega);
+    failureCount = Number.isNaN(point.magnitudeDb) ? failureCount + 1 : 0;
     points.push(point);
+  }
+  return points;
+}
+
+/** Unwraps the phase of `response` and evaluates it at the ascending `omegas`. */
+export function* evaluateGrid(
+  response: FrequencyResponse,
+  omegas: readonly number[],
+): Task<ResponsePoint[]> {
+  const { kind, batchSize, evaluatePoint } = response;
+  yield* response.unwrapPhase(omegas[omegas.length - 1]);
+  if (kind === 'calculus') return yield* evaluateSkippingFailures(response, omegas);
+
+  const points: ResponsePoint[] = [];
+  while (points.length < omegas.length) {
+    points.push(...omegas.slice(points.length, points.length + batchSize).map(evaluatePoint));
+    yield UNKNOWN_PROGRESS;
   }
   return points;
 }

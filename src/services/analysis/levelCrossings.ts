@@ -1,28 +1,34 @@
 import sumBy from 'lodash/sumBy';
 
 import type { Quantity } from './extrema';
-import { createRationalLogarithm } from './factorization/continuousLogarithm';
+import { createRationalLogarithm } from './factorization/rationalLogarithm';
 import type { FrequencyResponse } from './frequencyResponse';
-import { probeResponse } from './gridEvaluation';
 import { DECIBELS_PER_NEPER, isFinitePoint, type ResponsePoint } from './responsePoint';
 import { createBracket, getSecantPoint, narrowBracket } from '../math/rootBracket';
+import { UNKNOWN_PROGRESS } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
+/** A value of the magnitude, or a value of the phase together with all that differ by 360°. */
+export interface Level {
+  readonly quantity: Quantity;
+  readonly value: number;
+}
+
 /**
- * An interval over which a quantity is monotonic and takes `count` critical values: 0 dB, or an odd
- * multiple of 180°. Both ends are the same point where the quantity only touches such a value.
+ * An interval over which a quantity is monotonic and takes `count` values of a level. Both ends are
+ * the same point where the quantity only touches such a value.
  */
 export interface CrossingInterval {
   readonly left: ResponsePoint;
   readonly right: ResponsePoint;
   readonly quantity: Quantity;
-  /** The critical value nearest to `left`. */
-  readonly firstLevel: number;
+  /** The value nearest to `left`. */
+  readonly firstValue: number;
   readonly count: number;
 }
 
-/** dB or degrees of rounding error that one well-damped root contributes. */
-const NOISE_PER_ROOT = 3e-12;
+/** dB or degrees of roundoff that one well-damped root contributes. */
+const ROUNDOFF_PER_ROOT = 3e-12;
 
 /** dB or degrees. A solution that misses its level by more is a jump, not a crossing. */
 const MAX_LEVEL_ERROR = 1e-4;
@@ -37,48 +43,48 @@ const MIN_RELATIVE_WIDTH = 4 * Number.EPSILON;
 /** The solver converges in about 8 steps, and never at a jump. */
 const MAX_SOLVER_STEP_COUNT = 40;
 
-/** Jumps over a critical value after which the search for crossings ends. */
+/** Jumps over a level after which the search for crossings ends. */
 const MAX_JUMP_COUNT = 8;
 
 /** The error of a root's position grows by the ratio of its frequency to its distance from jω. */
-function estimateNoise({ factorization }: FrequencyResponse, omega: number): number {
+function estimateRoundoff({ factorization }: FrequencyResponse, omega: number): number {
   const rootWeight = sumBy(factorization.rational.factors, ({ root, order }) => {
     const sensitivity = Math.abs(root.im) / Math.hypot(root.re, omega - root.im);
     return Math.abs(order) * Math.max(1, sensitivity);
   });
-  return NOISE_PER_ROOT * (1 + rootWeight);
+  return ROUNDOFF_PER_ROOT * (1 + rootWeight + factorization.irrationalFactors.length);
 }
 
-/** Returns whether `quantity` has a critical value at `point`, to within rounding error. */
+/** Returns whether `point` is on `level`, to within roundoff. */
 export function isOnLevel(
   response: FrequencyResponse,
   point: ResponsePoint,
-  quantity: Quantity,
+  level: Level,
 ): boolean {
-  const value = point[quantity];
-  const error = Math.abs(quantity === 'magnitudeDb' ? value : Math.abs(value % 360) - 180);
-  return error < MAX_LEVEL_ERROR && error < estimateNoise(response, point.omega);
+  const { abs } = Math;
+  const error =
+    level.quantity === 'magnitudeDb'
+      ? abs(point.magnitudeDb - level.value)
+      : 180 - abs(abs((point.phaseDeg - level.value) % 360) - 180);
+  return error < MAX_LEVEL_ERROR && error < estimateRoundoff(response, point.omega);
 }
 
-/** Numbers the bands between critical values: band n lies just above critical value n. */
-function getBandIndex(point: ResponsePoint, quantity: Quantity): number {
-  if (quantity === 'magnitudeDb') return point.magnitudeDb > 0 ? 0 : -1;
-  return Math.floor((point.phaseDeg - 180) / 360);
-}
-
-function getLevel(levelIndex: number, quantity: Quantity): number {
-  return quantity === 'magnitudeDb' ? 0 : 180 + 360 * levelIndex;
+/** Numbers the bands between the values of `level`: band n lies just above value + 360·n. */
+function getBandIndex(point: ResponsePoint, { quantity, value }: Level): number {
+  if (quantity === 'magnitudeDb') return point.magnitudeDb > value ? 0 : -1;
+  return Math.floor((point.phaseDeg - value) / 360);
 }
 
 /**
- * Finds where `quantity` crosses or touches a critical value. It must leave the value on both
- * sides, so an asymptote or a trace that stays on the value has no crossing.
+ * Finds where `points` cross or touch `level`. They must leave it on both sides, so an asymptote or
+ * a trace that stays on the level has no crossing.
  */
 export function listCrossingIntervals(
   response: FrequencyResponse,
   points: readonly ResponsePoint[],
-  quantity: Quantity,
+  level: Level,
 ): CrossingInterval[] {
+  const { quantity } = level;
   const intervals: CrossingInterval[] = [];
   let leftIndex = -1;
   let leftBand = 0;
@@ -87,20 +93,20 @@ export function listCrossingIntervals(
       leftIndex = -1;
       return;
     }
-    if (isOnLevel(response, right, quantity)) return;
+    if (isOnLevel(response, right, level)) return;
 
-    const rightBand = getBandIndex(right, quantity);
+    const rightBand = getBandIndex(right, level);
     if (leftIndex >= 0 && rightBand !== leftBand) {
-      const firstLevel = getLevel(rightBand > leftBand ? leftBand + 1 : leftBand, quantity);
+      const firstValue = level.value + 360 * (rightBand > leftBand ? leftBand + 1 : leftBand);
       const count = Math.abs(rightBand - leftBand);
-      intervals.push({ left: points[leftIndex], right, quantity, firstLevel, count });
+      intervals.push({ left: points[leftIndex], right, quantity, firstValue, count });
     } else if (leftIndex >= 0 && rightIndex > leftIndex + 1) {
       const point = points[Math.floor((leftIndex + rightIndex) / 2)];
       intervals.push({
         left: point,
         right: point,
         quantity,
-        firstLevel: point[quantity],
+        firstValue: point[quantity],
         count: 1,
       });
     }
@@ -111,56 +117,43 @@ export function listCrossingIntervals(
 }
 
 /** Tests for a change of magnitude that no sharp resonance of the rational part accounts for. */
-function isMagnitudeJump(
-  { factorization }: FrequencyResponse,
-  left: ResponsePoint,
-  right: ResponsePoint,
-): boolean {
-  const { evaluate } = createRationalLogarithm(factorization.rational, 0);
-  const rationalChangeDb =
-    (evaluate(right.omega).re - evaluate(left.omega).re) * DECIBELS_PER_NEPER;
-  const changeDb = right.magnitudeDb - left.magnitudeDb;
-  return (
-    Math.min(Math.abs(changeDb), Math.abs(changeDb - rationalChangeDb)) > MAX_NEIGHBOR_CHANGE_DB
-  );
-}
-
-/** Rejects a solution that is a jump, or a zero or pole at which the phase ends on the level. */
-function* isContinuousCrossing(
-  response: FrequencyResponse,
-  solution: ResponsePoint,
-  error: number,
-): Task<boolean> {
-  if (!isFinitePoint(solution)) return false;
-  if (response.kind === 'closedForm') return true;
-  const neighbor = yield* probeResponse(response, solution.omega * (1 - NEIGHBOR_DISTANCE));
-  return Math.abs(error) < MAX_LEVEL_ERROR && !isMagnitudeJump(response, neighbor, solution);
+function isBesideAxisRoot(response: FrequencyResponse, point: ResponsePoint): boolean {
+  const neighbor = response.evaluatePoint(point.omega * (1 - NEIGHBOR_DISTANCE));
+  const changeDb = point.magnitudeDb - neighbor.magnitudeDb;
+  if (!(Math.abs(changeDb) > MAX_NEIGHBOR_CHANGE_DB)) return false;
+  const { evaluate } = createRationalLogarithm(response.factorization.rational, 0);
+  const rationalChange = evaluate(point.omega).re - evaluate(neighbor.omega).re;
+  return Math.abs(changeDb - rationalChange * DECIBELS_PER_NEPER) > MAX_NEIGHBOR_CHANGE_DB;
 }
 
 /**
  * Solves for crossing number `crossingIndex` of `interval` by the Illinois method in ln ω. Returns
- * null if the quantity jumps over the value instead.
+ * null if the quantity jumps over the value, or ends on it at a zero or a pole.
  */
 export function* solveCrossing(
   response: FrequencyResponse,
-  { left, right, quantity, firstLevel }: CrossingInterval,
+  { left, right, quantity, firstValue }: CrossingInterval,
   crossingIndex: number,
 ): Task<ResponsePoint | null> {
-  const level = firstLevel + 360 * crossingIndex * Math.sign(right[quantity] - left[quantity]);
+  const value = firstValue + 360 * crossingIndex * Math.sign(right[quantity] - left[quantity]);
   let latest = right;
   const logWidth = Math.log(right.omega / left.omega);
-  let bracket = createBracket(-logWidth, left[quantity] - level, 0, right[quantity] - level);
+  let bracket = createBracket(-logWidth, left[quantity] - value, 0, right[quantity] - value);
 
   for (let stepIndex = 0; stepIndex < MAX_SOLVER_STEP_COUNT; stepIndex++) {
     const logRatio = getSecantPoint(bracket);
     if (!(Math.abs(logRatio - bracket.latest) > MIN_RELATIVE_WIDTH)) break;
-    latest = yield* probeResponse(response, right.omega * Math.exp(logRatio));
-    bracket = narrowBracket(bracket, logRatio, latest[quantity] - level);
+    if (stepIndex % response.batchSize === 0) yield UNKNOWN_PROGRESS;
+    latest = response.evaluatePoint(right.omega * Math.exp(logRatio));
+    bracket = narrowBracket(bracket, logRatio, latest[quantity] - value);
   }
-  return (yield* isContinuousCrossing(response, latest, bracket.latestError)) ? latest : null;
+  if (!isFinitePoint(latest)) return null;
+  if (response.kind === 'closedForm') return latest;
+  const isJump = !(Math.abs(bracket.latestError) < MAX_LEVEL_ERROR);
+  return isJump || isBesideAxisRoot(response, latest) ? null : latest;
 }
 
-/** Solves for the first `maxCount` crossings of `intervals`, ascending in ω. */
+/** Solves for the first `maxCount` crossings of `intervals`, in their order. */
 export function* solveFirstCrossings(
   response: FrequencyResponse,
   intervals: readonly CrossingInterval[],

@@ -1,16 +1,19 @@
 import minBy from 'lodash/minBy';
 
-import { findCrossovers, rankMargin } from './crossovers';
-import type { FrequencyResponse } from './frequencyResponse';
-import { getCriticalPhaseDeg } from './nyquistCriterion';
+import { findGainPoints, findPhasePoints, hasEndlessCrossovers } from './crossovers';
+import { type FrequencyResponse, isSampledSystem } from './frequencyResponse';
+import { findCriticalPhaseDeg } from './nyquistCriterion';
 import type { ResponsePoint } from './responsePoint';
-import { estimateProgress } from '../scheduling/progress';
+import { assessClosedLoop } from './stability';
+import { memoizeTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
 
 export interface GainCrossover {
   /** rad/s. */
   readonly omega: number;
   readonly phaseMarginDeg: number;
+  /** Whether the margin is negative in a stable loop, which that much lead would destabilize. */
+  readonly isLead: boolean;
 }
 
 export interface PhaseCrossover {
@@ -25,41 +28,53 @@ export interface Margins {
   readonly gainCrossovers: readonly GainCrossover[];
   /** False if `gainCrossovers` holds only the first few of many. */
   readonly hasAllGainCrossovers: boolean;
-  /** Where H is real and negative, ascending. With a delay: the first three and `gainMargin`. */
+  /** Where H is real and negative, ascending. With dead time: the first three and `gainMargin`. */
   readonly phaseCrossovers: readonly PhaseCrossover[];
-  /** The margin closest to 0°. With a delay, the lowest one without wrapping. */
+  /** Whether the loop has dead time, and is unstable or cannot be decided. */
+  readonly hasUnwrappedMargin: boolean;
+  /** The margin closest to 0° or, with `hasUnwrappedMargin`, the lowest one without wrapping. */
   readonly phaseMargin: GainCrossover | null;
-  /** The margin closest to 0 dB. With a delay, the lowest one. */
+  /** The margin closest to 0 dB or, with `hasUnwrappedMargin`, the lowest one. */
   readonly gainMargin: PhaseCrossover | null;
 }
 
 /** A margin below this many dB or degrees is the error of solving for its crossover. */
-const RESIDUE_THRESHOLD = 1e-9;
+const MAX_ROUNDOFF = 1e-9;
 
-/** Crossovers of each kind that are listed for a response without a closed form. */
+/** dB or degrees. Margins that differ by less read the same, so the lower frequency is selected. */
+const MARGIN_RESOLUTION = 1e-4;
+
+/** Crossovers of each kind that are listed for a response that may have them without end. */
 const MAX_LISTED_COUNT = 8;
 
-/** Evaluations that the search takes for a typical response without a closed form. */
-const EXPECTED_STEP_COUNT = 600;
-
 function removeRoundoff(margin: number): number {
-  return Math.abs(margin) < RESIDUE_THRESHOLD ? 0 : margin;
+  return Math.abs(margin) < MAX_ROUNDOFF ? 0 : margin;
 }
 
-function listUnwrappedCrossovers(
+function rankByValue(margin: number): number {
+  return Math.round(margin / MARGIN_RESOLUTION);
+}
+
+function rankByDistance(margin: number): number {
+  return rankByValue(Math.abs(margin));
+}
+
+function createWrappedCrossover(point: ResponsePoint, isStable: boolean): GainCrossover {
+  const turnCount = Math.ceil((point.phaseDeg - MAX_ROUNDOFF) / 360);
+  const phaseMarginDeg = removeRoundoff(point.phaseDeg + 180 - 360 * turnCount);
+  return { omega: point.omega, phaseMarginDeg, isLead: isStable && phaseMarginDeg < 0 };
+}
+
+function* listUnwrappedCrossovers(
   response: FrequencyResponse,
   gainPoints: readonly ResponsePoint[],
-): GainCrossover[] {
-  const criticalPhaseDeg = response.hasDelay ? getCriticalPhaseDeg(response) : -180;
+): Task<GainCrossover[]> {
+  const criticalPhaseDeg = yield* findCriticalPhaseDeg(response);
   return gainPoints.map(({ omega, phaseDeg }) => ({
     omega,
     phaseMarginDeg: removeRoundoff(phaseDeg - criticalPhaseDeg),
+    isLead: false,
   }));
-}
-
-function wrapCrossover({ omega, phaseMarginDeg }: GainCrossover): GainCrossover {
-  const turnCount = Math.ceil((phaseMarginDeg - 180 - RESIDUE_THRESHOLD) / 360);
-  return { omega, phaseMarginDeg: removeRoundoff(phaseMarginDeg - 360 * turnCount) };
 }
 
 function createPhaseCrossover({ omega, magnitudeDb }: ResponsePoint): PhaseCrossover {
@@ -72,31 +87,35 @@ function shortenList<Crossover extends { readonly omega: number }>(
   crossovers: readonly Crossover[],
   critical: Crossover | null,
 ): readonly Crossover[] {
-  if (response.kind === 'closedForm') return crossovers;
+  if (response.kind === 'closedForm' || isSampledSystem(response)) return crossovers;
   return crossovers.filter(
     ({ omega }, index) => index < MAX_LISTED_COUNT || omega === critical?.omega,
   );
 }
 
-/** Finds the crossovers over all frequencies, whatever range is plotted. */
-export function* computeMargins(response: FrequencyResponse): Task<Margins> {
-  const crossovers = yield* estimateProgress(findCrossovers(response), EXPECTED_STEP_COUNT);
-  const unwrappedCrossovers = listUnwrappedCrossovers(response, crossovers.gainPoints);
-  const gainCrossovers = unwrappedCrossovers.map(wrapCrossover);
-  const phaseCrossovers = crossovers.phasePoints.map(createPhaseCrossover);
+/** Finds the crossovers over all frequencies, or up to π/T, whatever range is plotted. */
+export const computeMargins = memoizeTask(function* (response: FrequencyResponse): Task<Margins> {
+  const { gainPoints, isComplete } = yield* findGainPoints(response);
+  const stability = (yield* assessClosedLoop(response))?.stability;
+  const isStable = stability === 'stable';
+  const hasUnwrappedMargin =
+    hasEndlessCrossovers(response) && !isStable && stability !== 'marginal';
+  const rankMargin = hasUnwrappedMargin ? rankByValue : rankByDistance;
 
-  const candidates = response.hasDelay ? unwrappedCrossovers : gainCrossovers;
-  const phaseMargin =
-    minBy(candidates, ({ phaseMarginDeg }) => rankMargin(response, phaseMarginDeg)) ?? null;
-  const gainMargin =
-    minBy(phaseCrossovers, ({ gainMarginDb }) => rankMargin(response, gainMarginDb)) ?? null;
+  const gainCrossovers = gainPoints.map((point) => createWrappedCrossover(point, isStable));
+  const phaseCrossovers = (yield* findPhasePoints(response, rankMargin)).map(createPhaseCrossover);
+  const candidates = hasUnwrappedMargin
+    ? yield* listUnwrappedCrossovers(response, gainPoints)
+    : gainCrossovers;
+  const phaseMargin = minBy(candidates, ({ phaseMarginDeg }) => rankMargin(phaseMarginDeg)) ?? null;
+  const gainMargin = minBy(phaseCrossovers, ({ gainMarginDb }) => rankMargin(gainMarginDb)) ?? null;
   const listedGainCrossovers = shortenList(response, gainCrossovers, phaseMargin);
   return {
     gainCrossovers: listedGainCrossovers,
-    hasAllGainCrossovers:
-      crossovers.hasAllGainPoints && listedGainCrossovers.length === gainCrossovers.length,
+    hasAllGainCrossovers: isComplete && listedGainCrossovers.length === gainCrossovers.length,
     phaseCrossovers: shortenList(response, phaseCrossovers, gainMargin),
+    hasUnwrappedMargin,
     phaseMargin,
     gainMargin,
   };
-}
+});

@@ -1,64 +1,39 @@
-import { getFeatureRange } from './frequencyGrid';
+import { countUnstableZeros } from './argumentPrinciple';
+import { findGainPoints } from './crossovers';
 import type { FrequencyResponse } from './frequencyResponse';
+import { findHighFrequencyLaw, findLowFrequencyLaw } from './powerLaw';
 import { countUnstableRoots } from './rational/poleStability';
 import { getOrderAt, listPoles } from './rational/rationalFunction';
-import { DECIBELS_PER_NEPER } from './responsePoint';
-import { DEGREES_PER_RADIAN } from '../math/angles';
-
-/** Ratios beyond the feature range at which H is compared with a power law. */
-const ASYMPTOTE_RATIOS = [300, 700, 1700, 3700];
-
-/** Half turns, so 9°. A half-order term such as 1 + √s approaches its asymptote slowly. */
-const ASYMPTOTE_TOLERANCE = 0.05;
-
-const DECIBELS_PER_OCTAVE = DECIBELS_PER_NEPER * Math.LN2;
-
-/** Returns arg K in half turns, for the K·sⁿ·e^(−delay·s) that matches H at `omega`. */
-function estimateGainHalfTurns(response: FrequencyResponse, omega: number): number {
-  const { magnitudeDb, phaseDeg } = response.evaluatePoint(omega);
-  const power = (response.evaluatePoint(2 * omega).magnitudeDb - magnitudeDb) / DECIBELS_PER_OCTAVE;
-  const delayPhaseDeg = -response.factorization.delay * omega * DEGREES_PER_RADIAN;
-  return (phaseDeg - delayPhaseDeg - 90 * power) / 180;
-}
+import type { Task } from '../scheduling/task';
 
 /**
- * Returns the phase, in half turns, at which the Nyquist contour meets the real s axis next to the
- * origin or at infinity. Returns null unless H is a power law with a real gain there.
+ * Returns the phase, in units of 180°, at which the Nyquist contour meets the real s axis next to the
+ * origin. Returns null unless H is a power law with a real gain there.
  */
-function getEndHalfTurns(response: FrequencyResponse, end: 'origin' | 'infinity'): number | null {
+function* findOriginHalfTurns(response: FrequencyResponse): Task<number | null> {
   if (response.kind === 'calculus' || !response.isTransferFunction) return null;
-  const { omegaMin, omegaMax } = getFeatureRange(response);
-  const estimates = ASYMPTOTE_RATIOS.map((ratio) =>
-    estimateGainHalfTurns(response, end === 'origin' ? omegaMin / ratio : omegaMax * ratio),
-  );
-  const halfTurns = Math.round(estimates[0]);
-  const isPowerLaw = estimates.every((value) => Math.abs(value - halfTurns) < ASYMPTOTE_TOLERANCE);
-  return isPowerLaw ? halfTurns : null;
+  return (yield* findLowFrequencyLaw(response))?.gainHalfTurns ?? null;
 }
 
-/** Counts the right-half-plane poles of H. Without a closed form, the count is a lower bound. */
-function countOpenLoopUnstablePoles(response: FrequencyResponse, originHalfTurns: number): number {
-  // A root that an irrational factor shares may cancel, as the poles of L do in L/(1 + L).
-  const operands = response.kind === 'closedForm' ? [] : response.operands;
-  const poles = listPoles(response.factorization.rational).filter(({ value }) =>
-    operands.every((operand) => getOrderAt(operand, value) === 0),
+/** Counts the right-half-plane poles of the rational part that no unknown factor can cancel. */
+function countRationalUnstablePoles({ factorization, operands, kind }: FrequencyResponse): number {
+  const unknownOperands = kind === 'irrational' ? operands : [];
+  const poles = listPoles(factorization.rational).filter(({ value }) =>
+    unknownOperands.every((operand) => getOrderAt(operand, value) === 0),
   );
-  const rationalCount = countUnstableRoots(poles);
-  if (response.kind === 'closedForm') return rationalCount;
-
-  // By the argument principle, the half turns between the ends are the poles less the zeros.
-  const infinityHalfTurns = getEndHalfTurns(response, 'infinity') ?? originHalfTurns;
-  return Math.max(rationalCount, infinityHalfTurns - originHalfTurns);
+  return countUnstableRoots(poles);
 }
 
 /**
  * Returns the odd multiple of 180° above which the phase of a stable loop lies where its gain falls
- * through 1. It is −180° plus one turn for each encirclement of −1 that unstable poles of H call for.
+ * through 1. It is −180° plus one turn for each encirclement of −1 that unstable poles of H require.
  */
-export function getCriticalPhaseDeg(response: FrequencyResponse): number {
-  const originHalfTurns = getEndHalfTurns(response, 'origin');
-  if (originHalfTurns === null) return -180;
-  const poleCount = countOpenLoopUnstablePoles(response, originHalfTurns);
+export function* findCriticalPhaseDeg(response: FrequencyResponse): Task<number> {
+  const originHalfTurns = yield* findOriginHalfTurns(response);
+  const denominators = response.factorization.irrationalFactors.filter(({ order }) => order < 0);
+  const poleCount =
+    countRationalUnstablePoles(response) + ((yield* countUnstableZeros(denominators)) ?? 0);
+  if (originHalfTurns === null || poleCount === Infinity) return -180;
   return -180 + 360 * Math.ceil((originHalfTurns + poleCount) / 2);
 }
 
@@ -73,28 +48,26 @@ function isOutsideUnitCircle(
 }
 
 /**
- * Counts the right-half-plane poles of H/(1 + H) as those of H plus the clockwise encirclements of
- * −1. `crossoverOmegas` are all gain crossovers, ascending. Without a closed form the count is a
- * lower bound. Returns null if an end of the contour is unknown.
+ * Counts the right-half-plane poles of H/(1 + H) as those of the rational part of H plus the clockwise
+ * encirclements of −1, through which H must not pass. Without a closed form the count is a lower
+ * bound. Returns null if a gain crossover or an end of the contour is unknown.
  */
-export function countClosedLoopUnstablePoles(
-  response: FrequencyResponse,
-  crossoverOmegas: readonly number[],
-): number | null {
-  const originHalfTurns = getEndHalfTurns(response, 'origin');
-  if (originHalfTurns === null) return null;
+export function* countPolesByEncirclements(response: FrequencyResponse): Task<number | null> {
+  const originHalfTurns = yield* findOriginHalfTurns(response);
+  const { gainPoints, isComplete } = yield* findGainPoints(response);
+  if (originHalfTurns === null || !isComplete) return null;
 
   // Only an arc outside the unit circle can pass −1. With its mirror image, it encircles −1 twice
   // for each turn between the positive real axes nearest to its ends.
-  let poleCount = countOpenLoopUnstablePoles(response, originHalfTurns);
+  let poleCount = countRationalUnstablePoles(response);
   let start = { omega: 0, halfTurns: originHalfTurns };
-  for (const omega of crossoverOmegas) {
-    const halfTurns = 2 * Math.round(response.evaluatePoint(omega).phaseDeg / 360);
+  for (const { omega, phaseDeg } of gainPoints) {
+    const halfTurns = 2 * Math.round(phaseDeg / 360);
     if (isOutsideUnitCircle(response, start.omega, omega)) poleCount += start.halfTurns - halfTurns;
     start = { omega, halfTurns };
   }
   if (!isOutsideUnitCircle(response, start.omega, Infinity)) return poleCount;
   if (response.factorization.delay > 0) return Infinity;
-  const infinityHalfTurns = getEndHalfTurns(response, 'infinity');
+  const infinityHalfTurns = (yield* findHighFrequencyLaw(response))?.gainHalfTurns ?? null;
   return infinityHalfTurns === null ? null : poleCount + start.halfTurns - infinityHalfTurns;
 }

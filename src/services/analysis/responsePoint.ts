@@ -12,19 +12,14 @@ export interface ResponsePoint {
   readonly phaseDeg: number;
 }
 
-/** Parallel arrays, ascending in ω. A NaN breaks the line. */
-export interface FrequencySamples {
-  readonly omegas: number[];
-  readonly re: number[];
-  readonly im: number[];
-  readonly magnitudesDb: number[];
-  readonly phasesDeg: number[];
-}
-
 export const DECIBELS_PER_NEPER = 20 / Math.LN10;
 
-export function createBreak(omega: number): ResponsePoint {
-  return { omega, magnitudeDb: NaN, phaseDeg: NaN };
+export function convertFromDecibels(magnitudeDb: number): number {
+  return Math.exp(magnitudeDb / DECIBELS_PER_NEPER);
+}
+
+export function createBreak(omega: number, magnitudeDb = NaN): ResponsePoint {
+  return { omega, magnitudeDb, phaseDeg: NaN };
 }
 
 export function isFinitePoint({ magnitudeDb, phaseDeg }: ResponsePoint): boolean {
@@ -45,29 +40,8 @@ export function insertPoints(
 }
 
 export function getPointValue({ magnitudeDb, phaseDeg }: ResponsePoint): Complex {
-  const magnitude = Math.exp(magnitudeDb / DECIBELS_PER_NEPER);
+  const magnitude = convertFromDecibels(magnitudeDb);
   if (magnitude === 0 || magnitude === Infinity) return { re: magnitude, im: 0 };
   const phase = phaseDeg / DEGREES_PER_RADIAN;
   return { re: magnitude * Math.cos(phase), im: magnitude * Math.sin(phase) };
-}
-
-/** A zero of H breaks the Bode traces but not the Nyquist curve, and an overflow the reverse. */
-export function collectSamples(points: readonly ResponsePoint[]): FrequencySamples {
-  const [omegas, re, im, magnitudesDb, phasesDeg] = Array.from({ length: 5 }, () =>
-    new Array<number>(points.length).fill(NaN),
-  );
-  for (let index = 0; index < points.length; index++) {
-    const point = points[index];
-    const value = getPointValue(point);
-    omegas[index] = point.omega;
-    if (value.re !== Infinity) {
-      re[index] = value.re;
-      im[index] = value.im;
-    }
-    if (isFinitePoint(point)) {
-      magnitudesDb[index] = point.magnitudeDb;
-      phasesDeg[index] = point.phaseDeg;
-    }
-  }
-  return { omegas, re, im, magnitudesDb, phasesDeg };
 }

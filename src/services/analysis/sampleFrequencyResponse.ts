@@ -1,3 +1,4 @@
+import { computeClosedLoop } from './closedLoop';
 import { findExtrema } from './extrema';
 import {
   createFrequencyGrid,
@@ -6,21 +7,27 @@ import {
   type GridOptions,
 } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
-import {
-  collectSamples,
-  type FrequencySamples,
-  insertPoints,
-  isFinitePoint,
-  type ResponsePoint,
-} from './responsePoint';
+import { insertPoints, isFinitePoint, type ResponsePoint } from './responsePoint';
 import { traceResponse } from './traceResponse';
 import { estimateProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
-export type { FrequencySamples };
+export type { NyquistSamples as FrequencySamples } from './sampleNyquistCurve';
+
+/** Parallel arrays, ascending in ω. The magnitude is ±∞ at a pole or a zero, where the phase is NaN. */
+export interface BodeSamples {
+  readonly omegas: number[];
+  readonly magnitudesDb: number[];
+  readonly phasesDeg: number[];
+  readonly re: never[];
+  readonly im: never[];
+}
 
 /** Relative to the distance from a root. A chord of a resonance then errs by under 0.1 dB and 1°. */
 const ROOT_STEP = 0.25;
+
+/** The same for a root on the axis, beside which the trace is nearly vertical. */
+const AXIS_ROOT_STEP = 3;
 
 /**
  * Base grid steps left empty on each side of a break: far below a pixel, and it keeps the height at
@@ -30,6 +37,10 @@ const BREAK_CLEARANCE = 1 / 32;
 
 /** Enough for 50 poles on the axis; more than that share pixels. */
 const MAX_REFINEMENT_COUNT = 1600;
+
+/** The share of the base grid for the dashed 1/(1 + H). Its sharp features are refined all the same. */
+const SENSITIVITY_SAMPLE_SHARE = 1 / 4;
+const MIN_SENSITIVITY_SAMPLE_COUNT = 100;
 
 function removeNearBreaks(points: ResponsePoint[], relativeDistance: number): ResponsePoint[] {
   const breaks = points.filter((point) => !isFinitePoint(point));
@@ -45,26 +56,54 @@ function removeNearBreaks(points: ResponsePoint[], relativeDistance: number): Re
   });
 }
 
-function* sampleBodeTraces(
-  response: FrequencyResponse,
-  options: GridOptions,
-): Task<FrequencySamples> {
+function collectSamples(points: readonly ResponsePoint[]): BodeSamples {
+  const [omegas, magnitudesDb, phasesDeg] = Array.from({ length: 3 }, () =>
+    new Array<number>(points.length).fill(NaN),
+  );
+  for (let index = 0; index < points.length; index++) {
+    const { omega, magnitudeDb, phaseDeg } = points[index];
+    omegas[index] = omega;
+    magnitudesDb[index] = magnitudeDb;
+    if (magnitudeDb > -Infinity && magnitudeDb < Infinity) phasesDeg[index] = phaseDeg;
+  }
+  return { omegas, magnitudesDb, phasesDeg, re: [], im: [] };
+}
+
+function* sampleBodeTraces(response: FrequencyResponse, options: GridOptions): Task<BodeSamples> {
   const clearance = BREAK_CLEARANCE * Math.min(1, getLogStep(options));
-  const resolution = { relativeStep: ROOT_STEP, axisDistance: clearance / 2 };
+  const resolution = {
+    relativeStep: ROOT_STEP,
+    axisStep: AXIS_ROOT_STEP,
+    axisDistance: clearance / 2,
+  };
   const omegas = createFrequencyGrid(response, options, resolution);
   const trace = yield* traceResponse(response, omegas, MAX_REFINEMENT_COUNT);
-  const peaks = yield* findExtrema(response, trace, 'magnitudeDb');
-  return collectSamples(insertPoints(removeNearBreaks(trace, clearance), peaks));
+  const { maxima, minima } = yield* findExtrema(response, trace, 'magnitudeDb');
+  return collectSamples(insertPoints(removeNearBreaks(trace, clearance), [...maxima, ...minima]));
 }
 
 /** Samples H for a Bode plot: the base grid, every sharp feature, and true peaks and notches. */
 export function sampleFrequencyResponse(
   response: FrequencyResponse,
   options: GridOptions,
-): Task<FrequencySamples> {
+): Task<BodeSamples> {
   const sampleCount = getBaseSampleCount(response, options.sampleCount);
   return estimateProgress(
     sampleBodeTraces(response, { ...options, sampleCount }),
     options.sampleCount,
   );
+}
+
+/** Samples H/(1 + H) and 1/(1 + H) in the same way. */
+export function* sampleClosedLoop(
+  openLoop: FrequencyResponse,
+  options: GridOptions,
+): Task<{ complementary: BodeSamples; sensitivity: BodeSamples }> {
+  const { complementary, sensitivity } = yield* computeClosedLoop(openLoop);
+  const reducedCount = Math.ceil(SENSITIVITY_SAMPLE_SHARE * options.sampleCount);
+  const sampleCount = Math.max(reducedCount, MIN_SENSITIVITY_SAMPLE_COUNT);
+  return {
+    complementary: yield* sampleFrequencyResponse(complementary, options),
+    sensitivity: yield* sampleFrequencyResponse(sensitivity, { ...options, sampleCount }),
+  };
 }

@@ -4,17 +4,19 @@ import findLastIndex from 'lodash/findLastIndex';
 import { createFrequencyGrid, getBaseSampleCount, getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
 import { evaluateGrid } from './gridEvaluation';
-import {
-  collectSamples,
-  type FrequencySamples,
-  getPointValue,
-  isFinitePoint,
-  type ResponsePoint,
-} from './responsePoint';
+import { getPointValue, isFinitePoint, type ResponsePoint } from './responsePoint';
 import { type SampleInterval, subdivideIntervals } from './subdivision';
-import { type Complex, createComplex, getDistance } from '../math/complex';
+import { type Complex, createComplex, getDistance, UNDEFINED } from '../math/complex';
 import { estimateProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
+
+/** Parallel arrays, ascending in ω. A NaN breaks the line; a zero of H has one only in dB. */
+export interface NyquistSamples {
+  readonly omegas: number[];
+  readonly re: number[];
+  readonly im: number[];
+  readonly magnitudesDb: number[];
+}
 
 /** A rectangle in the complex plane. */
 interface Region {
@@ -31,13 +33,14 @@ interface NyquistOptions {
 }
 
 /** A resonance is a circle traced in steps of 0.1 rad, and a pole on the axis is left at 120 dB. */
-const ROOT_RESOLUTION = { relativeStep: 0.05, axisDistance: 1e-6 };
+const ROOT_RESOLUTION = { relativeStep: 0.05, axisStep: 0.2, axisDistance: 1e-6 };
 
 /** Degrees between points. A chord of 5° misses a circle of radius 200 pt by 0.2 pt. */
 const PHASE_STEP_DEG = 5;
 
 /** About 30 turns at that step, after which an endless curve is cut off. */
 const MAX_REFINEMENT_COUNT = 3000;
+const MAX_CALCULUS_REFINEMENT_COUNT = 375;
 
 /** The part outside the unit circle gets this many steps, each of at most this many degrees. */
 const OUTER_STEP_COUNT = 1500;
@@ -86,13 +89,27 @@ function choosePhaseStepDeg(grid: readonly ResponsePoint[]): number {
   return clamp(sweepDeg / OUTER_STEP_COUNT, PHASE_STEP_DEG, MAX_PHASE_STEP_DEG);
 }
 
+function collectSamples(points: readonly ResponsePoint[]): NyquistSamples {
+  const values = points
+    .map(getPointValue)
+    .map((value) => (value.re === Infinity ? UNDEFINED : value));
+  return {
+    omegas: points.map(({ omega }) => omega),
+    re: values.map(({ re }) => re),
+    im: values.map(({ im }) => im),
+    magnitudesDb: points.map((point) => (isFinitePoint(point) ? point.magnitudeDb : NaN)),
+  };
+}
+
 function* sampleCurve(
   response: FrequencyResponse,
   { sampleCount, region }: NyquistOptions,
-): Task<FrequencySamples> {
+): Task<NyquistSamples> {
   const options = { ...getFeatureRange(response), sampleCount };
   const omegas = createFrequencyGrid(response, options, ROOT_RESOLUTION);
   const grid = yield* evaluateGrid(response, omegas);
+  const maxCount =
+    response.kind === 'calculus' ? MAX_CALCULUS_REFINEMENT_COUNT : MAX_REFINEMENT_COUNT;
   const sizeDb = getCurveSizeDb(grid);
   const phaseStepDeg = choosePhaseStepDeg(grid);
 
@@ -107,17 +124,14 @@ function* sampleCurve(
   const { points, refinedCount } = yield* subdivideIntervals(
     response,
     visibleGrid,
-    MAX_REFINEMENT_COUNT,
+    maxCount,
     isStepTooWide,
   );
   const curve = points.slice(0, refinedCount);
   if (!region) return collectSamples(curve);
 
-  const zoomed = yield* subdivideIntervals(
-    response,
-    curve,
-    MAX_REFINEMENT_COUNT,
-    ({ left, right }) => isLongChordNear(region, getPointValue(left), getPointValue(right)),
+  const zoomed = yield* subdivideIntervals(response, curve, maxCount, ({ left, right }) =>
+    isLongChordNear(region, getPointValue(left), getPointValue(right)),
   );
   return collectSamples(zoomed.points);
 }
@@ -129,7 +143,7 @@ function* sampleCurve(
 export function sampleNyquistCurve(
   response: FrequencyResponse,
   options: NyquistOptions,
-): Task<FrequencySamples> {
+): Task<NyquistSamples> {
   const sampleCount = getBaseSampleCount(response, options.sampleCount);
   return estimateProgress(sampleCurve(response, { ...options, sampleCount }), options.sampleCount);
 }

@@ -1,6 +1,6 @@
 import type { FrequencyResponse } from './frequencyResponse';
-import { probeResponse } from './gridEvaluation';
 import { createBreak, type ResponsePoint } from './responsePoint';
+import { UNKNOWN_PROGRESS } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
 export interface SampleInterval {
@@ -21,44 +21,57 @@ interface Subdivision {
 /** Relative width of an interval at which a remaining jump is a discontinuity. */
 const MIN_RELATIVE_WIDTH = 1e-8;
 
-/** The share of the evaluations that a response with an integral or a derivative gets. */
-const CALCULUS_EVALUATION_SHARE = 1 / 8;
+/** dB. At that width a simple root on the axis has changed the magnitude by about 100 dB. */
+const MIN_ROOT_CHANGE_DB = 40;
+
+/** Returns the break beside `point`: a zero, a pole, or else a jump between `start` and `end`. */
+function classifyBreak(
+  omega: number,
+  { magnitudeDb }: ResponsePoint,
+  start: ResponsePoint,
+  end: ResponsePoint,
+): ResponsePoint {
+  const changeDb = magnitudeDb - (start.magnitudeDb + end.magnitudeDb) / 2;
+  return createBreak(omega, Math.abs(changeDb) > MIN_ROOT_CHANGE_DB ? changeDb * Infinity : NaN);
+}
 
 /**
  * Bisects intervals, from low to high frequency, for as long as `shouldSplit` holds. Where it still
  * holds at the smallest width, a break marks the discontinuity.
  */
 export function* subdivideIntervals(
-  response: FrequencyResponse,
+  { evaluatePoint, batchSize }: FrequencyResponse,
   grid: readonly ResponsePoint[],
   maxEvaluationCount: number,
   shouldSplit: (interval: SampleInterval) => boolean,
 ): Task<Subdivision> {
   const points = grid.slice(0, 1);
-  const share = response.kind === 'calculus' ? CALCULUS_EVALUATION_SHARE : 1;
-  let remainingCount = share * maxEvaluationCount;
+  const stack: SampleInterval[] = [];
+  let evaluationCount = 0;
   let refinedCount = points.length;
 
   for (let index = 1; index < grid.length; index++) {
     const neighbor = grid[index + 1] ?? grid[Math.max(0, index - 2)];
-    const stack = [{ left: grid[index - 1], right: grid[index], neighbor, depth: 0 }];
+    stack.push({ left: grid[index - 1], right: grid[index], neighbor, depth: 0 });
     for (let interval = stack.pop(); interval; interval = stack.pop()) {
       const { left, right, depth } = interval;
-      const omega = (left.omega + right.omega) / 2;
-      if (remainingCount <= 0 || !shouldSplit(interval)) {
+      if (evaluationCount >= maxEvaluationCount || !shouldSplit(interval)) {
         points.push(right);
-      } else if (right.omega - left.omega < MIN_RELATIVE_WIDTH * omega) {
-        points.push(createBreak(omega), right);
-      } else {
-        remainingCount--;
-        const middle = yield* probeResponse(response, omega);
-        stack.push(
-          { left: middle, right, neighbor: left, depth: depth + 1 },
-          { left, right: middle, neighbor: right, depth: depth + 1 },
-        );
+        continue;
       }
+      const omega = (left.omega + right.omega) / 2;
+      if (right.omega - left.omega < MIN_RELATIVE_WIDTH * omega) {
+        points.push(classifyBreak(omega, left, grid[index - 1], grid[index]), right);
+        continue;
+      }
+      if (++evaluationCount % batchSize === 0) yield UNKNOWN_PROGRESS;
+      const middle = evaluatePoint(omega);
+      stack.push(
+        { left: middle, right, neighbor: left, depth: depth + 1 },
+        { left, right: middle, neighbor: right, depth: depth + 1 },
+      );
     }
-    if (remainingCount > 0) refinedCount = points.length;
+    if (evaluationCount < maxEvaluationCount) refinedCount = points.length;
   }
   return { points, refinedCount };
 }

@@ -1,6 +1,7 @@
 import type { FrequencyResponse } from './frequencyResponse';
 import { evaluateGrid } from './gridEvaluation';
 import type { ResponsePoint } from './responsePoint';
+import { SEARCH_LIMITS } from './searchLimits';
 import { type SampleInterval, subdivideIntervals } from './subdivision';
 import type { Task } from '../scheduling/task';
 
@@ -47,7 +48,8 @@ export function* traceResponse(
   maxExtraCount: number,
 ): Task<ResponsePoint[]> {
   const grid = yield* evaluateGrid(response, omegas);
-  if (response.kind === 'closedForm') return grid;
-  const { points } = yield* subdivideIntervals(response, grid, maxExtraCount, isTraceBent);
+  const maxCount = SEARCH_LIMITS[response.kind].bendShare * maxExtraCount;
+  if (maxCount === 0) return grid;
+  const { points } = yield* subdivideIntervals(response, grid, maxCount, isTraceBent);
   return points;
 }

@@ -1,50 +1,70 @@
-import once from 'lodash/once';
-import sumBy from 'lodash/sumBy';
-
+import type { ContinuousLogarithm } from './continuousLogarithm';
 import {
-  type ContinuousLogarithm,
-  createRationalLogarithm,
-  wrapGainPhase,
-} from './continuousLogarithm';
+  type DelayedRational,
+  isSameDelay,
+  isSameQuasiPolynomial,
+  multiplyTerms,
+  type QuasiPolynomial,
+} from './quasiPolynomial';
 import { type Complex, INFINITY, ONE, ZERO } from '../../math/complex';
-import type { Task } from '../../scheduling/task';
 import {
   createMonomial,
+  isSameRoot,
   isZeroFunction,
-  multiplyRationals,
   raiseRational,
   type RationalFunction,
 } from '../rational/rationalFunction';
 
-interface IrrationalFactor {
+/** The zero z = `value` of 1 − value/z, with z = e^(period·s). It repeats every 2π/period in ω. */
+export interface PeriodicRoot {
+  readonly value: Complex;
+  readonly period: number;
+}
+
+/** A function of s that is not rational, with as much of its structure as is known. */
+export interface IrrationalFunction {
   readonly logarithm: ContinuousLogarithm;
+  /**
+   * Whether its zeros in the right half-plane can be counted: it has no pole or branch point there,
+   * grows like a power, and has real coefficients or `terms`.
+   */
+  readonly isAnalytic?: boolean;
+  /** Its terms, if it is a quasi-polynomial. The first is monic and has no delay. */
+  readonly terms?: QuasiPolynomial;
+  /** Its zero, if it is 1 − value/z. */
+  readonly periodicRoot?: PeriodicRoot;
+}
+
+export interface IrrationalFactor extends IrrationalFunction {
   readonly order: number;
+  /** As in `LinearFactor`. */
+  readonly isInverted: boolean;
 }
 
 /** H(s) = rational(s) · e^(−delay·s) · Π irrationalFactor(s)^order. */
-export interface Factorization {
-  readonly rational: RationalFunction;
-  /** Seconds; negative for an advance. */
-  readonly delay: number;
+export interface Factorization extends DelayedRational {
   readonly irrationalFactors: readonly IrrationalFactor[];
+  /** Denominators that the same function, written as a numerator, has removed. */
+  readonly cancelledFactors: readonly IrrationalFunction[];
 }
 
 export function createRationalFactorization(rational: RationalFunction, delay = 0): Factorization {
-  return { rational, delay, irrationalFactors: [] };
+  return { rational, delay, irrationalFactors: [], cancelledFactors: [] };
 }
 
-export function createIrrationalFactorization(logarithm: ContinuousLogarithm): Factorization {
-  return {
-    rational: createMonomial(ONE, 0),
-    delay: 0,
-    irrationalFactors: [{ logarithm, order: 1 }],
-  };
+export const ZERO_FACTORIZATION = createRationalFactorization(createMonomial(ZERO, 0));
+export const UNIT_FACTORIZATION = createRationalFactorization(createMonomial(ONE, 0));
+
+export function createIrrationalFactorization(factor: IrrationalFunction): Factorization {
+  return { ...UNIT_FACTORIZATION, irrationalFactors: [{ ...factor, order: 1, isInverted: false }] };
 }
 
 const INFINITE_LOGARITHM: ContinuousLogarithm = { evaluate: () => INFINITY };
 
 /** x/0, such as the impedance 1/(sC) with the slider C at 0. */
-export const INFINITE_FACTORIZATION = createIrrationalFactorization(INFINITE_LOGARITHM);
+export const INFINITE_FACTORIZATION = createIrrationalFactorization({
+  logarithm: INFINITE_LOGARITHM,
+});
 
 export function isNonZero({ rational }: Factorization): boolean {
   return !isZeroFunction(rational);
@@ -66,54 +86,55 @@ export function isRational(factorization: Factorization): boolean {
   return hasClosedForm(factorization) && factorization.delay === 0;
 }
 
+export function isSameFunction(left: IrrationalFunction, right: IrrationalFunction): boolean {
+  if (left.periodicRoot && right.periodicRoot) {
+    const { value, period } = left.periodicRoot;
+    return (
+      isSameRoot(value, right.periodicRoot.value) && isSameDelay(period, right.periodicRoot.period)
+    );
+  }
+  if (left.terms && right.terms) return isSameQuasiPolynomial(left.terms, right.terms);
+  return left.isAnalytic === true && left.logarithm === right.logarithm;
+}
+
 export function multiplyFactorizations(left: Factorization, right: Factorization): Factorization {
-  return {
-    rational: multiplyRationals(left.rational, right.rational),
-    delay: left.delay + right.delay,
-    irrationalFactors: left.irrationalFactors.concat(right.irrationalFactors),
-  };
+  const { rational, delay } = multiplyTerms(left, right);
+  const irrationalFactors = left.irrationalFactors.slice();
+  const cancelledFactors = left.cancelledFactors.concat(right.cancelledFactors);
+  for (const factor of right.irrationalFactors) {
+    const index = irrationalFactors.findIndex((other) => isSameFunction(other, factor));
+    if (index < 0) {
+      irrationalFactors.push(factor);
+      continue;
+    }
+    const [match] = irrationalFactors.splice(index, 1);
+    const [higher, lower] = match.order > factor.order ? [match, factor] : [factor, match];
+    if (higher.order > 0 && lower.order < 0 && !higher.isInverted) cancelledFactors.push(lower);
+    const order = match.order + factor.order;
+    if (order !== 0) irrationalFactors.push({ ...higher, order });
+  }
+  return { rational, delay, irrationalFactors, cancelledFactors };
 }
 
 /** `power` is a non-zero integer. */
 export function raiseFactorization(base: Factorization, power: number): Factorization {
   if (power < 0 && !isNonZero(base)) return INFINITE_FACTORIZATION;
-  if (power < 0 && isInfinite(base)) return createRationalFactorization(createMonomial(ZERO, 0));
+  if (power < 0 && isInfinite(base)) return ZERO_FACTORIZATION;
   return {
     rational: raiseRational(base.rational, power),
     delay: base.delay * power,
-    irrationalFactors: base.irrationalFactors.map(({ logarithm, order }) => ({
-      logarithm,
-      order: order * power,
+    irrationalFactors: base.irrationalFactors.map((factor) => ({
+      ...factor,
+      order: factor.order * power,
+      isInverted: factor.isInverted || power < 0,
     })),
+    cancelledFactors: base.cancelledFactors,
   };
 }
 
-export function createProductLogarithm(factorization: Factorization): ContinuousLogarithm {
-  const rationalLogarithm = createRationalLogarithm(factorization.rational, factorization.delay);
-  if (hasClosedForm(factorization)) return rationalLogarithm;
-
-  const factors = [...factorization.irrationalFactors, { logarithm: rationalLogarithm, order: 1 }];
-  const sumGainPhases = once(() =>
-    sumBy(factors, ({ logarithm, order }) => order * (logarithm.getGainPhase?.() ?? 0)),
-  );
-  const getGainPhase = once(() => wrapGainPhase(sumGainPhases()));
-
-  function evaluateLogarithm(omega: number): Complex {
-    let re = 0;
-    let im = getGainPhase() - sumGainPhases();
-    for (const { logarithm, order } of factors) {
-      const value = logarithm.evaluate(omega);
-      re += order * value.re;
-      im += order * value.im;
-    }
-    return { re, im };
-  }
-
-  function* prepare(omegaMax: number): Task<void> {
-    for (const { logarithm } of factors) {
-      if (logarithm.prepare) yield* logarithm.prepare(omegaMax);
-    }
-  }
-
-  return { evaluate: evaluateLogarithm, prepare, getGainPhase };
+export function divideFactorizations(
+  dividend: Factorization,
+  divisor: Factorization,
+): Factorization {
+  return multiplyFactorizations(dividend, raiseFactorization(divisor, -1));
 }

@@ -1,5 +1,4 @@
-import groupBy from 'lodash/groupBy';
-
+import { addFactorizations } from './addFactorizations';
 import {
   createRationalFactorization,
   type Factorization,
@@ -10,9 +9,11 @@ import {
   isRational,
   multiplyFactorizations,
   raiseFactorization,
+  UNIT_FACTORIZATION,
 } from './factorization';
 import {
   createFactorizationContext,
+  dependsOnFrequency,
   evaluateConstant,
   type FactorizationContext,
 } from './factorizationContext';
@@ -20,36 +21,33 @@ import {
   createDelayFactor,
   createExponentialFactor,
   createModulusFactor,
-  createSumFactor,
+  createPowerFactor,
   createUnwrappedFactor,
+  isWithinUnwrapLimit,
 } from './irrationalFactors';
 import {
+  listAdditions,
+  listAdmittances,
   listExponentialTerms,
   listFactors,
   listTerms,
   rewriteCall,
-  rewriteParallel,
   rewritePower,
 } from './treeRewriting';
 import type { PlotVariable } from '../../editor/symbols';
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { BinaryNode, CallNode, SyntaxNode } from '../../expression/syntaxTree';
 import { RADIANS_PER_TURN } from '../../math/angles';
-import {
-  type Complex,
-  createComplex,
-  isFiniteComplex,
-  isNanComplex,
-  ONE,
-  ZERO,
-} from '../../math/complex';
+import { type Complex, createComplex, isFiniteComplex, isNanComplex } from '../../math/complex';
+import { runToCompletion, type Task } from '../../scheduling/task';
 import { createMonomial, type RationalFunction } from '../rational/rationalFunction';
-import { addRationals } from '../rational/rationalSum';
 
 export interface FactorizedTree {
   readonly factorization: Factorization;
   /** Rational functions inside the delay and the irrational factors; their roots shape H too. */
   readonly operands: readonly RationalFunction[];
+  /** Seconds. The delay of each exponential as it is written. */
+  readonly writtenDelays: readonly number[];
   /** Whether H is infinite or indeterminate at every frequency. */
   readonly isUndefined: boolean;
   /** Whether an irrational factor is a rational sum that was too large to solve. */
@@ -83,25 +81,15 @@ function recordOperands(operands: readonly Factorization[], context: Factorizati
   for (const { rational } of operands) context.operands.add(rational);
 }
 
-/** Adds up the closed-form terms that share a delay, and keeps every other term as it is. */
-function combineTerms(terms: Factorization[], context: FactorizationContext): Factorization[] {
-  const groups = Object.values(groupBy(terms.filter(hasClosedForm), 'delay'));
-  const combinedTerms = groups.flatMap((group) => {
-    const rationals = group.map(({ rational }) => rational);
-    const sum = addRationals(rationals, context.sumContext);
-    context.hasUnsolvedSum ||= sum === null;
-    return sum ? [createRationalFactorization(sum, group[0].delay)] : group;
-  });
-  return combinedTerms.concat(terms.filter((term) => !hasClosedForm(term)));
-}
-
-function factorizeSum(node: BinaryNode, context: FactorizationContext): Factorization {
-  const writtenTerms = factorizeNodes(listTerms(node), context);
-  if (writtenTerms.some(isInfinite)) return INFINITE_FACTORIZATION;
-  const terms = combineTerms(writtenTerms.filter(isNonZero), context).filter(isNonZero);
-  if (terms.length <= 1) return terms[0] ?? factorizeMonomial(ZERO);
-  recordOperands(terms, context);
-  return createSumFactor(node, terms, context);
+/** Takes a chain of + and −, or one of ∥. */
+function* factorizeAddition(node: BinaryNode, context: FactorizationContext): Task<Factorization> {
+  const isParallel = node.operator === 'parallel';
+  const terms = factorizeNodes(isParallel ? listAdmittances(node) : listTerms(node), context);
+  if (!isWithinUnwrapLimit(context) && !terms.every(hasClosedForm)) {
+    return createUnwrappedFactor(node, [], context);
+  }
+  const sum = yield* addFactorizations(terms, context);
+  return isParallel ? raiseFactorization(sum, -1) : sum;
 }
 
 /** Leaves `node` to its evaluator, which finds it undefined. */
@@ -131,13 +119,15 @@ function factorizeQuotient(node: BinaryNode, context: FactorizationContext): Fac
 
 function factorizePower(node: BinaryNode, context: FactorizationContext): Factorization {
   const power = evaluateConstant(node.right, context);
-  if (power?.re === 0 && power.im === 0) return factorizeMonomial(ONE);
+  if (power?.re === 0 && power.im === 0) return UNIT_FACTORIZATION;
 
   const base = factorizeNode(node.left, context);
   if (power?.im === 0 && Number.isSafeInteger(power.re)) return raiseFactorization(base, power.re);
   if (!isNonZero(base)) return createUnwrappedFactor(node, [], context);
   recordOperands([base], context);
-  return factorizeNode(rewritePower(node.left, node.right), context);
+  const hasRealPower = power?.im === 0 && isRational(base);
+  const powerFactor = hasRealPower ? createPowerFactor(base.rational, power.re) : null;
+  return powerFactor ?? factorizeNode(rewritePower(node.left, node.right), context);
 }
 
 function factorizeExponential(
@@ -146,9 +136,10 @@ function factorizeExponential(
 ): Factorization {
   const exponent = factorizeNode(exponentNode, context);
   recordOperands([exponent], context);
-  if (!isNonZero(exponent)) return factorizeMonomial(ONE);
-  const delay = isRational(exponent) ? createDelayFactor(exponent.rational) : null;
-  return delay ?? createExponentialFactor(exponentNode, context);
+  if (!isNonZero(exponent)) return UNIT_FACTORIZATION;
+  const delayFactor = isRational(exponent) ? createDelayFactor(exponent.rational) : null;
+  if (delayFactor) context.writtenDelays.push(delayFactor.delay);
+  return delayFactor ?? createExponentialFactor(exponentNode, context);
 }
 
 function factorizeCall(node: CallNode, context: FactorizationContext): Factorization {
@@ -167,15 +158,14 @@ function factorizeBinary(node: BinaryNode, context: FactorizationContext): Facto
   switch (node.operator) {
     case 'add':
     case 'subtract':
-      return factorizeSum(node, context);
+    case 'parallel':
+      return runToCompletion(factorizeAddition(node, context));
     case 'multiply':
       return multiplyFactors(node, factorizeNodes(listFactors(node), context), context);
     case 'divide':
       return factorizeQuotient(node, context);
     case 'power':
       return factorizePower(node, context);
-    case 'parallel':
-      return factorizeNode(rewriteParallel(node), context);
   }
 }
 
@@ -208,12 +198,19 @@ function factorizeNode(node: SyntaxNode, context: FactorizationContext): Factori
 }
 
 /** Splits a function of s, ω or f into its rational part, its delay and its remaining factors. */
-export function factorizeTree(tree: SyntaxNode, options: EvaluationOptions): FactorizedTree {
+export function* factorizeTree(tree: SyntaxNode, options: EvaluationOptions): Task<FactorizedTree> {
   const context = createFactorizationContext(options);
+  // Only sums take long. They are solved first, since a recursion of generators would nest natively.
+  for (const node of listAdditions(tree)) {
+    if (dependsOnFrequency(node, context) && !context.factorizations.has(node)) {
+      context.factorizations.set(node, yield* factorizeAddition(node, context));
+    }
+  }
   const factorization = factorizeNode(tree, context);
   return {
     factorization,
     operands: [...context.operands],
+    writtenDelays: context.writtenDelays,
     isUndefined: context.hasIndeterminateForm || isInfinite(factorization),
     hasUnsolvedSum: context.hasUnsolvedSum,
   };

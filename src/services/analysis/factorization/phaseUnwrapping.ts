@@ -1,128 +1,118 @@
+import sortBy from 'lodash/sortBy';
 import sortedLastIndex from 'lodash/sortedLastIndex';
-import sumBy from 'lodash/sumBy';
 
 import { type ContinuousLogarithm, getBranchOffset } from './continuousLogarithm';
+import type { Factorization } from './factorization';
+import type { AdditionContext } from './factorizationContext';
 import { findLowFrequencyAsymptote } from './lowFrequencyAsymptote';
+import {
+  continuePhase,
+  evaluateTerms,
+  findDominantIndex,
+  getCurvatureBound,
+  getMaxStep,
+  getTermRotation,
+  MAX_LOGARITHM_STEP,
+  MAX_RELATIVE_STEP,
+  MIN_RELATIVE_STEP,
+  type PhaseNode,
+} from './phaseSteps';
+import { createProductLogarithm } from './productLogarithm';
 import { RADIANS_PER_TURN } from '../../math/angles';
-import type { Complex, ComplexFunction } from '../../math/complex';
+import { type Complex, type ComplexFunction, UNDEFINED } from '../../math/complex';
 import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import { runToCompletion, type Task } from '../../scheduling/task';
+import { listResonances, listScaleFrequencies } from '../featureFrequencies';
 
 interface UnwrappingOptions {
-  /** The principal logarithm of the function. */
-  readonly evaluateLogarithm: ComplexFunction;
-  /**
-   * The terms of a sum, least delayed first, or none. While one term outweighs all others the sum
-   * stays within 90° of it, which fixes the branch however fast the terms rotate.
-   */
-  readonly terms: readonly ContinuousLogarithm[];
-  /** Lies on the low-frequency asymptote. */
-  readonly omegaMin: number;
-  /** Ascending frequencies of sharp features, which no step may skip. */
-  readonly resonances: readonly number[];
-  /** Beyond the frequency that this many steps reach, the phase follows its mean slope. */
-  readonly maxStepCount: number;
+  /** Terms that add up to the function, or none. */
+  readonly terms: readonly Factorization[];
+  /** The logarithms that the function evaluates, besides those of `terms`. */
+  readonly dependencies?: readonly ContinuousLogarithm[];
 }
 
-interface PhaseNode {
-  readonly omega: number;
-  readonly logMagnitude: number;
-  readonly phase: number;
-  readonly termPhases: readonly number[];
-  /** Index of the term that outweighs all others, or −1. */
-  readonly dominantIndex: number;
-}
-
-/** Step sizes relative to ω. A phase change within the smallest is a root on the axis. */
-const MAX_RELATIVE_STEP = 0.3;
-const MIN_RELATIVE_STEP = 1e-7;
-
-/** Radians. Twice this, the change over the next longer step, is still well short of π. */
-const MAX_PHASE_STEP = Math.PI / 4;
-
-/** Relative. Lets the first of two equally large terms dominate, as in 1 + e^(−s). */
-const DOMINANCE_TOLERANCE = 1e-9;
+/**
+ * `startRatio` is that of the first frequency to the lowest known corner. Beyond the frequency that
+ * `maxStepCount` steps reach, the phase follows its mean slope. A smooth phase takes up to 9 steps a
+ * decade, and a root on the axis about 70.
+ */
+const FORMULA_LIMITS = { startRatio: 1e-9, maxStepCount: 3000 };
+const TEMPLATE_LIMITS = { startRatio: 1e-6, maxStepCount: 600 };
 
 /** Radians. A smaller total change of phase is an oscillation, not a trend. */
 const MIN_TREND_PHASE = 2 * RADIANS_PER_TURN;
 
-function findDominantIndex(logarithms: readonly Complex[]): number {
-  return logarithms.findIndex(
-    (candidate) =>
-      Number.isFinite(candidate.im) &&
-      sumBy(logarithms, ({ re }) => Math.exp(re - candidate.re)) <= 2 + DOMINANCE_TOLERANCE,
-  );
-}
-
-function getSharedDominantIndex(left: PhaseNode, right: PhaseNode): number {
-  return left.dominantIndex === right.dominantIndex ? left.dominantIndex : -1;
-}
-
-/** Returns the phase at `next` on the branch of `previous`, or null if the step is too long to tell. */
-function continuePhase(previous: PhaseNode, next: PhaseNode): number | null {
-  const rotations = next.termPhases.map((phase, index) => phase - previous.termPhases[index]);
-  const dominantIndex = getSharedDominantIndex(previous, next);
-  if (dominantIndex >= 0) {
-    return next.phase + getBranchOffset(next.phase, previous.phase + rotations[dominantIndex]);
-  }
-  const phase = next.phase + getBranchOffset(next.phase, previous.phase);
-  const changes = [phase - previous.phase, ...rotations];
-  return changes.some((change) => Math.abs(change) > MAX_PHASE_STEP) ? null : phase;
-}
-
 /**
- * Unwraps the phase of a function that has no closed form. The steps go upwards from the asymptote
- * in a fixed sequence, so the result does not depend on the frequencies that are asked for.
+ * Makes `evaluateLogarithm`, which may return any branch, continuous. The steps go upwards from the
+ * asymptote in a fixed sequence, so the result does not depend on the frequencies that are asked for.
  */
-export function createUnwrappedLogarithm(options: UnwrappingOptions): ContinuousLogarithm {
-  const { evaluateLogarithm, terms, omegaMin, resonances, maxStepCount } = options;
+export function createUnwrappedLogarithm(
+  evaluateLogarithm: ComplexFunction,
+  options: UnwrappingOptions,
+  context: AdditionContext,
+): ContinuousLogarithm {
+  context.unwrappedFactorCount++;
+  const { startRatio, maxStepCount } = context.hasTemplate ? TEMPLATE_LIMITS : FORMULA_LIMITS;
+  const terms = sortBy(options.terms, 'delay').map(createProductLogarithm);
+  const termFactors = options.terms.flatMap(({ rational }) => rational.factors);
+  const operands = [...context.operands];
+  const resonances = listResonances(operands);
   const nodes: PhaseNode[] = [];
   const nodeOmegas: number[] = [];
   let gainPhase = 0;
+  let unwrappedOmega = -Infinity;
   let stepSize = Infinity;
   let stepCount = 0;
-  let latest: { omega: number; logarithm: Complex } | null = null;
+  let latestOmega = NaN;
+  let latestLogarithm = UNDEFINED;
+  let latestIndex = 0;
 
-  function evaluatePrincipal(omega: number): Complex {
+  function evaluateAnyBranch(omega: number): Complex {
     const logarithm = evaluateLogarithm(omega);
     if (logarithm.re < Infinity) return logarithm;
     // Where a sum such as cosh(√s) overflows, the logarithm of its dominant term does not.
-    const logarithms = terms.map((term) => term.evaluate(omega));
-    return logarithms[findDominantIndex(logarithms)] ?? logarithm;
+    const { logarithms, largestIndex, remainder } = evaluateTerms(terms, omega);
+    return remainder < 1 ? logarithms[largestIndex] : logarithm;
   }
 
   function createNode(omega: number): PhaseNode {
-    const { re, im } = evaluatePrincipal(omega);
-    const logarithms = terms.map((term) => term.evaluate(omega));
-    const termPhases = logarithms.map((logarithm) => logarithm.im);
-    const dominantIndex = findDominantIndex(logarithms);
-    return { omega, logMagnitude: re, phase: im, termPhases, dominantIndex };
+    const { re: logMagnitude, im: phase } = evaluateAnyBranch(omega);
+    const curvature = getCurvatureBound(termFactors, omega);
+    const termValues = evaluateTerms(terms, omega);
+    return { omega, logMagnitude, phase, terms: termValues, curvature, dominantIndex: -1 };
   }
 
   function appendNode(node: PhaseNode, phase: number): void {
-    nodes.push({ ...node, phase });
+    node.phase = phase;
+    nodes.push(node);
     nodeOmegas.push(node.omega);
+    unwrappedOmega = node.omega;
   }
 
   /** Returns the index of the last node at or below `omega`, or 0. */
   function findNodeIndex(omega: number): number {
-    return Math.max(0, sortedLastIndex(nodeOmegas, omega) - 1);
+    const isLatest = omega >= nodeOmegas[latestIndex] && omega < nodeOmegas[latestIndex + 1];
+    if (!isLatest) latestIndex = Math.max(0, sortedLastIndex(nodeOmegas, omega) - 1);
+    return latestIndex;
   }
 
   /** A zero on the axis leads by π and a pole lags, as in the limit from the left half-plane. */
   function crossAxisRoot(previous: PhaseNode, next: PhaseNode): number {
     const earlier = nodes[findNodeIndex(previous.omega * (1 - Math.sqrt(MIN_RELATIVE_STEP)))];
-    const bias = previous.logMagnitude < earlier.logMagnitude ? MAX_PHASE_STEP : -MAX_PHASE_STEP;
-    return next.phase + getBranchOffset(next.phase, previous.phase + bias);
+    const direction = previous.logMagnitude < earlier.logMagnitude ? 1 : -1;
+    return (
+      next.phase + getBranchOffset(next.phase, previous.phase + direction * MAX_LOGARITHM_STEP)
+    );
   }
 
   function attemptStep(): void {
     const previous = nodes[nodes.length - 1];
     const resonance = resonances.find((omega) => omega > previous.omega) ?? Infinity;
-    stepSize = Math.min(stepSize, MAX_RELATIVE_STEP * previous.omega);
+    stepSize = Math.min(stepSize, getMaxStep(previous));
     const next = createNode(Math.min(previous.omega + stepSize, resonance));
     const isShortest = next.omega - previous.omega < MIN_RELATIVE_STEP * previous.omega;
 
+    previous.dominantIndex = findDominantIndex(previous, next);
     let phase = Number.isFinite(next.logMagnitude) ? continuePhase(previous, next) : previous.phase;
     if (phase === null && isShortest) phase = crossAxisRoot(previous, next);
     if (phase !== null) appendNode(next, phase);
@@ -130,22 +120,23 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
     stepCount++;
   }
 
-  function isPrepared(omega: number): boolean {
-    return nodes.length > 0 && (nodes[nodes.length - 1].omega > omega || stepCount >= maxStepCount);
+  function needsSteps(omega: number): boolean {
+    return unwrappedOmega <= omega && stepCount < maxStepCount;
   }
 
-  function* prepare(omegaMax: number): Task<void> {
-    if (isPrepared(omegaMax)) return;
-    for (const term of terms) {
-      if (term.prepare) yield* term.prepare(omegaMax * (1 + MAX_RELATIVE_STEP));
+  function* unwrapPhase(omegaMax: number): Task<void> {
+    if (!needsSteps(omegaMax)) return;
+    for (const logarithm of options.dependencies ?? terms) {
+      if (logarithm.unwrapPhase) yield* logarithm.unwrapPhase(omegaMax * (1 + MAX_RELATIVE_STEP));
     }
     if (nodes.length === 0) {
-      const asymptote = yield* findLowFrequencyAsymptote(evaluatePrincipal, omegaMin);
+      const omegaMin = startRatio * (listScaleFrequencies(operands)[0] ?? 1);
+      const asymptote = yield* findLowFrequencyAsymptote(evaluateAnyBranch, omegaMin);
       gainPhase = asymptote.gainPhase;
-      // Another task on the same response may have got here while this one was paused.
+      // Another task on the same response may have added the first node while this one was paused.
       if (nodes.length === 0) appendNode(createNode(asymptote.omega), asymptote.phase);
     }
-    while (!isPrepared(omegaMax)) {
+    while (needsSteps(omegaMax)) {
       attemptStep();
       yield UNKNOWN_PROGRESS;
     }
@@ -156,29 +147,33 @@ export function createUnwrappedLogarithm(options: UnwrappingOptions): Continuous
     const node = nodes[index];
     if (index === nodes.length - 1) {
       const trend = node.phase - nodes[0].phase;
-      return (
-        nodes[0].phase + (Math.abs(trend) < MIN_TREND_PHASE ? 0 : trend * (omega / node.omega))
-      );
+      const change = Math.abs(trend) < MIN_TREND_PHASE ? 0 : trend * (omega / node.omega);
+      return nodes[0].phase + change;
     }
-    const dominantIndex = getSharedDominantIndex(node, nodes[index + 1]);
-    if (dominantIndex < 0) return node.phase;
-    const offset = getBranchOffset(node.termPhases[dominantIndex], node.phase);
-    return terms[dominantIndex].evaluate(omega).im + offset;
+    const { dominantIndex, phase } = node;
+    if (dominantIndex < 0) return phase;
+    const termPhase = node.terms.logarithms[dominantIndex].im;
+    const rotation = getTermRotation(node, nodes[index + 1], dominantIndex);
+    const isSteady = Math.abs(rotation) < MAX_LOGARITHM_STEP;
+    const currentPhase = isSteady ? termPhase : terms[dominantIndex].evaluate(omega).im;
+    return currentPhase + getBranchOffset(termPhase, phase);
   }
 
   function evaluateUnwrappedLogarithm(omega: number): Complex {
-    // An enclosing sum can ask twice, which would double the cost at each level of nesting.
-    if (latest?.omega === omega) return latest.logarithm;
-    if (!isPrepared(omega)) runToCompletion(prepare(omega));
-    const { re, im } = evaluatePrincipal(omega);
-    latest = { omega, logarithm: { re, im: im + getBranchOffset(im, predictPhase(omega)) } };
-    return latest.logarithm;
+    // An enclosing sum asks twice, which would double the cost at each level of nesting.
+    if (omega === latestOmega) return latestLogarithm;
+    if (needsSteps(omega)) runToCompletion(unwrapPhase(omega));
+    const { re, im } = evaluateAnyBranch(omega);
+    latestLogarithm = { re, im: im + getBranchOffset(im, predictPhase(omega)) };
+    latestOmega = omega;
+    return latestLogarithm;
   }
 
   function getGainPhase(): number {
-    runToCompletion(prepare(0));
+    runToCompletion(unwrapPhase(0));
     return gainPhase;
   }
 
-  return { evaluate: evaluateUnwrappedLogarithm, prepare, getGainPhase };
+  const getUnwrappedOmega = (): number => unwrappedOmega;
+  return { evaluate: evaluateUnwrappedLogarithm, unwrapPhase, getUnwrappedOmega, getGainPhase };
 }

@@ -7,6 +7,7 @@ import {
   createNumberNode,
   type SyntaxNode,
 } from '../../expression/syntaxTree';
+import { listChildren } from '../../expression/treeQueries';
 
 function createCall(name: FunctionName, argument: SyntaxNode): SyntaxNode {
   return { type: 'call', name, args: [argument], path: [] };
@@ -46,17 +47,31 @@ export function rewritePower(base: SyntaxNode, exponent: SyntaxNode): SyntaxNode
   return createCall('exp', createBinaryNode('multiply', exponent, createCall('ln', base)));
 }
 
-/** a∥b∥… = 1/(1/a + 1/b + …). */
-export function rewriteParallel(node: BinaryNode): SyntaxNode {
-  const admittances = listChainOperands(node, ['parallel']).map(createReciprocal);
-  return createReciprocal(admittances.reduce((sum, term) => createBinaryNode('add', sum, term)));
+/** Returns the terms of the reciprocal of a∥b∥…, which is 1/a + 1/b + …. */
+export function listAdmittances(connection: BinaryNode): SyntaxNode[] {
+  return listChainOperands(connection, ['parallel']).map(createReciprocal);
+}
+
+/** Returns each chain of + and −, or of ∥, outside the templates, after those that it contains. */
+export function listAdditions(tree: SyntaxNode): BinaryNode[] {
+  const additions: BinaryNode[] = [];
+  const nodes = [tree];
+  for (let node = nodes.pop(); node; node = nodes.pop()) {
+    if (node.type === 'binary' && ['add', 'subtract', 'parallel'].includes(node.operator)) {
+      additions.push(node);
+      nodes.push(...(node.operator === 'parallel' ? listAdmittances(node) : listTerms(node)));
+    } else if (node.type !== 'template') {
+      nodes.push(...listChildren(node));
+    }
+  }
+  return additions.reverse();
 }
 
 /** Expresses a call through powers, sines and cosines, or returns null. */
 export function rewriteCall({ name, args: [argument] }: CallNode): SyntaxNode | null {
   switch (name) {
     case 'sqrt':
-      return rewritePower(argument, createNumberNode(0.5));
+      return createBinaryNode('power', argument, createNumberNode(0.5));
     case 'tan':
       return createBinaryNode('divide', createCall('sin', argument), createCall('cos', argument));
     case 'cot':

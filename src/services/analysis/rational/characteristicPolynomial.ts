@@ -26,6 +26,7 @@ import {
   multiplyScaled,
   raiseScaled,
 } from '../../math/scaledComplex';
+import { runToCompletion, type Task } from '../../scheduling/task';
 
 /**
  * The offset of a closed-loop pole from a root of H, relative to the distance of the other roots,
@@ -75,9 +76,15 @@ function refinePolesNearAxis(openLoop: RationalFunction, poles: readonly Root[])
 }
 
 /** Factors the numerator plus the denominator of H. Its roots are the poles of H/(1 + H). */
-export function solveCharacteristicPolynomial(openLoop: RationalFunction): SumSolution {
-  const solution = solveProductSum(collectTerms([createMonomial(ONE, 0), openLoop]).products);
+export function* factorCharacteristicPolynomial(openLoop: RationalFunction): Task<SumSolution> {
+  const { products } = collectTerms([createMonomial(ONE, 0), openLoop]);
+  const solution = yield* solveProductSum(products);
   if (solution.status !== 'solved') return solution;
   if (solution.roots.some(({ value }) => isNanComplex(value))) return { status: 'outOfRange' };
   return { ...solution, roots: refinePolesNearAxis(openLoop, solution.roots) };
+}
+
+/** The synchronous form of `factorCharacteristicPolynomial`. */
+export function solveCharacteristicPolynomial(openLoop: RationalFunction): SumSolution {
+  return runToCompletion(factorCharacteristicPolynomial(openLoop));
 }

@@ -16,13 +16,15 @@ import {
   type Polynomial,
   type Root,
 } from '../../math/polynomial/polynomial';
-import { areRootsAccurate, findPolynomialRoots } from '../../math/polynomial/roots';
+import { areRootsAccurate, solvePolynomial } from '../../math/polynomial/roots';
 import {
   createScaled,
   getLog2Magnitude,
   scaleByPowerOfTwo,
   type ScaledComplex,
 } from '../../math/scaledComplex';
+import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
+import type { Task } from '../../scheduling/task';
 
 /** The polynomial gain · Π(s − root)^multiplicity, with a non-zero gain. */
 export interface Product {
@@ -41,6 +43,9 @@ export type SumSolution =
  * 2^(n/2)·ε, which reaches 1e-6 at this degree.
  */
 const MAX_DEGREE = 64;
+
+/** Multiplying out more roots than this takes long enough to yield after it. */
+const MAX_UNINTERRUPTED_ROOT_COUNT = 16;
 
 /** Relative to the terms of a coefficient. Covers the error of the roots that they came from. */
 export const CANCELLATION_TOLERANCE = 1e-13;
@@ -109,7 +114,7 @@ function addExpansions(expansions: readonly Expansion[]): Polynomial {
 }
 
 /** Writes the sum of `products` as one product. */
-export function solveProductSum(products: readonly Product[]): SumSolution {
+export function* solveProductSum(products: readonly Product[]): Task<SumSolution> {
   if (products.length === 0) return { status: 'zero' };
   if (products.length === 1) return { ...products[0], status: 'solved', checkAccuracy: () => true };
   if (products.some(({ degree }) => degree > MAX_DEGREE)) return { status: 'outOfRange' };
@@ -122,14 +127,19 @@ export function solveProductSum(products: readonly Product[]): SumSolution {
     ),
     roots: shiftRoots(roots, -frequencyShift),
   }));
-  const sum = addExpansions(terms.map((term) => expandRoots(term.leadingCoefficient, term.roots)));
+  const expansions: Expansion[] = [];
+  for (const term of terms) {
+    expansions.push(expandRoots(term.leadingCoefficient, term.roots));
+    if (term.roots.length > MAX_UNINTERRUPTED_ROOT_COUNT) yield UNKNOWN_PROGRESS;
+  }
+  const sum = addExpansions(expansions);
   if (sum.length === 0) return { status: 'zero' };
 
   const degree = sum.length - 1;
   const monic = sum.map((coefficient) => divideComplex(coefficient, sum[degree]));
   if (!monic.every(isFiniteComplex)) return { status: 'outOfRange' };
 
-  const roots = findPolynomialRoots(monic, terms);
+  const roots = yield* solvePolynomial(monic, terms);
   return {
     status: 'solved',
     gain: createScaled(sum[degree], gainShift - frequencyShift * degree),

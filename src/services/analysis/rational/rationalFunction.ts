@@ -1,9 +1,11 @@
 import sumBy from 'lodash/sumBy';
 
-import { type Complex, conjugateComplex, isZeroComplex, ZERO } from '../../math/complex';
+import { type Complex, conjugateComplex, isZeroComplex, ONE, ZERO } from '../../math/complex';
 import type { Root } from '../../math/polynomial/polynomial';
 import {
+  convertFromScaled,
   createScaled,
+  divideScaled,
   multiplyScaled,
   raiseScaled,
   type ScaledComplex,
@@ -40,6 +42,14 @@ export function isSameRoot(left: Complex, right: Complex): boolean {
 /** Returns the order of the factor with the given root, or 0 if there is none. */
 export function getOrderAt({ factors }: RationalFunction, root: Complex): number {
   return factors.find((factor) => isSameRoot(factor.root, root))?.order ?? 0;
+}
+
+export function isSameRational(left: RationalFunction, right: RationalFunction): boolean {
+  return (
+    left.factors.length === right.factors.length &&
+    left.factors.every(({ root, order }) => getOrderAt(right, root) === order) &&
+    isSameRoot(ONE, convertFromScaled(divideScaled(left.gain, right.gain)))
+  );
 }
 
 export function listZeros({ factors }: RationalFunction): Root[] {
@@ -93,6 +103,15 @@ export function hasRealCoefficients(rational: RationalFunction): boolean {
       ({ root, order }) => root.im === 0 || getOrderAt(rational, conjugateComplex(root)) === order,
     )
   );
+}
+
+/** Returns the function with conjugate coefficients, whose value at jω is conj(rational(−jω)). */
+export function conjugateRational({ gain, factors }: RationalFunction): RationalFunction {
+  return {
+    gain: { ...gain, mantissa: conjugateComplex(gain.mantissa) },
+    factors: factors.map((factor) => ({ ...factor, root: conjugateComplex(factor.root) })),
+    cancelledPoles: [],
+  };
 }
 
 /** A pole that several operands list is one mode: L occurs twice in L/(1 + L). */

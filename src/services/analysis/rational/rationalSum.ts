@@ -15,6 +15,7 @@ import {
 } from './rationalFunction';
 import { cancelSolvedTerms, type SolvedSum } from './solvedSums';
 import { ONE, ZERO } from '../../math/complex';
+import type { Task } from '../../scheduling/task';
 
 /** A sum written as Π commonFactors · Σ products, where each product is a polynomial. */
 interface CollectedSum {
@@ -24,17 +25,22 @@ interface CollectedSum {
   readonly degree: number;
 }
 
-/** Takes out the least common denominator, and the zeros that all terms share. */
-export function collectTerms(terms: readonly RationalFunction[]): CollectedSum {
+/** Returns each root of `terms` with its lowest order among them, which may be 0. */
+function listLowestOrders(terms: readonly RationalFunction[]): LinearFactor[] {
   const distinctFactors = uniqWith(
     terms.flatMap(({ factors }) => factors),
     (left, right) => isSameRoot(left.root, right.root),
   );
-  const commonFactors = distinctFactors.map(({ root, isInverted }) => ({
+  return distinctFactors.map(({ root, isInverted }) => ({
     root,
     order: Math.min(...terms.map((term) => getOrderAt(term, root))),
     isInverted,
   }));
+}
+
+/** Takes out the least common denominator, and the zeros that all terms share. */
+export function collectTerms(terms: readonly RationalFunction[]): CollectedSum {
+  const commonFactors = listLowestOrders(terms);
   const products = terms
     .filter((term) => !isZeroFunction(term))
     .map((term) => {
@@ -65,17 +71,17 @@ export function createSumContext(): SumContext {
 }
 
 /** Returns null when the zeros of the sum exceed the budget or cannot be found accurately. */
-export function addRationals(
+export function* addRationals(
   terms: readonly RationalFunction[],
   context: SumContext,
-): RationalFunction | null {
+): Task<RationalFunction | null> {
   if (terms.length === 1) return terms[0];
   const { commonFactors, products, degree } = collectTerms(terms);
   if (degree ** 2 > context.remainingCost) return null;
   context.remainingCost -= degree ** 2;
 
   const summands = cancelSolvedTerms(products, context.solvedSums);
-  const solution = solveProductSum(summands);
+  const solution = yield* solveProductSum(summands);
   if (solution.status === 'zero') return createMonomial(ZERO, 0);
   if (solution.status === 'outOfRange' || !solution.checkAccuracy()) return null;
   context.solvedSums.push({ terms: summands, product: solution });

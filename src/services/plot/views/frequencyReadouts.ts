@@ -1,77 +1,120 @@
+import compact from 'lodash/compact';
+
+import {
+  createCutoffReadout,
+  createExtremumReadout,
+  createFrequencyReadout,
+  createSlopeReadout,
+  formatMagnitude,
+} from './frequencyReadouts/magnitudeTiles';
+import { createGainMarginReadout, createPhaseMarginReadout } from './frequencyReadouts/marginTiles';
 import type { evaluateResponse, FrequencyResponse } from '../../analysis/frequencyResponse';
 import { computeMargins, type Margins } from '../../analysis/margins';
+import { computeClosedLoopMetrics } from '../../analysis/readouts/closedLoopMetrics';
+import { computeResponseMetrics } from '../../analysis/readouts/responseMetrics';
 import { assessClosedLoop } from '../../analysis/stability';
 import type { Shape } from '../../drawing/shapes';
 import { formatComplex } from '../../formatting/formatComplex';
-import { INFINITY_TEXT } from '../../formatting/formatNumber';
 import type { Task } from '../../scheduling/task';
 import {
-  PRECISE_DIGITS,
   formatDecibels,
   formatDegrees,
   formatExactQuantity,
-  formatFrequency,
+  PRECISE_DIGITS,
 } from '../formatQuantities';
 import type { FrequencyUnit } from '../frequencyUnit';
 import type { Pane } from '../pane';
-import type { PlotAnalysis, Readout, Verdict } from '../plotView';
+import type { PlotAnalysis, Verdict } from '../plotView';
 
+type Description = Pick<PlotAnalysis, 'readouts' | 'verdict'>;
+
+export const RESPONSE_NOTE = 'A cutoff is at half the power of the passband.';
 export const MARGIN_NOTE = 'Margins assume unity negative feedback.';
-
-const NO_CROSSOVER = { value: INFINITY_TEXT, detail: 'no crossover' };
+export const CLOSED_LOOP_NOTE = 'The solid curve is H/(1 + H), and the dashed one 1/(1 + H).';
 
 const VERDICTS = {
   stable: { severity: 'success', text: 'Closed loop is stable' },
   marginal: { severity: 'warning', text: 'Closed loop is marginally stable' },
   unstable: { severity: 'error', text: 'Closed loop is unstable' },
+  undecided: { severity: 'info', text: 'Stability cannot be decided' },
 } as const satisfies Record<string, Verdict>;
+
+const NO_FEATURES: Verdict = { severity: 'info', text: 'No cutoff, peak or final slope' };
 
 /** Returns the crosshair's lines: the frequency, H, and its magnitude and phase where they exist. */
 export function formatResponseLines(
   omega: number,
   { value, magnitudeDb, phaseDeg }: ReturnType<typeof evaluateResponse>,
   unit: FrequencyUnit,
+  isAbsolute = false,
 ): string[] {
   const frequencyLine = `${unit.variable} = ${formatExactQuantity(omega / unit.radiansPerSecond, unit.symbol)}`;
   const valueLine = formatComplex(value, PRECISE_DIGITS);
   if (!Number.isFinite(magnitudeDb)) return [frequencyLine, valueLine];
-  const magnitude = formatDecibels(magnitudeDb, PRECISE_DIGITS);
+  const magnitude = formatMagnitude(magnitudeDb, isAbsolute, PRECISE_DIGITS);
   const phase = formatDegrees(phaseDeg, PRECISE_DIGITS);
   return [frequencyLine, `${magnitude}, ${phase}`, valueLine];
 }
 
-export function formatPhaseMarginLabel(phaseMarginDeg: number): string {
-  return `PM ${formatDegrees(phaseMarginDeg)}`;
+export function formatPhaseMarginLabel(phaseMarginDeg: number, isLead = false): string {
+  return isLead
+    ? `PM ${formatDegrees(-phaseMarginDeg)} lead`
+    : `PM ${formatDegrees(phaseMarginDeg)}`;
 }
 
 export function formatGainMarginLabel(gainMarginDb: number): string {
   return `GM ${formatDecibels(gainMarginDb)}`;
 }
 
-export function createPhaseMarginReadout(
-  crossover: Margins['phaseMargin'],
+function* describeStability(response: FrequencyResponse): Task<Verdict | null> {
+  const assessment = yield* assessClosedLoop(response);
+  return assessment && VERDICTS[assessment.stability];
+}
+
+/** Describes H as a filter or an impedance. */
+export function* describeResponse(
+  response: FrequencyResponse,
   unit: FrequencyUnit,
-): Readout {
-  const label = 'Phase margin';
-  if (!crossover) return { label, ...NO_CROSSOVER };
+  isAbsolute: boolean,
+): Task<Description> {
+  const metrics = yield* computeResponseMetrics(response);
+  const { peak, notch, finalSlopeDb } = metrics;
+  const format = { unit, isAbsolute };
+  const readouts = compact([
+    createCutoffReadout(metrics, format),
+    peak && createExtremumReadout('Peak', peak, format),
+    notch && createExtremumReadout('Notch', notch, format),
+    finalSlopeDb !== null && createSlopeReadout(finalSlopeDb),
+  ]);
+  return { readouts, verdict: readouts.length > 0 ? null : NO_FEATURES };
+}
+
+/** Describes H as a loop gain. */
+export function* describeLoop(response: FrequencyResponse, unit: FrequencyUnit): Task<Description> {
+  const { phaseMargin, gainMargin } = yield* computeMargins(response);
   return {
-    label,
-    value: formatDegrees(crossover.phaseMarginDeg),
-    detail: `at ${formatFrequency(crossover.omega, unit)}`,
+    readouts: [
+      createPhaseMarginReadout(phaseMargin, unit),
+      createGainMarginReadout(gainMargin, unit),
+    ],
+    verdict: yield* describeStability(response),
   };
 }
 
-export function createGainMarginReadout(
-  crossover: Margins['gainMargin'],
+/** Describes H/(1 + H). By convention the maximum sensitivity is a ratio on either scale. */
+export function* describeClosedLoop(
+  openLoop: FrequencyResponse,
   unit: FrequencyUnit,
-): Readout {
-  const label = 'Gain margin';
-  if (!crossover) return { label, ...NO_CROSSOVER };
-  return {
-    label,
-    value: formatDecibels(crossover.gainMarginDb),
-    detail: `at ${formatFrequency(crossover.omega, unit)}`,
-  };
+  isAbsolute: boolean,
+): Task<Description> {
+  const { bandwidth, peak, maxSensitivity } = yield* computeClosedLoopMetrics(openLoop);
+  const readouts = compact([
+    bandwidth && createFrequencyReadout('Bandwidth', bandwidth, { unit, isAbsolute }),
+    peak && createExtremumReadout('Peak', peak, { unit, isAbsolute }),
+    maxSensitivity &&
+      createExtremumReadout('Max sensitivity', maxSensitivity, { unit, isAbsolute: true }),
+  ]);
+  return { readouts, verdict: yield* describeStability(openLoop) };
 }
 
 /** Computes the margins and the stability of the loop; `drawMarkers` marks them in one view. */
@@ -81,13 +124,8 @@ export function* analyzeLoop(
   drawMarkers: (pane: Pane, margins: Margins, response: FrequencyResponse) => Shape[],
 ): Task<PlotAnalysis> {
   const margins = yield* computeMargins(response);
-  const closedLoop = assessClosedLoop(response, margins);
   return {
-    readouts: [
-      createPhaseMarginReadout(margins.phaseMargin, unit),
-      createGainMarginReadout(margins.gainMargin, unit),
-    ],
-    verdict: closedLoop && VERDICTS[closedLoop.stability],
+    ...(yield* describeLoop(response, unit)),
     drawMarkers: (pane) => drawMarkers(pane, margins, response),
   };
 }

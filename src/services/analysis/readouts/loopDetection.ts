@@ -1,0 +1,19 @@
+import { computeMagnitudeProfile } from './magnitudeProfile';
+import type { Task } from '../../scheduling/task';
+import type { FrequencyResponse } from '../frequencyResponse';
+import { computeMargins } from '../margins';
+import { assessClosedLoop } from '../stability';
+
+/** Returns whether H is bounded as s → ∞ or, for a function of z, as z → ∞. */
+function* isProper(response: FrequencyResponse): Task<boolean> {
+  if (response.samplePeriod !== null) return response.factorization.delay >= 0;
+  return (yield* computeMagnitudeProfile(response)).end.magnitudeDb < Infinity;
+}
+
+/** Returns whether H is proper, and has a finite margin or an unstable closed loop. */
+export function* isLoopGain(response: FrequencyResponse): Task<boolean> {
+  if (!response.isTransferFunction || !(yield* isProper(response))) return false;
+  const { phaseMargin, gainMargin } = yield* computeMargins(response);
+  if (phaseMargin || gainMargin) return true;
+  return (yield* assessClosedLoop(response))?.stability === 'unstable';
+}

@@ -1,0 +1,116 @@
+import maxBy from 'lodash/maxBy';
+import sortedIndexBy from 'lodash/sortedIndexBy';
+
+import { memoizeTask } from '../../scheduling/shareTask';
+import type { Task } from '../../scheduling/task';
+import { getFeatureRange } from '../frequencyGrid';
+import type { FrequencyResponse } from '../frequencyResponse';
+import { findHighFrequencyLaw, findLowFrequencyLaw, type PowerLaw } from '../powerLaw';
+import type { ResponsePoint } from '../responsePoint';
+import { type ResponseScan, scanResponse } from '../scanResponse';
+
+export interface MagnitudePoint {
+  /** rad/s; 0 at DC, and Infinity for the limit at high frequencies. */
+  readonly omega: number;
+  /** −∞ at a zero and +∞ at a pole. */
+  readonly magnitudeDb: number;
+}
+
+/** |H| from DC to infinity, or to π/T for a function of z, with its prominent peaks and notches. */
+export interface MagnitudeProfile extends ResponseScan {
+  readonly start: MagnitudePoint;
+  readonly end: MagnitudePoint;
+}
+
+/** dB. Rounding the coefficients of a maximally flat filter leaves a smaller peak than this. */
+export const MIN_PROMINENCE_DB = 0.005;
+
+/** dB. A magnitude that grows by more beyond its last feature grows without limit. */
+const MIN_DIVERGENT_GROWTH_DB = 20;
+
+function getHighestDb(points: readonly MagnitudePoint[]): number {
+  return maxBy(points, 'magnitudeDb')?.magnitudeDb ?? -Infinity;
+}
+
+/** `direction` is −1 towards ω = 0 and 1 towards infinity. */
+function getLimitDb({ power, gainDb }: PowerLaw, direction: number): number {
+  return power === 0 ? gainDb : direction * power * Infinity;
+}
+
+/** Without a power law, an end that does not diverge counts as a gain of 0: it is no passband. */
+function estimateLimitDb(
+  points: readonly ResponsePoint[],
+  isBeyondFeatures: (omega: number) => boolean,
+): number {
+  const tailDb = getHighestDb(points.filter(({ omega }) => isBeyondFeatures(omega)));
+  const bodyDb = getHighestDb(points.filter(({ omega }) => !isBeyondFeatures(omega)));
+  return tailDb === Infinity || tailDb > bodyDb + MIN_DIVERGENT_GROWTH_DB ? Infinity : -Infinity;
+}
+
+function* findStart(response: FrequencyResponse, { points }: ResponseScan): Task<MagnitudePoint> {
+  const law = yield* findLowFrequencyLaw(response);
+  if (law) return { omega: 0, magnitudeDb: getLimitDb(law, -1) };
+  const { omegaMin } = getFeatureRange(response);
+  return { omega: 0, magnitudeDb: estimateLimitDb(points, (omega) => omega < omegaMin) };
+}
+
+function* findEnd(response: FrequencyResponse, { points }: ResponseScan): Task<MagnitudePoint> {
+  const law = yield* findHighFrequencyLaw(response);
+  if (law) return { omega: Infinity, magnitudeDb: getLimitDb(law, 1) };
+  const { omegaMax } = getFeatureRange(response);
+  return { omega: Infinity, magnitudeDb: estimateLimitDb(points, (omega) => omega > omegaMax) };
+}
+
+/**
+ * Returns whether the magnitude moves `MIN_PROMINENCE_DB` away from `extremum` on both sides before
+ * it passes it. `sign` is 1 for a peak and −1 for a notch.
+ */
+function isProminent(
+  points: readonly ResponsePoint[],
+  extremum: ResponsePoint,
+  sign: number,
+): boolean {
+  const centerIndex = sortedIndexBy(points, extremum, ({ omega }) => omega);
+  return [-1, 1].every((step) => {
+    for (let index = centerIndex + step; index >= 0 && index < points.length; index += step) {
+      const depthDb = sign * (extremum.magnitudeDb - points[index].magnitudeDb);
+      if (!(depthDb >= 0 && depthDb < MIN_PROMINENCE_DB)) return depthDb > 0;
+    }
+    return false;
+  });
+}
+
+export const computeMagnitudeProfile = memoizeTask(function* (
+  response: FrequencyResponse,
+): Task<MagnitudeProfile> {
+  const scan = yield* scanResponse(response);
+  const { samplePeriod } = response;
+  const lastPoint = samplePeriod === null ? null : response.evaluatePoint(Math.PI / samplePeriod);
+  const points = lastPoint
+    ? [...scan.points.filter(({ omega }) => omega < lastPoint.omega), lastPoint]
+    : scan.points;
+  return {
+    points,
+    peaks: scan.peaks.filter((peak) => isProminent(points, peak, 1)),
+    notches: scan.notches.filter((notch) => isProminent(points, notch, -1)),
+    start: yield* findStart(response, scan),
+    end: lastPoint ?? (yield* findEnd(response, scan)),
+  };
+});
+
+/** Returns the first of `points` that no other exceeds noticeably. `sign` −1 selects the lowest. */
+export function selectExtreme(
+  points: readonly MagnitudePoint[],
+  sign: 1 | -1,
+): MagnitudePoint | null {
+  const extremeDb = Math.max(...points.map(({ magnitudeDb }) => sign * magnitudeDb));
+  return (
+    points.find(({ magnitudeDb }) => sign * magnitudeDb >= extremeDb - MIN_PROMINENCE_DB) ?? null
+  );
+}
+
+/** Returns the largest magnitude at any frequency, or null if H is 0 or undefined throughout. */
+export function findHighestPoint({ start, end, peaks }: MagnitudeProfile): MagnitudePoint | null {
+  const highest = selectExtreme([start, end, ...peaks], 1);
+  return highest && highest.magnitudeDb > -Infinity ? highest : null;
+}

@@ -1,0 +1,114 @@
+import {
+  computeMagnitudeProfile,
+  findHighestPoint,
+  type MagnitudePoint,
+  type MagnitudeProfile,
+  MIN_PROMINENCE_DB,
+  selectExtreme,
+} from './magnitudeProfile';
+import { memoizeTask } from '../../scheduling/shareTask';
+import type { Task } from '../../scheduling/task';
+import type { FrequencyResponse } from '../frequencyResponse';
+import { listCrossingIntervals, solveFirstCrossings } from '../levelCrossings';
+import { findHighFrequencyLaw } from '../powerLaw';
+import type { ResponsePoint } from '../responsePoint';
+
+interface HalfPowerBand {
+  /** No point, the cutoff, or the two edges of a band, ascending in ω. */
+  readonly cutoffs: readonly ResponsePoint[];
+  /** Whether the magnitude is below half power between the two edges. */
+  readonly isStopBand: boolean;
+}
+
+/** H as a filter or an impedance. At most one of `peak` and `notch` is given. */
+export interface ResponseMetrics extends HalfPowerBand {
+  readonly peak: MagnitudePoint | null;
+  readonly notch: MagnitudePoint | null;
+  /** dB per decade as ω → ∞. Null unless the magnitude tends to a straight line. */
+  readonly finalSlopeDb: number | null;
+}
+
+const HALF_POWER_DB = 10 * Math.log10(2);
+
+/** dB. A peak this far above the gains at DC and at infinity is the passband. */
+const MIN_PASSBAND_PEAK_DB = 20;
+
+const NO_BAND: HalfPowerBand = { cutoffs: [], isStopBand: false };
+
+/** Returns the nearest point on each side of `omega` with half the power of `passbandDb`. */
+export function* findHalfPowerPoints(
+  response: FrequencyResponse,
+  passbandDb: number,
+  omega: number,
+): Task<ResponsePoint[]> {
+  if (!Number.isFinite(passbandDb)) return [];
+  const { points } = yield* computeMagnitudeProfile(response);
+  const level = { quantity: 'magnitudeDb', value: passbandDb - HALF_POWER_DB } as const;
+  const intervals = listCrossingIntervals(response, points, level).filter(
+    ({ left, right }) => left !== right,
+  );
+  const below = intervals.filter(({ right }) => right.omega <= omega).reverse();
+  const above = intervals.filter(({ left }) => left.omega >= omega);
+  return [
+    ...(yield* solveFirstCrossings(response, below, 1)),
+    ...(yield* solveFirstCrossings(response, above, 1)),
+  ];
+}
+
+function* findBand(response: FrequencyResponse, profile: MagnitudeProfile): Task<HalfPowerBand> {
+  const { start, end, peaks, notches } = profile;
+  const [lowerEnd, higherEnd] = end.magnitudeDb > start.magnitudeDb ? [start, end] : [end, start];
+  const peak = selectExtreme(peaks, 1);
+  const isBandPass = peak && peak.magnitudeDb > higherEnd.magnitudeDb + MIN_PASSBAND_PEAK_DB;
+  const passband = isBandPass ? peak : higherEnd;
+  const isStopBand = !isBandPass && lowerEnd.magnitudeDb > passband.magnitudeDb - HALF_POWER_DB;
+  const center = isStopBand ? selectExtreme(notches, -1) : passband;
+  if (!center) return NO_BAND;
+  const cutoffs = yield* findHalfPowerPoints(response, passband.magnitudeDb, center.omega);
+  return { cutoffs, isStopBand: isStopBand && cutoffs.length === 2 };
+}
+
+/** Returns whether the magnitude is back within half power of `passbandDb` on both sides of `notch`. */
+function isInsidePassband(
+  { start, end, peaks }: MagnitudeProfile,
+  notch: MagnitudePoint,
+  passbandDb: number,
+): boolean {
+  const omegas = [start, end, ...peaks]
+    .filter(({ magnitudeDb }) => magnitudeDb >= passbandDb - HALF_POWER_DB)
+    .map(({ omega }) => omega);
+  const isBetween = Math.min(...omegas) < notch.omega && notch.omega < Math.max(...omegas);
+  return isBetween && notch.magnitudeDb < passbandDb - HALF_POWER_DB;
+}
+
+/** Selects the peak above both ends or the notch below them, whichever stands out more. */
+function selectPeakOrNotch(profile: MagnitudeProfile): Pick<ResponseMetrics, 'peak' | 'notch'> {
+  const { start, end, peaks, notches } = profile;
+  const higherEndDb = Math.max(start.magnitudeDb, end.magnitudeDb);
+  const lowerEndDb = Math.min(start.magnitudeDb, end.magnitudeDb);
+  const peak = higherEndDb < Infinity ? findHighestPoint(profile) : selectExtreme(peaks, 1);
+  const notch = selectExtreme(notches, -1);
+  if (!notch) return { peak, notch };
+
+  const shoulderDb = isInsidePassband(profile, notch, higherEndDb) ? higherEndDb : lowerEndDb;
+  const peakHeightDb = Math.max((peak?.magnitudeDb ?? -Infinity) - higherEndDb, MIN_PROMINENCE_DB);
+  return shoulderDb - notch.magnitudeDb > peakHeightDb
+    ? { peak: null, notch }
+    : { peak, notch: null };
+}
+
+function* findFinalSlopeDb(response: FrequencyResponse): Task<number | null> {
+  const law = response.samplePeriod === null ? yield* findHighFrequencyLaw(response) : null;
+  return law && 20 * law.power;
+}
+
+export const computeResponseMetrics = memoizeTask(function* (
+  response: FrequencyResponse,
+): Task<ResponseMetrics> {
+  const profile = yield* computeMagnitudeProfile(response);
+  return {
+    ...(yield* findBand(response, profile)),
+    ...selectPeakOrNotch(profile),
+    finalSlopeDb: yield* findFinalSlopeDb(response),
+  };
+});

@@ -1,0 +1,93 @@
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+
+import { findExtrema } from './extrema';
+import { ASYMPTOTE_RATIO, createFrequencyGrid, getFeatureRange } from './frequencyGrid';
+import { type FrequencyResponse, isSampledSystem } from './frequencyResponse';
+import { insertPoints, isFinitePoint, type ResponsePoint } from './responsePoint';
+import { SEARCH_LIMITS } from './searchLimits';
+import { traceResponse } from './traceResponse';
+import { estimateProgress } from '../scheduling/progress';
+import { memoizeTask } from '../scheduling/shareTask';
+import type { Task } from '../scheduling/task';
+
+/** H over all frequencies, or up to π/T. Each list ascends in ω. */
+export interface ResponseScan {
+  /** The magnitude is monotonic between neighboring points. */
+  readonly points: readonly ResponsePoint[];
+  /** The local maxima of the magnitude, with the poles on the axis. */
+  readonly peaks: readonly ResponsePoint[];
+  /** The local minima, with the zeros on the axis. */
+  readonly notches: readonly ResponsePoint[];
+}
+
+/** A pole on the axis is approached until it has raised the magnitude by 240 dB. */
+const ROOT_RESOLUTION = { relativeStep: 0.25, axisStep: 7, axisDistance: 1e-12 };
+
+/** Enough for the first 20 zeros or poles on the axis. */
+const MAX_REFINEMENT_COUNT = 640;
+
+/** Radians by which the longest delay of a sum rotates between the samples of its ripple. */
+const RIPPLE_STEP = Math.PI / 4;
+const MAX_RIPPLE_SAMPLE_COUNT = 1024;
+
+/** Ratio to the highest corner up to which a ripple is sampled. Beyond it the ripple only decays. */
+const RIPPLE_END_RATIO = 4;
+
+/** Steps that the scan takes for a typical response with an integral. */
+const EXPECTED_STEP_COUNT = 400;
+
+/** Returns evenly spaced frequencies for the ripple of the sums of delays whose roots are unknown. */
+function listRippleFrequencies(response: FrequencyResponse, omegaMax: number): number[] {
+  const delays = response.factorization.irrationalFactors.flatMap(({ terms, periodicRoot }) =>
+    terms && !periodicRoot ? terms[terms.length - 1].delay : [],
+  );
+  if (delays.length === 0) return [];
+  const step = RIPPLE_STEP / Math.max(...delays);
+  const endRatio = isSampledSystem(response) ? 1 : RIPPLE_END_RATIO / ASYMPTOTE_RATIO;
+  const sampleCount = Math.min((endRatio * omegaMax) / step, MAX_RIPPLE_SAMPLE_COUNT);
+  return range(1, sampleCount, 1).map((index) => index * step);
+}
+
+function listScanFrequencies(response: FrequencyResponse): number[] {
+  const { omegaMin, omegaMax } = getFeatureRange(response);
+  const { samplesPerDecade, tailRatios } = SEARCH_LIMITS[response.kind];
+  const sampleCount = Math.ceil(samplesPerDecade * Math.log10(omegaMax / omegaMin));
+  const options = { omegaMin, omegaMax, sampleCount };
+  const rippleOmegas = listRippleFrequencies(response, omegaMax);
+  return [
+    ...tailRatios.map((ratio) => omegaMin / ratio).reverse(),
+    ...createFrequencyGrid(response, options, ROOT_RESOLUTION, rippleOmegas),
+    ...(isSampledSystem(response) ? [] : tailRatios.map((ratio) => omegaMax * ratio)),
+  ];
+}
+
+/** Returns `extrema` and the isolated points of `trace` at which the magnitude is `limitDb`. */
+function addAxisRoots(
+  extrema: readonly ResponsePoint[],
+  trace: readonly ResponsePoint[],
+  limitDb: number,
+): ResponsePoint[] {
+  const roots = trace.filter(
+    ({ magnitudeDb }, index) =>
+      magnitudeDb === limitDb &&
+      [index - 1, index + 1].every(
+        (neighbor) => neighbor in trace && isFinitePoint(trace[neighbor]),
+      ),
+  );
+  return sortBy([...extrema, ...roots], ({ omega }) => omega);
+}
+
+/** Traces H densely enough to bracket every extremum of its magnitude, and locates those. */
+export const scanResponse = memoizeTask(function* (
+  response: FrequencyResponse,
+): Task<ResponseScan> {
+  const tracing = traceResponse(response, listScanFrequencies(response), MAX_REFINEMENT_COUNT);
+  const trace = yield* estimateProgress(tracing, EXPECTED_STEP_COUNT);
+  const { maxima, minima } = yield* findExtrema(response, trace, 'magnitudeDb');
+  return {
+    points: insertPoints(trace, [...maxima, ...minima]),
+    peaks: addAxisRoots(maxima, trace, Infinity),
+    notches: addAxisRoots(minima, trace, -Infinity),
+  };
+});

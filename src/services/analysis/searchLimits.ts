@@ -1,0 +1,62 @@
+/**
+ * 'closedForm': a rational function times a delay. 'periodic': that times a rational function of
+ * z = e^(sT) with known roots. 'quasiRational': any other combination of rational terms and delays.
+ * 'irrational': any other formula. 'calculus': one with an integral, a derivative or a long Σ.
+ */
+export type ResponseKind = 'closedForm' | 'periodic' | 'quasiRational' | 'irrational' | 'calculus';
+
+interface SearchLimits {
+  /** rad/s. Where features are searched for when the expression does not reveal all of them. */
+  readonly assumedScales: readonly number[];
+  /** Of the scan. A real root bends the traces over about a decade; unknown features need more. */
+  readonly samplesPerDecade: number;
+  /** Ratios beyond the feature range, for a gain that only just passes 1 or falls very slowly. */
+  readonly tailRatios: readonly number[];
+  /** Ratios beyond the feature range at which, in turn, H is compared with a power law. */
+  readonly powerLawRatios: readonly number[];
+  /** The share that H gets of the evaluations for bends. It is 0 if the roots reveal every bend. */
+  readonly bendShare: number;
+  /** Of each quantity. A comb filter has extrema without end. */
+  readonly maxExtremumCount: number;
+  /** Of each kind. */
+  readonly maxCrossoverCount: number;
+}
+
+const CLOSED_FORM_LIMITS: SearchLimits = {
+  assumedScales: [],
+  samplesPerDecade: 10,
+  tailRatios: [1e1, 1e2, 1e4],
+  powerLawRatios: [1e7],
+  bendShare: 0,
+  maxExtremumCount: 256,
+  maxCrossoverCount: 64,
+};
+
+export const SEARCH_LIMITS: Readonly<Record<ResponseKind, SearchLimits>> = {
+  closedForm: CLOSED_FORM_LIMITS,
+  periodic: { ...CLOSED_FORM_LIMITS, maxExtremumCount: 24 },
+  quasiRational: {
+    ...CLOSED_FORM_LIMITS,
+    powerLawRatios: [1, 1e2, 1e5],
+    bendShare: 1,
+    maxExtremumCount: 24,
+  },
+  irrational: {
+    assumedScales: [1e-2, 1e4],
+    samplesPerDecade: 30,
+    tailRatios: CLOSED_FORM_LIMITS.tailRatios,
+    powerLawRatios: [1, 1e2, 1e5, 1e10, 1e20, 1e50],
+    bendShare: 1,
+    maxExtremumCount: 24,
+    maxCrossoverCount: 32,
+  },
+  calculus: {
+    assumedScales: [1e-1, 1e2],
+    samplesPerDecade: 12,
+    tailRatios: [],
+    powerLawRatios: [1],
+    bendShare: 1 / 8,
+    maxExtremumCount: 4,
+    maxCrossoverCount: 6,
+  },
+};
