@@ -3,7 +3,7 @@ import { searchConstants } from '@/src/services/constants/searchConstants';
 import { normalizeUnit } from '@/src/services/constants/units';
 
 import reference from './cases/constants.json';
-import { evaluateText } from '../support/evaluateText';
+import { evaluateValue } from '../support/evaluateValue';
 
 it('has one catalogue entry per reference constant', () => {
   expect(PHYSICAL_CONSTANTS).toHaveLength(reference.constants.length);
@@ -14,10 +14,7 @@ it.each(reference.constants.map((constant) => [constant.name, constant]))(
   (name, { value, unit }) => {
     const [constant] = searchConstants(name);
 
-    expect(evaluateText(`const(${constant.id})`)).toEqual({
-      status: 'value',
-      value: { re: value, im: 0 },
-    });
+    expect(evaluateValue(`const(${constant.id})`)).toEqual({ re: value, im: 0 });
     expect(normalizeUnit(constant.unit)).toBe(normalizeUnit(unit));
   },
 );

@@ -12,7 +12,7 @@ interface ValueCase {
   tolerance: { relative: number; absolute: number };
 }
 
-/** Checks one case of arithmetic.json or calculus.json. */
+/** Checks one case of arithmetic.json, precision.json or calculus.json. */
 export function expectReferenceValue({
   expression,
   angleUnit = 'rad',

@@ -6,12 +6,8 @@ import { compileExpression } from './compileExpression';
 
 const TOLERANCE = { relative: 1e-14 };
 
-function compileText(text, parameterValues = {}) {
-  return compileExpression(resolveText(text), {
-    angleUnit: 'rad',
-    parameterValues,
-    profile: 'plot',
-  });
+function compileText(text, parameterValues = {}, angleUnit = 'rad') {
+  return compileExpression(resolveText(text, { angleUnit }), { parameterValues, profile: 'plot' });
 }
 
 it.each([
@@ -60,6 +56,16 @@ it('evaluates a sum of 500 terms', () => {
 });
 
 describe('in degree mode', () => {
+  it.each([
+    ['sin(t)', 180, 0],
+    ['cos(360*50*t)', 0.005, 0],
+    ['tan(t)', 270, Infinity],
+    ['u(sin(t))', 360, 1],
+    ['floor(asin(t))', 0.5, 30],
+  ])('plots %s at t = %p as exactly %p', (text, time, expected) => {
+    expect(compileText(text, {}, 'deg').evaluate(time).re + 0).toBe(expected);
+  });
+
   it.each(['sin(30°)', '2∠30°', 'e^(j*30°)', '2^sin(30°)', 'ln(j)', 'cosh(j)'])(
     'evaluates %s as in radian mode',
     (text) => {

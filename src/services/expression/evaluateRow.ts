@@ -14,7 +14,7 @@ export interface ExpressionInput {
 
 /**
  * Returns the value of `row`, the plot that it defines, or the reason why it has neither. It yields
- * after each operation that is not cached, and between the samples of a template.
+ * after each slow operation that is not cached, and between the samples of a template.
  */
 export function* createEvaluationTask(
   { row, variables, angleUnit }: ExpressionInput,

@@ -1,6 +1,13 @@
-import { evaluateText } from '@/tests/support/evaluateText';
-import { evaluateValue } from '@/tests/support/evaluateValue';
+import { evaluateInDoubles } from '@/tests/support/evaluateInDoubles';
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { resolveText } from '@/tests/support/resolveText';
+
+import { compileExpression } from './compileExpression';
+import { RANGE_FAILURE } from './failures';
+import { createBinaryNode, createDecimalNode } from './syntaxTree';
+import { createExactValue } from '../math/decimal/decimalValue';
+
+const OPTIONS = { parameterValues: {}, profile: 'plot' };
 
 /** The expected values that are no closed form come from mpmath. */
 const TOLERANCE = { relative: 1e-13 };
@@ -26,7 +33,7 @@ it.each([
   ['arg(e^800∠1)', 1],
   ['atan2(e^800,e^801)', Math.atan(1 / Math.E)],
 ])('evaluates %s despite an intermediate overflow', (text, expected) => {
-  expectCloseTo(evaluateValue(text), expected, TOLERANCE);
+  expectCloseTo(evaluateInDoubles(text), expected, TOLERANCE);
 });
 
 it.each([
@@ -35,7 +42,7 @@ it.each([
   ['sin(e^-800)*e^800', 1],
   ['u(-e^-800)', 0],
 ])('evaluates %s despite an intermediate underflow', (text, expected) => {
-  expectCloseTo(evaluateValue(text), expected, TOLERANCE);
+  expectCloseTo(evaluateInDoubles(text), expected, TOLERANCE);
 });
 
 it.each([
@@ -46,14 +53,19 @@ it.each([
   ['1/200!', 0],
   ['0*200!', 0],
 ])('rounds the result of %s to %p', (text, expected) => {
-  expect(evaluateValue(text)).toEqual({ re: expected, im: 0 });
+  expect(evaluateInDoubles(text)).toEqual({ re: expected, im: 0 });
 });
 
 it.each(['sin(171!)', '(-1)^(171!)', 'e^(1e15)/e^(1e15-1)', 'ln(ln(e^(e^800)))'])(
   'reports that %s is beyond the extended range',
   (text) => {
-    expect(evaluateText(text).error.message).toBe(
-      'A value inside this expression is too large or too small',
-    );
+    expect(compileExpression(resolveText(text), OPTIONS).getFailure()).toBe(RANGE_FAILURE);
   },
 );
+
+it('reads a recalled value beyond the range of doubles', () => {
+  const recalledNode = createDecimalNode(createExactValue('3e400'));
+  const tree = createBinaryNode('divide', recalledNode, resolveText('10^t'));
+
+  expectCloseTo(compileExpression(tree, OPTIONS).evaluate(399), 30, TOLERANCE);
+});

@@ -1,9 +1,9 @@
 import { findConstant } from '../constants/catalogue';
 import type { Row } from '../editor/nodes';
-import { MINUS_SIGN } from '../formatting/decimalDigits';
+import { MINUS_SIGN, roundToDigits } from '../formatting/decimalDigits';
 import { formatPolar, getDisplayedEstimate } from '../formatting/formatValue';
 import { findSimpleFraction, type Fraction } from '../formatting/simpleFraction';
-import { findPrefixedForm } from '../formatting/siPrefix';
+import { findPrefixedDigits } from '../formatting/siPrefix';
 import type { Complex } from '../math/complex';
 import {
   addLogs,
@@ -20,29 +20,24 @@ import { convertFromDoubles, type DecimalValue } from '../math/decimal/decimalVa
 /** Relative. However large its error, a value further than this from a fraction is near it by chance. */
 const MAX_FRACTION_DISTANCE = 1e-12;
 
-/** Returns the fraction of `unit` that the magnitude of a real `estimate` is, within its error. */
-function findFractionOf(unit: Decimal, estimate: DecimalEstimate): Fraction | null {
-  const magnitude = estimate.value.re.abs();
-  const fraction = findSimpleFraction(
-    magnitude.toNumber() / unit.toNumber(),
-    MAX_FRACTION_DISTANCE,
-  );
-  if (!fraction) return null;
-  const distance = unit.times(fraction.numerator).div(fraction.denominator).minus(magnitude);
+/** Tells whether the magnitude of a real `estimate` is `fraction` of `unit`, within its error. */
+function isFractionOf(estimate: DecimalEstimate, fraction: Fraction, unit: Decimal): boolean {
+  const exactValue = unit.times(fraction.numerator).div(fraction.denominator);
   const logTolerance = addLogs(estimate.logError, estimate.logMagnitude + LOG_ROUNDOFF_RATIO);
-  return getLog10(distance) <= logTolerance ? fraction : null;
+  return getLog10(exactValue.minus(estimate.value.re.abs())) <= logTolerance;
 }
 
-function formatFraction(estimate: DecimalEstimate): string | null {
-  const fraction = findFractionOf(DECIMAL_ONE, estimate);
-  return fraction && fraction.denominator > 1
+/** `magnitude` is that of `estimate` as a double, in which the candidate is found. */
+function formatFraction(estimate: DecimalEstimate, magnitude: number): string | null {
+  const fraction = findSimpleFraction(magnitude, MAX_FRACTION_DISTANCE);
+  return fraction && fraction.denominator > 1 && isFractionOf(estimate, fraction, DECIMAL_ONE)
     ? `${fraction.numerator}/${fraction.denominator}`
     : null;
 }
 
-function formatPiMultiple(estimate: DecimalEstimate): string | null {
-  const fraction = findFractionOf(PI, estimate);
-  if (!fraction) {
+function formatPiMultiple(estimate: DecimalEstimate, magnitude: number): string | null {
+  const fraction = findSimpleFraction(magnitude / Math.PI, MAX_FRACTION_DISTANCE);
+  if (!fraction || !isFractionOf(estimate, fraction, PI)) {
     return null;
   }
   const multiple = fraction.numerator === 1 ? 'π' : `${fraction.numerator}π`;
@@ -54,8 +49,10 @@ function formatPrefixed(
   maxDigitCount: number,
 ): string | null {
   const digitCount = Math.min(maxDigitCount, countSupportedDigits(value.re, logError));
-  const magnitude = value.re.abs().toSignificantDigits(digitCount).toNumber();
-  const prefixed = findPrefixedForm(magnitude, digitCount);
+  const prefixed = findPrefixedDigits({
+    ...roundToDigits(value.re, digitCount),
+    isNegative: false,
+  });
   return prefixed && `${prefixed.mantissa} ${prefixed.prefix}`;
 }
 
@@ -83,9 +80,10 @@ export function formatSecondLine(
   if (!re.isFinite() || re.isZero()) {
     return null;
   }
+  const magnitude = Math.abs(Number(value.re));
   const text =
-    formatFraction(estimate) ??
-    formatPiMultiple(estimate) ??
+    formatFraction(estimate, magnitude) ??
+    formatPiMultiple(estimate, magnitude) ??
     formatPrefixed(estimate, significantDigits);
   return text && (re.isNegative() ? MINUS_SIGN + text : text);
 }

@@ -1,5 +1,3 @@
-import memoize from 'lodash/memoize';
-
 import { formatSecondLine } from './formatSecondLine';
 import type { Row } from '../editor/nodes';
 import {
@@ -48,16 +46,14 @@ function layoutMainLine(value: DecimalValue, options: ResultOptions): ResultLine
   const { format, isPolar, significantDigits, width, isCompact } = options;
   const formatText = (digitCount: number): string =>
     (isPolar && formatPolar(value, digitCount, format)) || formatValue(value, digitCount, format);
-  const text = formatText(significantDigits);
-  if (!isCompact) return { text, ...fitResult(text, width, FONT_SIZES.display) };
-  if (!hasPolarForm(value)) return { text, ...fitResult(text, width, COMPACT_FONT_SIZE) };
-
+  if (!isCompact || !hasPolarForm(value)) {
+    const text = formatText(significantDigits);
+    return { text, ...fitResult(text, width, isCompact ? COMPACT_FONT_SIZE : FONT_SIZES.display) };
+  }
   // The initial form drops digits to leave room for the second line. A selected form keeps them all.
   const isInitialForm = format.notation === 'automatic' && !isPolar;
-  const shownText = isInitialForm
-    ? fitDigits(formatText, significantDigits, width, MIN_RESULT_FONT_SIZE)
-    : text;
-  return { text, ...fitResult(shownText, width, COMPACT_COMPLEX_FONT_SIZE) };
+  const { text, shortText } = fitDigits(formatText, significantDigits, width, MIN_RESULT_FONT_SIZE);
+  return { text, ...fitResult(isInitialForm ? shortText : text, width, COMPACT_COMPLEX_FONT_SIZE) };
 }
 
 function layoutSecondLine(
@@ -66,14 +62,12 @@ function layoutSecondLine(
   options: ResultOptions,
 ): ResultLine | null {
   const { isPolar, significantDigits, width, isCompact } = options;
-  const formatText = memoize((digitCount: number) =>
-    isPolar ? formatValue(value, digitCount) : (formatSecondLine(row, value, digitCount) ?? ''),
-  );
-  const text = formatText(significantDigits);
+  const formatText = (digitCount: number): string =>
+    isPolar ? formatValue(value, digitCount) : (formatSecondLine(row, value, digitCount) ?? '');
+  const { text, shortText } = fitDigits(formatText, significantDigits, width, FONT_SIZES.caption);
   if (text === '') return null;
-  const shownText = fitDigits(formatText, significantDigits, width, FONT_SIZES.caption);
   const maxFontSize = isCompact ? FONT_SIZES.caption : SECOND_LINE_FONT_SIZE;
-  return { text, lines: [shownText], fontSize: fitFontSize(shownText, width, maxFontSize) };
+  return { text, lines: [shortText], fontSize: fitFontSize(shortText, width, maxFontSize) };
 }
 
 /** Returns the texts and font sizes that show `value`, the result of `row`. */

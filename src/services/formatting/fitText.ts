@@ -33,18 +33,20 @@ export function fitFontSize(text: string, width: number, maxFontSize: number): n
   return Math.min(maxFontSize, Math.floor((width * USABLE_WIDTH_RATIO) / widthEm));
 }
 
-/** Returns the text with the most digits, up to `maxDigitCount`, that fits `width` at `minFontSize`. */
+/** Returns the full text, and the one with the most digits that fits `width` at `minFontSize`. */
 export function fitDigits(
   formatText: (digitCount: number) => string,
   maxDigitCount: number,
   width: number,
   minFontSize: number,
-): string {
+): { text: string; shortText: string } {
   const text = formatText(maxDigitCount);
-  const isReadable = fitFontSize(text, width, minFontSize) === minFontSize;
-  return isReadable || maxDigitCount <= MIN_FITTED_DIGIT_COUNT
-    ? text
-    : fitDigits(formatText, maxDigitCount - 1, width, minFontSize);
+  let shortText = text;
+  for (let count = maxDigitCount - 1; count >= MIN_FITTED_DIGIT_COUNT; count--) {
+    if (fitFontSize(shortText, width, minFontSize) === minFontSize) break;
+    shortText = formatText(count);
+  }
+  return { text, shortText };
 }
 
 /** Fits a result in `width`, breaking a long one before its imaginary part or its angle. */

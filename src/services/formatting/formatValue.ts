@@ -3,7 +3,12 @@ import { formatDigits, formatNumber, INFINITY_TEXT, UNDEFINED_TEXT } from './for
 import { AUTOMATIC_FORMAT, type NumberFormat, SCIENTIFIC_FORMAT } from './numberFormat';
 import { DEGREES_PER_RADIAN } from '../math/angles';
 import * as double from '../math/complex';
-import { type DecimalComplex, getMagnitude, isFiniteComplex } from '../math/decimal/complex';
+import {
+  type DecimalComplex,
+  getMagnitude,
+  isFiniteComplex,
+  mapNonzeroParts,
+} from '../math/decimal/complex';
 import {
   countSupportedDigits,
   createDecimal,
@@ -20,6 +25,9 @@ import { getArgument } from '../math/decimal/primitives';
 /** Relative. Bounds the error of a magnitude or an angle that is computed in doubles. */
 const POLAR_DOUBLE_ERROR_RATIO = 8 * Number.EPSILON;
 
+/** A result is formatted several times, and parsing it costs more than formatting it. */
+const displayedEstimates = new WeakMap<DecimalValue, DecimalEstimate>();
+
 /** Zeroes each part that has no supported digit, or is below `minRatio` of the other part. */
 function dropMinorParts(estimate: DecimalEstimate, minRatio: number): DecimalEstimate {
   const { value, logMagnitude, logError } = estimate;
@@ -28,12 +36,17 @@ function dropMinorParts(estimate: DecimalEstimate, minRatio: number): DecimalEst
     const isNegligible = getLog10(part) < logMagnitude + Math.log10(minRatio);
     return isNegligible || countSupportedDigits(part, logError) < 1 ? DECIMAL_ZERO : part;
   };
-  return { ...estimate, value: { re: dropPart(value.re), im: dropPart(value.im) } };
+  return { value: mapNonzeroParts(value, dropPart), logMagnitude, logError };
 }
 
 /** Returns `value` with only the parts that a result shows. */
 export function getDisplayedEstimate(value: DecimalValue): DecimalEstimate {
-  return dropMinorParts(parseEstimate(value), double.NEGLIGIBLE_PART_RATIO);
+  let estimate = displayedEstimates.get(value);
+  if (!estimate) {
+    estimate = dropMinorParts(parseEstimate(value), double.NEGLIGIBLE_PART_RATIO);
+    displayedEstimates.set(value, estimate);
+  }
+  return estimate;
 }
 
 /** Writes at most `maxDigitCount` digits of `x`, and only those that `logError` supports. */

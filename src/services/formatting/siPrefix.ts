@@ -1,6 +1,6 @@
 import invert from 'lodash/invert';
 
-import { formatMantissa, roundToDigits } from './decimalDigits';
+import { type DecimalDigits, formatMantissa, roundToDigits } from './decimalDigits';
 import { formatNumber, getEngineeringExponent } from './formatNumber';
 
 /** The prefixes that have a key. */
@@ -23,18 +23,20 @@ interface PrefixedNumber {
   readonly prefix: string;
 }
 
-/** Returns null when `value` needs no prefix or lies outside the prefixes' range. */
-export function findPrefixedForm(value: number, significantDigits: number): PrefixedNumber | null {
-  if (!Number.isFinite(value)) {
-    return null;
-  }
-  const decimal = roundToDigits(value, significantDigits);
+/** Returns null when `decimal` needs no prefix or lies outside the prefixes' range. */
+export function findPrefixedDigits(decimal: DecimalDigits): PrefixedNumber | null {
   if (decimal.exponent >= MIN_UNPREFIXED_EXPONENT && decimal.exponent < 0) {
     return null;
   }
   const exponent = getEngineeringExponent(decimal.exponent);
   const prefix = PREFIXES_BY_EXPONENT[exponent];
   return prefix ? { mantissa: formatMantissa(decimal, exponent), prefix } : null;
+}
+
+export function findPrefixedForm(value: number, significantDigits: number): PrefixedNumber | null {
+  return Number.isFinite(value)
+    ? findPrefixedDigits(roundToDigits(value, significantDigits))
+    : null;
 }
 
 /** Formats compactly, in a form that `parseNumberInput` reads: "4.7k", "100n", "0.5". */

@@ -5,7 +5,7 @@ it.each([
   ['floor', computeFloor, 0.3 / 0.1, 3],
   ['ceil', computeCeil, 0.1 * 3 * 10, 3],
   ['round', computeRound, 1.005 * 100, 101],
-])('%s ignores residue beside a step', (_name, compute, x, expected) => {
+])('%s ignores roundoff beside a step', (_name, compute, x, expected) => {
   expect(compute(createComplex(x)).re).toBe(expected);
 });
 

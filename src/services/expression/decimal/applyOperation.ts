@@ -76,6 +76,15 @@ function findSnapSpacing(node: OperationNode): Decimal | null {
   return getOperation(node).steps ? HALF : DECIMAL_ONE;
 }
 
+function isSum(node: OperationNode): boolean {
+  return node.type === 'binary' && (node.operator === 'add' || node.operator === 'subtract');
+}
+
+/** Nothing cancels in the sum of such a pair, so both its parts are true however small one is. */
+function isRealAndImaginary(real: DecimalEstimate, imaginary: DecimalEstimate): boolean {
+  return real.value.im.isZero() && imaginary.value.re.isZero();
+}
+
 function applyToFiniteOperands(
   node: OperationNode,
   a: DecimalEstimate,
@@ -88,12 +97,14 @@ function applyToFiniteOperands(
   const isZero = isZeroComplex(result.value);
   if (isZero && isAccurateToRoundoff(a) && isAccurateToRoundoff(b)) return result;
 
+  const { value, logMagnitude } = result;
   const logError = boundError(result, a, b);
-  if (logError === LOG_ZERO) return result;
-  const name = getOperationName(node);
-  const canBeZero = isZero || name === 'add' || name === 'subtract';
-  const isSupported = logError < (canBeZero ? MAX_EXPONENT : result.logMagnitude);
-  return isSupported ? snapPartsToZero({ ...result, logError }) : null;
+  const estimate = { value, logMagnitude, logError };
+  if (logError < logMagnitude) {
+    const joinsParts = isSum(node) && (isRealAndImaginary(a, b) || isRealAndImaginary(b, a));
+    return joinsParts ? estimate : snapPartsToZero(estimate);
+  }
+  return (isZero || isSum(node)) && logError < MAX_EXPONENT ? snapPartsToZero(estimate) : null;
 }
 
 /**

@@ -30,7 +30,7 @@ const COMPLEX_COST_FACTOR = 2;
 
 function isArithmetic(node: OperationNode, [a, b]: readonly DecimalEstimate[]): boolean {
   const name = getOperationName(node);
-  if (name === 'power') return isSmallIntegerPower(a.value, b.value);
+  if (name === 'power') return b.logMagnitude < 2 && isSmallIntegerPower(a.value, b.value);
   if (name === 'factorial') return isExactFactorial(a.value);
   return node.type !== 'call' || isStepFunction(node);
 }

@@ -9,7 +9,7 @@ import { createDecimal, getLog10 } from '../../math/decimal/decimal';
 import {
   createEstimate,
   type DecimalEstimate,
-  getError,
+  formatError,
   snapPartsToZero,
   snapToMultiple,
 } from '../../math/decimal/decimalEstimate';
@@ -71,7 +71,7 @@ function perturbConstant(constant: DecimalEstimate): DecimalEstimate | null {
     logDistance > logError &&
     logDistance < getLog10(value.re) + LOG_NEAR_INTEGER_RATIO;
   if (!isInexact && !isNearInteger) return null;
-  const offset = getError(Math.max(logError, logUlp));
+  const offset = createDecimal(formatError(Math.max(logError, logUlp)));
   const { im } = mapNonzeroParts(value, (part) => part.plus(offset));
   return createEstimate({ re: value.re.plus(offset), im });
 }

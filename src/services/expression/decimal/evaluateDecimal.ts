@@ -2,8 +2,8 @@ import { applyOperation, hasImaginaryPart } from './applyOperation';
 import { getDecimalCost, LIVE_BUDGET_MS, TEMPLATE_COST_MS } from './decimalCosts';
 import { estimateTemplate } from './estimateTemplate';
 import { addResult, type CachedResult, findResult } from './resultCache';
+import { splitTemplate } from './splitTemplate';
 import {
-  type DecimalEstimate,
   hasSupportedDigit,
   isAccurateToRoundoff,
   parseEstimate,
@@ -28,11 +28,17 @@ type DecimalOutcome =
   | { readonly status: 'value'; readonly value: DecimalValue }
   | { readonly status: 'failure'; readonly failure: EvaluationFailure };
 
+type NodeOutcome = CachedResult | EvaluationFailure;
+
 interface DecimalState {
   readonly parameters: Readonly<Record<string, DecimalValue>>;
   readonly profile: EvaluationProfile;
-  remainingBudgetMs: number;
+  /** The cost of all operations so far that were not in the cache. */
+  costMs: number;
 }
+
+/** The cost after which a task yields, so that arithmetic alone finishes in one step. */
+const YIELD_INTERVAL_MS = 1;
 
 const BUDGET_FAILURE: EvaluationFailure = {
   reason: 'overBudget',
@@ -45,6 +51,10 @@ const ACCURACY_FAILURE: EvaluationFailure = {
   message: 'A value inside this expression is too inexact for a result',
   path: [],
 };
+
+function isOverBudget({ profile, costMs }: DecimalState): boolean {
+  return profile === 'live' && costMs > LIVE_BUDGET_MS;
+}
 
 /** Lists each node after its operands, without recursion. A template's body is left out. */
 function listInPostorder(tree: SyntaxNode): SyntaxNode[] {
@@ -64,103 +74,90 @@ function getLeafValue(node: SyntaxNode, { parameters }: DecimalState): DecimalVa
   return node.type === 'parameter' ? parameters[node.symbolId] : null;
 }
 
-function readValue(value: DecimalValue): CachedResult {
-  const key = value.im === '0' && value.error === '0' ? value.re : JSON.stringify(value);
+function evaluateLeaf(value: DecimalValue): CachedResult {
+  const { re, im, error } = value;
+  const key = im === '0' && error === '0' ? re : `${re},${im},${error}`;
   return findResult(key) ?? addResult(key, parseEstimate(value));
 }
 
-function computeOperation(
+function evaluateOperation(
   node: OperationNode,
-  operands: readonly DecimalEstimate[],
-): DecimalEstimate | EvaluationFailure {
+  operands: readonly CachedResult[],
+  state: DecimalState,
+): NodeOutcome {
+  const key = operands[0].id + getOperationName(node) + operands[operands.length - 1].id;
+  const cachedResult = findResult(key);
+  if (cachedResult) return cachedResult;
+
+  const estimates = operands.map(({ estimate }) => estimate);
   const isRealOnly = node.type === 'call' && FUNCTION_TABLE[node.name].isRealOnly;
-  if (isRealOnly && operands.some(hasImaginaryPart)) return createComplexArgumentFailure(node);
-  return applyOperation(node, operands) ?? RANGE_FAILURE;
-}
-
-/** Returns the nodes of `body` that read a bound variable, each after its children. */
-function findVariableNodes(body: SyntaxNode): Set<SyntaxNode> {
-  const nodes = new Set<SyntaxNode>();
-  for (const node of listNodes(body).reverse()) {
-    const hasVariableChild = listChildren(node).some((child) => nodes.has(child));
-    if (node.type === 'boundVariable' || hasVariableChild) nodes.add(node);
-  }
-  return nodes;
-}
-
-function getNodeLabel(node: SyntaxNode): string {
-  if (isOperationNode(node)) return getOperationName(node);
-  const name = isTemplateNode(node) ? node.name : node.type;
-  return 'symbolId' in node ? `${name}:${node.symbolId}` : name;
+  if (isRealOnly && estimates.some(hasImaginaryPart)) return createComplexArgumentFailure(node);
+  state.costMs += getDecimalCost(node, estimates);
+  if (isOverBudget(state)) return BUDGET_FAILURE;
+  const estimate = applyOperation(node, estimates);
+  return estimate ? addResult(key, estimate) : RANGE_FAILURE;
 }
 
 function* evaluateTemplateNode(
   node: TemplateNode,
   operands: readonly CachedResult[],
   state: DecimalState,
-): Task<CachedResult | EvaluationFailure> {
-  const variableNodes = findVariableNodes(node.body);
+): Task<NodeOutcome> {
+  const { signature, constantSubtrees } = splitTemplate(node);
   const constants = new Map<SyntaxNode, CachedResult>();
-  const keyParts = [state.profile, getNodeLabel(node), ...operands.map(({ id }) => id)];
-  const queue = [node.body];
-  for (const subtree of queue) {
-    if (variableNodes.has(subtree)) {
-      keyParts.push(getNodeLabel(subtree));
-      queue.push(...listChildren(subtree));
-      continue;
-    }
+  let key = [state.profile, signature, ...operands.map(({ id }) => id)].join(' ');
+  for (const subtree of constantSubtrees) {
     const constant = yield* mapProgress(evaluateTree(subtree, state), () => 0);
     if ('reason' in constant) return constant;
     constants.set(subtree, constant);
-    keyParts.push(constant.id);
+    key += ` ${constant.id}`;
   }
-
-  const key = keyParts.join(' ');
   const cachedResult = findResult(key);
   if (cachedResult) return cachedResult;
-  state.remainingBudgetMs -= TEMPLATE_COST_MS;
-  if (state.remainingBudgetMs < 0) return BUDGET_FAILURE;
+
+  state.costMs += TEMPLATE_COST_MS;
+  if (isOverBudget(state)) return BUDGET_FAILURE;
   const input = { node, operands: operands.map(({ estimate }) => estimate), constants };
   const outcome = yield* estimateTemplate(input, state.profile);
   return 'reason' in outcome ? outcome : addResult(key, outcome);
 }
 
-/** A stack machine. It yields after each operation that is not in the cache. */
-function* evaluateTree(
-  tree: SyntaxNode,
-  state: DecimalState,
-): Task<CachedResult | EvaluationFailure> {
+/** A stack machine. Its progress counts the templates if there are any, and otherwise the nodes. */
+function* evaluateTree(tree: SyntaxNode, state: DecimalState): Task<NodeOutcome> {
   const nodes = listInPostorder(tree);
-  const templates = nodes.filter(isTemplateNode);
   const stack: CachedResult[] = [];
-  for (let index = 0; index < nodes.length; index++) {
+  let yieldedCostMs = state.costMs;
+  let templateCount: number | undefined;
+  let templateIndex = 0;
+  let index = 0;
+  function getProgress(templateProgress: number): number {
+    templateCount ??= nodes.filter(isTemplateNode).length;
+    return templateCount > 0
+      ? (templateIndex + templateProgress) / templateCount
+      : index / nodes.length;
+  }
+
+  for (; index < nodes.length; index++) {
     const node = nodes[index];
-    if (isOperationNode(node)) {
-      const isUnary = node.type !== 'binary' && listChildren(node).length === 1;
-      const operands = stack.splice(isUnary ? -1 : -2);
-      const key = `${getOperationName(node)} ${operands[0].id} ${operands[1]?.id}`;
-      let result = findResult(key);
-      if (!result) {
-        const estimates = operands.map(({ estimate }) => estimate);
-        state.remainingBudgetMs -= getDecimalCost(node, estimates);
-        if (state.remainingBudgetMs < 0) return BUDGET_FAILURE;
-        const outcome = computeOperation(node, estimates);
-        if ('reason' in outcome) return outcome;
-        result = addResult(key, outcome);
-        yield templates.length > 0 ? 0 : index / nodes.length;
-      }
-      stack.push(result);
+    const leafValue = getLeafValue(node, state);
+    let outcome: NodeOutcome;
+    if (leafValue) {
+      outcome = evaluateLeaf(leafValue);
+    } else if (isOperationNode(node)) {
+      const operandCount = node.type === 'binary' ? 2 : listChildren(node).length;
+      outcome = evaluateOperation(node, stack.splice(-operandCount), state);
     } else if (isTemplateNode(node)) {
-      const outcome = yield* mapProgress(
-        evaluateTemplateNode(node, stack.splice(-node.operands.length), state),
-        (progress) => (templates.indexOf(node) + progress) / templates.length,
-      );
-      if ('reason' in outcome) return outcome;
-      stack.push(outcome);
+      const operands = stack.splice(-node.operands.length);
+      outcome = yield* mapProgress(evaluateTemplateNode(node, operands, state), getProgress);
+      templateIndex += 1;
     } else {
-      const value = getLeafValue(node, state);
-      if (!value) throw new TypeError(`tree must have no free variable, got a ${node.type} node`);
-      stack.push(readValue(value));
+      throw new TypeError(`tree must have no free variable, got a ${node.type} node`);
+    }
+    if ('reason' in outcome) return outcome;
+    stack.push(outcome);
+    if (state.costMs >= yieldedCostMs + YIELD_INTERVAL_MS) {
+      yieldedCostMs = state.costMs;
+      yield getProgress(0);
     }
   }
   return stack[0];
@@ -171,7 +168,7 @@ function explainLostDigits(tree: SyntaxNode, state: DecimalState): EvaluationFai
   const hasEstimate = listNodes(tree).some((node) => {
     const value = getLeafValue(node, state);
     if (!value) return isTemplateNode(node);
-    return value.error !== '0' && !isAccurateToRoundoff(readValue(value).estimate);
+    return value.error !== '0' && !isAccurateToRoundoff(parseEstimate(value));
   });
   return hasEstimate ? ACCURACY_FAILURE : RANGE_FAILURE;
 }
@@ -182,13 +179,8 @@ export function* evaluateDecimal(
   parameters: DecimalState['parameters'],
   profile: EvaluationProfile,
 ): Task<DecimalOutcome> {
-  const remainingBudgetMs = profile === 'live' ? LIVE_BUDGET_MS : Infinity;
-  const state = { parameters, profile, remainingBudgetMs };
-  let maxProgress = 0;
-  const outcome = yield* mapProgress(evaluateTree(tree, state), (progress) => {
-    maxProgress = Math.max(maxProgress, progress);
-    return maxProgress;
-  });
+  const state = { parameters, profile, costMs: 0 };
+  const outcome = yield* evaluateTree(tree, state);
   if ('estimate' in outcome && hasSupportedDigit(outcome.estimate)) {
     return { status: 'value', value: serializeEstimate(outcome.estimate) };
   }

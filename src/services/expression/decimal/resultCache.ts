@@ -5,7 +5,8 @@
 import type { DecimalEstimate } from '../../math/decimal/decimalEstimate';
 
 export interface CachedResult {
-  readonly id: number;
+  /** A serial number, as text because it is only ever part of a key. */
+  readonly id: string;
   readonly estimate: DecimalEstimate;
 }
 
@@ -33,7 +34,7 @@ export function findResult(key: string): CachedResult | undefined {
 }
 
 export function addResult(key: string, estimate: DecimalEstimate): CachedResult {
-  return keepResult(key, { id: nextId++, estimate });
+  return keepResult(key, { id: String(nextId++), estimate });
 }
 
 export function clearResultCache(): void {

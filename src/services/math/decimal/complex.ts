@@ -89,6 +89,7 @@ export function multiplyComplex(a: DecimalComplex, b: DecimalComplex): DecimalCo
 export function divideComplex(a: DecimalComplex, b: DecimalComplex): DecimalComplex {
   if (!b.im.isZero()) {
     const norm = getNorm(b);
+    if (a.im.isZero()) return scaleComplex(conjugateComplex(b), a.re.div(norm));
     return mapNonzeroParts(multiplyComplex(a, conjugateComplex(b)), (part) => part.div(norm));
   }
   if (!b.re.isZero()) return mapNonzeroParts(a, (part) => part.div(b.re));

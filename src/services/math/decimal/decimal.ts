@@ -26,7 +26,7 @@ const WORD_BASE = 10 ** WORD_DIGIT_COUNT;
 /** Returns log₁₀|x| to seven decimals. It is a finite double for every finite x other than 0. */
 export function getLog10(x: Decimal): number {
   if (!x.isFinite()) return Math.abs(x.toNumber());
-  const leadingWords = x.d[0] + (x.d[1] ?? 0) / WORD_BASE;
+  const leadingWords = x.d.length > 1 ? x.d[0] + x.d[1] / WORD_BASE : x.d[0];
   return Math.log10(leadingWords) + WORD_DIGIT_COUNT * Math.floor(x.e / WORD_DIGIT_COUNT);
 }
 

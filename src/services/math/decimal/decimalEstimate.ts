@@ -109,15 +109,19 @@ export function snapToMultiple(estimate: DecimalEstimate, spacing = DECIMAL_ONE)
   return re === value.re && im === value.im ? estimate : moveEstimate(estimate, { re, im });
 }
 
-export function parseEstimate(text: DecimalValue): DecimalEstimate {
-  const exactValue = { re: createDecimal(text.re), im: createDecimal(text.im) };
-  const value = mapNonzeroParts(exactValue, (part) => part.toSignificantDigits());
-  const estimate = createEstimate(value, getLog10(createDecimal(text.error)));
+function parsePart(text: string): Decimal {
+  if (text === '0') return DECIMAL_ZERO;
+  const part = createDecimal(text);
+  return text.length > PRECISION ? part.toSignificantDigits() : part;
+}
+
+/** A number that is written with more than `PRECISION` characters counts as rounded. */
+export function parseEstimate({ re, im, error }: DecimalValue): DecimalEstimate {
+  const value = { re: parsePart(re), im: parsePart(im) };
+  const estimate = createEstimate(value, error === '0' ? LOG_ZERO : getLog10(parsePart(error)));
   if (isOutOfRange(estimate)) return saturateEstimate(estimate);
-  const isRounded = Math.max(exactValue.re.sd(), exactValue.im.sd()) > PRECISION;
-  if (!isRounded) return estimate;
-  const logError = addLogs(estimate.logError, estimate.logMagnitude + LOG_ROUNDING_RATIO);
-  return { ...estimate, logError };
+  const isRounded = error === '0' && Math.max(re.length, im.length) > PRECISION;
+  return isRounded ? createEstimate(value, estimate.logMagnitude + LOG_ROUNDING_RATIO) : estimate;
 }
 
 /** Returns the short decimal, such as 0.5 for 0.4999…9, that `x` is to all its supported digits. */
@@ -129,10 +133,10 @@ function findExactDecimal(x: Decimal, logError: number): Decimal | null {
   return rounded.sd() + EXACT_ZERO_COUNT <= digitCount ? rounded : null;
 }
 
-/** Returns 10^`logError`, rounded up to two digits. */
-export function getError(logError: number): Decimal {
-  const exponent = Math.floor(logError) - 1;
-  return createDecimal(`${Math.ceil(10 ** (logError - exponent))}e${exponent}`);
+/** Writes 10^`logError`, rounded up to two digits. */
+export function formatError(logError: number): string {
+  const exponent = Math.floor(logError);
+  return `${Math.ceil(10 ** (logError - exponent + 1)) / 10}e${exponent}`;
 }
 
 /** A value that is out of range becomes ∞ or 0. */
@@ -151,6 +155,6 @@ export function serializeEstimate(estimate: DecimalEstimate): DecimalValue {
   return {
     re: (exactRe ?? value.re).toString(),
     im: (exactIm ?? value.im).toString(),
-    error: exactRe && exactIm && logMagnitude !== LOG_ZERO ? '0' : getError(logError).toString(),
+    error: exactRe && exactIm && logMagnitude !== LOG_ZERO ? '0' : formatError(logError),
   };
 }

@@ -198,7 +198,7 @@ export const boundPower: ErrorBound = (w, a, b) => {
     : addRounding(b.logError, b);
   const logExponentError = addLogs(
     b.logMagnitude + getRelativeError(a),
-    getLnMagnitude(a) + logErrorOfB,
+    logErrorOfB === LOG_ZERO ? LOG_ZERO : getLnMagnitude(a) + logErrorOfB,
   );
   return addRounding(w.logMagnitude + getGrowth(logExponentError), w);
 };

@@ -20,8 +20,8 @@ import {
 import { addReals, createDecimal, type Decimal, PRECISION } from './decimal';
 import { computeLog1p, computeRealExp, getArgument, getUnitPhasor } from './primitives';
 
-/** Up to this exponent, a power of any value stays within the exponents of decimal.js, ±9·10¹⁵. */
-const MAX_REAL_INTEGER_EXPONENT = 1024;
+/** The largest power of ten that a power may reach, within the ±9·10¹⁵ of decimal.js. */
+const MAX_POWER_EXPONENT = 8e15;
 
 /** Repeated squaring multiplies the rounding error by the exponent, so up to here it costs a digit. */
 const MAX_COMPLEX_INTEGER_EXPONENT = 16;
@@ -80,10 +80,12 @@ function computeIntegerPower(base: DecimalComplex, exponent: number): DecimalCom
   return exponent % 2 === 0 ? evenPower : multiplyComplex(evenPower, base);
 }
 
-/** Tells whether `computePower` needs only products, which is 100 times as fast as exp(b·ln a). */
+/** Tells whether `computePower` uses only products, which are faster and round less than exp(b·ln a). */
 export function isSmallIntegerPower(base: DecimalComplex, { re, im }: DecimalComplex): boolean {
-  const maxExponent = base.im.isZero() ? MAX_REAL_INTEGER_EXPONENT : MAX_COMPLEX_INTEGER_EXPONENT;
-  return im.isZero() && re.isInteger() && re.abs().lte(maxExponent);
+  const maxExponent = base.im.isZero()
+    ? MAX_POWER_EXPONENT / (Math.abs(base.re.e) + 1)
+    : MAX_COMPLEX_INTEGER_EXPONENT;
+  return im.isZero() && re.isInteger() && Math.abs(re.toNumber()) <= maxExponent;
 }
 
 /** Returns the principal value of base^exponent, with 0⁰ = 1. */
