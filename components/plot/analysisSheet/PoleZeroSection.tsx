@@ -1,14 +1,15 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
+import { useTask } from '@/src/context/useTask';
 import type { FrequencyResponse } from '@/src/services/analysis/frequencyResponse';
 import { listPolesAndZeros, type PolesAndZeros } from '@/src/services/analysis/polesAndZeros';
+import { getTransferFunction, solveClosedLoop } from '@/src/services/analysis/transferFunction';
 import { listRootTables } from '@/src/services/plot/analysisSheet/rootTables';
 import { formatGain } from '@/src/services/plot/formatQuantities';
 import type { FrequencyUnit } from '@/src/services/plot/frequencyUnit';
-import { selectTransferFunction } from '@/src/services/plot/plotResponse';
 import { describeCause } from '@/src/services/plot/unavailableCauses';
 import { SPACING } from '@/src/services/theme/tokens';
 
@@ -53,10 +54,15 @@ export function PoleZeroSection({
   isInitiallyClosedLoop,
 }: PoleZeroSectionProps): ReactNode {
   const [isClosedLoop, setIsClosedLoop] = useState(isInitiallyClosedLoop);
-  const system = useMemo(
-    () => selectTransferFunction(response, isClosedLoop),
+  const solveSystem = useCallback(
+    function* () {
+      const openLoop = getTransferFunction(response);
+      return isClosedLoop ? yield* solveClosedLoop(openLoop) : openLoop;
+    },
     [response, isClosedLoop],
   );
+  const { result, progress } = useTask(solveSystem);
+  const system = progress === null ? result : undefined;
   return (
     <>
       <View style={styles.header}>
@@ -65,9 +71,10 @@ export function PoleZeroSection({
         </AppText>
         <LoopSwitch isClosedLoop={isClosedLoop} onChange={setIsClosedLoop} />
       </View>
-      {system.status === 'rational' ? (
+      {system?.status === 'rational' && (
         <RootDetails roots={listPolesAndZeros(system)} unit={unit} />
-      ) : (
+      )}
+      {system?.status === 'unavailable' && (
         <SectionNote
           text={`${describeCause(system.reason, isClosedLoop)}, so its poles and zeros can’t be listed.`}
         />

@@ -1,6 +1,7 @@
 import { createResponse } from '@/tests/support/createResponse';
 
-import { closeLoop, getTransferFunction } from './transferFunction';
+import { getTransferFunction, solveClosedLoop } from './transferFunction';
+import { runToCompletion } from '../scheduling/task';
 
 describe('getTransferFunction', () => {
   it.each([
@@ -30,14 +31,14 @@ describe('getTransferFunction', () => {
   });
 });
 
-describe('closeLoop', () => {
+describe('solveClosedLoop', () => {
   it.each([
     ['-s/s', 'undefined'],
     ['1/(s+1)^100', 'orderTooHigh'],
     ['1/s/1e-320', 'orderTooHigh'],
     ['exp(-s)/s', 'deadTime'],
   ])('refuses %s as %s', (text, reason) => {
-    const closedLoop = closeLoop(getTransferFunction(createResponse(text)));
+    const closedLoop = runToCompletion(solveClosedLoop(getTransferFunction(createResponse(text))));
 
     expect(closedLoop).toEqual({ status: 'unavailable', reason });
   });

@@ -1,6 +1,6 @@
 import { isRational } from './factorization/factorization';
 import type { FrequencyResponse } from './frequencyResponse';
-import { solveCharacteristicPolynomial } from './rational/characteristicPolynomial';
+import { factorCharacteristicPolynomial } from './rational/characteristicPolynomial';
 import {
   createFromZeros,
   createMonomial,
@@ -21,6 +21,7 @@ import {
   ZERO,
 } from '../math/complex';
 import type { Root } from '../math/polynomial/polynomial';
+import { runToCompletion, type Task } from '../scheduling/task';
 
 /** 'orderTooHigh' also covers coefficients beyond the range of a double. */
 export type NonRationalReason =
@@ -90,9 +91,14 @@ export function getTransferFunction(response: FrequencyResponse): TransferFuncti
 
 /** Returns H/(1 + H). */
 export function closeLoop(openLoop: TransferFunction): TransferFunction {
+  return runToCompletion(solveClosedLoop(openLoop));
+}
+
+/** Returns H/(1 + H). */
+export function* solveClosedLoop(openLoop: TransferFunction): Task<TransferFunction> {
   if (openLoop.status === 'unavailable') return openLoop;
   const { rational } = openLoop;
-  const characteristic = solveCharacteristicPolynomial(rational);
+  const characteristic = yield* factorCharacteristicPolynomial(rational);
   if (characteristic.status === 'zero') return createUnavailable('undefined');
   if (characteristic.status === 'outOfRange' || !characteristic.checkAccuracy()) {
     return createUnavailable('orderTooHigh');
@@ -101,4 +107,17 @@ export function closeLoop(openLoop: TransferFunction): TransferFunction {
   const denominator = createFromZeros(characteristic.gain, characteristic.roots);
   const closedLoop = multiplyRationals(numerator, raiseRational(denominator, -1));
   return createTransferFunction(closedLoop, characteristic.roots);
+}
+
+/** Writes H as plant · e^(−delay·s). `plant` is unavailable unless it is rational. */
+export function splitDelay(response: FrequencyResponse): {
+  plant: TransferFunction;
+  delay: number;
+} {
+  const { rational, delay } = response.factorization;
+  const isDelayedRational =
+    response.kind === 'closedForm' && delay !== 0 && !isZeroFunction(rational);
+  return isDelayedRational
+    ? { plant: createTransferFunction(rational), delay }
+    : { plant: getTransferFunction(response), delay: 0 };
 }

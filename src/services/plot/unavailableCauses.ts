@@ -1,4 +1,7 @@
+import type { Bounds, PlotModel } from './plotView';
 import type { NoStepReason } from '../analysis/step/stepResponse';
+import { shareTask } from '../scheduling/shareTask';
+import type { Task } from '../scheduling/task';
 
 export function getSystemName(isClosedLoop: boolean): string {
   return isClosedLoop ? 'The closed loop' : 'H';
@@ -6,6 +9,8 @@ export function getSystemName(isClosedLoop: boolean): string {
 
 const PREDICATES: Record<NoStepReason, string> = {
   deadTime: 'has dead time',
+  delayedSum: 'is not a ratio of polynomials times one dead time',
+  advance: 'has a negative dead time',
   irrational: 'is not a ratio of polynomials in s',
   complexCoefficients: 'has complex coefficients',
   improper: 'has more zeros than poles',
@@ -16,4 +21,44 @@ const PREDICATES: Record<NoStepReason, string> = {
 /** Returns the clause that starts a sentence on why a result is missing: "H has dead time". */
 export function describeCause(reason: NoStepReason, isClosedLoop: boolean): string {
   return `${getSystemName(isClosedLoop)} ${PREDICATES[reason]}`;
+}
+
+const EMPTY_BOUNDS: Bounds = { xExtent: null, yExtents: [null] };
+
+/** Returns a model that draws nothing and gives `unavailableText` as the reason. */
+export function createUnavailableModel(unavailableText: string): PlotModel {
+  return {
+    unavailableText,
+    *sampleTrace() {
+      return {
+        curves: [],
+        findBounds: () => EMPTY_BOUNDS,
+        evaluateAt: () => ({ points: [], lines: [] }),
+        getSummary: () => unavailableText,
+      };
+    },
+    *findFitBounds() {
+      return EMPTY_BOUNDS;
+    },
+    *computeAnalysis() {
+      const verdict = { severity: 'info', text: unavailableText } as const;
+      return { readouts: [], verdict, drawMarkers: () => [] };
+    },
+  };
+}
+
+/** Returns a model whose tasks first wait for `solveModel`, which may find it unavailable. */
+export function createDeferredModel(solveModel: () => Task<PlotModel>): PlotModel {
+  const getModel = shareTask(solveModel);
+  return {
+    *sampleTrace(request) {
+      return yield* (yield* getModel()).sampleTrace(request);
+    },
+    *findFitBounds(request) {
+      return yield* (yield* getModel()).findFitBounds(request);
+    },
+    *computeAnalysis() {
+      return yield* (yield* getModel()).computeAnalysis();
+    },
+  };
 }

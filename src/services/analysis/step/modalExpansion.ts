@@ -40,7 +40,7 @@ function createCluster(poles: readonly LinearFactor[]): Cluster {
   return { poles, center, radius: Math.max(...poles.map(({ root }) => getDistance(root, center))) };
 }
 
-/** Groups the poles that a chain of steps shorter than `linkDistance` connects. */
+/** Groups `poles` by single linkage: any two closer than `linkDistance` share a group. */
 function groupPoles(poles: readonly LinearFactor[], linkDistance: number): LinearFactor[][] {
   return poles.reduce<LinearFactor[][]>((groups, pole) => {
     const [linked, others] = partition(groups, (group) =>

@@ -1,5 +1,8 @@
+import maxBy from 'lodash/maxBy';
+
+import type { TimeSample } from './timeCurve';
 import { RADIANS_PER_TURN } from '../../math/angles';
-import { type Complex, getMagnitude } from '../../math/complex';
+import { type Complex, getMagnitude, isZeroComplex } from '../../math/complex';
 
 /** The term Re(e^(pole·t) · Σ coefficients[k]·(t/timeUnit)^k) of a function of time. */
 export interface Mode {
@@ -10,21 +13,23 @@ export interface Mode {
   readonly timeUnit: number;
 }
 
-export interface TimeSample {
-  readonly time: number;
-  readonly value: number;
-  readonly slope: number;
-  /** The summed magnitudes of the terms of `value`, which scale its rounding error. */
+export interface ModalSample extends TimeSample {
+  /** The summed magnitudes of the terms of `value`, which scale its roundoff. */
   readonly termMagnitude: number;
-  /** The modes that were summed. They are valid from 0 to `time`. */
-  readonly modes: readonly Mode[];
 }
 
-/** A sum this small beside its terms is rounding residue, as at t = 0 without feedthrough. */
+/** Relative to its terms. A smaller sum is roundoff, as at t = 0 without feedthrough. */
 const ROUNDOFF_RATIO = 16 * Number.EPSILON;
 
+/** Time constants over which a mode decays to 2%, or grows 55 times. */
+const TIME_CONSTANT_COUNT = 4;
+
+/** Cycles that show a steady oscillation, and the most that stay distinct in a growing one. */
+const UNDAMPED_CYCLE_COUNT = 5;
+const MAX_GROWING_CYCLE_COUNT = 20;
+
 /** The innermost loop of a plot, so it allocates no complex numbers. */
-export function sumModes(modes: readonly Mode[], time: number): TimeSample {
+export function sumModes(modes: readonly Mode[], time: number): ModalSample {
   const { abs, cos, exp, sin } = Math;
   let value = 0;
   let slope = 0;
@@ -57,7 +62,7 @@ export function sumModes(modes: readonly Mode[], time: number): TimeSample {
     termMagnitude += magnitude * decay;
   }
   if (abs(value) < ROUNDOFF_RATIO * termMagnitude) value = 0;
-  return { time, value, slope, termMagnitude, modes };
+  return { time, value, slope, termMagnitude };
 }
 
 /** Bounds a derivative of the polynomial of `mode`, in magnitude, for all times up to `time`. */
@@ -73,7 +78,7 @@ export function boundPolynomial(mode: Mode, time: number, derivativeOrder = 0): 
 }
 
 /** Returns a time after which `mode` stays below `tolerance`, or Infinity if there is none. */
-export function findDecayTime(mode: Mode, tolerance: number): number {
+export function findModeDecayTime(mode: Mode, tolerance: number): number {
   if (mode.pole.re >= 0) return Infinity;
   const timeConstant = -1 / mode.pole.re;
   const getDecayTime = (time: number): number =>
@@ -85,6 +90,24 @@ export function findDecayTime(mode: Mode, tolerance: number): number {
 }
 
 /** Returns the period in seconds, which is Infinity for a real `pole`. */
-export function getPeriod(pole: Complex): number {
+function getPeriod(pole: Complex): number {
   return RADIANS_PER_TURN / Math.abs(pole.im);
+}
+
+/** Returns the time that shows the fastest growing of `modes` or, without one, the slowest. */
+export function estimateModalDuration(modes: readonly Mode[]): number {
+  const dominantMode = maxBy(modes, ({ pole }) => pole.re);
+  if (dominantMode && dominantMode.pole.re > 0) {
+    // A growing mode with a small residue needs longer to exceed the others.
+    const timeConstant = 1 / dominantMode.pole.re;
+    const fraction = boundPolynomial(dominantMode, timeConstant) / sumModes(modes, 0).termMagnitude;
+    const growthTime = timeConstant * Math.max(TIME_CONSTANT_COUNT, -Math.log(fraction || 1));
+    return Math.min(growthTime, MAX_GROWING_CYCLE_COUNT * getPeriod(dominantMode.pole));
+  }
+  const durations = modes
+    .filter(({ pole }) => !isZeroComplex(pole))
+    .map(({ pole }) =>
+      pole.re === 0 ? UNDAMPED_CYCLE_COUNT * getPeriod(pole) : -TIME_CONSTANT_COUNT / pole.re,
+    );
+  return Math.max(0, ...durations);
 }

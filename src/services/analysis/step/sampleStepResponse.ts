@@ -1,25 +1,10 @@
 import uniq from 'lodash/uniq';
 
-import { findDenseRinging, listRecurringExtremeTimes } from './denseRinging';
-import type { TimeSample } from './modes';
-import { hasExtremum } from './solveSample';
 import type { StepResponse } from './stepResponse';
-import { createTimeCurve, type TimeCurve } from './timeCurve';
-import { getEnvelope } from './valueBounds';
-import { createComplex } from '../../math/complex';
+import { hasExtremum, type TimeCurve, type TimeInterval, type TimeSample } from './timeCurve';
+import { getSpan, type Interval } from '../../math/interval';
 import { createBracket, getSecantPoint } from '../../math/rootBracket';
-import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
-import { sampleTimeFunction } from '../timeSampling/sampleTimeFunction';
-
-interface StepSamplingOptions {
-  readonly tMin: number;
-  readonly tMax: number;
-  /** The size of the linear base grid, up to one a column. The modes add all finer detail. */
-  readonly sampleCount: number;
-  /** The width of the plot, in columns of one point. */
-  readonly columnCount: number;
-}
 
 /** Parallel arrays in ascending time. */
 interface StepSamples {
@@ -27,124 +12,91 @@ interface StepSamples {
   readonly values: number[];
 }
 
-/** A fraction of the height of the curve, far below a pixel. */
-const DRAWING_TOLERANCE = 1e-4;
+/** In columns of one point. The base grid is as fine as the line is wide. */
+const GRID_STEP = 2;
+
+/** A fraction of the height of the curve, about half a point. */
+const DRAWING_TOLERANCE = 1e-3;
 
 /** Irregular fractions of the time range, so that they do not all meet one phase of a cycle. */
-const PROBE_FRACTIONS = [0, 0.13, 0.29, 0.62, 1];
+const PROBE_FRACTIONS = [0.03, 0.13, 0.29, 0.62, 1];
 
-/** Samples in a column at which searching each column for its envelope becomes cheaper. */
-const MAX_SAMPLES_PER_COLUMN = 64;
-/** A few milliseconds of work without a JIT. */
-const SAMPLES_PER_YIELD = 2048;
+/** Samples within one step of the grid, after which any envelope is drawn, linear or not. */
+const MAX_SAMPLES_PER_STEP = 256;
 
-/** Radians of the fastest mode. A secant over this step finds a crest to 1e-3 of its height. */
-const STEP_ANGLE = 1.5;
-
-function estimateHeight(step: StepResponse, { tMin, tMax }: StepSamplingOptions): number {
-  const values = PROBE_FRACTIONS.map((fraction) => step.evaluate(tMin + fraction * (tMax - tMin)));
-  const finiteValues = values.filter(Number.isFinite);
-  return Math.max(0, Math.max(...finiteValues) - Math.min(...finiteValues));
+function estimateHeight(curve: TimeCurve, timeRange: Interval): number {
+  const values = PROBE_FRACTIONS.map(
+    (fraction) => curve.takeSample(timeRange.min + fraction * getSpan(timeRange), 0).value,
+  ).filter(Number.isFinite);
+  if (timeRange.min === 0) values.push(0);
+  return Math.max(0, Math.max(...values) - Math.min(...values));
 }
 
-/** Appends the sample at `time`, after the extremum before it if there is one. */
-function appendStep(samples: TimeSample[], curve: TimeCurve, time: number): void {
-  const start = samples[samples.length - 1];
-  const end = curve.takeSample(time);
-  if (hasExtremum(start, end)) {
-    const slopeBracket = createBracket(start.time, start.slope, end.time, end.slope);
-    samples.push(curve.takeSample(getSecantPoint(slopeBracket)));
-  }
-  samples.push(end);
+/** Returns the time of the extremum of a resolved interval, by a secant of the slope. */
+function estimateExtremumTime({ start, end }: TimeInterval): number {
+  return getSecantPoint(createBracket(start.time, start.slope, end.time, end.slope));
 }
 
-/**
- * Follows the cycles, or only their envelope where they share a column. Stops short of `tMax` if
- * they are too dense to follow and `findDenseRinging` knows no envelope for them.
- */
-function* traceCurve(curve: TimeCurve, options: StepSamplingOptions): Task<StepSamples> {
-  const { tMin, tMax, sampleCount, columnCount } = options;
-  const columnWidth = (tMax - tMin) / columnCount;
-  const baseStep = Math.max(columnWidth, (tMax - tMin) / (sampleCount - 1));
-  const maxSampleCount = MAX_SAMPLES_PER_COLUMN * columnCount;
-
-  const samples = [curve.takeSample(tMin)];
-  let time = tMin;
-  let periodStartTime = tMin;
-  let stage = curve.getStage(tMin);
-  let ringing = findDenseRinging(stage.modes, columnWidth);
-  for (let stepCount = 1; time < tMax && samples.length < maxSampleCount; stepCount++) {
-    if (stepCount % SAMPLES_PER_YIELD === 0) yield UNKNOWN_PROGRESS;
-    if (time >= stage.endTime) {
-      stage = curve.getStage(time);
-      ringing = findDenseRinging(stage.modes, columnWidth);
-      periodStartTime = time;
-    }
-    if (ringing.type === 'envelope' && time >= ringing.startTime) {
-      const sample = curve.takeSample(Math.min(time + ringing.maxStep, tMax));
-      const { min, max } = getEnvelope(sample, ringing.bands);
-      samples.push({ ...sample, value: min }, { ...sample, value: max });
-    } else if (ringing.type === 'periodic' && time - ringing.period > periodStartTime) {
-      const times = listRecurringExtremeTimes(samples, ringing.period, columnWidth);
-      samples.push(...times.filter((extremeTime) => extremeTime < tMax).map(curve.takeSample));
-      periodStartTime = samples[samples.length - 1].time;
-    } else {
-      appendStep(
-        samples,
-        curve,
-        Math.min(time + baseStep, time + STEP_ANGLE * stage.maxStep, tMax),
-      );
-    }
-    time = samples[samples.length - 1].time;
-  }
-  return { times: samples.map((sample) => sample.time), values: samples.map(({ value }) => value) };
-}
-
-/** Searches each column after `startTime` for the lowest and highest value. */
-function* searchColumns(
+/** Appends the curve after the start of `interval`: its cycles or, where it is linear, their envelope. */
+function appendInterval(
+  samples: TimeSample[],
   curve: TimeCurve,
-  { tMin, tMax, sampleCount, columnCount }: StepSamplingOptions,
-  startTime: number,
-): Task<StepSamples> {
-  if (startTime >= tMax) return { times: [], values: [] };
-  const share = (tMax - startTime) / (tMax - tMin);
-  const { times } = yield* sampleTimeFunction(
-    (time) => createComplex(curve.takeSample(time).value),
-    {
-      tMin: startTime,
-      tMax,
-      sampleCount: Math.ceil(share * sampleCount),
-      columnCount: share * columnCount,
-      isCostly: false,
-      breakpoints: [],
-      stepArguments: [],
-    },
-  );
-  // The search breaks the line at a crest that is narrower than an ulp of t, as it does at a pole.
-  return { times, values: times.map((time) => curve.takeSample(time).value) };
+  interval: TimeInterval,
+  tolerance: number,
+  maxSampleCount: number,
+): void {
+  const { start, end } = interval;
+  const splitTime = Number.isFinite(end.value) ? curve.findSplitTime(interval, tolerance) : null;
+  if (splitTime === null) {
+    if (hasExtremum(interval)) {
+      samples.push(curve.takeSample(estimateExtremumTime(interval), tolerance));
+    }
+    samples.push(end);
+    return;
+  }
+  const maxChordError = samples.length < maxSampleCount ? tolerance : Infinity;
+  const envelope = curve.findEnvelope?.(interval, maxChordError);
+  if (envelope) {
+    if (envelope.min === envelope.max) samples.push(end);
+    else samples.push({ ...end, value: envelope.min }, { ...end, value: envelope.max });
+    return;
+  }
+  const middle = curve.takeSample(splitTime, tolerance);
+  appendInterval(samples, curve, { start, end: middle }, tolerance, maxSampleCount);
+  appendInterval(samples, curve, { start: middle, end }, tolerance, maxSampleCount);
 }
 
-/** Samples y(t) for drawing. The step itself is two samples at t = 0, before and after the jump. */
-export function* sampleStepResponse(
-  step: StepResponse,
-  options: StepSamplingOptions,
-): Task<StepSamples> {
-  const { tMin, tMax } = options;
-  if (tMax <= 0) return { times: [tMin, tMax], values: [0, 0] };
+function* sampleCurve(curve: TimeCurve, timeRange: Interval, maxStep: number): Task<TimeSample[]> {
+  if (curve.solveUntil) yield* curve.solveUntil(timeRange.max);
+  const tolerance = DRAWING_TOLERANCE * estimateHeight(curve, timeRange);
+  const span = getSpan(timeRange);
+  const stepCount = Math.ceil(span / maxStep);
+  let start = curve.takeSample(timeRange.min, tolerance);
+  const samples = [start];
+  for (let stepIndex = 1; stepIndex <= stepCount; stepIndex++) {
+    const end = curve.takeSample(timeRange.max - (1 - stepIndex / stepCount) * span, tolerance);
+    const sampleCount = samples.length;
+    appendInterval(samples, curve, { start, end }, tolerance, sampleCount + MAX_SAMPLES_PER_STEP);
+    start = end;
+    if (samples.length > sampleCount + 2) yield stepIndex / stepCount;
+  }
+  return samples;
+}
 
-  const causalOptions = {
-    ...options,
-    tMin: Math.max(tMin, 0),
-    columnCount: Math.max(options.columnCount, 1),
-  };
-  const curve = createTimeCurve(step, estimateHeight(step, causalOptions), DRAWING_TOLERANCE);
-  const trace = yield* traceCurve(curve, causalOptions);
-  const remainder = yield* searchColumns(curve, causalOptions, trace.times[trace.times.length - 1]);
-  // A plot keeps only the extremes of a column, so the column before the step needs its own sample.
-  const previousColumnTime = Math.max(tMin, (tMin - tMax) / causalOptions.columnCount);
-  const preStepTimes = tMin > 0 ? [] : uniq([tMin, previousColumnTime, 0]);
+/** Samples y(t) for a plot `columnCount` points wide. A jump is two samples at the same time. */
+export function* sampleStepResponse(
+  { curve, delay }: StepResponse,
+  { min, max }: Interval,
+  columnCount: number,
+): Task<StepSamples> {
+  if (max <= delay) return { times: [min, max], values: [0, 0] };
+  const columnWidth = (max - min) / Math.max(columnCount, 1);
+  const curveRange = { min: Math.max(min - delay, 0), max: max - delay };
+  const samples = yield* sampleCurve(curve, curveRange, GRID_STEP * columnWidth);
+  // A plot keeps only the extremes of a column, so the column before the jump needs its own sample.
+  const zeroTimes = min > delay ? [] : uniq([min, Math.max(min, delay - columnWidth), delay]);
   return {
-    times: preStepTimes.concat(trace.times, remainder.times),
-    values: preStepTimes.map(() => 0).concat(trace.values, remainder.values),
+    times: zeroTimes.concat(samples.map(({ time }) => delay + time)),
+    values: zeroTimes.map(() => 0).concat(samples.map(({ value }) => value)),
   };
 }

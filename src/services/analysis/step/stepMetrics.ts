@@ -1,13 +1,10 @@
-import type { TimeSample } from './modes';
-import {
-  createSearchableCurve,
-  type SearchableCurve,
-  searchMonotonicIntervals,
-} from './monotonicIntervals';
-import { solveSample } from './solveSample';
+import clamp from 'lodash/clamp';
+
+import { findTransient, searchCurve, type Transient } from './searchCurve';
 import type { StepResponse } from './stepResponse';
-import { createTimeCurve, type TimeCurve, type TimeInterval } from './timeCurve';
-import type { ValueBounds } from './valueBounds';
+import type { TimeInterval, TimeSample } from './timeCurve';
+import type { Interval } from '../../math/interval';
+import { createBracket, getSecantPoint, narrowBracket } from '../../math/rootBracket';
 import type { Task } from '../../scheduling/task';
 
 /** In terms of r = y/finalValue, so they hold for a negative gain too. Times are in seconds. */
@@ -15,11 +12,9 @@ export interface StepMetrics {
   readonly overshootPercent: number;
   /** The maximum of r, with its value of y. Null without overshoot. */
   readonly peak: { readonly time: number; readonly value: number } | null;
-  /** The first times with r ≥ 0.1 and r ≥ 0.9. */
-  readonly riseStartTime: number;
-  readonly riseEndTime: number;
+  /** From the first r ≥ 0.1 to the first r ≥ 0.9. */
   readonly riseTime: number;
-  /** The last time with |r − 1| = `SETTLING_BAND`, or 0 if r never leaves the band. */
+  /** The time after which |r − 1| stays within `SETTLING_BAND`. */
   readonly settlingTime: number;
 }
 
@@ -28,99 +23,107 @@ export const SETTLING_BAND = 0.02;
 const RISE_START = 0.1;
 const RISE_END = 0.9;
 
-/** A fraction of the final value. A smaller overshoot could be rounding error, and counts as none. */
+/** A fraction of the final value. A smaller overshoot could be roundoff, and counts as none. */
 const VALUE_TOLERANCE = 1e-8;
 
-function getMaxRatio({ min, max }: ValueBounds, level: number): number {
+/** The error of a solved time, relative to that time or to its interval, whichever is shorter. */
+const TIME_TOLERANCE = 1e-9;
+
+/** The Illinois method takes about 7 iterations at a simple root, and more at a tangency. */
+const MAX_ITERATION_COUNT = 60;
+
+function getMaxRatio({ min, max }: Interval, level: number): number {
   return Math.max(min / level, max / level);
 }
 
-/** Returns the time at which y = `level`. A feedthrough that equals it but for rounding gives 0. */
-function solveLevel(curve: TimeCurve, interval: TimeInterval, level: number): number {
-  const { start } = interval;
-  if (start.time === 0 && Math.abs(start.value - level) <= curve.tolerance) return 0;
-  return solveSample(curve, interval, ({ value }) => value - level).time;
+/** Returns the time at which y = `level`. A feedthrough that equals it but for roundoff gives 0. */
+function solveLevel(
+  { curve, tolerance }: Transient,
+  interval: TimeInterval,
+  level: number,
+): number {
+  const { start, end } = interval;
+  if (start.time === 0 && Math.abs(start.value - level) <= tolerance) return 0;
+  let bracket = createBracket(start.time, start.value - level, end.time, end.value - level);
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
+    const time = clamp(getSecantPoint(bracket), start.time, end.time);
+    const maxError = TIME_TOLERANCE * Math.min(time, end.time - start.time);
+    if (!(Math.abs(time - bracket.latest) > maxError)) break;
+    bracket = narrowBracket(bracket, time, curve.takeSample(time, tolerance).value - level);
+  }
+  return bracket.latest;
 }
 
-/** Returns the first time with y/level ≥ 1, or null if the search was cut short. */
-function* findFirstCrossing(curve: SearchableCurve, level: number): Task<number | null> {
+/** Returns the first time with y/level ≥ 1, or null if the search is incomplete. */
+function* findFirstCrossing(transient: Transient, level: number): Task<number | null> {
   let time = Infinity;
-  const isComplete = yield* searchMonotonicIntervals(curve, {
+  const isComplete = yield* searchCurve(transient, {
     isCandidate: (interval) => time === Infinity && getMaxRatio(interval, level) >= 1,
     getPriority: ({ start }) => -start.time,
-    visit: (interval) => {
+    visitInterval: (interval) => {
       const { start } = interval;
-      time = start.value / level >= 1 ? start.time : solveLevel(curve, interval, level);
+      time = start.value / level >= 1 ? start.time : solveLevel(transient, interval, level);
     },
   });
   return isComplete ? time : null;
 }
 
-/** Returns the last time with |y − finalValue| = `band`, 0 if y stays inside, or null if cut short. */
+/** Returns the last time with |y − finalValue| = `band`, 0 if there is none, or null if incomplete. */
 export function* findSettlingTime(
-  curve: SearchableCurve,
+  transient: Transient,
   finalValue: number,
   band: number,
 ): Task<number | null> {
   let time = 0;
-  const isComplete = yield* searchMonotonicIntervals(curve, {
+  const isComplete = yield* searchCurve(transient, {
     isCandidate: ({ min, max }) =>
       time === 0 && Math.max(max - finalValue, finalValue - min) > band,
     getPriority: ({ start }) => start.time,
-    visit: (interval) => {
+    visitInterval: (interval) => {
       const level = finalValue + Math.sign(interval.start.value - finalValue) * band;
-      time = solveLevel(curve, interval, level);
+      time = solveLevel(transient, interval, level);
     },
   });
   return isComplete ? time : null;
 }
 
-/** Finds the maximum of y/finalValue if it is above 1 + `minOvershoot`. Returns null if cut short. */
+/** Finds the maximum of y/finalValue, if it is above 1 + `minOvershoot`. Returns null if incomplete. */
 export function* findPeak(
-  curve: SearchableCurve,
+  transient: Transient,
   finalValue: number,
-  minOvershoot: number,
+  minOvershoot = transient.tolerance / Math.abs(finalValue),
 ): Task<{ sample: TimeSample | null } | null> {
   let sample: TimeSample | null = null;
   let maxRatio = 1 + minOvershoot;
-  const isComplete = yield* searchMonotonicIntervals(curve, {
+  const isComplete = yield* searchCurve(transient, {
     isCandidate: (interval) => getMaxRatio(interval, finalValue) > maxRatio,
     getPriority: (interval) => getMaxRatio(interval, finalValue),
-    visit: ({ start, end }) => {
-      for (const candidate of [start, end]) {
-        if (candidate.value / finalValue <= maxRatio) continue;
-        sample = candidate;
-        maxRatio = candidate.value / finalValue;
-      }
+    visitInterval: ({ start, end }) => {
+      sample = end.value / finalValue > start.value / finalValue ? end : start;
+      maxRatio = sample.value / finalValue;
     },
   });
   return isComplete ? { sample } : null;
 }
 
-/** Returns null unless `step` is 'settling', and if it rings in too many ways for too long to search. */
+/** Returns null unless `step` has a final value other than 0 and every search completes. */
 export function* computeStepMetrics(step: StepResponse): Task<StepMetrics | null> {
-  const { finalValue } = step;
-  if (finalValue === null || finalValue === 0) return null;
-  const curve = createSearchableCurve(createTimeCurve(step, Math.abs(finalValue), VALUE_TOLERANCE));
-
-  const peak = yield* findPeak(curve, finalValue, VALUE_TOLERANCE);
+  const { curve, delay, finalValue } = step;
+  if (!finalValue) return null;
+  const transient = yield* findTransient(curve, VALUE_TOLERANCE * Math.abs(finalValue));
+  const peak = transient && (yield* findPeak(transient, finalValue));
   if (!peak) return null;
-  const settlingTime = yield* findSettlingTime(
-    curve,
-    finalValue,
-    SETTLING_BAND * Math.abs(finalValue),
-  );
-  const riseStartTime = yield* findFirstCrossing(curve, RISE_START * finalValue);
-  const riseEndTime = yield* findFirstCrossing(curve, RISE_END * finalValue);
+  const band = SETTLING_BAND * Math.abs(finalValue);
+  const settlingTime = yield* findSettlingTime(transient, finalValue, band);
+  const riseStartTime = yield* findFirstCrossing(transient, RISE_START * finalValue);
+  const riseEndTime = yield* findFirstCrossing(transient, RISE_END * finalValue);
   if (settlingTime === null || riseStartTime === null || riseEndTime === null) return null;
 
   const { sample } = peak;
   return {
     overshootPercent: sample ? 100 * (sample.value / finalValue - 1) : 0,
-    peak: sample && { time: sample.time, value: sample.value },
-    riseStartTime,
-    riseEndTime,
+    peak: sample && { time: delay + sample.time, value: sample.value },
     riseTime: riseEndTime - riseStartTime,
-    settlingTime,
+    settlingTime: delay + settlingTime,
   };
 }

@@ -1,25 +1,10 @@
-import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
+import type { Interval } from '../../math/interval';
+import type { Task } from '../../scheduling/task';
 
-import type { InverseTransform } from './inverseLaplace';
-import { findDecayTime, type Mode, type TimeSample } from './modes';
-
-/** A span of time that ends when one of its modes has decayed. */
-interface Stage {
-  readonly endTime: number;
-  readonly modes: readonly Mode[];
-  /** One radian of the fastest mode, over which none can turn twice. */
-  readonly maxStep: number;
-}
-
-/** A function of time, with the accuracy at which it is examined. */
-export interface TimeCurve {
-  readonly takeSample: (time: number) => TimeSample;
-  /** Differences of value below this are ignored. */
-  readonly tolerance: number;
-  /** The time after which every decaying mode is below `tolerance`. */
-  readonly decayTime: number;
-  readonly getStage: (time: number) => Stage;
+export interface TimeSample {
+  readonly time: number;
+  readonly value: number;
+  readonly slope: number;
 }
 
 export interface TimeInterval {
@@ -27,35 +12,37 @@ export interface TimeInterval {
   readonly end: TimeSample;
 }
 
-const EMPTY_STAGE: Stage = { endTime: Infinity, modes: [], maxStep: Infinity };
-
 /**
- * Returns an upper estimate, in rad/s, of how fast a sum of `modes` oscillates. Real poles count
- * together, since n of them make an all-pass swing n times within its first time constants.
+ * A function of time t ≥ 0, in seconds. The metrics and the drawing need nothing else of a response.
+ * A `tolerance` is the difference of value that the caller ignores.
  */
-function estimateBandwidth(modes: readonly Mode[]): number {
-  return (
-    Math.max(...modes.map(({ pole }) => pole.im)) +
-    sumBy(modes, ({ pole, coefficients }) => coefficients.length * Math.abs(pole.re))
-  );
+export interface TimeCurve {
+  /** Bounds the absolute error of a value. It is 0 for a closed form. */
+  readonly maxError: number;
+  /** Computes the curve up to `time` in slices, so that `takeSample` does not block there. */
+  readonly solveUntil?: (time: number) => Task<void>;
+  readonly takeSample: (time: number, tolerance: number) => TimeSample;
+  /** Returns null if `interval` is resolved: so short that it holds one extremum at most. */
+  readonly findSplitTime: (interval: TimeInterval, tolerance: number) => number | null;
+  /** Encloses the values over an interval of any length. */
+  readonly boundValues: (interval: TimeInterval) => Interval;
+  /**
+   * Returns the range that the cycles fill at the end of `interval`, or null unless that envelope is
+   * linear over the interval to within `tolerance`.
+   */
+  readonly findEnvelope?: (interval: TimeInterval, tolerance: number) => Interval | null;
+  /** Returns a time after which the transient stays below `tolerance`, or null if none is found. */
+  readonly findDecayTime: (tolerance: number) => Task<number | null>;
+  /** Returns a time that shows the dominant behaviour, or 0 if the curve has no time scale. */
+  readonly estimateDuration: () => Task<number>;
 }
 
-/** `scale` is the size of the values of interest, and `relativeTolerance` is a fraction of it. */
-export function createTimeCurve(
-  { partialFractions, takeSample }: InverseTransform,
-  scale: number,
-  relativeTolerance: number,
-): TimeCurve {
-  const tolerance = relativeTolerance * scale;
-  const decayTimes = partialFractions.map((mode) => findDecayTime(mode, tolerance));
-  const stages = sortBy(decayTimes).map((endTime): Stage => {
-    const modes = partialFractions.filter((_, index) => decayTimes[index] >= endTime);
-    return { endTime, modes, maxStep: 1 / estimateBandwidth(modes) };
-  });
-  return {
-    takeSample: (time) => takeSample(time, scale),
-    tolerance,
-    decayTime: Math.max(0, ...decayTimes.filter(Number.isFinite)),
-    getStage: (time) => stages.find(({ endTime }) => time < endTime) ?? EMPTY_STAGE,
-  };
+export function hasExtremum({ start, end }: TimeInterval): boolean {
+  return (start.slope > 0 && end.slope < 0) || (start.slope < 0 && end.slope > 0);
+}
+
+/** Returns null if no double lies between the ends of `interval`. */
+export function findMidpointTime({ start, end }: TimeInterval): number | null {
+  const time = (start.time + end.time) / 2;
+  return time > start.time && time < end.time ? time : null;
 }

@@ -18,6 +18,9 @@ const MAX_SWEEP_COUNT = 80;
 /** Relative size of a residual or a step that is roundoff. */
 const CONVERGENCE_TOLERANCE = 2 * Number.EPSILON;
 
+/** Of the distance to the other roots. Only after a smaller correction is the convergence cubic. */
+const SEPARATION_FRACTION = 0.2;
+
 /** Radians. Keeps initial values off the real axis, which a real iteration could not leave. */
 const INITIAL_ANGLE = 0.7;
 
@@ -65,12 +68,12 @@ function sumReciprocalDistances(roots: readonly Complex[], rootIndex: number): C
 
 /**
  * Refines all roots together, and yields between sweeps. A root has converged once its Newton
- * correction, relative to its magnitude, is within `tolerance`.
+ * correction is roundoff, or within the distance `tolerance`.
  */
 export function* iterateRoots(
   evaluate: PolynomialEvaluator,
   initialRoots: readonly Complex[],
-  tolerance = CONVERGENCE_TOLERANCE,
+  tolerance = 0,
 ): Task<RootEstimate[]> {
   const { hypot } = Math;
   const roots = initialRoots.slice();
@@ -92,7 +95,8 @@ export function* iterateRoots(
     });
     if (!Number.isFinite(step.re + step.im)) return false;
     roots[index] = { re: root.re - step.re, im: root.im - step.im };
-    return residual > tolerance * slope * hypot(root.re, root.im);
+    const maxError = Math.min(tolerance, SEPARATION_FRACTION / hypot(sum.re, sum.im));
+    return residual > slope * (maxError + CONVERGENCE_TOLERANCE * hypot(root.re, root.im));
   }
 
   let activeIndices = roots.map((_, index) => index).filter(stepRoot);

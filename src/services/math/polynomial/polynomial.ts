@@ -29,6 +29,11 @@ export interface Expansion {
   readonly bounds: readonly number[];
 }
 
+/** Lists each root as often as its multiplicity. */
+export function listRootValues(roots: readonly Root[]): Complex[] {
+  return roots.flatMap(({ value, multiplicity }) => new Array<Complex>(multiplicity).fill(value));
+}
+
 /** Multiplies out leadingCoefficient · Π(z − root)^multiplicity. */
 export function expandRoots(leadingCoefficient: Complex, roots: readonly Root[]): Expansion {
   const polynomial = [leadingCoefficient];

@@ -11,13 +11,13 @@ import {
   deflatePolynomial,
   expandRoots,
   type FactoredPolynomial,
+  listRootValues,
   type Polynomial,
   type Root,
 } from './polynomial';
 import { findRepeatedRoots, isRoot, REPEATED_ROOT_TOLERANCE } from './repeatedRoots';
 import { runToCompletion, type Task } from '../../scheduling/task';
 import {
-  type Complex,
   conjugateComplex,
   createComplex,
   getDistance,
@@ -88,12 +88,6 @@ function* refineSimpleRoots(polynomial: Polynomial, estimates: RootEstimate[]): 
   return refined.map(({ value }) => ({ value, multiplicity: 1 }));
 }
 
-function divideByRoots(polynomial: Polynomial, roots: readonly Root[]): Polynomial {
-  return roots
-    .flatMap(({ value, multiplicity }) => new Array<Complex>(multiplicity).fill(value))
-    .reduce(deflatePolynomial, polynomial);
-}
-
 /**
  * Makes the roots of a real polynomial exactly real or exactly conjugate, by averaging each with the
  * conjugate of the root nearest to its own conjugate. For a real root that is the root itself.
@@ -128,7 +122,7 @@ function* solveIteratively(
   const illConditioned = estimates.filter((estimate) => !isWellConditioned(estimate));
   const repeatedRoots = findRepeatedRoots(polynomial, illConditioned);
   if (repeatedRoots.length > 0) {
-    const quotient = divideByRoots(polynomial, repeatedRoots);
+    const quotient = listRootValues(repeatedRoots).reduce(deflatePolynomial, polynomial);
     const simpleRoots = yield* refineSimpleRoots(quotient, yield* estimateRoots(quotient));
     const roots = symmetrizeRoots(polynomial, [...repeatedRoots, ...simpleRoots]);
     if (areRootsAccurate(polynomial, roots)) return roots;

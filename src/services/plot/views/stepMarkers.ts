@@ -1,5 +1,5 @@
 import { SETTLING_BAND, type StepMetrics } from '../../analysis/step/stepMetrics';
-import type { StepResponse } from '../../analysis/step/stepResponse';
+import { evaluateStep, type StepResponse } from '../../analysis/step/stepResponse';
 import type { Shape } from '../../drawing/shapes';
 import { clampToInterval } from '../../math/interval';
 import { formatPreciseValue } from '../formatQuantities';
@@ -44,7 +44,7 @@ function drawFinalValue(pane: Pane, finalValue: number): Shape[] {
 }
 
 function drawMetrics(pane: Pane, step: StepResponse, { peak, settlingTime }: StepMetrics): Shape[] {
-  const settlingPoint = { x: settlingTime, y: step.evaluate(settlingTime) };
+  const settlingPoint = { x: settlingTime, y: evaluateStep(step, settlingTime) };
   return [
     ...drawSegment(pane, { x: settlingTime, y: pane.yRange.min }, settlingPoint, DOTTED_LINE),
     ...drawMarker(pane, settlingPoint, 'settling-point'),

@@ -1,15 +1,15 @@
+import round from 'lodash/round';
+
 import { analyzeStep, createStepVerdict } from './stepReadouts';
 import { createTimeTrace } from './timeTrace';
 import { sampleStepResponse } from '../../analysis/step/sampleStepResponse';
 import { findStepDuration } from '../../analysis/step/stepDuration';
-import type { StepResponse } from '../../analysis/step/stepResponse';
+import { evaluateStep, type StepResponse } from '../../analysis/step/stepResponse';
 import { createComplex } from '../../math/complex';
 import type { Interval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
 import { findExtent } from '../extent';
-import type { Bounds, PlotModel, SampleRequest, Trace } from '../plotView';
-
-const EMPTY_BOUNDS: Bounds = { xExtent: null, yExtents: [null] };
+import type { PlotModel, SampleRequest, Trace } from '../plotView';
 
 /** A fraction of the duration, shown before t = 0 so that a jump stands clear of the pane's edge. */
 const LEAD_IN_FRACTION = 0.03;
@@ -22,26 +22,11 @@ export function isStepDivergent({ behavior }: StepResponse): boolean {
   return behavior === 'unstable' || behavior === 'integrating';
 }
 
-/** Returns a model that draws nothing and gives `unavailableText` as the reason. */
-export function createUnavailableModel(unavailableText: string): PlotModel {
-  return {
-    unavailableText,
-    *sampleTrace() {
-      return {
-        curves: [],
-        findBounds: () => EMPTY_BOUNDS,
-        evaluateAt: () => ({ points: [], lines: [] }),
-        getSummary: () => unavailableText,
-      };
-    },
-    *findFitBounds() {
-      return EMPTY_BOUNDS;
-    },
-    *computeAnalysis() {
-      const verdict = { severity: 'info', text: unavailableText } as const;
-      return { readouts: [], verdict, drawMarkers: () => [] };
-    },
-  };
+/** Returns y(time), rounded to the digits that the error of the curve leaves. */
+function readStep(step: StepResponse, time: number): number {
+  const value = evaluateStep(step, time);
+  const { maxError } = step.curve;
+  return maxError > 0 ? round(value, -Math.round(Math.log10(maxError))) : value;
 }
 
 /** `findDefaultRange` gives the time range that overlaid responses share, or null without one. */
@@ -54,16 +39,12 @@ export function createStepModel(
     return createStepRange(yield* findStepDuration(step));
   }
 
-  function* sampleRange(
-    xRange: Interval,
-    { sampleCount, columnCount }: SampleRequest,
-  ): Task<Trace> {
-    const options = { tMin: xRange.min, tMax: xRange.max, sampleCount, columnCount };
-    const { times, values } = yield* sampleStepResponse(step, options);
+  function* sampleRange(xRange: Interval, { columnCount }: SampleRequest): Task<Trace> {
+    const { times, values } = yield* sampleStepResponse(step, xRange, columnCount);
     const samples = { times, re: values, im: [], isComplex: false };
     const spokenRange = { ...xRange, min: Math.max(xRange.min, 0) };
     const trace = createTimeTrace(samples, spokenRange, (time) =>
-      createComplex(step.evaluate(time)),
+      createComplex(readStep(step, time)),
     );
     return {
       ...trace,

@@ -15,9 +15,23 @@ function createReadouts(metrics: StepMetrics): Readout[] {
       label: 'Overshoot',
       value: formatPercent(overshootPercent),
       detail: peak ? `at ${formatQuantity(peak.time, 's')}` : 'no peak',
+      quantities: [
+        { id: 'overshoot', name: 'Overshoot', value: overshootPercent, unit: '%' },
+        { id: 'peakTime', name: 'Peak time', value: peak?.time ?? NaN, unit: 's' },
+      ],
     },
-    { label: 'Rise time', value: formatQuantity(riseTime, 's'), detail: '10% to 90%' },
-    { label: 'Settling time', value: formatQuantity(settlingTime, 's'), detail: 'within 2%' },
+    {
+      label: 'Rise time',
+      value: formatQuantity(riseTime, 's'),
+      detail: '10% to 90%',
+      quantities: [{ id: 'riseTime', name: 'Rise time', value: riseTime, unit: 's' }],
+    },
+    {
+      label: 'Settling time',
+      value: formatQuantity(settlingTime, 's'),
+      detail: 'within 2%',
+      quantities: [{ id: 'settlingTime', name: 'Settling time', value: settlingTime, unit: 's' }],
+    },
   ];
 }
 
@@ -36,6 +50,8 @@ export function createStepVerdict(
       return { severity: 'info', text: `${name} has an integrator, ${NO_METRICS_TEXT}` };
     case 'undamped':
       return { severity: 'warning', text: `${name} is undamped, ${NO_METRICS_TEXT}` };
+    case 'undecided':
+      return { severity: 'warning', text: `${name} may be unstable, ${NO_METRICS_TEXT}` };
     case 'zeroFinalValue':
       return { severity: 'info', text: `${name} has a final value of 0, ${NO_METRICS_TEXT}` };
     case 'settling': {

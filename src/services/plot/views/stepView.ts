@@ -1,56 +1,75 @@
-import {
-  createStepModel,
-  createStepRange,
-  createUnavailableModel,
-  isStepDivergent,
-} from './stepModel';
+import { createStepModel, createStepRange, isStepDivergent } from './stepModel';
+import type { FrequencyResponse } from '../../analysis/frequencyResponse';
 import { findStepDuration } from '../../analysis/step/stepDuration';
-import { createStepResponse } from '../../analysis/step/stepResponse';
-import type { ParameterValues } from '../../expression/evaluation';
-import type { SyntaxNode } from '../../expression/syntaxTree';
+import {
+  findNoStepReason,
+  lacksFinalValue,
+  solveStepResponse,
+  type NoStepReason,
+} from '../../analysis/step/stepResponse';
 import type { Interval } from '../../math/interval';
+import { shareTask } from '../../scheduling/shareTask';
 import type { Task } from '../../scheduling/task';
 import { getParameterValues } from '../../variables/sliders/slider';
 import { createValueAxis, STEP_TIME_AXIS } from '../axes/axes';
 import { drawZeroLine } from '../paneShapes';
-import { createPlotResponse, selectTransferFunction } from '../plotResponse';
+import { createPlotResponse } from '../plotResponse';
 import type { PlotSource } from '../plotSource';
-import type { PlotView } from '../plotView';
-import { describeCause } from '../unavailableCauses';
+import type { PlotModel, PlotView } from '../plotView';
+import { createDeferredModel, createUnavailableModel, describeCause } from '../unavailableCauses';
 
 /** An overlay stretches the time range to at most this multiple of the active response's own. */
 const MAX_OVERLAY_DURATION_FACTOR = 5;
 
+function createStoredResponse({ tree, sliders }: PlotSource): FrequencyResponse {
+  return createPlotResponse(tree, getParameterValues(sliders));
+}
+
+/** Returns `choice` or, until the user has made one, whether H alone has no final value. */
+export function resolveClosedLoop(source: PlotSource, choice: boolean | null): boolean {
+  return choice ?? lacksFinalValue(createStoredResponse(source));
+}
+
+/** Returns the time range that overlaid responses share, or null if the active one has none. */
+function* findSharedRange(
+  [activeSource, ...overlaySources]: readonly PlotSource[],
+  isClosedLoop: boolean,
+): Task<Interval | null> {
+  const activeStep = yield* solveStepResponse(createStoredResponse(activeSource), isClosedLoop);
+  if (activeStep.status !== 'solved') return null;
+  const activeDuration = yield* findStepDuration(activeStep);
+  if (isStepDivergent(activeStep)) return createStepRange(activeDuration);
+  let duration = activeDuration;
+  for (const source of overlaySources) {
+    const step = yield* solveStepResponse(createStoredResponse(source), isClosedLoop);
+    if (step.status !== 'solved' || isStepDivergent(step)) continue;
+    duration = Math.max(duration, yield* findStepDuration(step));
+  }
+  return createStepRange(Math.min(duration, MAX_OVERLAY_DURATION_FACTOR * activeDuration));
+}
+
 /** `sources` are the plotted workspaces, the active one first. They set the default time range. */
-export function createStepView(sources: readonly PlotSource[], isClosedLoop: boolean): PlotView {
-  function solveStep(
-    tree: SyntaxNode,
-    parameterValues: ParameterValues,
-  ): ReturnType<typeof createStepResponse> {
-    const response = createPlotResponse(tree, parameterValues);
-    return createStepResponse(selectTransferFunction(response, isClosedLoop));
-  }
+export function createStepView(
+  sources: readonly PlotSource[],
+  closedLoopChoice: boolean | null,
+): PlotView {
+  const isClosedLoop = resolveClosedLoop(sources[0], closedLoopChoice);
+  // The range uses the stored slider values, so each frame of a drag samples the same times.
+  const findDefaultRange = shareTask(() => findSharedRange(sources, isClosedLoop));
 
-  function* findSharedRange(): Task<Interval | null> {
-    const [activeStep, ...overlaySteps] = sources.map(({ tree, sliders }) =>
-      solveStep(tree, getParameterValues(sliders)),
-    );
-    if (activeStep.status !== 'solved') return null;
-    const activeDuration = yield* findStepDuration(activeStep);
-    if (isStepDivergent(activeStep)) return createStepRange(activeDuration);
-    let duration = activeDuration;
-    for (const step of overlaySteps) {
-      if (step.status !== 'solved' || isStepDivergent(step)) continue;
-      duration = Math.max(duration, yield* findStepDuration(step));
+  function createModel(response: FrequencyResponse): PlotModel {
+    function explainReason(reason: NoStepReason): PlotModel {
+      // With dead time the loop is simulated from H, so the cause lies in H.
+      const cause = describeCause(reason, isClosedLoop && !response.hasDelay);
+      return createUnavailableModel(`${cause}, so its step response can’t be drawn.`);
     }
-    return createStepRange(Math.min(duration, MAX_OVERLAY_DURATION_FACTOR * activeDuration));
-  }
-
-  // The range uses the committed slider values, so each frame of a drag samples the same times.
-  let defaultRange: Interval | null = null;
-  function* findDefaultRange(): Task<Interval | null> {
-    defaultRange ??= yield* findSharedRange();
-    return defaultRange;
+    const reason = findNoStepReason(response, isClosedLoop);
+    if (reason) return explainReason(reason);
+    return createDeferredModel(function* () {
+      const step = yield* solveStepResponse(response, isClosedLoop);
+      if (step.status === 'unavailable') return explainReason(step.reason);
+      return createStepModel(step, isClosedLoop, findDefaultRange);
+    });
   }
 
   return {
@@ -64,11 +83,6 @@ export function createStepView(sources: readonly PlotSource[], isClosedLoop: boo
     isParametric: false,
     inputScale: 1,
     drawGuides: drawZeroLine,
-    createModel: (tree, parameterValues) => {
-      const step = solveStep(tree, parameterValues);
-      if (step.status === 'solved') return createStepModel(step, isClosedLoop, findDefaultRange);
-      const cause = describeCause(step.reason, isClosedLoop);
-      return createUnavailableModel(`${cause}, so its step response can’t be drawn.`);
-    },
+    createModel: (tree, parameterValues) => createModel(createPlotResponse(tree, parameterValues)),
   };
 }
