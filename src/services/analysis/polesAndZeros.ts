@@ -32,7 +32,8 @@ export interface PolesAndZeros {
   readonly dcGain: number;
 }
 
-function describeRoots(roots: readonly Root[]): RootDescription[] {
+/** Returns `roots` in ascending natural frequency. */
+export function describeRoots(roots: readonly Root[]): RootDescription[] {
   const descriptions = roots.map(({ value, multiplicity }) => {
     const naturalFrequency = getMagnitude(value);
     const dampingRatio = naturalFrequency === 0 ? null : negateComplex(value).re / naturalFrequency;

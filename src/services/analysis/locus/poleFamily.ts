@@ -1,0 +1,31 @@
+import type { Complex } from '../../math/complex';
+import type { Interval } from '../../math/interval';
+import type { Task } from '../../scheduling/task';
+
+/** The part of the s-plane that a plot shows, in rad/s. */
+export interface Region {
+  readonly center: Complex;
+  /** Encloses everything that is visible. */
+  readonly radius: number;
+  /** The length of one point on the screen. */
+  readonly resolution: number;
+}
+
+/** The closed-loop poles as a function of one parameter. */
+export interface PoleFamily {
+  /**
+   * Returns each pole that moves as often as its multiplicity, or null if there is no solution at
+   * `value`. `estimates` allow a faster iteration, which ends within the distance `tolerance`.
+   */
+  readonly solvePoles: (
+    value: number,
+    estimates?: readonly Complex[],
+    tolerance?: number,
+  ) => Task<Complex[] | null>;
+  /** Returns the range of |value| outside which no pole moves visibly in `region`. */
+  readonly findMagnitudeRange: (region: Region) => Interval;
+  /** Lists values that include every non-zero one at which the stability changes. */
+  readonly findCriticalValues: () => Task<number[]>;
+  /** A quick test that is false only where the loop is not stable. */
+  readonly mayBeStable: (value: number) => boolean;
+}
