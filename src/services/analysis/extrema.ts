@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import union from 'lodash/union';
@@ -5,6 +6,7 @@ import union from 'lodash/union';
 import type { FrequencyResponse } from './frequencyResponse';
 import type { ResponsePoint } from './responsePoint';
 import { SEARCH_LIMITS } from './searchLimits';
+import { RADIANS_PER_TURN } from '../math/angles';
 import { findMaximum, type HeightSample } from '../math/extremum';
 import { UNKNOWN_PROGRESS } from '../scheduling/progress';
 import { runToCompletion, type Task } from '../scheduling/task';
@@ -22,6 +24,9 @@ const BRACKET_TOLERANCE = 1e-6;
 
 /** dB or degrees. A smaller second difference is roundoff on a flat trace. */
 const MIN_PROMINENCE = 1e-10;
+
+/** dB or degrees. With a smaller second difference, the sample is within an eighth of it. */
+const MIN_RIPPLE_PROMINENCE = 0.01;
 
 /** Returns the indices of the points at which `quantity` changes direction. */
 function listTurningIndices(points: readonly ResponsePoint[], quantity: Quantity): number[] {
@@ -41,15 +46,26 @@ function listTurningIndices(points: readonly ResponsePoint[], quantity: Quantity
   return indices;
 }
 
-/** Of more than `maxCount` extrema, returns the first ones, the highest and the lowest. */
-function limitIndices(
-  indices: readonly number[],
-  maxCount: number,
-  getValue: (index: number) => number,
-): readonly number[] {
-  if (indices.length <= maxCount) return indices;
-  const extremeIndices = [maxBy, minBy].flatMap((select) => select(indices, getValue) ?? []);
-  return union(indices.slice(0, maxCount), extremeIndices);
+/** The brackets of a ripple that is aliased, or too shallow to matter, are not worth a search. */
+function isResolved(points: readonly ResponsePoint[], index: number, quantity: Quantity, rippleDelay: number): boolean {
+  const [left, middle, right] = [points[index - 1], points[index], points[index + 1]];
+  const prominence = Math.abs(2 * middle[quantity] - left[quantity] - right[quantity]);
+  return (right.omega - left.omega) * rippleDelay < RADIANS_PER_TURN && prominence > MIN_RIPPLE_PROMINENCE;
+}
+
+/** Selects the first resolved extrema, the highest and the lowest. */
+function selectIndices(
+  { kind, rippleDelay }: FrequencyResponse,
+  points: readonly ResponsePoint[],
+  quantity: Quantity,
+): number[] {
+  const indices = listTurningIndices(points, quantity);
+  const resolvedIndices = indices
+    .filter((index) => rippleDelay === 0 || isResolved(points, index, quantity, rippleDelay))
+    .slice(0, SEARCH_LIMITS[kind].maxExtremumCount);
+  if (resolvedIndices.length === indices.length) return indices;
+  const getValue = (index: number): number => points[index][quantity];
+  return union(resolvedIndices, compact([maxBy(indices, getValue), minBy(indices, getValue)]));
 }
 
 /** Locates the local extrema of `quantity` that `points` bracket. */
@@ -58,13 +74,8 @@ export function* findExtrema(
   points: readonly ResponsePoint[],
   quantity: Quantity,
 ): Task<Extrema> {
-  const indices = limitIndices(
-    listTurningIndices(points, quantity),
-    SEARCH_LIMITS[response.kind].maxExtremumCount,
-    (index) => points[index][quantity],
-  );
   const extrema: Extrema = { maxima: [], minima: [] };
-  for (const index of indices) {
+  for (const index of selectIndices(response, points, quantity)) {
     const sign = Math.sign(points[index][quantity] - points[index - 1][quantity]);
     const [left, best, right] = points
       .slice(index - 1, index + 2)

@@ -51,6 +51,8 @@ export interface FrequencyResponse extends FactorizedTree {
   readonly samplePeriod: number | null;
   /** rad/s. π/T for a sampled system, which has a pole other than z = 0, and otherwise Infinity. */
   readonly nyquistFrequency: number;
+  /** Seconds. The longest delay within a sum, which makes H ripple with the period 2π/delay, or 0. */
+  readonly rippleDelay: number;
   /** The number of evaluations after which a task yields. */
   readonly batchSize: number;
   readonly evaluatePoint: (omega: number) => ResponsePoint;
@@ -118,6 +120,7 @@ export function assembleResponse(tree: FactorizedTree, notation: Notation): Freq
     isTransferFunction: notation.isComplex && !notation.hasNonAnalyticCall,
     samplePeriod,
     nyquistFrequency: isSampled ? Math.PI / samplePeriod : Infinity,
+    rippleDelay: Math.max(0, ...irrationalFactors.map(({ terms }) => terms?.at(-1)?.delay ?? 0)),
     batchSize: kind === 'calculus' ? 1 : Math.ceil(BATCH_COST / cost),
     evaluatePoint(omega) {
       const { re, im } = evaluate(omega);

@@ -1,5 +1,5 @@
-import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import times from 'lodash/times';
 
 import { findExtrema } from './extrema';
 import { ASYMPTOTE_RATIO, createFrequencyGrid, getFeatureRange } from './frequencyGrid';
@@ -7,6 +7,7 @@ import { type FrequencyResponse, isSampledSystem } from './frequencyResponse';
 import { insertPoints, isFinitePoint, type ResponsePoint } from './responsePoint';
 import { SEARCH_LIMITS } from './searchLimits';
 import { traceResponse } from './traceResponse';
+import { RADIANS_PER_TURN } from '../math/angles';
 import { estimateProgress } from '../scheduling/progress';
 import { memoizeTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
@@ -27,11 +28,14 @@ const ROOT_RESOLUTION = { relativeStep: 0.25, axisStep: 7, axisDistance: 1e-12 }
 /** Enough for the first 20 zeros or poles on the axis. */
 const MAX_REFINEMENT_COUNT = 640;
 
-/** Radians by which the longest delay of a sum rotates between the samples of its ripple. */
-const RIPPLE_STEP = Math.PI / 4;
+/** Samples of one period of a ripple, and of all its periods. */
+const RIPPLE_SAMPLE_COUNT = 8;
 const MAX_RIPPLE_SAMPLE_COUNT = 1024;
 
-/** Ratio to the highest corner up to which a ripple is sampled. Beyond it the ripple only decays. */
+/**
+ * Ratio to the highest corner up to which every period is sampled. Beyond it the envelope is
+ * monotonic, and two periods at the end of the range give its limit.
+ */
 const RIPPLE_END_RATIO = 4;
 
 /** Steps that the scan takes for a typical response with an integral. */
@@ -39,14 +43,16 @@ const EXPECTED_STEP_COUNT = 400;
 
 /** Returns evenly spaced frequencies for the ripple of the sums of delays whose roots are unknown. */
 function listRippleFrequencies(response: FrequencyResponse, omegaMax: number): number[] {
-  const delays = response.factorization.irrationalFactors.flatMap(({ terms, periodicRoot }) =>
-    terms && !periodicRoot ? terms[terms.length - 1].delay : [],
-  );
-  if (delays.length === 0) return [];
-  const step = RIPPLE_STEP / Math.max(...delays);
-  const endRatio = isSampledSystem(response) ? 1 : RIPPLE_END_RATIO / ASYMPTOTE_RATIO;
-  const sampleCount = Math.min((endRatio * omegaMax) / step, MAX_RIPPLE_SAMPLE_COUNT);
-  return range(1, sampleCount, 1).map((index) => index * step);
+  if (response.rippleDelay === 0 || response.kind === 'periodic') return [];
+  const step = RADIANS_PER_TURN / RIPPLE_SAMPLE_COUNT / response.rippleDelay;
+  const listSamples = (start: number, count: number): number[] =>
+    times(Math.min(count, MAX_RIPPLE_SAMPLE_COUNT), (index) => start + (index + 1) * step);
+  if (isSampledSystem(response)) return listSamples(0, omegaMax / step);
+  const highestCorner = omegaMax / ASYMPTOTE_RATIO;
+  return [
+    ...listSamples(0, (RIPPLE_END_RATIO * highestCorner) / step),
+    ...listSamples(omegaMax / 2, 2 * RIPPLE_SAMPLE_COUNT),
+  ];
 }
 
 function listScanFrequencies(response: FrequencyResponse): number[] {

@@ -34,12 +34,11 @@ const CLOSED_FORM_LIMITS: SearchLimits = {
 
 export const SEARCH_LIMITS: Readonly<Record<ResponseKind, SearchLimits>> = {
   closedForm: CLOSED_FORM_LIMITS,
-  periodic: { ...CLOSED_FORM_LIMITS, maxExtremumCount: 24 },
+  periodic: CLOSED_FORM_LIMITS,
   quasiRational: {
     ...CLOSED_FORM_LIMITS,
     powerLawRatios: [1, 1e2, 1e5],
     bendShare: 1,
-    maxExtremumCount: 24,
   },
   irrational: {
     assumedScales: [1e-2, 1e4],
