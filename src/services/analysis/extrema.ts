@@ -47,10 +47,18 @@ function listTurningIndices(points: readonly ResponsePoint[], quantity: Quantity
 }
 
 /** The brackets of a ripple that is aliased, or too shallow to matter, are not worth a search. */
-function isResolved(points: readonly ResponsePoint[], index: number, quantity: Quantity, rippleDelay: number): boolean {
+function isResolved(
+  points: readonly ResponsePoint[],
+  index: number,
+  quantity: Quantity,
+  rippleDelay: number,
+): boolean {
   const [left, middle, right] = [points[index - 1], points[index], points[index + 1]];
   const prominence = Math.abs(2 * middle[quantity] - left[quantity] - right[quantity]);
-  return (right.omega - left.omega) * rippleDelay < RADIANS_PER_TURN && prominence > MIN_RIPPLE_PROMINENCE;
+  return (
+    (right.omega - left.omega) * rippleDelay < RADIANS_PER_TURN &&
+    prominence > MIN_RIPPLE_PROMINENCE
+  );
 }
 
 /** Selects the first resolved extrema, the highest and the lowest. */

@@ -15,12 +15,16 @@ export function getPolylineLength(polyline: Polyline): number {
   return length;
 }
 
-/** Returns SVG path data with coordinates rounded to 0.1 pt. */
+/** Returns SVG path data with coordinates rounded to 0.1 pt. A NaN would crash Android's parser. */
 export function formatPath(polylines: readonly Polyline[]): string {
   let path = '';
   for (const polyline of polylines) {
     let command = 'M';
     for (const { x, y } of polyline) {
+      if (!Number.isFinite(10 * x + 10 * y)) {
+        command = 'M';
+        continue;
+      }
       path += `${command}${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
       command = 'L';
     }

@@ -1,5 +1,10 @@
 import { clipSegment } from './clipSegment';
-import { BREAK_INDEX, selectColumnExtremes, selectSignificantPoints } from './decimation';
+import {
+  BREAK_INDEX,
+  selectChordEnds,
+  selectColumnExtremes,
+  selectSignificantPoints,
+} from './decimation';
 import { getSpan } from '../../math/interval';
 import type { Pane } from '../pane';
 import type { CurveCoordinates } from '../plotView';
@@ -49,7 +54,8 @@ function projectSamples(
  * leaves the pane towards an infinite y.
  */
 export function projectGraph(curve: CurveCoordinates, pane: Pane): Polyline[] {
-  return projectSamples(curve, selectColumnExtremes(curve, pane), pane);
+  const indices = selectColumnExtremes(curve, selectChordEnds(curve, pane), pane);
+  return projectSamples(curve, indices, pane);
 }
 
 /** Returns the visible parts of a curve that may turn back on itself. */
