@@ -1,15 +1,26 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ResultView } from '@/components/result/ResultView';
-import { useCalculation } from '@/src/context/CalculationContext';
+import { useCalculationSelector } from '@/src/context/CalculationContext';
+import { useOpenFormulaId } from '@/src/context/useWorkspace';
 
 import { Examples } from './Examples';
+import { FormulaStatus } from './FormulaStatus';
 import { PlotPreview } from './PlotPreview';
 
-/** The content under the editor: examples, a plot's preview or a result. */
-export function CalculationOutput({ isCompact }: { readonly isCompact: boolean }): ReactNode {
-  const { evaluation } = useCalculation();
-  if (evaluation.status === 'empty') return <Examples isCompact={isCompact} />;
-  if (evaluation.status === 'plot') return <PlotPreview mode={evaluation.mode} />;
+/** The content under the editor: examples, a plot's preview, a result or an open formula's use. */
+export const CalculationOutput = memo(function CalculationOutput({
+  isCompact,
+}: {
+  readonly isCompact: boolean;
+}): ReactNode {
+  const openFormulaId = useOpenFormulaId();
+  const isEmpty = useCalculationSelector(({ evaluation }) => evaluation.status === 'empty');
+  const plotMode = useCalculationSelector(({ evaluation }) =>
+    evaluation.status === 'plot' ? evaluation.mode : null,
+  );
+  if (openFormulaId !== null) return <FormulaStatus symbolId={openFormulaId} />;
+  if (isEmpty) return <Examples isCompact={isCompact} />;
+  if (plotMode) return <PlotPreview mode={plotMode} />;
   return <ResultView isCompact={isCompact} />;
-}
+});

@@ -2,15 +2,21 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ExportSheet } from '@/components/export/ExportSheet';
-import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadSliderDrawer } from '@/components/sliders/KeypadSliderDrawer';
 import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
 import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { type ScreenLayout, useScreenLayout } from '@/components/ui/useScreenLayout';
-import { useActiveSliders } from '@/src/context/useWorkspace';
+import { NameDialog } from '@/components/variables/NameDialog';
+import { VariableList } from '@/components/variables/VariableList';
+import { useActiveWorkspace, useOpenFormulaId } from '@/src/context/useWorkspace';
+import type { SheetKeyId } from '@/src/services/keypad/keypadLayout';
 import { SCREEN_MARGIN } from '@/src/services/theme/tokens';
+import { listSliders } from '@/src/services/variables/variable';
+import { listShownVariables } from '@/src/services/workspace/shownVariables';
 
 import { DisplayCard } from './DisplayCard';
+import { Keypad } from './Keypad';
 import { TopBar } from './TopBar';
 
 interface KeyHeights {
@@ -31,16 +37,28 @@ function getKeyHeights({ isTablet, isShort, isLandscape, safeHeight }: ScreenLay
 
 export function CalculatorScreen(): ReactNode {
   const layout = useScreenLayout();
-  const hasSliders = useActiveSliders().length > 0;
-  const [openSheet, setOpenSheet] = useState<'sliders' | 'export' | null>(null);
+  const hasSliders = useActiveWorkspace(
+    (workspace) => listSliders(listShownVariables(workspace)).length > 0,
+  );
+  const [openSheet, setOpenSheet] = useState<SheetKeyId | 'sliders' | 'export' | null>(null);
+  const openSliders = useCallback(() => setOpenSheet('sliders'), []);
+  const openExport = useCallback(() => setOpenSheet('export'), []);
   const closeSheet = useCallback(() => setOpenSheet(null), []);
   if (openSheet === 'sliders' && !hasSliders) setOpenSheet(null);
+
+  // A formula that is opened from a sheet needs the keypad under it.
+  const openFormulaId = useOpenFormulaId();
+  const [previousFormulaId, setPreviousFormulaId] = useState(openFormulaId);
+  if (openFormulaId !== previousFormulaId) {
+    setPreviousFormulaId(openFormulaId);
+    setOpenSheet(null);
+  }
 
   const { isLandscape, bottomMargin } = layout;
   return (
     <Screen>
       <UnderlyingContent
-        isCovered={openSheet === 'export'}
+        isCovered={openSheet === 'export' || openSheet === 'All'}
         style={[styles.panes, isLandscape && styles.landscapePanes]}
       >
         <View
@@ -50,10 +68,7 @@ export function CalculatorScreen(): ReactNode {
           ]}
         >
           <TopBar />
-          <DisplayCard
-            onOpenSliders={() => setOpenSheet('sliders')}
-            onOpenExport={() => setOpenSheet('export')}
-          />
+          <DisplayCard onOpenSliders={openSliders} onOpenExport={openExport} />
         </View>
         <View
           style={[
@@ -63,12 +78,16 @@ export function CalculatorScreen(): ReactNode {
           ]}
         >
           <UnderlyingContent isCovered={openSheet === 'sliders'}>
-            <Keypad {...getKeyHeights(layout)} />
+            <Keypad {...getKeyHeights(layout)} onOpenSheet={setOpenSheet} />
           </UnderlyingContent>
           {openSheet === 'sliders' && <KeypadSliderDrawer onClose={closeSheet} />}
         </View>
       </UnderlyingContent>
       <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />
+      <Sheet title="Variables" isOpen={openSheet === 'All'} onClose={closeSheet}>
+        <VariableList onClose={closeSheet} />
+      </Sheet>
+      {openSheet === 'Name' && <NameDialog onClose={closeSheet} />}
     </Screen>
   );
 }

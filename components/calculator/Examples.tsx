@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,7 +6,7 @@ import { MathView } from '@/components/editor/MathView';
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { TouchTarget } from '@/components/ui/TouchTarget';
-import { useWorkspaceActions } from '@/src/context/useWorkspace';
+import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/useWorkspace';
 import { KEY_GAP, RADII } from '@/src/services/theme/tokens';
 import { EXAMPLES } from '@/src/services/workspace/examples';
 
@@ -15,13 +16,17 @@ const EXPRESSION_SIZE = { maxWidth: 88, maxHeight: 38 };
 export function Examples({ isCompact }: { readonly isCompact: boolean }): ReactNode {
   const styles = useStyles();
   const { loadExpression } = useWorkspaceActions();
+  // An example never replaces what the user gave to one of its letters.
+  const workspaceVariables = useActiveWorkspace((workspace) => workspace.variables);
   return (
     <View style={styles.examples}>
       {EXAMPLES.map(({ title, row, variables }) => (
         <TouchTarget
           key={title}
           aria-label={`Example: ${title}`}
-          onPress={() => loadExpression(row, variables)}
+          onPress={() =>
+            loadExpression(row, differenceBy(variables, workspaceVariables, 'symbolId'))
+          }
           style={styles.example}
         >
           <View style={styles.expression}>

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useTheme } from '@/src/context/ThemeContext';
 import { describeKey } from '@/src/services/keypad/describeKey';
-import type { KeypadController } from '@/src/services/keypad/keypadController';
+import type { KeyController } from '@/src/services/keypad/keypadController';
 import type { KeypadKeyId } from '@/src/services/keypad/keypadLayout';
 import { applyShift, type ShiftMode } from '@/src/services/keypad/keypadState';
 import { DISABLED_OPACITY, RADII } from '@/src/services/theme/tokens';
@@ -21,17 +21,22 @@ const HIGHLIGHT_OPACITY = 0.16;
 interface KeyProps {
   readonly keyId: KeypadKeyId;
   readonly height: number;
-  readonly controller: KeypadController;
-  readonly shiftMode: ShiftMode;
-  readonly isDisabled: boolean;
+  readonly controller: KeyController;
+  readonly shiftMode?: ShiftMode;
+  readonly isDisabled?: boolean;
+  /** With `children`, replaces the label of a key whose id does not determine it. */
+  readonly spokenLabel?: string;
+  readonly children?: ReactNode;
 }
 
 export const Key = memo(function Key({
   keyId,
   height,
   controller,
-  shiftMode,
-  isDisabled,
+  shiftMode = 'off',
+  isDisabled = false,
+  spokenLabel,
+  children,
 }: KeyProps): ReactNode {
   const { palette } = useTheme();
   const { gesture, isPressed } = useKeypadGesture(
@@ -50,13 +55,13 @@ export const Key = memo(function Key({
     <GestureDetector gesture={gesture}>
       <KeyButton
         role="button"
-        label={describeKey(shownKeyId)}
+        label={spokenLabel ?? describeKey(shownKeyId)}
         isSelected={isSelected}
         onPress={isDisabled ? undefined : () => controller.pressKey(keyId)}
       >
         <View style={[styles.face, { backgroundColor: palette[colors.fill] }]}>
-          <View style={isDisabled && styles.disabled}>
-            <KeyLabel keyId={shownKeyId} keyHeight={height} color={colors.label} />
+          <View style={[styles.label, isDisabled && styles.disabled]}>
+            {children ?? <KeyLabel keyId={shownKeyId} keyHeight={height} color={colors.label} />}
           </View>
           <Animated.View
             style={[styles.highlight, { backgroundColor: palette.text }, highlightStyle]}
@@ -68,7 +73,8 @@ export const Key = memo(function Key({
 });
 
 const styles = StyleSheet.create({
-  face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.key },
+  face: { flex: 1, justifyContent: 'center', borderRadius: RADII.key },
   highlight: { position: 'absolute', inset: 0, borderRadius: RADII.key },
+  label: { alignItems: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
 });

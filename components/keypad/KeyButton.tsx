@@ -42,5 +42,5 @@ export function KeyButton({
 const styles = StyleSheet.create({
   // Includes half of the gap on each side, so that no tap falls between keys.
   button: { flex: 1, padding: KEY_GAP / 2 },
-  tab: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  tab: { flex: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { KeypadController } from '@/src/services/keypad/keypadController';
+import type { KeyController } from '@/src/services/keypad/keypadController';
 import type { KeypadKeyId, KeyRows } from '@/src/services/keypad/keypadLayout';
 import type { ShiftMode } from '@/src/services/keypad/keypadState';
 import { KEY_GAP } from '@/src/services/theme/tokens';
@@ -11,7 +11,7 @@ import { Key } from './Key';
 interface KeyGridProps {
   readonly rows: KeyRows;
   readonly keyHeight: number;
-  readonly controller: KeypadController;
+  readonly controller: KeyController;
   readonly shiftMode?: ShiftMode;
   readonly disabledKeyId?: KeypadKeyId;
 }
@@ -20,7 +20,7 @@ export function KeyGrid({
   rows,
   keyHeight,
   controller,
-  shiftMode = 'off',
+  shiftMode,
   disabledKeyId,
 }: KeyGridProps): ReactNode {
   return rows.map((keyIds, rowIndex) => (

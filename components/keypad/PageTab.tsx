@@ -3,7 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Segment } from '@/components/ui/Segment';
-import type { KeypadController } from '@/src/services/keypad/keypadController';
+import type { KeyController } from '@/src/services/keypad/keypadController';
 import type { KeypadTab } from '@/src/services/keypad/keypadLayout';
 import { PRESSED_OPACITY } from '@/src/services/theme/tokens';
 
@@ -13,7 +13,7 @@ import { useKeypadGesture } from './useKeypadGesture';
 interface PageTabProps {
   readonly tab: KeypadTab;
   readonly isSelected: boolean;
-  readonly controller: KeypadController;
+  readonly controller: KeyController;
 }
 
 /** Handles touches as a key does, so that a tap that overlaps another is neither lost nor reordered. */
@@ -33,7 +33,7 @@ export const PageTab = memo(function PageTab({
         onPress={() => controller.pressKey(tab)}
       >
         <Animated.View style={pressedStyle}>
-          <Segment label={tab} isSelected={isSelected} />
+          <Segment isDense label={tab} isSelected={isSelected} />
         </Animated.View>
       </KeyButton>
     </GestureDetector>

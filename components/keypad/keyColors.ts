@@ -1,7 +1,7 @@
 import { createRecord } from '@/src/services/editor/createRecord';
 import { DIGITS } from '@/src/services/editor/nodes';
 import { PLOT_VARIABLES } from '@/src/services/editor/symbols';
-import type { KeypadKeyId } from '@/src/services/keypad/keypadLayout';
+import { type KeypadKeyId, SHEET_KEY_IDS } from '@/src/services/keypad/keypadLayout';
 import type { ColorRole } from '@/src/services/theme/palettes';
 
 interface KeyColors {
@@ -18,7 +18,19 @@ const ARROW_COLORS: KeyColors = { fill: 'background', label: 'secondaryText' };
 const KEY_COLORS: Partial<Record<KeypadKeyId, KeyColors>> = {
   ...createRecord(DIGITS, () => DIGIT_COLORS),
   ...createRecord(
-    [...PLOT_VARIABLES, '+', '−', '×', '÷', 'a/b', 'xₙ', 'shift', 'greek', 'latin'],
+    [
+      ...PLOT_VARIABLES,
+      ...SHEET_KEY_IDS,
+      '+',
+      '−',
+      '×',
+      '÷',
+      'a/b',
+      'xₙ',
+      'shift',
+      'greek',
+      'latin',
+    ],
     () => TINTED_COLORS,
   ),
   ...createRecord(['←', '→'], () => ARROW_COLORS),

@@ -48,6 +48,11 @@ export function useEditorState<Value>(selector: (editorState: EditorState) => Va
   return useActiveWorkspace((workspace) => selector(getEditorState(workspace)));
 }
 
+/** Returns the letter whose formula is in the editor, or null while the expression is. */
+export function useOpenFormulaId(): string | null {
+  return useActiveWorkspace(({ openFormula }) => openFormula?.symbolId ?? null);
+}
+
 /** Returns the variables that the active expression or its open formula uses. */
 export function useShownVariables(): readonly Variable[] {
   return useActiveWorkspace(useShallow(listShownVariables));

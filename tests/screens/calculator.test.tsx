@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/tests/support/screen/controls';
-import { expectResult } from '@/tests/support/screen/expectDisplay';
+import { pressButton, pressTab } from '@/tests/support/screen/controls';
+import { expectExpression, expectResult } from '@/tests/support/screen/expectDisplay';
 import { pressKeys } from '@/tests/support/screen/pressKeys';
 import { readStoredData, renderApp } from '@/tests/support/screen/renderApp';
 import { advanceTime, waitForWrites } from '@/tests/support/screen/timers';
@@ -19,6 +19,13 @@ describe('an empty workspace', () => {
     await renderApp();
     await pressButton(`Example: ${title}`);
     expect(screen.getByRole('button', { name: 'Plot' })).toBeOnTheScreen();
+  });
+
+  it('keeps a value that the user gave to a letter of an example', async () => {
+    await renderApp({ expressions: ['K'], sliders: { K: { value: 7 } } });
+    await pressKeys('AC');
+    await pressButton('Example: Transfer function');
+    expect(screen.getByRole('button', { name: 'Value of K' })).toHaveTextContent('7');
   });
 });
 
@@ -54,10 +61,60 @@ describe('"=" past the live budget', () => {
     expect(await readStoredData(services, 'history')).toMatchObject([{ resultText: '9' }]);
   });
 
-  it('is cancelled by an edit before the calculation starts', async () => {
+  it('shows its progress', async () => {
+    await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+    await pressKeys('=');
+    expect(screen.getByText(/^Calculating/)).toBeOnTheScreen();
+  });
+
+  it.each(['AC 5', '→'])('is cancelled by %s', async (keys) => {
     const { storage } = await renderApp({ expressions: [DOUBLE_INTEGRAL] });
-    await pressKeys('= AC 5');
+    await pressKeys(`= ${keys}`);
     await waitForWrites();
     expect(storage.items.history).toBeUndefined();
+  });
+
+  it('goes on in another workspace, and keeps its result', async () => {
+    await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+    await pressKeys('=');
+    await pressTab('Workspace 2');
+    await advanceTime(100);
+    await pressTab('Workspace 1');
+    expectResult('9');
+  });
+});
+
+describe('the key after "="', () => {
+  it('continues from the value that a change of angle unit put on screen', async () => {
+    await renderApp();
+    await pressKeys('sin 3 0 =');
+    await pressButton('Angle unit: radians');
+    await pressKeys('× 2');
+    expectResult('1');
+  });
+
+  it('edits the expression after ∞', async () => {
+    await renderApp();
+    await pressKeys('7 = 1 ÷ 0 = × 2');
+    expectExpression('1 divided by 0 times 2');
+  });
+
+  it.each([
+    ['4 . 7 = prefix:k', '4700'],
+    ['2 + 3 = prefix:k', '5000'],
+    ['2 + 3 = ) × 2', '10'],
+    ['√ 2 = x² − 2', '0'],
+  ])('"%s" gives %s', async (keys, expected) => {
+    await renderApp();
+    await pressKeys(keys);
+    expectResult(expected);
+  });
+
+  it('continues from every digit of √2 after a restart', async () => {
+    const services = await renderApp();
+    await pressKeys('√ 2 =');
+    await restartApp(services);
+    await pressKeys('x² − 2');
+    expectResult('0');
   });
 });

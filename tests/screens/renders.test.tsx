@@ -5,6 +5,7 @@ import { listRenderedNames } from '@/tests/support/screen/listRenderedNames';
 import { pressKeys } from '@/tests/support/screen/pressKeys';
 import { renderApp } from '@/tests/support/screen/renderApp';
 import { startSliderDrag } from '@/tests/support/screen/sliderActions';
+import { openVarPage } from '@/tests/support/screen/variableActions';
 
 /** Returns the labels of the buttons that `action` re-renders, on covered screens too. */
 function listRenderedButtons(action: () => Promise<void>) {
@@ -32,4 +33,15 @@ it('a slider frame on the plot re-renders no button of the calculator under it',
   const drag = await startSliderDrag('b');
   await drag.moveTo(0.2);
   expect(await listRenderedButtons(() => drag.moveTo(0.5))).toEqual(['Value of b']);
+});
+
+it('a digit re-renders no formula chip and no key of the Var page', async () => {
+  await renderApp({ expressions: ['Z+1'], formulas: { Z: 'R+4j' }, sliders: { R: { value: 3 } } });
+  await openVarPage();
+  expect(await listRenderedButtons(() => pressKeys('2'))).toEqual(['Result']);
+});
+
+it('a cursor move re-renders no button', async () => {
+  await renderApp({ expressions: ['a+b+1'] });
+  expect(await listRenderedButtons(() => pressKeys('←'))).toEqual([]);
 });

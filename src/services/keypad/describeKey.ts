@@ -45,6 +45,7 @@ const SPOKEN_LABELS: Partial<Record<KeypadKeyId, string>> = {
   '→': 'Move right',
   Ans: 'Last answer',
   '=': 'Equals',
+  All: 'All variables',
   shift: 'Shift',
   capsLock: 'Caps lock',
   greek: 'Greek letters',

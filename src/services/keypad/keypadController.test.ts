@@ -20,6 +20,7 @@ it.each([
   ['abc', 'greek ζ', 'Greek'],
   ['abc', 'greek ( τ s )', 'Greek'],
   ['abc', 'greek latin', 'abc'],
+  ['Var', 'variable:Z_1 ∥ Name', 'Var'],
 ])('on %s, "%s" leaves the keypad on %s', (tab, keys, expected) => {
   expect(pressKeysOnTab(tab, keys).page).toBe(expected);
 });

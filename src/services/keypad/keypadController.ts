@@ -11,11 +11,15 @@ import {
 import { createTouchTracker, type TouchTracker } from './touchTracker';
 import { updateStore } from '../storage/updateStore';
 
-export interface KeypadController {
-  /** Not React state, because fast typing can press a letter before shift has rendered. */
-  readonly store: StoreApi<KeypadState>;
+/** What a key reports to: `touchTracker` for touches, and `pressKey` for assistive technology. */
+export interface KeyController {
   readonly touchTracker: TouchTracker;
   readonly pressKey: (keyId: KeypadKeyId) => void;
+}
+
+export interface KeypadController extends KeyController {
+  /** Not React state, because fast typing can press a letter before shift has rendered. */
+  readonly store: StoreApi<KeypadState>;
 }
 
 interface KeypadOptions {

@@ -1,9 +1,18 @@
 import type { WorkspaceKeyId } from '../workspace/workspaceInput';
 
-/** A key that acts on the calculation. */
-export type InputKeyId = WorkspaceKeyId | '=';
+const VARIABLE_KEY_PREFIX = 'variable:';
 
-export const KEYPAD_TABS = ['Main', 'Trig', 'More', 'abc'] as const;
+/** A key of the Var page that inserts a letter, such as `variable:Z_1`. */
+export type VariableKeyId = `${typeof VARIABLE_KEY_PREFIX}${string}`;
+
+/** The keys that open a sheet. */
+export const SHEET_KEY_IDS = ['Name', 'Solve', 'All'] as const;
+export type SheetKeyId = (typeof SHEET_KEY_IDS)[number];
+
+/** A key that acts on the calculation. */
+export type InputKeyId = WorkspaceKeyId | '=' | VariableKeyId | SheetKeyId;
+
+export const KEYPAD_TABS = ['Main', 'Trig', 'More', 'abc', 'Var'] as const;
 export type KeypadTab = (typeof KEYPAD_TABS)[number];
 export type KeypadPage = KeypadTab | 'Greek';
 
@@ -40,6 +49,8 @@ export const PAGE_ROWS: Readonly<Record<KeypadPage, KeyRows>> = {
     ['λ', 'μ', 'π', 'σ', 'τ', 'xₙ'],
     ['φ', 'ω', 's', '(', ')', 'latin'],
   ],
+  // The variables' own keys are above this row.
+  Var: [['Name', 'Solve', '∥', '(', ')', 'All']],
 };
 
 export const NUMERIC_ROWS: KeyRows = [
@@ -57,4 +68,20 @@ export const CURSOR_KEYS: readonly KeypadKeyId[] = ['←', '→', '⌫'];
 
 export function isModifierKey(keyId: KeypadKeyId): keyId is ModifierKeyId {
   return MODIFIER_KEY_IDS.some((modifierKeyId) => modifierKeyId === keyId);
+}
+
+export function isSheetKey(keyId: KeypadKeyId): keyId is SheetKeyId {
+  return SHEET_KEY_IDS.some((sheetKeyId) => sheetKeyId === keyId);
+}
+
+export function isVariableKey(keyId: KeypadKeyId): keyId is VariableKeyId {
+  return keyId.startsWith(VARIABLE_KEY_PREFIX);
+}
+
+export function getVariableKeyId(symbolId: string): VariableKeyId {
+  return `${VARIABLE_KEY_PREFIX}${symbolId}`;
+}
+
+export function getKeySymbolId(keyId: VariableKeyId): string {
+  return keyId.slice(VARIABLE_KEY_PREFIX.length);
 }

@@ -51,6 +51,7 @@ export function getNextKeypadState(state: KeypadState, keyId: KeypadKeyId): Keyp
     case 'Trig':
     case 'More':
     case 'abc':
+    case 'Var':
       return openPage(state, keyId);
     case 'shift':
       return { ...state, shiftMode: NEXT_SHIFT_MODES[state.shiftMode] };

@@ -5,8 +5,7 @@ import type { CursorPath, Row } from '../editor/nodes';
 import type { AngleUnit } from '../expression/evaluation';
 import type { DecimalValue } from '../math/decimal/decimalValue';
 import { updateStore } from '../storage/updateStore';
-import type { Slider } from '../variables/sliders/slider';
-import { createSliderVariable, type Variable } from '../variables/variable';
+import type { Variable } from '../variables/variable';
 import { nameExpression } from '../workspace/naming';
 import type { PlotState } from '../workspace/plotState';
 import { supersedeNumber } from '../workspace/storedNumbers';
@@ -18,13 +17,7 @@ import {
   setVariables,
 } from '../workspace/variableEdits';
 import type { Workspace } from '../workspace/workspace';
-import {
-  loadExpression,
-  markResultFinal,
-  redoEdit,
-  setCursor,
-  undoEdit,
-} from '../workspace/workspaceEdits';
+import { loadExpression, redoEdit, setCursor, undoEdit } from '../workspace/workspaceEdits';
 import type { WorkspaceId } from '../workspace/workspaceId';
 import {
   checkVariableLimits,
@@ -47,7 +40,6 @@ export interface WorkspaceActions {
   readonly loadExpression: (row: Row, variables: readonly Variable[]) => boolean;
   readonly undoEdit: () => void;
   readonly redoEdit: () => void;
-  readonly setSlider: (slider: Slider) => void;
   readonly setVariables: (variables: readonly Variable[]) => boolean;
   readonly setNumber: (symbolId: string, value: DecimalValue) => boolean;
   readonly deleteVariable: (symbolId: string) => void;
@@ -57,7 +49,6 @@ export interface WorkspaceActions {
   /** Tells every workspace that Memory has just stored a number under `symbolId`. */
   readonly supersedeNumbers: (symbolId: string) => void;
   readonly updatePlotState: (getNextState: (plotState: PlotState) => PlotState) => void;
-  readonly markResultFinal: (value: DecimalValue) => void;
 }
 
 /** `onRefuse` receives the user's message for a refused edit. */
@@ -106,8 +97,6 @@ export function createWorkspaceActions(
       applyWithinLimits((workspace) => loadExpression(workspace, row, variables)),
     undoEdit: () => updateWorkspace(undoEdit),
     redoEdit: () => updateWorkspace(redoEdit),
-    setSlider: (slider) =>
-      applyWithinLimits((workspace) => setVariables(workspace, [createSliderVariable(slider)])),
     setVariables: (variables) =>
       applyWithinLimits((workspace) => setVariables(workspace, variables)),
     setNumber: (symbolId, value) =>
@@ -122,7 +111,5 @@ export function createWorkspaceActions(
     supersedeNumbers,
     updatePlotState: (getNextState) =>
       updateWorkspace((workspace) => ({ ...workspace, plot: getNextState(workspace.plot) })),
-    markResultFinal: (value) =>
-      updateWorkspace((workspace) => markResultFinal(workspace, value, getAngleUnit())),
   };
 }

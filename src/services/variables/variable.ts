@@ -4,12 +4,19 @@ import unionBy from 'lodash/unionBy';
 import xor from 'lodash/xor';
 import * as v from 'valibot';
 
-import { editSlider } from './sliders/editSlider';
+import {
+  fitSliderRange,
+  isValidSliderRange,
+  type SliderRange,
+  sliderRangeEntries,
+} from './sliders/sliderRange';
 import { isSameRow } from '../editor/isSameRow';
 import type { Row } from '../editor/nodes';
-import { createSlider, type Slider, SLIDER_SCALES, type SliderRange } from './sliders/slider';
+import type { ParameterValues } from '../expression/evaluation';
+import { createSlider, type Slider } from './sliders/slider';
 import { rowSchema } from '../editor/rowSchema';
 import type { FormulaDefinition, NumberDefinition } from '../expression/resolve/definitions';
+import type { InputNotation } from '../formatting/parseNumberInput';
 import {
   createExactValue,
   type DecimalValue,
@@ -34,12 +41,12 @@ export const numberVariableSchema = v.pipe(
     kind: v.literal('number'),
     symbolId: symbolIdSchema,
     value: decimalValueSchema,
-    min: v.number(),
-    max: v.number(),
-    scale: v.picklist(SLIDER_SCALES),
-    isRangeTyped: v.boolean(),
+    ...sliderRangeEntries,
   }),
-  v.check((range) => range.min < range.max, 'min must be < max'),
+  v.check(
+    (range) => isValidSliderRange(range),
+    'min must be < max, and > 0 on a logarithmic scale',
+  ),
 );
 
 export const variableSchema: v.GenericSchema<unknown, Variable> = v.variant('kind', [
@@ -76,21 +83,37 @@ export function getVariable(variables: readonly Variable[], symbolId: string): V
   return findVariable(variables, symbolId) ?? getDefaultVariable(symbolId);
 }
 
-/** Returns the letter of `variable` as the number `value`, with a range that suits it. */
-export function assignNumber(variable: Variable, value: DecimalValue): NumberVariable {
+/** Gives `value` to the letter of `variable`. The range follows as it does on the slider's pad. */
+export function assignNumber(
+  variable: Variable,
+  value: DecimalValue,
+  notation?: InputNotation,
+): NumberVariable {
   const number = variable.kind === 'number' ? variable : getDefaultVariable(variable.symbolId);
-  if (!isRealDouble(value)) return { ...number, value };
-  const edit = editSlider({ ...number, value: 1 }, 'value', String(Number(value.re)));
-  return { ...number, ...(edit.status === 'edited' && edit.slider), value };
+  const range = isRealDouble(value) ? fitSliderRange(number, Number(value.re), notation) : number;
+  return { ...number, ...range, value };
 }
 
 /** Returns a slider for each real number among `variables`. */
 export function listSliders(variables: readonly Variable[]): Slider[] {
   return variables.flatMap((variable) => {
     if (variable.kind !== 'number' || !isRealDouble(variable.value)) return [];
-    const { symbolId, value, min, max, scale, isRangeTyped } = variable;
-    return [{ symbolId, value: Number(value.re), min, max, scale, isRangeTyped }];
+    const { kind, value, ...slider } = variable;
+    return [{ ...slider, value: Number(value.re) }];
   });
+}
+
+/** Returns `variables` with the values of the sliders that are being dragged. */
+export function applyDraggedValues(
+  variables: readonly Variable[],
+  draggedValues: ParameterValues | null,
+): readonly Variable[] {
+  if (!draggedValues) return variables;
+  return variables.map((variable) =>
+    variable.kind === 'number' && variable.symbolId in draggedValues
+      ? { ...variable, value: createExactValue(draggedValues[variable.symbolId]) }
+      : variable,
+  );
 }
 
 /** Puts `changes` first, in place of any variables of the same letters. */
@@ -101,7 +124,8 @@ export function mergeVariables(
   return unionBy(changes, variables, 'symbolId');
 }
 
-function isSameVariable(first: Variable, second: Variable | undefined): boolean {
+export function isSameVariable(first: Variable, second: Variable | undefined): boolean {
+  if (first === second) return true;
   return first.kind === 'formula' && second?.kind === 'formula'
     ? isSameRow(first.row, second.row)
     : isEqual(first, second);

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import type { Variable } from './variable';
-import { getByteLength } from '../storage/sizeLimit';
+import { getByteLength } from '../storage/storageDefinition';
 
 export const MAX_VARIABLE_COUNT = 100;
 

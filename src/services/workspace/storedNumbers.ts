@@ -28,6 +28,11 @@ export function supersedeNumber(workspace: Workspace, symbolId: string): Workspa
   };
 }
 
+/** Tells whether typing `symbolId` now would bring it into an expression that lacks it. */
+export function isEnteringLetter(workspace: Workspace, symbolId: string): boolean {
+  return workspace.isFinal || !findVariable(listShownVariables(workspace), symbolId);
+}
+
 /** Lists, as variables, the stored numbers that their letters would take on entering. */
 export function listStoredVariables(
   { variables, supersededIds }: Pick<WorkspaceSnapshot, 'variables' | 'supersededIds'>,

@@ -5,7 +5,7 @@ import { adoptStoredNumbers } from './storedNumbers';
 import type { Workspace } from './workspace';
 import { commitEdit } from './workspaceEdits';
 import type { DecimalValue } from '../math/decimal/decimalValue';
-import { createEditableRow, findPlainNumber } from '../variables/numberRows';
+import { assignRow, getEditableRow } from '../variables/numberRows';
 import { assignNumber, getVariable, type StoredNumber, type Variable } from '../variables/variable';
 
 export function setVariables(workspace: Workspace, changes: readonly Variable[]): Workspace {
@@ -33,9 +33,8 @@ export function closeFormula(workspace: Workspace): Workspace {
   if (!workspace.openFormula) return workspace;
   const { symbolId, row, previousNumber } = workspace.openFormula;
   const variable = getVariable(workspace.variables, symbolId);
-  const value = variable.kind === 'formula' && findPlainNumber(row);
-  return value
-    ? setVariables(workspace, [assignNumber(previousNumber ?? variable, value)])
+  return variable.kind === 'formula'
+    ? setVariables(workspace, [assignRow(previousNumber ?? variable, row)])
     : { ...workspace, openFormula: null };
 }
 
@@ -48,7 +47,7 @@ export function editFormula(
   if (workspace.openFormula?.symbolId === symbolId) return workspace;
   const closed = closeFormula(workspace);
   const variable = getVariable(closed.variables, symbolId);
-  const row = variable.kind === 'formula' ? variable.row : createEditableRow(variable.value);
+  const row = getEditableRow(variable);
   const previousNumber = variable.kind === 'number' ? variable : null;
   const opened = {
     ...closed,

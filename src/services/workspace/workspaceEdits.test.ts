@@ -4,24 +4,20 @@ import pick from 'lodash/pick';
 import { keyArbitrary, keySequenceArbitrary } from '@/tests/support/arbitraries';
 import { pressWorkspaceKeys } from '@/tests/support/pressWorkspaceKeys';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
+import { createVariables } from '@/tests/support/resolveText';
 import { serializeEditorState } from '@/tests/support/serializeEditorState';
 import { typeKeys } from '@/tests/support/typeKeys';
 
+import { listShownVariables } from './shownVariables';
+import { setNumber, setVariables } from './variableEdits';
 import { EMPTY_WORKSPACE, MAX_UNDO_DEPTH } from './workspace';
-import {
-  loadExpression,
-  markResultFinal,
-  redoEdit,
-  setCursor,
-  setSlider,
-  undoEdit,
-} from './workspaceEdits';
-import { createSlider } from '../variables/sliders/slider';
+import { loadExpression, markResultFinal, redoEdit, setCursor, undoEdit } from './workspaceEdits';
+import { createExactValue } from '../math/decimal/decimalValue';
 
-const RESISTOR_SLIDER = { symbolId: 'R', value: 4700, min: 0, max: 47000 };
+const [RESISTOR] = createVariables({ parameterValues: { R: 4700 } });
 
 function getSnapshot(workspace) {
-  return pick(workspace, 'row', 'cursor', 'sliders');
+  return pick(workspace, 'row', 'cursor', 'variables');
 }
 
 function repeatTransition(transition, count, workspace) {
@@ -77,7 +73,7 @@ describe('undo and redo', () => {
         const start = { ...pressWorkspaceKeys(startKeyIds.join(' ')), undoStack: [] };
         const edited = pressWorkspaceKeys(editKeyIds.join(' '), start);
         const undone = repeatTransition(undoEdit, editKeyIds.length, edited);
-        expect(pick(undone, 'row', 'sliders')).toEqual(pick(start, 'row', 'sliders'));
+        expect(pick(undone, 'row', 'variables')).toEqual(pick(start, 'row', 'variables'));
       }),
       PROPERTY_OPTIONS,
     );
@@ -95,44 +91,46 @@ describe('undo and redo', () => {
   });
 });
 
-describe('sliders', () => {
-  const workspace = setSlider(pressWorkspaceKeys('2 R'), RESISTOR_SLIDER);
+describe('a number', () => {
+  const workspace = setVariables(pressWorkspaceKeys('2 R'), [RESISTOR]);
 
-  it('creates one for each parameter, in order of appearance', () => {
-    expect(pressWorkspaceKeys('R 1 C s + R 1').sliders).toEqual(['R_1', 'C'].map(createSlider));
+  it.each(['+ a/b', '⌫ R', 'AC R'])('stays through "%s"', (keys) => {
+    expect(listShownVariables(pressWorkspaceKeys(keys, workspace))).toEqual([RESISTOR]);
   });
 
-  it('keeps a value while the expression is unfinished', () => {
-    expect(pressWorkspaceKeys('+ a/b', workspace).sliders).toEqual([RESISTOR_SLIDER]);
+  it('is not shown without its letter', () => {
+    expect(listShownVariables(pressWorkspaceKeys('⌫', workspace))).toEqual([]);
   });
 
-  it('removes a slider with its symbol', () => {
-    expect(pressWorkspaceKeys('⌫', workspace).sliders).toEqual([]);
-  });
-
-  it('restores a removed slider with its value on undo', () => {
-    expect(undoEdit(pressWorkspaceKeys('⌫', workspace)).sliders).toEqual([RESISTOR_SLIDER]);
-  });
-
-  it('ignores a change to a slider whose symbol is gone', () => {
-    expect(setSlider(EMPTY_WORKSPACE, RESISTOR_SLIDER).sliders).toEqual([]);
+  it('is 1, from 0 to 10, until it is set', () => {
+    expect(listShownVariables(pressWorkspaceKeys('C'))).toMatchObject([
+      { symbolId: 'C', value: { re: '1' }, min: 0, max: 10 },
+    ]);
   });
 });
 
 describe('loadExpression', () => {
   const { row } = typeKeys('R C');
+  const [unsetResistor] = listShownVariables(pressWorkspaceKeys('R'));
 
-  it('restores the given sliders and creates the missing ones', () => {
-    expect(getSnapshot(loadExpression(EMPTY_WORKSPACE, row, [RESISTOR_SLIDER]))).toEqual({
-      row,
-      cursor: [2],
-      sliders: [RESISTOR_SLIDER, createSlider('C')],
-    });
+  it('keeps the variables that the expression does not give', () => {
+    const [gain] = createVariables({ parameterValues: { K: 7 } });
+    const workspace = setVariables(EMPTY_WORKSPACE, [gain]);
+    expect(loadExpression(workspace, row, [RESISTOR]).variables).toEqual([RESISTOR, gain]);
+  });
+
+  it('does not set a letter that is unset on both sides', () => {
+    expect(loadExpression(EMPTY_WORKSPACE, row, [unsetResistor]).variables).toEqual([]);
+  });
+
+  it('returns a letter to 1 if the expression had it unset', () => {
+    const workspace = setVariables(EMPTY_WORKSPACE, [RESISTOR]);
+    expect(loadExpression(workspace, row, [unsetResistor]).variables).toEqual([unsetResistor]);
   });
 
   it.each(['1 a/b K', 'R C'])('is one undo step after "%s"', (keys) => {
     const workspace = pressWorkspaceKeys(keys);
-    const undone = undoEdit(loadExpression(workspace, row, [RESISTOR_SLIDER]));
+    const undone = undoEdit(loadExpression(workspace, row, [RESISTOR]));
     expect(getSnapshot(undone)).toEqual(getSnapshot(workspace));
   });
 });
@@ -153,26 +151,44 @@ describe('the plot state', () => {
     expect(undoEdit(workspace).plot.viewports).toEqual({});
   });
 
+  it('is kept when a number changes, and on the undo of that', () => {
+    const changed = setNumber(workspace, 'a', createExactValue(2));
+    expect([changed.plot, undoEdit(changed).plot]).toEqual([plot, plot]);
+  });
+
+  it('loses its viewports when a formula changes', () => {
+    const formulas = createVariables({ formulas: { a: 't^2' } });
+    expect(setVariables(workspace, formulas).plot.viewports).toEqual({});
+  });
+
+  it.each([
+    ['AC', (current) => pressWorkspaceKeys('AC', current)],
+    ['a loaded expression', (current) => loadExpression(current, typeKeys('s').row, [])],
+  ])('loses its switches on %s', (_title, transition) => {
+    const chosen = { ...workspace, plot: { ...plot, bodeMode: 'loop' } };
+    expect(transition(chosen).plot.bodeMode).toBeNull();
+  });
+
   it('is kept on a cursor move', () => {
     expect(pressWorkspaceKeys('←', workspace).plot).toBe(plot);
   });
 });
 
 describe('a final result', () => {
-  const value = { re: 2, im: 0 };
-  const workspace = markResultFinal(pressWorkspaceKeys('2 R'), value);
+  const value = createExactValue(2);
+  const workspace = markResultFinal(pressWorkspaceKeys('2 R'), value, 'rad');
 
   it('becomes Ans', () => {
     expect(workspace).toMatchObject({ isFinal: true, ans: value });
   });
 
   it.each([Infinity, NaN])('of %d keeps the previous Ans', (re) => {
-    expect(markResultFinal(workspace, { re, im: 0 }).ans).toBe(value);
+    expect(markResultFinal(workspace, createExactValue(re), 'rad').ans).toBe(value);
   });
 
   it.each([
     ['a tap at the cursor', (current) => setCursor(current, current.cursor)],
-    ['a slider change', (current) => setSlider(current, RESISTOR_SLIDER)],
+    ['a slider change', (current) => setVariables(current, [RESISTOR])],
     ['undo', undoEdit],
   ])('ends with %s', (_title, transition) => {
     expect(transition(workspace).isFinal).toBe(false);

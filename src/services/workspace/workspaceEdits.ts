@@ -1,4 +1,4 @@
-import { resetViewports } from './plotState';
+import { type PlotState, resetPlotChoices, resetViewports } from './plotState';
 import { assignVariables, deriveAllMarks, setEditorState, setExpression } from './snapshotEdits';
 import {
   getEditorState,
@@ -23,16 +23,18 @@ function takeSnapshot(source: WorkspaceSnapshot): WorkspaceSnapshot {
   return { row, cursor, variables, supersededIds, openFormula };
 }
 
-/** A plot keeps its zoom when only numbers change. */
+/** A plot keeps its zoom when only numbers change, and its switches until the expression is cleared. */
+function getPlotState({ row, variables, plot }: Workspace, snapshot: WorkspaceSnapshot): PlotState {
+  if (isSameRow(snapshot.row, row) && hasSameFormulas(snapshot.variables, variables)) return plot;
+  return snapshot.row.length === 0 ? resetPlotChoices(plot) : resetViewports(plot);
+}
+
 function applySnapshot(
   workspace: Workspace,
   snapshot: WorkspaceSnapshot,
   undoStack: readonly WorkspaceSnapshot[],
   redoStack: readonly WorkspaceSnapshot[],
 ): Workspace {
-  const isSameExpression =
-    isSameRow(snapshot.row, workspace.row) &&
-    hasSameFormulas(snapshot.variables, workspace.variables);
   return {
     ...takeSnapshot(snapshot),
     undoStack,
@@ -40,7 +42,7 @@ function applySnapshot(
     ans: workspace.ans,
     ansAngleUnit: null,
     isFinal: false,
-    plot: isSameExpression ? workspace.plot : resetViewports(workspace.plot),
+    plot: getPlotState(workspace, snapshot),
   };
 }
 
@@ -86,7 +88,10 @@ export function loadExpression(
     (variable) =>
       !isDefaultVariable(variable) || findVariable(workspace.variables, variable.symbolId),
   );
-  return commitEdit(workspace, assignVariables(setExpression(workspace, row), changes));
+  const loaded = commitEdit(workspace, assignVariables(setExpression(workspace, row), changes));
+  return isSameRow(loaded.row, workspace.row)
+    ? loaded
+    : { ...loaded, plot: resetPlotChoices(loaded.plot) };
 }
 
 /** Records that the expression has `value` under `angleUnit`. Only a finite value becomes Ans. */
@@ -95,7 +100,9 @@ export function markResultFinal(
   value: DecimalValue | null,
   angleUnit: AngleUnit,
 ): Workspace {
+  // A slow "=" can finish after a formula has been opened.
+  const isFinal = workspace.openFormula === null;
   return value && isFiniteValue(value)
-    ? { ...workspace, isFinal: true, ans: value, ansAngleUnit: angleUnit }
-    : { ...workspace, isFinal: true, ansAngleUnit: null };
+    ? { ...workspace, isFinal, ans: value, ansAngleUnit: angleUnit }
+    : { ...workspace, isFinal, ansAngleUnit: null };
 }

@@ -1,15 +1,20 @@
 import { pressWorkspaceKeys } from '@/tests/support/pressWorkspaceKeys';
+import { createVariables } from '@/tests/support/resolveText';
 import { serializeEditorState } from '@/tests/support/serializeEditorState';
 import { typeKeys } from '@/tests/support/typeKeys';
 
-import { markResultFinal, undoEdit } from './workspaceEdits';
-import { insertNodes, pressKey } from './workspaceInput';
+import { undoEdit } from './workspaceEdits';
+import { insertNodes, pressKey, refreshAns } from './workspaceInput';
 import { MAX_DEPTH, MAX_NODE_COUNT } from '../editor/limits';
 
 const CONSTANT_ROW = [{ type: 'constant', id: 'c' }];
 
+function submitWorkspace(workspace) {
+  return refreshAns({ ...workspace, isFinal: true }, 'rad');
+}
+
 describe('after "="', () => {
-  const submitted = markResultFinal(pressWorkspaceKeys('2 + 3'), { re: 5, im: 0 });
+  const submitted = submitWorkspace(pressWorkspaceKeys('2 + 3'));
 
   function serializeAfterKeys(keys) {
     return serializeEditorState(pressWorkspaceKeys(keys, submitted));
@@ -24,6 +29,7 @@ describe('after "="', () => {
     ['xʸ', '{Ans=5}^[|]'],
     ['n!', '{Ans=5}!|'],
     ['∠', '{Ans=5}∠|°'],
+    ['prefix:k', '{Ans=5}×1{k}|'],
   ])('%s continues from Ans', (keys, expected) => {
     expect(serializeAfterKeys(keys)).toBe(expected);
   });
@@ -32,6 +38,7 @@ describe('after "="', () => {
     ['⌫ 4', '2+4|'],
     ['← 4', '2+4|3'],
     ['→ 4', '2+34|'],
+    [') × 4', '2+3)×4|'],
   ])('%s edits the old expression', (keys, expected) => {
     expect(serializeAfterKeys(keys)).toBe(expected);
   });
@@ -57,15 +64,33 @@ describe('after "="', () => {
   });
 
   it('an inserted Ans keeps its value when Ans changes', () => {
-    const resubmitted = markResultFinal(pressWorkspaceKeys('+ 1', submitted), { re: 6, im: 0 });
+    const resubmitted = submitWorkspace(pressWorkspaceKeys('+ 1', submitted));
     expect(serializeEditorState(pressWorkspaceKeys('→ + Ans', resubmitted))).toBe(
       '{Ans=5}+1+{Ans=6}|',
     );
   });
 
-  it('an operator edits the old expression while there is no Ans', () => {
-    const workspace = markResultFinal(pressWorkspaceKeys('1 ÷ 0'), { re: Infinity, im: 0 });
-    expect(serializeEditorState(pressWorkspaceKeys('+', workspace))).toBe('1÷0+|');
+  it('a prefix joins a typed number', () => {
+    const workspace = submitWorkspace(pressWorkspaceKeys('4 . 7'));
+    expect(pressWorkspaceKeys('prefix:k', workspace).row).toEqual(typeKeys('4 . 7 prefix:k').row);
+  });
+
+  it('an operator continues from a lone letter, which stays live', () => {
+    const workspace = submitWorkspace(pressWorkspaceKeys('R'));
+    expect(serializeEditorState(pressWorkspaceKeys('×', workspace))).toBe('R×|');
+  });
+
+  it.each([
+    ['1 ÷ 0', '1÷0×2|'],
+    ['0 a/b 0', '[0/0]×2|'],
+  ])('an operator edits "%s", which has no finite value', (keys, expected) => {
+    const workspace = submitWorkspace(pressWorkspaceKeys(keys, submitted));
+    expect(serializeEditorState(pressWorkspaceKeys('× 2', workspace))).toBe(expected);
+  });
+
+  it('Ans follows a change of angle unit', () => {
+    const workspace = submitWorkspace(pressWorkspaceKeys('cos 1 8 0'));
+    expect(refreshAns(workspace, 'deg').ans.re).toBe('-1');
   });
 });
 
@@ -75,9 +100,11 @@ describe('insertNodes', () => {
     expect(serializeEditorState(undoEdit(workspace))).toBe('3×|');
   });
 
-  it('creates the sliders of the inserted row', () => {
-    const { workspace } = insertNodes(pressWorkspaceKeys('R'), typeKeys('C s').row);
-    expect(workspace.sliders.map(({ symbolId }) => symbolId)).toEqual(['R', 'C']);
+  it('assigns its variables in the same step', () => {
+    const variables = createVariables({ parameterValues: { K: 7 }, formulas: { G: 'K/s' } });
+    const { workspace } = insertNodes(pressWorkspaceKeys('2'), typeKeys('G').row, variables);
+    expect(workspace.variables).toEqual(variables);
+    expect(undoEdit(workspace)).toMatchObject({ row: typeKeys('2').row, variables: [] });
   });
 });
 

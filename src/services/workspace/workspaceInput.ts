@@ -10,7 +10,8 @@ import { insertRow } from '../editor/rowInsertion';
 import { createDigit, createOperator } from '../editor/tokens';
 import type { AngleUnit } from '../expression/evaluation';
 import type { DecimalValue } from '../math/decimal/decimalValue';
-import { findLiveValue } from '../variables/liveValue';
+import { runToCompletion } from '../scheduling/task';
+import { computeLiveValue } from '../variables/liveValue';
 import { isPlainNumber } from '../variables/numberRows';
 import type { StoredNumber, Variable } from '../variables/variable';
 import { findVariableLimitError } from '../variables/variableLimits';
@@ -34,7 +35,9 @@ function createAnsRow(value: DecimalValue): Row {
 /** Returns the finite value of the expression, if it is known without a long calculation. */
 export function findShownValue(workspace: Workspace, angleUnit: AngleUnit): DecimalValue | null {
   const { row, variables, ans, ansAngleUnit } = workspace;
-  return ansAngleUnit === angleUnit ? ans : findLiveValue(row, variables, angleUnit);
+  return ansAngleUnit === angleUnit
+    ? ans
+    : runToCompletion(computeLiveValue(row, variables, angleUnit));
 }
 
 /** Makes Ans the final result on screen, which a change of angle unit may have replaced. */

@@ -1,16 +1,22 @@
 import fc from 'fast-check';
+import times from 'lodash/times';
 
-import { keySequenceArbitrary } from '@/tests/support/arbitraries';
 import { pressWorkspaceKeys } from '@/tests/support/pressWorkspaceKeys';
 import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
+import { createVariables } from '@/tests/support/resolveText';
+import {
+  createWorkspaceHarness,
+  workspaceCommandsArbitrary,
+} from '@/tests/support/workspaceHarness';
 
+import { setNumber, setVariables } from './variableEdits';
 import { EMPTY_WORKSPACE } from './workspace';
-import { markResultFinal, setSlider, undoEdit } from './workspaceEdits';
+import { markResultFinal, undoEdit } from './workspaceEdits';
 import { createWorkspaceStorage } from './workspaceStorage';
 import { MAX_DEPTH, MAX_NODE_COUNT } from '../editor/limits';
-import { decodeValue, encodeValue } from '../storage/envelope';
-import { getByteLength } from '../storage/sizeLimit';
-import { createSlider } from '../variables/sliders/slider';
+import { createExactValue } from '../math/decimal/decimalValue';
+import { decodeValue, encodeValue, getByteLength } from '../storage/storageDefinition';
+import { MAX_VARIABLE_COUNT } from '../variables/variableLimits';
 
 const STORAGE = createWorkspaceStorage(1);
 
@@ -18,16 +24,17 @@ function reloadWorkspace(workspace) {
   return decodeValue(STORAGE, encodeValue(STORAGE, workspace));
 }
 
-function decodeData(data) {
-  return decodeValue(STORAGE, JSON.stringify({ version: 1, data })).value;
+function decodeData(data, version = 2) {
+  return decodeValue(STORAGE, JSON.stringify({ version, data })).value;
 }
 
 it('reloads any workspace equal', () => {
   fc.assert(
-    fc.property(keySequenceArbitrary, fc.integer(), (keyIds, numerator) => {
-      const edited = undoEdit(pressWorkspaceKeys(keyIds.join(' ')));
-      const workspace = markResultFinal(edited, { re: numerator / 7, im: 0.1 });
-      expect(reloadWorkspace(workspace)).toStrictEqual({ value: workspace, isComplete: true });
+    fc.property(workspaceCommandsArbitrary, (commands) => {
+      const harness = createWorkspaceHarness();
+      commands.forEach(harness.runCommand);
+      const workspace = undoEdit(harness.getWorkspace());
+      expect(reloadWorkspace(workspace)).toStrictEqual({ status: 'loaded', value: workspace });
     }),
     PROPERTY_OPTIONS,
   );
@@ -39,18 +46,19 @@ it('reloads an expression of MAX_DEPTH levels', () => {
 });
 
 describe('a damaged field', () => {
-  const resistorSlider = { symbolId: 'R', value: 5, min: 0, max: 10 };
-  const edited = setSlider(undoEdit(pressWorkspaceKeys('R a/b C s')), resistorSlider);
-  const workspace = markResultFinal(edited, { re: 5, im: 0 });
+  const value = createExactValue(5);
+  const edited = setNumber(pressWorkspaceKeys('R a/b C'), 'R', value);
+  const workspace = { ...markResultFinal(edited, value, 'rad'), ansAngleUnit: null };
 
   it.each([
     ['cursor', [7, 1, 0], [1]],
     ['cursor', 'end', [1]],
     ['plot', { viewports: 3 }, EMPTY_WORKSPACE.plot],
     ['ans', { re: null }, null],
-    ['sliders', [resistorSlider, { symbolId: 'C' }], [resistorSlider, createSlider('C')]],
+    ['variables', [...workspace.variables, { symbolId: 'C' }], workspace.variables],
+    ['openFormula', { symbolId: 'C', row: [], cursor: [2], previousNumber: null }, null],
     ['undoStack', [{ row: 'R' }, ...workspace.undoStack], workspace.undoStack],
-    ['redoStack', [{ row: [], cursor: [3], sliders: [] }], []],
+    ['redoStack', [{ ...EMPTY_WORKSPACE, cursor: [3] }], []],
   ])('%s costs only itself', (name, storedValue, expected) => {
     expect(decodeData({ ...workspace, [name]: storedValue })).toEqual({
       ...workspace,
@@ -82,5 +90,44 @@ describe('the largest workspace', () => {
 
   it.each(['undoStack', 'redoStack'])('keeps the top of its %s', (name) => {
     expect(reloadWorkspace(workspace).value[name].slice(0, 4)).toEqual(workspace[name].slice(0, 4));
+  });
+});
+
+it('reloads 100 long formulas with every undo step of a slider', () => {
+  const formulas = Object.fromEntries(
+    times(MAX_VARIABLE_COUNT - 1, (index) => [`G_${index}`, `${'12*s+'.repeat(38)}K`]),
+  );
+  const workspace = times(100).reduce(
+    (current, index) => setNumber(current, 'K', createExactValue(index)),
+    setVariables(EMPTY_WORKSPACE, createVariables({ formulas })),
+  );
+  const { variables, undoStack } = reloadWorkspace(workspace).value;
+  expect(variables).toEqual(workspace.variables);
+  expect(undoStack).toHaveLength(100);
+  expect(undoStack.at(-1)).toEqual(workspace.undoStack.at(-1));
+});
+
+describe('a version 1 workspace', () => {
+  const unsetSlider = { symbolId: 'R', value: 1, min: 0, max: 10 };
+  const { row, cursor } = pressWorkspaceKeys('R C');
+  const workspace = decodeData(
+    {
+      row,
+      cursor,
+      sliders: [
+        { ...unsetSlider, value: 5 },
+        { ...unsetSlider, symbolId: 'C' },
+      ],
+      undoStack: [{ row: row.slice(0, 1), cursor: [1], sliders: [unsetSlider] }],
+    },
+    1,
+  );
+
+  it('keeps a tuned slider through Undo', () => {
+    expect(undoEdit(workspace).variables[0]).toMatchObject({ symbolId: 'R', value: { re: '5' } });
+  });
+
+  it('lets Memory supersede only the sliders that were never set', () => {
+    expect(workspace.supersededIds).toEqual(['C']);
   });
 });

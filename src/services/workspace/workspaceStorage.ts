@@ -1,7 +1,7 @@
 import unionBy from 'lodash/unionBy';
 import * as v from 'valibot';
 
-import { plotStateSchema } from './plotState';
+import { migratePlotState, plotStateSchema } from './plotState';
 import { decodeStack, encodeStack, type StoredSnapshot } from './storedStacks';
 import { EMPTY_WORKSPACE, type Workspace } from './workspace';
 import { WORKSPACE_IDS, type WorkspaceId, workspaceIdSchema } from './workspaceId';
@@ -9,8 +9,11 @@ import { isValidCursor } from '../editor/paths';
 import { rowSchema } from '../editor/rowSchema';
 import { decimalValueSchema } from '../math/decimal/decimalValue';
 import { getFields, mapItems, recoverFields, recoverItems } from '../storage/recovery';
-import { getByteLength, takeWithinBytes } from '../storage/sizeLimit';
-import type { StorageDefinition } from '../storage/storageDefinition';
+import {
+  getByteLength,
+  type StorageDefinition,
+  takeWithinBytes,
+} from '../storage/storageDefinition';
 import { migrateExpression, migrateValue } from '../variables/migrateVersion1';
 import {
   isDefaultVariable,
@@ -131,12 +134,13 @@ function migrateStack(stack: unknown, workspaceSliders: unknown): unknown {
 }
 
 function migrateWorkspace(data: unknown): unknown {
-  const { sliders, undoStack, redoStack, ans } = getFields(data);
+  const { sliders, undoStack, redoStack, ans, plot } = getFields(data);
   return {
     ...migrateSnapshot(data),
     undoStack: migrateStack(undoStack, sliders),
     redoStack: migrateStack(redoStack, sliders),
     ans: migrateValue(ans),
+    plot: migratePlotState(plot),
     ansAngleUnit: null,
   };
 }
@@ -148,7 +152,7 @@ export function createWorkspaceStorage(workspaceId: WorkspaceId): StorageDefinit
     defaultValue: EMPTY_WORKSPACE,
     migrateVersion1: migrateWorkspace,
     recoverValue: recoverWorkspace,
-    limitSize: (workspace) => encodeWorkspace(workspace) as Workspace,
+    encodeData: encodeWorkspace,
   };
 }
 

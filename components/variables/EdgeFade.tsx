@@ -5,9 +5,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '@/src/context/ThemeContext';
 import { MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
-export const FADE_WIDTH = 24;
+export const FADE_WIDTH = 12;
 
-/** Fades the right edge of its parent, a row of touch targets, into the card behind it. */
+/** Fades the row of touch targets on the left of its parent into the card behind it. */
 export function EdgeFade(): ReactNode {
   const { palette } = useTheme();
   return (
@@ -26,5 +26,5 @@ export function EdgeFade(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+  fade: { position: 'absolute', top: 0, left: -FADE_WIDTH, pointerEvents: 'none' },
 });

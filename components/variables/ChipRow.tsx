@@ -1,0 +1,60 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { createUseStyles } from '@/components/ui/createUseStyles';
+import { KEY_GAP } from '@/src/services/theme/tokens';
+
+import { EdgeFade } from './EdgeFade';
+import { LEFT_PADDING, OVERFLOW_WIDTH, useChipScroll } from './useChipScroll';
+
+const SCROLL_EVENT_INTERVAL_MS = 50;
+
+interface ChipRowProps {
+  readonly symbolIds: readonly string[];
+  readonly selectedSymbolId: string | undefined;
+  readonly renderChip: (index: number) => ReactElement;
+}
+
+/** A scrolling row that starts at the card's edge. A last chip counts those that are out of view. */
+export function ChipRow({ symbolIds, selectedSymbolId, renderChip }: ChipRowProps): ReactNode {
+  const styles = useStyles();
+  const { scrollViewRef, hiddenCount, onViewportLayout, onChipLayout, onScroll, showNextChips } =
+    useChipScroll(symbolIds, selectedSymbolId);
+  return (
+    <View onLayout={onViewportLayout} style={styles.viewport}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onScroll={onScroll}
+        contentContainerStyle={[styles.content, hiddenCount > 0 && styles.overflowingContent]}
+      >
+        {symbolIds.map((symbolId, index) => (
+          <View key={symbolId} onLayout={(event) => onChipLayout(symbolId, event)}>
+            {renderChip(index)}
+          </View>
+        ))}
+      </ScrollView>
+      {hiddenCount > 0 && (
+        <View style={styles.overflow}>
+          <EdgeFade />
+          <Chip
+            label={`+${hiddenCount}`}
+            accessibilityLabel={`${hiddenCount} more ${hiddenCount === 1 ? 'variable' : 'variables'}`}
+            onPress={showNextChips}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((palette) => ({
+  // A track in the same row has a flex of 1.
+  viewport: { flex: 2 },
+  content: { gap: KEY_GAP, paddingLeft: LEFT_PADDING },
+  overflowingContent: { paddingRight: OVERFLOW_WIDTH },
+  overflow: { position: 'absolute', top: 0, right: 0, backgroundColor: palette.surface },
+}));

@@ -1,0 +1,100 @@
+import { type ReactNode, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useOpenSliderPad } from '@/src/context/SliderPadContext';
+import { useDeleteStoredValue, useMemory } from '@/src/context/useMemory';
+import { useUndoableDeletion } from '@/src/context/useUndoableDeletion';
+import { useKnownVariables } from '@/src/context/useVariables';
+import { useActiveWorkspaceId, useWorkspaceActions } from '@/src/context/useWorkspace';
+import { formatSymbolId } from '@/src/services/editor/formatSymbol';
+import { parseSymbolId } from '@/src/services/editor/symbols';
+import { SPACING } from '@/src/services/theme/tokens';
+import { listSliders, type Variable } from '@/src/services/variables/variable';
+
+import { VariableRow } from './VariableRow';
+
+function describeDeletion(variables: readonly Variable[]): string {
+  return `Deleted ${variables.map(({ symbolId }) => formatSymbolId(symbolId)).join(', ')}`;
+}
+
+/** Every variable and stored value. `onClose` is called once one is inserted or opened. */
+export function VariableList({ onClose }: { readonly onClose: () => void }): ReactNode {
+  const { workspaceVariables, storedVariables } = useKnownVariables();
+  const workspaceId = useActiveWorkspaceId();
+  const actions = useWorkspaceActions();
+  const memory = useMemory();
+  const deleteValue = useDeleteStoredValue();
+  const openSliderPad = useOpenSliderPad();
+  const restoreVariables = useCallback(
+    (variables: readonly Variable[]) => {
+      actions.selectWorkspace(workspaceId);
+      actions.setVariables(variables);
+    },
+    [actions, workspaceId],
+  );
+  const offerUndo = useUndoableDeletion(describeDeletion, restoreVariables);
+
+  function insertLetter({ symbolId }: Variable): void {
+    if (actions.insertNodes([parseSymbolId(symbolId)])) onClose();
+  }
+
+  function editVariable(variable: Variable): void {
+    const { symbolId } = variable;
+    if (listSliders([variable]).length > 0) return openSliderPad({ symbolId, field: 'value' });
+    actions.editFormula(symbolId);
+    return onClose();
+  }
+
+  function deleteVariable(variable: Variable): void {
+    actions.deleteVariable(variable.symbolId);
+    offerUndo(variable);
+  }
+
+  function deleteStoredValue({ symbolId }: Variable): void {
+    memory
+      .filter(({ name }) => name === symbolId)
+      .forEach((storedValue) => deleteValue(storedValue));
+  }
+
+  if (workspaceVariables.length + storedVariables.length === 0) {
+    return (
+      <EmptyState
+        icon="variable"
+        title="No variables yet"
+        message="Type a number or a formula, then tap Name on the Var page."
+      />
+    );
+  }
+  return (
+    <>
+      {workspaceVariables.map((variable) => (
+        <VariableRow
+          key={variable.symbolId}
+          variable={variable}
+          onInsert={insertLetter}
+          onEdit={editVariable}
+          onDelete={deleteVariable}
+        />
+      ))}
+      {storedVariables.length > 0 && <SectionHeader title="Memory" />}
+      {storedVariables.map((variable) => (
+        <VariableRow
+          key={variable.symbolId}
+          variable={variable}
+          onInsert={insertLetter}
+          onDelete={deleteStoredValue}
+        />
+      ))}
+      <AppText size="caption" color="secondaryText" style={styles.footnote}>
+        Tap to insert. Swipe left to delete.
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,26 @@
+import { assignSlots, EMPTY_SLOTS } from './variableKeys';
+
+function formatSlots(slots) {
+  return slots.map((symbolId) => symbolId ?? '.').join('');
+}
+
+it.each([
+  ['ab', 'X', 'abX.....'],
+  ['abcdefghi', '', 'abcdefgh'],
+  ['abcdefghi', 'XYZ', 'abcdefXY'],
+])(
+  'lays out the variables "%s" and the stored values "%s" as %s',
+  (variableIds, storedIds, expected) => {
+    expect(formatSlots(assignSlots(EMPTY_SLOTS, [...variableIds], [...storedIds]))).toBe(expected);
+  },
+);
+
+it.each([
+  ['abc', 'cab', 'abc.....'],
+  ['abc', 'dabc', 'abcd....'],
+  ['abc', 'ac', 'a.c.....'],
+  ['abcdefgh', 'ihabcdefg', 'abcdefih'],
+])('moves no key when the variables "%s" become "%s"', (firstIds, nextIds, expected) => {
+  const slots = assignSlots(EMPTY_SLOTS, [...firstIds], []);
+  expect(formatSlots(assignSlots(slots, [...nextIds], []))).toBe(expected);
+});

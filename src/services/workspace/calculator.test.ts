@@ -1,0 +1,116 @@
+import { parseText } from '@/tests/support/parseText';
+import { createWorkspaceHarness } from '@/tests/support/workspaceHarness';
+
+jest.useFakeTimers();
+
+/** Past the budget of live evaluation. Its value is 20000 × 20001 / 2 = 200010000 for K = 1. */
+const SLOW_ROW = parseText('sum(K*n,n,1,20000)');
+
+let harness;
+beforeEach(() => {
+  harness = createWorkspaceHarness();
+});
+afterEach(() => jest.restoreAllMocks());
+
+/** Makes every step of a task use up its time slice. */
+function simulateSlowDevice() {
+  let timeMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (timeMs += 100));
+}
+
+function getProgress() {
+  return harness.calculator.store.getState().progress;
+}
+
+describe('a slow "="', () => {
+  beforeEach(() => {
+    harness.loadExpression(SLOW_ROW, []);
+    simulateSlowDevice();
+    harness.pressKeys('=');
+    jest.advanceTimersToNextTimer(2);
+  });
+
+  it('reports its progress', () => {
+    expect(getProgress()).toBeGreaterThan(0);
+    expect(getProgress()).toBeLessThan(1);
+  });
+
+  it('ends in a final value', () => {
+    jest.runAllTimers();
+    expect(harness.getResultText()).toBe('200010000');
+    expect(harness.calculator.store.getState()).toMatchObject({
+      isSubmitted: true,
+      progress: null,
+    });
+  });
+
+  it('is submitted once when "=" is pressed twice', () => {
+    harness.pressKeys('=');
+    jest.runAllTimers();
+    expect(harness.submittedEvaluations).toHaveLength(1);
+  });
+
+  it.each([
+    ['cancelSubmission', () => harness.calculator.cancelSubmission()],
+    ['an edit', () => harness.pressKeys('+ 1')],
+    ['a new number', () => harness.setValue('K', 2)],
+    ['a change of angle unit', () => harness.stores.settings.setState({ angleUnit: 'deg' })],
+  ])('is cancelled by %s', (_title, interrupt) => {
+    interrupt();
+    jest.runAllTimers();
+    expect([harness.submittedEvaluations, harness.getWorkspace().ans]).toEqual([[], null]);
+  });
+
+  it('gives its result to its own workspace while another is active', () => {
+    harness.selectWorkspace(2);
+    harness.pressKeys('5');
+    jest.runAllTimers();
+    expect(harness.getWorkspace().ans).toBeNull();
+    harness.selectWorkspace(1);
+    expect(harness.getResultText()).toBe('200010000');
+  });
+
+  it('keeps its result in the workspace, for a restart', () => {
+    jest.runAllTimers();
+    const restarted = createWorkspaceHarness();
+    restarted.stores.workspaces[1].setState(harness.getWorkspace());
+    expect(restarted.getResultText()).toBe('200010000');
+  });
+
+  it('keeps its result when it is named', () => {
+    jest.runAllTimers();
+    harness.nameExpression('S');
+    expect(harness.getResultText()).toBe('200010000');
+  });
+
+  it('leaves the expression alone when it ends under an open formula', () => {
+    harness.editFormula('G');
+    jest.runAllTimers();
+    harness.pressKeys('7');
+    expect(harness.getWorkspace().row).toEqual(SLOW_ROW);
+  });
+});
+
+it('types a symbol before its slow result is known', () => {
+  harness.pressKeys('∫ 0 → 2 → x');
+  simulateSlowDevice();
+  harness.pressKeys('+ 1');
+  expect(getProgress()).not.toBeNull();
+  jest.runAllTimers();
+  expect(harness.getResultText()).toBe('4');
+});
+
+it('follows a drag after "=", and returns to the result when the drag is cancelled', () => {
+  harness.pressKeys('2 K =');
+  harness.stores.draggedValues.setState({ K: 4 });
+  expect(harness.getResultText()).toBe('8');
+  harness.stores.draggedValues.setState(null);
+  expect(harness.getResultText()).toBe('2');
+});
+
+it('keeps its state on a cursor move', () => {
+  harness.pressKeys('1 + 2');
+  const state = harness.calculator.store.getState();
+  harness.pressKeys('←');
+  expect(harness.calculator.store.getState()).toBe(state);
+});
