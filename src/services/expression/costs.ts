@@ -1,7 +1,6 @@
-/** The work that calculus charges to its budget. The unit is one evaluation of a sum. */
+/** The work that calculus charges to its budget. The unit is one addition. */
 import sumBy from 'lodash/sumBy';
 
-import type { EvaluationState } from './compileContext';
 import {
   getOperationName,
   isOperationNode,
@@ -9,16 +8,18 @@ import {
   type SyntaxNode,
 } from './syntaxTree';
 import { findFunction, listNodes } from './treeQueries';
-import { type ComplexFunction, UNDEFINED } from '../math/complex';
 
 /** The work of each numerical method per sample, besides that of the function. */
 export const SAMPLE_COSTS = {
-  integral: 12,
-  probe: 24,
-  zeroSearch: 4,
-  derivative: 30,
-  chainRule: 28,
+  integral: 20,
+  zeroSearch: 8,
+  sum: 6,
+  derivative: 40,
+  chainRule: 40,
 };
+
+/** Evaluating a tree with a bound on its error takes this multiple of its cost. */
+export const ERROR_ANALYSIS_FACTOR = 2;
 
 /** Repeating an operation in the extended range takes this multiple of its cost, plus a constant. */
 const EXTENDED_RANGE_FACTOR = 4;
@@ -49,16 +50,4 @@ export function getExtendedRangeCost(node: SyntaxNode): number {
 
 export function getTreeCost(tree: SyntaxNode): number {
   return sumBy(listNodes(tree), getNodeCost);
-}
-
-/** Returns `f` at a `cost` per call. It gives UNDEFINED once the budget is spent. */
-export function limitToBudget(
-  f: ComplexFunction,
-  cost: number,
-  state: EvaluationState,
-): ComplexFunction {
-  return (x) => {
-    state.remainingBudget -= cost;
-    return state.remainingBudget < 0 ? UNDEFINED : f(x);
-  };
 }

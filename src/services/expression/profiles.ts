@@ -1,25 +1,22 @@
 import type { EvaluationProfile } from './evaluation';
+import type { QuadratureOptions } from '../math/integral/adaptiveSimpson';
 
-interface ProfileLimits {
-  /**
-   * For all the integrals and derivatives of one result or one plotted point, in the units of
-   * costs.ts. An interpreter without a JIT spends about 7·10⁶ a second.
-   */
+/** Budgets are in the units of costs.ts. An interpreter without a JIT spends about 10⁷ a second. */
+interface ProfileLimits extends QuadratureOptions {
+  /** For the work that cannot yield: one plotted point, or one sample of an outermost template. */
   readonly budget: number;
-  /** Relative to ∫|f| for an integral, and to the slope for a derivative. */
-  readonly tolerance: number;
-  /**
-   * The initial Simpson panels of a single, a double and any deeper integral. A dense start finds
-   * narrow peaks, but its cost is raised to the power of the nesting depth.
-   */
-  readonly panelCounts: readonly number[];
+  /** For all the samples of an outermost template. */
+  readonly totalBudget: number;
 }
 
-/** Shared by the live and the final result, so that "=" never changes a digit. */
-const RESULT_ACCURACY = { tolerance: 1e-10, panelCounts: [256, 32, 16] };
+/**
+ * Shared by the live and the final result, so that "=" never changes a digit. `tolerance` secures
+ * the ten digits that are shown by default.
+ */
+const RESULT_ACCURACY = { tolerance: 1e-11, relaxedTolerance: 1e-10, stepCount: 64 };
 
 export const PROFILE_LIMITS: Readonly<Record<EvaluationProfile, ProfileLimits>> = {
-  live: { ...RESULT_ACCURACY, budget: 1.8e5 },
-  final: { ...RESULT_ACCURACY, budget: 2e7 },
-  plot: { tolerance: 1e-5, panelCounts: [32], budget: 3e6 },
+  live: { ...RESULT_ACCURACY, budget: 5e4, totalBudget: 3e5 },
+  final: { ...RESULT_ACCURACY, budget: 2e6, totalBudget: 2e8 },
+  plot: { tolerance: 1e-5, relaxedTolerance: 1e-4, stepCount: 32, budget: 8e5, totalBudget: 8e5 },
 };

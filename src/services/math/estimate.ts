@@ -1,4 +1,14 @@
-import { addComplex, type Complex, getMagnitude, multiplyComplex } from './complex';
+import {
+  addComplex,
+  type Complex,
+  divideComplex,
+  getMagnitude,
+  multiplyComplex,
+  scaleComplex,
+  subtractComplex,
+  UNDEFINED,
+  ZERO,
+} from './complex';
 
 /** The result of a numerical method with its absolute error. */
 export interface Estimate {
@@ -6,47 +16,53 @@ export interface Estimate {
   readonly error: number;
 }
 
-/**
- * A decimal counts as the exact result if it is this many digits shorter than the error allows.
- * A value matches one by chance at most once in 500 times, and then moves only within its error.
- */
-const SPARE_DIGIT_COUNT = 3;
+export type EstimateFunction = (x: number) => Estimate;
+
+export const ZERO_ESTIMATE: Estimate = { value: ZERO, error: 0 };
+export const UNDEFINED_ESTIMATE: Estimate = { value: UNDEFINED, error: 0 };
 
 /** Returns the largest error of rounding `z` to doubles. */
 export function getRoundingError(z: Complex): number {
   return (Number.EPSILON / 2) * getMagnitude(z);
 }
 
+export function hasIntegerParts({ re, im }: Complex): boolean {
+  return Number.isSafeInteger(re) && (im === 0 || Number.isSafeInteger(im));
+}
+
+/** An integer counts as exact, and any other value as rounded to doubles. */
+export function createRoundedEstimate(value: Complex): Estimate {
+  return { value, error: hasIntegerParts(value) ? 0 : getRoundingError(value) };
+}
+
 export function addEstimates(a: Estimate, b: Estimate): Estimate {
   return { value: addComplex(a.value, b.value), error: a.error + b.error };
 }
 
+export function subtractEstimates(a: Estimate, b: Estimate): Estimate {
+  return { value: subtractComplex(a.value, b.value), error: a.error + b.error };
+}
+
+export function scaleEstimate({ value, error }: Estimate, factor: number): Estimate {
+  return { value: scaleComplex(value, factor), error: error * Math.abs(factor) };
+}
+
+/** Returns the error that a·b inherits from its factors. */
+export function getProductError(a: Estimate, b: Estimate): number {
+  return a.error * (getMagnitude(b.value) + b.error) + b.error * getMagnitude(a.value);
+}
+
+/** Returns the error that `quotient`, which is a/b, inherits from a and b. */
+export function getQuotientError(a: Estimate, b: Estimate, quotient: Complex): number {
+  return (a.error + b.error * getMagnitude(quotient)) / getMagnitude(b.value);
+}
+
 export function multiplyEstimates(a: Estimate, b: Estimate): Estimate {
   const value = multiplyComplex(a.value, b.value);
-  const error = a.error * getMagnitude(b.value) + b.error * getMagnitude(a.value);
-  return { value, error: Math.max(error, getRoundingError(value)) };
+  return { value, error: getProductError(a, b) + getRoundingError(value) };
 }
 
-function roundToPowerOfTen(x: number, exponent: number): number {
-  const multiple = Math.round(x / 10 ** exponent);
-  return Number.isSafeInteger(multiple) ? Number(`${multiple}e${exponent}`) : x;
-}
-
-/** Returns the short decimal, such as 0 or 6, that lies within `error` of `x`, or else `x`. */
-export function snapRealToShortDecimal(x: number, error: number): number {
-  const decimal = roundToPowerOfTen(x, Math.ceil(Math.log10(error)) + SPARE_DIGIT_COUNT);
-  return Math.abs(decimal - x) <= error ? decimal : x;
-}
-
-export function snapToShortDecimal({ value, error }: Estimate): Complex {
-  return {
-    re: snapRealToShortDecimal(value.re, error),
-    im: snapRealToShortDecimal(value.im, error),
-  };
-}
-
-/** Drops the decimal digits that are uncertain, so the last one is off by at most 1. */
-export function roundToError({ value, error }: Estimate): Complex {
-  const exponent = Math.ceil(Math.log10(2 * error));
-  return { re: roundToPowerOfTen(value.re, exponent), im: roundToPowerOfTen(value.im, exponent) };
+export function divideEstimates(a: Estimate, b: Estimate): Estimate {
+  const value = divideComplex(a.value, b.value);
+  return { value, error: getQuotientError(a, b, value) + getRoundingError(value) };
 }

@@ -1,10 +1,16 @@
+import { UNKNOWN_PROGRESS } from '../scheduling/progress';
+import type { Task } from '../scheduling/task';
+
 /** The state of the Illinois method: two points at which a function has opposite signs. */
-interface RootBracket {
+export interface RootBracket {
   readonly opposite: number;
   readonly oppositeError: number;
   readonly latest: number;
   readonly latestError: number;
 }
+
+/** Every step with this period bisects, which bounds the work at a jump or a multiple root. */
+const BISECTION_PERIOD = 4;
 
 export function createBracket(
   opposite: number,
@@ -30,4 +36,33 @@ export function narrowBracket(bracket: RootBracket, point: number, error: number
   return Math.sign(error) === Math.sign(bracket.latestError)
     ? createBracket(bracket.opposite, bracket.oppositeError / 2, point, error)
     : createBracket(bracket.latest, bracket.latestError, point, error);
+}
+
+/**
+ * Narrows `initialBracket` to an ulp, or until `latestError` is 0 or NaN, and yields after each
+ * evaluation. The sign change that it ends on may be a root, a jump or a pole.
+ */
+export function* findSignChange(
+  getError: (x: number) => number,
+  initialBracket: RootBracket,
+): Task<RootBracket> {
+  let bracket = initialBracket;
+  const scale = Math.max(Math.abs(bracket.opposite), Math.abs(bracket.latest));
+  const resolution = Math.max(Number.EPSILON * scale, Number.MIN_VALUE);
+  for (let stepCount = 1; Math.abs(bracket.latestError) > 0; stepCount++) {
+    const min = Math.min(bracket.opposite, bracket.latest);
+    const max = Math.max(bracket.opposite, bracket.latest);
+    if (max - min <= resolution) break;
+    const secantPoint = getSecantPoint(bracket);
+    const isBisecting =
+      stepCount % BISECTION_PERIOD === 0 ||
+      max - min < 4 * resolution ||
+      !Number.isFinite(secantPoint + bracket.oppositeError);
+    const point = isBisecting
+      ? min + (max - min) / 2
+      : Math.min(Math.max(secantPoint, min + resolution), max - resolution);
+    bracket = narrowBracket(bracket, point, getError(point));
+    yield UNKNOWN_PROGRESS;
+  }
+  return bracket;
 }

@@ -1,4 +1,5 @@
-import { findBreakpoints, listLinearTerms } from '../../expression/breakpoints';
+import { expandTemplates } from '../../expression/breakpoints/expandTemplates';
+import { findLinearZero, listLinearTerms } from '../../expression/breakpoints/linearTerms';
 import { compileExpression } from '../../expression/compileExpression';
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
@@ -7,12 +8,14 @@ import {
   findFunction,
   listChildren,
   listNodes,
+  listVariables,
 } from '../../expression/treeQueries';
 import type { ComplexFunction } from '../../math/complex';
+import { sortDistinct } from '../../math/sortDistinct';
 
 /** What the expression of a function of time reveals and its samples may not. */
 export interface TimeFeatures {
-  /** True if each sample evaluates an integral or a derivative. */
+  /** True if each sample evaluates an integral, a derivative or a sum. */
   readonly isCostly: boolean;
   /** Ascending times at which the function may have a step, a pole or a pulse. */
   readonly breakpoints: readonly number[];
@@ -27,8 +30,11 @@ export function findTimeFeatures(tree: SyntaxNode, options: EvaluationOptions): 
   const compileTerm = (term: SyntaxNode): ComplexFunction =>
     compileExpression(term, options).evaluate;
   const isCostly = containsTemplate(tree);
-  const linearTerms = listLinearTerms(tree, ({ type }) => type === 'variable').map(
-    ({ node }) => node,
+  const { trees } = expandTemplates(tree, (node) =>
+    listVariables(node).size === 0 ? compileTerm(node)(0).re : null,
+  );
+  const linearTerms = trees.flatMap((node) =>
+    listLinearTerms(node, ({ type }) => type === 'variable'),
   );
   const stepArguments = listNodes(tree)
     .filter((node) => findFunction(node)?.steps === 'single')
@@ -37,7 +43,7 @@ export function findTimeFeatures(tree: SyntaxNode, options: EvaluationOptions): 
     .slice(0, MAX_STEP_ARGUMENT_COUNT);
   return {
     isCostly,
-    breakpoints: findBreakpoints(linearTerms.map(compileTerm)),
+    breakpoints: sortDistinct(linearTerms.map(compileTerm).map(findLinearZero)),
     stepArguments: isCostly ? [] : stepArguments.map(compileTerm),
   };
 }

@@ -1,70 +1,64 @@
 /** The slope of one operation from the slopes of its operands, with a bound on its error. */
+import { type EstimateOperation, MAX_ANGLE_ERROR } from './runningError';
 import { reduceAngle } from '../../math/angles';
+import { type Complex, createComplex, getMagnitude, ONE } from '../../math/complex';
+import { estimateDerivative } from '../../math/derivative/ridders';
 import {
-  type Complex,
-  createComplex,
-  divideComplex,
-  getMagnitude,
-  negateComplex,
-  ONE,
-  ZERO,
-} from '../../math/complex';
-import { subtractOneFromPower } from '../../math/derivative/differences';
-import { estimateDerivative } from '../../math/derivative/estimateDerivative';
-import { addEstimates, type Estimate, multiplyEstimates } from '../../math/estimate';
-import type { CompileContext, Operation } from '../compileContext';
-import { getNodeCost, limitToBudget, SAMPLE_COSTS } from '../costs';
+  addEstimates,
+  divideEstimates,
+  type Estimate,
+  getRoundingError,
+  multiplyEstimates,
+  scaleEstimate,
+  subtractEstimates,
+  ZERO_ESTIMATE,
+} from '../../math/estimate';
+import { computeLn } from '../../math/exponentials';
+import type { Task } from '../../scheduling/task';
+import type { CompileContext } from '../compileContext';
+import { getNodeCost, SAMPLE_COSTS } from '../costs';
 import { PROFILE_LIMITS } from '../profiles';
 import { getOperationName, type OperationNode } from '../syntaxTree';
-import { findFunction, isCircularFunction, isStepFunction } from '../treeQueries';
+import { findFunction, isCircularFunction } from '../treeQueries';
 
 /** An operation at the point of a derivative. */
 export interface AppliedOperation {
   readonly node: OperationNode;
-  readonly operation: Operation;
+  readonly apply: EstimateOperation;
   readonly operands: readonly Estimate[];
+  readonly result: Estimate;
 }
 
-interface ChainRuleTerm {
-  readonly slope: Estimate;
-  /** The magnitude of the partial derivative. */
-  readonly gain: number;
+const EXACT_ONE: Estimate = { value: ONE, error: 0 };
+
+function computeLogarithm({ value, error }: Estimate): Estimate {
+  const logarithm = computeLn(value);
+  return { value: logarithm, error: error / getMagnitude(value) + 2 * getRoundingError(logarithm) };
 }
 
-/** In radians. Beyond this rounding error in its angle, a circular function has no digits. */
-const MAX_ANGLE_ERROR = 0.01;
-
-/** Below this exponent, a power varies so little that its differences lose two digits or more. */
-const MAX_LEVEL_EXPONENT = 0.01;
-
-function invertEstimate({ value, error }: Estimate): Estimate {
-  const magnitude = getMagnitude(value);
-  return { value: divideComplex(ONE, value), error: error / magnitude / magnitude };
-}
-
-/** Returns the partial derivative of an arithmetic operator, and null for a function or a power. */
-function findArithmeticPartial(
-  { node, operation, operands }: AppliedOperation,
+/** Returns the partial derivative of an operator by its operand at `index`, and null for a function. */
+export function findArithmeticPartial(
+  { node, apply, operands, result }: AppliedOperation,
   index: number,
 ): Estimate | null {
+  const [a, b] = operands;
   switch (getOperationName(node)) {
     case 'negate':
-      return { value: operation(ONE, ONE), error: 0 };
+      return scaleEstimate(EXACT_ONE, -1);
     case 'add':
+      return EXACT_ONE;
     case 'subtract':
-      return { value: index === 0 ? ONE : operation(ZERO, ONE), error: 0 };
+      return scaleEstimate(EXACT_ONE, index === 0 ? 1 : -1);
     case 'multiply':
       return operands[1 - index];
-    case 'divide': {
-      const reciprocal = invertEstimate(operands[1]);
-      if (index === 0) return reciprocal;
-      const quotient = multiplyEstimates(operands[0], reciprocal);
-      const { value, error } = multiplyEstimates(quotient, reciprocal);
-      return { value: negateComplex(value), error };
-    }
+    case 'divide':
+      return divideEstimates(index === 0 ? EXACT_ONE : scaleEstimate(result, -1), b);
+    case 'power':
+      return index === 0
+        ? multiplyEstimates(b, apply(a, subtractEstimates(b, EXACT_ONE)))
+        : multiplyEstimates(result, computeLogarithm(a));
     case 'parallel': {
-      const reciprocalSum = invertEstimate(addEstimates(operands[0], operands[1]));
-      const share = multiplyEstimates(operands[1 - index], reciprocalSum);
+      const share = divideEstimates(operands[1 - index], addEstimates(a, b));
       return multiplyEstimates(share, share);
     }
     default:
@@ -72,73 +66,68 @@ function findArithmeticPartial(
   }
 }
 
-/** Returns the operation, less a constant, as a function of its operand at `index` near `center`. */
+/** Returns the function, less a constant, of its operand at `index` near `center`. */
 function createPartialFunction(
-  { node, operation, operands }: AppliedOperation,
+  { node, apply, operands }: AppliedOperation,
   index: number,
   center: Complex,
-): (z: Complex) => Complex {
-  const difference = findFunction(node)?.computeDifference;
-  if (difference) return (z) => difference(z, center);
-  if (operands.length === 1) return (z) => operation(z, z);
-  const other = operands[1 - index].value;
-  if (index === 1) return (z) => operation(other, z);
-  const isLevel = getOperationName(node) === 'power' && getMagnitude(other) < MAX_LEVEL_EXPONENT;
-  return (z) => (isLevel ? subtractOneFromPower(z, other) : operation(z, other));
+): (z: Complex) => Estimate {
+  const computeDifference = findFunction(node)?.computeDifference;
+  return (z) => {
+    if (computeDifference) {
+      const value = computeDifference(z, center);
+      return { value, error: 2 * getNodeCost(node) * getRoundingError(value) };
+    }
+    const args = operands.map(({ value }, argIndex) => ({
+      value: argIndex === index ? z : value,
+      error: 0,
+    }));
+    return apply(args[0], args[args.length - 1]);
+  };
 }
 
-/** Differentiates the operation numerically by one part of the operand at `index`. */
-function estimatePartial(
+/** Differentiates a function numerically by one part of its operand at `index`. */
+function* estimatePartial(
   applied: AppliedOperation,
   index: number,
   part: keyof Complex,
-  { options: { profile }, state }: CompileContext,
-): Estimate | null {
+  { options, state }: CompileContext,
+): Task<Estimate | null> {
   const { node, operands } = applied;
   const { value, error } = operands[index];
   const isAngle = isCircularFunction(node);
+  if (isAngle && error > MAX_ANGLE_ERROR) return { ...ZERO_ESTIMATE, error: Infinity };
   const center = isAngle ? createComplex(reduceAngle(value.re), value.im) : value;
   const f = createPartialFunction(applied, index, center);
-  const evaluateAt = (x: number): Complex =>
-    f(part === 're' ? createComplex(x, center.im) : createComplex(center.re, x));
-
-  const hasSteps = isStepFunction(node);
-  const partial = estimateDerivative(
-    limitToBudget(evaluateAt, SAMPLE_COSTS.derivative + getNodeCost(node), state),
-    center[part],
-    { tolerance: PROFILE_LIMITS[profile].tolerance, hasSteps },
-  );
-  if (!partial) return null;
-  if (hasSteps) return { value: ZERO, error: 0 };
-  const hasDigits = !isAngle || error < MAX_ANGLE_ERROR;
-  const partialError = hasDigits ? partial.error + partial.curvature * error : Infinity;
-  return { value: partial.value, error: partialError };
+  const cost = SAMPLE_COSTS.derivative + getNodeCost(node);
+  function evaluateAt(x: number): Estimate {
+    state.remainingBudget -= cost;
+    return f(part === 're' ? createComplex(x, center.im) : createComplex(center.re, x));
+  }
+  const point = { value: createComplex(center[part]), error };
+  return yield* estimateDerivative(evaluateAt, point, PROFILE_LIMITS[options.profile].tolerance);
 }
 
 /**
  * Returns the slope of the operation when its operand at `index` has `operandSlope` and the other
  * is constant. Returns null if the operation has no derivative there.
  */
-export function applyChainRule(
+export function* applyChainRule(
   applied: AppliedOperation,
   index: number,
   operandSlope: Estimate,
   context: CompileContext,
-): ChainRuleTerm | null {
+): Task<Estimate | null> {
   const partial = findArithmeticPartial(applied, index);
-  if (partial) {
-    return { slope: multiplyEstimates(partial, operandSlope), gain: getMagnitude(partial.value) };
-  }
+  if (partial) return multiplyEstimates(partial, operandSlope);
   // abs, arg and conj have no complex derivative, so the two parts are varied separately.
   const parts: (keyof Complex)[] = operandSlope.value.im === 0 ? ['re'] : ['re', 'im'];
-  let slope: Estimate = { value: ZERO, error: 0 };
-  let gain = 0;
+  let slope = ZERO_ESTIMATE;
   for (const part of parts) {
-    const partPartial = estimatePartial(applied, index, part, context);
+    const partPartial = yield* estimatePartial(applied, index, part, context);
     if (!partPartial) return null;
     const partSlope = { value: createComplex(operandSlope.value[part]), error: operandSlope.error };
     slope = addEstimates(slope, multiplyEstimates(partPartial, partSlope));
-    gain = Math.max(gain, getMagnitude(partPartial.value));
   }
-  return { slope, gain };
+  return slope;
 }

@@ -1,78 +1,72 @@
-import { type BodyScope, createTermFunction, isScopeVariable } from './bodyScope';
-import { findBreakpoints, listLinearTerms } from '../breakpoints';
-import { type CompiledNode, type Evaluator, recordFailure } from '../compileContext';
-import { SAMPLE_COSTS } from '../costs';
-import { listNonlinearTerms } from './nonlinearTerms';
-import { findProbeGrid, listProbePoints } from './probePoints';
+import once from 'lodash/once';
+import sumBy from 'lodash/sumBy';
+
 import {
-  type ComplexFunction,
-  hasImaginaryPart,
-  isNanComplex,
-  UNDEFINED,
-} from '../../math/complex';
-import { computeIntegral, type IntegrandFeatures } from '../../math/integral/computeIntegral';
-import { createSearchGrid, findZeros } from '../../math/integral/zeroSearch';
+  type BodyScope,
+  createEstimateFunction,
+  createTermFunction,
+  isScopeVariable,
+  type TemplateMethod,
+} from './bodyScope';
+import { type ComplexFunction, getMagnitude, hasImaginaryPart } from '../../math/complex';
+import { type Estimate, type EstimateFunction, getRoundingError } from '../../math/estimate';
+import { computeIntegral, type Integrand } from '../../math/integral/computeIntegral';
+import type { Phase } from '../../math/integral/zeroSearch';
+import { expandTemplates } from '../breakpoints/expandTemplates';
+import { type CriticalTerms, findBreakpoints } from '../breakpoints/findBreakpoints';
+import { listLinearTerms } from '../breakpoints/linearTerms';
+import { listNonlinearTerms, listPhaseTerms } from '../breakpoints/nonlinearTerms';
+import { SAMPLE_COSTS } from '../costs';
 import { PROFILE_LIMITS } from '../profiles';
-import type { TemplateNode, SyntaxNode } from '../syntaxTree';
-import { isTemplateNode, listNodes } from '../treeQueries';
+import type { SyntaxNode } from '../syntaxTree';
 
-/** Each split costs about 1,000 evaluations, so more zeros than this become probes. */
-const MAX_ZERO_SPLIT_COUNT = 16;
-
-/** The features of a body move with the variables of outer integrals, so each call locates them. */
-function compileFeatureSearch(
-  body: SyntaxNode,
-  scope: BodyScope,
-  gridSize: number,
-): (lower: number, upper: number) => IntegrandFeatures {
+/** The breakpoints of a body move with the variables outside it, so each integration finds them. */
+function compileIntegrand(body: SyntaxNode, scope: BodyScope, stepCount: number): Integrand {
   const isVariable = (node: SyntaxNode): boolean => isScopeVariable(node, scope);
-  const createFunction = (term: SyntaxNode): ComplexFunction =>
+  const compileTerm = (term: SyntaxNode): ComplexFunction =>
     createTermFunction(term, scope, SAMPLE_COSTS.zeroSearch);
-  const linearTerms = listLinearTerms(body, isVariable);
-  const linearFunctions = linearTerms.map(({ node }) => createFunction(node));
-  const nonlinearFunctions = listNonlinearTerms(body, isVariable).map(createFunction);
-  const periodicTerms = linearTerms.flatMap(({ parent }, index) => {
-    const probeGrid = findProbeGrid(parent);
-    return probeGrid ? [{ evaluate: linearFunctions[index], probeGrid }] : [];
-  });
+  const compilePhases = (tree: SyntaxNode): Phase[] =>
+    listPhaseTerms(tree, isVariable)
+      .map(compileTerm)
+      .map((evaluate) => (x) => evaluate(x).re);
 
-  return (lower, upper) => {
-    const breakpoints = findBreakpoints(linearFunctions);
-    const probePoints = listProbePoints(periodicTerms, [lower, upper]);
-    if (nonlinearFunctions.length === 0) return { breakpoints, probePoints };
-    const grid = createSearchGrid(lower, upper, gridSize, breakpoints);
-    const zeros = nonlinearFunctions.flatMap((term) => findZeros(term, grid));
-    return zeros.length <= MAX_ZERO_SPLIT_COUNT
-      ? { breakpoints: [...breakpoints, ...zeros], probePoints }
-      : { breakpoints, probePoints: [...probePoints, ...zeros] };
+  const { trees, isComplete } = expandTemplates(
+    body,
+    (node) => scope.compileTerm(node).constant?.re ?? null,
+  );
+  const terms: CriticalTerms = {
+    linearTerms: trees.flatMap((tree) => listLinearTerms(tree, isVariable)).map(compileTerm),
+    nonlinearTerms: trees
+      .flatMap((tree) => listNonlinearTerms(tree, isVariable))
+      .map((term) => ({ evaluate: compileTerm(term), phases: compilePhases(term) })),
+    isComplete,
+  };
+  return {
+    f: createEstimateFunction(body, scope, SAMPLE_COSTS.integral),
+    findBreakpoints: (lower, upper) => findBreakpoints(terms, lower, upper, stepCount),
+    listPhases: once(() => trees.flatMap(compilePhases)),
   };
 }
 
-export function compileIntegral(
-  { body, path }: TemplateNode,
-  [lowerLimit, upperLimit]: readonly CompiledNode[],
-  scope: BodyScope,
-): Evaluator {
-  const { options, state, bindings } = scope.context;
-  const { tolerance, panelCounts } = PROFILE_LIMITS[options.profile];
-  const nestingLevel = bindings.length + listNodes(body).filter(isTemplateNode).length;
-  const panelCount = panelCounts[Math.min(nestingLevel, panelCounts.length - 1)];
-  const integrand = createTermFunction(body, scope, SAMPLE_COSTS.integral);
-  const findFeatures = compileFeatureSearch(body, scope, panelCount);
+/** Returns the error that `limit` causes beyond that of its rounding, which the integral counts. */
+function getLimitError(f: EstimateFunction, { value, error }: Estimate): number {
+  if (!(error > 2 * getRoundingError(value))) return 0;
+  const height = getMagnitude(f(value.re).value);
+  return Number.isFinite(height) ? height * error : 0;
+}
 
-  return () => {
-    const limits = [lowerLimit.evaluate(), upperLimit.evaluate()];
-    if (limits.some(isNanComplex)) return UNDEFINED;
-    if (limits.some(hasImaginaryPart)) {
-      const message = 'The limits of an integral must be real';
-      return recordFailure(state, { reason: 'complexArgument', message, path });
+export function compileIntegral(body: SyntaxNode, scope: BodyScope): TemplateMethod {
+  const options = PROFILE_LIMITS[scope.context.options.profile];
+  const integrand = compileIntegrand(body, scope, options.stepCount);
+
+  return function* (limits) {
+    if (limits.some(({ value }) => hasImaginaryPart(value))) {
+      return { reason: 'complexArgument', message: 'The limits of an integral must be real' };
     }
-    const [lower, upper] = limits.map(({ re }) => re);
-    const features = findFeatures(lower, upper);
-    state.remainingBudget -= SAMPLE_COSTS.probe * features.probePoints.length;
-    return (
-      computeIntegral(integrand, lower, upper, { tolerance, panelCount, ...features }) ??
-      recordFailure(state, { reason: 'noConvergence', message: 'Integral did not converge', path })
-    );
+    const [start, end] = limits.map(({ value }) => value.re);
+    const total = yield* computeIntegral(integrand, start, end, options);
+    if (!total) return { reason: 'noConvergence', message: 'Integral did not converge' };
+    const limitError = sumBy(limits, (limit) => getLimitError(integrand.f, limit));
+    return { ...total, error: total.error + limitError };
   };
 }

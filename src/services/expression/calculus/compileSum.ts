@@ -1,31 +1,40 @@
-import { type BodyScope, createTermFunction } from './bodyScope';
-import { addComplex, ZERO } from '../../math/complex';
-import { type CompiledNode, type Evaluator, recordFailure } from '../compileContext';
-import type { TemplateNode } from '../syntaxTree';
+import {
+  type BodyScope,
+  createEstimateFunction,
+  createTermFunction,
+  type TemplateMethod,
+} from './bodyScope';
+import { hasImaginaryPart } from '../../math/complex';
+import type { Estimate } from '../../math/estimate';
+import { isRoundoff } from '../../math/roundoff';
+import { computeSum } from '../../math/summation';
+import { SAMPLE_COSTS } from '../costs';
+import type { SyntaxNode } from '../syntaxTree';
 
 const MAX_TERM_COUNT = 100_000;
 
-export function compileSum(
-  { body, path }: TemplateNode,
-  limits: readonly CompiledNode[],
-  scope: BodyScope,
-): Evaluator {
-  const { state } = scope.context;
-  const evaluateTerm = createTermFunction(body, scope, 1);
+/** Returns the integer that `limit` equals up to its error, or null. */
+function findIntegerLimit({ value, error }: Estimate): number | null {
+  const integer = Math.round(value.re);
+  const distance = Math.abs(value.re - integer);
+  const isInteger = distance <= error || isRoundoff(distance, value.re);
+  return isInteger && Number.isSafeInteger(integer) && !hasImaginaryPart(value) ? integer : null;
+}
 
-  return () => {
-    const [lower, upper] = limits.map((limit) => limit.evaluate());
-    if (![lower, upper].every(({ re, im }) => Number.isSafeInteger(re) && im === 0)) {
-      const message = 'The limits of a sum must be whole numbers';
-      return recordFailure(state, { reason: 'outOfRange', message, path });
+/** A sum whose upper limit is below its lower one is empty. */
+export function compileSum(body: SyntaxNode, scope: BodyScope): TemplateMethod {
+  const estimateTerm = createEstimateFunction(body, scope, SAMPLE_COSTS.sum);
+  const evaluateTerm = createTermFunction(body, scope, SAMPLE_COSTS.sum);
+  const getExactTerm = (index: number): Estimate => ({ value: evaluateTerm(index), error: 0 });
+
+  return function* (limits, needsError) {
+    if (limits[1].value.re - limits[0].value.re > MAX_TERM_COUNT - 0.5) {
+      return { reason: 'outOfRange', message: 'A sum can have up to 100,000 terms' };
     }
-    if (upper.re - lower.re >= MAX_TERM_COUNT) {
-      const message = 'A sum can have up to 100,000 terms';
-      return recordFailure(state, { reason: 'outOfRange', message, path });
+    const [first, last] = limits.map(findIntegerLimit);
+    if (first === null || last === null) {
+      return { reason: 'outOfRange', message: 'The limits of a sum must be whole numbers' };
     }
-    let sum = ZERO;
-    for (let index = lower.re; index <= upper.re; index++)
-      sum = addComplex(sum, evaluateTerm(index));
-    return sum;
+    return yield* computeSum(needsError ? estimateTerm : getExactTerm, first, last);
   };
 }

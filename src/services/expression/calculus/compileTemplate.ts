@@ -1,31 +1,80 @@
-import { compileCalculus } from './compileCalculus';
-import { ZERO } from '../../math/complex';
-import type { CompileContext, CompiledNode } from '../compileContext';
+import {
+  type BodyScope,
+  createBodyScope,
+  type NodeCompiler,
+  type TemplateMethod,
+} from './bodyScope';
+import { compileDerivative } from './compileDerivative';
+import { compileIntegral } from './compileIntegral';
+import { compileSum } from './compileSum';
+import { type CompiledTemplate, compileEstimate } from './runningError';
+import type { TemplateName } from '../../editor/templates';
+import { isNanComplex } from '../../math/complex';
+import { type Estimate, UNDEFINED_ESTIMATE } from '../../math/estimate';
+import type { Total } from '../../math/summation';
+import { runToCompletion, type Task } from '../../scheduling/task';
+import { type CompileContext, type CompiledNode, recordFailure } from '../compileContext';
 import type { SyntaxNode, TemplateNode } from '../syntaxTree';
 
-export type NodeCompiler = (node: SyntaxNode, context: CompileContext) => CompiledNode;
+const METHOD_COMPILERS: Readonly<
+  Record<TemplateName, (body: SyntaxNode, scope: BodyScope) => TemplateMethod>
+> = {
+  integral: compileIntegral,
+  derivative: compileDerivative,
+  sum: compileSum,
+};
+
+/** Returns the method of `node` as a task that records a failure in the state and then gives NaN. */
+export function compileTemplateTask(
+  { name, body, path }: TemplateNode,
+  scope: BodyScope,
+): (...parameters: Parameters<TemplateMethod>) => Task<Estimate | Total> {
+  const { state } = scope.context;
+  const runMethod = METHOD_COMPILERS[name](body, scope);
+
+  return function* (operands, needsError) {
+    const earlierFailure = state.failure;
+    const canRun = state.remainingBudget >= 0 && !operands.some(({ value }) => isNanComplex(value));
+    const result = canRun ? yield* runMethod(operands, needsError) : UNDEFINED_ESTIMATE;
+    if (state.remainingBudget < 0) {
+      // Replaces the failure to converge that the missing samples caused.
+      const message = `This ${name} takes too long to calculate`;
+      state.failure = { reason: 'overBudget', message, path };
+      return UNDEFINED_ESTIMATE;
+    }
+    if ('reason' in result) return { value: recordFailure(state, { ...result, path }), error: 0 };
+    // The body may fail at a limit or at a large trial step without affecting the result.
+    if (!isNanComplex(result.value)) state.failure = earlierFailure;
+    return result;
+  };
+}
 
 /** A template that reads no outer variable is evaluated here, once. */
 export function compileTemplate(
   node: TemplateNode,
   context: CompileContext,
   compileNode: NodeCompiler,
-): CompiledNode {
-  const binding = { symbolId: node.symbolId, value: ZERO };
-  const bodyContext: CompileContext = {
-    ...context,
-    bindings: [...context.bindings, binding],
-    compiledNodes: new Map(),
-    hasExtendedRange: true,
-  };
-  const compileTerm = (term: SyntaxNode): CompiledNode => compileNode(term, bodyContext);
-  const body = compileTerm(node.body);
-  const operands = node.operands.map((operand) => compileNode(operand, context));
+): CompiledTemplate {
+  const scope = createBodyScope(node, context, compileNode);
+  const createTask = compileTemplateTask(node, scope);
+  const operandContext = { ...context, compiledNodes: context.compiledNodes ?? new Map() };
+  const compileOperand = (operand: SyntaxNode): CompiledNode =>
+    compileNode(operand, operandContext);
+  const operands = node.operands.map((operand) => compileEstimate(operand, compileOperand));
+  function runTask(needsError: boolean): Estimate {
+    const operandValues = operands.map((estimateOperand) => estimateOperand());
+    return runToCompletion(createTask(operandValues, needsError));
+  }
 
-  const evaluate = compileCalculus(node, operands, { binding, compileTerm, context });
-  const variableDepth = Math.min(...[body, ...operands].map((slot) => slot.variableDepth));
-  const compiled = { evaluate, operation: null, constant: null, variableDepth, hasSteps: false };
-  if (variableDepth <= context.bindings.length) return compiled;
-  const constant = evaluate();
-  return { ...compiled, evaluate: () => constant, constant, variableDepth: Infinity };
+  const slots = [scope.compileTerm(node.body), ...node.operands.map(compileOperand)];
+  const variableDepth = Math.min(...slots.map((slot) => slot.variableDepth));
+  const result = variableDepth > context.bindings.length ? runTask(true) : null;
+  return {
+    evaluate: () => (result ?? runTask(false)).value,
+    estimate: () => result ?? runTask(true),
+    operation: null,
+    constant: result && result.value,
+    variableDepth: result ? Infinity : variableDepth,
+    hasSteps: false,
+  };
 }

@@ -1,16 +1,35 @@
-import { getMagnitude } from '../../math/complex';
+import { createBodyScope } from './bodyScope';
+import { compileTemplateTask } from './compileTemplate';
+import { getMagnitude, isFiniteComplex, ZERO } from '../../math/complex';
 import type { Estimate } from '../../math/estimate';
-import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
+import type { Total } from '../../math/summation';
+import { mapProgress, UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
-import { compileExpression } from '../compileExpression';
+import type { EvaluationState } from '../compileContext';
+import { compileNode } from '../compileExpression';
 import type { EvaluationFailure, EvaluationOptions } from '../evaluation';
+import { RANGE_FAILURE } from '../failures';
 import { PROFILE_LIMITS } from '../profiles';
-import { createNumberNode, type TemplateNode } from '../syntaxTree';
+import type { TemplateNode } from '../syntaxTree';
 
 export type TemplateOutcome =
   /** `value` has NaN parts where the template is undefined, as a derivative is at a corner. */
   | (Estimate & { readonly status: 'value' })
   | { readonly status: 'failure'; readonly failure: EvaluationFailure };
+
+/** A method that cannot know its length reports half its progress after this many samples. */
+const TYPICAL_SAMPLE_COUNT = 100;
+
+/** Relative to Σ|f| or ∫|f|. With a larger error, a total near 0 is not known to have cancelled. */
+const MAX_RELATIVE_ERROR = 0.01;
+
+/** Samples that underflowed could change the digits of a result below this. */
+const MIN_RELIABLE_MAGNITUDE = 1e-292;
+
+function hasLostDigits(result: Estimate | Total): boolean {
+  if (!('magnitude' in result) || result.magnitude === 0) return !Number.isFinite(result.error);
+  return !(result.error <= MAX_RELATIVE_ERROR * result.magnitude);
+}
 
 /**
  * Evaluates a template that lies in no other, and yields between its samples. `operands` are the
@@ -21,12 +40,31 @@ export function* evaluateTemplate(
   operands: readonly Estimate[],
   options: EvaluationOptions,
 ): Task<TemplateOutcome> {
-  yield UNKNOWN_PROGRESS;
-  const operandNodes = operands.map(({ value }) => createNumberNode(value.re, value.im));
-  const expression = compileExpression({ ...node, operands: operandNodes }, options);
-  const value = expression.evaluate(0);
-  const failure = expression.getFailure();
-  if (failure) return { status: 'failure', failure };
-  const error = PROFILE_LIMITS[options.profile].tolerance * getMagnitude(value);
-  return { status: 'value', value, error: Number.isFinite(error) ? error : 0 };
+  const { budget, totalBudget } = PROFILE_LIMITS[options.profile];
+  const state: EvaluationState = { x: 0, s: ZERO, remainingBudget: budget, failure: null };
+  const context = { options, state, bindings: [], compiledNodes: null, hasExtendedRange: true };
+  const scope = createBodyScope(node, context, compileNode);
+  const createTask = compileTemplateTask(node, scope);
+
+  let reserve = totalBudget - budget;
+  const result = yield* mapProgress(createTask(operands, true), (progress, sampleCount) => {
+    // Each yield renews the budget from the reserve, unless the latest sample overran it.
+    const refill =
+      state.remainingBudget < 0 ? 0 : Math.min(budget - state.remainingBudget, reserve);
+    state.remainingBudget += refill;
+    reserve -= refill;
+    if (progress !== UNKNOWN_PROGRESS) return progress;
+    return sampleCount / (sampleCount + TYPICAL_SAMPLE_COUNT);
+  });
+
+  const { value, error } = result;
+  if (state.failure) return { status: 'failure', failure: state.failure };
+  const bound = getMagnitude(value) + error;
+  if (scope.hasLeftRange && !(bound > MIN_RELIABLE_MAGNITUDE && bound < Infinity)) {
+    return { status: 'failure', failure: { ...RANGE_FAILURE, path: node.path } };
+  }
+  if (!isFiniteComplex(value)) return { status: 'value', value, error: 0 };
+  if (!hasLostDigits(result)) return { status: 'value', value, error };
+  const message = `A value inside this ${node.name} is too large for an accurate result`;
+  return { status: 'failure', failure: { reason: 'outOfRange', message, path: node.path } };
 }

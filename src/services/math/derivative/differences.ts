@@ -14,7 +14,6 @@ import {
   scaleComplex,
   subtractComplex,
 } from '../complex';
-import { computeExp, computeLn } from '../exponentials';
 import { computeAtan } from '../inverseTrigonometry';
 import { computeCos, computeCosh, computeSin, computeSinh } from '../trigonometry';
 
@@ -56,10 +55,4 @@ export function subtractMagnitudes(z: Complex, c: Complex): Complex {
   const getPartTerm = (part: keyof Complex): number =>
     (z[part] - c[part]) * ((z[part] + c[part]) / sum);
   return createComplex(sum === 0 ? 0 : getPartTerm('re') + getPartTerm('im'));
-}
-
-/** z^y - 1 = 2·e^w·sinh w with w = (y/2)·ln z. A tiny y makes z^y level off at 1. */
-export function subtractOneFromPower(z: Complex, y: Complex): Complex {
-  const w = scaleComplex(multiplyComplex(y, computeLn(z)), 1 / 2);
-  return scaleComplex(multiplyComplex(computeExp(w), computeSinh(w)), 2);
 }

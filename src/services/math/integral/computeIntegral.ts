@@ -1,122 +1,124 @@
-import sumBy from 'lodash/sumBy';
+import type { QuadratureOptions, Segment } from './adaptiveSimpson';
+import { integrateOpenSegments } from './endpoints';
+import { splitInfiniteRange } from './infiniteRange';
+import { findOscillatingTail, hasVanishingTerms, sumHalfPeriods } from './oscillatingTail';
+import type { Phase } from './zeroSearch';
+import type { Task } from '../../scheduling/task';
+import { negateComplex } from '../complex';
+import { type EstimateFunction, UNDEFINED_ESTIMATE } from '../estimate';
+import { addTotals, type Total, ZERO_TOTAL } from '../summation';
 
-import {
-  addComplex,
-  type Complex,
-  type ComplexFunction,
-  negateComplex,
-  UNDEFINED,
-  ZERO,
-} from '../complex';
-import { addEstimates, type Estimate, snapToShortDecimal } from '../estimate';
-import { refineSegment } from './refinement';
-import { createSegments, listSplitPoints, type Segment } from './segments';
-
-export interface IntegrandFeatures {
-  /** Points at which f may have a step, a corner, a pole or a narrow peak. */
-  readonly breakpoints: readonly number[];
-  /** Points, too many to split at, where the samples must not miss a peak of f. */
-  readonly probePoints: readonly number[];
+export interface Breakpoints {
+  /** Ascending points at which f may have a step, a corner, a pole or a narrow peak. */
+  readonly points: readonly number[];
+  /** False if there are more than the search may list. */
+  readonly isComplete: boolean;
 }
 
-interface IntegralOptions extends IntegrandFeatures {
-  /** Relative to ∫|f|. */
-  readonly tolerance: number;
-  /** The number of Simpson panels before any refinement. */
-  readonly panelCount: number;
+export interface Integrand {
+  readonly f: EstimateFunction;
+  /** Returns the breakpoints strictly between two ascending limits. */
+  readonly findBreakpoints: (lower: number, upper: number) => Task<Breakpoints>;
+  /** Lists the arguments of the periodic functions in f. */
+  readonly listPhases: () => readonly Phase[];
 }
 
 /** An integral that needs more evaluations of f than this does not converge. */
 const MAX_EVALUATION_COUNT = 1e5;
 
-/** The smallest absolute tolerance. Subnormal samples have too few digits for a relative one. */
-const MIN_ABSOLUTE_TOLERANCE = 1e-310;
+/** Relative to a breakpoint. Two that are closer than this are one, found with different roundoff. */
+const MIN_SEGMENT_LENGTH = 1e-12;
 
-/** The error of a tail compares two fits and overstates that of the better one by about this factor. */
-const TAIL_ERROR_FACTOR = 10;
-
-/** The rounding error of a sum of panels, relative to ∫|f|. */
-const SUMMATION_ERROR = 16 * Number.EPSILON;
-
-/** `totalMagnitude` estimates ∫|f| over the whole range, of which `segment` may be a tiny part. */
-function integrateSegment(
-  segment: Segment,
-  options: IntegralOptions,
-  totalMagnitude: number,
-): Estimate | null {
-  const { tolerance, probePoints } = options;
-  const { f, lower, upper, tails, panels } = segment;
-  // One ulp of x as a fraction of the segment. It limits the accuracy on a very narrow segment,
-  // and it is the error that a rounded limit such as 100π causes.
-  const resolution = Number.EPSILON * (Math.max(-lower, upper) / (upper - lower));
-  const minError = Math.max(tolerance * totalMagnitude, MIN_ABSOLUTE_TOLERANCE);
-  const getMaxError = (magnitude: number): number =>
-    Math.max(tolerance * magnitude, resolution * magnitude, minError);
-
-  const interior = refineSegment(segment, getMaxError);
-  switch (interior.status) {
-    case 'overflow':
-      return null;
-    case 'singular': {
-      if (interior.point <= lower || interior.point >= upper) return null;
-      const sides = createSegments(f, [lower, interior.point, upper], panels.length, probePoints);
-      return sides && integrateSegments(sides, options, totalMagnitude);
-    }
-    case 'converged': {
-      if (tails.error > TAIL_ERROR_FACTOR * getMaxError(interior.magnitude)) return null;
-      const roundingError =
-        (SUMMATION_ERROR + Math.min(resolution, tolerance)) * interior.magnitude;
-      return {
-        value: addComplex(interior.value, tails.value),
-        error: interior.error + tails.error + roundingError,
-      };
-    }
+/** Returns the limits of the segments, ascending. */
+function listSegmentLimits(lower: number, upper: number, points: readonly number[]): number[] {
+  const limits = [lower];
+  for (const point of points) {
+    const distance = Math.min(point - limits[limits.length - 1], upper - point);
+    if (distance > MIN_SEGMENT_LENGTH * Math.abs(point)) limits.push(point);
   }
+  return [...limits, upper];
 }
 
-function integrateSegments(
-  segments: readonly Segment[],
-  options: IntegralOptions,
-  minMagnitude = 0,
-): Estimate | null {
-  const totalMagnitude = Math.max(sumBy(segments, 'magnitude'), minMagnitude);
-  let total: Estimate = { value: ZERO, error: 0 };
-  for (const segment of segments) {
-    const part = integrateSegment(segment, options, totalMagnitude);
-    if (!part) return null;
-    total = addEstimates(total, part);
+/** Integrates in ascending x between two limits, of which one may be infinite. */
+function* integrateBetween(
+  { f, findBreakpoints }: Integrand,
+  start: number,
+  end: number,
+  options: QuadratureOptions,
+): Task<Total | null> {
+  if (start === end) return ZERO_TOTAL;
+  const range = [Math.min(start, end), Math.max(start, end)] as const;
+  const { points, isComplete } = yield* findBreakpoints(...range);
+  if (!isComplete) return null;
+  const limits = listSegmentLimits(...range, points);
+  const segments: Segment[] = [];
+  for (let index = 1; index < limits.length; index++) {
+    const [lower, upper] = limits.slice(index - 1, index + 1);
+    if (lower === -Infinity) segments.push(...(yield* splitInfiniteRange(f, upper, -1)));
+    else if (upper === Infinity) segments.push(...(yield* splitInfiniteRange(f, lower, 1)));
+    else segments.push({ f, lower, upper });
   }
-  return total;
+  return yield* integrateOpenSegments(segments, options);
+}
+
+/** Integrates in ascending x between the finite `start` and the infinite `end`. */
+function* integrateToInfinity(
+  integrand: Integrand,
+  start: number,
+  end: number,
+  options: QuadratureOptions,
+): Task<Total | null> {
+  const integrate = (from: number, to: number): Task<Total | null> =>
+    integrateBetween(integrand, from, to, options);
+  const phases = integrand.listPhases();
+  if (phases.length === 0) return yield* integrate(start, end);
+
+  // The periodic breakpoints, which this search leaves out, are found in each half period.
+  const { points } = yield* integrand.findBreakpoints(Math.min(start, end), Math.max(start, end));
+  const origin = points.at(end > 0 ? -1 : 0) ?? start;
+  const tail = findOscillatingTail(phases, origin, Math.sign(end));
+  if (!tail) return yield* integrate(start, end);
+  if (!(yield* hasVanishingTerms(integrand.f, tail))) return null;
+
+  const headTotal = yield* integrate(start, origin);
+  if (!headTotal) return null;
+  // An envelope that decays only after hundreds of periods, but then fast, needs no extrapolation.
+  const tailTotal =
+    (yield* sumHalfPeriods(tail, integrate, options.tolerance)) ?? (yield* integrate(origin, end));
+  return tailTotal && addTotals(headTotal, tailTotal);
+}
+
+function* integrateAscending(
+  integrand: Integrand,
+  lower: number,
+  upper: number,
+  options: QuadratureOptions,
+): Task<Total | null> {
+  if (lower === -Infinity && upper === Infinity) {
+    const left = yield* integrateToInfinity(integrand, 0, lower, options);
+    const right = left && (yield* integrateToInfinity(integrand, 0, upper, options));
+    return left && right && addTotals(left, right);
+  }
+  if (lower === -Infinity) return yield* integrateToInfinity(integrand, upper, lower, options);
+  if (upper === Infinity) return yield* integrateToInfinity(integrand, lower, upper, options);
+  return yield* integrateBetween(integrand, lower, upper, options);
 }
 
 /**
- * Returns the integral of `f` between two limits, which may be infinite. Returns null if it
- * diverges, a principal value included, or needs more than 10⁵ evaluations.
+ * Returns the integral from `start` to `end`, which may be infinite. Returns null if it diverges, a
+ * principal value included, has too many breakpoints, or needs more than 10⁵ evaluations.
  */
-export function computeIntegral(
-  f: ComplexFunction,
-  lower: number,
-  upper: number,
-  options: IntegralOptions,
-): Complex | null {
-  if (lower === upper) return ZERO;
+export function* computeIntegral(
+  integrand: Integrand,
+  start: number,
+  end: number,
+  options: QuadratureOptions,
+): Task<Total | null> {
+  if (start === end) return ZERO_TOTAL;
   let evaluationCount = 0;
-  const evaluateWithinLimit: ComplexFunction = (x) =>
-    ++evaluationCount > MAX_EVALUATION_COUNT ? UNDEFINED : f(x);
-
-  const points = listSplitPoints(
-    Math.min(lower, upper),
-    Math.max(lower, upper),
-    options.breakpoints,
-  );
-  const segments = createSegments(
-    evaluateWithinLimit,
-    points,
-    options.panelCount,
-    options.probePoints,
-  );
-  const estimate = segments && integrateSegments(segments, options);
-  if (!estimate) return null;
-  const value = snapToShortDecimal(estimate);
-  return lower < upper ? value : negateComplex(value);
+  const f: EstimateFunction = (x) =>
+    ++evaluationCount > MAX_EVALUATION_COUNT ? UNDEFINED_ESTIMATE : integrand.f(x);
+  const range = [Math.min(start, end), Math.max(start, end)] as const;
+  const total = yield* integrateAscending({ ...integrand, f }, ...range, options);
+  return total && start > end ? { ...total, value: negateComplex(total.value) } : total;
 }

@@ -1,8 +1,10 @@
 import { evaluateText } from '@/tests/support/evaluateText';
 import { evaluateValue } from '@/tests/support/evaluateValue';
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
+import { expectEstimate } from '@/tests/support/expectEstimate';
 
-import { UNDEFINED } from '../complex';
+import { formatValue } from '../../formatting/formatValue';
+import { UNDEFINED } from '../../math/complex';
 
 const { cos, exp, PI } = Math;
 
@@ -18,7 +20,7 @@ it.each([
   ['1e9+x', 0.3, 1],
   ['x+1e-6*sin(1e4*x)', 0.3, 1 + 0.01 * cos(3000)],
 ])('finds the scale of %s at %p', (body, point, expected) => {
-  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-8 });
+  expectEstimate(`derivative(${body},x,${point})`, expected, 1e-8);
 });
 
 it.each([
@@ -26,7 +28,7 @@ it.each([
   ['abs(x)', 1e-20, 1],
   ['x-floor(x)', 1000.001, 1],
 ])('ignores the singularity of %s near %p', (body, point, expected) => {
-  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-8 });
+  expectEstimate(`derivative(${body},x,${point})`, expected, 1e-8);
 });
 
 it.each([
@@ -45,22 +47,23 @@ it.each([
   ['cosh(x)+sec(x)', 1e-20, 2e-20],
   ['atan(x)', 1e20, 1e-40],
   ['abs(1+j*x)', 1e-12, 1e-12],
-  ['x||1', 1e15, 1e-30],
+  ['x||1', 1e15, 1 / (1e15 + 1) ** 2],
   ['x^x', 1e-20, Math.log(1e-20) + 1],
 ])('keeps the tiny slope of %s at %p', (body, point, expected) => {
-  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-10 });
+  expectEstimate(`derivative(${body},x,${point})`, expected, 1e-10);
 });
 
 it.each([
   ['sin(2*pi*1e6*x)', 10, 2e6 * PI],
   ['sin(x+1e9)', 0, cos(1e9)],
 ])('keeps ten digits of %s at %p despite the large phase', (body, point, expected) => {
-  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-10 });
+  expectEstimate(`derivative(${body},x,${point})`, expected, 1e-10);
 });
 
 it('drops the digits that the rounding of a phase makes uncertain', () => {
   // The derivative is -1941611.0387.
-  expect(differentiateBody('sin(2*pi*1e6*x)', 10.1234567).re).toBe(-1941611);
+  const { value } = evaluateText('derivative(sin(2*pi*1e6*x),x,10.1234567)');
+  expect(formatValue(value, 10)).toBe('−1941611');
 });
 
 it('reports a phase that rounding has made meaningless', () => {
@@ -76,7 +79,11 @@ it.each([
   ['ln(1+exp(x))', 800, 1],
   ['x*1e200*1e200/1e300', 1, 1e100],
 ])('differentiates %s at %p, where a part of it has no finite slope', (body, point, expected) => {
-  expectCloseTo(differentiateBody(body, point), expected, { relative: 1e-9 });
+  expectEstimate(`derivative(${body},x,${point})`, expected, 1e-9);
+});
+
+it('finds a narrow feature that the first steps pass over', () => {
+  expectEstimate('derivative(derivative(y^2+exp(-(y/1e-3)^2),y,x),x,0)', 2 - 2e6, 1e-9);
 });
 
 it('resolves a fast triangle wave', () => {
@@ -99,6 +106,10 @@ it.each([
 
 it.each([
   ['abs(x)', 0],
+  ['sqrt(x^2)', 0],
+  ['exp(abs(x))', 0],
+  ['1e15+abs(x)', 0],
+  ['integral(u(y-1),y,0,x)', 1],
   ['1000*x+abs(x)', 0],
   ['x+1e-7*abs(x-1)', 1],
   ['1e9*x+abs(x)+abs(2*x)', 0],
