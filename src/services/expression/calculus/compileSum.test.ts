@@ -23,7 +23,7 @@ it('is exact for integer terms', () => {
 it('shows only the digits that survive the cancellation of its terms', () => {
   // The sum is 4.539992976e-5, and its largest term is 2756.
   const { value } = evaluateText('sum((-10)^n/factorial(n),n,0,100)');
-  expect(formatValue(value, 15)).toBe('0.0000453999');
+  expect(formatValue(value, 15)).toBe('4.53999e−5');
 });
 
 it('is 0 when its terms cancel', () => {
