@@ -6,7 +6,7 @@ const SHIPPED_FILES = ['index.tsx', 'app/**', 'components/**', 'src/**'];
 
 /** The directories of `src/services`, lowest first. Each may import only those before it. */
 const SERVICE_DIRECTORIES = [
-  ...['math', 'scheduling', 'theme', 'drawing', 'formatting', 'storage', 'constants'],
+  ...['scheduling', 'math', 'theme', 'drawing', 'formatting', 'storage', 'constants'],
   ...['editor', 'expression', 'typesetting', 'text'],
   'analysis',
   ...['variables', 'settings', 'workspace', 'history', 'memory', 'purchase'],

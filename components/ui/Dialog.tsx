@@ -13,10 +13,12 @@ interface DialogProps {
   /** The buttons after Cancel. */
   readonly actions: readonly ButtonProps[];
   readonly onDismiss: () => void;
+  /** Shown between the message and the buttons. */
+  readonly children?: ReactNode;
 }
 
 /** A themed dialog, shown while it is mounted. iOS presents only one at a time. */
-export function Dialog({ title, message, actions, onDismiss }: DialogProps): ReactNode {
+export function Dialog({ title, message, actions, onDismiss, children }: DialogProps): ReactNode {
   return (
     <ModalCard onDismiss={onDismiss}>
       <View style={styles.body}>
@@ -27,6 +29,7 @@ export function Dialog({ title, message, actions, onDismiss }: DialogProps): Rea
           {message}
         </AppText>
       </View>
+      {children}
       <View style={styles.actions}>
         <Button label="Cancel" variant="plain" onPress={onDismiss} />
         {actions.map((action) => (

@@ -18,6 +18,8 @@ function serializeNode(node: EditorNode): string {
         : `${node.name}_[${node.subscript}${node.isSubscriptOpen ? '…' : ''}]`;
     case 'exponentMarker':
       return 'E';
+    case 'infinity':
+      return '∞';
     case 'constant':
       return `{${node.id}}`;
     case 'recalled':

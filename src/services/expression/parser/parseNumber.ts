@@ -1,11 +1,9 @@
-import { joinOperands, type ParsedNode } from './parsedTree';
 import { ParseFailure } from './parseFailure';
 import type { NodePath, Row } from '../../editor/nodes';
 import { formatSubscript, formatSuperscript } from '../../formatting/scriptDigits';
 import { SI_PREFIX_EXPONENTS } from '../../formatting/siPrefix';
-import { isInNormalRange } from '../../math/complex';
 import { createExactValue } from '../../math/decimal/decimalValue';
-import { createDecimalNode, createNumberNode } from '../syntaxTree';
+import { createDecimalNode, type NumberNode } from '../syntaxTree';
 
 interface Scan<Value> {
   readonly value: Value;
@@ -13,7 +11,7 @@ interface Scan<Value> {
   readonly endIndex: number;
 }
 
-/** A power of ten that is far beyond the extended range, yet prints without an exponent. */
+/** A power of ten that a decimal can hold, and that prints without an exponent. */
 const MAX_EXPONENT = 1e15;
 
 /** Letters that neither take digits as a subscript nor multiply them. */
@@ -70,16 +68,12 @@ function scanExponent(row: Row, startIndex: number, rowPath: NodePath): Scan<num
   return { value: operator === '−' ? -magnitude : magnitude, endIndex: digits.endIndex };
 }
 
-/** A number beyond the range of doubles becomes a product, whose factors are within it. */
-function createLiteralNode(digits: string, exponent: number): ParsedNode {
-  const node = createDecimalNode(createExactValue(`${digits}e${exponent}`));
-  if (isInNormalRange(node.value) || Number(digits) === 0) return node;
-  const power = joinOperands('power', createNumberNode(10), createNumberNode(exponent));
-  return joinOperands('multiply', createDecimalNode(createExactValue(digits)), power);
+function createLiteralNode(digits: string, exponent: number): NumberNode {
+  return createDecimalNode(createExactValue(`${digits}e${exponent}`));
 }
 
 /** Parses the number at `startIndex`, with its exponent and SI prefix. 4k7 is 4.7k. */
-export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Scan<ParsedNode> {
+export function parseNumber(row: Row, startIndex: number, rowPath: NodePath): Scan<NumberNode> {
   const mantissa = scanMantissa(row, startIndex, rowPath);
   const nextType = row[mantissa.endIndex]?.type;
   if (nextType !== 'exponentMarker' && nextType !== 'prefix') {
