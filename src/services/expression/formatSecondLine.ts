@@ -1,7 +1,12 @@
 import { findConstant } from '../constants/catalogue';
 import type { Row } from '../editor/nodes';
-import { MINUS_SIGN, roundToDigits } from '../formatting/decimalDigits';
-import { formatPolar, getDisplayedEstimate } from '../formatting/formatValue';
+import {
+  type DecimalDigits,
+  MINUS_SIGN,
+  roundDigits,
+  ZERO_DIGITS,
+} from '../formatting/decimalDigits';
+import { formatPolar, getShownParts } from '../formatting/formatValue';
 import { findSimpleFraction, type Fraction } from '../formatting/simpleFraction';
 import { findPrefixedDigits } from '../formatting/siPrefix';
 import type { Complex } from '../math/complex';
@@ -14,46 +19,50 @@ import {
   LOG_ROUNDOFF_RATIO,
   PI,
 } from '../math/decimal/decimal';
-import type { DecimalEstimate } from '../math/decimal/decimalEstimate';
-import { convertFromDoubles, type DecimalValue } from '../math/decimal/decimalValue';
+import { parseEstimate } from '../math/decimal/decimalEstimate';
+import { convertFromDoubles, type DecimalValue, isFiniteValue } from '../math/decimal/decimalValue';
 
 /** Relative. However large its error, a value further than this from a fraction is near it by chance. */
 const MAX_FRACTION_DISTANCE = 1e-12;
 
-/** Tells whether the magnitude of a real `estimate` is `fraction` of `unit`, within its error. */
-function isFractionOf(estimate: DecimalEstimate, fraction: Fraction, unit: Decimal): boolean {
+/** Tells whether the magnitude of a real `value` is `fraction` of `unit`, within its error. */
+function isFractionOf(value: DecimalValue, fraction: Fraction, unit: Decimal): boolean {
+  const estimate = parseEstimate(value);
   const exactValue = unit.times(fraction.numerator).div(fraction.denominator);
   const logTolerance = addLogs(estimate.logError, estimate.logMagnitude + LOG_ROUNDOFF_RATIO);
   return getLog10(exactValue.minus(estimate.value.re.abs())) <= logTolerance;
 }
 
-/** `magnitude` is that of `estimate` as a double, in which the candidate is found. */
-function formatFraction(estimate: DecimalEstimate, magnitude: number): string | null {
-  const fraction = findSimpleFraction(magnitude, MAX_FRACTION_DISTANCE);
-  return fraction && fraction.denominator > 1 && isFractionOf(estimate, fraction, DECIMAL_ONE)
+function formatFraction(value: DecimalValue): string | null {
+  const fraction = findSimpleFraction(Math.abs(Number(value.re)), MAX_FRACTION_DISTANCE);
+  return fraction && fraction.denominator > 1 && isFractionOf(value, fraction, DECIMAL_ONE)
     ? `${fraction.numerator}/${fraction.denominator}`
     : null;
 }
 
-function formatPiMultiple(estimate: DecimalEstimate, magnitude: number): string | null {
-  const fraction = findSimpleFraction(magnitude / Math.PI, MAX_FRACTION_DISTANCE);
-  if (!fraction || !isFractionOf(estimate, fraction, PI)) {
+function formatPiMultiple(value: DecimalValue): string | null {
+  const fraction = findSimpleFraction(Math.abs(Number(value.re)) / Math.PI, MAX_FRACTION_DISTANCE);
+  if (!fraction || !isFractionOf(value, fraction, PI)) {
     return null;
   }
   const multiple = fraction.numerator === 1 ? 'π' : `${fraction.numerator}π`;
   return fraction.denominator === 1 ? multiple : `${multiple}/${fraction.denominator}`;
 }
 
-function formatPrefixed(
-  { value, logError }: DecimalEstimate,
-  maxDigitCount: number,
-): string | null {
-  const digitCount = Math.min(maxDigitCount, countSupportedDigits(value.re, logError));
-  const prefixed = findPrefixedDigits({
-    ...roundToDigits(value.re, digitCount),
-    isNegative: false,
-  });
+function formatPrefixed(decimal: DecimalDigits, digitCount: number): string | null {
+  const prefixed = findPrefixedDigits({ ...roundDigits(decimal, digitCount), isNegative: false });
   return prefixed && `${prefixed.mantissa} ${prefixed.prefix}`;
+}
+
+/** Returns a finite, real `value` as a fraction, a multiple of π or with an SI prefix. */
+function formatRealForm(value: DecimalValue, significantDigits: number): string | null {
+  const { re, logError } = getShownParts(value);
+  if (re === ZERO_DIGITS) {
+    return null;
+  }
+  const digitCount = Math.min(significantDigits, countSupportedDigits(re.exponent, logError));
+  const text = formatFraction(value) ?? formatPiMultiple(value) ?? formatPrefixed(re, digitCount);
+  return text && (re.isNegative ? MINUS_SIGN + text : text);
 }
 
 function findLoneConstantUnit(row: Row): string | undefined {
@@ -72,18 +81,8 @@ export function formatSecondLine(
   if (unit !== undefined) {
     return unit || null;
   }
-  const estimate = getDisplayedEstimate(value);
-  const { re, im } = estimate.value;
-  if (!im.isZero()) {
-    return formatPolar(value, significantDigits);
-  }
-  if (!re.isFinite() || re.isZero()) {
+  if (!isFiniteValue(value)) {
     return null;
   }
-  const magnitude = Math.abs(Number(value.re));
-  const text =
-    formatFraction(estimate, magnitude) ??
-    formatPiMultiple(estimate, magnitude) ??
-    formatPrefixed(estimate, significantDigits);
-  return text && (re.isNegative() ? MINUS_SIGN + text : text);
+  return formatPolar(value, significantDigits) ?? formatRealForm(value, significantDigits);
 }

@@ -1,5 +1,3 @@
-import type { Decimal } from '../math/decimal/decimal';
-
 export const MINUS_SIGN = '−';
 
 /** Prepares a result for the clipboard: spreadsheets and code reject the true minus sign. */
@@ -15,21 +13,49 @@ export interface DecimalDigits {
   readonly exponent: number;
 }
 
-/** Rounds a finite `value`. A carry (9.996 to 10.0) is reflected in `exponent`. */
-export function roundToDigits(value: number | Decimal, significantDigits: number): DecimalDigits {
-  const signedText = value.toExponential(significantDigits - 1);
-  const isNegative = signedText[0] === '-';
-  const text = isNegative ? signedText.slice(1) : signedText;
+export const ZERO_DIGITS: DecimalDigits = { isNegative: false, digits: '0', exponent: 0 };
+
+const TRAILING_ZEROS = /0+$/;
+
+/** Reads finite decimal text such as "-0.047" or "4.7e+3". */
+export function parseDigits(text: string): DecimalDigits {
+  const isNegative = text[0] === '-';
   const markerIndex = text.indexOf('e');
-  let endIndex = markerIndex;
-  while (text[endIndex - 1] === '0') {
-    endIndex -= 1;
-  }
+  const mantissa = text.slice(isNegative ? 1 : 0, markerIndex < 0 ? text.length : markerIndex);
+  const allDigits = mantissa.replace('.', '');
+  const leadingZeroCount = allDigits.search(/[1-9]/);
+  if (leadingZeroCount < 0) return ZERO_DIGITS;
+  const integerDigitCount = allDigits === mantissa ? mantissa.length : mantissa.indexOf('.');
+  const power = markerIndex < 0 ? 0 : Number(text.slice(markerIndex + 1));
   return {
     isNegative,
-    digits: text[0] + text.slice(2, endIndex),
-    exponent: Number(text.slice(markerIndex + 1)),
+    digits: allDigits.slice(leadingZeroCount).replace(TRAILING_ZEROS, ''),
+    exponent: power + integerDigitCount - 1 - leadingZeroCount,
   };
+}
+
+/** Rounds half away from zero. A carry (9.996 to 10.0) is reflected in `exponent`. */
+export function roundDigits(decimal: DecimalDigits, significantDigits: number): DecimalDigits {
+  const { isNegative, digits, exponent } = decimal;
+  if (digits.length <= significantDigits) return decimal;
+  const truncated = digits.slice(0, significantDigits);
+  const rounded =
+    digits[significantDigits] < '5' ? truncated : String(BigInt(truncated) + BigInt(1));
+  return {
+    isNegative,
+    digits: rounded.replace(TRAILING_ZEROS, ''),
+    exponent: exponent + rounded.length - significantDigits,
+  };
+}
+
+/** Rounds a finite `value`. */
+export function roundToDigits(value: number, significantDigits: number): DecimalDigits {
+  return parseDigits(value.toExponential(significantDigits - 1));
+}
+
+/** Returns log₁₀ of the magnitude of `decimal`. */
+export function getDigitsLog10({ digits, exponent }: DecimalDigits): number {
+  return Math.log10(Number(`0.${digits}`)) + exponent + 1;
 }
 
 /** Returns the signed m for which `decimal` = m × 10^`displayedExponent`. */

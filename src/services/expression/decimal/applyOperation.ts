@@ -4,9 +4,7 @@ import clamp from 'lodash/clamp';
 import { type Complex, NEGLIGIBLE_PART_RATIO } from '../../math/complex';
 import {
   type DecimalComplex,
-  isFiniteComplex,
   isNanComplex,
-  isZeroComplex,
   UNDEFINED,
 } from '../../math/decimal/complex';
 import {
@@ -18,6 +16,7 @@ import {
   HALF_PI,
 } from '../../math/decimal/decimal';
 import {
+  createDoubleEstimate,
   createEstimate,
   type DecimalEstimate,
   isAccurateToRoundoff,
@@ -29,7 +28,6 @@ import {
   snapToMultiple,
 } from '../../math/decimal/decimalEstimate';
 import { AngleRangeError, MAX_EXPONENT } from '../../math/decimal/primitives';
-import type { OperationDefinition } from '../functionDefinition';
 import { getOperation } from '../operatorTable';
 import { getOperationName, type OperationNode } from '../syntaxTree';
 import { isCircularFunction } from '../treeQueries';
@@ -50,23 +48,10 @@ function clampToDoubles(z: DecimalComplex): Complex {
   return { re: clampPart(z.re), im: clampPart(z.im) };
 }
 
-/** A textbook formula can meet 0·∞ at an infinite operand. The double column then has the limit. */
-function applyAtInfinity(
-  operation: OperationDefinition,
-  a: DecimalEstimate,
-  b: DecimalEstimate,
-): DecimalEstimate {
-  let value = operation.computeDecimal(a.value, b.value);
-  let logRoundingRatio = LOG_ROUNDING_RATIO;
-  if (isNanComplex(value)) {
-    const { re, im } = operation.compute(clampToDoubles(a.value), clampToDoubles(b.value));
-    value = { re: createDecimal(re), im: createDecimal(im) };
-    if (!Number.isInteger(re + im)) logRoundingRatio = Math.log10(Number.EPSILON);
-  }
-  const result = createEstimate(value);
-  if (!Number.isFinite(result.logMagnitude)) return result;
-  const logOperandError = Math.max(a.logError, b.logError);
-  return { ...result, logError: addLogs(logOperandError, result.logMagnitude + logRoundingRatio) };
+/** A textbook formula can meet 0·∞ where the function has a limit. The double column has the limits. */
+function computeLimit(node: OperationNode, a: DecimalEstimate, b: DecimalEstimate): DecimalEstimate {
+  const limit = getOperation(node).compute(clampToDoubles(a.value), clampToDoubles(b.value));
+  return createDoubleEstimate(limit, 0);
 }
 
 /** Returns the spacing of the arguments at which `node` can have a pole, a zero or a step. */
@@ -85,20 +70,23 @@ function isRealAndImaginary(real: DecimalEstimate, imaginary: DecimalEstimate): 
   return real.value.im.isZero() && imaginary.value.re.isZero();
 }
 
-function applyToFiniteOperands(
-  node: OperationNode,
-  a: DecimalEstimate,
-  b: DecimalEstimate,
-): DecimalEstimate | null {
-  const { computeDecimal, boundError } = getOperation(node);
-  const result = createEstimate(computeDecimal(a.value, b.value));
-  if (!isFiniteComplex(result.value)) return result;
+/** An infinite operand adds no error, and passes on that of the other one, as in a∥∞. */
+function boundResultError(node: OperationNode, w: DecimalEstimate, a: DecimalEstimate, b: DecimalEstimate): number {
+  return Math.max(a.logMagnitude, b.logMagnitude) < Infinity
+    ? getOperation(node).boundError(w, a, b)
+    : addLogs(Math.max(a.logError, b.logError), w.logMagnitude + LOG_ROUNDING_RATIO);
+}
+
+function computeEstimate(node: OperationNode, a: DecimalEstimate, b: DecimalEstimate): DecimalEstimate | null {
+  const result = createEstimate(getOperation(node).computeDecimal(a.value, b.value));
+  const { value, logMagnitude } = result;
+  if (isNanComplex(value)) return computeLimit(node, a, b);
+  if (logMagnitude === Infinity) return result;
   if (isOutOfRange(result)) return saturateEstimate(result);
-  const isZero = isZeroComplex(result.value);
+  const isZero = logMagnitude === LOG_ZERO;
   if (isZero && isAccurateToRoundoff(a) && isAccurateToRoundoff(b)) return result;
 
-  const { value, logMagnitude } = result;
-  const logError = boundError(result, a, b);
+  const logError = boundResultError(node, result, a, b);
   const estimate = { value, logMagnitude, logError };
   if (logError < logMagnitude) {
     const joinsParts = isSum(node) && (isRealAndImaginary(a, b) || isRealAndImaginary(b, a));
@@ -116,12 +104,12 @@ export function applyOperation(
   operands: readonly DecimalEstimate[],
 ): DecimalEstimate | null {
   const spacing = findSnapSpacing(node);
-  const [a, b = a] = spacing ? operands.map((z) => snapToMultiple(z, spacing)) : operands;
+  const snapped = spacing ? operands.map((z) => snapToMultiple(z, spacing)) : operands;
+  const a = snapped[0];
+  const b = snapped[snapped.length - 1];
   if (isNanComplex(a.value) || isNanComplex(b.value)) return createEstimate(UNDEFINED);
   try {
-    return isFiniteComplex(a.value) && isFiniteComplex(b.value)
-      ? applyToFiniteOperands(node, a, b)
-      : applyAtInfinity(getOperation(node), a, b);
+    return computeEstimate(node, a, b);
   } catch (error) {
     if (error instanceof AngleRangeError) return null;
     throw error;

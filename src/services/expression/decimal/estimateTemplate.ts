@@ -7,6 +7,7 @@ import { getDistance, isFiniteComplex, isInNormalRange } from '../../math/comple
 import { getLog10Magnitude, mapNonzeroParts, subtractComplex } from '../../math/decimal/complex';
 import { createDecimal, getLog10 } from '../../math/decimal/decimal';
 import {
+  createDoubleEstimate,
   createEstimate,
   type DecimalEstimate,
   formatError,
@@ -16,7 +17,6 @@ import {
 import {
   createExactValue,
   DOUBLE_ERROR_RATIO,
-  getDoubleError,
 } from '../../math/decimal/decimalValue';
 import { type Estimate, getRoundingError } from '../../math/estimate';
 import { mapProgress } from '../../scheduling/progress';
@@ -118,9 +118,8 @@ export function* estimateTemplate(
     outcomes.push(outcome);
   }
   const [{ value, error }] = outcomes;
-  const decimal = { re: createDecimal(value.re), im: createDecimal(value.im) };
-  if (!isFiniteComplex(value)) return createEstimate(decimal);
+  if (!isFiniteComplex(value)) return createDoubleEstimate(value, 0);
   const totalError = error + sumBy(outcomes, (outcome) => getDistance(outcome.value, value));
   if (!Number.isFinite(totalError)) return { ...RANGE_FAILURE, path: input.node.path };
-  return snapPartsToZero(createEstimate(decimal, Math.log10(totalError + getDoubleError(value))));
+  return snapPartsToZero(createDoubleEstimate(value, totalError));
 }

@@ -1,5 +1,6 @@
 /** Decimals neither overflow nor underflow here, so each operation is its textbook formula. */
 import { addLogs, addReals, createDecimal, type Decimal, DECIMAL_ZERO, getLog10 } from './decimal';
+import { divideAsIntegers } from './division';
 
 export interface DecimalComplex {
   readonly re: Decimal;
@@ -87,13 +88,9 @@ export function multiplyComplex(a: DecimalComplex, b: DecimalComplex): DecimalCo
 
 /** A quotient by 0 is infinite in the direction of `a`, since the sign of a zero has no meaning. */
 export function divideComplex(a: DecimalComplex, b: DecimalComplex): DecimalComplex {
-  if (!b.im.isZero()) {
-    const norm = getNorm(b);
-    if (a.im.isZero()) return scaleComplex(conjugateComplex(b), a.re.div(norm));
-    return mapNonzeroParts(multiplyComplex(a, conjugateComplex(b)), (part) => part.div(norm));
-  }
-  if (!b.re.isZero()) return mapNonzeroParts(a, (part) => part.div(b.re));
-  return isZeroComplex(a) ? UNDEFINED : scaleComplex(a, INFINITY.re);
+  if (isZeroComplex(b)) return isZeroComplex(a) ? UNDEFINED : scaleComplex(a, INFINITY.re);
+  if (b.im.isZero() || isZeroComplex(a)) return mapNonzeroParts(a, (part) => part.div(b.re));
+  return isFiniteComplex(a) && isFiniteComplex(b) ? divideAsIntegers(a, b) : UNDEFINED;
 }
 
 /** Returns a∥b = ab/(a + b). Zero is a short circuit and infinity an open circuit. */

@@ -6,6 +6,8 @@ export const PRECISION = 64;
 /** A relative difference of up to 10 to this power is roundoff, which a chain of operations leaves. */
 export const LOG_ROUNDOFF_RATIO = -60;
 
+export const LOG_TWO = Math.log10(2);
+
 const WorkingDecimal = DefaultDecimal.clone({ precision: PRECISION });
 
 export type Decimal = DefaultDecimal;
@@ -20,7 +22,7 @@ export const PI = WorkingDecimal.acos(-1);
 export const HALF_PI = WorkingDecimal.acos(0);
 
 /** decimal.js holds the digits of a number in `d`, as words of this many digits. */
-const WORD_DIGIT_COUNT = 7;
+export const WORD_DIGIT_COUNT = 7;
 const WORD_BASE = 10 ** WORD_DIGIT_COUNT;
 
 /** Returns log₁₀|x| to seven decimals. It is a finite double for every finite x other than 0. */
@@ -48,10 +50,9 @@ export function addReals(a: Decimal, b: Decimal): Decimal {
 }
 
 /**
- * Returns the number of significant digits of `x` that an error of 10^`logError` supports. Rounded
- * to these, `x` is within one unit of its last digit. A count below 1 means that it has no digit.
+ * Returns how many digits of d.dd… × 10^`exponent` an error of 10^`logError` supports. Rounded to
+ * these, the number is within one unit of its last digit. A count below 1 means that it has none.
  */
-export function countSupportedDigits(x: Decimal, logError: number): number {
-  const unitExponent = Math.ceil(logError + Math.log10(2));
-  return x.isZero() ? 0 : Math.min(x.e - unitExponent + 1, PRECISION);
+export function countSupportedDigits(exponent: number, logError: number): number {
+  return Math.min(exponent + 1 - Math.ceil(logError + LOG_TWO), PRECISION);
 }

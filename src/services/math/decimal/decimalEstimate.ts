@@ -19,8 +19,9 @@ import {
   LOG_ROUNDOFF_RATIO,
   PRECISION,
 } from './decimal';
-import { createExactValue, type DecimalValue } from './decimalValue';
+import { createExactValue, type DecimalValue, getDoubleError } from './decimalValue';
 import { MAX_EXPONENT, OVERFLOW_EXPONENT } from './primitives';
+import { type Complex, isFiniteComplex } from '../complex';
 
 /** Sizes are base-10 logarithms, which cover the range of decimals at the speed of doubles. */
 export interface DecimalEstimate {
@@ -48,6 +49,12 @@ export function createEstimate(value: DecimalComplex, logError = LOG_ZERO): Deci
   return { value, logMagnitude: getLog10Magnitude(value), logError };
 }
 
+/** `error` is that of the method that computed `z`. The rounding of doubles adds to it. */
+export function createDoubleEstimate(z: Complex, error: number): DecimalEstimate {
+  const logError = isFiniteComplex(z) ? Math.log10(error + getDoubleError(z)) : LOG_ZERO;
+  return createEstimate({ re: createDecimal(z.re), im: createDecimal(z.im) }, logError);
+}
+
 /** Tells whether `estimate` is finite and not 0, but too large or too small to have digits. */
 export function isOutOfRange({ logMagnitude }: DecimalEstimate): boolean {
   const size = Math.abs(logMagnitude);
@@ -69,7 +76,8 @@ export function isAccurateToRoundoff({ logMagnitude, logError }: DecimalEstimate
 export function hasSupportedDigit(estimate: DecimalEstimate): boolean {
   const { value, logMagnitude, logError } = estimate;
   if (!Number.isFinite(logMagnitude) || isOutOfRange(estimate)) return true;
-  return [value.re, value.im].some((part) => countSupportedDigits(part, logError) >= 1);
+  const hasDigit = (x: Decimal): boolean => !x.isZero() && countSupportedDigits(x.e, logError) >= 1;
+  return hasDigit(value.re) || hasDigit(value.im);
 }
 
 /** The error grows by the distance moved. */
@@ -127,9 +135,9 @@ export function parseEstimate({ re, im, error }: DecimalValue): DecimalEstimate 
 /** Returns the short decimal, such as 0.5 for 0.4999…9, that `x` is to all its supported digits. */
 function findExactDecimal(x: Decimal, logError: number): Decimal | null {
   if (x.isZero()) return x;
-  const digitCount = countSupportedDigits(x, logError);
+  const digitCount = countSupportedDigits(x.e, logError);
   if (digitCount <= EXACT_ZERO_COUNT) return null;
-  const rounded = x.toSignificantDigits(digitCount);
+  const rounded = x.sd() > digitCount ? x.toSignificantDigits(digitCount) : x;
   return rounded.sd() + EXACT_ZERO_COUNT <= digitCount ? rounded : null;
 }
 

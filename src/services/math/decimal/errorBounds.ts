@@ -11,7 +11,7 @@ import {
   ONE,
   subtractComplex,
 } from './complex';
-import { addLogs, type Decimal, getLog10, PRECISION } from './decimal';
+import { addLogs, type Decimal, getLog10, LOG_TWO, PRECISION } from './decimal';
 import {
   createEstimate,
   type DecimalEstimate,
@@ -25,8 +25,6 @@ import { estimateArgument } from './primitives';
 
 /** Returns the error of the finite result `w` of finite operands. A unary operand is passed twice. */
 export type ErrorBound = (w: DecimalEstimate, a: DecimalEstimate, b: DecimalEstimate) => number;
-
-const LOG_TWO = Math.log10(2);
 
 /** An exact operand adds no error, even where the slope is infinite. */
 function scaleError(logError: number, logSlope: number): number {
