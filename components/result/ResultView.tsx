@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useCalculation } from '@/src/context/CalculationContext';
 
-import { ResultError, ResultHint } from './ResultMessage';
+import { ResultError, ResultHint, ResultProgress } from './ResultMessage';
 import { ResultValue } from './ResultValue';
 
 /** In points: the room on a 360 pt screen, which is assumed until the first layout. */
@@ -16,7 +16,7 @@ interface ResultViewProps {
 }
 
 function ResultContent(props: ResultViewProps & { readonly width: number }): ReactNode {
-  const { evaluation, isSubmitted, isCalculating } = useCalculation();
+  const { evaluation, isSubmitted, progress } = useCalculation();
   switch (evaluation.status) {
     case 'value':
       return <ResultValue {...props} value={evaluation.value} isFinal={isSubmitted} />;
@@ -25,7 +25,11 @@ function ResultContent(props: ResultViewProps & { readonly width: number }): Rea
     case 'incomplete':
       return isSubmitted && <ResultError message={evaluation.error.message} />;
     case 'overBudget':
-      return <ResultHint isCalculating={isCalculating} />;
+      return progress === null ? (
+        <ResultHint />
+      ) : (
+        <ResultProgress progress={progress} isSubmitted={isSubmitted} />
+      );
     case 'empty':
     case 'plot':
       return null;

@@ -1,7 +1,7 @@
 import { expect, type Locator, test } from '@playwright/test';
 
 import { locateEditor, locateResult } from './support/locators';
-import { openApp } from './support/openApp';
+import { DEVICES, openApp } from './support/openApp';
 import { getCenter, startTouch, swipeBy } from './support/touch';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -99,3 +99,14 @@ test('the longest second line fits', async ({ page }) => {
 
   expect(await measureOverflow(page.getByLabel('Other form'))).toBeLessThanOrEqual(0);
 });
+
+for (const device of Object.keys(DEVICES)) {
+  test(`a complex result shows its polar form on a ${device} screen`, async ({ page }) => {
+    await openApp(page, { expressions: ['-(pi+e*j)*1e-12'], device });
+    const secondLine = page.getByLabel('Other form');
+
+    await expect(secondLine).toContainText('−139.1318062°');
+    await expect(secondLine).toBeInViewport({ ratio: 1 });
+    expect(await measureOverflow(secondLine)).toBeLessThanOrEqual(0);
+  });
+}

@@ -2,14 +2,17 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { GRAPHITE_LIGHT } from '@/src/services/theme/palettes';
-import { fireGesture, runAccessibilityAction } from '@/tests/support/screen/controls';
+import { fireGesture, pressButton, runAccessibilityAction } from '@/tests/support/screen/controls';
 import { expectAlert, expectResult, expectSecondLine } from '@/tests/support/screen/expectDisplay';
 import { pressKeys } from '@/tests/support/screen/pressKeys';
-import { readStoredData, renderApp } from '@/tests/support/screen/renderApp';
+import { readStoredData, renderApp, restartApp } from '@/tests/support/screen/renderApp';
 import { swipeResult } from '@/tests/support/screen/swipeResult';
 import { advanceTime } from '@/tests/support/screen/timers';
 
-const DOUBLE_INTEGRAL = 'integral(integral(x*y,y,0,x),x,0,2)';
+const SHORT_WINDOW = { width: 360, height: 640 };
+
+/** Exceeds the live budget. */
+const LONG_SUM = 'sum(2*n-1,n,1,30000)';
 
 async function runResultAction(label: string) {
   const result = screen.getByLabelText('Result');
@@ -32,11 +35,29 @@ describe('the result line', () => {
     expectSecondLine('2 ∠ −23.13010235°');
   });
 
-  it('has no second line on a short screen', async () => {
-    await renderApp({ expressions: ['1/3'], windowSize: { width: 360, height: 640 } });
+  it('has no second line for a real value on a short screen', async () => {
+    await renderApp({ expressions: ['1/3'], windowSize: SHORT_WINDOW });
 
     expectResult('0.3333333333');
     expect(screen.queryByLabelText('Other form')).toBeNull();
+  });
+
+  it.each([
+    [360, 640],
+    [375, 667],
+    [800, 360],
+  ])('shows the polar form at %i × %i', async (width, height) => {
+    await renderApp({ expressions: ['3+4j'], windowSize: { width, height } });
+
+    expectSecondLine('5 ∠ 53.13010235°');
+  });
+
+  it.each(['2 0 log 0', '− 1 ÷ 0'])('shows the sign of the infinity %s', async (keys) => {
+    await renderApp();
+
+    await pressKeys(keys);
+
+    expect(screen.getByText('−∞')).toBeVisible();
   });
 
   it('is quiet while the expression is unfinished', async () => {
@@ -99,20 +120,36 @@ describe('the result line', () => {
   });
 
   it('asks for "=" when the expression is costly', async () => {
-    await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+    await renderApp({ expressions: [LONG_SUM] });
 
     expect(screen.getByText('Press = to calculate')).toBeVisible();
   });
 
   it('shows that it is working before a costly result', async () => {
-    await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+    await renderApp({ expressions: [LONG_SUM] });
 
     await pressKeys('=');
-    expect(screen.getByText('Calculating…')).toBeVisible();
+    expect(screen.getByRole('progressbar', { name: 'Calculating' })).toHaveTextContent(
+      'Calculating…0%',
+    );
 
     await advanceTime(100);
-    expectResult('2');
+    expectResult('900000000');
   });
+});
+
+it('keeps every digit of √2 through Memory and a restart', async () => {
+  const services = await renderApp({ initialUrl: '/memory', expressions: ['sqrt(2)'] });
+  await pressButton('Store');
+  await pressButton('A');
+  await restartApp(services);
+
+  await pressKeys('AC');
+  await pressButton('Memory');
+  await pressButton('A = 1.414213562');
+  await pressKeys('x² − 2');
+
+  expectResult('0');
 });
 
 describe('a tap', () => {
@@ -120,6 +157,15 @@ describe('a tap', () => {
     await renderApp({ expressions: ['47000'] });
 
     for (const expected of ['4.7e4', '47e3', '47000']) {
+      await fireGesture('result-tap');
+      expectResult(expected);
+    }
+  });
+
+  it('includes the polar form in that cycle on a short screen', async () => {
+    await renderApp({ expressions: ['30+40j'], windowSize: SHORT_WINDOW });
+
+    for (const expected of ['3e1 + 4e1j', '30e0 + 40e0j', '50 ∠ 53.13010235°', '30 + 40j']) {
       await fireGesture('result-tap');
       expectResult(expected);
     }
@@ -134,6 +180,14 @@ describe('a long press', () => {
 
     expect(clipboard.text).toBe('-2 + 2j');
     expectAlert('Result copied');
+  });
+
+  it('copies the digits beyond those on screen', async () => {
+    const { clipboard } = await renderApp({ expressions: ['1/3'] });
+
+    await fireGesture('result-long-press');
+
+    expect(clipboard.text).toBe(`0.${'3'.repeat(62)}`);
   });
 
   it('reports a clipboard failure', async () => {
@@ -215,7 +269,11 @@ describe('a swipe', () => {
 
     await pressKeys('=');
 
-    expect((await readStoredData(services, 'workspace:1')).ans).toEqual({ re: 1234500, im: 0 });
+    expect((await readStoredData(services, 'workspace:1')).ans).toEqual({
+      re: '1234500',
+      im: '0',
+      error: '0',
+    });
   });
 });
 

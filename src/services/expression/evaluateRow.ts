@@ -18,7 +18,7 @@ export interface ExpressionInput {
  */
 export function* createEvaluationTask(
   { row, variables, angleUnit }: ExpressionInput,
-  profile: EvaluationProfile = 'final',
+  profile: EvaluationProfile,
 ): Task<Evaluation> {
   const resolution = resolveExpression(row, variables, angleUnit);
   if (resolution.status !== 'resolved') return resolution;

@@ -2,11 +2,7 @@
 import clamp from 'lodash/clamp';
 
 import { type Complex, NEGLIGIBLE_PART_RATIO } from '../../math/complex';
-import {
-  type DecimalComplex,
-  isNanComplex,
-  UNDEFINED,
-} from '../../math/decimal/complex';
+import { type DecimalComplex, isNanComplex, UNDEFINED } from '../../math/decimal/complex';
 import {
   addLogs,
   createDecimal,
@@ -49,7 +45,11 @@ function clampToDoubles(z: DecimalComplex): Complex {
 }
 
 /** A textbook formula can meet 0·∞ where the function has a limit. The double column has the limits. */
-function computeLimit(node: OperationNode, a: DecimalEstimate, b: DecimalEstimate): DecimalEstimate {
+function computeLimit(
+  node: OperationNode,
+  a: DecimalEstimate,
+  b: DecimalEstimate,
+): DecimalEstimate {
   const limit = getOperation(node).compute(clampToDoubles(a.value), clampToDoubles(b.value));
   return createDoubleEstimate(limit, 0);
 }
@@ -71,13 +71,22 @@ function isRealAndImaginary(real: DecimalEstimate, imaginary: DecimalEstimate): 
 }
 
 /** An infinite operand adds no error, and passes on that of the other one, as in a∥∞. */
-function boundResultError(node: OperationNode, w: DecimalEstimate, a: DecimalEstimate, b: DecimalEstimate): number {
+function boundResultError(
+  node: OperationNode,
+  w: DecimalEstimate,
+  a: DecimalEstimate,
+  b: DecimalEstimate,
+): number {
   return Math.max(a.logMagnitude, b.logMagnitude) < Infinity
     ? getOperation(node).boundError(w, a, b)
     : addLogs(Math.max(a.logError, b.logError), w.logMagnitude + LOG_ROUNDING_RATIO);
 }
 
-function computeEstimate(node: OperationNode, a: DecimalEstimate, b: DecimalEstimate): DecimalEstimate | null {
+function computeEstimate(
+  node: OperationNode,
+  a: DecimalEstimate,
+  b: DecimalEstimate,
+): DecimalEstimate | null {
   const result = createEstimate(getOperation(node).computeDecimal(a.value, b.value));
   const { value, logMagnitude } = result;
   if (isNanComplex(value)) return computeLimit(node, a, b);

@@ -14,10 +14,7 @@ import {
   snapPartsToZero,
   snapToMultiple,
 } from '../../math/decimal/decimalEstimate';
-import {
-  createExactValue,
-  DOUBLE_ERROR_RATIO,
-} from '../../math/decimal/decimalValue';
+import { createExactValue, DOUBLE_ERROR_RATIO } from '../../math/decimal/decimalValue';
 import { type Estimate, getRoundingError } from '../../math/estimate';
 import { mapProgress } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
