@@ -1,5 +1,5 @@
 /** Brent's search for an extremum (Algorithms for Minimization without Derivatives, chapter 5). */
-import { UNKNOWN_PROGRESS } from '../scheduling/progress';
+import { sampleInStep, type Sampler } from '../scheduling/sampleInStep';
 import type { Task } from '../scheduling/task';
 
 export interface HeightSample {
@@ -34,7 +34,7 @@ function getVertexOffset(best: HeightSample, second: HeightSample, third: Height
  * yields after each evaluation. A NaN height counts as the lowest. For a minimum, negate the heights.
  */
 export function* findMaximum(
-  getHeight: (x: number) => number,
+  getHeight: Sampler,
   bracket: PeakBracket,
   tolerance: PeakTolerance,
 ): Task<PeakBracket> {
@@ -60,8 +60,7 @@ export function* findMaximum(
     const clearance = Math.min(Math.abs(step), best.x + step - left.x, right.x - best.x - step);
     if (clearance < minStep) step = Math.sign(farOffset) * minStep;
 
-    const sample = { x: best.x + step, height: getHeight(best.x + step) };
-    yield UNKNOWN_PROGRESS;
+    const sample = { x: best.x + step, height: yield* sampleInStep(getHeight, best.x + step) };
     const lower = sample.height > best.height ? best : sample;
     if (lower === best) best = sample;
     if (lower.x < best.x) left = lower;

@@ -1,8 +1,8 @@
-import { UNKNOWN_PROGRESS } from '../scheduling/progress';
+import { sampleInStep, type Sampler } from '../scheduling/sampleInStep';
 import type { Task } from '../scheduling/task';
 
 /** The state of the Illinois method: two points at which a function has opposite signs. */
-export interface RootBracket {
+interface RootBracket {
   readonly opposite: number;
   readonly oppositeError: number;
   readonly latest: number;
@@ -11,6 +11,9 @@ export interface RootBracket {
 
 /** Every step with this period bisects, which bounds the work at a jump or a multiple root. */
 const BISECTION_PERIOD = 4;
+
+/** Relative to the initial width. It stands in for a smaller |x|, since ulps shrink without end at 0. */
+const MIN_SCALE_RATIO = 1e-6;
 
 export function createBracket(
   opposite: number,
@@ -42,16 +45,13 @@ export function narrowBracket(bracket: RootBracket, point: number, error: number
  * Narrows `initialBracket` to an ulp, or until `latestError` is 0 or NaN, and yields after each
  * evaluation. The sign change that it ends on may be a root, a jump or a pole.
  */
-export function* findSignChange(
-  getError: (x: number) => number,
-  initialBracket: RootBracket,
-): Task<RootBracket> {
+export function* findSignChange(getError: Sampler, initialBracket: RootBracket): Task<RootBracket> {
   let bracket = initialBracket;
-  const scale = Math.max(Math.abs(bracket.opposite), Math.abs(bracket.latest));
-  const resolution = Math.max(Number.EPSILON * scale, Number.MIN_VALUE);
+  const minScale = MIN_SCALE_RATIO * Math.abs(bracket.latest - bracket.opposite);
   for (let stepCount = 1; Math.abs(bracket.latestError) > 0; stepCount++) {
     const min = Math.min(bracket.opposite, bracket.latest);
     const max = Math.max(bracket.opposite, bracket.latest);
+    const resolution = Number.EPSILON * Math.max(-min, max, minScale) + Number.MIN_VALUE;
     if (max - min <= resolution) break;
     const secantPoint = getSecantPoint(bracket);
     const isBisecting =
@@ -61,8 +61,7 @@ export function* findSignChange(
     const point = isBisecting
       ? min + (max - min) / 2
       : Math.min(Math.max(secantPoint, min + resolution), max - resolution);
-    bracket = narrowBracket(bracket, point, getError(point));
-    yield UNKNOWN_PROGRESS;
+    bracket = narrowBracket(bracket, point, yield* sampleInStep(getError, point));
   }
   return bracket;
 }

@@ -1,0 +1,173 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNumberPad } from '@/components/keypad/numberPad/useNumberPad';
+import { AppText } from '@/components/ui/AppText';
+import { ModalCard } from '@/components/ui/ModalCard';
+import { useDoubleTapGuard } from '@/src/context/TouchLockContext';
+import { useGoals, useUnknowns } from '@/src/context/useSolve';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
+import type { Unknown } from '@/src/services/analysis/solve/solution';
+import { formatWithPrefix } from '@/src/services/formatting/siPrefix';
+import type { DecimalValue } from '@/src/services/math/decimal/decimalValue';
+import { formatExactQuantity } from '@/src/services/plot/formatQuantities';
+import { MAX_SIGNIFICANT_DIGITS } from '@/src/services/settings/settings';
+import { SPACING } from '@/src/services/theme/tokens';
+
+import { GoalMenu } from './GoalMenu';
+import { SolutionList } from './SolutionList';
+import { SolveHeader } from './SolveHeader';
+import { TargetForm } from './TargetForm';
+import { UnknownPicker } from './UnknownPicker';
+
+interface SolveProps {
+  /** The letter that is selected at first. Absent: the first one in the expression. */
+  readonly symbolId?: string;
+  readonly onClose: () => void;
+}
+
+const NO_UNKNOWN_TEXT =
+  'Type an expression with a letter, such as x² − 2. Solve then finds the value of the letter that gives the result you want. The letters s, t, f and ω draw plots, so use another.';
+
+function formatTarget(target: number, unit: string): string {
+  const isWord = /[a-z]/i.test(unit);
+  return isWord
+    ? formatExactQuantity(target, unit)
+    : formatWithPrefix(target, MAX_SIGNIFICANT_DIGITS) + unit;
+}
+
+function Notice({ text }: { readonly text: string }): ReactNode {
+  return (
+    <AppText size="label" color="secondaryText" style={styles.notice}>
+      {text}
+    </AppText>
+  );
+}
+
+interface SolvePagesProps {
+  readonly unknown: Unknown;
+  readonly unknownPicker: ReactNode;
+  readonly onClose: () => void;
+}
+
+function SolvePages({ unknown, unknownPicker, onClose }: SolvePagesProps): ReactNode {
+  const { setNumber } = useWorkspaceActions();
+  const [page, setPage] = useState<'target' | 'goals' | 'solutions'>('target');
+  const [goalId, setGoalId] = useState<string | null>(null);
+  const [target, setTarget] = useState(0);
+  useDoubleTapGuard(page);
+  const goalList = useGoals(unknown);
+  const pad = useNumberPad({
+    fields: [{ label: 'Target', value: target, placeholder: formatTarget(target, '') }],
+    onSubmit: ([value]) => {
+      setTarget(value);
+      return null;
+    },
+    onClose: () => setPage('solutions'),
+  });
+
+  const header = (
+    <SolveHeader title="Solve for" onClose={onClose}>
+      {unknownPicker}
+    </SolveHeader>
+  );
+  if (goalList?.status !== 'available') {
+    return (
+      <>
+        {header}
+        <Notice text={goalList?.message ?? 'Analysing the plot…'} />
+      </>
+    );
+  }
+
+  const { goals } = goalList;
+  const goal = goals.find(({ id }) => id === goalId) ?? goals[0];
+  const showTarget = (): void => setPage('target');
+  function selectGoal(id: string): void {
+    setGoalId(id);
+    showTarget();
+  }
+  function applySolution(value: DecimalValue): void {
+    setNumber(unknown.symbolId, value);
+    onClose();
+  }
+
+  switch (page) {
+    case 'target':
+      return (
+        <>
+          {header}
+          <TargetForm
+            goal={goal}
+            pad={pad}
+            onChooseGoal={goals.length > 1 ? () => setPage('goals') : undefined}
+          />
+        </>
+      );
+    case 'goals':
+      return (
+        <>
+          <SolveHeader title="Quantity" onBack={showTarget} onClose={onClose} />
+          <GoalMenu goals={goals} selectedId={goal.id} onSelect={selectGoal} />
+        </>
+      );
+    case 'solutions':
+      return (
+        <>
+          <SolveHeader
+            title={`${goal.name} = ${formatTarget(target, goal.unit)}`}
+            onBack={showTarget}
+            onClose={onClose}
+          />
+          <SolutionList
+            symbolId={unknown.symbolId}
+            goal={goal}
+            target={target}
+            onApply={applySolution}
+            onBack={showTarget}
+          />
+        </>
+      );
+  }
+}
+
+/** Solve without its card, for a modal that is already open. */
+export function SolveContent({ symbolId, onClose }: SolveProps): ReactNode {
+  const unknowns = useUnknowns();
+  const [selectedId, setSelectedId] = useState(symbolId);
+  const unknown = unknowns.find((candidate) => candidate.symbolId === selectedId) ?? unknowns.at(0);
+  if (!unknown) {
+    return (
+      <View style={styles.content}>
+        <SolveHeader title="Solve" onClose={onClose} />
+        <Notice text={NO_UNKNOWN_TEXT} />
+      </View>
+    );
+  }
+  const unknownPicker = (
+    <UnknownPicker
+      symbolIds={unknowns.map((candidate) => candidate.symbolId)}
+      selectedId={unknown.symbolId}
+      onSelect={setSelectedId}
+    />
+  );
+  return (
+    <View style={styles.content}>
+      <SolvePages unknown={unknown} unknownPicker={unknownPicker} onClose={onClose} />
+    </View>
+  );
+}
+
+/** Finds the value of a letter in the active workspace. It is shown while it is mounted. */
+export function SolveSheet(props: SolveProps): ReactNode {
+  return (
+    <ModalCard position="keypad" onDismiss={props.onClose}>
+      <SolveContent {...props} />
+    </ModalCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xs },
+  notice: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+});

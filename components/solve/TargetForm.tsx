@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { NumberPadKeys } from '@/components/keypad/numberPad/NumberPadKeys';
+import type { NumberPadState } from '@/components/keypad/numberPad/useNumberPad';
+import { AppText } from '@/components/ui/AppText';
+import { createUseStyles } from '@/components/ui/createUseStyles';
+import { Icon } from '@/components/ui/Icon';
+import { NumberField } from '@/components/ui/NumberField';
+import { TouchTarget } from '@/components/ui/TouchTarget';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { Goal } from '@/src/services/analysis/solve/listGoals';
+import { FONT_SIZES, KEY_GAP, SPACING } from '@/src/services/theme/tokens';
+
+interface TargetFormProps {
+  readonly goal: Goal;
+  readonly pad: NumberPadState;
+  /** Absent when there is only one goal. */
+  readonly onChooseGoal?: () => void;
+}
+
+export function TargetForm({ goal, pad, onChooseGoal }: TargetFormProps): ReactNode {
+  const styles = useStyles();
+  useAnnouncement(pad.rejection);
+  return (
+    <>
+      <View style={styles.row}>
+        {onChooseGoal ? (
+          <TouchTarget
+            aria-label="Quantity"
+            aria-valuetext={goal.name}
+            onPress={onChooseGoal}
+            style={styles.goalButton}
+          >
+            <AppText
+              weight="medium"
+              color="accent"
+              isControlLabel
+              numberOfLines={2}
+              style={styles.goalName}
+            >
+              {goal.name}
+            </AppText>
+            <Icon name="menu-down" color="accent" />
+          </TouchTarget>
+        ) : (
+          <AppText isControlLabel>{goal.name}</AppText>
+        )}
+        <AppText color="secondaryText" isControlLabel aria-hidden>
+          =
+        </AppText>
+        <NumberField
+          label={pad.fields[0].label}
+          placeholder={pad.fields[0].placeholder}
+          value={pad.texts[0] ?? ''}
+          isInvalid={pad.rejection !== null}
+          caretHidden
+          selectTextOnFocus={false}
+          showSoftInputOnFocus={false}
+          onChangeText={(text) => pad.editText(() => text)}
+          onSubmitEditing={pad.submitAndClose}
+          style={[styles.field, pad.rejection === null && styles.selectedField]}
+        />
+        {goal.unit !== '' && (
+          <AppText color="secondaryText" isControlLabel>
+            {goal.unit}
+          </AppText>
+        )}
+      </View>
+      {pad.rejection !== null && (
+        <AppText role="alert" size="caption" color="error" style={styles.rejection}>
+          {pad.rejection}
+        </AppText>
+      )}
+      <View style={styles.keys}>
+        <NumberPadKeys doneLabel="Solve" onEditText={pad.editText} onDone={pad.submitAndClose} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createUseStyles((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: KEY_GAP, paddingLeft: SPACING.xs },
+  goalButton: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%' },
+  goalName: { flexShrink: 1 },
+  field: { flex: 1, minWidth: 0, fontSize: FONT_SIZES.title },
+  selectedField: { borderColor: palette.accent },
+  rejection: { paddingHorizontal: SPACING.xs },
+  keys: { marginTop: SPACING.xs },
+}));

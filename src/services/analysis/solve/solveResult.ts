@@ -1,0 +1,151 @@
+import mapValues from 'lodash/mapValues';
+import sortBy from 'lodash/sortBy';
+
+import { expandPolynomial } from './expandPolynomial';
+import { findAllRoots } from './polynomialRoots';
+import { type Measurement, type SearchProblem, searchSolutions } from './searchSolutions';
+import type { SolveOutcome, Unknown } from './solution';
+import type { FunctionName } from '../../editor/functionNames';
+import { compileExpression } from '../../expression/compileExpression';
+import { evaluateDecimal } from '../../expression/decimal/evaluateDecimal';
+import type { ResolvedExpression } from '../../expression/resolve/resolveExpression';
+import {
+  createBinaryNode,
+  createDecimalNode,
+  createNumberNode,
+  type SyntaxNode,
+} from '../../expression/syntaxTree';
+import { listNodes, replaceNodes } from '../../expression/treeQueries';
+import { createComplex, getDistance, hasImaginaryPart } from '../../math/complex';
+import { PI } from '../../math/decimal/decimal';
+import { convertToDoubles, createExactValue } from '../../math/decimal/decimalValue';
+import { mapProgress, UNKNOWN_PROGRESS } from '../../scheduling/progress';
+import type { Task } from '../../scheduling/task';
+import { findTimeFeatures } from '../timeSampling/timeFeatures';
+
+/** 'value' is the result itself, and 'angle' is in degrees. */
+export type ResultPart = 'value' | 'magnitude' | 'angle' | 're' | 'im';
+
+type Expression = Pick<ResolvedExpression, 'tree' | 'parameters'>;
+
+/** The equation `tree` = `constant`. */
+interface Equation extends Expression {
+  readonly constant: number;
+}
+
+/** The relative roundoff that is assumed of an expression in doubles. */
+const DOUBLE_ROUNDOFF_RATIO = 1e-13;
+
+function createCall(name: FunctionName, argument: SyntaxNode): SyntaxNode {
+  return { type: 'call', name, args: [argument], path: [] };
+}
+
+function createEquation(
+  { tree, parameters }: Expression,
+  part: ResultPart,
+  target: number,
+): Equation {
+  if (part !== 'angle') {
+    const side = part === 'value' ? tree : createCall(part === 'magnitude' ? 'abs' : part, tree);
+    return { tree: side, parameters, constant: target };
+  }
+  // Rotating the target onto 0° moves the jump of arg away from it. z/|z| leaves 0 without an angle.
+  const angle = createDecimalNode(createExactValue(0, PI.times(-target).div(180).toString()));
+  const direction = createBinaryNode('divide', tree, createCall('abs', tree));
+  const rotated = createBinaryNode('multiply', direction, createCall('exp', angle));
+  return { tree: createCall('arg', rotated), parameters, constant: 0 };
+}
+
+function createResidualTree({ tree, constant }: Equation): SyntaxNode {
+  return createBinaryNode('subtract', tree, createNumberNode(constant));
+}
+
+function createDecimalMeasurement(equation: Equation, symbolId: string): Measurement {
+  const tree = createResidualTree(equation);
+  return function* (x) {
+    const parameters = { ...equation.parameters, [symbolId]: createExactValue(x) };
+    const outcome = yield* evaluateDecimal(tree, parameters, 'final');
+    if (outcome.status !== 'value' || outcome.value.im !== '0') return { value: NaN, error: 0 };
+    const { re, error } = outcome.value;
+    // A residual that underflows doubles is not 0.
+    const minValue = re.startsWith('-') ? -Number.MIN_VALUE : Number.MIN_VALUE;
+    return { value: re === '0' ? 0 : Number(re) || minValue, error: Number(error) };
+  };
+}
+
+/** The unknown is compiled as the plot variable t, so that one compilation serves every sample. */
+function createSearchProblem(equation: Equation, symbolId: string): SearchProblem {
+  const tree = replaceNodes(equation.tree, (node) =>
+    node.type === 'parameter' && node.symbolId === symbolId
+      ? { type: 'variable', name: 't' }
+      : null,
+  );
+  const parameterValues = mapValues(equation.parameters, ({ re }) => Number(re));
+  const options = { parameterValues, profile: 'plot' } as const;
+  const { evaluate } = compileExpression(tree, options);
+  const error = DOUBLE_ROUNDOFF_RATIO * Math.abs(equation.constant);
+  const measureRoughly: Measurement = function* (x) {
+    const side = evaluate(x);
+    return { value: hasImaginaryPart(side) ? NaN : side.re - equation.constant, error };
+  };
+  const { isCostly, breakpoints } = findTimeFeatures(tree, options);
+  const measure = createDecimalMeasurement(equation, symbolId);
+  return { measure, measureRoughly, isCostly, breakpoints };
+}
+
+export function containsImaginaryNumber(tree: SyntaxNode): boolean {
+  return listNodes(tree).some((node) => node.type === 'number' && node.value.im !== 0);
+}
+
+/** Lists the searches to try in turn, until one finds a solution. */
+function listSearchProblems(
+  equation: Equation,
+  part: ResultPart,
+  symbolId: string,
+): SearchProblem[] {
+  const problem = createSearchProblem(equation, symbolId);
+  const problems = [problem];
+  // Cancellation can hide a solution from doubles, as it does for 1 - cos x = 10⁻²⁰.
+  if (!problem.isCostly) problems.push({ measure: problem.measure, isCostly: true });
+  if (part === 'value' && containsImaginaryNumber(equation.tree)) {
+    // A complex result is real only at isolated points, where its distance from the target is least.
+    const tree = createCall('abs', createResidualTree(equation));
+    problems.push(createSearchProblem({ ...equation, tree, constant: 0 }, symbolId));
+  }
+  return problems;
+}
+
+function* solvePolynomialEquation(equation: Equation, unknown: Unknown): Task<SolveOutcome | null> {
+  const polynomial = yield* mapProgress(
+    expandPolynomial(createResidualTree(equation), unknown.symbolId, equation.parameters),
+    () => UNKNOWN_PROGRESS,
+  );
+  if (!polynomial) return null;
+  if (polynomial.length === 0) return { solutions: [], coverage: 'identity' };
+  const roots = polynomial.length === 1 ? [] : yield* findAllRoots(polynomial);
+  if (!roots) return null;
+  const solutions = sortBy(roots, [
+    ({ value }) => getDistance(convertToDoubles(value), createComplex(unknown.start)),
+    ({ value }) => -Number(value.im),
+  ]);
+  return { solutions, coverage: 'all' };
+}
+
+/** Finds the values of `unknown` for which `part` of an expression without a plot variable is `target`. */
+export function* solveResult(
+  expression: Expression,
+  unknown: Unknown,
+  part: ResultPart,
+  target: number,
+): Task<SolveOutcome> {
+  const equation = createEquation(expression, part, target);
+  const polynomialOutcome = yield* solvePolynomialEquation(equation, unknown);
+  if (polynomialOutcome) return polynomialOutcome;
+  const problems = listSearchProblems(equation, part, unknown.symbolId);
+  for (const [index, problem] of problems.entries()) {
+    const getProgress = (progress: number): number => (index + progress) / problems.length;
+    const outcome = yield* mapProgress(searchSolutions(problem, unknown), getProgress);
+    if (outcome.solutions.length > 0) return outcome;
+  }
+  return { solutions: [], coverage: 'found' };
+}
