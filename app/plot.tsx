@@ -5,10 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { returnToCalculator, ScreenHeader } from '@/components/ui/ScreenHeader';
-import { usePlot } from '@/src/context/usePlot';
+import { useUpdateHistoryOnLeave } from '@/src/context/useHistory';
+import { usePlot, useReleasePlotOwnerOnLeave } from '@/src/context/usePlot';
 
 export default function PlotScreen(): ReactNode {
   const plot = usePlot();
+  useUpdateHistoryOnLeave();
+  useReleasePlotOwnerOnLeave();
   if (plot) {
     return (
       <Screen>

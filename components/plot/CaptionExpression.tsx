@@ -2,10 +2,19 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { MathView } from '@/components/editor/MathView';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { layoutCaption } from '@/src/services/plot/layoutCaption';
+import { parseSymbolId } from '@/src/services/editor/symbols';
+import type { FormulaDefinition } from '@/src/services/expression/resolve/definitions';
+import {
+  EQUALS_WIDTH,
+  FORMULA_GAP,
+  getComfortableWidth,
+  layoutCaption,
+  layoutFormulaCaption,
+} from '@/src/services/plot/layoutCaption';
 import type { PlotSource } from '@/src/services/plot/plotSource';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/services/theme/tokens';
 import { describeRow } from '@/src/services/typesetting/describeRow';
@@ -27,9 +36,43 @@ function isScrolledToEnd({
   return contentOffset.x + layoutMeasurement.width >= contentSize.width - 1;
 }
 
-/** Shrinks the expression to a readable minimum. A longer one takes a second line or scrolls. */
+function describeFormula({ symbolId, row }: FormulaDefinition): string {
+  return `where ${describeRow([parseSymbolId(symbolId)])} is ${describeRow(row)}`;
+}
+
+interface CaptionFormulaProps {
+  readonly formula: FormulaDefinition;
+  readonly fontSize: number;
+  readonly maxHeight: number;
+}
+
+function CaptionFormula({ formula, fontSize, maxHeight }: CaptionFormulaProps): ReactNode {
+  const mathProps = { fontSize, maxHeight, color: 'secondaryText' } as const;
+  return (
+    <View style={[styles.formula, { marginLeft: FORMULA_GAP * fontSize }]}>
+      <MathView {...mathProps} row={[parseSymbolId(formula.symbolId)]} />
+      <AppText
+        color="secondaryText"
+        allowFontScaling={false}
+        style={[styles.equalsSign, { fontSize, width: EQUALS_WIDTH * fontSize }]}
+      >
+        =
+      </AppText>
+      <MathView {...mathProps} row={formula.row} />
+    </View>
+  );
+}
+
+/**
+ * Shows the expression and the formulas that it uses, shrunk to a readable minimum. A longer one
+ * takes a second line or scrolls.
+ */
 export function CaptionExpression({ source }: { readonly source: PlotSource }): ReactNode {
-  const { row, sliders } = source;
+  const { row, sliders, variables } = source;
+  const formulas = useMemo(
+    () => variables.filter((variable) => variable.kind === 'formula'),
+    [variables],
+  );
   const { size, onLayout } = useLayoutSize();
   const { isLandscape, isShort, isTablet, safeHeight } = useScreenLayout();
   const [isAtEnd, setIsAtEnd] = useState(false);
@@ -40,15 +83,19 @@ export function CaptionExpression({ source }: { readonly source: PlotSource }): 
   const hasFreeSideColumn = isLandscape && source.mode === 'frequency' && sliders.length === 0;
   const maxLineCount = hasFreeSideColumn || availableHeight >= MIN_HEIGHT_FOR_TWO_LINES ? 2 : 1;
   const { lines, fontSize, isOverflowing } = useMemo(
-    () => layoutCaption(row, { width, height }, maxLineCount),
-    [row, width, height, maxLineCount],
+    () =>
+      formulas.length > 0
+        ? layoutFormulaCaption(row, formulas, { width, height })
+        : layoutCaption(row, { width, height }, maxLineCount),
+    [row, formulas, width, height, maxLineCount],
   );
+  const mathProps = { fontSize, maxHeight: MAX_HEIGHT_FACTOR * height };
   return (
     <View
       accessible
-      aria-label={`Plot of ${describeRow(row)}`}
+      aria-label={[`Plot of ${describeRow(row)}`, ...formulas.map(describeFormula)].join(', ')}
       onLayout={onLayout}
-      style={styles.row}
+      style={[styles.row, { flexBasis: getComfortableWidth(row, formulas) }]}
     >
       <ScrollView
         horizontal
@@ -58,14 +105,12 @@ export function CaptionExpression({ source }: { readonly source: PlotSource }): 
       >
         <View style={styles.lines}>
           {lines.map((line, index) => (
-            <MathView
-              key={index}
-              row={line}
-              fontSize={fontSize}
-              maxHeight={MAX_HEIGHT_FACTOR * height}
-            />
+            <MathView key={index} row={line} {...mathProps} />
           ))}
         </View>
+        {formulas.map((formula) => (
+          <CaptionFormula key={formula.symbolId} formula={formula} {...mathProps} />
+        ))}
       </ScrollView>
       {isOverflowing && (
         <View style={isAtEnd && styles.hidden}>
@@ -77,7 +122,9 @@ export function CaptionExpression({ source }: { readonly source: PlotSource }): 
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  formula: { flexDirection: 'row', alignItems: 'center' },
+  equalsSign: { textAlign: 'center' },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   lines: { minHeight: 32, justifyContent: 'center', gap: SPACING.xs },
   hidden: { opacity: 0 },
 });

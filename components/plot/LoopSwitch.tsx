@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
 interface LoopSwitchProps {
-  readonly isClosedLoop: boolean | null;
+  readonly isClosedLoop: boolean;
   readonly onChange: (isClosedLoop: boolean) => void;
 }
 

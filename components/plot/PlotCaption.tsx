@@ -15,7 +15,13 @@ export function PlotCaption({ plot }: { readonly plot: Plot }): ReactNode {
   const { isShort } = useScreenLayout();
   const hasAngleUnit = sources.some((source) => source.dependsOnAngleUnit);
   return (
-    <View style={[styles.caption, !isShort && styles.spaciousCaption]}>
+    <View
+      style={[
+        styles.caption,
+        !isShort && styles.spaciousCaption,
+        isOverlayEnabled && styles.captionWithLegend,
+      ]}
+    >
       <CaptionExpression key={activeSource.workspaceId} source={activeSource} />
       {hasAngleUnit && <AngleUnitChip />}
       {isOverlayEnabled && <PlotLegend plot={plot} />}
@@ -24,6 +30,13 @@ export function PlotCaption({ plot }: { readonly plot: Plot }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.sm },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingLeft: SPACING.sm,
+  },
   spaciousCaption: { paddingVertical: SPACING.xs },
+  // The legend takes a line of its own where it would squeeze the expression.
+  captionWithLegend: { flexWrap: 'wrap' },
 });

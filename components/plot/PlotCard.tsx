@@ -1,53 +1,89 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { ToastSlot } from '@/components/ui/ToastSlot';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { usePlotModel } from '@/src/context/PlotModelContext';
+import { usePlotViewport } from '@/src/context/usePlot';
+import type { Size } from '@/src/services/drawing/shapes';
 import { describeMissingOverlays } from '@/src/services/plot/describeMissingOverlays';
+import { CANVAS_OVERHANG, PANE_INSETS } from '@/src/services/plot/pane';
 import type { Plot } from '@/src/services/plot/plot';
 import { SPACING } from '@/src/services/theme/tokens';
 
-import { SampledPlot } from './SampledPlot';
+import { PendingPlot } from './canvas/PlotProgressBar';
+import { SampledPlot } from './canvas/SampledPlot';
+import type { OpenDialog } from './dialogs/PlotDialogs';
+import { PlotCardHeader } from './PlotCardHeader';
 
-function UnavailableNotice({ text }: { readonly text: string }): ReactNode {
+interface PlotCardProps {
+  readonly plot: Plot;
+  readonly onOpenDialog: OpenDialog;
+}
+
+type CardContentProps = PlotCardProps & { readonly size: Size };
+
+const FramedPlot = memo(function FramedPlot(props: CardContentProps): ReactNode {
+  const { plot, onOpenDialog } = props;
+  const { result: viewport, progress } = usePlotViewport(plot);
+  return (
+    <>
+      {viewport === undefined ? (
+        <PendingPlot progress={progress} />
+      ) : (
+        <SampledPlot {...props} viewport={viewport} framingProgress={progress} />
+      )}
+      <PlotCardHeader
+        view={plot.view}
+        isOnDefaultRange={viewport === null}
+        onOpenMenu={() => onOpenDialog({ kind: 'menu' })}
+      />
+    </>
+  );
+});
+
+function CardContent(props: CardContentProps): ReactNode {
+  const { unavailableText } = usePlotModel().model;
+  // The key discards the viewport and the samples of the previous view.
+  if (!unavailableText) return <FramedPlot key={props.plot.view.id} {...props} />;
   return (
     <View style={styles.notice}>
       <Icon name="information-outline" size={32} />
       <AppText color="secondaryText" aria-live="polite" style={styles.noticeText}>
-        {text}
+        {unavailableText}
       </AppText>
     </View>
   );
 }
 
-export function PlotCard({ plot }: { readonly plot: Plot }): ReactNode {
+export function PlotCard(props: PlotCardProps): ReactNode {
   const { size, onLayout } = useLayoutSize();
-  const { unavailableText } = usePlotModel().model;
-  const overlayNote = useMemo(() => describeMissingOverlays(plot), [plot]);
+  const overlayNote = useMemo(() => describeMissingOverlays(props.plot), [props.plot]);
   return (
-    <Card style={styles.fill}>
-      <View onLayout={onLayout} style={styles.fill}>
-        {unavailableText ? (
-          <UnavailableNotice text={unavailableText} />
-        ) : (
-          // The key discards the samples and the crosshair of the previous view.
-          size && <SampledPlot key={plot.view.id} plot={plot} size={size} />
-        )}
+    <View style={styles.container}>
+      <Card style={styles.card} />
+      <View onLayout={onLayout} style={styles.canvas}>
+        {size && <CardContent {...props} size={size} />}
       </View>
-      {overlayNote !== null && !unavailableText && (
+      {overlayNote !== null && (
         <AppText size="caption" color="secondaryText" isControlLabel style={styles.overlayNote}>
           {overlayNote}
         </AppText>
       )}
-    </Card>
+      <View style={styles.toastArea}>
+        <ToastSlot isFloating />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  container: { flex: 1, marginVertical: -CANVAS_OVERHANG },
+  card: { ...StyleSheet.absoluteFill, top: CANVAS_OVERHANG, bottom: CANVAS_OVERHANG },
+  canvas: { flex: 1 },
   notice: {
     flex: 1,
     alignItems: 'center',
@@ -56,5 +92,10 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   noticeText: { maxWidth: 320, textAlign: 'center' },
-  overlayNote: { paddingBottom: SPACING.sm, textAlign: 'center' },
+  overlayNote: {
+    marginTop: -CANVAS_OVERHANG,
+    marginBottom: CANVAS_OVERHANG + SPACING.sm,
+    textAlign: 'center',
+  },
+  toastArea: { ...StyleSheet.absoluteFill, top: PANE_INSETS.top, pointerEvents: 'box-none' },
 });

@@ -2,58 +2,72 @@ import { useIsFocused } from 'expo-router';
 import { memo, useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { DrawingView } from '@/components/ui/DrawingView';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useIsSliderDragging, useParameterValues } from '@/src/context/SliderDragContext';
-import { usePlotSource } from '@/src/context/usePlot';
-import { useSettings } from '@/src/context/useSettings';
+import { useCreatePlot } from '@/src/context/usePlot';
 import { useTask } from '@/src/context/useTask';
 import { useActiveWorkspaceId } from '@/src/context/useWorkspace';
 import type { Size } from '@/src/services/drawing/shapes';
 import type { ParameterValues } from '@/src/services/expression/evaluation';
-import { drawThumbnail } from '@/src/services/plot/drawThumbnail';
-import type { PlotSource } from '@/src/services/plot/plotSource';
+import { createThumbnailRenderer } from '@/src/services/plot/drawThumbnail';
+import type { Plot } from '@/src/services/plot/plot';
 
 import { useHeldValue } from './useHeldValue';
 
 /** Less than half a frame, so that a slow curve never delays a key press. */
 const TIME_SLICE_MS = 6;
 
-interface ThumbnailCurveProps {
-  readonly source: PlotSource;
+interface ThumbnailContentProps {
+  readonly createPlot: () => Plot | null;
   readonly parameterValues: ParameterValues;
   readonly size: Size;
 }
 
-const ThumbnailCurve = memo(function ThumbnailCurve({
-  source,
+const ThumbnailContent = memo(function ThumbnailContent({
+  createPlot,
   parameterValues,
   size,
-}: ThumbnailCurveProps): ReactNode {
-  const settings = useSettings();
+}: ThumbnailContentProps): ReactNode {
+  const plot = useMemo(() => createPlot(), [createPlot]);
+  const drawThumbnail = useMemo(() => plot && createThumbnailRenderer(plot), [plot]);
   const createTask = useCallback(
-    () => drawThumbnail(source, parameterValues, settings, size),
-    [source, parameterValues, settings, size],
+    function* () {
+      return drawThumbnail && (yield* drawThumbnail(parameterValues, size));
+    },
+    [drawThumbnail, parameterValues, size],
   );
   const { result: drawing } = useTask(createTask, TIME_SLICE_MS);
-  return drawing && <DrawingView drawing={drawing} />;
+  if (drawing !== null) return drawing && <DrawingView drawing={drawing} />;
+  return (
+    <AppText color="secondaryText" isControlLabel>
+      {plot?.view.title}
+    </AppText>
+  );
 });
 
-/** Fills its parent with the active workspace's curve, which it draws after the key's own render. */
+/**
+ * Fills its parent with the view that the plot screen and Export show, drawn after the key's own
+ * render. A view that is unavailable or too slow to draw gives its title instead.
+ */
 export const PlotThumbnail = memo(function PlotThumbnail(): ReactNode {
   const { size, onLayout } = useLayoutSize();
-  const workspaceId = useActiveWorkspaceId();
-  const source = usePlotSource(workspaceId);
-  const parameterValues = useParameterValues(workspaceId);
+  const createPlot = useCreatePlot();
+  const parameterValues = useParameterValues(useActiveWorkspaceId());
   const isCovered = !useIsFocused();
-  const liveInput = useMemo(() => source && { source, parameterValues }, [source, parameterValues]);
+  const liveInput = useMemo(() => ({ createPlot, parameterValues }), [createPlot, parameterValues]);
   const input = useHeldValue(liveInput, isCovered);
   const deferredInput = useDeferredValue(input);
   // Each frame of a drag would interrupt a deferred render, and the curve would not follow.
   const shownInput = useIsSliderDragging() ? input : deferredInput;
   return (
-    <View aria-hidden onLayout={onLayout} style={StyleSheet.absoluteFill}>
-      {size && shownInput && <ThumbnailCurve {...shownInput} size={size} />}
+    <View aria-hidden onLayout={onLayout} style={styles.thumbnail}>
+      {size && <ThumbnailContent {...shownInput} size={size} />}
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  thumbnail: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
 });

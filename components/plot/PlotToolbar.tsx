@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useShowToast } from '@/src/context/ToastContext';
-import { useWorkspaceActions } from '@/src/context/useWorkspace';
+import { useUpdatePlotState } from '@/src/context/usePlot';
 import type { Plot } from '@/src/services/plot/plot';
-import { FREQUENCY_VIEW_IDS, type FrequencyViewId } from '@/src/services/workspace/plotState';
+import {
+  FREQUENCY_VIEW_IDS,
+  toggleOverlay,
+  type FrequencyViewId,
+} from '@/src/services/workspace/plotState';
 
 interface PlotToolbarProps {
   readonly plot: Plot;
@@ -25,31 +30,34 @@ const VIEW_OPTIONS = FREQUENCY_VIEW_IDS.map((value) => ({ value, label: VIEW_LAB
 
 export function PlotToolbar({ plot, onExport, children }: PlotToolbarProps): ReactNode {
   const { activeSource, isOverlayEnabled, hasOverlayCandidates } = plot;
-  const { updatePlotState } = useWorkspaceActions();
+  const updatePlotState = useUpdatePlotState();
   const showToast = useShowToast();
 
   function selectView(frequencyViewId: FrequencyViewId): void {
     updatePlotState((plotState) => ({ ...plotState, frequencyViewId }));
   }
 
-  function toggleOverlay(): void {
+  function pressOverlay(): void {
     if (!isOverlayEnabled && !hasOverlayCandidates) {
       showToast(`No other workspace has a ${activeSource.mode} plot to overlay`);
       return;
     }
-    updatePlotState((plotState) => ({ ...plotState, isOverlayEnabled: !isOverlayEnabled }));
+    updatePlotState(toggleOverlay);
   }
 
   const title =
     plot.frequencyViewId === null ? (
       'Time'
     ) : (
-      <SegmentedControl
-        label="View"
-        options={VIEW_OPTIONS}
-        value={plot.frequencyViewId}
-        onChange={selectView}
-      />
+      <View style={styles.viewSwitch}>
+        <SegmentedControl
+          isDense
+          label="View"
+          options={VIEW_OPTIONS}
+          value={plot.frequencyViewId}
+          onChange={selectView}
+        />
+      </View>
     );
   return (
     <ScreenHeader title={title}>
@@ -58,9 +66,11 @@ export function PlotToolbar({ plot, onExport, children }: PlotToolbarProps): Rea
         icon="layers-outline"
         label="Overlay"
         isSelected={isOverlayEnabled}
-        onPress={toggleOverlay}
+        onPress={pressOverlay}
       />
       <IconButton icon="export-variant" label="Export" onPress={onExport} />
     </ScreenHeader>
   );
 }
+
+const styles = StyleSheet.create({ viewSwitch: { flexGrow: 1, maxWidth: 264 } });

@@ -6,6 +6,7 @@ import type { Viewport } from '@/src/services/workspace/plotState';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useParameterValues } from './SliderDragContext';
+import { StableIntervalsContext } from './StableIntervalsContext';
 import { useSetting } from './useSettings';
 import { useTask } from './useTask';
 
@@ -52,7 +53,13 @@ export function PlotModelProvider({
     () => ({ model, analysis, analysisProgress: progress }),
     [model, analysis, progress],
   );
-  return <PlotModelContext value={state}>{children}</PlotModelContext>;
+  return (
+    <PlotModelContext value={state}>
+      <StableIntervalsContext value={analysis?.stableValues ?? null}>
+        {children}
+      </StableIntervalsContext>
+    </PlotModelContext>
+  );
 }
 
 /** Samples the active and the overlaid workspaces apart, because a drag changes only the first. */

@@ -1,21 +1,30 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
-import { createPlot, fitViewport, type Plot } from '@/src/services/plot/plot';
+import { resolveViewport } from '@/src/services/plot/framing/resolveViewport';
+import { createPlot, type Plot } from '@/src/services/plot/plot';
 import { createPlotSource, type PlotSource } from '@/src/services/plot/plotSource';
-import { setViewport, type PlotViewId, type Viewport } from '@/src/services/workspace/plotState';
+import { updateStore } from '@/src/services/storage/updateStore';
+import {
+  setFraming,
+  type Framing,
+  type PlotState,
+  type PlotViewId,
+  type Viewport,
+} from '@/src/services/workspace/plotState';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
+import { usePlotOwner } from './PlotOwnerContext';
+import { useStores } from './StoresContext';
 import { useSetting, useSettings } from './useSettings';
-import { useTask } from './useTask';
+import { useTask, type TaskState } from './useTask';
 import {
-  useActiveWorkspace,
   useActiveWorkspaceId,
   useUsedVariables,
   useWorkspace,
   useWorkspaceActions,
 } from './useWorkspace';
 
-export function usePlotSource(workspaceId: WorkspaceId): PlotSource | null {
+function usePlotSource(workspaceId: WorkspaceId): PlotSource | null {
   const row = useWorkspace(workspaceId, (workspace) => workspace.row);
   const variables = useUsedVariables(workspaceId);
   const angleUnit = useSetting('angleUnit');
@@ -25,53 +34,72 @@ export function usePlotSource(workspaceId: WorkspaceId): PlotSource | null {
   );
 }
 
-/** Returns the active workspace's plot, or null. It does not change during a slider drag. */
-export function usePlot(): Plot | null {
+function usePlotOwnerId(): WorkspaceId {
   const activeWorkspaceId = useActiveWorkspaceId();
-  const plotState = useActiveWorkspace((workspace) => workspace.plot);
+  return usePlotOwner().ownerId ?? activeWorkspaceId;
+}
+
+/** Returns a function that creates the plot of `usePlot`, for a caller that defers the work. */
+export function useCreatePlot(): () => Plot | null {
+  const activeWorkspaceId = useActiveWorkspaceId();
+  const plotState = useWorkspace(usePlotOwnerId(), (workspace) => workspace.plot);
   const settings = useSettings();
   const first = usePlotSource(1);
   const second = usePlotSource(2);
   const third = usePlotSource(3);
   const fourth = usePlotSource(4);
-  return useMemo(
+  return useCallback(
     () => createPlot([first, second, third, fourth], activeWorkspaceId, plotState, settings),
     [first, second, third, fourth, activeWorkspaceId, plotState, settings],
   );
 }
 
-/** Returns a function that stores the viewport of the view `viewId`; null resets it. */
-export function useSetViewport(viewId: PlotViewId): (viewport: Viewport | null) => void {
-  const { updatePlotState } = useWorkspaceActions();
+/** Returns the active workspace's plot, or null. It does not change during a slider drag. */
+export function usePlot(): Plot | null {
+  const createActivePlot = useCreatePlot();
+  return useMemo(() => createActivePlot(), [createActivePlot]);
+}
+
+/** The result is null for the default range, and undefined until the first viewport is known. */
+export function usePlotViewport(plot: Plot): TaskState<Viewport | null> {
+  return useTask(useCallback(() => resolveViewport(plot), [plot]));
+}
+
+export function useUpdatePlotState(): (getNextState: (plotState: PlotState) => PlotState) => void {
+  const store = useStores().workspaces[usePlotOwnerId()];
   return useCallback(
-    (viewport) => updatePlotState((plotState) => setViewport(plotState, viewId, viewport)),
+    (getNextState) =>
+      updateStore(store, (workspace) => ({ ...workspace, plot: getNextState(workspace.plot) })),
+    [store],
+  );
+}
+
+export function useChangePlotState(): (change: Partial<PlotState>) => void {
+  const updatePlotState = useUpdatePlotState();
+  return (change) => updatePlotState((plotState) => ({ ...plotState, ...change }));
+}
+
+export function useSetFraming(viewId: PlotViewId): (framing: Framing) => void {
+  const updatePlotState = useUpdatePlotState();
+  return useCallback(
+    (framing) => updatePlotState((plotState) => setFraming(plotState, viewId, framing)),
     [updatePlotState, viewId],
   );
 }
 
 /** Returns a function that activates an overlaid workspace and keeps the view as it is. */
 export function useSelectTrace(): (workspaceId: WorkspaceId) => void {
-  const plotState = useActiveWorkspace((workspace) => workspace.plot);
-  const { selectWorkspace, updatePlotState } = useWorkspaceActions();
+  const ownerId = usePlotOwnerId();
+  const { setOwnerId } = usePlotOwner();
+  const { selectWorkspace } = useWorkspaceActions();
   return (workspaceId) => {
+    setOwnerId(ownerId);
     selectWorkspace(workspaceId);
-    updatePlotState(() => plotState);
   };
 }
 
-/** Any change to `plot` cancels a fit in progress. */
-export function useFitViewport(plot: Plot): { startFit: () => void; fitProgress: number | null } {
-  const storeViewport = useSetViewport(plot.view.id);
-  const [plotToFit, setPlotToFit] = useState<Plot | null>(null);
-  const createTask = useCallback(
-    function* () {
-      return plotToFit === plot ? yield* fitViewport(plot) : null;
-    },
-    [plotToFit, plot],
-  );
-  const { result: viewport, progress } = useTask(createTask);
-  useEffect(() => {
-    if (viewport) storeViewport(viewport);
-  }, [viewport, storeViewport]);
-  return { startFit: useCallback(() => setPlotToFit(plot), [plot]), fitProgress: progress };
+/** Gives the active workspace its own plot state back when the caller unmounts. */
+export function useReleasePlotOwnerOnLeave(): void {
+  const { setOwnerId } = usePlotOwner();
+  useEffect(() => () => setOwnerId(null), [setOwnerId]);
 }

@@ -5,7 +5,7 @@ import { runTimeSlice, type Task } from '@/src/services/scheduling/task';
 /** Long enough for an ordinary plot on a slow phone, and short enough not to delay a touch. */
 const DEFAULT_TIME_SLICE_MS = 40;
 
-interface TaskState<Result> {
+export interface TaskState<Result> {
   /** The result of the latest task that finished. */
   readonly result: Result | undefined;
   /** From 0 to 1 while a task is running, otherwise null. */

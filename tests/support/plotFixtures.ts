@@ -1,3 +1,4 @@
+import { resolveViewport } from '@/src/services/plot/framing/resolveViewport';
 import { layoutPanes, type Pane } from '@/src/services/plot/pane';
 import { createPlot, sampleSources } from '@/src/services/plot/plot';
 import { createPlotSource } from '@/src/services/plot/plotSource';
@@ -47,7 +48,8 @@ export function createPlotFromTexts(
 /** Also samples and scales the plot, through the functions that the screen calls. */
 export function createTestPlot(texts: string[], options?: PlotOptions) {
   const plot = createPlotFromTexts(texts, options);
-  const { view, viewport, sources } = plot;
+  const { view, sources } = plot;
+  const viewport = runToCompletion(resolveViewport(plot));
   const rectangles = layoutPanes(CANVAS_SIZE, view.yAxes.length);
   const request = {
     viewport,
@@ -56,5 +58,5 @@ export function createTestPlot(texts: string[], options?: PlotOptions) {
   };
   const traces = runToCompletion(sampleSources(view, sources, request));
   const geometry = createPlotGeometry(view, traces, viewport, rectangles);
-  return { plot, view, traces, geometry, panes: geometry.panes };
+  return { plot, view, viewport, traces, geometry, panes: geometry.panes };
 }

@@ -10,6 +10,7 @@ import type { Plot } from '@/src/services/plot/plot';
 import { createPlotResponse } from '@/src/services/plot/plotResponse';
 import { SPACING } from '@/src/services/theme/tokens';
 import { getParameterValues } from '@/src/services/variables/sliders/slider';
+import { isClosedLoopView } from '@/src/services/workspace/plotState';
 
 import { CrossoverList } from './CrossoverList';
 import { PoleZeroSection } from './PoleZeroSection';
@@ -18,13 +19,12 @@ export type AnalysisSection = 'crossovers' | 'polesAndZeros';
 
 interface AnalysisSheetProps {
   readonly plot: Plot;
-  /** The section that the user asked for, which comes first. Null while the sheet is closed. */
-  readonly firstSection: AnalysisSection | null;
+  /** The section that belongs to the readouts on screen. */
+  readonly firstSection: AnalysisSection;
   readonly onClose: () => void;
 }
 
-/** Mounted only while the sheet is open, so that a slider drag lists nothing. */
-function Sections({ plot, firstSection }: Omit<AnalysisSheetProps, 'onClose'>): ReactNode {
+export function AnalysisSheet({ plot, firstSection, onClose }: AnalysisSheetProps): ReactNode {
   const styles = useStyles();
   const { sDefinition } = useSettings();
   const { tree, sliders } = plot.activeSource;
@@ -36,7 +36,7 @@ function Sections({ plot, firstSection }: Omit<AnalysisSheetProps, 'onClose'>): 
   const crossovers = (
     <>
       <AppText role="heading" weight="semibold" style={styles.heading}>
-        Crossovers of H(s)
+        H(s) as a loop gain
       </AppText>
       <CrossoverList response={response} unit={unit} />
     </>
@@ -45,22 +45,14 @@ function Sections({ plot, firstSection }: Omit<AnalysisSheetProps, 'onClose'>): 
     <PoleZeroSection
       response={response}
       unit={unit}
-      isInitiallyClosedLoop={plot.view.id === 'closedLoopStep'}
+      isInitiallyClosedLoop={isClosedLoopView(plot.view.id)}
     />
   );
   return (
-    <>
+    <Sheet isOpen title="Details" onClose={onClose}>
       {firstSection === 'crossovers' ? crossovers : polesAndZeros}
       <View style={styles.divider} />
       {firstSection === 'crossovers' ? polesAndZeros : crossovers}
-    </>
-  );
-}
-
-export function AnalysisSheet({ plot, firstSection, onClose }: AnalysisSheetProps): ReactNode {
-  return (
-    <Sheet title="Analysis" isOpen={firstSection !== null} onClose={onClose}>
-      <Sections plot={plot} firstSection={firstSection} />
     </Sheet>
   );
 }

@@ -1,4 +1,7 @@
+import compact from 'lodash/compact';
+
 import { findExtent } from './extent';
+import type { PlotAnalysis, PlotView, Readout, Trace } from './plotView';
 
 /** Returns one spoken sentence on the ends and extremes of the samples of the quantity `name`. */
 export function describeValues(
@@ -20,4 +23,14 @@ export function describeValues(
   // Beside a break the extremes are only those of the nearest samples.
   if (finiteValues.length < values.length) return `${ends}, with breaks where it is not finite.`;
   return `${ends}, with a minimum of ${min} and a maximum of ${max}.`;
+}
+
+export function describeReadout({ label, value, detail }: Readout): string {
+  return compact([label, value, detail]).join(' ');
+}
+
+/** Returns what a screen reader says of a plot: its curves, and then what its markers show. */
+export function describePlot(view: PlotView, trace: Trace, analysis: PlotAnalysis | null): string {
+  const results = analysis?.readouts.map((readout) => `${describeReadout(readout)}.`) ?? [];
+  return [`${view.title}.`, trace.getSummary(), ...results].join(' ');
 }

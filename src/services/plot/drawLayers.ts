@@ -1,43 +1,56 @@
-import { drawAxes } from './axes/drawAxes';
-import { drawCurveLegend, drawTrace } from './drawTrace';
+import { drawAxes, type AxesShapes } from './axes/drawAxes';
+import { drawCurveLegend } from './drawCurveLegend';
+import { drawTrace } from './drawTrace';
+import { drawOutOfViewNotice } from './emptyPlot';
 import type { Pane } from './pane';
 import type { PlotAnalysis, PlotView, WorkspaceTrace } from './plotView';
 import type { Shape } from '../drawing/shapes';
 
-interface Background {
-  /** The frames, titles, tick labels and legend around the panes. */
-  readonly labels: readonly Shape[];
-  /** For each pane, its grid, guides and overlaid traces. */
-  readonly paneShapes: readonly (readonly Shape[])[];
-}
-
-/** Draws what holds still during a slider drag. `activeTrace` supplies only the legend. */
+/**
+ * Draws what holds still during a slider drag: the axes, the legend of `activeTrace` with the
+ * frames, and the guides and overlaid traces with the grids.
+ */
 export function drawBackground(
   view: PlotView,
   panes: readonly Pane[],
   activeTrace: WorkspaceTrace,
   overlayTraces: readonly WorkspaceTrace[],
-): Background {
-  const { grids, labels } = drawAxes(view, panes);
+): AxesShapes {
+  const axes = drawAxes(view, panes);
+  const lastIndex = panes.length - 1;
+  const legend = drawCurveLegend(activeTrace, panes[lastIndex], view.yAxes[lastIndex].title);
   return {
-    labels: [...labels, ...drawCurveLegend(activeTrace, panes[0])],
-    paneShapes: panes.map((pane) => [
-      ...grids[pane.index],
+    ...axes,
+    frames: [...axes.frames, ...legend],
+    grids: panes.map((pane) => [
+      ...axes.grids[pane.index],
       ...view.drawGuides(pane),
       ...overlayTraces.flatMap((trace) => drawTrace(view, trace, pane, 'overlaid')),
     ]),
   };
 }
 
-/** Draws, for each pane, what each frame of a slider drag changes. */
+/** Draws what each frame of a slider drag changes in `pane`. */
+export function drawPaneForeground(
+  view: PlotView,
+  pane: Pane,
+  activeTrace: WorkspaceTrace,
+  analysis: PlotAnalysis | null,
+): Shape[] {
+  const curveShapes = drawTrace(view, activeTrace, pane, 'active');
+  return [
+    ...(activeTrace.drawUnderlay?.(pane) ?? []),
+    ...curveShapes,
+    ...(analysis?.drawMarkers(pane) ?? []),
+    ...drawOutOfViewNotice(pane, activeTrace, curveShapes),
+  ];
+}
+
 export function drawForeground(
   view: PlotView,
   panes: readonly Pane[],
   activeTrace: WorkspaceTrace,
   analysis: PlotAnalysis | null,
 ): Shape[][] {
-  return panes.map((pane) => [
-    ...drawTrace(view, activeTrace, pane, 'active'),
-    ...(analysis?.drawMarkers(pane) ?? []),
-  ]);
+  return panes.map((pane) => drawPaneForeground(view, pane, activeTrace, analysis));
 }

@@ -1,39 +1,61 @@
 import { drawTrace } from './drawTrace';
-import { createPanes } from './pane';
-import { drawHorizontalLine } from './paneShapes';
-import type { PlotSource } from './plotSource';
-import { autoscaleViewport } from './viewport';
-import { createPlotView } from './views/createPlotView';
+import { resolveViewport } from './framing/resolveViewport';
+import { drawHorizontalLine, drawSegment, type LineStyle } from './paneShapes';
+import { sampleSources, type Plot } from './plot';
+import { createPlotGeometry } from './viewport';
 import type { Drawing, Size } from '../drawing/shapes';
 import type { ParameterValues } from '../expression/evaluation';
+import { limitDuration } from '../scheduling/limitDuration';
+import { shareTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
-import type { Settings } from '../settings/settings';
-import { DEFAULT_PLOT_STATE } from '../workspace/plotState';
+import type { Viewport } from '../workspace/plotState';
 
-/** Draws the magnitude or the time curve of `source` over the default range, with only its zero line. */
-export function* drawThumbnail(
-  source: PlotSource,
+/** The computing time after which a thumbnail is given up. An ordinary one takes a few percent of it. */
+const THUMBNAIL_BUDGET_MS = 300;
+
+const AXIS_LINE: LineStyle = { stroke: 'border', strokeWidth: 1 };
+
+/** Draws the curves of the top pane of `plot` in its resolved `viewport`, without labels. */
+function* drawThumbnail(
+  { view, activeSource, overlaySources }: Plot,
+  viewport: Viewport | null,
   parameterValues: ParameterValues,
-  settings: Settings,
   size: Size,
-): Task<Drawing> {
-  const view = createPlotView([source], DEFAULT_PLOT_STATE, settings);
+): Task<Drawing | null> {
+  const { tree, workspaceId } = activeSource;
   const columnCount = Math.ceil(size.width);
-  const request = { viewport: null, sampleCount: columnCount + 1, columnCount };
-  const trace = yield* view.createModel(source.tree, parameterValues).sampleTrace(request);
-  const [pane] = createPanes([{ x: 0, y: 0, ...size }], autoscaleViewport(view, [trace]));
-  const curveShapes = drawTrace(
-    view,
-    { ...trace, workspaceId: source.workspaceId },
-    pane,
-    'active',
-  );
+  const request = { viewport, sampleCount: columnCount + 1, columnCount };
+  const model = view.createModel(tree, parameterValues);
+  if (model.unavailableText) return null;
+  const activeTrace = { ...(yield* model.sampleTrace(request)), workspaceId };
+  const overlayTraces = yield* sampleSources(view, overlaySources, request);
+  const traces = [activeTrace, ...overlayTraces];
+  const [pane] = createPlotGeometry(view, traces, viewport, [{ x: 0, y: 0, ...size }]).panes;
+  const { min, max } = pane.yRange;
+  const shapes = [
+    ...drawHorizontalLine(pane, 0, AXIS_LINE),
+    ...(view.isParametric ? drawSegment(pane, { x: 0, y: min }, { x: 0, y: max }, AXIS_LINE) : []),
+    ...overlayTraces.flatMap((trace) => drawTrace(view, trace, pane, 'overlaid')),
+    ...drawTrace(view, activeTrace, pane, 'active'),
+  ];
   return {
     ...size,
-    shapes: [
-      ...drawHorizontalLine(pane, 0, { stroke: 'border', strokeWidth: 1 }),
-      // The calculator stays mounted under the plot screen, whose shapes have the plain ids.
-      ...curveShapes.map((shape) => ({ ...shape, id: `thumbnail-${shape.id}` })),
-    ],
+    // The calculator stays mounted under the plot screen, whose shapes have the plain ids.
+    shapes: shapes.map((shape) => ({ ...shape, id: shape.id && `thumbnail-${shape.id}` })),
   };
+}
+
+/**
+ * Returns a function that draws `plot` for the slider values of each frame, on one viewport. Its
+ * result is null when the view is unavailable or the budget is spent.
+ */
+export function createThumbnailRenderer(
+  plot: Plot,
+): (parameterValues: ParameterValues, size: Size) => Task<Drawing | null> {
+  const getViewport = shareTask(() => resolveViewport(plot));
+  function* drawFrame(parameterValues: ParameterValues, size: Size): Task<Drawing | null> {
+    return yield* drawThumbnail(plot, yield* getViewport(), parameterValues, size);
+  }
+  return (parameterValues, size) =>
+    limitDuration(drawFrame(parameterValues, size), THUMBNAIL_BUDGET_MS);
 }

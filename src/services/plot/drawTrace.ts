@@ -1,8 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
-import { PANE_TITLE_OFFSET } from './axes/drawAxes';
 import type { Pane } from './pane';
-import { drawLabel, LABEL_BASELINE_OFFSET, type LineStyle } from './paneShapes';
+import type { LineStyle } from './paneShapes';
 import { createArrowheads } from './paths/arrowheads';
 import { formatPath, getPolylineLength, type Polyline } from './paths/polylines';
 import { dropRetracedArcs } from './paths/retracedArcs';
@@ -12,12 +11,9 @@ import { getWorkspaceColorRole } from '../workspace/workspaceId';
 import { projectGraph, projectParametricCurve } from './paths/projection';
 
 /** In points. */
-const STROKE_WIDTHS = { active: 2.25, overlaid: 1.5 } as const;
-const LEGEND_SWATCH_WIDTH = 18;
-const LEGEND_ENTRY_WIDTH = 48;
-const LEGEND_INDENT = 36;
+export const STROKE_WIDTHS = { active: 2.25, overlaid: 1.5 } as const;
 
-const DASHED_LINE: LineStyle = { strokeDasharray: '5 5', opacity: 0.75 };
+export const DASHED_LINE: LineStyle = { strokeDasharray: '5 5', opacity: 0.75 };
 
 /** A dashed curve that fills its pane is drawn solid and faint: thousands of dashes render slowly. */
 const DENSE_DASHED_LINE: LineStyle = { opacity: 0.4 };
@@ -46,6 +42,7 @@ export function drawTrace(
   return trace.curves
     .filter(({ paneIndex }) => paneIndex === pane.index)
     .flatMap((curve): Shape[] => {
+      if (curve.drawPoints) return curve.drawPoints(pane, color);
       const polylines = projectCurve(view, curve, pane);
       const line: Shape = {
         kind: 'path',
@@ -62,33 +59,4 @@ export function drawTrace(
         { kind: 'path', id, d: formatPath(createArrowheads(polylines, pane)), fill: color },
       ];
     });
-}
-
-/** Draws the key to the labelled curves of `trace`, after the title of `pane`. */
-export function drawCurveLegend(trace: WorkspaceTrace, pane: Pane): Shape[] {
-  const stroke = getWorkspaceColorRole(trace.workspaceId);
-  const baseline = pane.y - PANE_TITLE_OFFSET;
-  const y = baseline - LABEL_BASELINE_OFFSET;
-  const entries = trace.curves.flatMap((curve) =>
-    curve.legendLabel ? [{ curve, label: curve.legendLabel }] : [],
-  );
-  return entries.flatMap(({ curve, label }, index): Shape[] => {
-    const x = pane.x + LEGEND_INDENT + index * LEGEND_ENTRY_WIDTH;
-    const swatch = [
-      [
-        { x, y },
-        { x: x + LEGEND_SWATCH_WIDTH, y },
-      ],
-    ];
-    return [
-      {
-        kind: 'path',
-        d: formatPath(swatch),
-        stroke,
-        strokeWidth: STROKE_WIDTHS.active,
-        ...getCurveStyle(curve, swatch),
-      },
-      drawLabel(label, { x: x + LEGEND_SWATCH_WIDTH + 5, y: baseline }, { textAnchor: 'start' }),
-    ];
-  });
 }

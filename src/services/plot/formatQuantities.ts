@@ -1,3 +1,5 @@
+import times from 'lodash/times';
+
 import type { FrequencyUnit } from './frequencyUnit';
 import { formatNumber } from '../formatting/formatNumber';
 import { findPrefixedForm } from '../formatting/siPrefix';
@@ -10,6 +12,13 @@ export const PRECISE_DIGITS = 4;
 
 /** Resolves the deepest zoom, and hides the rounding error of a conversion to Hz. */
 export const MAX_DIGITS = 13;
+
+/** The significant digits that a double holds, and the most that a round input has. */
+const DOUBLE_DIGITS = 15;
+const MAX_ROUND_DIGITS = 11;
+
+/** Significant digits of the position of a peak, corner or crossover under the crosshair. */
+const FEATURE_DIGITS = 5;
 
 /** In dB or degrees. Anything smaller is the rounding error of 0, as in an all-pass's magnitude. */
 const MIN_LEVEL = 1e-11;
@@ -39,9 +48,25 @@ function splitPrefix(
   return prefixed ?? { mantissa: formatNumber(value, significantDigits), prefix: '' };
 }
 
-/** Formats a round number in full, with an SI prefix on the unit: "2.5 ms". */
+function roundToDigits(value: number, digitCount: number): number {
+  return Number(value.toPrecision(digitCount));
+}
+
+/** Lists 0, and then `value` rounded to more and more significant digits. */
+export function listRoundings(value: number): number[] {
+  return [0, ...times(MAX_ROUND_DIGITS, (index) => roundToDigits(value, index + 1))];
+}
+
+/** Keeps every digit of a round or typed input, and `FEATURE_DIGITS` of any other. */
+export function roundInputValue(value: number): number {
+  const rounded = roundToDigits(value, MAX_ROUND_DIGITS);
+  const isRound = rounded === roundToDigits(value, DOUBLE_DIGITS);
+  return isRound ? rounded : roundToDigits(value, FEATURE_DIGITS);
+}
+
+/** Formats the crosshair's input, with an SI prefix on the unit: "2.5 ms". */
 export function formatExactQuantity(value: number, unitSymbol: string): string {
-  const { mantissa, prefix } = splitPrefix(value, MAX_DIGITS);
+  const { mantissa, prefix } = splitPrefix(roundInputValue(value), MAX_ROUND_DIGITS);
   return `${mantissa} ${prefix}${unitSymbol}`;
 }
 

@@ -1,6 +1,10 @@
+import sumBy from 'lodash/sumBy';
+
 import type { Size } from '../drawing/shapes';
 import { balanceBrackets } from '../editor/brackets';
 import type { Row } from '../editor/nodes';
+import { parseSymbolId } from '../editor/symbols';
+import type { FormulaDefinition } from '../expression/resolve/definitions';
 import { fitFontSize } from '../typesetting/frame';
 import { layoutRow } from '../typesetting/layoutRow';
 import { breakIntoLines, measureRow } from '../typesetting/lineBreaking';
@@ -18,6 +22,47 @@ const MAX_FONT_SIZE = 22;
 
 /** In points. The sizes tried, in turn, for an expression of several lines. */
 const WRAPPED_FONT_SIZES = [14, 13, 12, MIN_FONT_SIZE];
+
+/** In em. The space before a formula's letter, and the width of its equals sign. */
+export const FORMULA_GAP = 1;
+export const EQUALS_WIDTH = 1.1;
+
+/** In points. The legend moves to its own line before it would make the caption smaller. */
+const COMFORTABLE_FONT_SIZE = 14;
+
+/** Returns the width in em of `row` followed by `formulas`. */
+function measureCaption(row: Row, formulas: readonly FormulaDefinition[]): number {
+  const measureFormula = (formula: FormulaDefinition): number =>
+    FORMULA_GAP +
+    measureRow([parseSymbolId(formula.symbolId)]) +
+    EQUALS_WIDTH +
+    measureRow(formula.row);
+  return measureRow(row) + sumBy(formulas, measureFormula);
+}
+
+/** Returns the width in points below which the caption is squeezed. */
+export function getComfortableWidth(row: Row, formulas: readonly FormulaDefinition[]): number {
+  return COMFORTABLE_FONT_SIZE * measureCaption(row, formulas);
+}
+
+/** Sizes one line that holds `row` and then the `formulas` that it uses. */
+export function layoutFormulaCaption(
+  row: Row,
+  formulas: readonly FormulaDefinition[],
+  { width, height }: Size,
+): CaptionLayout {
+  const rows = [row, ...formulas.map((formula) => formula.row)];
+  // Each drawing rounds its width up to a whole point.
+  const sizeForWidth = (width - 2 * rows.length) / measureCaption(row, formulas);
+  const sizesForHeight = rows.map((part) =>
+    fitFontSize(layoutRow(part), { width: Infinity, height }, MIN_FONT_SIZE, MAX_FONT_SIZE),
+  );
+  return {
+    lines: [row],
+    fontSize: Math.max(Math.min(sizeForWidth, ...sizesForHeight), MIN_FONT_SIZE),
+    isOverflowing: sizeForWidth < MIN_FONT_SIZE,
+  };
+}
 
 /** Shrinks `row` towards `preferredSize`, and then breaks it if `maxLineCount` lines hold all of it. */
 export function layoutCaption(row: Row, preferredSize: Size, maxLineCount: number): CaptionLayout {

@@ -2,8 +2,7 @@ import compact from 'lodash/compact';
 
 import type { PlotSource } from './plotSource';
 import type { PlotAnalysis, PlotModel, PlotView, SampleRequest, WorkspaceTrace } from './plotView';
-import { frameBounds } from './viewport';
-import type { FrequencyViewId, PlotState, Viewport } from '../workspace/plotState';
+import type { Framing, FrequencyViewId, PlotState } from '../workspace/plotState';
 import { createPlotView } from './views/createPlotView';
 import { mapProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
@@ -23,12 +22,16 @@ export interface Plot {
   readonly overlaySources: readonly PlotSource[];
   readonly isOverlayEnabled: boolean;
   readonly hasOverlayCandidates: boolean;
-  /** Null for the default range, autoscaled. */
-  readonly viewport: Viewport | null;
+  /** 'automatic' until the user frames the view. `resolveViewport` turns it into ranges. */
+  readonly framing: Framing | 'automatic';
 }
 
-/** Fit needs extremes only, which refinement finds at any resolution. */
-const FIT_RESOLUTION = { sampleCount: 600, columnCount: 300 };
+function getFraming(view: PlotView, { viewports }: PlotState): Plot['framing'] {
+  const framing = viewports[view.id] ?? 'automatic';
+  const isViewport = typeof framing === 'object' && 'yRanges' in framing;
+  // The storage schema does not know how many panes a view has.
+  return isViewport && framing.yRanges.length !== view.yAxes.length ? 'automatic' : framing;
+}
 
 /** Returns null when the active workspace has no plot. */
 export function createPlot(
@@ -39,14 +42,13 @@ export function createPlot(
 ): Plot | null {
   const activeSource = workspaceSources.find((source) => source?.workspaceId === activeWorkspaceId);
   if (!activeSource) return null;
-  const { frequencyViewId, isOverlayEnabled, viewports } = plotState;
+  const { frequencyViewId, isOverlayEnabled } = plotState;
   const candidates = compact(workspaceSources).filter(
     (source) => source !== activeSource && source.mode === activeSource.mode,
   );
   const overlaySources = isOverlayEnabled ? candidates : [];
   const sources = [activeSource, ...overlaySources];
   const view = createPlotView(sources, plotState, settings);
-  const viewport = viewports[view.id];
   return {
     view,
     frequencyViewId: activeSource.mode === 'time' ? null : frequencyViewId,
@@ -55,26 +57,23 @@ export function createPlot(
     overlaySources,
     isOverlayEnabled,
     hasOverlayCandidates: candidates.length > 0,
-    // The storage schema does not know how many panes a view has.
-    viewport: viewport?.yRanges.length === view.yAxes.length ? viewport : null,
+    framing: getFraming(view, plotState),
   };
 }
 
-/** Runs one task for each of `sources` in turn, with the progress of them all. */
-function* mapModels<Result>(
-  view: PlotView,
-  sources: readonly PlotSource[],
+/** Uses the stored slider values, and so ignores a drag in progress. */
+export function createModels(view: PlotView, sources: readonly PlotSource[]): PlotModel[] {
+  return sources.map(({ tree, sliders }) => view.createModel(tree, getParameterValues(sliders)));
+}
+
+/** Runs one task for each of `models` in turn, with the progress of them all. */
+export function* mapModels<Result>(
+  models: readonly PlotModel[],
   createTask: (model: PlotModel) => Task<Result>,
 ): Task<Result[]> {
   const results: Result[] = [];
-  for (const { tree, sliders } of sources) {
-    const task = createTask(view.createModel(tree, getParameterValues(sliders)));
-    const result = yield* mapProgress(
-      task,
-      (progress) => (results.length + progress) / sources.length,
-    );
-    results.push(result);
-  }
+  const getProgress = (progress: number): number => (results.length + progress) / models.length;
+  for (const model of models) results.push(yield* mapProgress(createTask(model), getProgress));
   return results;
 }
 
@@ -83,7 +82,8 @@ export function* sampleSources(
   sources: readonly PlotSource[],
   request: SampleRequest,
 ): Task<WorkspaceTrace[]> {
-  const traces = yield* mapModels(view, sources, (model) => model.sampleTrace(request));
+  const models = createModels(view, sources);
+  const traces = yield* mapModels(models, (model) => model.sampleTrace(request));
   return traces.map((trace, index) => ({ ...trace, workspaceId: sources[index].workspaceId }));
 }
 
@@ -91,13 +91,5 @@ export function analyzeSources(
   view: PlotView,
   sources: readonly PlotSource[],
 ): Task<PlotAnalysis[]> {
-  return mapModels(view, sources, (model) => model.computeAnalysis());
-}
-
-/** Returns the viewport that frames the features of the active and overlaid expressions. */
-export function* fitViewport({ view, sources, viewport }: Plot): Task<Viewport> {
-  const boundsList = yield* mapModels(view, sources, (model) =>
-    model.findFitBounds({ viewport, ...FIT_RESOLUTION }),
-  );
-  return frameBounds(view, boundsList);
+  return mapModels(createModels(view, sources), (model) => model.computeAnalysis());
 }

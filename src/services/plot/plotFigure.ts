@@ -1,13 +1,15 @@
 import { drawBackground, drawForeground } from './drawLayers';
 import { hasFiniteSample, NOTHING_TO_PLOT_TEXT } from './emptyPlot';
+import { resolveViewport } from './framing/resolveViewport';
 import { layoutPanes } from './pane';
 import { drawLabel } from './paneShapes';
 import { analyzeSources, sampleSources, type Plot } from './plot';
 import type { PlotSource } from './plotSource';
-import type { PlotAnalysis, Readout, WorkspaceTrace } from './plotView';
+import type { PlotAnalysis, PlotView, Readout, WorkspaceTrace } from './plotView';
 import { createPlotGeometry } from './viewport';
 import type { Drawing, Size } from '../drawing/shapes';
 import type { Task } from '../scheduling/task';
+import type { Viewport } from '../workspace/plotState';
 
 /** An expression with its results. */
 export interface FigureEntry extends Pick<
@@ -28,8 +30,9 @@ export interface PlotFigure {
   readonly entries: readonly FigureEntry[];
 }
 
-function drawTraces(
-  { view, viewport }: Plot,
+function drawFigure(
+  view: PlotView,
+  viewport: Viewport | null,
   traces: readonly WorkspaceTrace[],
   analysis: PlotAnalysis,
   size: Size,
@@ -37,26 +40,34 @@ function drawTraces(
   const rectangles = layoutPanes(size, view.yAxes.length);
   const { panes } = createPlotGeometry(view, traces, viewport, rectangles);
   const [activeTrace, ...overlayTraces] = traces;
-  const { labels, paneShapes } = drawBackground(view, panes, activeTrace, overlayTraces);
-  const foreground = drawForeground(view, panes, activeTrace, analysis);
+  const background = drawBackground(view, panes, activeTrace, overlayTraces);
   const noticePosition = { x: size.width / 2, y: size.height / 3 };
   const notices = hasFiniteSample(traces)
     ? []
     : [drawLabel(NOTHING_TO_PLOT_TEXT, noticePosition, { fill: 'text' })];
-  return { ...size, shapes: [...labels, ...paneShapes.flat(), ...foreground.flat(), ...notices] };
+  const shapes = [
+    background.frames,
+    background.xLabels,
+    ...background.yLabels,
+    ...background.grids,
+    ...drawForeground(view, panes, activeTrace, analysis),
+    notices,
+  ];
+  return { ...size, shapes: shapes.flat() };
 }
 
 /** Draws `plot` as the screen does, as one drawing of `size`. */
 export function* createPlotFigure(plot: Plot, size: Size, sampleCount: number): Task<PlotFigure> {
-  const { view, viewport, sources } = plot;
+  const { view, sources } = plot;
+  const viewport = yield* resolveViewport(plot);
   const columnCount = layoutPanes(size, view.yAxes.length)[0].width;
   const traces = yield* sampleSources(view, sources, { viewport, sampleCount, columnCount });
   const analyses = yield* analyzeSources(view, sources);
   const isAvailable = traces[0].curves.length > 0;
   return {
     title: view.title,
-    note: isAvailable ? view.note : undefined,
-    drawing: isAvailable ? drawTraces(plot, traces, analyses[0], size) : null,
+    note: isAvailable ? (analyses[0].note ?? view.note) : undefined,
+    drawing: isAvailable ? drawFigure(view, viewport, traces, analyses[0], size) : null,
     entries: analyses.map(({ readouts, verdict }, index) => ({
       ...sources[index],
       readouts,

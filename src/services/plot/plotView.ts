@@ -6,7 +6,7 @@ import type { SyntaxNode } from '../expression/syntaxTree';
 import type { Interval } from '../math/interval';
 import type { Task } from '../scheduling/task';
 import type { ColorRole } from '../theme/palettes';
-import type { PlotState, PlotViewId, Viewport } from '../workspace/plotState';
+import type { BodeMode, PlotState, PlotViewId, Viewport } from '../workspace/plotState';
 import type { WorkspaceId } from '../workspace/workspaceId';
 
 /**
@@ -24,8 +24,12 @@ export interface PlotView {
   readonly yAxes: readonly Axis[];
   /** True for a curve in the complex plane, on equal scales; false for the graph of a function. */
   readonly isParametric: boolean;
+  /** For a parametric view, what a tap on the crosshair's readout types. A graph types its x. */
+  readonly inputAxis?: Axis;
   /** The displayed unit of `Curve.inputs`, in which the crosshair picks round numbers: 2π for Hz. */
   readonly inputScale: number;
+  /** The position of the Bode view's switch, once the user has set it. */
+  readonly bodeMode?: BodeMode | null;
   /** The choices that the top pane's title opens. */
   readonly menuOptions?: readonly MenuOption[];
   /** Draws the reference lines that depend on no expression. */
@@ -48,7 +52,9 @@ export interface PlotModel {
   /** Why the view cannot show the expression. Its trace then has no curves. */
   readonly unavailableText?: string;
   readonly sampleTrace: (request: SampleRequest) => Task<Trace>;
-  /** Returns the region that Fit frames. */
+  /** Tests whether the default range hides a feature, so that the plot opens fitted. */
+  readonly isHiddenByDefault?: () => Task<boolean>;
+  /** Returns the region that Fit frames. For a graph only `xExtent` counts; null suits any range. */
   readonly findFitBounds: (request: SampleRequest) => Task<Bounds>;
   /** Computes the results that do not depend on the viewport. */
   readonly computeAnalysis: () => Task<PlotAnalysis>;
@@ -77,6 +83,10 @@ export interface Trace {
   readonly findBounds: () => Bounds;
   /** Evaluates the expression exactly at a value between the inputs of `curves[curveIndex]`. */
   readonly evaluateAt: (input: number, curveIndex: number) => TraceValue;
+  /** Lists the inputs to which the crosshair snaps. It may leave out those beyond `inputRange`. */
+  readonly listSnapInputs?: (inputRange: Interval, curveIndex: number) => Task<readonly number[]>;
+  /** Draws what lies under the curves of the active trace. */
+  readonly drawUnderlay?: (pane: Pane) => Shape[];
   /** Returns the summary that a screen reader speaks. */
   readonly getSummary: () => string;
 }
@@ -141,6 +151,10 @@ export interface PlotAnalysis {
   /** The tiles beside the plot. */
   readonly readouts: readonly Readout[];
   readonly verdict: Verdict | null;
+  /** The position of the Bode view's switch to which the results belong. */
+  readonly bodeMode?: BodeMode;
+  /** Replaces the view's note. */
+  readonly note?: string;
   /** The values of one slider for which the closed loop is stable. An end may be infinite. */
   readonly stableValues?: { readonly symbolId: string; readonly intervals: readonly Interval[] };
   readonly drawMarkers: (pane: Pane) => Shape[];

@@ -1,18 +1,15 @@
+import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import * as v from 'valibot';
 
 import type { Interval } from '../math/interval';
+import type { Settings } from '../settings/settings';
 import { getFields } from '../storage/recovery';
 
 /** The views of an expression in s, ω or f, in the order of the toggle. */
 export const FREQUENCY_VIEW_IDS = ['bode', 'nyquist', 'step', 'roots'] as const;
-const PLOT_VIEW_IDS = [
-  ...FREQUENCY_VIEW_IDS,
-  'closedLoopBode',
-  'closedLoopStep',
-  'closedLoopRoots',
-  'time',
-] as const;
+const CLOSED_LOOP_VIEW_IDS = ['closedLoopBode', 'closedLoopStep', 'closedLoopRoots'] as const;
+const PLOT_VIEW_IDS = [...FREQUENCY_VIEW_IDS, ...CLOSED_LOOP_VIEW_IDS, 'time'] as const;
 
 /** What the Bode view takes H to be, in the order of its switch. */
 export const BODE_MODES = ['response', 'loop', 'closedLoop'] as const;
@@ -33,6 +30,16 @@ export interface Viewport {
   readonly yRanges: readonly Interval[];
 }
 
+/** The ranges that the user typed on the axes of a graph. */
+export interface TypedRanges {
+  readonly xRange: Interval;
+  /** One for each pane. Null scales the pane to its curves. */
+  readonly typedYRanges: readonly (Interval | null)[];
+}
+
+/** What the user chose to see: by Reset, by Fit, by a gesture or by typing. */
+export type Framing = 'default' | 'fit' | Viewport | TypedRanges;
+
 export interface PlotState {
   readonly frequencyViewId: FrequencyViewId;
   /** Null until the user sets it; the view then derives it from H. */
@@ -44,8 +51,8 @@ export interface PlotState {
   /** The slider that the root locus varies. Null, or a letter not in use, selects the default. */
   readonly locusSymbolId: string | null;
   readonly isOverlayEnabled: boolean;
-  /** A view without an entry shows its default range, autoscaled. */
-  readonly viewports: Readonly<Partial<Record<PlotViewId, Viewport>>>;
+  /** A view without an entry shows its default range, or is fitted if that would hide a feature. */
+  readonly viewports: Readonly<Partial<Record<PlotViewId, Framing>>>;
 }
 
 const intervalSchema = v.pipe(
@@ -53,7 +60,11 @@ const intervalSchema = v.pipe(
   v.check(({ min, max }) => min < max, 'min must be < max'),
 );
 
-const viewportSchema = v.object({ xRange: intervalSchema, yRanges: v.array(intervalSchema) });
+const framingSchema = v.union([
+  v.picklist(['default', 'fit']),
+  v.object({ xRange: intervalSchema, yRanges: v.array(intervalSchema) }),
+  v.object({ xRange: intervalSchema, typedYRanges: v.array(v.nullable(intervalSchema)) }),
+]);
 
 export const plotStateSchema: v.GenericSchema<PlotState> = v.object({
   frequencyViewId: v.picklist(FREQUENCY_VIEW_IDS),
@@ -63,7 +74,7 @@ export const plotStateSchema: v.GenericSchema<PlotState> = v.object({
   isClosedLoop: v.nullable(v.boolean()),
   locusSymbolId: v.nullable(v.string()),
   isOverlayEnabled: v.boolean(),
-  viewports: v.record(v.picklist(PLOT_VIEW_IDS), viewportSchema),
+  viewports: v.record(v.picklist(PLOT_VIEW_IDS), framingSchema),
 });
 
 export const DEFAULT_PLOT_STATE: PlotState = {
@@ -84,6 +95,10 @@ export function migratePlotState(data: unknown): unknown {
   return { ...DEFAULT_PLOT_STATE, ...fields, isClosedLoop: isChosen ? fields.isClosedLoop : null };
 }
 
+export function isClosedLoopView(viewId: PlotViewId): boolean {
+  return CLOSED_LOOP_VIEW_IDS.some((closedLoopViewId) => closedLoopViewId === viewId);
+}
+
 /** Returns `plotState` itself when it has no viewport, so that an edit re-renders no subscriber. */
 export function resetViewports(plotState: PlotState): PlotState {
   return Object.keys(plotState.viewports).length === 0
@@ -96,15 +111,35 @@ export function resetPlotChoices(plotState: PlotState): PlotState {
   return { ...plotState, bodeMode: null, isClosedLoop: null, locusSymbolId: null, viewports: {} };
 }
 
-/** A null `viewport` returns the view `viewId` to its default range. */
-export function setViewport(
+export function setFraming(plotState: PlotState, viewId: PlotViewId, framing: Framing): PlotState {
+  return { ...plotState, viewports: { ...plotState.viewports, [viewId]: framing } };
+}
+
+/** Turning the overlay on fits each view that the user had framed around one curve. */
+export function toggleOverlay(plotState: PlotState): PlotState {
+  if (plotState.isOverlayEnabled) return { ...plotState, isOverlayEnabled: false };
+  const viewports = mapValues(plotState.viewports, (): Framing => 'fit');
+  return { ...plotState, isOverlayEnabled: true, viewports };
+}
+
+export function hasSameFrequencyRange(first: Settings, second: Settings): boolean {
+  return first.freqMin === second.freqMin && first.freqMax === second.freqMax;
+}
+
+export function hasSameTimeRange(first: Settings, second: Settings): boolean {
+  return first.tMin === second.tMin && first.tMax === second.tMax;
+}
+
+/** Drops the framing of each view whose default range has changed, so that the new one shows. */
+export function applyDefaultRanges(
   plotState: PlotState,
-  viewId: PlotViewId,
-  viewport: Viewport | null,
+  settings: Settings,
+  previousSettings: Settings,
 ): PlotState {
-  const { viewports } = plotState;
-  return {
-    ...plotState,
-    viewports: viewport ? { ...viewports, [viewId]: viewport } : omit(viewports, viewId),
-  };
+  const viewIds = [
+    ...(hasSameFrequencyRange(settings, previousSettings) ? [] : ['bode', 'closedLoopBode']),
+    ...(hasSameTimeRange(settings, previousSettings) ? [] : ['time']),
+  ];
+  if (!viewIds.some((viewId) => viewId in plotState.viewports)) return plotState;
+  return { ...plotState, viewports: omit(plotState.viewports, viewIds) };
 }

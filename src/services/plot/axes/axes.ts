@@ -17,6 +17,11 @@ export interface AxisLimits {
 
 export interface Axis {
   readonly title: string;
+  /** The quantity in words, for the number pad and screen readers: "Frequency". */
+  readonly name: string;
+  readonly unitSymbol?: string;
+  /** Present where a label's value v lies at the plot coordinate `offset + perDecade·log10(v)`. */
+  readonly logScale?: { readonly offset: number; readonly perDecade: number };
   /** The preferred distance between labelled ticks, in points. */
   readonly tickSpacing: number;
   readonly createTicks: (range: Interval, tickCount: number) => Ticks;
@@ -31,6 +36,8 @@ const EXTENT_PADDING = 0.06;
 
 /** Variation below this fraction of a value is rounding error, which must not fill a pane. */
 const FLAT_TOLERANCE = 1e-9;
+
+const DECIBELS_PER_DECADE = 20;
 
 /** In dB. Multiples of 20 make slopes in dB per decade easy to read. */
 const MAGNITUDE_STEPS = [10, 20, 40, 60, 100];
@@ -87,25 +94,72 @@ function framePhaseExtent(extent: Interval): Interval {
   return padInterval(getSpan(range) === 0 ? flatRange : range, EXTENT_PADDING);
 }
 
+/** Converts a value in the unit of the labels of `axis` to a plot coordinate. */
+export function getAxisPosition({ logScale }: Axis, value: number): number {
+  return logScale ? logScale.offset + logScale.perDecade * Math.log10(value) : value;
+}
+
+export function getAxisValue({ logScale }: Axis, position: number): number {
+  return logScale ? 10 ** ((position - logScale.offset) / logScale.perDecade) : position;
+}
+
+function createLogScale(offset: number, perDecade: number): Pick<Axis, 'logScale' | 'createTicks'> {
+  const getExponent = (position: number): number => (position - offset) / perDecade;
+  const getPosition = (exponent: number): number => offset + perDecade * exponent;
+  return {
+    logScale: { offset, perDecade },
+    createTicks: ({ min, max }, tickCount) => {
+      const ticks = createLogTicks({ min: getExponent(min), max: getExponent(max) }, tickCount);
+      return {
+        ...ticks,
+        major: ticks.major.map((tick) => ({ ...tick, position: getPosition(tick.position) })),
+        minorPositions: ticks.minorPositions.map(getPosition),
+      };
+    },
+  };
+}
+
 export const MAGNITUDE_AXIS: Axis = {
   title: 'Magnitude (dB)',
+  name: 'Magnitude',
+  unitSymbol: 'dB',
   tickSpacing: 26,
   createTicks: (range, tickCount) => createSteppedTicks(range, tickCount, MAGNITUDE_STEPS),
   frameExtent: frameMagnitudeExtent,
 };
 
+/** Its coordinates stay in dB, so a change of scale keeps the curves and the viewport. */
+export const ABSOLUTE_MAGNITUDE_AXIS: Axis = {
+  ...MAGNITUDE_AXIS,
+  ...createLogScale(0, DECIBELS_PER_DECADE),
+  title: 'Magnitude',
+  unitSymbol: undefined,
+};
+
 export const PHASE_AXIS: Axis = {
   title: 'Phase (°)',
+  name: 'Phase',
+  unitSymbol: '°',
   tickSpacing: 26,
   createTicks: (range, tickCount) => createSteppedTicks(range, tickCount, PHASE_STEPS),
   frameExtent: framePhaseExtent,
 };
 
-export function createValueAxis(title: string): Axis {
-  return { title, tickSpacing: 52, createTicks: createLinearTicks, frameExtent: frameValueExtent };
+export function createValueAxis(title: string, name = title): Axis {
+  return {
+    title,
+    name,
+    tickSpacing: 52,
+    createTicks: createLinearTicks,
+    frameExtent: frameValueExtent,
+  };
 }
 
-const TIME_AXIS: Axis = { ...createValueAxis('t (s)'), frameExtent: (extent) => extent };
+const TIME_AXIS: Axis = {
+  ...createValueAxis('t (s)', 'Time'),
+  unitSymbol: 's',
+  frameExtent: (extent) => extent,
+};
 
 /** The limits are in seconds, and wide enough for any physical system. */
 export const STEP_TIME_AXIS: Axis = {
@@ -126,18 +180,12 @@ export function createTimeAxis(defaultRange: Interval): Axis {
 
 /** Returns an axis over log10(ω / (rad/s)) that is labelled in `unit`. */
 export function createFrequencyAxis(unit: FrequencyUnit): Axis {
-  const shift = Math.log10(unit.radiansPerSecond);
   return {
+    ...createLogScale(Math.log10(unit.radiansPerSecond), 1),
     title: `${unit.variable} (${unit.symbol})`,
+    name: 'Frequency',
+    unitSymbol: unit.symbol,
     tickSpacing: 44,
-    createTicks: ({ min, max }, tickCount) => {
-      const ticks = createLogTicks({ min: min - shift, max: max - shift }, tickCount);
-      return {
-        ...ticks,
-        major: ticks.major.map((tick) => ({ ...tick, position: tick.position + shift })),
-        minorPositions: ticks.minorPositions.map((position) => position + shift),
-      };
-    },
     frameExtent: (extent) => extent,
     limits: FREQUENCY_LIMITS,
   };

@@ -11,11 +11,14 @@ import { formatPath, type Polyline } from '../paths/polylines';
 import type { PlotView } from '../plotView';
 import type { Ticks } from './ticks';
 
-interface AxesShapes {
+export interface AxesShapes {
   /** The grid of each pane. */
   readonly grids: readonly (readonly Shape[])[];
-  /** The titles and tick labels around the panes. */
-  readonly labels: readonly Shape[];
+  /** The outlines and titles of the panes. */
+  readonly frames: readonly Shape[];
+  readonly xLabels: readonly Shape[];
+  /** The tick labels of each pane. */
+  readonly yLabels: readonly (readonly Shape[])[];
 }
 
 /** The smallest requested tick count that gives two ticks in any range, from which a scale can be read. */
@@ -81,7 +84,10 @@ function drawGrid(pane: Pane, xTicks: Ticks, yTicks: Ticks): Shape[] {
     ...xTicks.major.map(({ position }) => createColumn(position)),
     ...yTicks.major.map(({ position }) => createRow(position)),
   ];
-  const minorLines = xTicks.minorPositions.map(createColumn);
+  const minorLines = [
+    ...xTicks.minorPositions.map(createColumn),
+    ...yTicks.minorPositions.map(createRow),
+  ];
   return [
     { kind: 'path', d: formatPath(minorLines), stroke: 'minorGrid', strokeWidth: 1 },
     { kind: 'path', d: formatPath(majorLines), stroke: 'border', strokeWidth: 1 },
@@ -99,52 +105,45 @@ function drawYOffset(pane: Pane, { offsetLabel }: Ticks): Shape[] {
   return [drawLabel(`relative to ${offsetLabel}`, position, { textAnchor: 'start' })];
 }
 
-function drawXAxis(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
-  const bottom = pane.y + pane.height;
-  return [
-    ...ticks.major.map(({ position, label }) =>
-      drawLabel(
-        label,
-        { x: projectX(pane, position), y: bottom + X_LABEL_OFFSET },
-        { id: `x-tick-${label}` },
-      ),
-    ),
-    drawLabel(formatXTitle(axis, ticks), {
-      x: pane.x + pane.width / 2,
-      y: bottom + X_TITLE_OFFSET,
-    }),
-  ];
+function drawXLabels(pane: Pane, ticks: Ticks): Shape[] {
+  const y = pane.y + pane.height + X_LABEL_OFFSET;
+  return ticks.major.map(({ position, label }) =>
+    drawLabel(label, { x: projectX(pane, position), y }, { id: `x-tick-${label}` }),
+  );
 }
 
 /** Long labels shrink to the inset, whose width is fixed so that a zoom never moves the pane. */
-function drawYAxis(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
-  const { x, y, width, height, index } = pane;
+function drawYLabels(pane: Pane, ticks: Ticks): Shape[] {
   const labelWidth = Math.max(1, ...ticks.major.map(({ label }) => estimateLabelWidth(label)));
   const fontSize = LABEL_FONT_SIZE * Math.min((PANE_INSETS.left - LABEL_GAP) / labelWidth, 1);
+  return ticks.major.map(({ position, label }) =>
+    drawLabel(
+      label,
+      { x: pane.x - LABEL_GAP, y: projectY(pane, position) + LABEL_BASELINE_OFFSET },
+      { id: `y${pane.index}-tick-${label}`, textAnchor: 'end', fontSize },
+    ),
+  );
+}
+
+function drawXTitle(axis: Axis, { x, y, width, height }: Pane, ticks: Ticks): Shape {
+  return drawLabel(formatXTitle(axis, ticks), { x: x + width / 2, y: y + height + X_TITLE_OFFSET });
+}
+
+export function getTitleId(paneIndex: number): string {
+  return `y${paneIndex}-title`;
+}
+
+function drawFrame(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
+  const { x, y, width, height, index } = pane;
+  const outline = { id: `pane-${index}`, x, y, width, height };
   return [
-    {
-      kind: 'rectangle',
-      id: `pane-${index}`,
-      x,
-      y,
-      width,
-      height,
-      stroke: 'border',
-      strokeWidth: 1,
-    },
+    { kind: 'rectangle', ...outline, stroke: 'border', strokeWidth: 1 },
     drawLabel(
       axis.title,
       { x, y: y - PANE_TITLE_OFFSET },
-      { textAnchor: 'start', fontWeight: 'semibold' },
+      { id: getTitleId(index), textAnchor: 'start', fontWeight: 'semibold' },
     ),
     ...drawYOffset(pane, ticks),
-    ...ticks.major.map(({ position, label }) =>
-      drawLabel(
-        label,
-        { x: x - LABEL_GAP, y: projectY(pane, position) + LABEL_BASELINE_OFFSET },
-        { id: `y${index}-tick-${label}`, textAnchor: 'end', fontSize },
-      ),
-    ),
   ];
 }
 
@@ -157,9 +156,11 @@ export function drawAxes(
   const yTicks = panes.map((pane) => createYTicks(view.yAxes[pane.index], pane));
   return {
     grids: panes.map((pane) => drawGrid(pane, xTicks, yTicks[pane.index])),
-    labels: [
-      ...panes.flatMap((pane) => drawYAxis(view.yAxes[pane.index], pane, yTicks[pane.index])),
-      ...drawXAxis(view.xAxis, bottomPane, xTicks),
+    frames: [
+      ...panes.flatMap((pane) => drawFrame(view.yAxes[pane.index], pane, yTicks[pane.index])),
+      drawXTitle(view.xAxis, bottomPane, xTicks),
     ],
+    xLabels: drawXLabels(bottomPane, xTicks),
+    yLabels: panes.map((pane) => drawYLabels(pane, yTicks[pane.index])),
   };
 }

@@ -1,39 +1,37 @@
 import clamp from 'lodash/clamp';
-import minBy from 'lodash/minBy';
-import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 
+import { findColumnPosition, listNearPositions, type NearPosition } from './curvePositions';
+import { ROUND_SNAP_DISTANCE, snapInput } from './snapInput';
 import type { Point } from '../../drawing/shapes';
-import { getSpan } from '../../math/interval';
 import type { WorkspaceId } from '../../workspace/workspaceId';
-import { projectX, projectY, type Pane } from '../pane';
-import type { Curve, PlotView, WorkspaceTrace } from '../plotView';
+import type { Axis } from '../axes/axes';
+import type { Pane } from '../pane';
+import type { PlotView, WorkspaceTrace } from '../plotView';
 
 export interface Crosshair {
   readonly workspaceId: WorkspaceId;
-  /** ω in rad/s or t in seconds. */
+  /** Into the curves of that workspace's trace. */
+  readonly curveIndex: number;
+  /** ω in rad/s, t in seconds or a slider's value. */
   readonly input: number;
 }
 
 interface TouchedPane {
   readonly view: PlotView;
+  /** The active trace first. */
   readonly traces: readonly WorkspaceTrace[];
   readonly pane: Pane;
 }
 
-/** A position on a curve, `fraction` of the way from sample `index` to the next. */
-interface CurvePosition {
-  readonly index: number;
-  readonly fraction: number;
-  /** How far the crosshair travels between those two samples, in points. */
-  readonly segmentLength: number;
+interface Candidate extends NearPosition {
+  readonly trace: WorkspaceTrace;
+  readonly curveIndex: number;
 }
 
-/** In points. The crosshair moves up to this far to sit on a round input. */
-const SNAP_DISTANCE = 0.75;
-
-/** A fraction of the input. Limits snapping where a parametric curve barely moves. */
-const MAX_PARAMETRIC_SNAP = 0.05;
+/** In points. Curves whose distances from a touch differ by less are equally near. */
+const OVERLAP_DISTANCE = 2;
 
 /** In points. A tap further than this from every trace hides the crosshair. */
 const MAX_TAP_DISTANCE = 32;
@@ -41,89 +39,45 @@ const MAX_TAP_DISTANCE = 32;
 /** The number of screen reader steps that cross a curve. */
 const STEP_COUNT = 20;
 
-/** The significant digits that a double holds. */
-const DOUBLE_PRECISION_DIGITS = 15;
-
-/** Returns the point of `curve` nearest to the canvas point `touch`, or null if it has none. */
-function findNearestPosition(
-  { xs, ys }: Curve,
-  pane: Pane,
-  touch: Point,
-): (CurvePosition & { distance: number }) | null {
-  let nearest = null;
-  let minDistance = Infinity;
-  for (let index = 0; index < xs.length - 1; index++) {
-    const startX = projectX(pane, xs[index]) - touch.x;
-    const startY = projectY(pane, ys[index]) - touch.y;
-    const deltaX = projectX(pane, xs[index + 1]) - touch.x - startX;
-    const deltaY = projectY(pane, ys[index + 1]) - touch.y - startY;
-    const segmentLength = Math.hypot(deltaX, deltaY);
-    const fraction =
-      segmentLength === 0
-        ? 0
-        : clamp(-(startX * deltaX + startY * deltaY) / segmentLength ** 2, 0, 1);
-    const distance = Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY);
-    if (distance < minDistance) {
-      minDistance = distance;
-      nearest = { index, fraction, segmentLength, distance };
-    }
-  }
-  return nearest;
+/** Returns the quantity that a tap on the crosshair's readout types. */
+export function getInputAxis(view: PlotView): Axis | undefined {
+  return view.isParametric ? view.inputAxis : view.xAxis;
 }
 
-/** Returns the position on a graph that is directly above or below `touch`. */
-function findColumnPosition({ xs }: Curve, pane: Pane, touch: Point): CurvePosition {
-  const unitsPerPoint = getSpan(pane.xRange) / pane.width;
-  const x = pane.xRange.min + clamp(touch.x - pane.x, 0, pane.width) * unitsPerPoint;
-  const index = clamp(sortedIndex(xs, x) - 1, 0, xs.length - 2);
-  const deltaX = xs[index + 1] - xs[index];
-  return {
-    index,
-    fraction: deltaX === 0 ? 0 : clamp((x - xs[index]) / deltaX, 0, 1),
-    segmentLength: deltaX / unitsPerPoint,
-  };
-}
-
-/** Returns the number with the fewest significant digits within `tolerance` of `value`. */
-function roundWithin(value: number, tolerance: number): number {
-  const candidates = [
-    0,
-    ...range(1, DOUBLE_PRECISION_DIGITS).map((digits) => Number(value.toPrecision(digits))),
-  ];
-  return candidates.find((candidate) => Math.abs(candidate - value) <= tolerance) ?? value;
-}
-
-function getRoundInput(
-  view: PlotView,
-  { inputs }: Curve,
-  { index, fraction, segmentLength }: CurvePosition,
-): number {
-  const deltaInput = inputs[index + 1] - inputs[index];
-  const input = inputs[index] + fraction * deltaInput;
-  const maxTolerance = view.isParametric ? MAX_PARAMETRIC_SNAP * Math.abs(input) : Infinity;
-  const tolerance = Math.min((SNAP_DISTANCE / segmentLength) * deltaInput, maxTolerance);
-  return roundWithin(input / view.inputScale, tolerance / view.inputScale) * view.inputScale;
-}
-
-/** Returns a crosshair on the trace nearest to `touch`, and that trace's distance in points. */
-function locateCrosshair(
-  { view, traces, pane }: TouchedPane,
-  touch: Point,
-): { crosshair: Crosshair; distance: number } | null {
-  const candidates = traces.flatMap(({ workspaceId, curves }) =>
-    curves.flatMap((curve) => {
-      const position = curve.paneIndex === pane.index && findNearestPosition(curve, pane, touch);
-      return position ? [{ workspaceId, curve, position }] : [];
+/** Lists the nearest position to `touch` and those that overlap it, in the order of the curves. */
+function listNearestCandidates({ traces, pane }: TouchedPane, touch: Point): Candidate[] {
+  const candidates = traces.flatMap((trace) =>
+    trace.curves.flatMap((curve, curveIndex) => {
+      if (curve.paneIndex !== pane.index) return [];
+      return listNearPositions(curve, pane, touch).map((near) => ({ ...near, trace, curveIndex }));
     }),
   );
-  const nearest = minBy(candidates, ({ position }) => position.distance);
-  if (!nearest) return null;
-  const { workspaceId, curve } = nearest;
-  const position = view.isParametric ? nearest.position : findColumnPosition(curve, pane, touch);
-  return {
-    crosshair: { workspaceId, input: getRoundInput(view, curve, position) },
-    distance: nearest.position.distance,
-  };
+  const minDistance = Math.min(...candidates.map(({ distance }) => distance));
+  return candidates.filter(({ distance }) => distance <= minDistance + OVERLAP_DISTANCE);
+}
+
+function placeOnGraph(
+  { view, pane }: TouchedPane,
+  { trace, curveIndex }: Pick<Candidate, 'trace' | 'curveIndex'>,
+  touch: Point,
+): Crosshair {
+  const position = findColumnPosition(trace.curves[curveIndex], pane, touch);
+  const input = snapInput({ view, pane, trace, curveIndex }, position);
+  return { workspaceId: trace.workspaceId, curveIndex, input };
+}
+
+function placeOnParametricCurve({ view, pane }: TouchedPane, candidate: Candidate): Crosshair {
+  const { trace, curveIndex } = candidate;
+  const input = snapInput({ view, pane, trace, curveIndex }, candidate);
+  return { workspaceId: trace.workspaceId, curveIndex, input };
+}
+
+/** Returns the trace of `crosshair`, unless it or its curve is no longer plotted. */
+export function findCrosshairTrace(
+  traces: readonly WorkspaceTrace[],
+  { workspaceId, curveIndex }: Crosshair,
+): WorkspaceTrace | undefined {
+  return traces.find((trace) => trace.workspaceId === workspaceId && curveIndex in trace.curves);
 }
 
 /** Returns the crosshair after a tap. While none is shown, a tap anywhere shows one. */
@@ -132,42 +86,43 @@ export function toggleCrosshair(
   touch: Point,
   isShown: boolean,
 ): Crosshair | null {
-  const nearest = locateCrosshair(target, touch);
-  return !nearest || (isShown && nearest.distance > MAX_TAP_DISTANCE) ? null : nearest.crosshair;
+  const nearest = listNearestCandidates(target, touch).at(0);
+  if (!nearest || (isShown && nearest.distance > MAX_TAP_DISTANCE)) return null;
+  return target.view.isParametric
+    ? placeOnParametricCurve(target, nearest)
+    : placeOnGraph(target, nearest, touch);
 }
 
-/** Moves `crosshair` towards `touch` along its own trace. */
-export function dragCrosshair(
-  { view, traces, pane }: TouchedPane,
-  touch: Point,
-  crosshair: Crosshair,
-): Crosshair {
-  const trace = traces.find(({ workspaceId }) => workspaceId === crosshair.workspaceId);
+/** Moves `crosshair` towards `touch` along its own trace. Where curves overlap, it stays on its own. */
+export function dragCrosshair(target: TouchedPane, touch: Point, crosshair: Crosshair): Crosshair {
+  const { curveIndex, input } = crosshair;
+  const trace = findCrosshairTrace(target.traces, crosshair);
   if (!trace) return crosshair;
-  if (view.isParametric)
-    return locateCrosshair({ view, traces: [trace], pane }, touch)?.crosshair ?? crosshair;
-  const [curve] = trace.curves;
-  return {
-    ...crosshair,
-    input: getRoundInput(view, curve, findColumnPosition(curve, pane, touch)),
-  };
+  if (!target.view.isParametric) return placeOnGraph(target, { trace, curveIndex }, touch);
+  const index = sortedIndex(trace.curves[curveIndex].inputs, input);
+  const nearest = sortBy(listNearestCandidates({ ...target, traces: [trace] }, touch), [
+    (candidate) => candidate.curveIndex !== curveIndex,
+    (candidate) => Math.abs(candidate.index - index),
+  ]).at(0);
+  return nearest ? placeOnParametricCurve(target, nearest) : crosshair;
 }
 
-/** Moves the crosshair one step along `trace`, from its start when there is none. */
+/** Moves the crosshair one step along the active trace, from its start when there is none. */
 export function stepCrosshair(
-  view: PlotView,
-  trace: WorkspaceTrace,
+  { view, pane, traces: [trace] }: TouchedPane,
   crosshair: Crosshair | null,
   direction: 1 | -1,
-): Crosshair {
-  const [curve] = trace.curves;
-  const { inputs } = curve;
+): Crosshair | null {
+  const curveIndex = trace.curves.findIndex(({ inputs }) => inputs.length > 0);
+  if (curveIndex === -1) return null;
+  const { inputs, drawPoints } = trace.curves[curveIndex];
   const stride = Math.ceil(inputs.length / STEP_COUNT);
   const nextIndex = crosshair ? sortedIndex(inputs, crosshair.input) + direction * stride : 0;
   const position = {
-    index: clamp(nextIndex, 0, inputs.length - 2),
+    index: clamp(nextIndex, 0, inputs.length - (drawPoints ? 1 : 2)),
     fraction: 0.5,
-    segmentLength: 2 * SNAP_DISTANCE,
+    segmentLength: 2 * ROUND_SNAP_DISTANCE,
   };
-  return { workspaceId: trace.workspaceId, input: getRoundInput(view, curve, position) };
+  const input = snapInput({ view, pane, trace, curveIndex }, position);
+  return { workspaceId: trace.workspaceId, curveIndex, input };
 }

@@ -1,4 +1,4 @@
-import type { Crosshair } from './crosshair';
+import { findCrosshairTrace, type Crosshair } from './crosshair';
 import { findCornerAnchor, getGapAnchor, type ReadoutAnchor } from './readoutAnchor';
 import type { Shape } from '../../drawing/shapes';
 import { getWorkspaceColorRole } from '../../workspace/workspaceId';
@@ -7,13 +7,16 @@ import type { CrosshairHandle } from '../gestures/touchSession';
 import { containsPoint, projectPoint, type Pane } from '../pane';
 import { drawHorizontalLine, type LineStyle } from '../paneShapes';
 import { formatPath } from '../paths/polylines';
-import type { PlotView, WorkspaceTrace } from '../plotView';
+import type { PlotView, TraceValue, WorkspaceTrace } from '../plotView';
 
-interface CrosshairDrawing {
+interface CrosshairLocation extends TraceValue {
+  readonly trace: WorkspaceTrace;
+  readonly handle: CrosshairHandle;
+}
+
+export interface CrosshairDrawing extends CrosshairLocation {
   readonly shapes: readonly Shape[];
   readonly readoutAnchor: ReadoutAnchor;
-  readonly handle: CrosshairHandle;
-  readonly lines: readonly string[];
 }
 
 const CROSSHAIR_LINE: LineStyle = { stroke: 'text', strokeWidth: 1, opacity: 0.5 };
@@ -34,19 +37,33 @@ function findReadoutAnchor(
 }
 
 /** Returns null when the crosshair's trace is gone or its column is out of view. */
+export function locateCrosshair(
+  view: PlotView,
+  traces: readonly WorkspaceTrace[],
+  topPane: Pane,
+  crosshair: Crosshair,
+): CrosshairLocation | null {
+  const trace = findCrosshairTrace(traces, crosshair);
+  const value = trace?.evaluateAt(crosshair.input, crosshair.curveIndex);
+  if (!trace || !value?.points.length) return null;
+  const { x, y } = projectPoint(topPane, value.points[0]);
+  if (!containsPoint(topPane, { x, y: topPane.y })) return null;
+  return { ...value, trace, handle: { x, y: view.isParametric ? y : null } };
+}
+
 export function drawCrosshair(
   view: PlotView,
   traces: readonly WorkspaceTrace[],
   panes: readonly Pane[],
-  { workspaceId, input }: Crosshair,
+  crosshair: Crosshair,
 ): CrosshairDrawing | null {
-  const trace = traces.find((candidate) => candidate.workspaceId === workspaceId);
-  if (!trace || trace.curves.length === 0) return null;
-  const { points, lines } = trace.evaluateAt(input, 0);
   const topPane = panes[0];
   const bottomPane = panes[panes.length - 1];
-  const { x, y } = projectPoint(topPane, points[0]);
-  if (!containsPoint(topPane, { x, y: topPane.y })) return null;
+  const location = locateCrosshair(view, traces, topPane, crosshair);
+  if (!location) return null;
+  const { points, lines, trace, handle } = location;
+  const { workspaceId } = trace;
+  const { x } = handle;
 
   const column = [
     { x, y: topPane.y },
@@ -61,13 +78,15 @@ export function drawCrosshair(
     ];
   });
   return {
+    ...location,
     shapes: [
       { kind: 'path', id: 'crosshair', d: formatPath([column]), ...CROSSHAIR_LINE },
       ...(view.isParametric ? drawHorizontalLine(topPane, points[0].y, CROSSHAIR_LINE) : []),
       ...dots,
     ],
     readoutAnchor: findReadoutAnchor(view, traces, panes, x),
-    handle: { x, y: view.isParametric ? y : null },
+    // The sliders on screen are those of the active workspace.
+    assignment: trace === traces[0] ? location.assignment : undefined,
     lines: traces.length > 1 ? [...lines, `Workspace ${workspaceId}`] : lines,
   };
 }

@@ -12,7 +12,7 @@ import {
 } from '../../math/interval';
 import type { Viewport } from '../../workspace/plotState';
 import type { AxisLimits } from '../axes/axes';
-import type { Pane } from '../pane';
+import type { Pane, PaneLayer } from '../pane';
 import type { PlotGeometry } from '../viewport';
 
 /** Carries the canvas point `from` to `to`, and magnifies about it. */
@@ -124,15 +124,28 @@ export function moveViewport(
   };
 }
 
-/** Returns the transform, about its centre, that makes a drawing of `pane` show `viewport`. */
-export function getPaneTransform(pane: Pane, viewport: Viewport | null): ViewTransform {
+/**
+ * Returns the transform, about the centre of `layer`, that makes its drawing of `pane` show
+ * `viewport`.
+ */
+export function getLayerTransform(
+  { region, followsX, followsY }: PaneLayer,
+  pane: Pane,
+  viewport: Viewport | null,
+): ViewTransform {
   'worklet';
-  const xRange = viewport?.xRange ?? pane.xRange;
-  const yRange = viewport?.yRanges[pane.index] ?? pane.yRange;
+  const xRange = viewport && followsX ? viewport.xRange : pane.xRange;
+  const yRange = viewport && followsY ? viewport.yRanges[pane.index] : pane.yRange;
+  const scaleX = getSpan(pane.xRange) / getSpan(xRange);
+  const scaleY = getSpan(pane.yRange) / getSpan(yRange);
+  const xShift = ((getCenter(pane.xRange) - getCenter(xRange)) / getSpan(xRange)) * pane.width;
+  const yShift = ((getCenter(yRange) - getCenter(pane.yRange)) / getSpan(yRange)) * pane.height;
+  const xOffset = region.x - pane.x + (region.width - pane.width) / 2;
+  const yOffset = region.y - pane.y + (region.height - pane.height) / 2;
   return [
-    { translateX: ((getCenter(pane.xRange) - getCenter(xRange)) / getSpan(xRange)) * pane.width },
-    { translateY: ((getCenter(yRange) - getCenter(pane.yRange)) / getSpan(yRange)) * pane.height },
-    { scaleX: getSpan(pane.xRange) / getSpan(xRange) },
-    { scaleY: getSpan(pane.yRange) / getSpan(yRange) },
+    { translateX: xShift + (scaleX - 1) * xOffset },
+    { translateY: yShift + (scaleY - 1) * yOffset },
+    { scaleX },
+    { scaleY },
   ];
 }

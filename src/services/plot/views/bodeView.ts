@@ -153,7 +153,9 @@ export function createBodeView(
           const xRange = (yield* findFitRange(response)) ?? defaultRange;
           return (yield* sampleBode(response, unit, xRange, sampleCount)).findBounds();
         },
-        computeAnalysis: () => analyzeLoop(response, unit, drawBodeMarkers),
+        *computeAnalysis() {
+          return { ...(yield* analyzeLoop(response, unit, drawBodeMarkers)), bodeMode: 'loop' };
+        },
       };
     },
   };

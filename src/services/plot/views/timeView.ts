@@ -1,14 +1,15 @@
-import { findTimeFitBounds } from './timeFit';
 import { createTimeTrace } from './timeTrace';
 import { sampleTimeFunction } from '../../analysis/timeSampling/sampleTimeFunction';
 import { findTimeFeatures } from '../../analysis/timeSampling/timeFeatures';
 import { compileExpression } from '../../expression/compileExpression';
-import { widenInterval, type Interval } from '../../math/interval';
-import type { Task } from '../../scheduling/task';
-import type { Settings } from '../../settings/settings';
+import { getSpan, widenInterval } from '../../math/interval';
+import { shareTask } from '../../scheduling/shareTask';
+import { DEFAULT_SETTINGS, type Settings } from '../../settings/settings';
+import { hasSameTimeRange } from '../../workspace/plotState';
 import { createTimeAxis, createValueAxis } from '../axes/axes';
+import { getTimeFitRange, isHiddenInDuration, measureTimeScales } from '../framing/timeFraming';
 import { drawZeroLine } from '../paneShapes';
-import type { PlotAnalysis, PlotView, SampleRequest, Trace } from '../plotView';
+import type { PlotAnalysis, PlotView } from '../plotView';
 
 const EMPTY_ANALYSIS: PlotAnalysis = {
   readouts: [],
@@ -18,7 +19,7 @@ const EMPTY_ANALYSIS: PlotAnalysis = {
 
 export function createTimeView(settings: Settings): PlotView {
   const defaultRange = widenInterval({ min: settings.tMin, max: settings.tMax });
-  const getTimeRange = ({ viewport }: SampleRequest): Interval => viewport?.xRange ?? defaultRange;
+  const canOpenFitted = hasSameTimeRange(settings, DEFAULT_SETTINGS);
   return {
     id: 'time',
     title: 'Time plot',
@@ -28,23 +29,27 @@ export function createTimeView(settings: Settings): PlotView {
     inputScale: 1,
     drawGuides: drawZeroLine,
     createModel: (tree, parameterValues) => {
-      const evaluationOptions = { parameterValues, profile: 'plot' } as const;
-      const { evaluate } = compileExpression(tree, evaluationOptions);
-      const features = findTimeFeatures(tree, evaluationOptions);
-
-      function* sampleRange(
-        xRange: Interval,
-        { sampleCount, columnCount }: SampleRequest,
-      ): Task<Trace> {
-        const { min: tMin, max: tMax } = xRange;
-        const options = { ...features, tMin, tMax, sampleCount, columnCount };
-        return createTimeTrace(yield* sampleTimeFunction(evaluate, options), xRange, evaluate);
-      }
-
+      const options = { parameterValues, profile: 'plot' } as const;
+      const getScales = shareTask(() => measureTimeScales(tree, options, defaultRange.min));
       return {
-        sampleTrace: (request) => sampleRange(getTimeRange(request), request),
-        findFitBounds: (request) =>
-          findTimeFitBounds((xRange) => sampleRange(xRange, request), getTimeRange(request)),
+        *sampleTrace({ viewport, sampleCount, columnCount }) {
+          const { evaluate } = compileExpression(tree, options);
+          const xRange = viewport?.xRange ?? defaultRange;
+          const samples = yield* sampleTimeFunction(evaluate, {
+            ...findTimeFeatures(tree, options),
+            tMin: xRange.min,
+            tMax: xRange.max,
+            sampleCount,
+            columnCount,
+          });
+          return createTimeTrace(samples, xRange, evaluate);
+        },
+        *isHiddenByDefault() {
+          return canOpenFitted && isHiddenInDuration(yield* getScales(), getSpan(defaultRange));
+        },
+        *findFitBounds() {
+          return { xExtent: getTimeFitRange(yield* getScales(), defaultRange.min), yExtents: [] };
+        },
         *computeAnalysis() {
           return EMPTY_ANALYSIS;
         },

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,9 +9,9 @@ import { FONT_SIZES, SPACING } from '@/src/services/theme/tokens';
 
 /** Lengths are in points. */
 const SIZES = {
-  small: { fontSize: 11, iconSize: 16, gap: SPACING.xs, lineCount: 2 },
-  medium: { fontSize: FONT_SIZES.caption, iconSize: 20, gap: SPACING.sm, lineCount: 3 },
-  large: { fontSize: FONT_SIZES.label, iconSize: 20, gap: SPACING.sm, lineCount: 3 },
+  small: { fontSize: 11, iconSize: 16, gap: SPACING.xs },
+  medium: { fontSize: FONT_SIZES.caption, iconSize: 20, gap: SPACING.sm },
+  large: { fontSize: FONT_SIZES.label, iconSize: 20, gap: SPACING.sm },
 };
 
 const ICONS: Record<Verdict['severity'], { name: IconName; color: ColorRole }> = {
@@ -26,11 +26,8 @@ interface PlotVerdictProps {
   readonly size: keyof typeof SIZES;
 }
 
-export const PlotVerdict = memo(function PlotVerdict({
-  verdict: { severity, text },
-  size,
-}: PlotVerdictProps): ReactNode {
-  const { fontSize, iconSize, gap, lineCount } = SIZES[size];
+export function PlotVerdict({ verdict: { severity, text }, size }: PlotVerdictProps): ReactNode {
+  const { fontSize, iconSize, gap } = SIZES[size];
   return (
     <View style={[styles.verdict, { gap }]}>
       <Icon {...ICONS[severity]} size={iconSize} />
@@ -39,7 +36,7 @@ export const PlotVerdict = memo(function PlotVerdict({
         color={severity === 'error' ? 'error' : 'text'}
         isControlLabel
         adjustsFontSizeToFit
-        numberOfLines={lineCount}
+        numberOfLines={3}
         aria-live="polite"
         style={[styles.text, { fontSize }]}
       >
@@ -47,9 +44,9 @@ export const PlotVerdict = memo(function PlotVerdict({
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  verdict: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1 },
+  verdict: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1 },
 });

@@ -1,26 +1,38 @@
-import { memo, type ReactNode } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { ShapeLayer } from '@/components/ui/ShapeLayer';
 import type { Point, Shape, Size } from '@/src/services/drawing/shapes';
 
-interface ShapeViewProps {
-  readonly shapes: readonly Shape[];
+interface RegionProps {
   /** The part of the canvas that the parent covers. */
   readonly region: Size & Partial<Point>;
 }
 
 /** One layer of a plot. A native SVG view repaints as a whole, so each layer has its own. */
-export const ShapeView = memo(function ShapeView({ shapes, region }: ShapeViewProps): ReactNode {
+export function SvgRegion({ region, children }: PropsWithChildren<RegionProps>): ReactNode {
   const { x = 0, y = 0, width, height } = region;
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
-        <ShapeLayer shapes={shapes} />
+        {children}
       </Svg>
     </View>
   );
-});
+}
+
+/** A layer that repaints only when `shapes` differ in value. */
+export const ShapeView = memo(function ShapeView({
+  shapes,
+  region,
+}: RegionProps & { readonly shapes: readonly Shape[] }): ReactNode {
+  return (
+    <SvgRegion region={region}>
+      <ShapeLayer shapes={shapes} />
+    </SvgRegion>
+  );
+}, isEqual);
 
 const styles = StyleSheet.create({ layer: { pointerEvents: 'none' } });

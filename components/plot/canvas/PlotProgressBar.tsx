@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createUseStyles } from '@/components/ui/createUseStyles';
+import { CANVAS_OVERHANG } from '@/src/services/plot/pane';
 import { RADII } from '@/src/services/theme/tokens';
+
+import { PlotNotice } from './PlotNotice';
 
 /** Lies along the top edge of the plot's card. `progress` runs from 0 to 1. */
 export function PlotProgressBar({ progress }: { readonly progress: number }): ReactNode {
@@ -23,10 +26,20 @@ export function PlotProgressBar({ progress }: { readonly progress: number }): Re
   );
 }
 
+/** Fills the card until there is a first curve to draw. */
+export function PendingPlot({ progress }: { readonly progress: number | null }): ReactNode {
+  return (
+    <>
+      <PlotNotice text="Plotting…" />
+      <PlotProgressBar progress={progress ?? 0} />
+    </>
+  );
+}
+
 const useStyles = createUseStyles((palette) => ({
   track: {
     position: 'absolute',
-    top: 0,
+    top: CANVAS_OVERHANG,
     left: RADII.card,
     right: RADII.card,
     borderRadius: RADII.pill,
