@@ -26,8 +26,8 @@ function* drawThumbnail(
   const columnCount = Math.ceil(size.width);
   const request = { viewport, sampleCount: columnCount + 1, columnCount };
   const model = view.createModel(tree, parameterValues);
-  if (model.unavailableText) return null;
   const activeTrace = { ...(yield* model.sampleTrace(request)), workspaceId };
+  if (activeTrace.curves.length === 0) return null;
   const overlayTraces = yield* sampleSources(view, overlaySources, request);
   const traces = [activeTrace, ...overlayTraces];
   const [pane] = createPlotGeometry(view, traces, viewport, [{ x: 0, y: 0, ...size }]).panes;

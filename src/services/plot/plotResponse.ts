@@ -1,11 +1,12 @@
-import { createFrequencyResponse, type FrequencyResponse } from '../analysis/frequencyResponse';
 import {
-  closeLoop,
-  getTransferFunction,
-  type TransferFunction,
-} from '../analysis/transferFunction';
+  computeFrequencyResponse,
+  createFrequencyResponse,
+  type FrequencyResponse,
+} from '../analysis/frequencyResponse';
 import type { ParameterValues } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
+import { shareTask } from '../scheduling/shareTask';
+import type { Task } from '../scheduling/task';
 
 export function createPlotResponse(
   tree: SyntaxNode,
@@ -14,11 +15,10 @@ export function createPlotResponse(
   return createFrequencyResponse(tree, { parameterValues, profile: 'plot' });
 }
 
-/** Returns H or, with `isClosedLoop`, H/(1 + H). */
-export function selectTransferFunction(
-  response: FrequencyResponse,
-  isClosedLoop: boolean,
-): TransferFunction {
-  const transferFunction = getTransferFunction(response);
-  return isClosedLoop ? closeLoop(transferFunction) : transferFunction;
+/** Returns a function whose tasks all advance one factorization of `tree`. */
+export function sharePlotResponse(
+  tree: SyntaxNode,
+  parameterValues: ParameterValues,
+): () => Task<FrequencyResponse> {
+  return shareTask(() => computeFrequencyResponse(tree, { parameterValues, profile: 'plot' }));
 }

@@ -79,6 +79,8 @@ export interface Bounds {
 
 export interface Trace {
   readonly curves: readonly Curve[];
+  /** Why there are no curves, where that is known only after solving. */
+  readonly unavailableText?: string;
   /** Returns the region that autoscaling frames. */
   readonly findBounds: () => Bounds;
   /** Evaluates the expression exactly at a value between the inputs of `curves[curveIndex]`. */

@@ -20,6 +20,9 @@ export interface NearPosition extends CurvePosition {
   readonly distance: number;
 }
 
+/** In points. The distance to a separate point counts from the edge of its symbol. */
+const SYMBOL_RADIUS = 8;
+
 function projectOntoSegment(
   index: number,
   start: Point,
@@ -43,7 +46,8 @@ export function listNearPositions(curve: Curve, pane: Pane, touch: Point): NearP
   if (curve.drawPoints) {
     return points
       .map((point, index) => projectOntoSegment(index, point, point, pane, touch))
-      .filter(({ distance }) => distance < Infinity);
+      .filter(({ distance }) => distance < Infinity)
+      .map((position) => ({ ...position, distance: position.distance - SYMBOL_RADIUS }));
   }
   const positions = points
     .slice(1)

@@ -29,7 +29,8 @@ const FEATURE_SEARCH_TIMEOUT_MS = 40;
 
 /** Returns the canvas point of the crosshair at `input`. On a graph only its column counts. */
 function projectInput({ view, pane, trace, curveIndex }: SnapTarget, input: number): Point {
-  const { x, y } = projectPoint(pane, trace.evaluateAt(input, curveIndex).points[0]);
+  const [point = { x: NaN, y: NaN }] = trace.evaluateAt(input, curveIndex).points;
+  const { x, y } = projectPoint(pane, point);
   return { x, y: view.isParametric ? y : pane.y };
 }
 

@@ -1,7 +1,10 @@
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
+import { formatGainMarginLabel, formatPhaseMarginLabel } from './frequencyReadouts';
 import { evaluateResponse, type FrequencyResponse } from '../../analysis/frequencyResponse';
 import type { Margins } from '../../analysis/margins';
+import { computeAsymptotes } from '../../analysis/readouts/asymptotes';
 import type { Shape } from '../../drawing/shapes';
 import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
@@ -13,16 +16,23 @@ import {
   MARGIN_LINE,
   MARKER_LABEL_OFFSET,
   REFERENCE_LINE,
+  type LineStyle,
 } from '../paneShapes';
-import { formatGainMarginLabel, formatPhaseMarginLabel } from './frequencyReadouts';
 import { clipSegment } from '../paths/clipSegment';
 import { formatPath } from '../paths/polylines';
+import { projectParametricCurve } from '../paths/projection';
 
 export const MAGNITUDE_PANE_INDEX = 0;
 export const PHASE_PANE_INDEX = 1;
 
 /** In points. A shorter bar has its label beyond the reference line, clear of the trace. */
 const MIN_BAR_LENGTH_FOR_SIDE_LABEL = 34;
+
+const ASYMPTOTE_LINE: LineStyle = {
+  stroke: 'secondaryText',
+  strokeWidth: 1.25,
+  strokeDasharray: '5 4',
+};
 
 /** A margin as a vertical bar from the trace to the reference level, in plot coordinates. */
 interface MarginBar {
@@ -78,7 +88,7 @@ function drawPhaseMargin(
   const x = Math.log10(omega);
   if (pane.index === MAGNITUDE_PANE_INDEX) return drawMarker(pane, { x, y: 0 }, 'gain-crossover');
   const { phaseDeg } = evaluateResponse(response, omega);
-  const label = formatPhaseMarginLabel(phaseMarginDeg);
+  const label = formatPhaseMarginLabel(phaseMarginDeg, margin.isLead);
   return drawMarginBar(pane, {
     id: 'phase-margin',
     x,
@@ -127,11 +137,11 @@ function drawCriticalPhases(
 }
 
 /** Returns the frequencies of the margins that the tiles show, without ω = 0, which a log axis lacks. */
-export function listMarginFrequencies({ phaseMargin, gainMargin }: Margins): number[] {
+function listMarginFrequencies({ phaseMargin, gainMargin }: Margins): number[] {
   return [phaseMargin?.omega ?? 0, gainMargin?.omega ?? 0].filter((omega) => omega > 0);
 }
 
-export function drawBodeMarkers(
+export function drawMarginMarkers(
   pane: Pane,
   margins: Margins,
   response: FrequencyResponse,
@@ -142,4 +152,26 @@ export function drawBodeMarkers(
     ...drawPhaseMargin(pane, margins.phaseMargin, response),
     ...drawGainMargin(pane, margins.gainMargin, response),
   ];
+}
+
+/** Marks each of `points` in the panes for which it has a value. */
+export function drawResponseMarkers(
+  pane: Pane,
+  id: string,
+  points: readonly ({ omega: number; magnitudeDb: number; phaseDeg?: number } | null)[],
+): Shape[] {
+  return compact(points).flatMap(({ omega, magnitudeDb, phaseDeg = NaN }) => {
+    const y = pane.index === MAGNITUDE_PANE_INDEX ? magnitudeDb : phaseDeg;
+    return drawMarker(pane, { x: Math.log10(omega), y }, id);
+  });
+}
+
+export function drawAsymptotes(pane: Pane, response: FrequencyResponse): Shape[] {
+  const { min, max } = pane.xRange;
+  const asymptotes = computeAsymptotes(response, { omegaMin: 10 ** min, omegaMax: 10 ** max });
+  if (!asymptotes) return [];
+  const name = pane.index === MAGNITUDE_PANE_INDEX ? 'magnitude' : 'phase';
+  const { omegas, values } = asymptotes[name];
+  const d = formatPath(projectParametricCurve({ xs: omegas.map(Math.log10), ys: values }, pane));
+  return [{ kind: 'path', id: `${name}-asymptote`, d, ...ASYMPTOTE_LINE }];
 }

@@ -1,160 +1,155 @@
-import {
-  drawBodeMarkers,
-  listMarginFrequencies,
-  MAGNITUDE_PANE_INDEX,
-  PHASE_PANE_INDEX,
-} from './bodeMarkers';
-import { analyzeLoop, formatResponseLines, MARGIN_NOTE } from './frequencyReadouts';
-import {
-  evaluateResponse,
-  listCornerFrequencies,
-  type FrequencyResponse,
-} from '../../analysis/frequencyResponse';
-import { computeMargins } from '../../analysis/margins';
-import {
-  sampleFrequencyResponse,
-  type FrequencySamples,
-} from '../../analysis/sampleFrequencyResponse';
+import { BODE_ANALYZERS } from './bodeAnalysis';
+import { MAGNITUDE_PANE_INDEX } from './bodeMarkers';
+import { createBodeTrace, type BodeOptions } from './bodeTrace';
+import { computeClosedLoop } from '../../analysis/closedLoop';
+import type { FrequencyResponse } from '../../analysis/frequencyResponse';
+import { isLoopGain } from '../../analysis/readouts/loopDetection';
+import { sampleClosedLoop, sampleFrequencyResponse } from '../../analysis/sampleFrequencyResponse';
 import { widenInterval, type Interval } from '../../math/interval';
+import { shareTask } from '../../scheduling/shareTask';
 import type { Task } from '../../scheduling/task';
-import type { Settings } from '../../settings/settings';
-import type { PlotState } from '../../workspace/plotState';
-import { createFrequencyAxis, FREQUENCY_LIMITS, MAGNITUDE_AXIS, PHASE_AXIS } from '../axes/axes';
-import { describeValues } from '../describeValues';
-import { findExtent, findExtentWithoutPoles } from '../extent';
-import { formatDecibels, formatDegrees, formatFrequency } from '../formatQuantities';
-import { selectFrequencyUnit, type FrequencyUnit } from '../frequencyUnit';
+import { DEFAULT_SETTINGS, type Settings } from '../../settings/settings';
+import { getParameterValues } from '../../variables/sliders/slider';
+import { hasSameFrequencyRange, type BodeMode, type PlotState } from '../../workspace/plotState';
+import {
+  ABSOLUTE_MAGNITUDE_AXIS,
+  createFrequencyAxis,
+  FREQUENCY_LIMITS,
+  getAxisPosition,
+  MAGNITUDE_AXIS,
+  PHASE_AXIS,
+} from '../axes/axes';
+import {
+  findFrequencyScales,
+  getFrequencyFitRange,
+  isHiddenInRange,
+} from '../framing/frequencyFraming';
+import { selectFrequencyUnit } from '../frequencyUnit';
 import { drawZeroLine } from '../paneShapes';
-import { createPlotResponse } from '../plotResponse';
+import { sharePlotResponse } from '../plotResponse';
 import type { PlotSource } from '../plotSource';
-import type { PlotView, Trace, TraceValue } from '../plotView';
-
-/** In dB. The least height or depth shown of a pole or zero on the imaginary axis. */
-const MIN_POLE_HEADROOM = 40;
-
-/** In degrees. How far the endless phase of a delay is followed from its value at the left edge. */
-const MAX_DELAY_PHASE_CHANGE = 540;
-
-/** In decades, on each side of the outermost corner or crossover. */
-const FIT_MARGIN = 1;
-
-function findPhaseExtent(phasesDeg: readonly number[], hasDelay: boolean): Interval | null {
-  const startPhase = phasesDeg.find(Number.isFinite) ?? 0;
-  const maxChange = hasDelay ? MAX_DELAY_PHASE_CHANGE : Infinity;
-  return findExtent(phasesDeg.filter((phase) => Math.abs(phase - startPhase) <= maxChange));
-}
-
-function evaluateBode(response: FrequencyResponse, unit: FrequencyUnit, omega: number): TraceValue {
-  const sample = evaluateResponse(response, omega);
-  const x = Math.log10(omega);
-  return {
-    points: [
-      { paneIndex: MAGNITUDE_PANE_INDEX, x, y: sample.magnitudeDb },
-      { paneIndex: PHASE_PANE_INDEX, x, y: sample.phaseDeg },
-    ],
-    lines: formatResponseLines(omega, sample, unit),
-  };
-}
-
-/** Puts ±∞ at each pole or zero on the axis, so that neither is drawn as a finite peak or notch. */
-function restoreInfinities(
-  response: FrequencyResponse,
-  { omegas, magnitudesDb }: FrequencySamples,
-): number[] {
-  // Only a closed form has its breaks exactly on the roots.
-  if (response.kind !== 'closedForm') return magnitudesDb;
-  return magnitudesDb.map((magnitudeDb, index) => {
-    if (!Number.isNaN(magnitudeDb)) return magnitudeDb;
-    const limitDb = evaluateResponse(response, omegas[index]).magnitudeDb;
-    return Number.isFinite(limitDb) ? NaN : limitDb;
-  });
-}
+import type { MenuOption, PlotView, Trace } from '../plotView';
 
 function* sampleBode(
   response: FrequencyResponse,
-  unit: FrequencyUnit,
+  isClosedLoop: boolean,
   xRange: Interval,
   sampleCount: number,
+  options: BodeOptions,
 ): Task<Trace> {
-  const omegaMin = 10 ** xRange.min;
-  const omegaMax = 10 ** xRange.max;
-  const samples = yield* sampleFrequencyResponse(response, { omegaMin, omegaMax, sampleCount });
-  const { omegas, magnitudesDb, phasesDeg } = samples;
-  const xs = omegas.map(Math.log10);
-  const magnitude = {
-    name: 'magnitude',
-    paneIndex: MAGNITUDE_PANE_INDEX,
-    inputs: omegas,
-    xs,
-    ys: restoreInfinities(response, samples),
-  };
-  const phase = { name: 'phase', paneIndex: PHASE_PANE_INDEX, inputs: omegas, xs, ys: phasesDeg };
-  return {
-    curves: [magnitude, phase],
-    findBounds: () => ({
-      xExtent: xRange,
-      yExtents: [
-        findExtentWithoutPoles(magnitude, MIN_POLE_HEADROOM),
-        findPhaseExtent(phasesDeg, response.hasDelay),
-      ],
-    }),
-    evaluateAt: (omega) => evaluateBode(response, unit, omega),
-    getSummary: () =>
-      [
-        `From ${formatFrequency(omegaMin, unit)} to ${formatFrequency(omegaMax, unit)}.`,
-        describeValues('Magnitude', magnitudesDb, formatDecibels),
-        describeValues('Phase', phasesDeg, formatDegrees),
-      ].join(' '),
-  };
+  const grid = { omegaMin: 10 ** xRange.min, omegaMax: 10 ** xRange.max, sampleCount };
+  if (!isClosedLoop) {
+    const samples = yield* sampleFrequencyResponse(response, grid);
+    return createBodeTrace([{ response, samples }], xRange, options);
+  }
+  const { complementary, sensitivity } = yield* computeClosedLoop(response);
+  const samples = yield* sampleClosedLoop(response, grid);
+  return createBodeTrace(
+    [
+      { response: complementary, samples: samples.complementary, label: 'H/(1+H)' },
+      {
+        response: sensitivity,
+        samples: samples.sensitivity,
+        label: '1/(1+H)',
+        isSensitivity: true,
+      },
+    ],
+    xRange,
+    options,
+  );
 }
 
-/** Returns the x range around the corners and crossovers, or null when there are none. */
-function* findFitRange(response: FrequencyResponse): Task<Interval | null> {
-  const margins = yield* computeMargins(response);
-  const omegas = [
-    ...listCornerFrequencies(response),
-    ...margins.gainCrossovers.map(({ omega }) => omega),
-    ...listMarginFrequencies(margins),
+function listMenuOptions({ isAbsolute, hasAsymptotes }: BodeOptions): MenuOption[] {
+  return [
+    {
+      label: 'Decibels',
+      role: 'radio',
+      isChecked: !isAbsolute,
+      change: { magnitudeScale: 'decibel' },
+    },
+    {
+      label: 'Absolute values',
+      detail: 'On a logarithmic axis, as for ohms',
+      role: 'radio',
+      isChecked: isAbsolute,
+      change: { magnitudeScale: 'absolute' },
+    },
+    {
+      label: 'Asymptotes',
+      detail: 'Straight lines, for a ratio of polynomials in s',
+      role: 'checkbox',
+      isChecked: hasAsymptotes,
+      change: { hasAsymptotes: !hasAsymptotes },
+    },
   ];
-  const extent = findExtent(omegas.map(Math.log10));
-  return extent && { min: extent.min - FIT_MARGIN, max: extent.max + FIT_MARGIN };
 }
 
-/** `activeTree` selects the frequency unit, which overlaid expressions share. */
+/** Uses the stored slider values, so that the switch never moves during a drag or a solve. */
+function* findDefaultMode({ tree, sliders }: PlotSource): Task<BodeMode> {
+  const getResponse = sharePlotResponse(tree, getParameterValues(sliders));
+  return (yield* isLoopGain(yield* getResponse())) ? 'loop' : 'response';
+}
+
+/** `activeSource` selects the frequency unit and the default mode, which overlaid expressions share. */
 export function createBodeView(
-  { tree: activeTree }: PlotSource,
-  _plotState: PlotState,
+  activeSource: PlotSource,
+  { bodeMode, magnitudeScale, hasAsymptotes }: PlotState,
   settings: Settings,
 ): PlotView {
-  const { sDefinition, freqMin, freqMax } = settings;
-  const unit = selectFrequencyUnit(activeTree, sDefinition);
+  const unit = selectFrequencyUnit(activeSource.tree, settings.sDefinition);
+  const isAbsolute = magnitudeScale === 'absolute';
+  const options = { unit, isAbsolute, hasAsymptotes };
+  const isClosedLoop = bodeMode === 'closedLoop';
+  const getDefaultMode = shareTask(() => findDefaultMode(activeSource));
+  const xAxis = createFrequencyAxis(unit);
   const defaultRange = widenInterval(
     {
-      min: Math.log10(freqMin * unit.radiansPerSecond),
-      max: Math.log10(freqMax * unit.radiansPerSecond),
+      min: getAxisPosition(xAxis, settings.freqMin),
+      max: getAxisPosition(xAxis, settings.freqMax),
     },
     FREQUENCY_LIMITS.span.min,
   );
+  const canOpenFitted = hasSameFrequencyRange(settings, DEFAULT_SETTINGS);
   return {
-    id: 'bode',
-    title: 'Bode plot',
-    note: MARGIN_NOTE,
-    xAxis: createFrequencyAxis(unit),
-    yAxes: [MAGNITUDE_AXIS, PHASE_AXIS],
+    id: isClosedLoop ? 'closedLoopBode' : 'bode',
+    title: isClosedLoop ? 'Closed-loop Bode plot' : 'Bode plot',
+    xAxis,
+    yAxes: [isAbsolute ? ABSOLUTE_MAGNITUDE_AXIS : MAGNITUDE_AXIS, PHASE_AXIS],
     isParametric: false,
     inputScale: unit.radiansPerSecond,
-    drawGuides: (pane) => (pane.index === MAGNITUDE_PANE_INDEX ? drawZeroLine(pane) : []),
+    bodeMode,
+    menuOptions: listMenuOptions(options),
+    drawGuides: (pane) =>
+      pane.index === MAGNITUDE_PANE_INDEX && !isAbsolute ? drawZeroLine(pane) : [],
     createModel: (tree, parameterValues) => {
-      const response = createPlotResponse(tree, parameterValues);
+      const getResponse = sharePlotResponse(tree, parameterValues);
       return {
-        sampleTrace: ({ viewport, sampleCount }) =>
-          sampleBode(response, unit, viewport?.xRange ?? defaultRange, sampleCount),
-        *findFitBounds({ sampleCount }) {
-          const xRange = (yield* findFitRange(response)) ?? defaultRange;
-          return (yield* sampleBode(response, unit, xRange, sampleCount)).findBounds();
+        *sampleTrace({ viewport, sampleCount }) {
+          const xRange = viewport?.xRange ?? defaultRange;
+          return yield* sampleBode(
+            yield* getResponse(),
+            isClosedLoop,
+            xRange,
+            sampleCount,
+            options,
+          );
+        },
+        *isHiddenByDefault() {
+          const response = yield* getResponse();
+          // The search for the features of an integral would delay its first curve by seconds.
+          if (!canOpenFitted || response.kind === 'calculus') return false;
+          return isHiddenInRange(yield* findFrequencyScales(response, bodeMode), defaultRange);
+        },
+        *findFitBounds() {
+          const scales = yield* findFrequencyScales(yield* getResponse(), bodeMode);
+          return { xExtent: getFrequencyFitRange(scales, unit), yExtents: [] };
         },
         *computeAnalysis() {
-          return { ...(yield* analyzeLoop(response, unit, drawBodeMarkers)), bodeMode: 'loop' };
+          const mode = bodeMode ?? (yield* getDefaultMode());
+          return {
+            ...(yield* BODE_ANALYZERS[mode](yield* getResponse(), options)),
+            bodeMode: mode,
+          };
         },
       };
     },

@@ -1,5 +1,6 @@
 import { createBodeView } from './bodeView';
 import { createNyquistView } from './nyquistView';
+import { createRootsView } from './rootsView';
 import { createStepView } from './stepView';
 import { createTimeView } from './timeView';
 import type { Settings } from '../../settings/settings';
@@ -21,7 +22,8 @@ export function createPlotView(
     case 'nyquist':
       return createNyquistView(tree, settings);
     case 'step':
+      return createStepView(sources, plotState.isClosedLoop);
     case 'roots':
-      return createStepView(sources, plotState.isClosedLoop ?? false);
+      return createRootsView(sources, plotState, settings);
   }
 }

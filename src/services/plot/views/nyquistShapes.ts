@@ -109,7 +109,7 @@ function drawPhaseMargin(pane: Pane, crossover: GainCrossover): Shape[] {
   const { phaseMarginDeg } = crossover;
   const point = getGainCrossoverPoint(crossover);
   const sweepAngle = clamp(phaseMarginDeg, -360, 360) * RADIANS_PER_DEGREE;
-  const label = formatPhaseMarginLabel(phaseMarginDeg);
+  const label = formatPhaseMarginLabel(phaseMarginDeg, crossover.isLead);
   const yOffset = point.y > 0 ? -MARKER_LABEL_OFFSET : MARKER_LABEL_OFFSET;
   const d = formatUnitArc(pane, Math.PI, sweepAngle);
   return [
