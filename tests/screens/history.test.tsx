@@ -1,12 +1,15 @@
-import { screen } from '@testing-library/react-native';
-import { subDays } from 'date-fns/subDays';
+import { fireEvent, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
+import { createWorkspace } from '@/tests/support/createWorkspace';
 import { buildHistory, buildHistoryEntry } from '@/tests/support/historyFixtures';
 import { pressButton } from '@/tests/support/screen/controls';
-import { expectResult } from '@/tests/support/screen/expectDisplay';
+import { expectAlert, expectResult } from '@/tests/support/screen/expectDisplay';
 import { deleteRow } from '@/tests/support/screen/listActions';
 import { pressKeys } from '@/tests/support/screen/pressKeys';
 import { readStoredData, renderApp, restartApp } from '@/tests/support/screen/renderApp';
+import { enterSliderField, expectSliderFields } from '@/tests/support/screen/sliderActions';
+import { advanceTime } from '@/tests/support/screen/timers';
 
 function renderHistoryScreen(history: unknown[], options = {}) {
   return renderApp({ initialUrl: '/history', data: { history }, ...options });
@@ -56,8 +59,26 @@ describe('the list', () => {
     expect(screen.getByText('K = 3')).toBeOnTheScreen();
   });
 
+  it('shows the polar form of a complex result', async () => {
+    await renderApp();
+    await pressKeys('3 + 4 j =');
+
+    await pressButton('History');
+
+    expect(screen.getByText('5 ∠ 53.13010235°')).toBeOnTheScreen();
+  });
+
+  it('lists the formulas and numbers that a calculation used', async () => {
+    await renderApp({ expressions: ['2*G'], formulas: { G: 'a+1' }, sliders: { a: { value: 3 } } });
+    await pressKeys('=');
+
+    await pressButton('History');
+
+    expect(listRowLabels()).toEqual(['2 G gives 8, G = a plus 1, a = 3']);
+  });
+
   it('groups the entries by day', async () => {
-    const createdAt = subDays(new Date(), 1).toISOString();
+    const createdAt = dayjs().subtract(1, 'day').toISOString();
 
     await renderHistoryScreen([buildHistoryEntry('1'), buildHistoryEntry('2', { createdAt })]);
 
@@ -74,16 +95,16 @@ describe('the list', () => {
 });
 
 describe('a tapped entry', () => {
-  const slider = { symbolId: 'R', value: 4700, min: 1000, max: 9000 };
-  const entry = buildHistoryEntry('2*R', { workspaceId: 3, sliders: [slider], resultText: '9400' });
+  const { variables } = createWorkspace('R', { R: { value: 4700, min: 1000, max: 9000 } });
+  const entry = buildHistoryEntry('2*R', { workspaceId: 3, variables, resultText: '9400' });
 
   it('loads into the active workspace with its sliders', async () => {
-    const services = await renderHistoryScreen([entry]);
+    await renderHistoryScreen([entry]);
 
     await pressButton(/gives 9400/);
 
     expectResult('9400');
-    expect((await readStoredData(services, 'workspace:1')).sliders).toEqual([slider]);
+    expectSliderFields('R', { Value: '4.7k', Minimum: '1k', Maximum: '9k' });
   });
 
   it('is undone in one step, sliders included', async () => {
@@ -107,6 +128,116 @@ describe('a tapped entry', () => {
   });
 });
 
+describe("an entry with another formula for a workspace's letter", () => {
+  beforeEach(async () => {
+    const { variables } = createWorkspace('G', {}, { G: '3+4' });
+    const entry = buildHistoryEntry('2*G', { variables, resultText: '14' });
+    await renderHistoryScreen([entry], { expressions: ['G'], formulas: { G: '1+1' } });
+    await pressButton(/gives 14/);
+  });
+
+  it('loads after confirmation', async () => {
+    await pressButton('Replace');
+
+    expectResult('14');
+  });
+
+  it('changes nothing when cancelled', async () => {
+    await pressButton('Cancel');
+    await pressButton('Back');
+
+    expectResult('2');
+  });
+});
+
+async function tunePlot() {
+  await pressButton('Open plot');
+  await enterSliderField('Value of K', '7');
+  await pressButton('Back');
+}
+
+describe('the entry of a tuned plot', () => {
+  beforeEach(async () => {
+    await renderApp({ expressions: ['K/(s+1)'] });
+    await tunePlot();
+  });
+
+  it('is updated, not repeated', async () => {
+    await pressButton('History');
+
+    expect(listRowLabels()).toEqual([expect.stringMatching(/K = 7$/)]);
+  });
+
+  it('loads with the tuned value', async () => {
+    await pressKeys('AC');
+    await pressButton('History');
+
+    await pressButton(/gives Bode plot/);
+
+    expectSliderFields('K', { Value: '7' });
+  });
+});
+
+describe('a named entry', () => {
+  async function nameLastEntry(name: string) {
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Name and pin' }).at(-1));
+    await fireEvent.changeText(screen.getByPlaceholderText('Name'), name);
+    await pressButton('Save');
+  }
+
+  it('is pinned at the top, also after a restart', async () => {
+    const services = await renderHistoryScreen(buildHistory(2));
+    await nameLastEntry('Filter');
+
+    await restartApp(services, '/history');
+
+    expect(listRowLabels()).toEqual(['Filter, 1 gives 1', '0 gives 0']);
+  });
+
+  it('survives "Clear all"', async () => {
+    await renderHistoryScreen(buildHistory(2));
+    await nameLastEntry('Filter');
+
+    await pressButton('Clear all');
+    await pressButton('Clear history');
+
+    expect(listRowLabels()).toEqual(['Filter, 1 gives 1']);
+  });
+
+  it('returns to its day when unpinned', async () => {
+    await renderHistoryScreen(buildHistory(2));
+    await nameLastEntry('Filter');
+
+    await pressButton('Rename or unpin Filter');
+    await pressButton('Unpin');
+
+    expect(listRowLabels()).toEqual(['0 gives 0', '1 gives 1']);
+  });
+
+  it('keeps its values when its plot is tuned', async () => {
+    await renderApp({ expressions: ['K/(s+1)'] });
+    await pressButton('Open plot');
+    await pressButton('Back');
+    await pressButton('History');
+    await nameLastEntry('Plant');
+    await pressButton(/^Plant/);
+
+    await tunePlot();
+
+    await pressButton('History');
+    expect(listRowLabels()).toEqual([expect.stringMatching(/^Plant.*K = 1$/), expect.stringMatching(/K = 7$/)]);
+  });
+
+  it('is refused with a message when there is no room', async () => {
+    const resultText = '1'.repeat(900_000);
+    await renderHistoryScreen([buildHistoryEntry('1', { name: 'Large', resultText }), buildHistoryEntry('2')]);
+
+    await nameLastEntry('Filter');
+
+    expectAlert(/no room for another named calculation/);
+  });
+});
+
 describe('deletion', () => {
   beforeEach(() => renderHistoryScreen(buildHistory(3)));
 
@@ -122,6 +253,26 @@ describe('deletion', () => {
     await pressButton('Undo');
 
     expect(listRowLabels()).toEqual(['0 gives 0', '1 gives 1', '2 gives 2']);
+  });
+
+  it('restores several entries deleted in a row by one Undo', async () => {
+    await deleteRow(/^0 gives/);
+    await deleteRow(/^2 gives/);
+    await deleteRow(/^1 gives/);
+
+    await pressButton('Undo');
+
+    expect(listRowLabels()).toEqual(['0 gives 0', '1 gives 1', '2 gives 2']);
+  });
+
+  it('does not restore an entry whose toast has gone', async () => {
+    await deleteRow(/^0 gives/);
+    await advanceTime(10_000);
+    await deleteRow(/^1 gives/);
+
+    await pressButton('Undo');
+
+    expect(listRowLabels()).toEqual(['1 gives 1', '2 gives 2']);
   });
 
   it('removes all entries when "Clear all" is confirmed', async () => {

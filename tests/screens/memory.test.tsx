@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/tests/support/screen/controls';
+import { createExactValue } from '@/src/services/math/decimal/decimalValue';
+import { pressButton, pressTab } from '@/tests/support/screen/controls';
 import { expectAlert, expectResult } from '@/tests/support/screen/expectDisplay';
 import { deleteRow } from '@/tests/support/screen/listActions';
 import { pressKeys } from '@/tests/support/screen/pressKeys';
 import { renderApp, restartApp } from '@/tests/support/screen/renderApp';
 
-const VALUE_A = { name: 'A', re: 5, im: 0, createdAt: '2027-03-10T09:00:00.000Z' };
-const VALUE_B = { ...VALUE_A, name: 'B', re: 7 };
+const VALUE_A = { name: 'A', value: createExactValue(5), createdAt: '2027-03-10T09:00:00.000Z' };
+const VALUE_B = { ...VALUE_A, name: 'B', value: createExactValue(7) };
 
 function renderMemoryScreen(expression: string, memory: unknown[] = []) {
   return renderApp({ initialUrl: '/memory', expressions: [expression], data: { memory } });
@@ -31,7 +32,7 @@ it('shows the empty state when nothing is stored', async () => {
 describe('Store', () => {
   it.each([
     ['2+3*4', 'Z = 14'],
-    ['3+sqrt(-16)', 'Z = 3 + 4j'],
+    ['3+sqrt(-16)', 'Z = 3 + 4j, 5 ∠ 53.13010235°'],
   ])('stores the result of %s under the chosen letter', async (expression, expectedLabel) => {
     await renderMemoryScreen(expression);
 
@@ -92,7 +93,56 @@ describe('Store', () => {
   });
 });
 
+describe('a letter that a workspace has set', () => {
+  beforeEach(async () => {
+    await renderApp({ initialUrl: '/memory', expressions: ['14', 'R'], sliders: { R: { value: 3 } } });
+    await storeResult('R, set in workspace 2');
+  });
+
+  it('is named in a question', () => {
+    expect(screen.getByText(/In workspace 2, R is 3\./)).toBeOnTheScreen();
+  });
+
+  it('is taken after confirmation', async () => {
+    await pressButton('Store as R');
+    await pressButton('Back');
+    await pressTab(/^Workspace 2/);
+
+    await pressKeys('AC R');
+
+    expectResult('14');
+  });
+
+  it('is not taken when the question is cancelled', async () => {
+    await pressButton('Cancel');
+    await pressButton('Close');
+
+    expect(listRowLabels()).toEqual([]);
+  });
+});
+
 describe('a stored value', () => {
+  it('shows only the digits that its error supports', async () => {
+    const value = { re: '3.14159265358979', im: '0', error: '2e-6' };
+
+    await renderMemoryScreen('14', [{ ...VALUE_A, value }]);
+
+    expect(listRowLabels()).toEqual(['A = 3.14159']);
+  });
+
+  it('keeps all the digits of √2 through a restart', async () => {
+    const services = await renderMemoryScreen('sqrt(2)');
+    await storeResult('A');
+    await restartApp(services);
+    await pressKeys('AC');
+    await pressButton('Memory');
+    await pressButton(/^A = /);
+
+    await pressKeys('x² − 2');
+
+    expectResult('0');
+  });
+
   it('is inserted at full precision, whatever the significant digits', async () => {
     await renderApp({
       initialUrl: '/memory',
@@ -104,7 +154,7 @@ describe('a stored value', () => {
     await pressKeys('AC 1 + 2 j − 3 ×');
 
     await pressButton('Memory');
-    await pressButton('A = 0.3333 + 0.6667j');
+    await pressButton('A = 0.3333 + 0.6667j, 0.7454 ∠ 63.43°');
 
     expectResult('0');
   });
@@ -137,17 +187,27 @@ describe('a stored value', () => {
     expect(listRowLabels()).toEqual(['A = 5', 'B = 7']);
   });
 
+  it('is restored by the Undo of the next deletion', async () => {
+    await renderMemoryScreen('14', [VALUE_A, VALUE_B]);
+    await deleteRow('A = 5');
+    await deleteRow('B = 7');
+
+    await pressButton('Undo');
+
+    expect(listRowLabels()).toEqual(['A = 5', 'B = 7']);
+  });
+
   it('survives a restart', async () => {
     const services = await renderMemoryScreen('3+4j');
     await storeResult('M');
 
     await restartApp(services, '/memory');
 
-    expect(listRowLabels()).toEqual(['M = 3 + 4j']);
+    expect(listRowLabels()).toEqual(['M = 3 + 4j, 5 ∠ 53.13010235°']);
   });
 
   it('loads although another value is damaged', async () => {
-    await renderMemoryScreen('14', [{ ...VALUE_A, re: 'five' }, VALUE_B]);
+    await renderMemoryScreen('14', [{ ...VALUE_A, value: 'five' }, VALUE_B]);
 
     expect(listRowLabels()).toEqual(['B = 7']);
   });

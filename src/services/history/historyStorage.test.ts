@@ -77,6 +77,6 @@ describe('with entries too large to fit', () => {
   it('keeps the oldest entry if it is named', () => {
     const namedEntry = { ...history[499], name: 'Filter' };
 
-    expect(HISTORY_STORAGE.encodeData(history.with(499, namedEntry))).toContain(namedEntry);
+    expect(HISTORY_STORAGE.encodeData(history.with(499, namedEntry))).toContainEqual(namedEntry);
   });
 });

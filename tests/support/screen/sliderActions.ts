@@ -39,3 +39,11 @@ export async function enterSliderField(fieldLabel: string, text: string) {
   await fireEvent.changeText(editor.getByLabelText(fieldLabel), text);
   await pressButton('Done');
 }
+
+/** `expectedTexts` holds the text of each field by its name, such as { Value: '4.7k' }. */
+export function expectSliderFields(letter: string, expectedTexts: Record<string, string>) {
+  for (const [fieldName, text] of Object.entries(expectedTexts)) {
+    const field = screen.getByRole('button', { name: `${fieldName} of ${letter}` });
+    expect(field).toHaveAccessibilityValue({ text });
+  }
+}
