@@ -44,7 +44,7 @@ export function useSliderActions(slider: Slider): SliderActions {
   useEffect(() => () => endDrag(symbolId), [endDrag, symbolId]);
 
   function previewFraction(fraction: number): void {
-    if (isMountedRef.current) updateDrag({ ...slider, value: getValue(slider, fraction) });
+    if (isMountedRef.current) updateDrag(symbolId, getValue(slider, fraction));
   }
 
   function commitValue(value: number): boolean {

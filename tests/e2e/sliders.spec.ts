@@ -30,6 +30,18 @@ test('a slider in the drawer takes a horizontal drag', async ({ page }) => {
   await expect(locateResult(page)).toHaveText('20');
 });
 
+test('two fingers drag two sliders, and the readouts follow both', async ({ page }) => {
+  const sliders = { a: { value: 5 }, b: { value: 5 } };
+  await openApp(page, { expressions: ['a*b/s'], sliders, path: '/plot' });
+  await locateSlider(page, 'b').tap({ trial: true });
+  const centers = await Promise.all(['a', 'b'].map((name) => getCenter(locateSlider(page, name))));
+
+  const touch = await startTouch(page, ...centers);
+  await touch.moveTo(...centers.map(({ x, y }) => ({ x: x + 100, y })));
+
+  await expect(page.getByRole('button', { name: /^Phase margin.* 100 rad/ })).toBeVisible();
+});
+
 test('a tap on the start of the track sets the minimum', async ({ page }) => {
   await openApp(page, CENTERED_SLIDER);
   await locateSlider(page, 'a').tap({ trial: true });

@@ -74,7 +74,7 @@ describe('the list', () => {
 
     await pressButton('History');
 
-    expect(listRowLabels()).toEqual(['2 G gives 8, G = a plus 1, a = 3']);
+    expect(listRowLabels()).toEqual(['2 times G gives 8, G = a plus 1, a = 3']);
   });
 
   it('groups the entries by day', async () => {
@@ -225,12 +225,18 @@ describe('a named entry', () => {
     await tunePlot();
 
     await pressButton('History');
-    expect(listRowLabels()).toEqual([expect.stringMatching(/^Plant.*K = 1$/), expect.stringMatching(/K = 7$/)]);
+    expect(listRowLabels()).toEqual([
+      expect.stringMatching(/^Plant.*K = 1$/),
+      expect.stringMatching(/K = 7$/),
+    ]);
   });
 
   it('is refused with a message when there is no room', async () => {
     const resultText = '1'.repeat(900_000);
-    await renderHistoryScreen([buildHistoryEntry('1', { name: 'Large', resultText }), buildHistoryEntry('2')]);
+    await renderHistoryScreen([
+      buildHistoryEntry('1', { name: 'Large', resultText }),
+      buildHistoryEntry('2'),
+    ]);
 
     await nameLastEntry('Filter');
 

@@ -95,7 +95,11 @@ describe('Store', () => {
 
 describe('a letter that a workspace has set', () => {
   beforeEach(async () => {
-    await renderApp({ initialUrl: '/memory', expressions: ['14', 'R'], sliders: { R: { value: 3 } } });
+    await renderApp({
+      initialUrl: '/memory',
+      expressions: ['14', 'R'],
+      sliders: { R: { value: 3 } },
+    });
     await storeResult('R, set in workspace 2');
   });
 

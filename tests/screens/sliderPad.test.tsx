@@ -77,7 +77,9 @@ describe('the number pad', () => {
     await renderPlot(['K/s']);
     await pressButton('Value of K');
     await pressPadKeys('4 .');
-    await act(async () => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }));
+    await act(async () =>
+      Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }),
+    );
     await pressPadKeys('7 Done');
     expectSliderFields('K', { Value: '4.7' });
   });

@@ -6,7 +6,11 @@ import { getElementName } from '@/tests/support/screen/listRenderedNames';
 import { pressAndroidBack } from '@/tests/support/screen/pressAndroidBack';
 import { pressKeys } from '@/tests/support/screen/pressKeys';
 import { renderApp, renderPlot, restartApp } from '@/tests/support/screen/renderApp';
-import { enterSliderField, expectSliderFields, startSliderDrag } from '@/tests/support/screen/sliderActions';
+import {
+  enterSliderField,
+  expectSliderFields,
+  startSliderDrag,
+} from '@/tests/support/screen/sliderActions';
 import { waitForWrites } from '@/tests/support/screen/timers';
 
 describe('the slider row', () => {

@@ -1,57 +1,59 @@
 import omit from 'lodash/omit';
 
 import { createMemoryStore } from '@/dev/memoryStore';
+import { failReads } from '@/tests/support/storageFaults';
 
-import { openStores, VERSION_1_DATA, VERSION_1_ITEMS } from './openStores';
+import { createFixtureItems, openStores } from './openStores';
+import version2 from './version2.json';
 
 jest.useFakeTimers();
 
-describe.each(Object.keys(VERSION_1_ITEMS))('the key %s', (key) => {
-  const validText = VERSION_1_ITEMS[key];
-  const validData = VERSION_1_DATA[key];
+const ITEMS = createFixtureItems(version2);
 
+async function loadValues(items: Record<string, string>) {
+  return (await openStores(createMemoryStore(items))).values;
+}
+
+describe.each(Object.keys(ITEMS))('the key %s', (key) => {
   describe.each([
-    ['truncated JSON', validText.slice(0, -2)],
-    ['a wrong shape', JSON.stringify({ version: 1, data: [{ row: 7 }] })],
-    ['a newer version', JSON.stringify({ version: 2, data: validData })],
-  ])('with %s', (_, invalidText) => {
-    const items = { ...VERSION_1_ITEMS, [key]: invalidText };
+    ['truncated JSON', ITEMS[key].slice(0, -2)],
+    ['a wrong shape', JSON.stringify({ version: 2, data: [{ row: 7 }] })],
+    ['a wrong version 1 shape', JSON.stringify({ version: 1, data: [{ row: 7 }] })],
+  ])('with %s', (_description, damagedText) => {
+    const items = { ...ITEMS, [key]: damagedText };
 
     it('loads its default value', async () => {
-      const { values } = await openStores(createMemoryStore(items));
-      const { values: defaultValues } = await openStores(createMemoryStore());
-      expect(values[key]).toEqual(defaultValues[key]);
+      expect((await loadValues(items))[key]).toEqual((await loadValues({}))[key]);
     });
 
     it('does not affect the other keys', async () => {
-      const { values } = await openStores(createMemoryStore(items));
-      expect(omit(values, key)).toEqual(omit(VERSION_1_DATA, key));
+      expect(omit(await loadValues(items), key)).toEqual(omit(await loadValues(ITEMS), key));
     });
 
     it('is backed up before it is overwritten', async () => {
       const storage = createMemoryStore(items);
       const { saveValue } = await openStores(storage);
-      await saveValue(key, validData);
-      expect(storage.items).toEqual({ ...VERSION_1_ITEMS, [`${key}:backup`]: invalidText });
+      await saveValue(key, (await loadValues(ITEMS))[key]);
+      expect(storage.items).toEqual({ ...ITEMS, [`${key}:backup`]: damagedText });
     });
   });
 
-  it('is backed up before it is overwritten after a failed read', async () => {
-    const storage = createMemoryStore(VERSION_1_ITEMS);
-    const getItem = jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('I/O error'));
+  it('is not written while it is unreadable', async () => {
+    const storage = createMemoryStore({ [key]: 'unread text' });
+    failReads(storage, key);
     const { saveValue } = await openStores(storage);
-    getItem.mockRestore();
-    await saveValue(key, validData);
-    expect(storage.items[`${key}:backup`]).toBe(validText);
+    await saveValue(key, (await loadValues(ITEMS))[key]);
+    expect(storage.items).toEqual({ [key]: 'unread text', [`${key}:interim`]: ITEMS[key] });
   });
 
   it('is written with the next change after a failed write', async () => {
+    const values = await loadValues(ITEMS);
     const storage = createMemoryStore();
     const { saveValue } = await openStores(storage);
     jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
-    await saveValue(key, validData);
+    await saveValue(key, values[key]);
     const otherKey = key === 'memory' ? 'settings' : 'memory';
-    await saveValue(otherKey, VERSION_1_DATA[otherKey]);
-    expect(storage.items[key]).toBe(validText);
+    await saveValue(otherKey, values[otherKey]);
+    expect(storage.items[key]).toBe(ITEMS[key]);
   });
 });

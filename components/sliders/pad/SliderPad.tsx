@@ -17,8 +17,8 @@ import {
 import { SPACING } from '@/src/services/theme/tokens';
 import {
   formatInRange,
+  formatVariableNumber,
   MAX_SLIDER_PRECISION,
-  type Slider,
   type SliderField,
 } from '@/src/services/variables/sliders/slider';
 import {
@@ -28,7 +28,7 @@ import {
   editSliderValue,
 } from '@/src/services/variables/sliders/sliderEdits';
 import type { SliderScale } from '@/src/services/variables/sliders/sliderRange';
-import { getVariable, listSliders } from '@/src/services/variables/variable';
+import { getVariable, type NumberVariable } from '@/src/services/variables/variable';
 
 import { ParameterName } from '../ParameterName';
 import { SliderStepper } from './SliderStepper';
@@ -39,38 +39,39 @@ const SCALE_OPTIONS: readonly SegmentOption<SliderScale>[] = [
   { value: 'logarithmic', label: 'Log' },
 ];
 
-function createPadField(slider: Slider, field: SliderField): NumberPadField {
-  return {
-    label: describeSliderField(slider.symbolId, field),
-    caption: field === 'value' ? undefined : field,
-    value: slider[field],
-    placeholder: formatInRange(slider[field], slider, MAX_SLIDER_PRECISION),
-  };
+function createPadField(variable: NumberVariable, field: SliderField): NumberPadField {
+  const label = describeSliderField(variable.symbolId, field);
+  if (field === 'value') {
+    const placeholder = formatVariableNumber(variable, MAX_SLIDER_PRECISION);
+    return { label, value: Number(variable.value.re), placeholder };
+  }
+  const placeholder = formatInRange(variable[field], variable, MAX_SLIDER_PRECISION);
+  return { label, caption: field, value: variable[field], placeholder };
 }
 
 interface SliderPadProps {
-  readonly slider: Slider;
+  readonly variable: NumberVariable;
   /** For 'min' and 'max' the pad has a field for each, and starts in this one. */
   readonly field: SliderField;
 }
 
-function SliderPad({ slider, field }: SliderPadProps): ReactNode {
-  const { symbolId } = slider;
+function SliderPad({ variable, field }: SliderPadProps): ReactNode {
+  const { symbolId } = variable;
   const openSliderPad = useOpenSliderPad();
   const editSlider = useEditSlider(symbolId);
   const { editFormula } = useWorkspaceActions();
-  const symbolIds = useActiveSliders().map((activeSlider) => activeSlider.symbolId);
+  const symbolIds = useActiveSliders().map((slider) => slider.symbolId);
   const nextSymbolId = symbolIds.find((_, index) => symbolIds[index - 1] === symbolId);
 
   const fieldNames: SliderField[] = field === 'value' ? ['value'] : ['min', 'max'];
   const pad = useNumberPad({
-    fields: fieldNames.map((name) => createPadField(slider, name)),
+    fields: fieldNames.map((name) => createPadField(variable, name)),
     initialFieldIndex: fieldNames.indexOf(field),
     onSubmit: ([min, max], texts) =>
-      editSlider((variable) =>
+      editSlider((current) =>
         field === 'value'
-          ? editSliderValue(variable, texts[0])
-          : editSliderLimits(variable, { min, max }, texts),
+          ? editSliderValue(current, texts[0])
+          : editSliderLimits(current, { min, max }, texts),
       ),
     onClose: () => openSliderPad(null),
   });
@@ -95,15 +96,15 @@ function SliderPad({ slider, field }: SliderPadProps): ReactNode {
     <SegmentedControl
       label="Scale"
       options={SCALE_OPTIONS}
-      value={slider.scale}
-      onChange={(scale) => submitAndEdit((variable) => editSliderScale(variable, scale))}
+      value={variable.scale}
+      onChange={(scale) => submitAndEdit((current) => editSliderScale(current, scale))}
     />
   );
   const valueForm = (
     <NumberPadForm
       pad={pad}
       title={name}
-      trailing={<SliderStepper slider={slider} onEdit={submitAndEdit} />}
+      trailing={<SliderStepper variable={variable} onEdit={submitAndEdit} />}
       onNext={nextSymbolId ? showNextSlider : null}
     >
       <View style={styles.options}>
@@ -137,8 +138,8 @@ export function SliderPadHost(): ReactNode {
   const variable = useActiveWorkspace(
     ({ variables }) => target && getVariable(variables, target.symbolId),
   );
-  const slider = variable && listSliders([variable]).at(0);
-  return target && slider && <SliderPad slider={slider} field={target.field} />;
+  if (!target || variable?.kind !== 'number') return null;
+  return <SliderPad variable={variable} field={target.field} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,27 +5,28 @@ import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADII, SPACING } from '@/src/services/theme/tokens';
-import { formatInRange, type Slider } from '@/src/services/variables/sliders/slider';
+import { formatInRange } from '@/src/services/variables/sliders/slider';
 import { stepSliderValue } from '@/src/services/variables/sliders/sliderEdits';
 import { getSliderStep, type StepDirection } from '@/src/services/variables/sliders/sliderSteps';
+import type { NumberVariable } from '@/src/services/variables/variable';
 
 import { useIsSumLimit } from '../useIsSumLimit';
 import type { CreateSliderEdit } from './useEditSlider';
 
 interface SliderStepperProps {
-  readonly slider: Slider;
+  readonly variable: NumberVariable;
   readonly onEdit: (createEdit: CreateSliderEdit) => void;
 }
 
 /** The pad's − and +, with their step between them. */
-export function SliderStepper({ slider, onEdit }: SliderStepperProps): ReactNode {
+export function SliderStepper({ variable, onEdit }: SliderStepperProps): ReactNode {
   const styles = useStyles();
-  const isInteger = useIsSumLimit(slider.symbolId);
-  const step = getSliderStep(slider, isInteger);
-  const stepText = step === 'E24' ? step : formatInRange(step, slider, 1);
+  const isInteger = useIsSumLimit(variable.symbolId);
+  const step = getSliderStep(variable, isInteger);
+  const stepText = step === 'E24' ? step : formatInRange(step, variable, 1);
 
   function stepValue(direction: StepDirection): void {
-    onEdit((variable) => stepSliderValue(variable, direction, isInteger));
+    onEdit((current) => stepSliderValue(current, direction, isInteger));
   }
 
   return (

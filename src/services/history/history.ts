@@ -125,5 +125,3 @@ export function mergeHistory(entries: History, history: History): History {
   const merged = orderBy(unionBy(history, entries, 'id'), 'createdAt', 'desc');
   return trimHistory(merged, MAX_ENTRY_COUNT);
 }
-
-export { HISTORY_STORAGE } from './historyStorage';

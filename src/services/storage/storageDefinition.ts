@@ -20,7 +20,6 @@ export interface StorageDefinition<Value> {
   readonly recoverValue?: (data: unknown) => Value;
   /** Returns the data to write for `value`, within the key's size limit. Absent: `value` itself. */
   readonly encodeData?: (value: Value) => unknown;
-  readonly limitSize?: (value: Value) => Value;
 }
 
 /**
@@ -40,7 +39,7 @@ const envelopeSchema = v.object({
 });
 
 export function encodeValue<Value>(definition: StorageDefinition<Value>, value: Value): string {
-  const data = (definition.encodeData ?? definition.limitSize)?.(value) ?? value;
+  const data = definition.encodeData?.(value) ?? value;
   return JSON.stringify({ version: STORAGE_VERSION, data });
 }
 

@@ -10,8 +10,6 @@ import { formatValue } from '../../formatting/formatValue';
 import { formatWithPrefix, SI_PREFIX_EXPONENTS } from '../../formatting/siPrefix';
 import { isRealDouble } from '../../math/decimal/decimalValue';
 
-export { SLIDER_SCALES, type SliderRange } from './sliderRange';
-
 /** A real variable, as its control and the plots see it. */
 export interface Slider extends SliderRange {
   readonly symbolId: string;
@@ -99,10 +97,6 @@ export function listDecades({ min, max, scale }: SliderRange): number[] {
   return ticks(Math.log10(min), Math.log10(max), DECADE_TICK_COUNT)
     .filter(Number.isInteger)
     .map((exponent) => Number(`1e${exponent}`));
-}
-
-export function formatSliderNumber(value: number): string {
-  return formatWithPrefix(value, LINEAR_PRECISION);
 }
 
 /** Returns the position of `value` on the track, from 0 at `min` to 1 at `max`. */

@@ -1,20 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Slider } from './slider';
 import type { ParameterValues } from '../../expression/evaluation';
 import { updateStore } from '../../storage/updateStore';
 
 /** The sliders under the fingers. They stay outside the workspace, so a drag writes nothing. */
 export interface SliderDrag {
-  readonly store: StoreApi<Slider | null>;
   /** Holds null between drags, and changes at most once a frame during them. */
   readonly valuesStore: StoreApi<ParameterValues | null>;
-  readonly updateDrag: (slider: Slider) => void;
+  readonly updateDrag: (symbolId: string, value: number) => void;
   readonly endDrag: (symbolId: string) => void;
 }
 
 export function createSliderDrag(): SliderDrag {
-  const store = createStore<Slider | null>(() => null);
   const valuesStore = createStore<ParameterValues | null>(() => null);
   const values = new Map<string, number>();
   let isFrameRequested = false;
@@ -24,9 +21,7 @@ export function createSliderDrag(): SliderDrag {
   }
 
   // A throttle would replay the touch events that queue up behind a slow frame; this skips them.
-  function updateDrag(slider: Slider): void {
-    const { symbolId, value } = slider;
-    store.setState(slider);
+  function updateDrag(symbolId: string, value: number): void {
     if (values.get(symbolId) === value) return;
     values.set(symbolId, value);
     if (isFrameRequested) return;
@@ -38,9 +33,8 @@ export function createSliderDrag(): SliderDrag {
   }
 
   function endDrag(symbolId: string): void {
-    store.setState(null);
     if (values.delete(symbolId)) publishValues();
   }
 
-  return { store, valuesStore, updateDrag, endDrag };
+  return { valuesStore, updateDrag, endDrag };
 }

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { InputNotation } from '../../formatting/parseNumberInput';
 import { getSpan, includeValue, type Interval } from '../../math/interval';
 
-export const SLIDER_SCALES = ['linear', 'logarithmic'] as const;
+const SLIDER_SCALES = ['linear', 'logarithmic'] as const;
 export type SliderScale = (typeof SLIDER_SCALES)[number];
 
 export interface SliderRange extends Interval {

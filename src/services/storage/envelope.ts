@@ -1,1 +1,0 @@
-export { decodeValue, encodeValue, STORAGE_VERSION } from './storageDefinition';

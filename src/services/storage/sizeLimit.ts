@@ -1,1 +1,0 @@
-export { getByteLength, takeWithinBytes } from './storageDefinition';
