@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NumberPadForm } from '@/components/keypad/numberPad/NumberPadForm';
 import { type NumberPadField, useNumberPad } from '@/components/keypad/numberPad/useNumberPad';
+import { SolveContent } from '@/components/solve/SolveSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ModalCard } from '@/components/ui/ModalCard';
@@ -60,6 +61,7 @@ function SliderPad({ variable, field }: SliderPadProps): ReactNode {
   const openSliderPad = useOpenSliderPad();
   const editSlider = useEditSlider(symbolId);
   const { editFormula } = useWorkspaceActions();
+  const [isSolving, setIsSolving] = useState(false);
   const symbolIds = useActiveSliders().map((slider) => slider.symbolId);
   const nextSymbolId = symbolIds.find((_, index) => symbolIds[index - 1] === symbolId);
 
@@ -91,6 +93,15 @@ function SliderPad({ variable, field }: SliderPadProps): ReactNode {
     returnToCalculator();
   }
 
+  // Solve takes over the same modal, because iOS presents none while another is fading out.
+  if (isSolving) {
+    return (
+      <ModalCard position="keypad" onDismiss={pad.closePad}>
+        <SolveContent symbolId={symbolId} onClose={pad.closePad} />
+      </ModalCard>
+    );
+  }
+
   const name = <ParameterName symbolId={symbolId} fontSize={26} />;
   const scaleControl = (
     <SegmentedControl
@@ -110,6 +121,7 @@ function SliderPad({ variable, field }: SliderPadProps): ReactNode {
       <View style={styles.options}>
         {scaleControl}
         <View style={styles.actions}>
+          <Button label="Solve…" variant="plain" onPress={() => setIsSolving(pad.submitTexts())} />
           <Button label="Formula…" variant="plain" onPress={openFormula} />
         </View>
       </View>
