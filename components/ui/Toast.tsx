@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ToastContent } from '@/src/context/ToastContext';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/services/theme/tokens';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/src/services/theme/tokens';
 
 import { AppText } from './AppText';
 import { createUseStyles } from './createUseStyles';
@@ -28,7 +28,6 @@ export function Toast({ message, action }: ToastContent): ReactNode {
 
 const useStyles = createUseStyles((palette) => ({
   toast: {
-    minHeight: MIN_TOUCH_SIZE,
     maxWidth: MAX_CONTENT_WIDTH,
     flexShrink: 1,
     flexDirection: 'row',
@@ -37,6 +36,6 @@ const useStyles = createUseStyles((palette) => ({
     backgroundColor: palette.text,
   },
   passive: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  message: { flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   action: { paddingHorizontal: SPACING.lg },
 }));

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import type { Settings } from '@/src/services/settings/settings';
-import { updateStore } from '@/src/services/storage/updateStore';
+import { updateSettings } from '@/src/services/stores/updateSettings';
 
 import { useStores } from './StoresContext';
 
@@ -16,9 +16,6 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
 }
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
-  const store = useStores().settings;
-  return useCallback(
-    (changes) => updateStore(store, (settings) => ({ ...settings, ...changes })),
-    [store],
-  );
+  const stores = useStores();
+  return useCallback((changes) => updateSettings(stores, changes), [stores]);
 }
