@@ -21,6 +21,6 @@ export const CalculationOutput = memo(function CalculationOutput({
   );
   if (openFormulaId !== null) return <FormulaStatus symbolId={openFormulaId} />;
   if (isEmpty) return <Examples isCompact={isCompact} />;
-  if (plotMode) return <PlotPreview mode={plotMode} />;
+  if (plotMode) return <PlotPreview mode={plotMode} isCompact={isCompact} />;
   return <ResultView isCompact={isCompact} />;
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExportSheet } from '@/components/export/ExportSheet';
 import { KeypadSliderDrawer } from '@/components/sliders/KeypadSliderDrawer';
+import { SolveSheet } from '@/components/solve/SolveSheet';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
@@ -88,6 +89,7 @@ export function CalculatorScreen(): ReactNode {
         <VariableList onClose={closeSheet} />
       </Sheet>
       {openSheet === 'Name' && <NameDialog onClose={closeSheet} />}
+      {openSheet === 'Solve' && <SolveSheet onClose={closeSheet} />}
     </Screen>
   );
 }

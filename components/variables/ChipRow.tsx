@@ -12,7 +12,7 @@ const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface ChipRowProps {
   readonly symbolIds: readonly string[];
-  readonly selectedSymbolId: string | undefined;
+  readonly selectedSymbolId: string;
   readonly renderChip: (index: number) => ReactElement;
 }
 

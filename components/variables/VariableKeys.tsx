@@ -93,7 +93,7 @@ export function VariableKeys({ keyHeight, controller }: VariableKeysProps): Reac
             allowFontScaling={false}
             style={styles.hint}
           >
-            No variables yet. Type a number or a formula, then tap Name.
+            {'No variables yet.\nType a number or a formula, then tap Name.'}
           </AppText>
         </View>
       </View>
@@ -134,6 +134,6 @@ const useStyles = createUseStyles((palette) => ({
     borderStyle: 'dashed',
     borderColor: palette.border,
   },
-  hint: { paddingHorizontal: SPACING.xl, textAlign: 'center' },
+  hint: { paddingHorizontal: SPACING.sm, textAlign: 'center' },
   value: { paddingHorizontal: 2, fontSize: 11, lineHeight: VALUE_LINE_HEIGHT },
 }));

@@ -30,10 +30,12 @@ export const VariablePanel = memo(function VariablePanel({
   const [selectedSymbolId, setSelectedSymbolId] = useState<string | null>(null);
   if (variables.length === 0) return null;
 
-  const selectedSlider =
-    sliders.find(({ symbolId }) => symbolId === selectedSymbolId) ?? sliders.at(0);
+  const hasOnlySliders = sliders.length === variables.length;
+  const chosenSlider = sliders.find(({ symbolId }) => symbolId === selectedSymbolId);
+  // Only its chip names a compact track, and formulas can push that chip out of view.
+  const selectedSlider = chosenSlider ?? (hasOnlySliders || !isCompact ? sliders.at(0) : undefined);
   const panelStyle = isCompact ? styles.compactPanel : styles.spacedPanel;
-  const drawerButton = selectedSlider && (
+  const drawerButton = sliders.length > 0 && (
     <IconButton icon="tune-variant" label="All sliders" onPress={onOpenDrawer} />
   );
   const sliderRow = selectedSlider && (
@@ -57,7 +59,7 @@ export const VariablePanel = memo(function VariablePanel({
     );
   }
 
-  const isSingleSlider = variables.length === 1 && sliders.length === 1;
+  const isSingleSlider = hasOnlySliders && sliders.length === 1;
   // The drawer would repeat a single row, and on a small phone its button would halve the track.
   if (isSingleSlider && isCompact) {
     return <View style={[panelStyle, styles.fullRow]}>{sliderRow}</View>;
@@ -75,7 +77,7 @@ export const VariablePanel = memo(function VariablePanel({
       <View style={[styles.rowWithButton, !drawerButton && styles.chipsOnly]}>
         <ChipRow
           symbolIds={variables.map(({ symbolId }) => symbolId)}
-          selectedSymbolId={selectedSymbolId ?? openFormulaId ?? undefined}
+          selectedSymbolId={chosenSlider?.symbolId ?? openFormulaId ?? variables[0].symbolId}
           renderChip={renderChip}
         />
         {isCompact && selectedSlider && (

@@ -47,10 +47,7 @@ function listChipExtents(widths: readonly number[]): Interval[] {
 }
 
 /** Brings the selected chip into view when it changes and when its slider is used. */
-export function useChipScroll(
-  symbolIds: readonly string[],
-  selectedSymbolId: string | undefined,
-): ChipScroll {
+export function useChipScroll(symbolIds: readonly string[], selectedSymbolId: string): ChipScroll {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { size, onLayout: onViewportLayout } = useLayoutSize();
   const [chipWidths, setChipWidths] = useState<Readonly<Record<string, number>>>({});

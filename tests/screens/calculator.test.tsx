@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { clearResultCache } from '@/src/services/expression/decimal/resultCache';
 import { pressButton, pressTab } from '@/tests/support/screen/controls';
 import { expectExpression, expectResult } from '@/tests/support/screen/expectDisplay';
 import { pressKeys } from '@/tests/support/screen/pressKeys';
-import { readStoredData, renderApp } from '@/tests/support/screen/renderApp';
+import { readStoredData, renderApp, restartApp } from '@/tests/support/screen/renderApp';
 import { advanceTime, waitForWrites } from '@/tests/support/screen/timers';
 
-const DOUBLE_INTEGRAL = 'integral(integral(x*y,y,0,2),x,0,3)';
+const LONG_SUM = 'sum(1/n,n,1,100000)';
+const LONG_SUM_RESULT = '12.09014613';
 
 describe('an empty workspace', () => {
   it('offers a phasor that evaluates', async () => {
@@ -54,33 +56,37 @@ it('writes no history for "=" on an unfinished expression', async () => {
 });
 
 describe('"=" past the live budget', () => {
+  beforeEach(clearResultCache);
+
   it('writes the final result to history', async () => {
-    const services = await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+    const services = await renderApp({ expressions: [LONG_SUM] });
     await pressKeys('=');
     await advanceTime(100);
-    expect(await readStoredData(services, 'history')).toMatchObject([{ resultText: '9' }]);
+    expect(await readStoredData(services, 'history')).toMatchObject([
+      { resultText: LONG_SUM_RESULT },
+    ]);
   });
 
   it('shows its progress', async () => {
-    await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+    await renderApp({ expressions: [LONG_SUM] });
     await pressKeys('=');
     expect(screen.getByText(/^Calculating/)).toBeOnTheScreen();
   });
 
   it.each(['AC 5', '→'])('is cancelled by %s', async (keys) => {
-    const { storage } = await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+    const { storage } = await renderApp({ expressions: [LONG_SUM] });
     await pressKeys(`= ${keys}`);
     await waitForWrites();
     expect(storage.items.history).toBeUndefined();
   });
 
   it('goes on in another workspace, and keeps its result', async () => {
-    await renderApp({ expressions: [DOUBLE_INTEGRAL] });
+    await renderApp({ expressions: [LONG_SUM] });
     await pressKeys('=');
     await pressTab('Workspace 2');
     await advanceTime(100);
     await pressTab('Workspace 1');
-    expectResult('9');
+    expectResult(LONG_SUM_RESULT);
   });
 });
 

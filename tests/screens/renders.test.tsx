@@ -20,19 +20,16 @@ it('a digit re-renders no button but the result', async () => {
 it('a slider frame re-renders only the buttons whose number changes', async () => {
   await renderApp({ expressions: ['a+b'] });
   const drag = await startSliderDrag('a');
-  expect(await listRenderedButtons(() => drag.moveTo(0.5))).toEqual([
-    'Result',
-    'a = 5',
-    'Value of a',
-  ]);
+  await drag.moveTo(0.2);
+  expect(await listRenderedButtons(() => drag.moveTo(0.5))).toEqual(['Result', 'a = 5']);
 });
 
-it('a slider frame on the plot re-renders no button of the calculator under it', async () => {
+it('a slider frame on the plot re-renders no button, there or on the calculator under it', async () => {
   await renderApp({ expressions: ['a*t+b'] });
   await pressButton('Plot');
   const drag = await startSliderDrag('b');
   await drag.moveTo(0.2);
-  expect(await listRenderedButtons(() => drag.moveTo(0.5))).toEqual(['Value of b']);
+  expect(await listRenderedButtons(() => drag.moveTo(0.5))).toEqual([]);
 });
 
 it('a digit re-renders no formula chip and no key of the Var page', async () => {

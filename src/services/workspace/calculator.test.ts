@@ -1,13 +1,17 @@
 import { parseText } from '@/tests/support/parseText';
 import { createWorkspaceHarness } from '@/tests/support/workspaceHarness';
 
+import { clearResultCache } from '../expression/decimal/resultCache';
+
 jest.useFakeTimers();
 
-/** Past the budget of live evaluation. Its value is 20000 × 20001 / 2 = 200010000 for K = 1. */
-const SLOW_ROW = parseText('sum(K*n,n,1,20000)');
+/** Past the budget of live evaluation. For K = 1 it is ln(10⁵) + γ + 1/(2·10⁵). */
+const SLOW_ROW = parseText('sum(K/n,n,1,100000)');
+const SLOW_RESULT = '12.09014613';
 
 let harness;
 beforeEach(() => {
+  clearResultCache();
   harness = createWorkspaceHarness();
 });
 afterEach(() => jest.restoreAllMocks());
@@ -28,6 +32,7 @@ describe('a slow "="', () => {
     simulateSlowDevice();
     harness.pressKeys('=');
     jest.advanceTimersToNextTimer(2);
+    jest.restoreAllMocks();
   });
 
   it('reports its progress', () => {
@@ -37,7 +42,7 @@ describe('a slow "="', () => {
 
   it('ends in a final value', () => {
     jest.runAllTimers();
-    expect(harness.getResultText()).toBe('200010000');
+    expect(harness.getResultText()).toBe(SLOW_RESULT);
     expect(harness.calculator.store.getState()).toMatchObject({
       isSubmitted: true,
       progress: null,
@@ -67,20 +72,20 @@ describe('a slow "="', () => {
     jest.runAllTimers();
     expect(harness.getWorkspace().ans).toBeNull();
     harness.selectWorkspace(1);
-    expect(harness.getResultText()).toBe('200010000');
+    expect(harness.getResultText()).toBe(SLOW_RESULT);
   });
 
   it('keeps its result in the workspace, for a restart', () => {
     jest.runAllTimers();
     const restarted = createWorkspaceHarness();
     restarted.stores.workspaces[1].setState(harness.getWorkspace());
-    expect(restarted.getResultText()).toBe('200010000');
+    expect(restarted.getResultText()).toBe(SLOW_RESULT);
   });
 
   it('keeps its result when it is named', () => {
     jest.runAllTimers();
     harness.nameExpression('S');
-    expect(harness.getResultText()).toBe('200010000');
+    expect(harness.getResultText()).toBe(SLOW_RESULT);
   });
 
   it('leaves the expression alone when it ends under an open formula', () => {

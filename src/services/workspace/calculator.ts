@@ -20,7 +20,6 @@ export interface CalculationState {
   readonly isSubmitted: boolean;
   /** From 0 to 1 while the evaluation is running, otherwise null. */
   readonly progress: number | null;
-  readonly isCalculating: boolean;
 }
 
 export interface Calculator {
@@ -99,7 +98,6 @@ export function createCalculator(
       evaluation,
       isSubmitted: evaluation.status === 'value' ? isFinal : submission !== undefined,
       progress: step.done ? null : step.value,
-      isCalculating: !step.done,
     };
   }
 

@@ -36,13 +36,13 @@ function applySnapshot(
   redoStack: readonly WorkspaceSnapshot[],
 ): Workspace {
   return {
-    ...takeSnapshot(snapshot),
     undoStack,
     redoStack,
     ans: workspace.ans,
     ansAngleUnit: null,
     isFinal: false,
     plot: getPlotState(workspace, snapshot),
+    ...takeSnapshot(snapshot),
   };
 }
 
