@@ -100,7 +100,11 @@ function* listCriticalCrossover(
 const findUnityCrossings = memoizeTask(function* (response: FrequencyResponse): Task<GainPoints> {
   const { points } = yield* scanResponse(response);
   const { maxCrossoverCount } = SEARCH_LIMITS[response.kind];
-  const intervals = listCrossingIntervals(response, points, UNITY_GAIN);
+  // Beyond π/T the magnitude of a function of z only repeats.
+  const omegaMax = response.samplePeriod === null ? Infinity : Math.PI / response.samplePeriod;
+  const intervals = listCrossingIntervals(response, points, UNITY_GAIN).filter(
+    ({ left }) => left.omega <= omegaMax,
+  );
   const crossings = yield* solveFirstCrossings(response, intervals, maxCrossoverCount);
   return {
     gainPoints: [...crossings, ...listNyquistCrossovers(response, UNITY_GAIN)],

@@ -4,10 +4,10 @@ import minBy from 'lodash/minBy';
 import union from 'lodash/union';
 
 import type { FrequencyResponse } from './frequencyResponse';
-import type { ResponsePoint } from './responsePoint';
+import { getDefinedPhaseDeg, type ResponsePoint } from './responsePoint';
 import { SEARCH_LIMITS } from './searchLimits';
 import { RADIANS_PER_TURN } from '../math/angles';
-import { findMaximum, type HeightSample } from '../math/extremum';
+import { findMaximum } from '../math/extremum';
 import { UNKNOWN_PROGRESS } from '../scheduling/progress';
 import { runToCompletion, type Task } from '../scheduling/task';
 
@@ -19,22 +19,28 @@ export interface Extrema {
   readonly minima: ResponsePoint[];
 }
 
-/** Relative to the first bracket. The value is then exact but for roundoff, which a tangency needs. */
-const BRACKET_TOLERANCE = 1e-6;
+export interface ExtremumAccuracy {
+  /** The width at which a search ends, relative to its first bracket. */
+  readonly tolerance: number;
+  /** dB or degrees. A ripple with a smaller second difference keeps its sample, an eighth of that off. */
+  readonly minRippleProminence: number;
+}
+
+/** The value is then exact but for roundoff, which a tangency needs. */
+const FULL_ACCURACY: ExtremumAccuracy = { tolerance: 1e-6, minRippleProminence: 0.01 };
 
 /** dB or degrees. A smaller second difference is roundoff on a flat trace. */
 const MIN_PROMINENCE = 1e-10;
 
-/** dB or degrees. With a smaller second difference, the sample is within an eighth of it. */
-const MIN_RIPPLE_PROMINENCE = 0.01;
-
 /** Returns the indices of the points at which `quantity` changes direction. */
 function listTurningIndices(points: readonly ResponsePoint[], quantity: Quantity): number[] {
   const indices: number[] = [];
+  const isMagnitude = quantity === 'magnitudeDb';
   let previous = NaN;
   let previousChange = NaN;
   for (let index = 0; index < points.length; index++) {
-    const value = quantity === 'phaseDeg' ? points[index].phaseDeg : points[index].magnitudeDb;
+    const point = points[index];
+    const value = isMagnitude ? point.magnitudeDb : getDefinedPhaseDeg(point);
     const change = value - previous;
     if (previousChange > 0 ? change <= 0 : previousChange < 0 && change >= 0) {
       const prominence = Math.abs(change - previousChange);
@@ -46,56 +52,55 @@ function listTurningIndices(points: readonly ResponsePoint[], quantity: Quantity
   return indices;
 }
 
-/** The brackets of a ripple that is aliased, or too shallow to matter, are not worth a search. */
-function isResolved(
-  points: readonly ResponsePoint[],
-  index: number,
-  quantity: Quantity,
-  rippleDelay: number,
-): boolean {
-  const [left, middle, right] = [points[index - 1], points[index], points[index + 1]];
-  const prominence = Math.abs(2 * middle[quantity] - left[quantity] - right[quantity]);
-  return (
-    (right.omega - left.omega) * rippleDelay < RADIANS_PER_TURN &&
-    prominence > MIN_RIPPLE_PROMINENCE
+function* locateExtremum(
+  { evaluatePoint, batchSize }: FrequencyResponse,
+  bracket: readonly ResponsePoint[],
+  getHeight: (point: ResponsePoint) => number,
+  tolerance: number,
+): Task<ResponsePoint> {
+  const [left, best, right] = bracket.map((point) => ({
+    x: point.omega,
+    height: getHeight(point),
+  }));
+  const search = findMaximum(
+    (omega) => getHeight(evaluatePoint(omega)),
+    [left, best, right],
+    tolerance * (right.x - left.x),
   );
+  yield UNKNOWN_PROGRESS;
+  const [, extremum] = batchSize === 1 ? yield* search : runToCompletion(search);
+  return evaluatePoint(extremum.x);
 }
 
-/** Selects the first resolved extrema, the highest and the lowest. */
-function selectIndices(
-  { kind, rippleDelay }: FrequencyResponse,
-  points: readonly ResponsePoint[],
-  quantity: Quantity,
-): number[] {
-  const indices = listTurningIndices(points, quantity);
-  const resolvedIndices = indices
-    .filter((index) => rippleDelay === 0 || isResolved(points, index, quantity, rippleDelay))
-    .slice(0, SEARCH_LIMITS[kind].maxExtremumCount);
-  if (resolvedIndices.length === indices.length) return indices;
-  const getValue = (index: number): number => points[index][quantity];
-  return union(resolvedIndices, compact([maxBy(indices, getValue), minBy(indices, getValue)]));
-}
-
-/** Locates the local extrema of `quantity` that `points` bracket. */
+/**
+ * Locates the local extrema of `quantity` that `points` bracket: the highest and the lowest in full,
+ * and the first others to `accuracy`, unless their bracket spans a whole period of a ripple.
+ */
 export function* findExtrema(
   response: FrequencyResponse,
   points: readonly ResponsePoint[],
   quantity: Quantity,
+  accuracy = FULL_ACCURACY,
 ): Task<Extrema> {
+  const { kind, rippleDelay } = response;
+  const getValue = (index: number): number => points[index][quantity];
+  const isResolved = (index: number): boolean =>
+    (points[index + 1].omega - points[index - 1].omega) * rippleDelay < RADIANS_PER_TURN &&
+    Math.abs(2 * getValue(index) - getValue(index - 1) - getValue(index + 1)) >
+      accuracy.minRippleProminence;
+
+  const indices = listTurningIndices(points, quantity);
+  const resolvedIndices = rippleDelay === 0 ? indices : indices.filter(isResolved);
+  const firstIndices = resolvedIndices.slice(0, SEARCH_LIMITS[kind].maxExtremumCount);
+  const outermostIndices = compact([maxBy(indices, getValue), minBy(indices, getValue)]);
   const extrema: Extrema = { maxima: [], minima: [] };
-  for (const index of selectIndices(response, points, quantity)) {
-    const sign = Math.sign(points[index][quantity] - points[index - 1][quantity]);
-    const [left, best, right] = points
-      .slice(index - 1, index + 2)
-      .map((point): HeightSample => ({ x: point.omega, height: sign * point[quantity] }));
-    const search = findMaximum(
-      (omega) => sign * response.evaluatePoint(omega)[quantity],
-      [left, best, right],
-      BRACKET_TOLERANCE * (right.x - left.x),
-    );
-    const [, extremum] = response.batchSize === 1 ? yield* search : runToCompletion(search);
-    extrema[sign > 0 ? 'maxima' : 'minima'].push(response.evaluatePoint(extremum.x));
-    yield UNKNOWN_PROGRESS;
+  for (const index of union(firstIndices, outermostIndices)) {
+    const sign = Math.sign(getValue(index) - getValue(index - 1));
+    const { tolerance } = outermostIndices.includes(index) ? FULL_ACCURACY : accuracy;
+    const bracket = points.slice(index - 1, index + 2);
+    const getHeight = (point: ResponsePoint): number => sign * point[quantity];
+    const extremum = yield* locateExtremum(response, bracket, getHeight, tolerance);
+    extrema[sign > 0 ? 'maxima' : 'minima'].push(extremum);
   }
   return extrema;
 }

@@ -1,11 +1,22 @@
 import sumBy from 'lodash/sumBy';
 
+import type { Factorization } from './factorization/factorization';
+import { getPrincipalRoot, listPeriodicRoots } from './factorization/periodicRoots';
 import { getOrderAt, getRelativeDegree, type RationalFunction } from './rational/rationalFunction';
 import { type Complex, getMagnitude, ZERO } from '../math/complex';
 import { getLog2Magnitude } from '../math/scaledComplex';
 import { sortDistinct } from '../math/sortDistinct';
 
-/** rad/s. The analysis stays within these, far from where ω² overflows. */
+/** rad/s, with 0 < omegaMin < omegaMax. */
+export interface FrequencyRange {
+  readonly omegaMin: number;
+  readonly omegaMax: number;
+}
+
+/** Ratio to the outermost corner beyond which a first-order factor is within 0.06° of its limit. */
+export const ASYMPTOTE_RATIO = 1e3;
+
+/** rad/s. The analysis stays within these, far from where ω⁴ overflows. */
 export const MIN_OMEGA = 1e-60;
 const MAX_OMEGA = 1e60;
 
@@ -53,4 +64,27 @@ export function listCorners(
     .filter((operand) => getOrderAt(operand, ZERO) !== 0)
     .flatMap(listUnityFrequencies);
   return sortFrequencies([...corners, ...unityFrequencies]);
+}
+
+/** Returns the natural frequencies of the roots in z, ascending. */
+export function listPeriodicCorners(factorization: Factorization): number[] {
+  return sortFrequencies(listPeriodicRoots(factorization).map(getPrincipalRoot).map(getMagnitude));
+}
+
+/** Returns the range outside of which a function follows its asymptotes. */
+export function findFeatureRange(
+  factorization: Factorization,
+  operands: readonly RationalFunction[],
+  assumedScales: readonly number[],
+): FrequencyRange {
+  const scales = [
+    ...listScaleFrequencies([factorization.rational, ...operands]),
+    ...listPeriodicCorners(factorization),
+    ...assumedScales,
+  ];
+  if (scales.length === 0) scales.push(1);
+  return {
+    omegaMin: Math.min(...scales) / ASYMPTOTE_RATIO,
+    omegaMax: Math.max(...scales) * ASYMPTOTE_RATIO,
+  };
 }

@@ -1,15 +1,8 @@
-import { getPrincipalRoot, listAliases, listPeriodicRoots } from './factorization/periodicRoots';
-import { listRoots, listScaleFrequencies, MIN_OMEGA, sortFrequencies } from './featureFrequencies';
+import { listAliases, listPeriodicRoots } from './factorization/periodicRoots';
+import { type FrequencyRange, listRoots, MIN_OMEGA } from './featureFrequencies';
 import { type FrequencyResponse, isSampledSystem } from './frequencyResponse';
-import { SEARCH_LIMITS } from './searchLimits';
 import { RADIANS_PER_TURN } from '../math/angles';
-import { type Complex, getMagnitude } from '../math/complex';
-
-/** rad/s, with 0 < omegaMin < omegaMax. */
-export interface FrequencyRange {
-  readonly omegaMin: number;
-  readonly omegaMax: number;
-}
+import type { Complex } from '../math/complex';
 
 export interface GridOptions extends FrequencyRange {
   /** Size of the logarithmic base grid, at least 2. */
@@ -28,35 +21,12 @@ interface RootResolution {
 /** Relative. Frequencies this close differ by rounding, and so would the values at them. */
 const DUPLICATE_DISTANCE = 1e-14;
 
-/** Ratio to the outermost corner beyond which a first-order factor is within 0.06° of its limit. */
-export const ASYMPTOTE_RATIO = 1e3;
-
 /** One sample in every two points of a phone's width. */
 const MAX_CALCULUS_SAMPLE_COUNT = 200;
 
 /** Periodic roots are resolved until they are this many base grid steps apart, or else this many. */
 const MIN_ALIAS_SPACING = 2;
 const MIN_ALIAS_COUNT = 8;
-
-/** Returns the natural frequencies of the roots in z, ascending. */
-export function listPeriodicCorners({ factorization }: FrequencyResponse): number[] {
-  return sortFrequencies(listPeriodicRoots(factorization).map(getPrincipalRoot).map(getMagnitude));
-}
-
-/** Returns the range outside of which H follows its asymptotes. For a sampled system it ends at π/T. */
-export function getFeatureRange(response: FrequencyResponse): FrequencyRange {
-  const scales = [
-    ...listScaleFrequencies([response.factorization.rational, ...response.operands]),
-    ...listPeriodicCorners(response),
-    ...SEARCH_LIMITS[response.kind].assumedScales,
-  ];
-  if (scales.length === 0) scales.push(1);
-  const omegaMax = Math.max(...scales) * ASYMPTOTE_RATIO;
-  return {
-    omegaMin: Math.min(...scales) / ASYMPTOTE_RATIO,
-    omegaMax: isSampledSystem(response) ? response.nyquistFrequency : omegaMax,
-  };
-}
 
 /** Thins the base grid of a response that is slow to evaluate; refinement restores its detail. */
 export function getBaseSampleCount({ kind }: FrequencyResponse, sampleCount: number): number {

@@ -1,20 +1,20 @@
 import { wrapGainPhase } from './factorization/continuousLogarithm';
 import { expandSums } from './factorization/expandSums';
-import { type Factorization, hasClosedForm } from './factorization/factorization';
+import { type Factorization, hasClosedForm, listDenominators } from './factorization/factorization';
 import { type FactorizedTree, factorizeTree } from './factorization/factorizeTree';
 import { findSamplePeriod } from './factorization/polynomialsInZ';
 import { createProductLogarithm } from './factorization/productLogarithm';
 import { getRationalGainPhase } from './factorization/rationalLogarithm';
 import { cancelZeroParameters } from './factorization/zeroParameters';
-import { listCorners } from './featureFrequencies';
+import { findFeatureRange, type FrequencyRange } from './featureFrequencies';
 import { getOrderAt, type RationalFunction } from './rational/rationalFunction';
 import {
   DECIBELS_PER_NEPER,
+  getDefinedPhaseDeg,
   getPointValue,
-  isFinitePoint,
   type ResponsePoint,
 } from './responsePoint';
-import type { ResponseKind } from './searchLimits';
+import { type ResponseKind, SEARCH_LIMITS } from './searchLimits';
 import type { EvaluationOptions } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
 import {
@@ -51,6 +51,8 @@ export interface FrequencyResponse extends FactorizedTree {
   readonly samplePeriod: number | null;
   /** rad/s. π/T for a sampled system, which has a pole other than z = 0, and otherwise Infinity. */
   readonly nyquistFrequency: number;
+  /** Outside it H follows its asymptotes. For a sampled system it ends at π/T. */
+  readonly featureRange: FrequencyRange;
   /** Seconds. The longest delay within a sum, which makes H ripple with the period 2π/delay, or 0. */
   readonly rippleDelay: number;
   /** The number of evaluations after which a task yields. */
@@ -91,7 +93,6 @@ function inspectNotation(tree: SyntaxNode): Notation {
 function classifyResponse(factorization: Factorization, { hasTemplate }: Notation): ResponseKind {
   const { irrationalFactors } = factorization;
   if (hasClosedForm(factorization)) return 'closedForm';
-  if (irrationalFactors.every(({ periodicRoot }) => periodicRoot)) return 'periodic';
   if (irrationalFactors.every(({ terms }) => terms)) return 'quasiRational';
   return hasTemplate ? 'calculus' : 'irrational';
 }
@@ -109,7 +110,9 @@ export function assembleResponse(tree: FactorizedTree, notation: Notation): Freq
   const kind = classifyResponse(factorization, notation);
   const phaseOffset = notation.isComplex ? 0 : getRealNotationOffset(rational);
   const samplePeriod = findSamplePeriod(factorization, tree.writtenDelays);
-  const isSampled = samplePeriod !== null && irrationalFactors.some(({ order }) => order < 0);
+  const isSampled = samplePeriod !== null && listDenominators(factorization).length > 0;
+  const nyquistFrequency = isSampled ? Math.PI / samplePeriod : Infinity;
+  const range = findFeatureRange(factorization, tree.operands, SEARCH_LIMITS[kind].assumedScales);
   const cost = notation.nodeCount + rational.factors.length + irrationalFactors.length;
 
   return {
@@ -119,7 +122,8 @@ export function assembleResponse(tree: FactorizedTree, notation: Notation): Freq
     hasDelay: delay !== 0 || (kind !== 'closedForm' && notation.hasVariableExponent),
     isTransferFunction: notation.isComplex && !notation.hasNonAnalyticCall,
     samplePeriod,
-    nyquistFrequency: isSampled ? Math.PI / samplePeriod : Infinity,
+    nyquistFrequency,
+    featureRange: isSampled ? { ...range, omegaMax: nyquistFrequency } : range,
     rippleDelay: Math.max(0, ...irrationalFactors.map(({ terms }) => terms?.at(-1)?.delay ?? 0)),
     batchSize: kind === 'calculus' ? 1 : Math.ceil(BATCH_COST / cost),
     evaluatePoint(omega) {
@@ -161,11 +165,6 @@ export function evaluateResponse(
   omega: number,
 ): { value: Complex; magnitudeDb: number; phaseDeg: number } {
   const point = response.evaluatePoint(omega);
-  const phaseDeg = isFinitePoint(point) ? point.phaseDeg : NaN;
+  const phaseDeg = getDefinedPhaseDeg(point);
   return { value: getPointValue(point), magnitudeDb: point.magnitudeDb, phaseDeg };
-}
-
-/** Returns the corner frequencies in rad/s, ascending. A delay T has one at 1/T. */
-export function listCornerFrequencies({ factorization, operands }: FrequencyResponse): number[] {
-  return listCorners(factorization.rational, operands);
 }

@@ -99,8 +99,8 @@ describe('without a delay', () => {
   });
 });
 
-describe('with a delay', () => {
-  it('counts whole turns in the phase margin', () => {
+describe('with dead time', () => {
+  it('counts whole turns in the phase margin of an unstable loop', () => {
     expect(getMargins('7*exp(-s)/s').phaseMargin.phaseMarginDeg).toBeCloseTo(
       90 - 7 * DEGREES_PER_RADIAN,
       6,
@@ -121,7 +121,7 @@ describe('with a delay', () => {
     },
   );
 
-  it('selects the lowest gain margin', () => {
+  it('selects the lowest gain margin of an unstable loop', () => {
     expect(getMargins('7*exp(-s)/s').gainMargin.gainMarginDb).toBeCloseTo(
       20 * Math.log10(Math.PI / 14),
       6,
@@ -135,5 +135,38 @@ describe('with a delay', () => {
       omega: expect.closeTo(101, 6),
       gainMarginDb: expect.closeTo(-20, 6),
     });
+  });
+});
+
+describe('a stable loop with a delay', () => {
+  it('selects the phase margin closest to 0°, and marks a negative one as lead', () => {
+    expect(getMargins('0.1*exp(-4*s)/(s^2+0.02*s+1)').phaseMargin).toMatchObject({
+      phaseMarginDeg: expect.closeTo(-48.6, 1),
+      isLead: true,
+    });
+  });
+
+  it('selects the gain margin closest to 0 dB', () => {
+    expect(getMargins('5*exp(-0.2*s)/(s-1)').gainMargin.omega).toBeCloseTo(7.160161181, 6);
+  });
+});
+
+describe('a function of z', () => {
+  it('has every phase crossover up to π/T if it has a pole', () => {
+    const expected = [1, 5, 9].map((multiple) => (multiple * Math.PI) / 9);
+
+    expectFrequencies(getMargins('0.1*exp(-4*s)/(exp(s)-1)').phaseCrossovers, expected);
+  });
+
+  it('keeps the phase margin of an unstable loop within ±180°', () => {
+    expect(getMargins('exp(-8*s)/(exp(s)-1)').phaseMargin.phaseMarginDeg).toBeCloseTo(-60, 6);
+  });
+
+  it('has no phase crossover at a zero at z = -1', () => {
+    expect(getMargins('0.1*(exp(s)+1)/(exp(s)-1)').phaseCrossovers).toEqual([]);
+  });
+
+  it('has no aliases among its gain crossovers without a pole', () => {
+    expectFrequencies(getMargins('1-exp(-s)').gainCrossovers, [Math.PI / 3]);
   });
 });

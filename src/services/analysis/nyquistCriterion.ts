@@ -1,5 +1,6 @@
 import { countUnstableZeros } from './argumentPrinciple';
 import { findGainPoints } from './crossovers';
+import { listDenominators } from './factorization/factorization';
 import type { FrequencyResponse } from './frequencyResponse';
 import { findHighFrequencyLaw, findLowFrequencyLaw } from './powerLaw';
 import { countUnstableRoots } from './rational/poleStability';
@@ -30,7 +31,7 @@ function countRationalUnstablePoles({ factorization, operands, kind }: Frequency
  */
 export function* findCriticalPhaseDeg(response: FrequencyResponse): Task<number> {
   const originHalfTurns = yield* findOriginHalfTurns(response);
-  const denominators = response.factorization.irrationalFactors.filter(({ order }) => order < 0);
+  const denominators = listDenominators(response.factorization);
   const poleCount =
     countRationalUnstablePoles(response) + ((yield* countUnstableZeros(denominators)) ?? 0);
   if (originHalfTurns === null || poleCount === Infinity) return -180;

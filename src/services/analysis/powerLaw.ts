@@ -1,6 +1,5 @@
 import round from 'lodash/round';
 
-import { getFeatureRange } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
 import { evaluateGrid } from './gridEvaluation';
 import type { ResponsePoint } from './responsePoint';
@@ -45,7 +44,7 @@ function fitPowerLaw(outer: ResponsePoint, inner: ResponsePoint): PowerLaw {
 
 /** `direction` is −1 towards ω = 0 and 1 towards infinity. */
 function* findPowerLaw(response: FrequencyResponse, direction: -1 | 1): Task<PowerLaw | null> {
-  const { omegaMin, omegaMax } = getFeatureRange(response);
+  const { omegaMin, omegaMax } = response.featureRange;
   // A sum that cancels at ω = 0 is roundoff far from its corners, so the nearest fit is taken.
   for (const ratio of SEARCH_LIMITS[response.kind].powerLawRatios) {
     const center = (direction < 0 ? omegaMin : omegaMax) * (ratio * 10 ** DECADE_STEP) ** direction;

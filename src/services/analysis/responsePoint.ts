@@ -26,6 +26,11 @@ export function isFinitePoint({ magnitudeDb, phaseDeg }: ResponsePoint): boolean
   return Number.isFinite(magnitudeDb + phaseDeg);
 }
 
+/** Returns the phase, or NaN at a zero or a pole. */
+export function getDefinedPhaseDeg({ magnitudeDb, phaseDeg }: ResponsePoint): number {
+  return Number.isFinite(magnitudeDb) ? phaseDeg : NaN;
+}
+
 /** Merges a few `additions` into `points`, which stay strictly ascending in ω. */
 export function insertPoints(
   points: readonly ResponsePoint[],

@@ -73,3 +73,21 @@ it('yields a rising progress at each sample of a response with a derivative', ()
     true,
   );
 });
+
+it('gives a zero on the axis a magnitude of -∞ and a pole one of +∞', () => {
+  const { magnitudesDb } = sampleText('(1-exp(-s))/(s*(s^2+4))', { omegaMax: 15 });
+
+  expect(magnitudesDb.filter((value) => !Number.isFinite(value))).toEqual([
+    Infinity,
+    -Infinity,
+    -Infinity,
+  ]);
+});
+
+it('yields after every hundred samples or fewer of 30 resonances', () => {
+  const response = createResponse('sum(1/(s^2+0.02*n*s+n^2),n,1,30)');
+
+  expect([...sampleFrequencyResponse(response, GRID)].length).toBeGreaterThan(
+    GRID.sampleCount / 100,
+  );
+});

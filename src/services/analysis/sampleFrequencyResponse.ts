@@ -1,5 +1,5 @@
 import { computeClosedLoop } from './closedLoop';
-import { findExtrema } from './extrema';
+import { type ExtremumAccuracy, findExtrema } from './extrema';
 import {
   createFrequencyGrid,
   getBaseSampleCount,
@@ -12,15 +12,11 @@ import { traceResponse } from './traceResponse';
 import { estimateProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
-export type { NyquistSamples as FrequencySamples } from './sampleNyquistCurve';
-
 /** Parallel arrays, ascending in ω. The magnitude is ±∞ at a pole or a zero, where the phase is NaN. */
 export interface BodeSamples {
   readonly omegas: number[];
   readonly magnitudesDb: number[];
   readonly phasesDeg: number[];
-  readonly re: never[];
-  readonly im: never[];
 }
 
 /** Relative to the distance from a root. A chord of a resonance then errs by under 0.1 dB and 1°. */
@@ -34,6 +30,9 @@ const AXIS_ROOT_STEP = 3;
  * a pole from depending on how close a sample happens to fall.
  */
 const BREAK_CLEARANCE = 1 / 32;
+
+/** A drawn peak is then within 0.1 dB of its height, as the chords are. */
+const EXTREMUM_ACCURACY: ExtremumAccuracy = { tolerance: 0.05, minRippleProminence: 0.8 };
 
 /** Enough for 50 poles on the axis; more than that share pixels. */
 const MAX_REFINEMENT_COUNT = 1600;
@@ -66,7 +65,7 @@ function collectSamples(points: readonly ResponsePoint[]): BodeSamples {
     magnitudesDb[index] = magnitudeDb;
     if (magnitudeDb > -Infinity && magnitudeDb < Infinity) phasesDeg[index] = phaseDeg;
   }
-  return { omegas, magnitudesDb, phasesDeg, re: [], im: [] };
+  return { omegas, magnitudesDb, phasesDeg };
 }
 
 function* sampleBodeTraces(response: FrequencyResponse, options: GridOptions): Task<BodeSamples> {
@@ -78,7 +77,7 @@ function* sampleBodeTraces(response: FrequencyResponse, options: GridOptions): T
   };
   const omegas = createFrequencyGrid(response, options, resolution);
   const trace = yield* traceResponse(response, omegas, MAX_REFINEMENT_COUNT);
-  const { maxima, minima } = yield* findExtrema(response, trace, 'magnitudeDb');
+  const { maxima, minima } = yield* findExtrema(response, trace, 'magnitudeDb', EXTREMUM_ACCURACY);
   return collectSamples(insertPoints(removeNearBreaks(trace, clearance), [...maxima, ...minima]));
 }
 

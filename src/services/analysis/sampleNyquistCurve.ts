@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import findLastIndex from 'lodash/findLastIndex';
 
-import { createFrequencyGrid, getBaseSampleCount, getFeatureRange } from './frequencyGrid';
+import { createFrequencyGrid, getBaseSampleCount } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
 import { evaluateGrid } from './gridEvaluation';
 import { getPointValue, isFinitePoint, type ResponsePoint } from './responsePoint';
@@ -40,7 +40,6 @@ const PHASE_STEP_DEG = 5;
 
 /** About 30 turns at that step, after which an endless curve is cut off. */
 const MAX_REFINEMENT_COUNT = 3000;
-const MAX_CALCULUS_REFINEMENT_COUNT = 375;
 
 /** The part outside the unit circle gets this many steps, each of at most this many degrees. */
 const OUTER_STEP_COUNT = 1500;
@@ -105,11 +104,9 @@ function* sampleCurve(
   response: FrequencyResponse,
   { sampleCount, region }: NyquistOptions,
 ): Task<NyquistSamples> {
-  const options = { ...getFeatureRange(response), sampleCount };
+  const options = { ...response.featureRange, sampleCount };
   const omegas = createFrequencyGrid(response, options, ROOT_RESOLUTION);
   const grid = yield* evaluateGrid(response, omegas);
-  const maxCount =
-    response.kind === 'calculus' ? MAX_CALCULUS_REFINEMENT_COUNT : MAX_REFINEMENT_COUNT;
   const sizeDb = getCurveSizeDb(grid);
   const phaseStepDeg = choosePhaseStepDeg(grid);
 
@@ -124,14 +121,17 @@ function* sampleCurve(
   const { points, refinedCount } = yield* subdivideIntervals(
     response,
     visibleGrid,
-    maxCount,
+    MAX_REFINEMENT_COUNT,
     isStepTooWide,
   );
   const curve = points.slice(0, refinedCount);
   if (!region) return collectSamples(curve);
 
-  const zoomed = yield* subdivideIntervals(response, curve, maxCount, ({ left, right }) =>
-    isLongChordNear(region, getPointValue(left), getPointValue(right)),
+  const zoomed = yield* subdivideIntervals(
+    response,
+    curve,
+    MAX_REFINEMENT_COUNT,
+    ({ left, right }) => isLongChordNear(region, getPointValue(left), getPointValue(right)),
   );
   return collectSamples(zoomed.points);
 }

@@ -2,7 +2,9 @@ import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 
 import { findExtrema } from './extrema';
-import { ASYMPTOTE_RATIO, createFrequencyGrid, getFeatureRange } from './frequencyGrid';
+import { hasKnownRoots } from './factorization/factorization';
+import { ASYMPTOTE_RATIO } from './featureFrequencies';
+import { createFrequencyGrid } from './frequencyGrid';
 import { type FrequencyResponse, isSampledSystem } from './frequencyResponse';
 import { insertPoints, isFinitePoint, type ResponsePoint } from './responsePoint';
 import { SEARCH_LIMITS } from './searchLimits';
@@ -43,7 +45,7 @@ const EXPECTED_STEP_COUNT = 400;
 
 /** Returns evenly spaced frequencies for the ripple of the sums of delays whose roots are unknown. */
 function listRippleFrequencies(response: FrequencyResponse, omegaMax: number): number[] {
-  if (response.rippleDelay === 0 || response.kind === 'periodic') return [];
+  if (response.rippleDelay === 0 || hasKnownRoots(response.factorization)) return [];
   const step = RADIANS_PER_TURN / RIPPLE_SAMPLE_COUNT / response.rippleDelay;
   const listSamples = (start: number, count: number): number[] =>
     times(Math.min(count, MAX_RIPPLE_SAMPLE_COUNT), (index) => start + (index + 1) * step);
@@ -56,7 +58,7 @@ function listRippleFrequencies(response: FrequencyResponse, omegaMax: number): n
 }
 
 function listScanFrequencies(response: FrequencyResponse): number[] {
-  const { omegaMin, omegaMax } = getFeatureRange(response);
+  const { omegaMin, omegaMax } = response.featureRange;
   const { samplesPerDecade, tailRatios } = SEARCH_LIMITS[response.kind];
   const sampleCount = Math.ceil(samplesPerDecade * Math.log10(omegaMax / omegaMin));
   const options = { omegaMin, omegaMax, sampleCount };

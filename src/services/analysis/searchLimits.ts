@@ -1,9 +1,9 @@
 /**
- * 'closedForm': a rational function times a delay. 'periodic': that times a rational function of
- * z = e^(sT) with known roots. 'quasiRational': any other combination of rational terms and delays.
- * 'irrational': any other formula. 'calculus': one with an integral, a derivative or a long Σ.
+ * 'closedForm': a rational function times a delay. 'quasiRational': any other combination of rational
+ * terms and delays. 'irrational': any other formula. 'calculus': one with a numerical integral,
+ * derivative or sum.
  */
-export type ResponseKind = 'closedForm' | 'periodic' | 'quasiRational' | 'irrational' | 'calculus';
+export type ResponseKind = 'closedForm' | 'quasiRational' | 'irrational' | 'calculus';
 
 interface SearchLimits {
   /** rad/s. Where features are searched for when the expression does not reveal all of them. */
@@ -14,8 +14,8 @@ interface SearchLimits {
   readonly tailRatios: readonly number[];
   /** Ratios beyond the feature range at which, in turn, H is compared with a power law. */
   readonly powerLawRatios: readonly number[];
-  /** The share that H gets of the evaluations for bends. It is 0 if the roots reveal every bend. */
-  readonly bendShare: number;
+  /** The share that H gets of the evaluations that refine a curve. */
+  readonly refinementShare: number;
   /** Of each quantity. A comb filter has extrema without end. */
   readonly maxExtremumCount: number;
   /** Of each kind. */
@@ -27,25 +27,20 @@ const CLOSED_FORM_LIMITS: SearchLimits = {
   samplesPerDecade: 10,
   tailRatios: [1e1, 1e2, 1e4],
   powerLawRatios: [1e7],
-  bendShare: 0,
+  refinementShare: 1,
   maxExtremumCount: 256,
   maxCrossoverCount: 64,
 };
 
 export const SEARCH_LIMITS: Readonly<Record<ResponseKind, SearchLimits>> = {
   closedForm: CLOSED_FORM_LIMITS,
-  periodic: CLOSED_FORM_LIMITS,
-  quasiRational: {
-    ...CLOSED_FORM_LIMITS,
-    powerLawRatios: [1, 1e2, 1e5],
-    bendShare: 1,
-  },
+  quasiRational: { ...CLOSED_FORM_LIMITS, powerLawRatios: [1, 1e2, 1e5] },
   irrational: {
     assumedScales: [1e-2, 1e4],
     samplesPerDecade: 30,
     tailRatios: CLOSED_FORM_LIMITS.tailRatios,
     powerLawRatios: [1, 1e2, 1e5, 1e10, 1e20, 1e50],
-    bendShare: 1,
+    refinementShare: 1,
     maxExtremumCount: 24,
     maxCrossoverCount: 32,
   },
@@ -54,7 +49,7 @@ export const SEARCH_LIMITS: Readonly<Record<ResponseKind, SearchLimits>> = {
     samplesPerDecade: 12,
     tailRatios: [],
     powerLawRatios: [1],
-    bendShare: 1 / 8,
+    refinementShare: 1 / 8,
     maxExtremumCount: 4,
     maxCrossoverCount: 6,
   },

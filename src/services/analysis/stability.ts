@@ -4,22 +4,21 @@ import { countUnstableZeros } from './argumentPrinciple';
 import { computeClosedLoop, computeReturnDifference, solveClosedLoopPoles } from './closedLoop';
 import { findGainPoints } from './crossovers';
 import {
+  divideFactorizations,
   type Factorization,
-  type IrrationalFactor,
   isNonZero,
   isRational,
+  listDenominators,
+  listNumerators,
+  UNIT_FACTORIZATION,
 } from './factorization/factorization';
 import { getPrincipalRoot } from './factorization/periodicRoots';
 import type { FrequencyResponse } from './frequencyResponse';
 import { countPolesByEncirclements } from './nyquistCriterion';
-import { findLowFrequencyLaw } from './powerLaw';
+import { findHighFrequencyLaw, findLowFrequencyLaw } from './powerLaw';
 import { classifyPoles, countUnstableRoots, type Stability } from './rational/poleStability';
-import {
-  getRelativeDegree,
-  hasRealCoefficients,
-  listPoles,
-  listZeros,
-} from './rational/rationalFunction';
+import { hasRealCoefficients, listPoles, listZeros } from './rational/rationalFunction';
+import type { Root } from '../math/polynomial/polynomial';
 import { memoizeTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
 
@@ -37,10 +36,6 @@ const MAX_MARGINAL_PHASE_DEG = 1e-5;
 
 function assessPoleCount(unstablePoleCount: number, stability: Stability): ClosedLoopAssessment {
   return { stability: unstablePoleCount > 0 ? 'unstable' : stability, unstablePoleCount };
-}
-
-function listNumerators({ irrationalFactors }: Factorization): IrrationalFactor[] {
-  return irrationalFactors.filter(({ order }) => order > 0);
 }
 
 /** Solves numerator + denominator = 0. Returns null unless H is rational, of a solvable degree. */
@@ -70,40 +65,64 @@ function* passesThroughCriticalPoint(response: FrequencyResponse): Task<boolean>
 }
 
 /**
- * Takes the count from the gain crossovers, which the margins need anyway. Returns null unless H has
- * a closed form with real coefficients whose Nyquist curve ends at one point and avoids −1.
+ * Takes the count from the gain crossovers, which the margins need anyway. Returns null unless H is a
+ * real rational function times a delay, and avoids −1.
  */
 function* assessByEncirclements(response: FrequencyResponse): Task<ClosedLoopAssessment | null> {
   const { rational, delay } = response.factorization;
-  const hasLimit = delay === 0 || (delay > 0 && getRelativeDegree(rational) > 0);
-  if (response.kind !== 'closedForm' || !hasLimit || !hasRealCoefficients(rational)) return null;
+  if (response.kind !== 'closedForm' || delay < 0 || !hasRealCoefficients(rational)) return null;
   if (yield* passesThroughCriticalPoint(response)) return null;
   const poleCount = yield* countPolesByEncirclements(response);
-  return poleCount === null ? null : assessPoleCount(poleCount, 'stable');
+  if (poleCount === null) return null;
+  // If |H| tends to 1, the delay brings H arbitrarily close to −1.
+  const law = yield* findHighFrequencyLaw(response);
+  const isMarginal = delay > 0 && law?.power === 0 && law.gainDb === 0;
+  return assessPoleCount(poleCount, isMarginal ? 'marginal' : 'stable');
+}
+
+/** Returns the poles in s, with one of the aliases of each pole in z. */
+function listKnownPoles({ rational, irrationalFactors }: Factorization): Root[] {
+  const periodicPoles = irrationalFactors.flatMap(({ periodicRoot, order }) =>
+    periodicRoot && order < 0
+      ? { value: getPrincipalRoot(periodicRoot), multiplicity: -order }
+      : [],
+  );
+  return [...listPoles(rational), ...periodicPoles];
 }
 
 /** Classifies a closed loop without unstable poles by its poles on the imaginary axis. */
 function* classifyAxisPoles(response: FrequencyResponse): Task<Stability> {
   if (!(yield* passesThroughCriticalPoint(response))) return 'stable';
-  const { sensitivity } = yield* computeClosedLoop(response);
-  const originOrder = (yield* findLowFrequencyLaw(sensitivity))?.power ?? 0;
-  const hasRepeatedPoleInZ = sensitivity.factorization.irrationalFactors.some(
-    ({ periodicRoot, order }) =>
-      order < -1 && periodicRoot && getPrincipalRoot(periodicRoot).re === 0,
-  );
-  return originOrder < -1 || hasRepeatedPoleInZ ? 'unstable' : 'marginal';
+  const { factorization, featureRange, evaluatePoint } = (yield* computeClosedLoop(response))
+    .sensitivity;
+  const [low, high] = [1, 10].map((ratio) => evaluatePoint(ratio * featureRange.omegaMin));
+  const originPoleCount = Math.round((low.magnitudeDb - high.magnitudeDb) / 20);
+  const isRepeated =
+    originPoleCount > 1 || classifyPoles(listKnownPoles(factorization)) === 'unstable';
+  return isRepeated ? 'unstable' : 'marginal';
 }
 
 /** Counts the zeros of 1 + H: by its roots in s and z, and by the argument principle. */
 function* assessReturnDifference(response: FrequencyResponse): Task<ClosedLoopAssessment | null> {
   const { factorization } = yield* computeReturnDifference(response);
-  const zeroCount = yield* countUnstableZeros(listNumerators(factorization));
+  // A low gain leaves a closed-loop pole so near a pole of H that the two cancel in 1 + H.
+  const characteristic = divideFactorizations(factorization, {
+    ...UNIT_FACTORIZATION,
+    irrationalFactors: listDenominators(response.factorization).filter(
+      ({ isAnalytic }) => isAnalytic,
+    ),
+  });
+  const zeroCount = yield* countUnstableZeros(listNumerators(characteristic));
   if (zeroCount === null) return null;
   // Sums of fractional powers never cancel, so the zeros of one in H may be poles of H as well.
   const fractionalFactors = listNumerators(response.factorization).filter(({ terms }) => !terms);
   if (zeroCount > 0 && (yield* countUnstableZeros(fractionalFactors)) !== 0) return null;
   const poleCount = zeroCount + countUnstableRoots(listZeros(factorization.rational));
-  return assessPoleCount(poleCount, yield* classifyAxisPoles(response));
+  // A delay in 1 + H is a pole at z = ∞, where H tends to −1.
+  return assessPoleCount(
+    poleCount,
+    factorization.delay > 0 ? 'marginal' : yield* classifyAxisPoles(response),
+  );
 }
 
 /** An unknown factor may have unstable poles of its own, so only 'unstable' is certain. */
@@ -122,11 +141,10 @@ function* countHiddenPoles({ rational, cancelledFactors }: Factorization): Task<
 
 /** With a gain of 0 the closed loop has the poles of the denominator of H. */
 function* assessOpenLoop({ factorization }: FrequencyResponse): Task<ClosedLoopAssessment | null> {
-  const { rational, irrationalFactors } = factorization;
-  const factorCount = yield* countUnstableZeros(irrationalFactors.filter(({ order }) => order < 0));
+  const factorCount = yield* countUnstableZeros(listDenominators(factorization));
   if (factorCount === null) return null;
-  const poles = listPoles(rational);
-  return assessPoleCount(factorCount + countUnstableRoots(poles), classifyPoles(poles));
+  const poleCount = factorCount + countUnstableRoots(listPoles(factorization.rational));
+  return assessPoleCount(poleCount, classifyPoles(listKnownPoles(factorization)));
 }
 
 /** Judges H/(1 + H). Returns null if H is no loop, as a real formula in ω is not. */

@@ -1,5 +1,6 @@
 import type { FrequencyResponse } from './frequencyResponse';
-import { createBreak, type ResponsePoint } from './responsePoint';
+import { createBreak, isFinitePoint, type ResponsePoint } from './responsePoint';
+import { SEARCH_LIMITS } from './searchLimits';
 import { UNKNOWN_PROGRESS } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
@@ -40,12 +41,13 @@ function classifyBreak(
  * holds at the smallest width, a break marks the discontinuity.
  */
 export function* subdivideIntervals(
-  { evaluatePoint, batchSize }: FrequencyResponse,
+  { evaluatePoint, batchSize, kind }: FrequencyResponse,
   grid: readonly ResponsePoint[],
   maxEvaluationCount: number,
   shouldSplit: (interval: SampleInterval) => boolean,
 ): Task<Subdivision> {
   const points = grid.slice(0, 1);
+  const maxCount = SEARCH_LIMITS[kind].refinementShare * maxEvaluationCount;
   const stack: SampleInterval[] = [];
   let evaluationCount = 0;
   let refinedCount = points.length;
@@ -55,13 +57,15 @@ export function* subdivideIntervals(
     stack.push({ left: grid[index - 1], right: grid[index], neighbor, depth: 0 });
     for (let interval = stack.pop(); interval; interval = stack.pop()) {
       const { left, right, depth } = interval;
-      if (evaluationCount >= maxEvaluationCount || !shouldSplit(interval)) {
+      if (evaluationCount >= maxCount || !shouldSplit(interval)) {
         points.push(right);
         continue;
       }
       const omega = (left.omega + right.omega) / 2;
       if (right.omega - left.omega < MIN_RELATIVE_WIDTH * omega) {
-        points.push(classifyBreak(omega, left, grid[index - 1], grid[index]), right);
+        const hasBreak = !isFinitePoint(left) || !isFinitePoint(right);
+        if (!hasBreak) points.push(classifyBreak(omega, left, grid[index - 1], grid[index]));
+        points.push(right);
         continue;
       }
       if (++evaluationCount % batchSize === 0) yield UNKNOWN_PROGRESS;
@@ -71,7 +75,7 @@ export function* subdivideIntervals(
         { left, right: middle, neighbor: right, depth: depth + 1 },
       );
     }
-    if (evaluationCount < maxEvaluationCount) refinedCount = points.length;
+    if (evaluationCount < maxCount) refinedCount = points.length;
   }
   return { points, refinedCount };
 }

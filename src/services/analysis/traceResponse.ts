@@ -1,7 +1,7 @@
+import { hasKnownRoots } from './factorization/factorization';
 import type { FrequencyResponse } from './frequencyResponse';
 import { evaluateGrid } from './gridEvaluation';
 import type { ResponsePoint } from './responsePoint';
-import { SEARCH_LIMITS } from './searchLimits';
 import { type SampleInterval, subdivideIntervals } from './subdivision';
 import type { Task } from '../scheduling/task';
 
@@ -48,8 +48,7 @@ export function* traceResponse(
   maxExtraCount: number,
 ): Task<ResponsePoint[]> {
   const grid = yield* evaluateGrid(response, omegas);
-  const maxCount = SEARCH_LIMITS[response.kind].bendShare * maxExtraCount;
-  if (maxCount === 0) return grid;
-  const { points } = yield* subdivideIntervals(response, grid, maxCount, isTraceBent);
+  if (hasKnownRoots(response.factorization)) return grid;
+  const { points } = yield* subdivideIntervals(response, grid, maxExtraCount, isTraceBent);
   return points;
 }

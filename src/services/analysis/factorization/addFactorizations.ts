@@ -23,7 +23,7 @@ import { combineTerms, type DelayedRational, multiplyTerms } from './quasiPolyno
 import { createSumLogarithm } from './sumLogarithm';
 import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
-import { hasRealCoefficients, mergeCancelledPoles } from '../rational/rationalFunction';
+import { hasRealCoefficients, listPoles, mergeCancelledPoles } from '../rational/rationalFunction';
 import { collectTerms } from '../rational/rationalSum';
 
 /** Terms times roots. Over a common denominator each term has the roots of all the others. */
@@ -80,7 +80,7 @@ function divideTerms(terms: readonly Factorization[], divisor: Factorization): F
 
 function isAnalyticProduct({ rational, irrationalFactors }: Factorization): boolean {
   return (
-    rational.factors.every(({ order }) => order > 0) &&
+    rational.factors.every(({ root, order }) => order > 0 || root.re <= 0) &&
     irrationalFactors.every(({ order, isAnalytic }) => order > 0 && isAnalytic)
   );
 }
@@ -90,6 +90,7 @@ function* expandProducts(
   products: readonly Factorization[],
   { sumContext }: AdditionContext,
 ): Task<Factorization[] | null> {
+  if (products.some(({ rational }) => listPoles(rational).length > 0)) return null;
   const expandedTerms: DelayedRational[] = [];
   for (const product of products) {
     let expansion: DelayedRational[] = [UNIT_FACTORIZATION];

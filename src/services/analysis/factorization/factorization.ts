@@ -33,6 +33,8 @@ export interface IrrationalFunction {
   readonly terms?: QuasiPolynomial;
   /** Its zero, if it is 1 − value/z. */
   readonly periodicRoot?: PeriodicRoot;
+  /** Whether it is a fractional power of a rational function, whose roots are among the operands. */
+  readonly isPower?: boolean;
 }
 
 export interface IrrationalFactor extends IrrationalFunction {
@@ -84,6 +86,19 @@ export function hasClosedForm({ irrationalFactors }: Factorization): boolean {
 
 export function isRational(factorization: Factorization): boolean {
   return hasClosedForm(factorization) && factorization.delay === 0;
+}
+
+export function listNumerators({ irrationalFactors }: Factorization): IrrationalFactor[] {
+  return irrationalFactors.filter(({ order }) => order > 0);
+}
+
+export function listDenominators({ irrationalFactors }: Factorization): IrrationalFactor[] {
+  return irrationalFactors.filter(({ order }) => order < 0);
+}
+
+/** Returns whether H bends only at roots that are known, so that none has to be searched for. */
+export function hasKnownRoots({ irrationalFactors }: Factorization): boolean {
+  return irrationalFactors.every(({ periodicRoot, isPower }) => periodicRoot ?? isPower);
 }
 
 export function isSameFunction(left: IrrationalFunction, right: IrrationalFunction): boolean {

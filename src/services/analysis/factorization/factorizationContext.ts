@@ -3,7 +3,7 @@ import { compileExpression } from '../../expression/compileExpression';
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
 import { listChildren } from '../../expression/treeQueries';
-import type { Complex } from '../../math/complex';
+import { type Complex, createComplex } from '../../math/complex';
 import type { RationalFunction } from '../rational/rationalFunction';
 import { createSumContext, type SumContext } from '../rational/rationalSum';
 
@@ -69,6 +69,8 @@ export function dependsOnFrequency(node: SyntaxNode, context: FactorizationConte
 /** Returns the value of `node`, or null if it depends on the frequency. */
 export function evaluateConstant(node: SyntaxNode, context: FactorizationContext): Complex | null {
   if (node.type === 'number') return node.value;
+  if (node.type === 'parameter')
+    return createComplex(context.options.parameterValues[node.symbolId]);
   if (dependsOnFrequency(node, context)) return null;
   return compileExpression(node, context.options).evaluate(0);
 }

@@ -17,6 +17,7 @@ import {
   evaluateConstant,
   type FactorizationContext,
 } from './factorizationContext';
+import { reuseFixedSum } from './fixedSums';
 import {
   createDelayFactor,
   createExponentialFactor,
@@ -39,6 +40,7 @@ import type { EvaluationOptions } from '../../expression/evaluation';
 import type { BinaryNode, CallNode, SyntaxNode } from '../../expression/syntaxTree';
 import { RADIANS_PER_TURN } from '../../math/angles';
 import { type Complex, createComplex, isFiniteComplex, isNanComplex } from '../../math/complex';
+import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import { runToCompletion, type Task } from '../../scheduling/task';
 import { createMonomial, type RationalFunction } from '../rational/rationalFunction';
 
@@ -203,7 +205,9 @@ export function* factorizeTree(tree: SyntaxNode, options: EvaluationOptions): Ta
   // Only sums take long. They are solved first, since a recursion of generators would nest natively.
   for (const node of listAdditions(tree)) {
     if (dependsOnFrequency(node, context) && !context.factorizations.has(node)) {
-      context.factorizations.set(node, yield* factorizeAddition(node, context));
+      const task = factorizeAddition(node, context);
+      context.factorizations.set(node, yield* reuseFixedSum(node, context.sumContext, task));
+      yield UNKNOWN_PROGRESS;
     }
   }
   const factorization = factorizeNode(tree, context);

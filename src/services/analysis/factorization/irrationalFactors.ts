@@ -72,6 +72,7 @@ export function createPowerFactor(base: RationalFunction, power: number): Factor
   return createIrrationalFactorization({
     logarithm: { evaluate: (omega) => scaleComplex(evaluate(omega), power) },
     isAnalytic: true,
+    isPower: true,
   });
 }
 

@@ -1,5 +1,6 @@
 /** The rules by which `phaseUnwrapping.ts` accepts and sizes its steps. */
 import { type ContinuousLogarithm, getBranchOffset } from './continuousLogarithm';
+import type { Factorization } from './factorization';
 import type { Complex } from '../../math/complex';
 import type { LinearFactor } from '../rational/rationalFunction';
 
@@ -26,13 +27,14 @@ export interface PhaseNode {
 /** Radians or nepers. Twice this, the change over the next longer step, is well short of π. */
 export const MAX_LOGARITHM_STEP = Math.PI / 4;
 
-/** Step sizes relative to ω. A phase change within the smallest is a root on the axis. */
+/** Relative to ω. A phase change within a shorter step is a root on the axis. */
 export const MIN_RELATIVE_STEP = 1e-7;
-const USUAL_RELATIVE_STEP = 0.3;
-export const MAX_RELATIVE_STEP = 3;
 
-/** A sum with a smaller remainder follows its largest term, so it may take the longest steps. */
-const NEGLIGIBLE_REMAINDER = 0.01;
+/** The longest steps relative to ω: among unknown features, and in a sum of analytic terms. */
+export const RELATIVE_STEPS = { unknown: 0.3, analytic: 1, dominated: 4 };
+
+/** A sum with a smaller remainder follows its largest term closely. */
+const MAX_DOMINATED_REMAINDER = 0.2;
 
 /** The longest step, relative to the distance of the nearest root of a term. */
 const ROOT_STEP = 0.5;
@@ -72,9 +74,11 @@ export function getCurvatureBound(factors: readonly LinearFactor[], omega: numbe
   return curvature;
 }
 
-/** Returns the longest step from `node`, in rad/s. */
-export function getMaxStep({ omega, terms, curvature }: PhaseNode): number {
-  const limit = terms.remainder < NEGLIGIBLE_REMAINDER ? MAX_RELATIVE_STEP : USUAL_RELATIVE_STEP;
+/** Returns the longest step from a node, in rad/s. */
+export function getMaxStep({ omega, terms, curvature }: PhaseNode, isAnalytic: boolean): number {
+  const { unknown, analytic, dominated } = RELATIVE_STEPS;
+  const analyticLimit = terms.remainder < MAX_DOMINATED_REMAINDER ? dominated : analytic;
+  const limit = isAnalytic ? analyticLimit : unknown;
   const rootLimit = ROOT_STEP / Math.sqrt(curvature);
   return omega * (rootLimit < limit ? Math.max(rootLimit, MIN_RELATIVE_STEP / 2) : limit);
 }
@@ -88,7 +92,11 @@ function getRelativeLogMagnitude({ logMagnitude, terms }: PhaseNode): number {
  * Returns the index of a term that outweighs all others from `left` to `right`, or −1. The sum then
  * stays within 90° of that term, which fixes its branch however fast the terms rotate.
  */
-export function findDominantIndex(left: PhaseNode, right: PhaseNode): number {
+export function findDominantIndex(
+  left: PhaseNode,
+  right: PhaseNode,
+  terms: readonly Factorization[],
+): number {
   const logStep = Math.log(right.omega / left.omega);
   const interpolationError = (Math.max(left.curvature, right.curvature) * logStep * logStep) / 8;
   const maxRemainder =
@@ -97,7 +105,16 @@ export function findDominantIndex(left: PhaseNode, right: PhaseNode): number {
     left.terms.largestIndex === right.terms.largestIndex &&
     maxRemainder <= 1 + DOMINANCE_TOLERANCE &&
     Math.min(getRelativeLogMagnitude(left), getRelativeLogMagnitude(right)) > -MAX_CANCELLATION;
-  return isDominant ? left.terms.largestIndex : -1;
+  if (!isDominant) return -1;
+
+  // A term that holds a sum may dip between the nodes, beside a zero that shows only in its phase.
+  const index = left.terms.largestIndex;
+  const { delay, irrationalFactors } = terms[index];
+  const holdsSum = irrationalFactors.some(
+    ({ isAnalytic, logarithm }) => isAnalytic && logarithm.unwrapPhase,
+  );
+  const rotation = getTermRotation(left, right, index) + delay * (right.omega - left.omega);
+  return holdsSum && Math.abs(rotation) > MAX_LOGARITHM_STEP ? -1 : index;
 }
 
 export function getTermRotation(left: PhaseNode, right: PhaseNode, termIndex: number): number {

@@ -13,9 +13,9 @@ import {
   getMaxStep,
   getTermRotation,
   MAX_LOGARITHM_STEP,
-  MAX_RELATIVE_STEP,
   MIN_RELATIVE_STEP,
   type PhaseNode,
+  RELATIVE_STEPS,
 } from './phaseSteps';
 import { createProductLogarithm } from './productLogarithm';
 import { RADIANS_PER_TURN } from '../../math/angles';
@@ -29,6 +29,8 @@ interface UnwrappingOptions {
   readonly terms: readonly Factorization[];
   /** The logarithms that the function evaluates, besides those of `terms`. */
   readonly dependencies?: readonly ContinuousLogarithm[];
+  /** Steps beyond the usual limit. */
+  readonly extraStepCount?: number;
 }
 
 /**
@@ -53,7 +55,14 @@ export function createUnwrappedLogarithm(
 ): ContinuousLogarithm {
   context.unwrappedFactorCount++;
   const { startRatio, maxStepCount } = context.hasTemplate ? TEMPLATE_LIMITS : FORMULA_LIMITS;
-  const terms = sortBy(options.terms, 'delay').map(createProductLogarithm);
+  const products = sortBy(options.terms, 'delay');
+  const terms = products.map(createProductLogarithm);
+  const isAnalytic =
+    products.length > 0 &&
+    products.every(({ irrationalFactors }) =>
+      irrationalFactors.every((factor) => factor.isAnalytic),
+    );
+  const maxRelativeStep = isAnalytic ? RELATIVE_STEPS.dominated : RELATIVE_STEPS.unknown;
   const termFactors = options.terms.flatMap(({ rational }) => rational.factors);
   const operands = [...context.operands];
   const resonances = listResonances(operands);
@@ -108,26 +117,27 @@ export function createUnwrappedLogarithm(
   function attemptStep(): void {
     const previous = nodes[nodes.length - 1];
     const resonance = resonances.find((omega) => omega > previous.omega) ?? Infinity;
-    stepSize = Math.min(stepSize, getMaxStep(previous));
+    stepSize = Math.min(stepSize, getMaxStep(previous, isAnalytic));
     const next = createNode(Math.min(previous.omega + stepSize, resonance));
     const isShortest = next.omega - previous.omega < MIN_RELATIVE_STEP * previous.omega;
 
-    previous.dominantIndex = findDominantIndex(previous, next);
+    previous.dominantIndex = findDominantIndex(previous, next, products);
     let phase = Number.isFinite(next.logMagnitude) ? continuePhase(previous, next) : previous.phase;
     if (phase === null && isShortest) phase = crossAxisRoot(previous, next);
     if (phase !== null) appendNode(next, phase);
-    stepSize = phase === null ? (next.omega - previous.omega) / 2 : stepSize * 2;
+    const frequencyRatio = next.omega / previous.omega;
+    stepSize = phase === null ? (next.omega - previous.omega) / 2 : 2 * frequencyRatio * stepSize;
     stepCount++;
   }
 
   function needsSteps(omega: number): boolean {
-    return unwrappedOmega <= omega && stepCount < maxStepCount;
+    return unwrappedOmega <= omega && stepCount < maxStepCount + (options.extraStepCount ?? 0);
   }
 
   function* unwrapPhase(omegaMax: number): Task<void> {
     if (!needsSteps(omegaMax)) return;
     for (const logarithm of options.dependencies ?? terms) {
-      if (logarithm.unwrapPhase) yield* logarithm.unwrapPhase(omegaMax * (1 + MAX_RELATIVE_STEP));
+      if (logarithm.unwrapPhase) yield* logarithm.unwrapPhase(omegaMax * (1 + maxRelativeStep));
     }
     if (nodes.length === 0) {
       const omegaMin = startRatio * (listScaleFrequencies(operands)[0] ?? 1);

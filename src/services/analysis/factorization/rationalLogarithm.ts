@@ -30,9 +30,14 @@ function isInPairingRange(root: Complex): boolean {
   return size < MAX_PAIRED_ROOT && size > 1 / MAX_PAIRED_ROOT;
 }
 
-function canPair(first: LinearFactor, { root, order }: LinearFactor): boolean {
-  const isRealProduct = first.root.im === -root.im && (root.im === 0 || first.root.re === root.re);
-  return isRealProduct && first.order === order && [first.root, root].every(isInPairingRange);
+function canPair({ root: first, order }: LinearFactor, second: LinearFactor): boolean {
+  const { root } = second;
+  if (order !== second.order || first.im !== -root.im) return false;
+  if (root.im !== 0) return first.re === root.re && isInPairingRange(root);
+  if (first.re !== 0 && root.re !== 0) return isInPairingRange(first) && isInPairingRange(root);
+  // With a root in the right half-plane, the pair would not start at the +90° of the origin.
+  const other = root.re === 0 ? first : root;
+  return other.re < 0 && isInPairingRange(other);
 }
 
 /** Pairs roots where possible, which halves the logarithms and arctangents of an evaluation. */

@@ -2,9 +2,21 @@ import type { ContinuousLogarithm } from './continuousLogarithm';
 import { divideFactorizations, type Factorization } from './factorization';
 import type { AdditionContext } from './factorizationContext';
 import { createUnwrappedLogarithm } from './phaseUnwrapping';
+import { MAX_SAMPLE_COUNT } from './polynomialsInZ';
 import { createProductLogarithm } from './productLogarithm';
+import { findCommonPeriod, hasConstantCoefficient } from './quasiPolynomial';
 import type { Complex, ComplexFunction } from '../../math/complex';
 import { CANCELLATION_TOLERANCE } from '../rational/productSum';
+
+/** Steps of the unwrapping that a root near the unit circle takes. */
+const STEPS_PER_ROOT = 30;
+
+/** Returns the degree of `terms` as a polynomial in z = e^(sT), or 0 if they are none. */
+function getDegreeInZ(terms: readonly Factorization[]): number {
+  if (!terms.every(hasConstantCoefficient)) return 0;
+  const delays = terms.map(({ delay }) => delay);
+  return Math.max(...delays) / (findCommonPeriod(delays, MAX_SAMPLE_COUNT) ?? Infinity);
+}
 
 /** Returns a logarithm of Σ e^term(ω) by log-sum-exp, so that no term overflows. */
 function createLogSumExp(terms: readonly ComplexFunction[]): ComplexFunction {
@@ -51,7 +63,7 @@ export function createSumLogarithm(
   const logarithms = products.map(createProductLogarithm);
   return createUnwrappedLogarithm(
     createLogSumExp(logarithms.map(({ evaluate }) => evaluate)),
-    { terms, dependencies: logarithms },
+    { terms, dependencies: logarithms, extraStepCount: STEPS_PER_ROOT * getDegreeInZ(terms) },
     context,
   );
 }

@@ -26,7 +26,7 @@ import {
   multiplyScaled,
   raiseScaled,
 } from '../../math/scaledComplex';
-import { runToCompletion, type Task } from '../../scheduling/task';
+import type { Task } from '../../scheduling/task';
 
 /**
  * The offset of a closed-loop pole from a root of H, relative to the distance of the other roots,
@@ -82,9 +82,4 @@ export function* factorCharacteristicPolynomial(openLoop: RationalFunction): Tas
   if (solution.status !== 'solved') return solution;
   if (solution.roots.some(({ value }) => isNanComplex(value))) return { status: 'outOfRange' };
   return { ...solution, roots: refinePolesNearAxis(openLoop, solution.roots) };
-}
-
-/** The synchronous form of `factorCharacteristicPolynomial`. */
-export function solveCharacteristicPolynomial(openLoop: RationalFunction): SumSolution {
-  return runToCompletion(factorCharacteristicPolynomial(openLoop));
 }

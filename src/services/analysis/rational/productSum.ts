@@ -42,7 +42,7 @@ export type SumSolution =
  * Rounding the coefficients of (s + 1)ⁿ changes its value on the imaginary axis by up to
  * 2^(n/2)·ε, which reaches 1e-6 at this degree.
  */
-const MAX_DEGREE = 64;
+export const MAX_DEGREE = 64;
 
 /** Multiplying out more roots than this takes long enough to yield after it. */
 const MAX_UNINTERRUPTED_ROOT_COUNT = 16;

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import uniqWith from 'lodash/uniqWith';
 
-import { type Product, solveProductSum } from './productSum';
+import { MAX_DEGREE, type Product, solveProductSum } from './productSum';
 import {
   createFromZeros,
   createMonomial,
@@ -9,6 +9,7 @@ import {
   isSameRoot,
   isZeroFunction,
   type LinearFactor,
+  listPoles,
   mergeCancelledPoles,
   multiplyRationals,
   type RationalFunction,
@@ -25,22 +26,17 @@ interface CollectedSum {
   readonly degree: number;
 }
 
-/** Returns each root of `terms` with its lowest order among them, which may be 0. */
-function listLowestOrders(terms: readonly RationalFunction[]): LinearFactor[] {
+/** Takes out the least common denominator, and the zeros that all terms share. */
+export function collectTerms(terms: readonly RationalFunction[]): CollectedSum {
   const distinctFactors = uniqWith(
     terms.flatMap(({ factors }) => factors),
     (left, right) => isSameRoot(left.root, right.root),
   );
-  return distinctFactors.map(({ root, isInverted }) => ({
+  const commonFactors = distinctFactors.map(({ root, isInverted }) => ({
     root,
     order: Math.min(...terms.map((term) => getOrderAt(term, root))),
     isInverted,
   }));
-}
-
-/** Takes out the least common denominator, and the zeros that all terms share. */
-export function collectTerms(terms: readonly RationalFunction[]): CollectedSum {
-  const commonFactors = listLowestOrders(terms);
   const products = terms
     .filter((term) => !isZeroFunction(term))
     .map((term) => {
@@ -70,12 +66,18 @@ export function createSumContext(): SumContext {
   return { remainingCost: ROOT_FINDING_BUDGET, solvedSums: [] };
 }
 
+/** Takes a time linear in the number of poles, where `collectTerms` takes a quadratic one. */
+function countDistinctPoles(terms: readonly RationalFunction[]): number {
+  return new Set(terms.flatMap(listPoles).map(({ value }) => `${value.re} ${value.im}`)).size;
+}
+
 /** Returns null when the zeros of the sum exceed the budget or cannot be found accurately. */
 export function* addRationals(
   terms: readonly RationalFunction[],
   context: SumContext,
 ): Task<RationalFunction | null> {
   if (terms.length === 1) return terms[0];
+  if (terms.length > MAX_DEGREE && countDistinctPoles(terms) > 2 * MAX_DEGREE) return null;
   const { commonFactors, products, degree } = collectTerms(terms);
   if (degree ** 2 > context.remainingCost) return null;
   context.remainingCost -= degree ** 2;

@@ -4,7 +4,7 @@ import { getMagnitude, isZeroComplex, ZERO } from '../../math/complex';
 import { getLog2Magnitude } from '../../math/scaledComplex';
 import { sortDistinct } from '../../math/sortDistinct';
 import { isNonZero, isRational } from '../factorization/factorization';
-import { type FrequencyRange, getFeatureRange } from '../frequencyGrid';
+import type { FrequencyRange } from '../featureFrequencies';
 import type { FrequencyResponse } from '../frequencyResponse';
 import { getOrderAt, hasRealCoefficients, type LinearFactor } from '../rational/rationalFunction';
 
@@ -68,7 +68,7 @@ function computeMagnitudeAsymptote(response: FrequencyResponse, range: Frequency
 function computePhaseAsymptote(response: FrequencyResponse, range: FrequencyRange): Vertices {
   const { rational } = response.factorization;
   const originPhaseDeg = 90 * getOrderAt(rational, ZERO);
-  const { phaseDeg } = response.evaluatePoint(getFeatureRange(response).omegaMin);
+  const { phaseDeg } = response.evaluatePoint(response.featureRange.omegaMin);
   const startDeg = originPhaseDeg + 180 * Math.round((phaseDeg - originPhaseDeg) / 180);
   const ramps = rational.factors.filter(({ root }) => !isZeroComplex(root)).map(createPhaseRamp);
 

@@ -1,9 +1,10 @@
+import uniqWith from 'lodash/uniqWith';
+
 import { computeMagnitudeProfile } from './magnitudeProfile';
 import { computeResponseMetrics } from './responseMetrics';
 import { memoizeTask } from '../../scheduling/shareTask';
 import type { Task } from '../../scheduling/task';
-import { listCorners, sortFrequencies } from '../featureFrequencies';
-import { listPeriodicCorners } from '../frequencyGrid';
+import { listCorners, listPeriodicCorners, sortFrequencies } from '../featureFrequencies';
 import { type FrequencyResponse, isSampledSystem } from '../frequencyResponse';
 import { computeMargins } from '../margins';
 
@@ -20,10 +21,17 @@ export interface ResponseFeatures {
 /** The peaks, and the notches, that stand for a ripple that may never end. */
 const MAX_RIPPLE_COUNT = 3;
 
+/** Relative. A first-order cutoff differs from its corner only by the error of solving for it. */
+const FREQUENCY_TOLERANCE = 1e-9;
+
+function isSameFrequency(left: number, right: number): boolean {
+  return Math.abs(left / right - 1) < FREQUENCY_TOLERANCE;
+}
+
 function listCornerFrequencies(response: FrequencyResponse): number[] {
   const { factorization, operands, samplePeriod } = response;
   const corners = samplePeriod === null ? listCorners(factorization.rational, operands) : [];
-  return [...corners, ...listPeriodicCorners(response)];
+  return [...corners, ...listPeriodicCorners(factorization)];
 }
 
 /** Returns the frequencies that a plot should show, and to which its crosshair snaps. */
@@ -33,12 +41,15 @@ export const findFeatures = memoizeTask(function* (
   const { peaks, notches } = yield* computeMagnitudeProfile(response);
   const { cutoffs, peak, notch } = yield* computeResponseMetrics(response);
   const { gainCrossovers, gainMargin } = yield* computeMargins(response);
-  const isFinite = response.kind === 'closedForm' || isSampledSystem(response);
-  const maxCount = isFinite ? Infinity : MAX_RIPPLE_COUNT;
+  const hasFiniteFeatures = response.kind === 'closedForm' || isSampledSystem(response);
+  const maxCount = hasFiniteFeatures ? Infinity : MAX_RIPPLE_COUNT;
   const listFrequencies = (points: readonly ({ readonly omega: number } | null)[]): number[] =>
-    sortFrequencies(points.flatMap((point) => point?.omega ?? [])).filter(
-      (omega) => omega <= response.nyquistFrequency,
-    );
+    sortFrequencies(
+      uniqWith(
+        points.flatMap((point) => point?.omega ?? []),
+        isSameFrequency,
+      ),
+    ).filter((omega) => omega <= response.nyquistFrequency);
   const corners = listCornerFrequencies(response).map((omega) => ({ omega }));
   return {
     corners: listFrequencies([...corners, ...cutoffs]),

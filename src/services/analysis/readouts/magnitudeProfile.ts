@@ -3,7 +3,6 @@ import sortedIndexBy from 'lodash/sortedIndexBy';
 
 import { memoizeTask } from '../../scheduling/shareTask';
 import type { Task } from '../../scheduling/task';
-import { getFeatureRange } from '../frequencyGrid';
 import type { FrequencyResponse } from '../frequencyResponse';
 import { findHighFrequencyLaw, findLowFrequencyLaw, type PowerLaw } from '../powerLaw';
 import type { ResponsePoint } from '../responsePoint';
@@ -50,14 +49,14 @@ function estimateLimitDb(
 function* findStart(response: FrequencyResponse, { points }: ResponseScan): Task<MagnitudePoint> {
   const law = yield* findLowFrequencyLaw(response);
   if (law) return { omega: 0, magnitudeDb: getLimitDb(law, -1) };
-  const { omegaMin } = getFeatureRange(response);
+  const { omegaMin } = response.featureRange;
   return { omega: 0, magnitudeDb: estimateLimitDb(points, (omega) => omega < omegaMin) };
 }
 
 function* findEnd(response: FrequencyResponse, { points }: ResponseScan): Task<MagnitudePoint> {
   const law = yield* findHighFrequencyLaw(response);
   if (law) return { omega: Infinity, magnitudeDb: getLimitDb(law, 1) };
-  const { omegaMax } = getFeatureRange(response);
+  const { omegaMax } = response.featureRange;
   return { omega: Infinity, magnitudeDb: estimateLimitDb(points, (omega) => omega > omegaMax) };
 }
 
@@ -89,10 +88,12 @@ export const computeMagnitudeProfile = memoizeTask(function* (
   const points = lastPoint
     ? [...scan.points.filter(({ omega }) => omega < lastPoint.omega), lastPoint]
     : scan.points;
+  // Far below its corners, the only extrema of a sum that cancels at ω = 0 are roundoff.
+  const innerPoints = points.filter(({ omega }) => omega >= response.featureRange.omegaMin);
   return {
     points,
-    peaks: scan.peaks.filter((peak) => isProminent(points, peak, 1)),
-    notches: scan.notches.filter((notch) => isProminent(points, notch, -1)),
+    peaks: scan.peaks.filter((peak) => isProminent(innerPoints, peak, 1)),
+    notches: scan.notches.filter((notch) => isProminent(innerPoints, notch, -1)),
     start: yield* findStart(response, scan),
     end: lastPoint ?? (yield* findEnd(response, scan)),
   };

@@ -88,13 +88,12 @@ function selectPeakOrNotch(profile: MagnitudeProfile): Pick<ResponseMetrics, 'pe
   const lowerEndDb = Math.min(start.magnitudeDb, end.magnitudeDb);
   const peak = higherEndDb < Infinity ? findHighestPoint(profile) : selectExtreme(peaks, 1);
   const notch = selectExtreme(notches, -1);
-  if (!notch) return { peak, notch };
+  const peakHeightDb = (peak?.magnitudeDb ?? -Infinity) - higherEndDb;
+  if (!notch || peakHeightDb > MIN_PASSBAND_PEAK_DB) return { peak, notch: null };
 
-  const shoulderDb = isInsidePassband(profile, notch, higherEndDb) ? higherEndDb : lowerEndDb;
-  const peakHeightDb = Math.max((peak?.magnitudeDb ?? -Infinity) - higherEndDb, MIN_PROMINENCE_DB);
-  return shoulderDb - notch.magnitudeDb > peakHeightDb
-    ? { peak: null, notch }
-    : { peak, notch: null };
+  const referenceDb = isInsidePassband(profile, notch, higherEndDb) ? higherEndDb : lowerEndDb;
+  const isDeeper = referenceDb - notch.magnitudeDb > Math.max(peakHeightDb, MIN_PROMINENCE_DB);
+  return isDeeper ? { peak: null, notch } : { peak, notch: null };
 }
 
 function* findFinalSlopeDb(response: FrequencyResponse): Task<number | null> {

@@ -37,7 +37,9 @@ function createDelayMarginReadout({ delay, omega }: DelayMargin, unit: Frequency
   if (delay === Infinity) return { label, ...NO_CROSSOVER };
   const detail =
     omega === null ? 'the gain does not stay below 0 dB' : `at ${formatFrequency(omega, unit)}`;
-  return { label, value: formatQuantity(delay, 's'), detail };
+  const isInMilliseconds = delay >= 1e-3 && delay < 0.999;
+  const value = isInMilliseconds ? formatQuantity(1000 * delay, 'ms') : formatQuantity(delay, 's');
+  return { label, value, detail };
 }
 
 function listSystemTypeReadouts({ integratorCount, errorConstant }: SystemType): Readout[] {

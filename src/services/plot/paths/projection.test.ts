@@ -26,6 +26,18 @@ describe('projectGraph', () => {
     expect(formatPath(projectGraph({ xs, ys }, SQUARE_PANE))).toBe(expected);
   });
 
+  it('merges samples on a straight line', () => {
+    const xs = [1, 1.1, 1.2, 1.3];
+
+    expect(formatPath(projectGraph({ xs, ys: xs }, SQUARE_PANE))).toBe('M10 90L13 87');
+  });
+
+  it('keeps both ends of a vertical step', () => {
+    const curve = { xs: [1, 1.2, 1.2, 1.4], ys: [1, 1, 5, 5] };
+
+    expect(formatPath(projectGraph(curve, SQUARE_PANE))).toBe('M10 90L12 90L12 50L14 50');
+  });
+
   it('emits about two points for each column', () => {
     const xs = range(20_000).map((index) => index / 2000);
     const ys = xs.map((x) => 5 + Math.sin(1000 * x));
@@ -83,4 +95,10 @@ describe('projectParametricCurve', () => {
       PROPERTY_OPTIONS,
     );
   });
+});
+
+it('breaks a path at a point that is not finite', () => {
+  const points = [1, 2, NaN, 4, 5].map((y, x) => ({ x, y }));
+
+  expect(formatPath([points])).toBe('M0 1L1 2M3 4L4 5');
 });

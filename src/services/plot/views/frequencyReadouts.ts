@@ -9,11 +9,10 @@ import {
 } from './frequencyReadouts/magnitudeTiles';
 import { createGainMarginReadout, createPhaseMarginReadout } from './frequencyReadouts/marginTiles';
 import type { evaluateResponse, FrequencyResponse } from '../../analysis/frequencyResponse';
-import { computeMargins, type Margins } from '../../analysis/margins';
+import { computeMargins } from '../../analysis/margins';
 import { computeClosedLoopMetrics } from '../../analysis/readouts/closedLoopMetrics';
 import { computeResponseMetrics } from '../../analysis/readouts/responseMetrics';
 import { assessClosedLoop } from '../../analysis/stability';
-import type { Shape } from '../../drawing/shapes';
 import { formatComplex } from '../../formatting/formatComplex';
 import type { Task } from '../../scheduling/task';
 import {
@@ -23,7 +22,6 @@ import {
   PRECISE_DIGITS,
 } from '../formatQuantities';
 import type { FrequencyUnit } from '../frequencyUnit';
-import type { Pane } from '../pane';
 import type { PlotAnalysis, Verdict } from '../plotView';
 
 type Description = Pick<PlotAnalysis, 'readouts' | 'verdict'>;
@@ -40,6 +38,7 @@ const VERDICTS = {
 } as const satisfies Record<string, Verdict>;
 
 const NO_FEATURES: Verdict = { severity: 'info', text: 'No cutoff, peak or final slope' };
+const UNDEFINED_LOOP: Verdict = { severity: 'info', text: 'The closed loop is undefined' };
 
 /** Returns the crosshair's lines: the frequency, H, and its magnitude and phase where they exist. */
 export function formatResponseLines(
@@ -114,18 +113,6 @@ export function* describeClosedLoop(
     maxSensitivity &&
       createExtremumReadout('Max sensitivity', maxSensitivity, { unit, isAbsolute: true }),
   ]);
-  return { readouts, verdict: yield* describeStability(openLoop) };
-}
-
-/** Computes the margins and the stability of the loop; `drawMarkers` marks them in one view. */
-export function* analyzeLoop(
-  response: FrequencyResponse,
-  unit: FrequencyUnit,
-  drawMarkers: (pane: Pane, margins: Margins, response: FrequencyResponse) => Shape[],
-): Task<PlotAnalysis> {
-  const margins = yield* computeMargins(response);
-  return {
-    ...(yield* describeLoop(response, unit)),
-    drawMarkers: (pane) => drawMarkers(pane, margins, response),
-  };
+  const verdict = yield* describeStability(openLoop);
+  return { readouts, verdict: verdict ?? (readouts.length > 0 ? null : UNDEFINED_LOOP) };
 }
