@@ -1,61 +1,37 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { useCopyText } from '@/components/result/useCopyText';
-import { Dialog } from '@/components/ui/Dialog';
-import { useServices } from '@/src/context/ServicesContext';
-import { useShowToast } from '@/src/context/ToastContext';
-import { useWorkspaceActions } from '@/src/context/useWorkspace';
-import type { Row } from '@/src/services/editor/nodes';
-import type { BareLog } from '@/src/services/text/callTable';
-import { formatExpressionText } from '@/src/services/text/formatExpressionText';
-import { parseExpressionText } from '@/src/services/text/parseExpressionText';
+import { useStores } from '@/src/context/StoresContext';
+import { formatWorkspaceText } from '@/src/services/export/workspaceText';
+import { getEditorState, type Workspace } from '@/src/services/workspace/workspace';
 
 import { ClipboardToolbar } from './ClipboardToolbar';
-
-const LOG_CHOICES = [
-  { label: 'Natural', bareLog: 'ln' },
-  { label: 'Base 10', bareLog: 'log10' },
-] as const;
+import { PasteDialog } from './paste/PasteDialog';
+import { usePaste } from './paste/usePaste';
 
 interface ClipboardMenuProps {
   readonly isOpen: boolean;
   readonly onClose: () => void;
 }
 
-/** Copy and Paste for the active expression, as an overlay that fills its parent. */
+/** Copy and Paste for what the editor shows, as an overlay that fills its parent. */
 export function ClipboardMenu({ isOpen, onClose }: ClipboardMenuProps): ReactNode {
-  const { clipboard } = useServices();
-  const { insertNodes } = useWorkspaceActions();
-  const showToast = useShowToast();
+  const { settings } = useStores();
   const copyText = useCopyText();
-  const [textWithBareLog, setTextWithBareLog] = useState<string | null>(null);
+  const { question, pasteClipboard, cancelPaste } = usePaste();
 
-  function copyExpression(row: Row): Promise<void> {
+  function copyExpression(workspace: Workspace): Promise<void> {
     onClose();
-    return copyText(formatExpressionText(row), 'Expression copied');
+    const { row } = getEditorState(workspace);
+    return copyText(
+      formatWorkspaceText(row, workspace.variables, settings.getState()),
+      'Expression copied',
+    );
   }
 
-  function insertText(text: string, bareLog?: BareLog): void {
-    const result = parseExpressionText(text, { bareLog });
-    setTextWithBareLog(result.status === 'ambiguousLog' ? text : null);
-    if (result.status === 'parsed') {
-      insertNodes(result.row);
-    } else if (result.status === 'error') {
-      showToast(result.message);
-    }
-  }
-
-  async function pasteExpression(): Promise<void> {
+  function pasteExpression(): Promise<void> {
     onClose();
-    const text = await clipboard.getText().catch(() => null);
-    if (text === null) {
-      showToast('Couldn’t read the clipboard');
-    } else if (text === '') {
-      // iOS also returns an empty string when the user denies the paste.
-      showToast('The clipboard has no text to paste');
-    } else {
-      insertText(text);
-    }
+    return pasteClipboard();
   }
 
   return (
@@ -63,18 +39,7 @@ export function ClipboardMenu({ isOpen, onClose }: ClipboardMenuProps): ReactNod
       {isOpen && (
         <ClipboardToolbar onCopy={copyExpression} onPaste={pasteExpression} onClose={onClose} />
       )}
-      {textWithBareLog !== null && (
-        <Dialog
-          title="Which logarithm is “log”?"
-          message="MATLAB and Python mean the natural logarithm. Spreadsheets and most textbooks mean base 10."
-          actions={LOG_CHOICES.map(({ label, bareLog }) => ({
-            label,
-            variant: 'secondary',
-            onPress: () => insertText(textWithBareLog, bareLog),
-          }))}
-          onDismiss={() => setTextWithBareLog(null)}
-        />
-      )}
+      {question && <PasteDialog question={question} onCancel={cancelPaste} />}
     </>
   );
 }

@@ -8,8 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useBackButton } from '@/components/ui/useBackButton';
 import { useActiveWorkspace } from '@/src/context/useWorkspace';
-import type { Row } from '@/src/services/editor/nodes';
-import { SPACING } from '@/src/services/theme/tokens';
+import { SPACING, TOUCH_BLOCKING_COLOR } from '@/src/services/theme/tokens';
+import { getEditorState, type Workspace } from '@/src/services/workspace/workspace';
 
 interface ToolbarButtonProps {
   readonly label: string;
@@ -19,7 +19,7 @@ interface ToolbarButtonProps {
 }
 
 interface ClipboardToolbarProps {
-  readonly onCopy: (row: Row) => void;
+  readonly onCopy: (workspace: Workspace) => void;
   readonly onPaste: () => void;
   /** Also called by a touch under the toolbar, Android's back button and any change of workspace state. */
   readonly onClose: () => void;
@@ -57,14 +57,14 @@ export function ClipboardToolbar({ onCopy, onPaste, onClose }: ClipboardToolbarP
         accessible={false}
         importantForAccessibility="no"
         onPressIn={onClose}
-        style={StyleSheet.absoluteFill}
+        style={styles.backdrop}
       />
       <View style={styles.toolbar}>
         <ToolbarButton
           label="Copy"
           icon="content-copy"
-          isDisabled={workspace.row.length === 0}
-          onPress={() => onCopy(workspace.row)}
+          isDisabled={getEditorState(workspace).row.length === 0}
+          onPress={() => onCopy(workspace)}
         />
         <ToolbarButton label="Paste" icon="content-paste" onPress={onPaste} />
         <View style={styles.spacer} />
@@ -75,6 +75,7 @@ export function ClipboardToolbar({ onCopy, onPaste, onClose }: ClipboardToolbarP
 }
 
 const useStyles = createUseStyles((palette) => ({
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: TOUCH_BLOCKING_COLOR },
   toolbar: {
     flexDirection: 'row',
     paddingRight: SPACING.xs,

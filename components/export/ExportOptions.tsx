@@ -34,7 +34,7 @@ export function ExportOptions({ onCopy }: { readonly onCopy: () => void }): Reac
   const isReady = report !== null && pendingFormat === null;
 
   async function copyReport(text: string): Promise<void> {
-    await copyText(text, isPlot ? 'Copied as text' : 'Result copied');
+    await copyText(text, 'Copied as text');
     onCopy();
   }
 
@@ -63,7 +63,7 @@ export function ExportOptions({ onCopy }: { readonly onCopy: () => void }): Reac
         <ExportOptionRow
           icon="content-copy"
           title="Copy as text"
-          subtitle={isPlot ? 'The expression and its values' : 'The result'}
+          subtitle="The expression, its values and results"
           isEnabled={isReady}
           onPress={() => report && copyReport(report.clipboardText)}
         />

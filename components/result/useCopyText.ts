@@ -6,11 +6,7 @@ export function useCopyText(): (text: string, confirmation: string) => Promise<v
   const { clipboard } = useServices();
   const showToast = useShowToast();
   return async (text, confirmation) => {
-    try {
-      await clipboard.setText(text);
-      showToast(confirmation);
-    } catch {
-      showToast('Couldn’t copy to the clipboard');
-    }
+    const isAccepted = await clipboard.setText(text).catch(() => false);
+    showToast(isAccepted ? confirmation : 'Couldn’t copy to the clipboard');
   };
 }

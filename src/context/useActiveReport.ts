@@ -6,7 +6,6 @@ import {
   type Report,
 } from '@/src/services/export/report';
 import { REPORT_PLOT_SIZE } from '@/src/services/export/reportStyle';
-import { convertToDoubles } from '@/src/services/math/decimal/decimalValue';
 import { createPlotFigure } from '@/src/services/plot/plotFigure';
 import type { Task } from '@/src/services/scheduling/task';
 import { getActiveInput } from '@/src/services/stores/appStores';
@@ -14,32 +13,27 @@ import { getActiveInput } from '@/src/services/stores/appStores';
 import { useCalculation } from './CalculationContext';
 import { useStores } from './StoresContext';
 import { usePlot } from './usePlot';
-import { useSetting } from './useSettings';
+import { useSettings } from './useSettings';
 import { useTask } from './useTask';
 
 /** Returns null while a slow plot is being sampled, and when there is no result or plot. */
 export function useActiveReport(): Report | null {
   const stores = useStores();
   const { evaluation } = useCalculation();
-  const significantDigits = useSetting('sigDigits');
-  const sampleCount = useSetting('samples');
+  const settings = useSettings();
   const plot = usePlot();
 
   const createReport = useCallback(
     function* (): Task<Report | null> {
       const input = getActiveInput(stores);
       if (evaluation.status === 'value') {
-        return createCalculationReport(
-          input,
-          convertToDoubles(evaluation.value),
-          significantDigits,
-        );
+        return createCalculationReport(input, evaluation.value, settings);
       }
       if (!plot) return null;
-      const figure = yield* createPlotFigure(plot, REPORT_PLOT_SIZE, sampleCount);
-      return createPlotReport(figure, input.angleUnit);
+      const figure = yield* createPlotFigure(plot, REPORT_PLOT_SIZE, settings.samples);
+      return createPlotReport(figure, settings);
     },
-    [stores, evaluation, significantDigits, plot, sampleCount],
+    [stores, evaluation, settings, plot],
   );
   return useTask(createReport).result ?? null;
 }

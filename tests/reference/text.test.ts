@@ -1,13 +1,14 @@
+import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 
-import type { Row } from '@/src/services/editor/nodes';
-import { listParameters } from '@/src/services/expression/listParameters';
-import { parseRow } from '@/src/services/expression/parser/parseRow';
-import { listVariables } from '@/src/services/expression/treeQueries';
+import { listFreeSymbols } from '@/src/services/editor/freeSymbols';
+import { NO_FORMULAS, type Row } from '@/src/services/editor/nodes';
+import { CONSTANT_LETTERS } from '@/src/services/editor/symbols';
+import { parseExpressionText } from '@/src/services/text/parseExpressionText';
 import { evaluateAtSample } from '@/tests/support/evaluateAtSample';
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { parseText } from '@/tests/support/parseText';
-import { getPasteError } from '@/tests/support/pasteText';
+import { pasteWorkspace } from '@/tests/support/pasteWorkspace';
 
 import { cases } from './cases/text.json';
 
@@ -17,14 +18,14 @@ const [refusedCases, acceptedCases] = partition(
 );
 
 function listSymbolIds(row: Row) {
-  return [...listParameters(row), ...listVariables(parseRow(row).tree)].sort();
+  return difference(listFreeSymbols(row, NO_FORMULAS), CONSTANT_LETTERS).sort();
 }
 
 describe('text reference cases', () => {
   it.each(acceptedCases.map((referenceCase) => [referenceCase.id, referenceCase]))(
     '%s',
     (_id, { text, expected }) => {
-      const actualRow = parseText(text);
+      const actualRow = pasteWorkspace(text).row;
       const expectedRow = parseText(expected.equivalentExpression);
 
       expect(listSymbolIds(actualRow)).toEqual(listSymbolIds(expectedRow));
@@ -37,7 +38,8 @@ describe('text reference cases', () => {
   it.each(refusedCases.map((referenceCase) => [referenceCase.id, referenceCase]))(
     '%s',
     (_id, { text, expected }) => {
-      expect(getPasteError(text)).toContain(expected.errorIncludes);
+      // A refusal and a question both have a message, and neither pastes anything.
+      expect(parseExpressionText(text).message).toContain(expected.errorIncludes);
     },
   );
 });

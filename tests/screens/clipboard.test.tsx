@@ -1,18 +1,29 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TOUCH_BLOCKING_COLOR } from '@/src/services/theme/tokens';
 import { describeRow } from '@/src/services/typesetting/describeRow';
 import { parseText } from '@/tests/support/parseText';
-import { fireGesture, pressButton } from '@/tests/support/screen/controls';
+import { fireGesture, pressButton, pressTab } from '@/tests/support/screen/controls';
 import { expectAlert, expectExpression, expectResult } from '@/tests/support/screen/expectDisplay';
 import { pressAndroidBack } from '@/tests/support/screen/pressAndroidBack';
 import { pressKeys } from '@/tests/support/screen/pressKeys';
-import { renderApp } from '@/tests/support/screen/renderApp';
+import { readStoredData, renderApp } from '@/tests/support/screen/renderApp';
 
-async function openMenu({ expressions = ['1+'], clipboardText = '' } = {}) {
-  const { clipboard } = await renderApp({ expressions });
-  clipboard.text = clipboardText;
+async function openMenu({ clipboardText = '', ...state } = {}) {
+  const services = await renderApp({ expressions: ['1+'], ...state });
+  services.clipboard.text = clipboardText;
   await fireGesture('editor-long-press');
-  return clipboard;
+  return services;
+}
+
+async function pasteText(clipboardText: string, state = {}) {
+  const services = await openMenu({ clipboardText, ...state });
+  await pressButton('Paste');
+  return services;
+}
+
+async function pressReading(text: string) {
+  await pressButton(describeRow(parseText(text)));
 }
 
 function expectExpressionOfText(text: string) {
@@ -40,6 +51,14 @@ describe('the menu', () => {
     expectClosedMenu();
   });
 
+  it('has a background, without which Android passes a touch on to the editor', async () => {
+    await openMenu();
+
+    expect(screen.getByTestId('clipboard-backdrop')).toHaveStyle({
+      backgroundColor: TOUCH_BLOCKING_COLOR,
+    });
+  });
+
   it('closes when the user goes on typing', async () => {
     await openMenu();
 
@@ -59,7 +78,7 @@ describe('the menu', () => {
 
 describe('Copy', () => {
   it('writes the expression as text and confirms it', async () => {
-    const clipboard = await openMenu({ expressions: ['10/(s² + 2s)'] });
+    const { clipboard } = await openMenu({ expressions: ['10/(s² + 2s)'] });
 
     await pressButton('Copy');
 
@@ -73,8 +92,17 @@ describe('Copy', () => {
     expect(screen.getByRole('button', { name: 'Copy' })).toBeDisabled();
   });
 
+  it('does not confirm text that the clipboard declined', async () => {
+    const { clipboard } = await openMenu();
+    jest.spyOn(clipboard, 'setText').mockResolvedValue(false);
+
+    await pressButton('Copy');
+
+    expectAlert('Couldn’t copy to the clipboard');
+  });
+
   it('reports a clipboard failure', async () => {
-    const clipboard = await openMenu();
+    const { clipboard } = await openMenu();
     jest.spyOn(clipboard, 'setText').mockRejectedValue(new Error('clipboard unavailable'));
 
     await pressButton('Copy');
@@ -136,7 +164,7 @@ describe('Paste', () => {
   });
 
   it('reports a clipboard failure and changes nothing', async () => {
-    const clipboard = await openMenu();
+    const { clipboard } = await openMenu();
     jest.spyOn(clipboard, 'getText').mockRejectedValue(new Error('clipboard unavailable'));
 
     await pressButton('Paste');
@@ -144,18 +172,168 @@ describe('Paste', () => {
     expectAlert('Couldn’t read the clipboard');
     expectExpressionOfText('1+');
   });
+});
 
-  it.each([
-    ['Natural', '1+ln(100)'],
-    ['Base 10', '1+log10(100)'],
-    ['Cancel', '1+'],
-  ])('asks about a bare log, and after "%s" reads %s', async (choice, expected) => {
-    await openMenu({ clipboardText: 'log(100)' });
+describe('a script', () => {
+  const clipboardText = 'R = 4.7k;\nI = 2e-3;\nV = R*I';
+
+  it('gives its values to sliders, and its last assignment to the editor', async () => {
+    await pasteText(clipboardText, { expressions: [] });
+
+    expectExpressionOfText('RI');
+    expectResult('9.4');
+  });
+
+  it('is one undo step, with the values that it replaced', async () => {
+    await pasteText(clipboardText, { expressions: ['R+'], sliders: { R: { value: 5 } } });
+
+    await pressButton('Undo');
+    await pressKeys('1');
+
+    expectResult('6');
+  });
+
+  it('is refused with the number of its unreadable line, and changes nothing', async () => {
+    await pasteText('R = 7\nI = 2 $ 3\nR*I', { expressions: ['R'], sliders: { R: { value: 5 } } });
+
+    expectAlert('Line 2: Can’t read “$”.');
+    expectResult('5');
+  });
+});
+
+describe('text with two readings', () => {
+  it('names the cause and changes nothing until one is chosen', async () => {
+    await pasteText('1,000');
+
+    expect(screen.getByText('“1,000” could mean 1000 or 1.')).toBeOnTheScreen();
+    await pressButton('Cancel');
+    expectExpressionOfText('1+');
+  });
+
+  it.each(['ln(100)', 'log10(100)'])(
+    'is pasted as %s after a tap on that reading',
+    async (text) => {
+      await pasteText('log(100)');
+
+      await pressReading(text);
+
+      expectExpressionOfText(`1+${text}`);
+      expect(screen.queryByText('Which do you mean?')).toBeNull();
+    },
+  );
+
+  it('asks about each kind of ambiguity in turn', async () => {
+    await pasteText('log(4R7)');
+
+    await pressReading('log10(4.7)');
+    await pressReading('ln(4.7)');
+
+    expectExpressionOfText('1+ln(4.7)');
+  });
+
+  it('shows the line of a script in which the readings differ', async () => {
+    await pasteText('a = 1,500\nb = 2\na*b');
+
+    await pressButton('a equals 1500');
+
+    expectResult('3001');
+  });
+});
+
+describe('text that defines an existing formula', () => {
+  const workspace = { expressions: ['Z+'], formulas: { Z: '3+4j' } };
+
+  it('replaces it after a confirmation', async () => {
+    await pasteText('Z = 2j\n2*Z', workspace);
+
+    expect(screen.getByRole('heading', { name: 'Replace the formula Z?' })).toBeOnTheScreen();
+    await pressButton('Replace');
+    expectResult('6j');
+  });
+
+  it('changes nothing after "Cancel"', async () => {
+    await pasteText('Z = 2j\n2*Z', workspace);
+
+    await pressButton('Cancel');
+    await pressKeys('1');
+
+    expectResult('4 + 4j');
+  });
+
+  it('needs no confirmation when the formula is the same', async () => {
+    await pasteText('2*Z\nZ = 3+4*j', workspace);
+
+    expectResult('9 + 12j');
+  });
+
+  it('asks for the confirmation after the choice of a reading', async () => {
+    await pasteText('Z = 1,000\n2*Z', workspace);
+
+    await pressButton('Z equals 1000');
+    await pressButton('Replace');
+
+    expectResult('3000');
+  });
+});
+
+describe('text with other settings', () => {
+  it('offers its angle unit', async () => {
+    await pasteText('sin(30)\nAngles: degrees');
+
+    expectAlert('This was calculated in degrees');
+    await pressButton('Use degrees');
+    expectResult('1.5');
+  });
+
+  it('offers its definition of s', async () => {
+    const services = await pasteText('1/s\nFrequency: Hz (s = j2πf)');
+
+    await pressButton('Use Hz');
+
+    expect(await readStoredData(services, 'settings')).toMatchObject({ sDefinition: 'j2pif' });
+  });
+
+  it('offers nothing when they are the current ones', async () => {
+    await pasteText('sin(30)\nAngles: radians');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+it('takes a design to another workspace by Copy and Paste', async () => {
+  await openMenu({ expressions: ['2*Z'], formulas: { Z: 'R+4j' }, sliders: { R: { value: 3 } } });
+  await pressButton('Copy');
+  await pressTab(/Workspace 2/);
+  await fireGesture('editor-long-press');
+
+  await pressButton('Paste');
+
+  expectResult('6 + 8j');
+});
+
+describe('while a formula is open', () => {
+  async function openFormulaMenu(clipboardText = '') {
+    const { clipboard } = await renderApp({ expressions: ['2*Z'], formulas: { Z: 'R+j' } });
+    clipboard.text = clipboardText;
+    await pressButton(/^Z =/);
+    await fireGesture('editor-long-press');
+    return clipboard;
+  }
+
+  it('Copy writes the formula and its variables', async () => {
+    const clipboard = await openFormulaMenu();
+
+    await pressButton('Copy');
+
+    expect(clipboard.text).toBe('R+j\nR = 1 (0 to 10)');
+  });
+
+  it('Paste puts a script that ends by assigning the same letter into the formula', async () => {
+    await openFormulaMenu('a = 2; Z = a^2');
+
     await pressButton('Paste');
+    await pressButton('Done');
 
-    await pressButton(choice);
-
-    expectExpressionOfText(expected);
-    expect(screen.queryByText(/Which logarithm/)).toBeNull();
+    expectResult('2 + 8j');
   });
 });

@@ -152,12 +152,12 @@ describe('the PDF', () => {
 });
 
 describe('Copy as text', () => {
-  it('copies a result with a minus sign that other programs read', async () => {
+  it('copies the expression and the result of a calculation', async () => {
     const { clipboard } = await openExportSheet(CALCULATION);
 
     await pressButton('Copy as text');
 
-    expect(clipboard.text).toBe('3 - 4j');
+    expect(clipboard.text).toBe('3-sqrt(-16)\nResult: 3 - 4j (5 ∠ -53.13010235°)');
   });
 
   it('copies the expression, parameters and margins of a plot', async () => {
@@ -167,10 +167,11 @@ describe('Copy as text', () => {
 
     expect(clipboard.text.split('\n')).toEqual([
       'K/(s+1)^3',
-      'K = 4',
+      'K = 4 (0 to 10)',
+      'Frequency: rad/s (s = jω)',
       'Phase margin: 27.1° (at 1.23 rad/s)',
       'Gain margin: 6.02 dB (at 1.73 rad/s)',
-      'Closed loop is stable',
+      'Result: Closed loop is stable',
     ]);
   });
 
@@ -184,10 +185,11 @@ describe('Copy as text', () => {
 
     expect(clipboard.text.split('\n')).toEqual([
       '1/s',
+      'Frequency: rad/s (s = jω)',
       'Overshoot: 0% (no peak)',
       'Rise time: 2.20 s (10% to 90%)',
       'Settling time: 3.91 s (within 2%)',
-      'The closed loop has a final value of 1.',
+      'Result: The closed loop has a final value of 1.',
     ]);
   });
 
@@ -197,7 +199,7 @@ describe('Copy as text', () => {
     await pressButton('Copy as text');
 
     expect(querySheetTitle()).toBeNull();
-    expect(screen.getByText('Result copied')).toBeOnTheScreen();
+    expect(screen.getByText('Copied as text')).toBeOnTheScreen();
   });
 });
 

@@ -12,6 +12,7 @@ import {
   FACTORIAL_SIGN,
   OPEN_BRACKET,
 } from '@/src/services/editor/tokens';
+import { createExactValue } from '@/src/services/math/decimal/decimalValue';
 
 import { resolveRow } from './resolveText';
 import { typeKeys } from './typeKeys';
@@ -63,20 +64,26 @@ const partArbitrary = fc.oneof(
 const leafArbitrary = fc.oneof(
   { arbitrary: numberArbitrary, weight: 5 },
   // The letters that text gives a second meaning.
-  { arbitrary: chooseNode([...'jeπiwkmuμEIKx'].map((name) => createSymbol(name))), weight: 3 },
+  {
+    arbitrary: chooseNode([...'jeπiwkmnuμDEHIJKRSx'].map((name) => createSymbol(name))),
+    weight: 3,
+  },
   chooseNode(
     LETTERS.filter((name) => !PLOT_VARIABLES.includes(name)).map((name) => createSymbol(name)),
   ),
   fc.tuple(fc.constantFrom(...LETTERS), subscriptArbitrary).map((args) => [createSymbol(...args)]),
-  chooseNode(PHYSICAL_CONSTANTS.map(({ id }) => ({ type: 'constant', id }))),
+  chooseNode([
+    { type: 'infinity' },
+    ...PHYSICAL_CONSTANTS.map(({ id }) => ({ type: 'constant', id })),
+  ]),
   fc
     .tuple(partArbitrary, partArbitrary)
-    .map(([re, im]) => [{ type: 'recalled', label: 'Ans', value: { re, im } }]),
+    .map(([re, im]) => [{ type: 'recalled', label: 'Ans', value: createExactValue(re, im) }]),
 );
 
 const createRowArbitrary: fc.Memo<Row> = fc.memo((depth) => {
   const row = depth > 1 ? createRowArbitrary() : leafArbitrary;
-  const variable = chooseNode([...'xikwjeπ'].map((name) => createSymbol(name)));
+  const variable = chooseNode([...'xiknwjeπ'].map((name) => createSymbol(name)));
   const functionToken = chooseNode(
     Object.values(FUNCTION_KEYS).map((name) => ({ type: 'function', name })),
   );
@@ -86,6 +93,13 @@ const createRowArbitrary: fc.Memo<Row> = fc.memo((depth) => {
     createStructureArbitrary('logBase', leafArbitrary, row),
     createStructureArbitrary('atan2', numberArbitrary, numberArbitrary),
     createStructureArbitrary('integral', numberArbitrary, numberArbitrary, variable, variable),
+    createStructureArbitrary(
+      'sum',
+      variable,
+      chooseNode(typeKeys('1').row),
+      chooseNode(typeKeys('3').row),
+      row,
+    ),
     createStructureArbitrary('derivative', variable, row, numberArbitrary),
   );
   const primary = fc.oneof(

@@ -1,14 +1,15 @@
 import { parseText } from '@/tests/support/parseText';
 import { createLongSum } from '@/tests/support/reportFixtures';
 
-import { abbreviateRow } from './abbreviateRow';
+import { abbreviateRow, generateUnusedSymbols } from './abbreviateRow';
 import { formatExpressionText } from '../text/formatExpressionText';
 
 const MAX_WIDTH = 20;
 const SUM = createLongSum(12);
 
 function abbreviateText(text) {
-  const { mainRow, abbreviations } = abbreviateRow(parseText(text), MAX_WIDTH);
+  const row = parseText(text);
+  const { mainRow, abbreviations } = abbreviateRow(row, MAX_WIDTH, generateUnusedSymbols([row]));
   return [
     formatExpressionText(mainRow),
     ...abbreviations.map(

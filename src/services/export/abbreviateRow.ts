@@ -1,9 +1,9 @@
 import { isOpeningBracket } from '../editor/brackets';
-import { isStructure, type Row, type SymbolToken } from '../editor/nodes';
+import { listFreeSymbols } from '../editor/freeSymbols';
+import { isStructure, NO_FORMULAS, type Row, type SymbolToken } from '../editor/nodes';
 import { getSymbolId } from '../editor/symbols';
 import { CLOSE_BRACKET, createSymbol } from '../editor/tokens';
 import { measureRow, splitRow } from '../typesetting/lineBreaking';
-import { listUsedVariables } from '../variables/usedVariables';
 
 export interface Abbreviation {
   readonly symbol: SymbolToken;
@@ -16,12 +16,12 @@ interface AbbreviatedRow {
   readonly abbreviations: readonly Abbreviation[];
 }
 
-/** Yields A₁, A₂, … without the parameters of `row`. */
-function* generateUnusedSymbols(row: Row): Generator<SymbolToken, never> {
-  const parameterIds = listUsedVariables(row, []).map(({ symbolId }) => symbolId);
+/** Yields A₁, A₂, … without the symbols of `rows`. */
+export function* generateUnusedSymbols(rows: readonly Row[]): Generator<SymbolToken, never> {
+  const usedIds = listFreeSymbols(rows.flat(), NO_FORMULAS);
   for (let index = 1; ; index += 1) {
     const symbol = createSymbol('A', String(index));
-    if (!parameterIds.includes(getSymbolId(symbol))) yield symbol;
+    if (!usedIds.includes(getSymbolId(symbol))) yield symbol;
   }
 }
 
@@ -29,14 +29,17 @@ function* generateUnusedSymbols(row: Row): Generator<SymbolToken, never> {
  * A structure or a bracket group cannot span lines. Where one is wider than `maxWidth` ems, its
  * wide parts are replaced with symbols, as in "A₁/A₂, A₁ = …". `row` has balanced brackets.
  */
-export function abbreviateRow(row: Row, maxWidth: number): AbbreviatedRow {
-  const symbols = generateUnusedSymbols(row);
+export function abbreviateRow(
+  row: Row,
+  maxWidth: number,
+  unusedSymbols: Iterator<SymbolToken, never>,
+): AbbreviatedRow {
   const queue: Abbreviation[] = [];
 
   function replaceWidePart(part: Row): Row {
     // Two parts can sit side by side, as in atan2(y, x).
     if (measureRow(part) <= maxWidth / 2) return part;
-    const symbol = symbols.next().value;
+    const symbol = unusedSymbols.next().value;
     queue.push({ symbol, definition: part });
     return [symbol];
   }

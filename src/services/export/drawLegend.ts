@@ -1,3 +1,4 @@
+import { generateUnusedSymbols } from './abbreviateRow';
 import {
   alignBaselines,
   drawText,
@@ -5,10 +6,12 @@ import {
   stackLines,
   wrapDrawings,
 } from './composeDrawings';
-import { drawWrappedExpression } from './drawWrappedExpression';
+import { drawFormula, drawWrappedExpression } from './drawWrappedExpression';
 import { REPORT_WIDTH, TEXT_STYLES } from './reportStyle';
 import { listSymbolValues, type SymbolValue } from './symbolValues';
 import type { Drawing } from '../drawing/shapes';
+import { parseSymbolId } from '../editor/symbols';
+import { getFormulas } from '../expression/resolve/definitions';
 import type { FigureEntry } from '../plot/plotFigure';
 import { SPACING } from '../theme/tokens';
 import { drawExpression } from '../typesetting/drawExpression';
@@ -23,20 +26,33 @@ const SWATCH_SIZE = { width: 24, height: 3 };
 /** Points from the top of the swatch to the baseline, which centres it on a digit. */
 const SWATCH_BASELINE = 6;
 
-function drawSymbolValue({ token, valueText }: SymbolValue): LineDrawing {
-  const symbol = drawExpression([token], { fontSize: SYMBOL_FONT_SIZE });
-  return alignBaselines(symbol, drawText(`= ${valueText}`, TEXT_STYLES.body), SPACING.xs);
+function drawSymbolValue({ token, valueText }: SymbolValue, maxWidth: number): LineDrawing {
+  const symbol = drawExpression([token], { fontSize: SYMBOL_FONT_SIZE, maxWidth: maxWidth / 2 });
+  const value = drawText(`= ${valueText}`, TEXT_STYLES.body, maxWidth - symbol.width - SPACING.xs);
+  return alignBaselines(symbol, value, SPACING.xs);
 }
 
-/** Draws the expression above the values of its symbols. */
+/** Draws the expression above its formulas and the values of its symbols. */
 function drawDefinition(
-  { row, sliders }: FigureEntry,
+  { row, variables }: FigureEntry,
   fontSize: number,
   maxWidth: number,
 ): LineDrawing {
-  const expression = drawWrappedExpression(row, fontSize, maxWidth);
-  const symbolValues = listSymbolValues(row, sliders).map(drawSymbolValue);
-  return stackLines([expression, ...wrapDrawings(symbolValues, SPACING.sm, maxWidth)], SPACING.sm);
+  const formulas = getFormulas(variables);
+  const unusedSymbols = generateUnusedSymbols([row, ...formulas.values()]);
+  const expression = drawWrappedExpression(row, fontSize, maxWidth, unusedSymbols);
+  const equations = [...formulas].map(([symbolId, formula]) =>
+    drawFormula(parseSymbolId(symbolId), formula, SYMBOL_FONT_SIZE, maxWidth, unusedSymbols),
+  );
+  const values = listSymbolValues(row, variables).map((value) => drawSymbolValue(value, maxWidth));
+  return stackLines(
+    [
+      expression,
+      ...wrapDrawings(equations, SPACING.xl, maxWidth),
+      ...wrapDrawings(values, SPACING.sm, maxWidth),
+    ],
+    SPACING.sm,
+  );
 }
 
 /** Draws a line in the trace's colour, followed by the workspace's number. */

@@ -1,10 +1,10 @@
 import map from 'lodash/map';
 
-import { abbreviateRow, type Abbreviation } from './abbreviateRow';
+import { abbreviateRow, type Abbreviation, generateUnusedSymbols } from './abbreviateRow';
 import { alignBaselines, drawText, type LineDrawing, stackLines } from './composeDrawings';
 import { TEXT_STYLES } from './reportStyle';
 import { balanceBrackets } from '../editor/brackets';
-import { isStructure, type Row } from '../editor/nodes';
+import { isStructure, type Row, type SymbolToken } from '../editor/nodes';
 import { SPACING } from '../theme/tokens';
 import { drawExpression } from '../typesetting/drawExpression';
 import { breakIntoLines, measureRow } from '../typesetting/lineBreaking';
@@ -35,22 +35,33 @@ function drawLines(row: Row, maxWidth: number): LineDrawing {
   );
 }
 
-function drawAbbreviation({ symbol, definition }: Abbreviation, maxWidth: number): LineDrawing {
-  const name = drawExpression([symbol], { fontSize: WRAPPED_FONT_SIZE });
+/** Draws "`symbol` =", and beside it what `drawValue` draws in the width that is left. */
+function drawEquation(
+  symbol: SymbolToken,
+  fontSize: number,
+  maxWidth: number,
+  drawValue: (width: number) => LineDrawing,
+): LineDrawing {
+  const name = drawExpression([symbol], { fontSize, maxWidth: maxWidth / 2 });
   const label = alignBaselines(name, drawText('=', TEXT_STYLES.body), SPACING.xs);
-  const lines = drawLines(definition, maxWidth - label.width - SPACING.xs);
-  return alignBaselines(label, lines, SPACING.xs);
+  return alignBaselines(label, drawValue(maxWidth - label.width - SPACING.xs), SPACING.xs);
 }
 
-/** Draws all of `row` within `maxWidth`. Unlike a list on screen, an export never crops it. */
+function drawAbbreviation({ symbol, definition }: Abbreviation, maxWidth: number): LineDrawing {
+  return drawEquation(symbol, WRAPPED_FONT_SIZE, maxWidth, (width) => drawLines(definition, width));
+}
+
+/** Draws all of `row` within `maxWidth`, and names the parts that are too wide with `unusedSymbols`. */
 export function drawWrappedExpression(
   row: Row,
   maxFontSize: number,
   maxWidth: number,
+  unusedSymbols = generateUnusedSymbols([row]),
 ): LineDrawing {
   const { mainRow, abbreviations } = abbreviateRow(
     addImpliedBrackets(row),
     maxWidth / MIN_FONT_SIZE,
+    unusedSymbols,
   );
   const fitsOneLine = measureRow(mainRow) * WRAPPED_FONT_SIZE <= maxWidth;
   return stackLines(
@@ -59,5 +70,17 @@ export function drawWrappedExpression(
       ...abbreviations.map((abbreviation) => drawAbbreviation(abbreviation, maxWidth)),
     ],
     SPACING.md,
+  );
+}
+
+export function drawFormula(
+  symbol: SymbolToken,
+  row: Row,
+  maxFontSize: number,
+  maxWidth: number,
+  unusedSymbols = generateUnusedSymbols([[symbol], row]),
+): LineDrawing {
+  return drawEquation(symbol, maxFontSize, maxWidth, (width) =>
+    drawWrappedExpression(row, maxFontSize, width, unusedSymbols),
   );
 }

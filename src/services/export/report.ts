@@ -1,18 +1,16 @@
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 
-import { formatParameterValue } from './symbolValues';
+import { formatWorkspaceText, type TextSettings } from './workspaceText';
 import type { Drawing } from '../drawing/shapes';
-import { formatSymbolId } from '../editor/formatSymbol';
 import type { AngleUnit } from '../expression/evaluation';
 import { formatSecondLine } from '../expression/formatSecondLine';
 import { resolveExpression } from '../expression/resolve/resolveExpression';
-import { replaceMinusSigns } from '../formatting/decimalDigits';
-import { formatComplex } from '../formatting/formatComplex';
-import type { Complex } from '../math/complex';
+import { formatValue } from '../formatting/formatValue';
+import type { DecimalValue } from '../math/decimal/decimalValue';
 import type { FigureEntry, PlotFigure } from '../plot/plotFigure';
 import type { Readout } from '../plot/plotView';
-import { formatExpressionText } from '../text/formatExpressionText';
+import type { Settings } from '../settings/settings';
 import { listSliders } from '../variables/variable';
 import type { CalculationInput } from '../workspace/calculationInput';
 
@@ -44,51 +42,49 @@ function formatReadout({ label, value, detail }: Readout): string {
   return detail ? `${label}: ${value} (${detail})` : `${label}: ${value}`;
 }
 
-function formatEntry({ row, sliders, readouts, statement }: FigureEntry): string {
-  const parameters = sliders.map(
-    ({ symbolId, value }) => `${formatSymbolId(symbolId)} = ${formatParameterValue(value)}`,
-  );
-  const lines = [
-    formatExpressionText(row),
-    parameters.join(', '),
+function formatEntry(
+  { row, variables, readouts, statement }: FigureEntry,
+  settings: TextSettings,
+): string {
+  const resultLines = compact([
     ...readouts.map(formatReadout),
-    statement,
-  ];
-  return replaceMinusSigns(compact(lines).join('\n'));
+    statement && `Result: ${statement}`,
+  ]);
+  return formatWorkspaceText(row, variables, settings, resultLines);
 }
 
-function formatEntries(entries: readonly FigureEntry[]): string {
-  if (entries.length === 1) return formatEntry(entries[0]);
+function formatEntries(entries: readonly FigureEntry[], settings: TextSettings): string {
+  if (entries.length === 1) return formatEntry(entries[0], settings);
   return entries
-    .map((entry) => `Workspace ${entry.workspaceId}\n${formatEntry(entry)}`)
+    .map((entry) => `Workspace ${entry.workspaceId}\n${formatEntry(entry, settings)}`)
     .join('\n\n');
 }
 
 export function createCalculationReport(
   input: CalculationInput,
-  value: Complex,
-  significantDigits: number,
+  value: DecimalValue,
+  settings: Settings,
 ): Report {
-  const resultText = formatComplex(value, significantDigits);
-  const secondLine = formatSecondLine(input.row, value, significantDigits);
+  const resultText = formatValue(value, settings.sigDigits);
+  const secondLine = formatSecondLine(input.row, value, settings.sigDigits);
   const readouts = [{ label: 'Result', value: resultText, detail: secondLine ?? undefined }];
   const entries = [{ ...input, sliders: listSliders(input.variables), readouts, statement: null }];
   return {
     title: 'Calculation',
     entries,
     plot: null,
-    notes: compact([findAngleUnitNote(entries, input.angleUnit)]),
-    clipboardText: replaceMinusSigns(resultText),
+    notes: compact([findAngleUnitNote(entries, settings.angleUnit)]),
+    clipboardText: formatEntries(entries, settings),
   };
 }
 
-export function createPlotReport(figure: PlotFigure, angleUnit: AngleUnit): Report {
+export function createPlotReport(figure: PlotFigure, settings: TextSettings): Report {
   const entries = sortBy(figure.entries, 'workspaceId');
   return {
     title: figure.title,
     entries,
     plot: figure.drawing,
-    notes: compact([figure.note, findAngleUnitNote(entries, angleUnit)]),
-    clipboardText: formatEntries(entries),
+    notes: compact([figure.note, findAngleUnitNote(entries, settings.angleUnit)]),
+    clipboardText: formatEntries(entries, settings),
   };
 }

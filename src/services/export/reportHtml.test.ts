@@ -43,3 +43,9 @@ it('refers to no other file, since the iOS web view cannot load one', () => {
 it.each(['1/(s^2+1)', 's/0', '0*s', 'tan(t)', 't/0'])('has finite coordinates for %s', (text) => {
   expect(createHtml(createTestPlotReport([text]))).not.toMatch(/NaN|Infinity/);
 });
+
+it('prints the values that only a formula uses', () => {
+  const options = { formulas: { Z: 'R+j' }, parameterValues: { R: 1234.56789 } };
+
+  expect(createHtml(createTestCalculationReport('2*Z', options))).toContain('>= 1.23456789k<');
+});

@@ -1,6 +1,5 @@
 import zipObject from 'lodash/zipObject';
 
-import { CAPITAL_EULER_NUMBER } from './capitalConstants';
 import {
   closePhasor,
   createAtom,
@@ -13,11 +12,15 @@ import {
   type Fragment,
   type FragmentItem,
 } from './fragments';
-import { LETTER_RANGES } from './lexeme';
+import { LETTERS } from './patterns';
+import { formatExactValue } from './recalledValues';
 import { balanceBrackets, isOpeningBracket } from '../editor/brackets';
+import { FORMULA_ARGUMENT_LENGTH, isFormulaCall } from '../editor/formulaCalls';
 import {
   type EditorNode,
+  type Formulas,
   isStructure,
+  NO_FORMULAS,
   type Row,
   type Structure,
   type SymbolToken,
@@ -26,7 +29,6 @@ import {
 import { isNumberPart, isSuffix } from '../editor/operands';
 import { listArgumentNames, TEMPLATES } from '../editor/templates';
 import { isDegreeSign, isOperator } from '../editor/tokens';
-import type { DecimalValue } from '../math/decimal/decimalValue';
 
 /** A bracket group whose closing bracket has not been reached. */
 interface OpenGroup {
@@ -34,18 +36,13 @@ interface OpenGroup {
   readonly items: FragmentItem[];
 }
 
-function formatRecalledValue({ re, im }: DecimalValue): string {
-  if (im === '0') {
-    return `(${re})`;
-  }
-  return re === '0' ? `(${im}j)` : `(${re}${im.startsWith('-') ? '' : '+'}${im}j)`;
-}
-
 function formatSymbol({ name, subscript }: SymbolToken): string {
   if (!subscript) {
     return name === 'π' ? 'pi' : name;
   }
-  return /^(?:.|\d+)$/.test(subscript) ? `${name}_${subscript}` : `${name}_{${subscript}}`;
+  // Paste reads w_n as ωₙ.
+  const needsBraces = !/^(?:.|\d+)$/.test(subscript) || name + subscript === 'wn';
+  return needsBraces ? `${name}_{${subscript}}` : `${name}_${subscript}`;
 }
 
 function formatToken(token: Token): string {
@@ -63,7 +60,7 @@ function formatToken(token: Token): string {
     case 'constant':
       return `const(${token.id})`;
     case 'recalled':
-      return formatRecalledValue(token.value);
+      return `(${formatExactValue(token.value)})`;
     case 'infinity':
       return 'inf';
     case 'function':
@@ -79,8 +76,8 @@ function formatCall(name: string, ...args: Fragment[]): Fragment {
   return createAtom(`${name}(${args.map(({ text }) => text).join(',')})`);
 }
 
-function formatStructure({ type, slots }: Structure): Fragment {
-  const fragments = slots.map(formatRow);
+function formatStructure({ type, slots }: Structure, formulas: Formulas): Fragment {
+  const fragments = slots.map((slot) => formatRow(slot, formulas));
   switch (type) {
     case 'fraction':
       return fragments.reduce(divideFragments);
@@ -129,14 +126,20 @@ function appendItem(items: FragmentItem[], node: EditorNode, fragment: Fragment)
   }
 }
 
-function formatRow(row: Row): Fragment {
+function formatRow(row: Row, formulas: Formulas): Fragment {
   const nodes = balanceBrackets(row);
   const groups: OpenGroup[] = [{ openingText: '', items: [] }];
   // Hermes limits nested calls through built-ins, so `forEach` could overflow on a deep row.
-  for (const [index, node] of nodes.entries()) {
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index];
     const { openingText, items } = groups[groups.length - 1];
-    const fragment = isStructure(node) ? formatStructure(node) : createAtom(formatToken(node));
-    if (isOpeningBracket(node)) {
+    const fragment = isStructure(node)
+      ? formatStructure(node, formulas)
+      : createAtom(formatToken(node));
+    if (isFormulaCall(nodes, index, formulas)) {
+      items.push(formatCall(fragment.text, formatRow([nodes[index + 2]], formulas)));
+      index += FORMULA_ARGUMENT_LENGTH;
+    } else if (isOpeningBracket(node)) {
       groups.push({ openingText: fragment.text, items: [] });
     } else if (node.type === 'closeBracket') {
       groups.pop();
@@ -150,20 +153,14 @@ function formatRow(row: Row): Fragment {
   return joinItems(groups[0].items);
 }
 
-/** Marks the parameters that Paste would take for j, e, ω or an SI prefix. */
+/** Marks the parameters whose letters are also SI prefixes in `text`, so that Paste need not ask. */
 function escapeParameters(text: string): string {
-  const prefixLetters = (text.match(/[\d.][pnµmkMG]/g) ?? []).map((match) =>
-    match[1].normalize('NFKC'),
+  const prefixes = text.match(/(?<=[\d.])[pnµmkMG]/g) ?? [];
+  const parameter = `[${prefixes.join('').normalize('NFKC')}]`;
+  return text.replace(
+    new RegExp(`(?<![${LETTERS}\\d._{]|const\\()${parameter}(?![${LETTERS}_])`, 'g'),
+    '$&_',
   );
-  const letters = ['i', ...(/[jI]/.test(text) ? ['w'] : []), ...prefixLetters].join('');
-  const parameter = new RegExp(
-    `(?<![${LETTER_RANGES}\\d._{]|const\\()[${letters}](?![${LETTER_RANGES}_])`,
-    'g',
-  );
-  return text
-    .replace(parameter, '$&_')
-    .replace(/\bw_n\b/g, 'w_{n}')
-    .replace(CAPITAL_EULER_NUMBER, 'E_');
 }
 
 /** Keeps the j of a recalled value, the only j after a digit, apart from a bound variable j. */
@@ -171,7 +168,13 @@ function escapeImaginaryUnit(text: string): string {
   return text.includes(',j,') ? text.replace(/(\d)j\)/g, '$1*sqrt(-1))') : text;
 }
 
-/** Writes `row` in the plain syntax. Pasting the text gives the same value, to the last bit. */
-export function formatExpressionText(row: Row): string {
-  return escapeParameters(escapeImaginaryUnit(formatRow(row).text));
+/** Writes the rows of one text in the plain syntax, so that each letter is spelled alike in all. */
+export function formatExpressionTexts(rows: readonly Row[], formulas: Formulas): string[] {
+  const text = rows.map((row) => formatRow(row, formulas).text).join('\n');
+  return escapeParameters(escapeImaginaryUnit(text)).split('\n');
+}
+
+/** Writes `row` in the plain syntax, without its variables. */
+export function formatExpressionText(row: Row, formulas = NO_FORMULAS): string {
+  return formatExpressionTexts([row], formulas)[0];
 }

@@ -44,3 +44,6 @@ export const GREEK_LETTERS_BY_NAME: ReadonlyMap<string, string> = new Map([
   ['Pi', 'π'],
   ['PI', 'π'],
 ]);
+
+/** The alternatives of a regular expression. */
+export const GREEK_NAME = [...GREEK_LETTERS_BY_NAME.keys()].join('|');

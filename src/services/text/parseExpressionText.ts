@@ -1,55 +1,54 @@
-import { checkAmbiguities, NOTATION_AMBIGUITIES, SOURCE_AMBIGUITIES } from './ambiguities';
-import { buildRow } from './buildRow';
-import type { BareLog } from './callTable';
-import { extractExpression } from './extractExpression';
-import { normalizeText } from './normalizeText';
-import { checkNumbers } from './numberChecks';
-import { resolveSymbols } from './resolveSymbols';
-import { rewriteLatex } from './rewriteLatex';
-import { rewriteNotation } from './rewriteNotation';
+import { type Ambiguity, type Choices, type Choose, findReadings } from './readings';
+import { buildScript, type Script } from './script/buildScript';
+import { createScope } from './script/createScope';
+import { extractCode } from './script/extractCode';
+import { splitLines } from './script/splitLines';
+import { splitStatements } from './script/splitStatements';
 import { TextError } from './textError';
-import { checkLength } from './textLimits';
-import { tokenizeText } from './tokenizeText';
-import { findLimitError } from '../editor/limits';
-import type { Row } from '../editor/nodes';
 
-type TextParseResult =
-  | { readonly status: 'parsed'; readonly row: Row }
-  /** The text is readable, but has a `log` without a base and `bareLog` was not given. */
-  | { readonly status: 'ambiguousLog' }
-  | { readonly status: 'error'; readonly message: string };
-
-function convertTextToRow(text: string, resolveBareLog: () => BareLog): Row {
-  checkLength(text);
-  checkAmbiguities(text, SOURCE_AMBIGUITIES);
-  const plainText = rewriteNotation(extractExpression(rewriteLatex(normalizeText(text))));
-  checkAmbiguities(plainText, NOTATION_AMBIGUITIES);
-  const lexemes = tokenizeText(plainText);
-  checkNumbers(lexemes);
-  const row = buildRow(resolveSymbols(lexemes), resolveBareLog);
-  const limitMessage = findLimitError(row);
-  if (limitMessage) {
-    throw new TextError(limitMessage);
-  }
-  return row;
+export interface ParsedText extends Script {
+  /** The settings and results under the variables of the app's own text, one a line. */
+  readonly remarks: readonly string[];
+  readonly isFromProgram: boolean;
 }
 
-/** Converts the plain syntax, or text from code, LaTeX, a PDF or a spreadsheet, to a row. */
+export type TextParseResult =
+  | ({ readonly status: 'parsed' } & ParsedText)
+  | Ambiguity<ParsedText>
+  | { readonly status: 'error'; readonly message: string };
+
+interface TextParseOptions {
+  /** Those of the reading that the user picked from an earlier result. */
+  readonly choices?: Choices;
+  /** The letters that already have formulas, so that the text may write C(s) for C. */
+  readonly formulaIds?: readonly string[];
+}
+
+/** A spreadsheet's =, a prompt, an import, a module's name, or the ; that ends a statement. */
+const PROGRAM_SIGN = /^(?:=|>>|import |from )|\b(?:np|numpy|c?math|Math|sp|sympy)\.|;\s*(?:$|%)/;
+
+function readText(text: string, formulaIds: readonly string[], choose: Choose): ParsedText {
+  const { lines, remarks } = splitLines(text, choose);
+  const statements = splitStatements(extractCode(lines));
+  return {
+    ...buildScript(statements, createScope(lines, statements, formulaIds, choose)),
+    remarks,
+    isFromProgram: lines.some((line) => PROGRAM_SIGN.test(line.text)),
+  };
+}
+
+/** Converts the plain syntax, a script, or text from LaTeX, a PDF or a spreadsheet, to rows. */
 export function parseExpressionText(
   text: string,
-  { bareLog }: { bareLog?: BareLog } = {},
+  { choices = {}, formulaIds = [] }: TextParseOptions = {},
 ): TextParseResult {
-  let hasBareLog = false;
   try {
-    const row = convertTextToRow(text, () => {
-      hasBareLog = true;
-      return bareLog ?? 'log10';
-    });
-    return hasBareLog && !bareLog ? { status: 'ambiguousLog' } : { status: 'parsed', row };
+    const result = findReadings((choose) => readText(text, formulaIds, choose), choices);
+    return result.status === 'parsed' ? { status: 'parsed', ...result.value } : result;
   } catch (error) {
-    if (error instanceof TextError) {
-      return { status: 'error', message: error.message };
-    }
-    throw error;
+    if (!(error instanceof TextError)) throw error;
+    const { lineNumber, message } = error;
+    const location = lineNumber && /[\n\r]/.test(text.trim()) ? `Line ${lineNumber}: ` : '';
+    return { status: 'error', message: location + message };
   }
 }

@@ -1,0 +1,65 @@
+import type { Row, SymbolToken } from '../../editor/nodes';
+import { createSymbol, isPlainSymbol } from '../../editor/tokens';
+import { GREEK_LETTERS_BY_NAME, GREEK_NAME } from '../greekNames';
+import type { CallDefinition } from '../rows/callTable';
+
+export interface FunctionLexeme {
+  readonly kind: 'function';
+  readonly text: string;
+  readonly call: CallDefinition;
+  /** The subscript of log₃, which is the call's last argument. */
+  readonly base?: Row;
+}
+
+/** `text` is the source text of the lexeme. */
+export type Lexeme = (
+  | { readonly kind: 'number' | 'symbol'; readonly text: string; readonly nodes: Row }
+  | { readonly kind: 'punctuation'; readonly text: string }
+  | FunctionLexeme
+) & {
+  readonly hasSpaceBefore?: boolean;
+  /** Marks the i of 4i, which an assignment to i leaves alone. */
+  readonly isLiteral?: true;
+};
+
+/** The lexemes for `length` characters of text. */
+export interface Scan {
+  readonly lexemes: readonly Lexeme[];
+  readonly length: number;
+}
+
+/** A Greek letter's name, unless it is only the start of a word such as num or pitch. */
+const GREEK_PREFIX = new RegExp(`^(?!(?:[Pp]i|[mn]u|xi)[a-z]|PI[A-Z])(?:${GREEK_NAME})`);
+
+export function createValueLexeme(text: string, nodes: Row): Lexeme {
+  return { kind: 'symbol', text, nodes };
+}
+
+export function createScan(...lexemes: Lexeme[]): Scan {
+  return { lexemes, length: lexemes.map(({ text }) => text).join('').length };
+}
+
+/** Returns the first letter of `name` with the rest as its subscript: gain, R_1, tau2, V_{in}. */
+export function parseName(name: string): SymbolToken {
+  if (name === 'wn' || name === 'w_n') return createSymbol('ω', 'n');
+  const head = GREEK_PREFIX.exec(name)?.[0] ?? name[0];
+  const subscript = name.slice(head.length).replace(/[_{}]/g, '');
+  return createSymbol(GREEK_LETTERS_BY_NAME.get(head) ?? head, subscript);
+}
+
+export function isFactorStart(lexeme: Lexeme | undefined): boolean {
+  return lexeme !== undefined && (lexeme.kind !== 'punctuation' || '(√∛∜'.includes(lexeme.text));
+}
+
+export function isValue(lexeme: Lexeme | undefined): boolean {
+  return lexeme?.kind === 'number' || lexeme?.kind === 'symbol';
+}
+
+/** Tells whether `lexeme` is a symbol without a subscript whose letter occurs in `letters`. */
+export function isSymbol(lexeme: Lexeme | undefined, letters: string): boolean {
+  return lexeme?.kind === 'symbol' && isPlainSymbol(lexeme.nodes[0], letters);
+}
+
+export function joinLexemes(lexemes: readonly Lexeme[]): string {
+  return lexemes.map(({ text, hasSpaceBefore }) => (hasSpaceBefore ? ` ${text}` : text)).join('');
+}

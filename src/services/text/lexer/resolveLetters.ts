@@ -1,0 +1,125 @@
+import takeRightWhile from 'lodash/takeRightWhile';
+import takeWhile from 'lodash/takeWhile';
+
+import { isSymbol, joinLexemes, type Lexeme } from './lexeme';
+import type { SymbolToken } from '../../editor/nodes';
+import { createSymbol } from '../../editor/tokens';
+import { quoteText } from '../../formatting/quoteText';
+import { LETTERS, WORD_END } from '../patterns';
+import type { TextScope } from '../textScope';
+
+/** The lexemes of all statements, and their text. */
+interface Evidence {
+  readonly lexemes: readonly Lexeme[];
+  readonly text: string;
+  readonly scope: TextScope;
+}
+
+const STATEMENT_END: Lexeme = { kind: 'punctuation', text: ';' };
+
+/** The frequencies, angles and imaginary parts that an imaginary unit usually multiplies. */
+const IMAGINARY_PART_LETTERS = 'wωfπθφbyX';
+
+/** Mathematica's E^(-2 t) and E^(I Pi). In E^2, E^(1/2) and E^n the letter is a parameter. */
+const CAPITAL_EULER_NUMBER = new RegExp(
+  `\\bE\\^(?:-?|\\([^)]{0,40})(?<![${LETTERS}_])[Ijstx]${WORD_END}`,
+);
+
+/** An exponent in which I multiplies π. */
+const CAPITAL_IMAGINARY_UNIT = /\b(?:[Ee]xp|E\^)\(-?[\d* ]*(?:I[* ][Pp]i|[Pp]i[* ]I)\b/;
+
+/** The forms in which SymPy prints complex values, where I may also be a current. */
+const SYMPY_COMPLEX_FORMS = [
+  /\bI\*(?:\w+\*){0,4}(?:omega|w)\b(?!\^)/, // I*C*R*omega
+  /\bexp\(-?(?:\d+\*)?I\*[a-z]/, // exp(I*x)
+  /\bcos\(\w+\) [-+] I\*sin\b/, // cos(x) + I*sin(x)
+  /[\d)] [-+] (?:(?:[\d.]+(?:e[-+]\d+)?|sqrt\(\d+\))[* ]){0,2}I(?:\/\d+)?(?=[);])/, // 3 + 4*I
+];
+
+function isInsideTerm({ text }: Lexeme): boolean {
+  return !/^[-+(),;]$/.test(text);
+}
+
+/** Tells whether the i at `index` ends a name such as vi, unlike that of a+bi. */
+function endsName(lexemes: readonly Lexeme[], index: number): boolean {
+  return (
+    /^(?![by])[A-Za-z]$/.test(lexemes[index - 1]?.text ?? '') && !lexemes[index].hasSpaceBefore
+  );
+}
+
+/** Tells 3+4*i, i*w*L and exp(i*x) from the current in i*R and the rate in P*(1+i)^n. */
+function resolveSmallI({ lexemes, scope }: Evidence): string {
+  const isName = ({ text }: Lexeme, index: number): boolean =>
+    /^1?j$/.test(text) || (text === 'i' && endsName(lexemes, index));
+  if (lexemes.some(isName)) return 'i';
+
+  const index = lexemes.findIndex(({ text }) => text === 'i');
+  const before = lexemes.slice(0, index);
+  const term = [
+    ...takeRightWhile(before, isInsideTerm),
+    ...takeWhile(lexemes.slice(index), isInsideTerm),
+  ];
+  const isUnknown = (lexeme: Lexeme): boolean =>
+    lexeme.kind === 'symbol' &&
+    !isSymbol(lexeme, 'ijeπstfω') &&
+    !scope.declaredNames.has(lexeme.text);
+  const isTransferFunction = lexemes.some((lexeme) => isSymbol(lexeme, 's'));
+  const isImaginary =
+    lexemes.some((lexeme) => isSymbol(lexeme, 'j')) ||
+    !(isTransferFunction ? term : lexemes).some(isUnknown) ||
+    before.some(({ text }) => /^(?:e|[Ee]xp)$/.test(text)) ||
+    term.some((lexeme) => lexeme.text === 'sin' || isSymbol(lexeme, IMAGINARY_PART_LETTERS));
+  return isImaginary ? 'j' : 'i';
+}
+
+function resolveCapitalI({ text, scope }: Evidence): string {
+  if (CAPITAL_IMAGINARY_UNIT.test(text)) return 'j';
+  const match = SYMPY_COMPLEX_FORMS.map((pattern) => pattern.exec(text)).find(Boolean);
+  if (!match) return 'I';
+  const message = `${quoteText(match[0])} could be imaginary or have a parameter I.`;
+  return scope.choose('letter I', message, ['j', 'I']);
+}
+
+/** An S in a denominator may be the Laplace variable, unless the text has a plot variable. */
+function resolveCapitalS({ lexemes, text, scope }: Evidence): string {
+  const isDivisor = text.includes('/') && text.lastIndexOf('S') > text.indexOf('/');
+  if (!isDivisor || lexemes.some((lexeme) => isSymbol(lexeme, 'stfω'))) return 'S';
+  return scope.choose('letter S', '“S” could be the Laplace variable or a parameter.', ['s', 'S']);
+}
+
+const RESOLVERS: Readonly<Record<string, (evidence: Evidence) => string>> = {
+  i: resolveSmallI,
+  I: resolveCapitalI,
+  E: ({ text }) => (CAPITAL_EULER_NUMBER.test(text) ? 'e' : 'E'),
+  S: resolveCapitalS,
+};
+
+/** Every w is ω in a text that has jw, or that has j*w and is not a function of time. */
+function isOmega(lexemes: readonly Lexeme[], symbols: Map<string, SymbolToken>): boolean {
+  const texts = lexemes.map((lexeme) =>
+    isSymbol(lexeme, 'j') ? 'j' : (symbols.get(lexeme.text)?.name ?? lexeme.text),
+  );
+  const outline = texts.filter((text) => /^[-+();jw]$/.test(text)).join('');
+  const hasJw = texts.some((text, index) => text === 'w' && texts[index - 1] === 'j');
+  return hasJw || (!texts.includes('t') && /jw|wj/.test(outline));
+}
+
+/**
+ * Returns the symbols for the letters i, I, E, S and w, whose meaning depends on the whole text.
+ * A letter that the text assigns, or writes with a trailing underscore, is a parameter.
+ */
+export function resolveLetters(
+  lexemeLists: readonly (readonly Lexeme[])[],
+  scope: TextScope,
+): Map<string, SymbolToken> {
+  const lexemes = lexemeLists.flatMap((statement) => [...statement, STATEMENT_END]);
+  const evidence = { lexemes, text: joinLexemes(lexemes), scope };
+  const isFree = (letter: string): boolean =>
+    !scope.declaredNames.has(letter) && lexemes.some(({ text }) => text === letter);
+  const symbols = new Map<string, SymbolToken>();
+  for (const [letter, resolveLetter] of Object.entries(RESOLVERS)) {
+    if (isFree(letter)) symbols.set(letter, createSymbol(resolveLetter(evidence)));
+  }
+  if (isFree('w') && isOmega(lexemes, symbols)) symbols.set('w', createSymbol('ω'));
+  return symbols;
+}
