@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ToastSlot } from '@/components/ui/ToastSlot';
@@ -6,7 +6,6 @@ import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useEditorState } from '@/src/context/useWorkspace';
 import type { NodePath } from '@/src/services/editor/nodes';
 import { describeRow } from '@/src/services/typesetting/describeRow';
-import { layoutEditor } from '@/src/services/typesetting/editorLayout';
 
 import { EditorViewport } from './EditorViewport';
 
@@ -25,7 +24,6 @@ export const ExpressionEditor = memo(function ExpressionEditor({
 }: ExpressionEditorProps): ReactNode {
   const row = useEditorState((state) => state.row);
   const { size, onLayout } = useLayoutSize();
-  const layout = useMemo(() => size && layoutEditor(row, size), [row, size]);
   return (
     <View style={styles.editor}>
       <View
@@ -38,9 +36,7 @@ export const ExpressionEditor = memo(function ExpressionEditor({
         onLayout={onLayout}
         style={styles.editor}
       >
-        {layout && (
-          <EditorViewport layout={layout} errorPath={errorPath} onLongPress={onLongPress} />
-        )}
+        {size && <EditorViewport size={size} errorPath={errorPath} onLongPress={onLongPress} />}
       </View>
       <ToastSlot isFloating />
     </View>

@@ -6,22 +6,27 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
+import { useStores } from '@/src/context/StoresContext';
 import { useWorkspaceActions } from '@/src/context/useWorkspace';
-import type { Point } from '@/src/services/drawing/shapes';
+import type { Point, Size } from '@/src/services/drawing/shapes';
+import { layoutEditor } from '@/src/services/typesetting/editorLayout';
 import { findNearestCursor } from '@/src/services/typesetting/findNearestCursor';
-import type { RowFrame } from '@/src/services/typesetting/frame';
+import { getEditorState } from '@/src/services/workspace/workspace';
 
 import type { EditorScroll } from './useEditorScroll';
 
 /** A tap places the cursor. A drag scrolls, or moves the cursor when the expression fits. */
 export function useEditorGesture(
-  frame: RowFrame,
+  size: Size,
   { offsetX, offsetY, isScrollable, scrollGesture }: EditorScroll,
   onLongPress: () => void,
 ): ComposedGesture {
   const { setCursor } = useWorkspaceActions();
+  const { workspaces, activeWorkspaceId } = useStores();
 
   function moveCursor({ x, y }: Point): void {
+    const { row } = getEditorState(workspaces[activeWorkspaceId.getState()].getState());
+    const { frame } = layoutEditor(row, size);
     setCursor(findNearestCursor(frame, { x: x + offsetX.get(), y: y + offsetY.get() }));
   }
 

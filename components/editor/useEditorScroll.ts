@@ -10,10 +10,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Point, Rectangle } from '@/src/services/drawing/shapes';
+import { useEditorState } from '@/src/context/useWorkspace';
+import type { Point, Rectangle, Size } from '@/src/services/drawing/shapes';
 import {
   type EditorLayout,
   getOffsetToReveal,
+  layoutEditor,
   OVERSCAN,
 } from '@/src/services/typesetting/editorLayout';
 
@@ -27,7 +29,7 @@ export interface EditorScroll {
   readonly tileOffset: Point;
   readonly isScrollable: boolean;
   readonly scrollGesture: PanGesture;
-  readonly scrollIntoView: (target: Rectangle) => void;
+  readonly scrollIntoView: (layout: EditorLayout, target: Rectangle) => void;
 }
 
 function useTileOffset(offset: SharedValue<number>): number {
@@ -42,13 +44,16 @@ function useTileOffset(offset: SharedValue<number>): number {
 }
 
 /** Scrolls along both axes at once on the UI thread, which a ScrollView cannot do on Android. */
-export function useEditorScroll(layout: EditorLayout): EditorScroll {
+export function useEditorScroll(size: Size): EditorScroll {
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const tileOffset = { x: useTileOffset(offsetX), y: useTileOffset(offsetY) };
-  // A worklet copies what it captures, so it captures two numbers and not the layout.
-  const { x: maxX, y: maxY } = layout.maxScrollOffset;
-  const isScrollable = maxX > 0 || maxY > 0;
+  const maxX = useSharedValue(0);
+  const maxY = useSharedValue(0);
+  const isScrollable = useEditorState(({ row }) => {
+    const { x, y } = layoutEditor(row, size).maxScrollOffset;
+    return x > 0 || y > 0;
+  });
 
   const scrollGesture = usePanGesture({
     enabled: isScrollable,
@@ -59,23 +64,25 @@ export function useEditorScroll(layout: EditorLayout): EditorScroll {
     },
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      offsetX.set(clamp(offsetX.get() - changeX, 0, maxX));
-      offsetY.set(clamp(offsetY.get() - changeY, 0, maxY));
+      offsetX.set(clamp(offsetX.get() - changeX, 0, maxX.get()));
+      offsetY.set(clamp(offsetY.get() - changeY, 0, maxY.get()));
     },
     onDeactivate: ({ velocityX, velocityY }) => {
       'worklet';
-      offsetX.set(withDecay({ velocity: -velocityX, clamp: [0, maxX] }));
-      offsetY.set(withDecay({ velocity: -velocityY, clamp: [0, maxY] }));
+      offsetX.set(withDecay({ velocity: -velocityX, clamp: [0, maxX.get()] }));
+      offsetY.set(withDecay({ velocity: -velocityY, clamp: [0, maxY.get()] }));
     },
   });
 
   const scrollIntoView = useCallback(
-    (target: Rectangle) => {
+    (layout: EditorLayout, target: Rectangle) => {
       const { x, y } = getOffsetToReveal(layout, { x: offsetX.get(), y: offsetY.get() }, target);
       offsetX.set(x);
       offsetY.set(y);
+      maxX.set(layout.maxScrollOffset.x);
+      maxY.set(layout.maxScrollOffset.y);
     },
-    [layout, offsetX, offsetY],
+    [offsetX, offsetY, maxX, maxY],
   );
 
   return { offsetX, offsetY, tileOffset, isScrollable, scrollGesture, scrollIntoView };

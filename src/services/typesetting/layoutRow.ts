@@ -143,7 +143,10 @@ function arrangeRow(row: Row, content: RowContent, style: MathStyle): RowBox {
   return edges.length > 0 ? { ...rowBox, ...groupBoxes([placeBox(rowBox), ...edges]) } : rowBox;
 }
 
+/** Unlike an empty slot, an empty expression has no placeholder. */
+const EMPTY_ROW_BOX = arrangeRow([], { leading: [], nodes: [], trailing: [] }, DISPLAY_STYLE);
+
 /** Typesets an expression. Drawing, the cursor and hit testing all read the returned boxes. */
 export function layoutRow(row: Row): RowBox {
-  return arrangeRow(row, layoutContent(row, DISPLAY_STYLE), DISPLAY_STYLE);
+  return row.length > 0 ? layoutSlot(row, DISPLAY_STYLE) : EMPTY_ROW_BOX;
 }

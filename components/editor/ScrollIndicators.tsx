@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { createUseStyles } from '@/components/ui/createUseStyles';
+import { useEditorState } from '@/src/context/useWorkspace';
+import type { Size } from '@/src/services/drawing/shapes';
 import { RADII, SPACING } from '@/src/services/theme/tokens';
+import { layoutEditor } from '@/src/services/typesetting/editorLayout';
+
+import type { EditorScroll } from './useEditorScroll';
 
 const THICKNESS = 3;
 const MIN_THUMB_LENGTH = 20;
@@ -17,7 +22,7 @@ interface ScrollIndicatorProps {
 }
 
 /** Stays visible, because an expression cut between two glyphs would otherwise look complete. */
-export function ScrollIndicator({
+function ScrollIndicator({
   axis,
   offset,
   maxOffset,
@@ -33,6 +38,37 @@ export function ScrollIndicator({
   });
   const size = axis === 'x' ? { width: thumbLength } : { height: thumbLength };
   return <Animated.View style={[styles.thumb, styles[axis], size, translation]} />;
+}
+
+export function ScrollIndicators({
+  size,
+  scroll,
+}: {
+  readonly size: Size;
+  readonly scroll: EditorScroll;
+}): ReactNode {
+  const row = useEditorState((state) => state.row);
+  const { x, y } = layoutEditor(row, size).maxScrollOffset;
+  return (
+    <>
+      {x > 0 && (
+        <ScrollIndicator
+          axis="x"
+          offset={scroll.offsetX}
+          maxOffset={x}
+          viewportLength={size.width}
+        />
+      )}
+      {y > 0 && (
+        <ScrollIndicator
+          axis="y"
+          offset={scroll.offsetY}
+          maxOffset={y}
+          viewportLength={size.height}
+        />
+      )}
+    </>
+  );
 }
 
 const useStyles = createUseStyles((palette) => ({
