@@ -1,8 +1,15 @@
 import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 
 import type { Factorization } from './factorization/factorization';
 import { getPrincipalRoot, listPeriodicRoots } from './factorization/periodicRoots';
-import { getOrderAt, getRelativeDegree, type RationalFunction } from './rational/rationalFunction';
+import {
+  getOrderAt,
+  getRelativeDegree,
+  multiplyRationals,
+  raiseRational,
+  type RationalFunction,
+} from './rational/rationalFunction';
 import { type Complex, getMagnitude, ZERO } from '../math/complex';
 import { getLog2Magnitude } from '../math/scaledComplex';
 import { sortDistinct } from '../math/sortDistinct';
@@ -71,6 +78,15 @@ export function listPeriodicCorners(factorization: Factorization): number[] {
   return sortFrequencies(listPeriodicRoots(factorization).map(getPrincipalRoot).map(getMagnitude));
 }
 
+/** Returns H with the first term of each quasi-polynomial, around which it ripples at high frequencies. */
+function getUndelayedPart({ rational, irrationalFactors }: Factorization): RationalFunction {
+  return irrationalFactors.reduce(
+    (product, { terms, order }) =>
+      terms ? multiplyRationals(product, raiseRational(terms[0].rational, order)) : product,
+    rational,
+  );
+}
+
 /** Returns the range outside of which a function follows its asymptotes. */
 export function findFeatureRange(
   factorization: Factorization,
@@ -78,7 +94,9 @@ export function findFeatureRange(
   assumedScales: readonly number[],
 ): FrequencyRange {
   const scales = [
-    ...listScaleFrequencies([factorization.rational, ...operands]),
+    ...listScaleFrequencies(
+      uniq([factorization.rational, getUndelayedPart(factorization), ...operands]),
+    ),
     ...listPeriodicCorners(factorization),
     ...assumedScales,
   ];

@@ -29,6 +29,7 @@ describe('gain crossovers', () => {
     ['include both sides of a narrow peak', '5e-5*s/(s^2+3e-5*s+1)', [1 - 2e-5, 1 + 2e-5]],
     ['include a peak that touches 0 dB once', '2*s/(s+1)^2', [1]],
     ['include both sides of an undamped pole', '3/(s^2+4)', [1, Math.sqrt(7)]],
+    ['include one far above an inner loop', '1e9/(s+1+1e-9*exp(-s))', [1e9]],
     ['include that of a fractional power', '8/s^1.5', [4]],
     ['are in rad/s for an expression in f', '50/(j*f)', [100 * Math.PI]],
     ['exclude an asymptote at 0 dB', 's/(s+1)', []],

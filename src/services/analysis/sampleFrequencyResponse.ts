@@ -42,9 +42,9 @@ const SENSITIVITY_SAMPLE_SHARE = 1 / 4;
 const MIN_SENSITIVITY_SAMPLE_COUNT = 100;
 
 function removeNearBreaks(points: ResponsePoint[], relativeDistance: number): ResponsePoint[] {
-  const breaks = points.filter((point) => !isFinitePoint(point));
-  if (breaks.length === 0) return points;
+  if (points.every(isFinitePoint)) return points;
 
+  const breaks = points.filter((point) => !isFinitePoint(point));
   let breakIndex = 0;
   return points.filter((point) => {
     const distance = relativeDistance * point.omega;
@@ -69,14 +69,18 @@ function collectSamples(points: readonly ResponsePoint[]): BodeSamples {
 }
 
 function* sampleBodeTraces(response: FrequencyResponse, options: GridOptions): Task<BodeSamples> {
-  const clearance = BREAK_CLEARANCE * Math.min(1, getLogStep(options));
+  const logStep = getLogStep(options);
+  const clearance = BREAK_CLEARANCE * Math.min(1, logStep);
   const resolution = {
     relativeStep: ROOT_STEP,
     axisStep: AXIS_ROOT_STEP,
     axisDistance: clearance / 2,
   };
   const omegas = createFrequencyGrid(response, options, resolution);
-  const trace = yield* traceResponse(response, omegas, MAX_REFINEMENT_COUNT);
+  const trace = yield* traceResponse(response, omegas, {
+    logStep,
+    maxEvaluationCount: MAX_REFINEMENT_COUNT,
+  });
   const { maxima, minima } = yield* findExtrema(response, trace, 'magnitudeDb', EXTREMUM_ACCURACY);
   return collectSamples(insertPoints(removeNearBreaks(trace, clearance), [...maxima, ...minima]));
 }

@@ -5,7 +5,7 @@ import { createFrequencyGrid, getBaseSampleCount } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
 import { evaluateGrid } from './gridEvaluation';
 import { getPointValue, isFinitePoint, type ResponsePoint } from './responsePoint';
-import { type SampleInterval, subdivideIntervals } from './subdivision';
+import { subdivideIntervals } from './subdivision';
 import { type Complex, createComplex, getDistance, UNDEFINED } from '../math/complex';
 import { estimateProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
@@ -110,7 +110,7 @@ function* sampleCurve(
   const sizeDb = getCurveSizeDb(grid);
   const phaseStepDeg = choosePhaseStepDeg(grid);
 
-  function isStepTooWide({ left, right }: SampleInterval): boolean {
+  function isStepTooWide(left: ResponsePoint, right: ResponsePoint): boolean {
     const stepDeg = Math.abs(right.phaseDeg - left.phaseDeg);
     if (!(stepDeg > phaseStepDeg && isFinitePoint(left) && isFinitePoint(right))) return false;
     const isSmallLoop = Math.max(left.magnitudeDb, right.magnitudeDb) < sizeDb + SMALL_LOOP_DB;
@@ -127,11 +127,8 @@ function* sampleCurve(
   const curve = points.slice(0, refinedCount);
   if (!region) return collectSamples(curve);
 
-  const zoomed = yield* subdivideIntervals(
-    response,
-    curve,
-    MAX_REFINEMENT_COUNT,
-    ({ left, right }) => isLongChordNear(region, getPointValue(left), getPointValue(right)),
+  const zoomed = yield* subdivideIntervals(response, curve, MAX_REFINEMENT_COUNT, (left, right) =>
+    isLongChordNear(region, getPointValue(left), getPointValue(right)),
   );
   return collectSamples(zoomed.points);
 }

@@ -90,7 +90,10 @@ function addAxisRoots(
 export const scanResponse = memoizeTask(function* (
   response: FrequencyResponse,
 ): Task<ResponseScan> {
-  const tracing = traceResponse(response, listScanFrequencies(response), MAX_REFINEMENT_COUNT);
+  const tracing = traceResponse(response, listScanFrequencies(response), {
+    logStep: Math.LN10 / SEARCH_LIMITS[response.kind].samplesPerDecade,
+    maxEvaluationCount: MAX_REFINEMENT_COUNT,
+  });
   const trace = yield* estimateProgress(tracing, EXPECTED_STEP_COUNT);
   const { maxima, minima } = yield* findExtrema(response, trace, 'magnitudeDb');
   return {

@@ -4,14 +4,12 @@ import { SEARCH_LIMITS } from './searchLimits';
 import { UNKNOWN_PROGRESS } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
-export interface SampleInterval {
-  readonly left: ResponsePoint;
-  readonly right: ResponsePoint;
-  /** A nearby point outside the interval. */
-  readonly neighbor: ResponsePoint;
-  /** The number of bisections that led to the interval. */
-  readonly depth: number;
-}
+/** Takes the ends of an interval, and a nearby point outside it. */
+export type SplitTest = (
+  left: ResponsePoint,
+  right: ResponsePoint,
+  neighbor: ResponsePoint,
+) => boolean;
 
 interface Subdivision {
   readonly points: ResponsePoint[];
@@ -44,20 +42,20 @@ export function* subdivideIntervals(
   { evaluatePoint, batchSize, kind }: FrequencyResponse,
   grid: readonly ResponsePoint[],
   maxEvaluationCount: number,
-  shouldSplit: (interval: SampleInterval) => boolean,
+  shouldSplit: SplitTest,
 ): Task<Subdivision> {
   const points = grid.slice(0, 1);
   const maxCount = SEARCH_LIMITS[kind].refinementShare * maxEvaluationCount;
-  const stack: SampleInterval[] = [];
+  const stack: Record<'left' | 'right' | 'neighbor', ResponsePoint>[] = [];
   let evaluationCount = 0;
   let refinedCount = points.length;
 
   for (let index = 1; index < grid.length; index++) {
     const neighbor = grid[index + 1] ?? grid[Math.max(0, index - 2)];
-    stack.push({ left: grid[index - 1], right: grid[index], neighbor, depth: 0 });
+    stack.push({ left: grid[index - 1], right: grid[index], neighbor });
     for (let interval = stack.pop(); interval; interval = stack.pop()) {
-      const { left, right, depth } = interval;
-      if (evaluationCount >= maxCount || !shouldSplit(interval)) {
+      const { left, right } = interval;
+      if (evaluationCount >= maxCount || !shouldSplit(left, right, interval.neighbor)) {
         points.push(right);
         continue;
       }
@@ -70,10 +68,7 @@ export function* subdivideIntervals(
       }
       if (++evaluationCount % batchSize === 0) yield UNKNOWN_PROGRESS;
       const middle = evaluatePoint(omega);
-      stack.push(
-        { left: middle, right, neighbor: left, depth: depth + 1 },
-        { left, right: middle, neighbor: right, depth: depth + 1 },
-      );
+      stack.push({ left: middle, right, neighbor: left }, { left, right: middle, neighbor: right });
     }
     if (evaluationCount < maxCount) refinedCount = points.length;
   }
