@@ -85,3 +85,7 @@ export function createBinaryNode(
 ): SyntaxNode {
   return { type: 'binary', operator, left, right };
 }
+
+export function createCallNode(name: FunctionName, argument: SyntaxNode): SyntaxNode {
+  return { type: 'call', name, args: [argument], path: [] };
+}

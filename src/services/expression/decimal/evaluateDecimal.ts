@@ -1,167 +1,27 @@
-import { applyOperation, hasImaginaryPart } from './applyOperation';
-import { getDecimalCost, LIVE_BUDGET_MS, TEMPLATE_COST_MS } from './decimalCosts';
-import { estimateTemplate } from './estimateTemplate';
-import { addResult, type CachedResult, findResult } from './resultCache';
-import { splitTemplate } from './splitTemplate';
+import { type DecimalState, evaluateTree, getLeafValue } from './evaluateTree';
 import {
+  type DecimalEstimate,
   hasSupportedDigit,
   isAccurateToRoundoff,
   parseEstimate,
   serializeEstimate,
 } from '../../math/decimal/decimalEstimate';
-import { createExactValue, type DecimalValue } from '../../math/decimal/decimalValue';
-import { mapProgress } from '../../scheduling/progress';
+import type { DecimalValue } from '../../math/decimal/decimalValue';
 import type { Task } from '../../scheduling/task';
 import type { EvaluationFailure, EvaluationProfile } from '../evaluation';
-import { createComplexArgumentFailure, RANGE_FAILURE } from '../failures';
-import { FUNCTION_TABLE } from '../functionTable';
-import {
-  getOperationName,
-  isOperationNode,
-  type OperationNode,
-  type SyntaxNode,
-  type TemplateNode,
-} from '../syntaxTree';
-import { isTemplateNode, listChildren, listNodes } from '../treeQueries';
+import { RANGE_FAILURE } from '../failures';
+import type { SyntaxNode } from '../syntaxTree';
+import { isTemplateNode, listNodes } from '../treeQueries';
 
 type DecimalOutcome =
   | { readonly status: 'value'; readonly value: DecimalValue }
   | { readonly status: 'failure'; readonly failure: EvaluationFailure };
-
-type NodeOutcome = CachedResult | EvaluationFailure;
-
-interface DecimalState {
-  readonly parameters: Readonly<Record<string, DecimalValue>>;
-  readonly profile: EvaluationProfile;
-  /** The cost of all operations so far that were not in the cache. */
-  costMs: number;
-}
-
-/** The cost after which a task yields, so that arithmetic alone finishes in one step. */
-const YIELD_INTERVAL_MS = 1;
-
-const BUDGET_FAILURE: EvaluationFailure = {
-  reason: 'overBudget',
-  message: 'This expression takes too long to calculate',
-  path: [],
-};
 
 const ACCURACY_FAILURE: EvaluationFailure = {
   reason: 'outOfRange',
   message: 'A value inside this expression is too inexact for a result',
   path: [],
 };
-
-function isOverBudget({ profile, costMs }: DecimalState): boolean {
-  return profile === 'live' && costMs > LIVE_BUDGET_MS;
-}
-
-/** Lists each node after its operands, without recursion. A template's body is left out. */
-function listInPostorder(tree: SyntaxNode): SyntaxNode[] {
-  const nodes: SyntaxNode[] = [];
-  const stack = [tree];
-  for (let node = stack.pop(); node; node = stack.pop()) {
-    nodes.push(node);
-    if (node.type === 'binary') stack.push(node.left, node.right);
-    else if (node.type === 'template') stack.push(...node.operands);
-    else if (node.type !== 'number') stack.push(...listChildren(node));
-  }
-  return nodes.reverse();
-}
-
-function getLeafValue(node: SyntaxNode, { parameters }: DecimalState): DecimalValue | null {
-  if (node.type === 'number') return node.decimal ?? createExactValue(node.value.re, node.value.im);
-  return node.type === 'parameter' ? parameters[node.symbolId] : null;
-}
-
-function evaluateLeaf(value: DecimalValue): CachedResult {
-  const { re, im, error } = value;
-  const key = im === '0' && error === '0' ? re : `${re},${im},${error}`;
-  return findResult(key) ?? addResult(key, parseEstimate(value));
-}
-
-function evaluateOperation(
-  node: OperationNode,
-  operands: readonly CachedResult[],
-  state: DecimalState,
-): NodeOutcome {
-  const key = operands[0].id + getOperationName(node) + operands[operands.length - 1].id;
-  const cachedResult = findResult(key);
-  if (cachedResult) return cachedResult;
-
-  const estimates = operands.map(({ estimate }) => estimate);
-  const isRealOnly = node.type === 'call' && FUNCTION_TABLE[node.name].isRealOnly;
-  if (isRealOnly && estimates.some(hasImaginaryPart)) return createComplexArgumentFailure(node);
-  state.costMs += getDecimalCost(node, estimates);
-  if (isOverBudget(state)) return BUDGET_FAILURE;
-  const estimate = applyOperation(node, estimates);
-  return estimate ? addResult(key, estimate) : RANGE_FAILURE;
-}
-
-function* evaluateTemplateNode(
-  node: TemplateNode,
-  operands: readonly CachedResult[],
-  state: DecimalState,
-): Task<NodeOutcome> {
-  const { signature, constantSubtrees } = splitTemplate(node);
-  const constants = new Map<SyntaxNode, CachedResult>();
-  let key = [state.profile, signature, ...operands.map(({ id }) => id)].join(' ');
-  for (const subtree of constantSubtrees) {
-    const constant = yield* mapProgress(evaluateTree(subtree, state), () => 0);
-    if ('reason' in constant) return constant;
-    constants.set(subtree, constant);
-    key += ` ${constant.id}`;
-  }
-  const cachedResult = findResult(key);
-  if (cachedResult) return cachedResult;
-
-  state.costMs += TEMPLATE_COST_MS;
-  if (isOverBudget(state)) return BUDGET_FAILURE;
-  const input = { node, operands: operands.map(({ estimate }) => estimate), constants };
-  const outcome = yield* estimateTemplate(input, state.profile);
-  return 'reason' in outcome ? outcome : addResult(key, outcome);
-}
-
-/** A stack machine. Its progress counts the templates if there are any, and otherwise the nodes. */
-function* evaluateTree(tree: SyntaxNode, state: DecimalState): Task<NodeOutcome> {
-  const nodes = listInPostorder(tree);
-  const stack: CachedResult[] = [];
-  let yieldedCostMs = state.costMs;
-  let templateCount: number | undefined;
-  let templateIndex = 0;
-  let index = 0;
-  function getProgress(templateProgress: number): number {
-    templateCount ??= nodes.filter(isTemplateNode).length;
-    return templateCount > 0
-      ? (templateIndex + templateProgress) / templateCount
-      : index / nodes.length;
-  }
-
-  for (; index < nodes.length; index++) {
-    const node = nodes[index];
-    const leafValue = getLeafValue(node, state);
-    let outcome: NodeOutcome;
-    if (leafValue) {
-      outcome = evaluateLeaf(leafValue);
-    } else if (isOperationNode(node)) {
-      const operandCount = node.type === 'binary' ? 2 : listChildren(node).length;
-      outcome = evaluateOperation(node, stack.splice(-operandCount), state);
-    } else if (isTemplateNode(node)) {
-      const operands = stack.splice(-node.operands.length);
-      outcome = yield* mapProgress(evaluateTemplateNode(node, operands, state), getProgress);
-      templateIndex += 1;
-    } else {
-      throw new TypeError(`tree must have no free variable, got a ${node.type} node`);
-    }
-    if ('reason' in outcome) return outcome;
-    stack.push(outcome);
-    if (state.costMs >= yieldedCostMs + YIELD_INTERVAL_MS) {
-      yieldedCostMs = state.costMs;
-      yield getProgress(0);
-    }
-  }
-  return stack[0];
-}
 
 /** Names the likelier cause of a result without a digit: an estimate in `tree`, or an extreme value. */
 function explainLostDigits(tree: SyntaxNode, state: DecimalState): EvaluationFailure {
@@ -186,4 +46,13 @@ export function* evaluateDecimal(
   }
   const hasLostDigits = 'estimate' in outcome || outcome === RANGE_FAILURE;
   return { status: 'failure', failure: hasLostDigits ? explainLostDigits(tree, state) : outcome };
+}
+
+/** Like `evaluateDecimal`, but also returns a value that has no digit to show. A failure gives null. */
+export function* estimateTree(
+  tree: SyntaxNode,
+  parameters: DecimalState['parameters'],
+): Task<DecimalEstimate | null> {
+  const outcome = yield* evaluateTree(tree, { parameters, profile: 'final', costMs: 0 });
+  return 'estimate' in outcome ? outcome.estimate : null;
 }
