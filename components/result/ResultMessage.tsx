@@ -68,7 +68,7 @@ export function ResultProgress({ progress, isSubmitted }: ResultProgressProps): 
       aria-valuenow={percentage}
       style={styles.row}
     >
-      <ActivityIndicator color={palette.accent} />
+      <ActivityIndicator aria-hidden color={palette.accent} />
       <AppText color="secondaryText" isControlLabel>
         Calculating…
       </AppText>

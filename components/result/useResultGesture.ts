@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 import {
   type ComposedGesture,
   useCompetingGestures,
@@ -16,11 +16,11 @@ const PIXEL_TOLERANCE = 0.5;
 /** In points: where a tap or long press ends and a swipe starts. */
 const ACTIVATION_DISTANCE = 10;
 
-interface ResultGestureHandlers {
-  readonly onTap: () => void;
-  readonly onLongPress: () => void;
-  /** `stepCount` is the number of steps since the previous call, positive to the right. */
-  readonly onSwipe: (stepCount: number) => void;
+export interface ResultCommands {
+  readonly cycleNotation: () => void;
+  readonly copyResult: () => void;
+  /** Moves the decimal point `digitCount` digits to the right. */
+  readonly moveDecimalPoint: (digitCount: number) => void;
 }
 
 interface ResultGesture {
@@ -28,12 +28,11 @@ interface ResultGesture {
   readonly isPressed: boolean;
 }
 
-/** Every handler sets React state, so the gestures run on the JS thread. */
-export function useResultGesture({
-  onTap,
-  onLongPress,
-  onSwipe,
-}: ResultGestureHandlers): ResultGesture {
+/**
+ * `commandsRef` is null while no value is shown. Every command sets React state, so the gestures run
+ * on the JS thread.
+ */
+export function useResultGesture(commandsRef: RefObject<ResultCommands | null>): ResultGesture {
   const [isPressed, setIsPressed] = useState(false);
   const swipeRef = useRef({ startX: 0, stepCount: 0 });
 
@@ -46,7 +45,7 @@ export function useResultGesture({
     );
     if (stepCount !== previousStepCount) {
       swipeRef.current = { startX, stepCount };
-      onSwipe(stepCount - previousStepCount);
+      commandsRef.current?.moveDecimalPoint(stepCount - previousStepCount);
     }
   };
 
@@ -57,7 +56,7 @@ export function useResultGesture({
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onBegin: ({ absoluteX }) => {
       swipeRef.current = { startX: absoluteX, stepCount: 0 };
-      setIsPressed(true);
+      setIsPressed(commandsRef.current !== null);
     },
     onActivate: (event) => {
       setIsPressed(false);
@@ -70,13 +69,13 @@ export function useResultGesture({
     testID: 'result-long-press',
     runOnJS: true,
     maxDistance: ACTIVATION_DISTANCE,
-    onActivate: onLongPress,
+    onActivate: () => commandsRef.current?.copyResult(),
   });
   const tapGesture = useTapGesture({
     testID: 'result-tap',
     runOnJS: true,
     maxDistance: ACTIVATION_DISTANCE,
-    onActivate: onTap,
+    onActivate: () => commandsRef.current?.cycleNotation(),
   });
 
   return { gesture: useCompetingGestures(panGesture, longPressGesture, tapGesture), isPressed };

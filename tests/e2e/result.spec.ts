@@ -72,14 +72,18 @@ test('the clipboard menu stays above the expression', async ({ page }) => {
   expect(await measureGap(pasteButton, editor)).toBeGreaterThanOrEqual(0);
 });
 
-test('a toast on the calculator stays above the expression and the keypad', async ({ page }) => {
+test('the toast for a copied result covers neither the toolbar nor the result', async ({
+  page,
+}) => {
   await openApp(page, { expressions: ['1'], device: '360x640' });
-  const editor = locateEditor(page);
   const toast = page.getByText('Result copied');
 
   await longPress(locateResult(page), toast);
 
-  expect(await measureGap(toast, editor)).toBeGreaterThanOrEqual(0);
+  expect(
+    await measureGap(page.getByRole('button', { name: 'Undo' }), toast),
+  ).toBeGreaterThanOrEqual(0);
+  expect(await measureGap(toast, locateResult(page))).toBeGreaterThanOrEqual(0);
 });
 
 for (const expression of ['-pi', '-pi*1e-300', '-pi-e*j', '-(pi+e*j)*1e-300']) {
