@@ -18,22 +18,16 @@ interface Column extends TimeBounds {
   sharpPeakCount: number;
   /** True if a sharp local maximum is in or right beside the column. */
   needsSearch: boolean;
-  /** The radius of the flat top of the latest peak found, or Infinity before a search. */
-  peakRadius: number;
+  /** The width of the latest peak found, or Infinity before a search. */
+  peakWidth: number;
   poleTime: number | null;
 }
 
-/** In columns. Halving from here reaches every time in a column; it is no round fraction. */
-const FULL_RADIUS = 0.5772;
-
-/** Half a period of a sinusoid, as a multiple of the radius of its flat top. */
-const HALF_PERIOD_RADII = 32;
-
-/** In initial radii. A search can travel 2, so one that ends beyond this may not be at a peak. */
-const MAX_BRACKETED_DISTANCE = 1.5;
+/** Half a period of a sinusoid, as a generous multiple of the width of its flat top. */
+const HALF_PERIOD_WIDTHS = 128;
 
 /** In columns. A peak with a flat top this narrow can recur in every column. */
-const FAST_PEAK_RADIUS = 1 / 128;
+const FAST_PEAK_WIDTH = 1 / 256;
 
 /** The number of columns on each side that a column is compared with. */
 const NEIGHBOR_COUNT = 4;
@@ -52,7 +46,7 @@ function createColumns(search: PeakSearch, samples: readonly Sample[]): Column[]
     best: null,
     sharpPeakCount: 0,
     needsSearch: false,
-    peakRadius: Infinity,
+    peakWidth: Infinity,
     poleTime: null,
   }));
   for (const sample of samples) recordSample(search, findColumn(search, columns, sample.t), sample);
@@ -86,39 +80,35 @@ function listSharpPeakIndexes({ scale, sign }: PeakSearch, samples: readonly Sam
   return indexes;
 }
 
-/** `nearbyPeakRadius` gives the scale of the waveform, which saves the halvings down to it. */
+/** `nearbyPeakWidth` gives the scale of the waveform, which saves the steps down to it. */
 function* searchColumn(
   search: PeakSearch,
   column: Column,
   start: Sample | null,
-  nearbyPeakRadius: number,
+  nearbyPeakWidth: number,
 ): Task<void> {
   if (!start) return;
-  const fullRadius = FULL_RADIUS * search.source.columnWidth;
-  const radius = Math.min(fullRadius, HALF_PERIOD_RADII * nearbyPeakRadius);
-  let peak = yield* findPeak(search, column, start, radius);
-  if (peak.type === 'finite' && radius < fullRadius) {
-    // The radius was too small if the curve was level at once or kept rising to the end of its reach.
-    const isBracketed =
-      peak.radius < radius / 2 &&
-      Math.abs(peak.sample.t - start.t) < MAX_BRACKETED_DISTANCE * radius;
-    if (!isBracketed) peak = yield* findPeak(search, column, peak.sample, fullRadius);
+  const reach = HALF_PERIOD_WIDTHS * nearbyPeakWidth;
+  const startTime = Math.max(start.t - reach, column.startTime);
+  const endTime = Math.min(start.t + reach, column.endTime);
+  let peak = yield* findPeak(search, { startTime, endTime }, start);
+  // The reach was too short if the curve was flat across it, or rose to its end.
+  if (peak.type === 'finite' && Math.abs(peak.sample.t - start.t) + 2 * peak.width > reach) {
+    peak = yield* findPeak(search, column, peak.sample);
   }
   if (peak.type === 'pole') {
     column.poleTime = peak.t;
   } else {
-    column.peakRadius = peak.radius;
+    column.peakWidth = peak.width;
     recordSample(search, column, peak.sample);
   }
 }
 
 /** Returns the highest of `columns` that has several peaks, or one far narrower than itself. */
 function findHighestFastColumn(search: PeakSearch, columns: readonly Column[]): Column | undefined {
-  const maxRadius = FAST_PEAK_RADIUS * search.source.columnWidth;
+  const maxWidth = FAST_PEAK_WIDTH * search.source.columnWidth;
   return maxBy(
-    columns.filter(
-      ({ peakRadius, sharpPeakCount }) => peakRadius < maxRadius || sharpPeakCount > 1,
-    ),
+    columns.filter(({ peakWidth, sharpPeakCount }) => peakWidth < maxWidth || sharpPeakCount > 1),
     (column) => getColumnHeight(search, column),
   );
 }
@@ -183,7 +173,7 @@ function* retryDips(search: PeakSearch, columns: readonly Column[]): Task<boolea
       if (source.isYieldDue()) yield source.getProgress();
       start = selectHigher(search, start, seed);
     }
-    yield* searchColumn(search, column, start, edge.peakRadius);
+    yield* searchColumn(search, column, start, edge.peakWidth);
     hasRisen ||= getColumnHeight(search, column) > visibleHeight;
   }
   return hasRisen;
@@ -200,12 +190,10 @@ function* searchSharpPeaks(search: PeakSearch, samples: readonly Sample[]): Task
     }
   }
 
-  let nearbyPeakRadius = Infinity;
-  for (const column of columns) {
+  for (const [index, column] of columns.entries()) {
     if (column.needsSearch && search.source.hasBudget()) {
-      yield* searchColumn(search, column, column.best, nearbyPeakRadius);
+      yield* searchColumn(search, column, column.best, columns[index - 1]?.peakWidth ?? Infinity);
     }
-    nearbyPeakRadius = column.peakRadius;
   }
   return columns;
 }
@@ -227,7 +215,7 @@ export function* findEnvelope(
   }
   const columns = results.flatMap((result) => result.columns);
   return {
-    peaks: columns.flatMap(({ best, peakRadius }) => (best && peakRadius < Infinity ? [best] : [])),
+    peaks: columns.flatMap(({ best, peakWidth }) => (best && peakWidth < Infinity ? [best] : [])),
     poleTimes: columns.flatMap(({ poleTime }) => poleTime ?? []),
   };
 }

@@ -1,5 +1,6 @@
 import { getTolerance, type PartScale } from './partScale';
 import type { Sample, SampleSource } from './sampleSource';
+import { findMaximum, type HeightSample } from '../../math/extremum';
 import type { Task } from '../../scheduling/task';
 
 /** The maxima (`sign` 1) or minima (`sign` -1) of one part of a curve. */
@@ -15,12 +16,12 @@ export interface TimeBounds {
 }
 
 type Peak =
-  /** The curve is flat within `radius` of `sample`. */
-  | { readonly type: 'finite'; readonly sample: Sample; readonly radius: number }
+  /** `width` is about that of the peak's flat top. A maximum at a bound has that of the bounds. */
+  | { readonly type: 'finite'; readonly sample: Sample; readonly width: number }
   | { readonly type: 'pole'; readonly t: number };
 
-/** Relative to t. A search ends at this radius, a few ulps. */
-const MIN_RELATIVE_RADIUS = 4 * Number.EPSILON;
+/** A search ends after this many samples that equal the highest to a pixel. One may straddle a pole. */
+const MATCHING_SAMPLE_COUNT = 3;
 
 /** Relative to t. Beside a pole the curve still changes visibly within this distance, on both sides. */
 const POLE_RELATIVE_RADIUS = 1e-12;
@@ -29,63 +30,60 @@ export function getHeight({ scale, sign }: PeakSearch, sample: Sample): number {
   return sign * sample[scale.part];
 }
 
-/** Tells a pole from the edge of a step, which is level on one side. */
-function* isPole({ source, scale }: PeakSearch, peak: Sample, distance: number): Task<boolean> {
+/** An indeterminate sample counts as equal. */
+function areVisiblyEqual({ scale }: PeakSearch, a: Sample, b: Sample): boolean {
+  return !(Math.abs(a[scale.part] - b[scale.part]) > getTolerance(scale, a));
+}
+
+/** Tells a pole from the edge of a step, which is constant on one side. */
+function* isPole(search: PeakSearch, peak: Sample, distance: number): Task<boolean> {
+  const { source } = search;
   for (const t of [peak.t - distance, peak.t + distance]) {
-    const difference = source.takeSample(t)[scale.part] - peak[scale.part];
+    const sample = source.takeSample(t);
     if (source.isYieldDue()) yield source.getProgress();
-    if (Math.abs(difference) <= getTolerance(scale, peak)) return false;
+    if (areVisiblyEqual(search, peak, sample)) return false;
   }
   return true;
 }
 
-/**
- * Moves to the highest of three points and halves their spacing. It ends when all three are level,
- * or, at a step or a bound, when one side is level twice: one level pair may straddle a pole.
- */
+/** Returns the pole or a local maximum that lies within the bounds and is as high as `start`. */
 export function* findPeak(
   search: PeakSearch,
   { startTime, endTime }: TimeBounds,
-  initialSample: Sample,
-  initialRadius: number,
+  start: Sample,
 ): Task<Peak> {
-  const { source, scale, sign } = search;
-  const { part } = scale;
-  const timeScale = Math.max(Math.abs(startTime), Math.abs(endTime));
-  let best = initialSample;
-  let radius = initialRadius;
-  let hadLevelSide = false;
+  const { source } = search;
+  let best = start;
+  let latest = start;
+  /** The distances from `best` of the samples that equal it. */
+  let matchDistances: number[] = [];
 
-  for (; radius > MIN_RELATIVE_RADIUS * timeScale; radius /= 2) {
-    const left = source.takeSample(Math.max(best.t - radius, startTime));
-    if (source.isYieldDue()) yield source.getProgress();
-    const right = source.takeSample(Math.min(best.t + radius, endTime));
-    if (source.isYieldDue()) yield source.getProgress();
-    if (left.isInfinite) return { type: 'pole', t: left.t };
-    if (right.isInfinite) return { type: 'pole', t: right.t };
-
-    const leftRise = sign * (left[part] - best[part]);
-    const rightRise = sign * (right[part] - best[part]);
-    if (leftRise > 0) best = left;
-    if (sign * (right[part] - best[part]) > 0) best = right;
-
-    // An indeterminate neighbor has a NaN rise, and counts as level.
-    const tolerance = getTolerance(scale, best);
-    const isLeftLevel = !(Math.abs(leftRise) > tolerance);
-    const isRightLevel = !(Math.abs(rightRise) > tolerance);
-    const isFlat = isLeftLevel && isRightLevel;
-    const isLeftInside = left.t > startTime;
-    const isRightInside = right.t < endTime;
-    const hasLevelSide =
-      isFlat ||
-      (isLeftLevel && isLeftInside && rightRise < 0) ||
-      (isRightLevel && isRightInside && leftRise < 0);
-    if ((isFlat && isLeftInside && isRightInside) || (hasLevelSide && hadLevelSide)) {
-      return { type: 'finite', sample: best, radius };
-    }
-    hadLevelSide = hasLevelSide;
+  function takeHeight(t: number): number {
+    latest = source.takeSample(t);
+    const height = getHeight(search, latest);
+    const isHigher = height > getHeight(search, best);
+    if (areVisiblyEqual(search, best, latest)) matchDistances.push(Math.abs(t - best.t));
+    else if (isHigher) matchDistances = [];
+    if (isHigher) best = latest;
+    return height;
   }
+  const isFlat = (): boolean => matchDistances.length >= MATCHING_SAMPLE_COUNT;
 
-  const isUnbounded = yield* isPole(search, best, POLE_RELATIVE_RADIUS * timeScale);
-  return isUnbounded ? { type: 'pole', t: best.t } : { type: 'finite', sample: best, radius };
+  const ends: HeightSample[] = [];
+  for (const x of [startTime, endTime]) {
+    ends.push({ x, height: takeHeight(x) });
+    if (latest.isInfinite) return { type: 'pole', t: x };
+    if (source.isYieldDue()) yield source.getProgress();
+  }
+  matchDistances = [];
+  const bracket = [ends[0], { x: best.t, height: getHeight(search, best) }, ends[1]] as const;
+  const task = findMaximum(takeHeight, bracket, () => latest.isInfinite || isFlat());
+  while (!task.next().done) if (source.isYieldDue()) yield source.getProgress();
+
+  if (latest.isInfinite) return { type: 'pole', t: latest.t };
+  const distance = POLE_RELATIVE_RADIUS * Math.max(-startTime, endTime);
+  if (!isFlat() && (yield* isPole(search, best, distance))) return { type: 'pole', t: best.t };
+  const isAtBound = best.t === startTime || best.t === endTime;
+  const width = isAtBound ? endTime - startTime : Math.max(distance, ...matchDistances);
+  return { type: 'finite', sample: best, width };
 }

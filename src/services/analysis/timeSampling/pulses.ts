@@ -25,7 +25,6 @@ export function* findPulseTimes(source: SampleSource, samples: readonly Sample[]
       { source, scale: SIGN_SCALE, sign: sample.re > previous.re ? 1 : -1 },
       { startTime: previous.t, endTime: next.t },
       sample,
-      (next.t - previous.t) / 2,
     );
     if (peak.type === 'finite') times.push(peak.sample.t);
   }
