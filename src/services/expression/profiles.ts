@@ -1,7 +1,7 @@
 import type { EvaluationProfile } from './evaluation';
 import type { QuadratureOptions } from '../math/integral/adaptiveSimpson';
 
-/** Budgets are in the units of costs.ts. An interpreter without a JIT spends about 10⁷ a second. */
+/** Budgets are in the units of costs.ts. An interpreter without a JIT spends about 4·10⁶ a second. */
 interface ProfileLimits extends QuadratureOptions {
   /** For the work that cannot yield: one plotted point, or one sample of an outermost template. */
   readonly budget: number;
@@ -17,6 +17,6 @@ const RESULT_ACCURACY = { tolerance: 1e-11, relaxedTolerance: 1e-10, stepCount: 
 
 export const PROFILE_LIMITS: Readonly<Record<EvaluationProfile, ProfileLimits>> = {
   live: { ...RESULT_ACCURACY, budget: 5e4, totalBudget: 3e5 },
-  final: { ...RESULT_ACCURACY, budget: 2e6, totalBudget: 2e8 },
-  plot: { tolerance: 1e-5, relaxedTolerance: 1e-4, stepCount: 32, budget: 8e5, totalBudget: 8e5 },
+  final: { ...RESULT_ACCURACY, budget: 1e6, totalBudget: 2e8 },
+  plot: { tolerance: 1e-5, relaxedTolerance: 1e-4, stepCount: 32, budget: 5e5, totalBudget: 5e5 },
 };

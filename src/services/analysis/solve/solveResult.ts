@@ -45,8 +45,14 @@ function createEquation(
   part: ResultPart,
   target: number,
 ): Equation {
+  if (part === 'value') return { tree, parameters, constant: target };
   if (part !== 'angle') {
-    const side = part === 'value' ? tree : createCall(part === 'magnitude' ? 'abs' : part, tree);
+    // z + 0·z is undefined where z is infinite, and so has no real or imaginary part.
+    const zero = createBinaryNode('multiply', createNumberNode(0), tree);
+    const side = createCall(
+      part === 'magnitude' ? 'abs' : part,
+      createBinaryNode('add', tree, zero),
+    );
     return { tree: side, parameters, constant: target };
   }
   // Rotating the target onto 0° moves the jump of arg away from it. z/|z| leaves 0 without an angle.

@@ -132,7 +132,7 @@ function findDipEdge(search: PeakSearch, columns: readonly Column[], index: numb
   ];
   const minHeight = getVisibleHeight(search, columns[index]);
   let edge: Column | undefined;
-  for (const side of sides.filter(({ length }) => length > 0)) {
+  for (const side of sides.filter(({ length }) => length === NEIGHBOR_COUNT)) {
     edge = findHighestFastColumn(search, side);
     if (!edge || getColumnHeight(search, edge) <= minHeight) return null;
   }

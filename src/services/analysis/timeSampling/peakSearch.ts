@@ -21,7 +21,7 @@ type Peak =
   | { readonly type: 'pole'; readonly t: number };
 
 /** A search ends after this many samples that equal the highest to a pixel. One may straddle a pole. */
-const MATCHING_SAMPLE_COUNT = 3;
+const MATCHING_SAMPLE_COUNT = 2;
 
 /** Relative to t. Beside a pole the curve still changes visibly within this distance, on both sides. */
 const POLE_RELATIVE_RADIUS = 1e-12;

@@ -15,7 +15,8 @@ export function* findPulseTimes(source: SampleSource, samples: readonly Sample[]
   const times: number[] = [];
   for (let index = 1; index < samples.length - 1; index++) {
     const [previous, sample, next] = samples.slice(index - 1, index + 2);
-    const isExtreme = (sample.re - previous.re) * (next.re - sample.re) < 0;
+    const rise = sample.re - previous.re;
+    const isExtreme = rise !== 0 && rise * (next.re - sample.re) <= 0;
     if (!isExtreme) continue;
     times.push(sample.t);
 

@@ -15,7 +15,7 @@ const COLUMN_WIDTH = GRID.tMax / GRID.columnCount;
 
 function createTask(text, onEvaluate = () => {}) {
   const tree = resolveText(text);
-  const options = { angleUnit: 'rad', parameterValues: {}, profile: 'plot' };
+  const options = { parameterValues: {}, profile: 'plot' };
   const { evaluate } = compileExpression(tree, options);
   function evaluateAndNotify(t) {
     onEvaluate();
@@ -101,6 +101,7 @@ describe('breaks', () => {
 describe('a fast waveform', () => {
   it.each([
     ['sin(2*pi*1000*t)', -1, 1],
+    ['sin(2*pi*1e9*t)', -1, 1],
     ['sin(2*pi*99.9*t)', -1, 1],
     ['sin(2*pi*(50*t+100*t^2))', -1, 1],
     ['sin(2*pi*697*t)+sin(2*pi*1209*t)', -2, 2],
@@ -133,6 +134,15 @@ it.each([
 it('draws every pulse of a slow train of narrow pulses', () => {
   const { re } = sampleText('u(sin(2*pi*t)-0.999999)');
   expect(re.filter((value, index) => value > re[index - 1])).toHaveLength(10);
+});
+
+it.each([
+  [5, 1.1823],
+  [50, 1.179],
+  [200, 1.179],
+])('reaches the overshoot of a Fourier series of %i terms', (termCount, expected) => {
+  const { re } = sampleText(`4/pi*sum(sin((2*n-1)*t)/(2*n-1),n,1,${termCount})`);
+  expectCloseTo(Math.max(...re), expected, { absolute: 5e-4 });
 });
 
 describe('a complex function', () => {
