@@ -10,13 +10,13 @@ export type Operation = (first: ExtendedComplex, second: ExtendedComplex) => Ext
 
 export interface CompiledNode {
   readonly evaluate: Evaluator;
-  /** What the node applies to its children. Null for a constant, a variable and calculus. */
+  /** What the node applies to its children. Null for a constant, a variable and a template. */
   readonly operation: Operation | null;
   /** The value, if the node depends on no variable. */
   readonly constant: ExtendedComplex | null;
   /**
    * The depth of the outermost variable that the node reads: 0 for a plot variable, n for the
-   * variable of the nth enclosing integral or derivative, and Infinity for none.
+   * variable of the nth enclosing template, and Infinity for none.
    */
   readonly variableDepth: number;
   /** True if the node contains a piecewise constant function such as u or floor. */
@@ -34,7 +34,7 @@ export interface EvaluationState {
   x: number;
   /** jω, built once per point because a transfer function reads it many times. */
   s: Complex;
-  /** In the units of costs.ts. Only integrals and derivatives stop when it is spent. */
+  /** In the units of costs.ts. Only templates stop when it is spent. */
   remainingBudget: number;
   failure: EvaluationFailure | null;
 }
@@ -42,7 +42,7 @@ export interface EvaluationState {
 export interface CompileContext {
   readonly options: EvaluationOptions;
   readonly state: EvaluationState;
-  /** The variables of the enclosing integrals and derivatives, outermost first. */
+  /** The variables of the enclosing templates, outermost first. */
   readonly bindings: readonly Binding[];
   /** Inside a body, the subtrees compiled so far, since calculus evaluates them separately too. */
   readonly compiledNodes: Map<SyntaxNode, CompiledNode> | null;

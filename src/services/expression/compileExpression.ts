@@ -126,7 +126,7 @@ export function compileNode(node: SyntaxNode, context: CompileContext): Compiled
 
 /**
  * Turns `tree` into closures, with parameters bound and constant subtrees folded. `tree` may be
- * any subtree that is not inside the body of an integral or derivative.
+ * any subtree that is not inside the body of a template.
  */
 export function compileExpression(
   tree: SyntaxNode,

@@ -8,7 +8,7 @@ export type PlotMode = 'time' | 'frequency';
 /** Slider values by symbol id. */
 export type ParameterValues = Readonly<Record<string, number>>;
 
-/** Selects the tolerance and the budget of integrals and derivatives. */
+/** Selects the budget of an evaluation, and the tolerance of its templates. */
 export type EvaluationProfile = 'live' | 'final' | 'plot';
 
 export interface EvaluationOptions {

@@ -9,7 +9,6 @@ import {
 import { formatPolar, getShownParts } from '../formatting/formatValue';
 import { findSimpleFraction, type Fraction } from '../formatting/simpleFraction';
 import { findPrefixedDigits } from '../formatting/siPrefix';
-import type { Complex } from '../math/complex';
 import {
   addLogs,
   countSupportedDigits,
@@ -20,7 +19,7 @@ import {
   PI,
 } from '../math/decimal/decimal';
 import { parseEstimate } from '../math/decimal/decimalEstimate';
-import { convertFromDoubles, type DecimalValue, isFiniteValue } from '../math/decimal/decimalValue';
+import { type DecimalValue, isFiniteValue } from '../math/decimal/decimalValue';
 
 /** Relative. However large its error, a value further than this from a fraction is near it by chance. */
 const MAX_FRACTION_DISTANCE = 1e-12;
@@ -72,10 +71,9 @@ function findLoneConstantUnit(row: Row): string | undefined {
 /** Returns the other useful form of `value`, the result of `row`, or null if it has none. */
 export function formatSecondLine(
   row: Row,
-  result: DecimalValue | Complex,
+  value: DecimalValue,
   significantDigits: number,
 ): string | null {
-  const value = 'error' in result ? result : convertFromDoubles(result);
   const unit = findLoneConstantUnit(row);
   // A dimensionless constant has no second line, where the prefix m would read as metres.
   if (unit !== undefined) {

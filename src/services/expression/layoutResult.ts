@@ -27,7 +27,7 @@ interface ResultOptions extends ResultForm {
   readonly isCompact: boolean;
 }
 
-export interface ResultLine extends FittedText {
+interface ResultLine extends FittedText {
   /** The text with all its significant digits, of which `lines` may show fewer. */
   readonly text: string;
 }

@@ -24,7 +24,7 @@ import { RANGE_FAILURE } from '../failures';
 import { createDecimalNode, type SyntaxNode, type TemplateNode } from '../syntaxTree';
 import { replaceNodes } from '../treeQueries';
 
-export interface TemplateInput {
+interface TemplateInput {
   readonly node: TemplateNode;
   /** The values of `node.operands`. */
   readonly operands: readonly DecimalEstimate[];
