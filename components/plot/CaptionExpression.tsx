@@ -82,14 +82,19 @@ export function CaptionExpression({ source }: { readonly source: PlotSource }): 
   const availableHeight = safeHeight - sliders.length * MIN_TOUCH_SIZE;
   const hasFreeSideColumn = isLandscape && source.mode === 'frequency' && sliders.length === 0;
   const maxLineCount = hasFreeSideColumn || availableHeight >= MIN_HEIGHT_FOR_TWO_LINES ? 2 : 1;
-  const { lines, fontSize, isOverflowing } = useMemo(
+  const {
+    lines,
+    fontSize,
+    formulaFontSize = fontSize,
+    isOverflowing,
+  } = useMemo(
     () =>
       formulas.length > 0
         ? layoutFormulaCaption(row, formulas, { width, height })
         : layoutCaption(row, { width, height }, maxLineCount),
     [row, formulas, width, height, maxLineCount],
   );
-  const mathProps = { fontSize, maxHeight: MAX_HEIGHT_FACTOR * height };
+  const maxHeight = MAX_HEIGHT_FACTOR * height;
   return (
     <View
       accessible
@@ -105,11 +110,16 @@ export function CaptionExpression({ source }: { readonly source: PlotSource }): 
       >
         <View style={styles.lines}>
           {lines.map((line, index) => (
-            <MathView key={index} row={line} {...mathProps} />
+            <MathView key={index} row={line} fontSize={fontSize} maxHeight={maxHeight} />
           ))}
         </View>
         {formulas.map((formula) => (
-          <CaptionFormula key={formula.symbolId} formula={formula} {...mathProps} />
+          <CaptionFormula
+            key={formula.symbolId}
+            formula={formula}
+            fontSize={formulaFontSize}
+            maxHeight={maxHeight}
+          />
         ))}
       </ScrollView>
       {isOverflowing && (

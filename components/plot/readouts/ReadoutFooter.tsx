@@ -125,5 +125,5 @@ const styles = StyleSheet.create({
   verdictLine: { height: 34, flexShrink: 1, justifyContent: 'center', paddingLeft: SPACING.sm },
   bodeSwitch: { flexGrow: 1, maxWidth: 256 },
   link: { flexDirection: 'row', alignItems: 'center' },
-  verdictLink: { width: 112, flexShrink: 1, marginRight: -SPACING.xs },
+  verdictLink: { width: 108, flexShrink: 1, marginRight: -SPACING.sm },
 });

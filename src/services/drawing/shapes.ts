@@ -37,7 +37,7 @@ interface RectangleShape extends Paint, Rectangle {
   readonly cornerRadius?: number;
 }
 
-interface CircleShape extends Paint, Point {
+export interface CircleShape extends Paint, Point {
   readonly kind: 'circle';
   readonly radius: number;
 }

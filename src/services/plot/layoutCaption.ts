@@ -12,6 +12,7 @@ import { breakIntoLines, measureRow } from '../typesetting/lineBreaking';
 interface CaptionLayout {
   readonly lines: readonly Row[];
   readonly fontSize: number;
+  readonly formulaFontSize?: number;
   /** True when a line is wider than the caption, which must then scroll. */
   readonly isOverflowing: boolean;
 }
@@ -19,6 +20,7 @@ interface CaptionLayout {
 /** In points. At the minimum, the digits of a nested fraction are still readable. */
 const MIN_FONT_SIZE = 11;
 const MAX_FONT_SIZE = 22;
+const MAX_FORMULA_FONT_SIZE = 17;
 
 /** In points. The sizes tried, in turn, for an expression of several lines. */
 const WRAPPED_FONT_SIZES = [14, 13, 12, MIN_FONT_SIZE];
@@ -45,22 +47,30 @@ export function getComfortableWidth(row: Row, formulas: readonly FormulaDefiniti
   return COMFORTABLE_FONT_SIZE * measureCaption(row, formulas);
 }
 
-/** Sizes one line that holds `row` and then the `formulas` that it uses. */
+function fitToHeight(row: Row, height: number): number {
+  return fitFontSize(layoutRow(row), { width: Infinity, height }, MIN_FONT_SIZE, MAX_FONT_SIZE);
+}
+
+/** Sizes one line that holds `row` and then, in smaller type, the `formulas` that it uses. */
 export function layoutFormulaCaption(
   row: Row,
   formulas: readonly FormulaDefinition[],
   { width, height }: Size,
 ): CaptionLayout {
-  const rows = [row, ...formulas.map((formula) => formula.row)];
   // Each drawing rounds its width up to a whole point.
-  const sizeForWidth = (width - 2 * rows.length) / measureCaption(row, formulas);
-  const sizesForHeight = rows.map((part) =>
-    fitFontSize(layoutRow(part), { width: Infinity, height }, MIN_FONT_SIZE, MAX_FONT_SIZE),
+  const usableWidth = width - 2 * formulas.length - 1;
+  const widthInEm = measureCaption(row, formulas);
+  const maxSizes = formulas.map((formula) => fitToHeight(formula.row, height));
+  const formulaFontSize = Math.max(
+    Math.min(usableWidth / widthInEm, MAX_FORMULA_FONT_SIZE, ...maxSizes),
+    MIN_FONT_SIZE,
   );
+  const freeWidth = Math.max(usableWidth - formulaFontSize * widthInEm, 0);
   return {
     lines: [row],
-    fontSize: Math.max(Math.min(sizeForWidth, ...sizesForHeight), MIN_FONT_SIZE),
-    isOverflowing: sizeForWidth < MIN_FONT_SIZE,
+    fontSize: Math.min(formulaFontSize + freeWidth / measureRow(row), fitToHeight(row, height)),
+    formulaFontSize,
+    isOverflowing: usableWidth < MIN_FONT_SIZE * widthInEm,
   };
 }
 

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 
 import { containsPoint, projectPoint, type Pane } from './pane';
 import { formatPath } from './paths/polylines';
-import type { PathShape, Point, Shape, TextShape } from '../drawing/shapes';
+import type { CircleShape, PathShape, Point, Shape, TextShape } from '../drawing/shapes';
 import type { ColorRole } from '../theme/palettes';
 import { clipSegment } from './paths/clipSegment';
 
@@ -75,7 +75,7 @@ export function drawComplexAxes(pane: Pane): Shape[] {
 }
 
 /** Draws an open circle around `point`, in plot coordinates, if it is visible. */
-export function drawMarker(pane: Pane, point: Point, id: string): Shape[] {
+export function drawMarker(pane: Pane, point: Point, id: string): CircleShape[] {
   const center = projectPoint(pane, point);
   if (!containsPoint(pane, center)) return [];
   return [

@@ -24,11 +24,7 @@ function* analyzeResponse(
   return {
     ...(yield* describeResponse(response, unit, isAbsolute)),
     note: RESPONSE_NOTE,
-    drawMarkers: (pane) => [
-      ...drawResponseMarkers(pane, 'cutoff', cutoffs),
-      ...drawResponseMarkers(pane, 'peak', [peak]),
-      ...drawResponseMarkers(pane, 'notch', [notch]),
-    ],
+    drawMarkers: (pane) => drawResponseMarkers(pane, [peak, notch], cutoffs),
   };
 }
 
@@ -49,11 +45,7 @@ function* analyzeClosedLoop(
   return {
     ...(yield* describeClosedLoop(response, unit, isAbsolute)),
     note: CLOSED_LOOP_NOTE,
-    drawMarkers: (pane) => [
-      ...drawResponseMarkers(pane, 'max-sensitivity', [maxSensitivity]),
-      ...drawResponseMarkers(pane, 'peak', [peak]),
-      ...drawResponseMarkers(pane, 'bandwidth', [bandwidth]),
-    ],
+    drawMarkers: (pane) => drawResponseMarkers(pane, [peak, maxSensitivity], [bandwidth]),
   };
 }
 

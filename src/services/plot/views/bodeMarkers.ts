@@ -1,11 +1,14 @@
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
+import uniqWith from 'lodash/uniqWith';
 
 import { formatGainMarginLabel, formatPhaseMarginLabel } from './frequencyReadouts';
 import { evaluateResponse, type FrequencyResponse } from '../../analysis/frequencyResponse';
 import type { Margins } from '../../analysis/margins';
 import { computeAsymptotes } from '../../analysis/readouts/asymptotes';
-import type { Shape } from '../../drawing/shapes';
+import type { MagnitudePoint } from '../../analysis/readouts/magnitudeProfile';
+import type { ResponsePoint } from '../../analysis/responsePoint';
+import type { CircleShape, Shape } from '../../drawing/shapes';
 import { containsPoint, projectPoint, type Pane } from '../pane';
 import {
   DOTTED_LINE,
@@ -19,7 +22,7 @@ import {
   type LineStyle,
 } from '../paneShapes';
 import { clipSegment } from '../paths/clipSegment';
-import { formatPath } from '../paths/polylines';
+import { formatPath, getDistance } from '../paths/polylines';
 import { projectParametricCurve } from '../paths/projection';
 
 export const MAGNITUDE_PANE_INDEX = 0;
@@ -154,16 +157,24 @@ export function drawMarginMarkers(
   ];
 }
 
-/** Marks each of `points` in the panes for which it has a value. */
+/** Marks `extrema` in magnitude and `cutoffs` in both panes, but none that overlaps an earlier one. */
 export function drawResponseMarkers(
   pane: Pane,
-  id: string,
-  points: readonly ({ omega: number; magnitudeDb: number; phaseDeg?: number } | null)[],
+  extrema: readonly (MagnitudePoint | null)[],
+  cutoffs: readonly (ResponsePoint | null)[],
 ): Shape[] {
-  return compact(points).flatMap(({ omega, magnitudeDb, phaseDeg = NaN }) => {
-    const y = pane.index === MAGNITUDE_PANE_INDEX ? magnitudeDb : phaseDeg;
-    return drawMarker(pane, { x: Math.log10(omega), y }, id);
-  });
+  const drawAt = (omega: number, y: number, id: string): CircleShape[] =>
+    drawMarker(pane, { x: Math.log10(omega), y }, id);
+  const isMagnitude = pane.index === MAGNITUDE_PANE_INDEX;
+  const markers = [
+    ...compact(isMagnitude ? extrema : []).flatMap(({ omega, magnitudeDb }) =>
+      drawAt(omega, magnitudeDb, 'extremum'),
+    ),
+    ...compact(cutoffs).flatMap(({ omega, magnitudeDb, phaseDeg }) =>
+      drawAt(omega, isMagnitude ? magnitudeDb : phaseDeg, 'cutoff'),
+    ),
+  ];
+  return uniqWith(markers, (first, second) => getDistance(first, second) < 2 * first.radius);
 }
 
 export function drawAsymptotes(pane: Pane, response: FrequencyResponse): Shape[] {
