@@ -46,7 +46,7 @@ const FramedPlot = memo(function FramedPlot(props: CardContentProps): ReactNode 
 });
 
 function CardContent(props: CardContentProps): ReactNode {
-  const { unavailableText } = usePlotModel().model;
+  const { unavailableText } = usePlotModel();
   // The key discards the viewport and the samples of the previous view.
   if (!unavailableText) return <FramedPlot key={props.plot.view.id} {...props} />;
   return (

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.lg,
     borderRadius: RADII.key,
   },
   framingButton: { paddingHorizontal: SPACING.xs },

@@ -15,6 +15,8 @@ interface PlotModelState {
   /** Null until the first analysis in the current view finishes. */
   readonly analysis: PlotAnalysis | null;
   readonly analysisProgress: number | null;
+  /** Why the view cannot show the active expression. */
+  readonly unavailableText: string | undefined;
 }
 
 interface PlotTraces {
@@ -50,7 +52,12 @@ export function PlotModelProvider({
   const { result, progress } = useTask(createTask);
   const analysis = result?.viewId === view.id ? result.analysis : null;
   const state = useMemo(
-    () => ({ model, analysis, analysisProgress: progress }),
+    () => ({
+      model,
+      analysis,
+      analysisProgress: progress,
+      unavailableText: model.unavailableText ?? analysis?.unavailableText,
+    }),
     [model, analysis, progress],
   );
   return (

@@ -84,6 +84,56 @@ test('the crosshair appears at a tap and follows a drag', async ({ page }) => {
   await expect(page.getByText('−40.00 dB, −89.43°')).toBeVisible();
 });
 
+test('a tap on the passband under Fit shows the crosshair', async ({ page }) => {
+  await openPlot(page, 's/(s+1)');
+  const { x } = await getCenter(page.getByRole('button', { name: 'Fit' }));
+
+  await page.touchscreen.tap(x, (await getShapeBox(page, 'pane-0')).y + 8);
+
+  await expect(page.getByLabel(/^Crosshair/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Reset view' })).toBeDisabled();
+});
+
+test('a tap on the tick labels types the range', async ({ page }) => {
+  await openPlot(page, 't');
+  const { x, y } = await getCenter(page.getByTestId('x-tick-4'));
+
+  await page.touchscreen.tap(x, y);
+  for (const name of ['8', 'Done']) await page.getByRole('button', { name, exact: true }).tap();
+
+  await expect(locateTicks(page, 'x')).toContainText(['8', '8.5', '9']);
+});
+
+test('a drag that starts on the tick labels pans', async ({ page }) => {
+  await openPlot(page, 't');
+
+  await swipeBy(page, await getCenter(page.getByTestId('x-tick-8')), { x: -150 });
+
+  await expect(page.getByTestId('x-tick-14')).toBeVisible();
+  await expect(page.getByTestId('modal-card')).toBeHidden();
+});
+
+test('the long readout of a complex value stays within the card', async ({ page }) => {
+  await openPlot(page, 'exp((-1.5+5*j)*t)', { device: '360x640' });
+  const pane = await getShapeBox(page, 'pane-0');
+
+  await page.touchscreen.tap(pane.x + 0.49 * pane.width, pane.y + pane.height / 2);
+
+  const readout = (await page.getByLabel(/^Crosshair.*j$/).boundingBox())!;
+  const card = (await page.getByRole('img', { name: /^Time plot/ }).boundingBox())!;
+  expect(readout.x + readout.width).toBeLessThanOrEqual(card.x + card.width);
+});
+
+test('four legend chips leave a long expression the whole width', async ({ page }) => {
+  const expressions = ['1/((s+1)*(s+2)*(s+3)*(s+4)*(s+5))', '1/s', '2/s', '3/s'];
+  await openPlot(page, expressions[0], { expressions, device: '360x640' });
+
+  await page.getByRole('button', { name: 'Overlay' }).tap();
+
+  await page.getByLabel(/^Trace 4/).waitFor();
+  expect((await page.getByLabel(/^Plot of/).boundingBox())!.width).toBeGreaterThan(300);
+});
+
 test('a slider drag moves the crossover before the finger lifts', async ({ page }) => {
   await openPlot(page, 'K/s');
   const slider = locateSlider(page, 'K');

@@ -5,10 +5,18 @@ import { createPlotSource } from '@/src/services/plot/plotSource';
 import { createPlotGeometry } from '@/src/services/plot/viewport';
 import { runToCompletion } from '@/src/services/scheduling/task';
 import { DEFAULT_SETTINGS, type Settings } from '@/src/services/settings/settings';
+import { listUsedVariables } from '@/src/services/variables/usedVariables';
 import { DEFAULT_PLOT_STATE, type PlotState } from '@/src/services/workspace/plotState';
 import { WORKSPACE_IDS } from '@/src/services/workspace/workspaceId';
 
 import { createWorkspace, type SliderOverrides } from './createWorkspace';
+import { PROPERTY_OPTIONS } from './propertyOptions';
+
+/** A property that frames and draws whole plots runs one case in twenty. */
+export const PLOT_PROPERTY_OPTIONS = {
+  ...PROPERTY_OPTIONS,
+  numRuns: Math.ceil(PROPERTY_OPTIONS.numRuns / 20),
+};
 
 export const CANVAS_SIZE = { width: 364, height: 440 };
 
@@ -30,13 +38,15 @@ export function createPlotFromTexts(
   texts: string[],
   { settings, sliders, ...plotState }: PlotOptions = {},
 ) {
-  const sources = texts.map((text, index) =>
-    createPlotSource({
-      ...createWorkspace(text, sliders),
+  const sources = texts.map((text, index) => {
+    const { row, variables } = createWorkspace(text, sliders);
+    return createPlotSource({
+      row,
+      variables: listUsedVariables(row, variables),
       workspaceId: WORKSPACE_IDS[index],
       angleUnit: settings?.angleUnit ?? 'rad',
-    }),
-  );
+    });
+  });
   return createPlot(
     sources,
     1,

@@ -13,5 +13,5 @@ interface EmptyPlotNoticeProps {
 
 export function EmptyPlotNotice({ source, trace }: EmptyPlotNoticeProps): ReactNode {
   const detail = useMemo(() => findFailureMessage(source, trace), [source, trace]);
-  return <PlotNotice text={trace.unavailableText ?? NOTHING_TO_PLOT_TEXT} detail={detail} />;
+  return <PlotNotice text={NOTHING_TO_PLOT_TEXT} detail={detail} />;
 }

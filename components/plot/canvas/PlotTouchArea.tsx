@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useCrosshair } from '@/src/context/CrosshairContext';
+import { useTouchLock } from '@/src/context/TouchLockContext';
 import {
   dragCrosshair,
   stepCrosshair,
@@ -53,6 +54,7 @@ export const PlotTouchArea = memo(function PlotTouchArea({
   const { geometry, onViewportCommit } = gestureOptions;
   const { panes, viewport } = geometry;
   const { crosshair, setCrosshair } = useCrosshair();
+  const { lockTouches } = useTouchLock();
   const summary = useMemo(() => describePlot(view, traces[0], analysis), [view, traces, analysis]);
   const crosshairHandle =
     (crosshair && locateCrosshair(view, traces, panes[0], crosshair)?.handle) ?? null;
@@ -65,6 +67,8 @@ export const PlotTouchArea = memo(function PlotTouchArea({
       const pane = panes[paneIndex];
       const isOnAxis = axisRegions.some(({ region }) => containsPoint(region, touch));
       if (isOnAxis && !containsPoint(pane, touch)) return;
+      // The readout's buttons can appear under the finger.
+      lockTouches();
       setCrosshair(toggleCrosshair({ view, traces, pane }, touch, crosshairHandle !== null));
     },
     onCrosshairDrag: (paneIndex, touch) => {

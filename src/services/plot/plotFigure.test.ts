@@ -29,7 +29,7 @@ describe('the readouts', () => {
     ['8/(s+1)^3', '0° at 1.73 rad/s', '0 dB at 1.73 rad/s', 'Closed loop is marginally stable'],
     ['0.5/(s-1)', '∞ no crossover', '6.02 dB at 0 rad/s', 'Closed loop is unstable'],
     ['3/(s-1)', '70.5° at 2.83 rad/s', '−9.54 dB at 0 rad/s', 'Closed loop is stable'],
-    ['7*exp(-s)/s', '−311° at 7.00 rad/s', '−13.0 dB at 1.57 rad/s', null],
+    ['7*exp(-s)/s', '−311° at 7.00 rad/s', '−13.0 dB at 1.57 rad/s', 'Closed loop is unstable'],
     ['48000/(j*f)', '90.0° at 48.0 kHz', '∞ no crossover', 'Closed loop is stable'],
   ])('of %s are %s and %s', (text, phaseMargin, gainMargin, stabilityText) => {
     const [{ readouts, statement }] = createFigure([text]).entries;
@@ -79,7 +79,7 @@ describe('the Bode figure', () => {
     ['1e4/(s+1)^8', [-540]],
     ['0.5/(s+1)^2', [-180]],
   ])('draws the reference lines of %s at %j degrees', (text, expected) => {
-    const figure = createFigure([text]);
+    const figure = createFigure([text], { bodeMode: 'loop' });
 
     const lines = figure.shapes.filter(({ id }) => id === 'critical-phase');
 
@@ -94,6 +94,36 @@ describe('the Bode figure', () => {
     const peak = minBy(parsePath(figure.findShape('magnitude-trace-1').d).flat(), 'y');
 
     expectAt(peak, figure.panes[0], { x: 0, y: 53.979 });
+  });
+});
+
+describe('the Bode figure’s switch', () => {
+  it.each([
+    ['response', ['Cutoff', 'Peak', 'Slope'], /cutoff/],
+    ['loop', ['Phase margin', 'Gain margin'], /^Margins/],
+    ['closedLoop', ['Bandwidth', 'Peak', 'Max sensitivity'], /dashed/],
+  ])('gives an overlaid workspace the %s readouts too', (bodeMode, expected, notePattern) => {
+    const { entries, note } = createFigure(['4/(s+1)^3', '2/(s+1)^2'], { bodeMode });
+
+    expect(entries[1].readouts.map(({ label }) => label)).toEqual(expected);
+    expect(note).toMatch(notePattern);
+  });
+
+  it('marks the cutoff of a response in both panes', () => {
+    const { shapes, panes } = createFigure(['1/(s+10)']);
+
+    const [magnitudeMarker, phaseMarker] = shapes.filter(({ id }) => id === 'cutoff');
+
+    expectAt(magnitudeMarker, panes[0], { x: 1, y: -23.0103 });
+    expectAt(phaseMarker, panes[1], { x: 1, y: -45 });
+  });
+
+  it('leaves out the cutoff markers that would cover a narrow peak', () => {
+    const { shapes, panes } = createFigure(['s/(s^2+0.2*s+4)'], { bodeMode: 'response' });
+
+    const markers = shapes.filter(({ kind, y }) => kind === 'circle' && y < panes[1].y);
+
+    expect(markers.map(({ id }) => id)).toEqual(['extremum']);
   });
 });
 
@@ -186,7 +216,9 @@ describe('the time figure', () => {
 
   it('draws no dashes in an envelope', () => {
     expect(
-      createFigure(['exp(5000*j*t)']).findShape('imaginary-trace-1').strokeDasharray,
+      createFigure(['exp(5000*j*t)'], { viewports: { time: 'default' } }).findShape(
+        'imaginary-trace-1',
+      ).strokeDasharray,
     ).toBeUndefined();
   });
 

@@ -79,8 +79,6 @@ export interface Bounds {
 
 export interface Trace {
   readonly curves: readonly Curve[];
-  /** Why there are no curves, where that is known only after solving. */
-  readonly unavailableText?: string;
   /** Returns the region that autoscaling frames. */
   readonly findBounds: () => Bounds;
   /** Evaluates the expression exactly at a value between the inputs of `curves[curveIndex]`. */
@@ -155,6 +153,8 @@ export interface PlotAnalysis {
   readonly verdict: Verdict | null;
   /** The position of the Bode view's switch to which the results belong. */
   readonly bodeMode?: BodeMode;
+  /** Why the view cannot show the expression, where that is known only after solving. */
+  readonly unavailableText?: string;
   /** Replaces the view's note. */
   readonly note?: string;
   /** The values of one slider for which the closed loop is stable. An end may be infinite. */

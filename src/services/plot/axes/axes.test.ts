@@ -1,4 +1,10 @@
-import { createFrequencyAxis, createValueAxis, MAGNITUDE_AXIS, PHASE_AXIS } from './axes';
+import {
+  ABSOLUTE_MAGNITUDE_AXIS,
+  createFrequencyAxis,
+  createValueAxis,
+  MAGNITUDE_AXIS,
+  PHASE_AXIS,
+} from './axes';
 
 const OMEGA_AXIS = createFrequencyAxis({ variable: 'ω', symbol: 'rad/s', radiansPerSecond: 1 });
 
@@ -51,6 +57,10 @@ describe('phase ticks', () => {
 
 it('steps the magnitude by 20 dB', () => {
   expect(formatLabels(MAGNITUDE_AXIS, -65, 45, 6)).toBe('−60 −40 −20 0 20 40');
+});
+
+it('labels absolute magnitudes by decades', () => {
+  expect(formatLabels(ABSOLUTE_MAGNITUDE_AXIS, -25, 65, 6)).toBe('0.1 1 10 100 1k');
 });
 
 describe('value ticks', () => {

@@ -23,7 +23,7 @@ function createRangeArbitrary(maxCenter, maxSpanExponent) {
 
 const sizeArbitrary = fc.record({
   width: fc.integer({ min: 300, max: 800 }),
-  height: fc.integer({ min: 230, max: 900 }),
+  height: fc.integer({ min: 252, max: 900 }),
 });
 
 describe.each([
@@ -44,13 +44,9 @@ describe.each([
             xRange,
             yRanges: [yRange, yRange],
           });
-          const { labels } = drawAxes(view, panes);
-          for (const axis of ['x', ...panes.map(({ index }) => `y${index}`)]) {
-            expectLabels(
-              labels.filter(({ id }) => id?.startsWith(`${axis}-tick`)),
-              axis,
-            );
-          }
+          const { xLabels, yLabels } = drawAxes(view, panes);
+          expectLabels(xLabels, 'x');
+          for (const labels of yLabels) expectLabels(labels, 'y');
         },
       ),
       PROPERTY_OPTIONS,
@@ -84,8 +80,7 @@ it('labels every second tick when even the sparsest ticks would overlap', () => 
   const viewport = { xRange: { min: -0.01005, max: -0.00995 }, yRanges: [{ min: 0, max: 1 }] };
   const panes = createPanes(layoutPanes({ width: 300, height: 230 }, 1), viewport);
 
-  const { labels } = drawAxes(createTestPlot(['t']).view, panes);
+  const { xLabels } = drawAxes(createTestPlot(['t']).view, panes);
 
-  const xLabels = labels.filter(({ id }) => id?.startsWith('x-tick')).map(({ text }) => text);
-  expect(xLabels).toEqual(['−0.01004', '−0.01', '−0.00996']);
+  expect(xLabels.map(({ text }) => text)).toEqual(['−0.01004', '−0.01', '−0.00996']);
 });

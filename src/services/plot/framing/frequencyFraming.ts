@@ -20,7 +20,7 @@ interface FrequencyScales {
 const MIN_EDGE_DISTANCE = 0.5;
 
 /** In decades. Fit ends on the first whole decade that is this far from every feature. */
-const MIN_FIT_MARGIN = 0.75;
+const MIN_FIT_MARGIN = 0.9;
 
 /** In decades. A peak and a notch this close, as a crystal has, merge on a whole decade. */
 const MAX_NARROW_BAND_SPAN = 0.02;
@@ -45,7 +45,9 @@ export function* findFrequencyScales(
   const { corners, peaks, notches } = yield* findFeatures(drawnResponse);
   const needsCrossovers = bodeMode !== 'response' || corners.length === 0;
   const crossovers = needsCrossovers ? (yield* findFeatures(response)).crossovers : [];
-  const omegas = [...corners, ...peaks, ...notches, ...crossovers, nyquistFrequency];
+  // Any further peak or notch lies at a corner, or is part of an endless ripple.
+  const extrema = [...peaks.slice(0, 1), ...notches.slice(0, 1)];
+  const omegas = [...corners, ...extrema, ...crossovers, nyquistFrequency];
   return {
     extent: findExtent(omegas.map(Math.log10)),
     hasPeakAndNotch: peaks.length > 0 && notches.length > 0,

@@ -38,7 +38,7 @@ const MIN_CYCLE_COUNT = 2;
 const STEADY_CYCLE_COUNT = 5;
 
 /** Fit stays within this many cycles of the highest frequency where it can. */
-const READABLE_CYCLE_COUNT = 25;
+const READABLE_CYCLE_COUNT = 20;
 
 /** Fit ends on a round number: about this many round steps. */
 const ROUND_STEP_COUNT = 8;

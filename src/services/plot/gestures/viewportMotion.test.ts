@@ -1,9 +1,9 @@
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { createTestPlot, SQUARE_PANE } from '@/tests/support/plotFixtures';
 
+import { getPointerMotion, getLayerTransform, moveViewport } from './viewportMotion';
 import { getCenter, getSpan } from '../../math/interval';
-import { createPanes, projectPoint } from '../pane';
-import { getPointerMotion, getPaneTransform, moveViewport } from './viewportMotion';
+import { createPanes, projectPoint, layoutLayers } from '../pane';
 
 function createPointers(...coordinates) {
   return coordinates.map(([x, y]) => ({ x, y }));
@@ -122,9 +122,11 @@ describe('moveViewport', () => {
   });
 });
 
-describe('getPaneTransform', () => {
+describe('getLayerTransform', () => {
+  const layers = layoutLayers(SQUARE_PANE);
+
   it('is the identity without a viewport', () => {
-    expect(getPaneTransform(SQUARE_PANE, null)).toEqual([
+    expect(getLayerTransform(layers.curves, SQUARE_PANE, null)).toEqual([
       { translateX: 0 },
       { translateY: 0 },
       { scaleX: 1 },
@@ -135,11 +137,24 @@ describe('getPaneTransform', () => {
   it('stretches the top right quarter over the pane', () => {
     const upperHalf = { min: 5, max: 10 };
 
-    expect(getPaneTransform(SQUARE_PANE, { xRange: upperHalf, yRanges: [upperHalf] })).toEqual([
-      { translateX: -50 },
-      { translateY: 50 },
-      { scaleX: 2 },
-      { scaleY: 2 },
+    expect(
+      getLayerTransform(layers.curves, SQUARE_PANE, { xRange: upperHalf, yRanges: [upperHalf] }),
+    ).toEqual([{ translateX: -50 }, { translateY: 50 }, { scaleX: 2 }, { scaleY: 2 }]);
+  });
+
+  it('moves the x labels along x alone', () => {
+    const shiftedRange = { min: 2, max: 12 };
+
+    const transform = getLayerTransform(layers.xLabels, SQUARE_PANE, {
+      xRange: shiftedRange,
+      yRanges: [shiftedRange],
+    });
+
+    expect(transform).toEqual([
+      { translateX: -20 },
+      { translateY: 0 },
+      { scaleX: 1 },
+      { scaleY: 1 },
     ]);
   });
 });
