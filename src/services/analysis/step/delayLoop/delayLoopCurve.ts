@@ -1,20 +1,23 @@
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
 import { createIntegrator, evaluatePiece, type Integrator, type Piece } from './methodOfSteps';
-import { createStateSpace } from './stateSpace';
-import { createComplex, getDistance, getMagnitude, isFiniteComplex } from '../../../math/complex';
+import { createStateSpace, type StateSpace } from './stateSpace';
+import { createComplex, getDistance, getMagnitude, isFiniteComplex, isZeroComplex } from '../../../math/complex';
 import { getLog2Magnitude } from '../../../math/scaledComplex';
 import { UNKNOWN_PROGRESS } from '../../../scheduling/progress';
 import { runToCompletion, type Task } from '../../../scheduling/task';
-import type { RationalFunction } from '../../rational/rationalFunction';
+import { listPoles, type RationalFunction } from '../../rational/rationalFunction';
 import { findMidpointTime, type TimeCurve, type TimeInterval } from '../timeCurve';
 
 /** Relative to the scale of the response: ten times the tolerance of one step. */
 const RELATIVE_ERROR = 1e-6;
 
-/** The delay times the magnitude of a pole. Beyond these, a double cannot hold both time scales. */
+/** The delay times the magnitude of a pole. Beyond this, a double cannot hold both time scales. */
 const MAX_STIFFNESS = 1e10;
-const MIN_STIFFNESS = 1e-100;
+
+/** The step size follows the error of y, which lags that of the states by more at a higher order. */
+const MAX_ORDER = 64;
 
 /** A piece spans one cycle at most, so this fraction of it holds one extremum at most. */
 const RESOLVED_FRACTION = 0.3;
@@ -39,6 +42,20 @@ function findMaxGain({ gain, factors }: RationalFunction, omegas: readonly numbe
     ),
   );
   return 2 ** (getLog2Magnitude(gain) + Math.max(...exponents));
+}
+
+/** The states are about as large as the input, so large weights mean that the terms of y cancel. */
+function isWithinPrecision(system: StateSpace, delay: number, maxError: number): boolean {
+  const { sections, stateWeights, feedthrough } = system;
+  const termMagnitude = sum(
+    sections.map(({ pole }, index) => (isZeroComplex(pole) ? 0 : Math.abs(stateWeights[index].re))),
+  );
+  return (
+    Number.isFinite(delay + feedthrough) &&
+    stateWeights.every(isFiniteComplex) &&
+    sections.every(({ pole }) => getMagnitude(pole) * delay < MAX_STIFFNESS) &&
+    Number.EPSILON * termMagnitude < maxError / sections.length
+  );
 }
 
 /** Visits the pieces in order, solving for further ones. Returns the end of the first that `isLast`. */
@@ -87,17 +104,13 @@ export function createDelayLoopCurve(
   delay: number,
   dcGain: number,
 ): TimeCurve | null {
+  if (sumBy(listPoles(plant), 'multiplicity') > MAX_ORDER) return null;
   const system = createStateSpace(plant);
   const corners = plant.factors.map(({ root }) => getMagnitude(root)).filter((omega) => omega > 0);
-  const isInRange =
-    Number.isFinite(delay + system.feedthrough) &&
-    system.stateWeights.every(isFiniteComplex) &&
-    system.sections.every(({ pole }) => getMagnitude(pole) * delay < MAX_STIFFNESS) &&
-    corners.every((omega) => omega * delay > MIN_STIFFNESS);
-  if (!isInRange) return null;
-
   const scale = Math.min(1, Math.abs(dcGain) || findMaxGain(plant, corners));
   const maxError = RELATIVE_ERROR * scale;
+  if (!isWithinPrecision(system, delay, maxError)) return null;
+
   const integrator = createIntegrator(system, delay, scale);
   const { pieces, getEnd } = integrator;
   // A mode near a slow root of the plant may start at 0, and shows within half its period.

@@ -52,17 +52,22 @@ function findGaussNode(index: number): { x: number; weight: number } {
 
 const GAUSS_NODES = DEGREES.map(findGaussNode);
 
-/** Maps the values at `GAUSS_NODES` to coefficients, by Gauss–Legendre quadrature. */
-const INTERPOLATION_MATRIX = BASIS.map((series, degree) =>
-  GAUSS_NODES.map(({ x, weight }) => (degree + 0.5) * weight * evaluateSeries(series, x).value),
-);
+/** Takes a function of the fraction of an interval, from 0 to 1, and returns its series. */
+type Projection = (getValue: (fraction: number) => number) => Series;
 
-/** Returns the series that equals `getValue` at the Gauss nodes. */
-export function interpolateSeries(getValue: (x: number) => number): Series {
-  return multiplyMatrixVector(
-    INTERPOLATION_MATRIX,
-    GAUSS_NODES.map(({ x }) => getValue(x)),
+/**
+ * Returns the least-squares projection of functions that are 0 outside the interval of `width` from
+ * x = `start`. It uses Gauss–Legendre quadrature, which is exact for a series.
+ */
+export function createProjection(start: number, width: number): Projection {
+  const fractions = GAUSS_NODES.map(({ x }) => (x + 1) / 2);
+  const matrix = BASIS.map((series, degree) =>
+    GAUSS_NODES.map(({ weight }, index) => {
+      const { value } = evaluateSeries(series, start + fractions[index] * width);
+      return ((degree + 0.5) * weight * value * width) / 2;
+    }),
   );
+  return (getValue) => multiplyMatrixVector(matrix, fractions.map(getValue));
 }
 
 /** Bounds the distance of `series` from its mean, `series[0]`, since no |Pₖ| exceeds 1. */

@@ -10,8 +10,8 @@ import { createStepper, listBasisOutputs, type Stepper, type StepResult } from '
 import {
   BASIS,
   boundVariation,
+  createProjection,
   evaluateSeries,
-  interpolateSeries,
   type Series,
   TERM_COUNT,
   ZERO_SERIES,
@@ -58,11 +58,15 @@ export function evaluatePiece(piece: Piece, position: number): { value: number; 
   return evaluateSeries(piece.series, (2 * (position - piece.start)) / piece.length - 1);
 }
 
+/** For the first T of a step, whose input comes from earlier steps. */
+const getInitialProjection = memoize((length: number) => createProjection(-1, 2 / length));
+
 /** Maps y over a step longer than T to the part of y(t − T) that lies within the step. */
 const getDelayMatrix = memoize((length: number): Matrix => {
   const shift = 2 / length;
+  const projectInput = createProjection(shift - 1, 2 - shift);
   const columns = BASIS.map((series) =>
-    interpolateSeries((x) => (x - shift < -1 ? 0 : evaluateSeries(series, x - shift).value)),
+    projectInput((fraction) => evaluateSeries(series, fraction * (2 - shift) - 1).value),
   );
   return unzip(columns);
 });
@@ -108,19 +112,21 @@ export function createIntegrator(system: StateSpace, delay: number, scale: numbe
     return latestIndex;
   }
 
-  /** Returns u at `offset` into the next step, without the feedback of that step's own output. */
-  function getKnownInput(offset: number): number {
+  /** Returns y(t − T) at an `offset` below 1 into the next step. */
+  function getFeedback(offset: number): number {
     const position = end + offset - 1;
-    if (position < 0 || offset >= 1) return 1;
-    return 1 - evaluatePiece(pieces[findPieceIndex(position)], position).value;
+    return position < 0 ? 0 : evaluatePiece(pieces[findPieceIndex(position)], position).value;
   }
 
   /** The error is estimated from the last term, and from the jump that the method leaves at the start. */
   function tryStep(length: number): StepResult & { readonly errorRatio: number } {
-    const knownInput = interpolateSeries((x) => getKnownInput((length * (x + 1)) / 2));
+    const projectFeedback = getInitialProjection(Math.max(length, 1));
+    const knownInput = projectFeedback((fraction) => getFeedback(fraction * Math.min(length, 1))).map(
+      (term, degree) => BASIS[0][degree] - term,
+    );
     const result = getStepper(length)(state, knownInput);
     const { output } = result;
-    const { value, termMagnitude } = computeOutput(system, state, getKnownInput(0));
+    const { value, termMagnitude } = computeOutput(system, state, 1 - getFeedback(0));
     const jump = evaluateSeries(output, -1).value - value;
     const error = Math.abs(jump) + Math.abs(output[TERM_COUNT - 1]) / TERM_COUNT;
     const magnitude = Math.max(scale, Math.abs(output[0]));
