@@ -71,6 +71,12 @@ describe('the curve', () => {
     expectCloseTo(readCurveAt('real', 1), (1 - Math.exp(-2)) / 2, { absolute: 0.002 });
   });
 
+  it('starts after the dead time of H', async () => {
+    await renderStep(['2*exp(-s)/(5*s+1)']);
+
+    expectCloseTo(readCurveAt('real', 6), 2 * (1 - Math.exp(-1)), { absolute: 0.004 });
+  });
+
   it('jumps at t = 0 with direct feedthrough', async () => {
     await renderStep(['(3*s+1)/(s+1)']);
 
@@ -103,28 +109,73 @@ describe('the curve', () => {
   it('has a summary for a screen reader', async () => {
     await renderStep([UNDERDAMPED]);
 
-    const name = /^Step response. From 0 s.*maximum of 1.37. H has a final value of 1.$/;
+    const name = /^Step response. From 0 s.*maximum of 1.37. H has a final value of 1\./;
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();
   });
 });
 
 describe('the closed-loop switch', () => {
-  it('keeps its position after a restart', async () => {
+  it.each([
+    ['1/(s+1)', 'H(s)'],
+    ['2*exp(-s)/(5*s+1)', 'H(s)'],
+    ['1/(s*(s+1))', 'Closed loop'],
+    ['3/(s-1)', 'Closed loop'],
+  ])('of %s opens on "%s"', async (text, name) => {
+    await renderStep([text]);
+
+    expect(screen.getByRole('tab', { name })).toBeSelected();
+  });
+
+  it('stays during a drag that takes away the final value', async () => {
+    await renderStep(['1/(s+a)']);
+
+    await (await startSliderDrag('a')).moveTo(0);
+
+    expect(screen.getByRole('tab', { name: 'H(s)' })).toBeSelected();
+  });
+
+  it('keeps the position that the user chose after a restart', async () => {
     const services = await renderStep(['1/s']);
-    await pressTab('Closed loop');
+    await pressTab('H(s)');
 
     await restartApp(services, '/plot');
 
-    expect(screen.getByRole('tab', { name: 'Closed loop' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'H(s)' })).toBeSelected();
   });
 
   it('does not carry the viewport of H over to the closed loop', async () => {
-    await renderStep(['1/s']);
+    await renderStep(['1/(s+1)']);
     await panLeft();
 
     await pressTab('Closed loop');
 
     expect(screen.getByRole('button', { name: 'Reset view' })).toBeDisabled();
+  });
+});
+
+describe('a PI loop with dead time', () => {
+  beforeEach(() =>
+    renderStep(['K*(1+1/(T*s))*2*exp(-s)/(5*s+1)'], {
+      sliders: { K: { value: 1.5 }, T: { value: 4 } },
+    }),
+  );
+
+  it('is stable', async () => {
+    await pressTab('Bode');
+
+    expect(screen.getByText('Closed loop is stable')).toBeOnTheScreen();
+  });
+
+  it('has 18.5% overshoot and settles in 6.69 s', () => {
+    expect(queryTile(/^Overshoot 18.5%/)).toBeOnTheScreen();
+    expect(queryTile(/^Settling time 6.69 s/)).toBeOnTheScreen();
+  });
+
+  it('has a curve that follows a drag of K', async () => {
+    await (await startSliderDrag('K')).moveTo(0.075);
+
+    // Until 2 s the response is proportional to K, and it is 0.3036 at 1.5 s for K = 1.5.
+    expectCloseTo(readCurveAt('real', 1.5), 0.1518, { absolute: 0.002 });
   });
 });
 
@@ -154,6 +205,8 @@ describe('the metrics', () => {
   ])('of %s give way to "%s" under the curve', async (text, cause) => {
     await renderStep([text]);
 
+    await pressTab('H(s)');
+
     const statement = `${cause}, so there is no overshoot, rise time or settling time.`;
     expect(screen.getByText(statement)).toBeOnTheScreen();
     expect(screen.getByTestId('real-trace-1')).toBeOnTheScreen();
@@ -170,7 +223,9 @@ describe('the metrics', () => {
 });
 
 it.each([
-  ['exp(-s)/(s+1)', 'H has dead time'],
+  ['1/(s+exp(-s))', 'H is not a ratio of polynomials times one dead time'],
+  ['exp(s)/(s+1)', 'H has a negative dead time'],
+  ['((1-s)/(1+s))^30', 'H has too high an order or too extreme values'],
   ['1/sqrt(s)', 'H is not a ratio of polynomials in s'],
   ['1/(s+j)', 'H has complex coefficients'],
   ['s+1', 'H has more zeros than poles'],
@@ -261,7 +316,7 @@ describe('the overlay', () => {
   });
 
   it('names the workspaces that have no step response', async () => {
-    await renderStep(['1/(s+1)', 'exp(-s)', '2/(s+2)', 's']);
+    await renderStep(['1/(s+1)', 'sqrt(s)', '2/(s+2)', 's']);
 
     await pressButton('Overlay');
 

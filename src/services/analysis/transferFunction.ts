@@ -21,7 +21,7 @@ import {
   ZERO,
 } from '../math/complex';
 import type { Root } from '../math/polynomial/polynomial';
-import { runToCompletion, type Task } from '../scheduling/task';
+import type { Task } from '../scheduling/task';
 
 /** 'orderTooHigh' also covers coefficients beyond the range of a double. */
 export type NonRationalReason =
@@ -87,11 +87,6 @@ export function getTransferFunction(response: FrequencyResponse): TransferFuncti
   if (response.hasDelay) return createUnavailable('deadTime');
   if (isRational(factorization)) return createTransferFunction(rational);
   return createUnavailable(response.hasUnsolvedSum ? 'orderTooHigh' : 'irrational');
-}
-
-/** Returns H/(1 + H). */
-export function closeLoop(openLoop: TransferFunction): TransferFunction {
-  return runToCompletion(solveClosedLoop(openLoop));
 }
 
 /** Returns H/(1 + H). */

@@ -42,7 +42,7 @@ export function createUnavailableModel(unavailableText: string): PlotModel {
     },
     *computeAnalysis() {
       const verdict = { severity: 'info', text: unavailableText } as const;
-      return { readouts: [], verdict, drawMarkers: () => [] };
+      return { unavailableText, readouts: [], verdict, drawMarkers: () => [] };
     },
   };
 }

@@ -68,14 +68,15 @@ export function* createParametricLoop(
   }
 
   const loop = findEquivalentLoop(tree, symbolId, options);
-  const sweptFamily = createSweptFamily(findPoles, scale);
   if (!loop || !hasRealCoefficients(loop)) {
-    return (yield* findPoles(GENERIC_FACTOR * scale)) && { ...sweptFamily, scale, isStable };
+    const poleCount = (yield* findPoles(GENERIC_FACTOR * scale))?.length;
+    if (poleCount === undefined) return null;
+    return { ...createSweptFamily(findPoles, scale, poleCount), scale, isStable };
   }
   const gainFamily = createGainFamily(loop);
   const rootCount = sumBy(loop.factors, ({ order }) => Math.abs(order));
   const { findCriticalValues, mayBeStable } =
-    rootCount > MAX_EXACT_ROOT_COUNT ? sweptFamily : gainFamily;
+    rootCount > MAX_EXACT_ROOT_COUNT ? createSweptFamily(findPoles, scale) : gainFamily;
   return { ...gainFamily, findCriticalValues, mayBeStable, scale, isStable };
 }
 

@@ -80,14 +80,19 @@ function* findCriticalValues(findAbscissa: Abscissa, scale: number): Task<number
   return values;
 }
 
-/** `scale` is a typical magnitude of the parameter. */
+/**
+ * `scale` is a typical magnitude of the parameter. A value with fewer than `poleCount` poles, through
+ * underflow or a cancellation, counts as unsolved.
+ */
 export function createSweptFamily(
   findPoles: (value: number) => Task<Complex[] | null>,
   scale: number,
+  poleCount = 0,
 ): PoleFamily {
   function* solvePoles(value: number): Task<Complex[] | null> {
     yield UNKNOWN_PROGRESS;
-    return yield* findPoles(value);
+    const poles = yield* findPoles(value);
+    return poles && poles.length >= poleCount ? poles : null;
   }
   function* findAbscissa(value: number): Task<number> {
     return Math.max(...((yield* solvePoles(value)) ?? []).map(({ re }) => re));

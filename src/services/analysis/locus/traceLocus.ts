@@ -19,7 +19,7 @@ const MAX_LATERAL_ERROR = 1.5;
 const MAX_LONGITUDINAL_ERROR = 20;
 
 /** Outside the region, one point counts as this fraction of the distance from the region. */
-const OUTER_RESOLUTION_FRACTION = 0.02;
+const OUTER_RESOLUTION_FRACTION = 0.03;
 
 /** The initial steps span two decades of the parameter, or more where there would be too many. */
 const DECADES_PER_STEP = 2;

@@ -101,7 +101,12 @@ it.each([
     CLOSED_LOOP,
     'orderTooHigh',
   ],
-  ['a delayed loop whose terms cancel', '0.5*exp(-s)*((1-s)/(1+s))^30', CLOSED_LOOP, 'orderTooHigh'],
+  [
+    'a delayed loop whose terms cancel',
+    '0.5*exp(-s)*((1-s)/(1+s))^30',
+    CLOSED_LOOP,
+    'orderTooHigh',
+  ],
   ['a million poles', '1/(s+1)^1000000', {}, 'orderTooHigh'],
   ['terms that cancel to no digits', '((1-s)/(1+s))^40', {}, 'orderTooHigh'],
   ['a subnormal final value', '1e-320/(s+1)', {}, 'orderTooHigh'],

@@ -51,7 +51,7 @@ export interface StepResponse {
   readonly hasHiddenUnstablePole: boolean;
 }
 
-export type StepSolution =
+type StepSolution =
   StepResponse | { readonly status: 'unavailable'; readonly reason: NoStepReason };
 
 interface System {

@@ -39,6 +39,11 @@ export function formatRoot({ re, im }: Complex, significantDigits: number): stri
   return re === 0 ? `±${imaginaryText}` : `${realText} ± ${imaginaryText}`;
 }
 
+/** A root is a value of s, in rad/s. That needs saying beside a natural frequency in Hz. */
+export function getRootSuffix({ symbol }: FrequencyUnit): string {
+  return symbol === 'rad/s' ? '' : ' rad/s';
+}
+
 /** Returns the fewest significant digits that tell `root` from every other value in `roots`. */
 function findDistinguishingDigits(root: Complex, roots: readonly Complex[]): number {
   const fullText = formatRoot(root, MAX_DIGITS);
@@ -53,14 +58,12 @@ export function listRootTables(
   unit: FrequencyUnit,
 ): RootTable[] {
   const values = [...poles, ...zeros].map(({ value }) => value);
-  // A root is a value of s, in rad/s, also where its natural frequency is in Hz.
-  const unitSuffix = unit.symbol === 'rad/s' ? '' : ' rad/s';
 
   function createRows(roots: readonly RootDescription[], kind: 'pole' | 'zero'): RootRow[] {
     return roots
       .filter(({ value }) => value.im >= 0)
       .map(({ value, multiplicity, naturalFrequency, dampingRatio }) => ({
-        value: formatRoot(value, findDistinguishingDigits(value, values)) + unitSuffix,
+        value: formatRoot(value, findDistinguishingDigits(value, values)) + getRootSuffix(unit),
         multiplicity,
         naturalFrequency: formatFrequency(naturalFrequency, unit),
         dampingRatio: dampingRatio === null ? null : formatNumber(dampingRatio, READOUT_DIGITS),

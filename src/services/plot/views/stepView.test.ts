@@ -1,6 +1,8 @@
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { createTestPlot } from '@/tests/support/plotFixtures';
 
+import { runToCompletion } from '../../scheduling/task';
+
 const createStepPlot = (texts) => createTestPlot(texts, { frequencyViewId: 'step' });
 const getViewport = (texts) => createStepPlot(texts).geometry.viewport;
 
@@ -25,7 +27,22 @@ it('keeps the active response readable beside a far slower one', () => {
 it.each([
   ['unstable', '1/(s-100)'],
   ['integrating', '100/s'],
-  ['delayed', 'exp(-s)'],
+  ['irrational', '1/sqrt(s)'],
 ])('does not scale the axes to an overlaid response that is %s', (_title, text) => {
   expect(getViewport(['1/(s+1)', text])).toEqual(getViewport(['1/(s+1)']));
+});
+
+it('gives Solve the numbers of its tiles', () => {
+  const { view, plot } = createStepPlot(['2/(s^2+2*s+2)']);
+
+  const { readouts } = runToCompletion(
+    view.createModel(plot.activeSource.tree, {}).computeAnalysis(),
+  );
+
+  expect(readouts.flatMap(({ quantities }) => quantities)).toMatchObject([
+    { id: 'overshoot', value: expect.closeTo(100 * Math.exp(-Math.PI), 6), unit: '%' },
+    { id: 'peakTime', value: expect.closeTo(Math.PI, 5), unit: 's' },
+    { id: 'riseTime', value: expect.closeTo(1.519, 3), unit: 's' },
+    { id: 'settlingTime', value: expect.closeTo(4.216, 3), unit: 's' },
+  ]);
 });

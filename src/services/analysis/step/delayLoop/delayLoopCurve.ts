@@ -3,7 +3,13 @@ import sumBy from 'lodash/sumBy';
 
 import { createIntegrator, evaluatePiece, type Integrator, type Piece } from './methodOfSteps';
 import { createStateSpace, type StateSpace } from './stateSpace';
-import { createComplex, getDistance, getMagnitude, isFiniteComplex, isZeroComplex } from '../../../math/complex';
+import {
+  createComplex,
+  getDistance,
+  getMagnitude,
+  isFiniteComplex,
+  isZeroComplex,
+} from '../../../math/complex';
 import { getLog2Magnitude } from '../../../math/scaledComplex';
 import { UNKNOWN_PROGRESS } from '../../../scheduling/progress';
 import { runToCompletion, type Task } from '../../../scheduling/task';

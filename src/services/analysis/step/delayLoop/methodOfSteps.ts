@@ -121,9 +121,9 @@ export function createIntegrator(system: StateSpace, delay: number, scale: numbe
   /** The error is estimated from the last term, and from the jump that the method leaves at the start. */
   function tryStep(length: number): StepResult & { readonly errorRatio: number } {
     const projectFeedback = getInitialProjection(Math.max(length, 1));
-    const knownInput = projectFeedback((fraction) => getFeedback(fraction * Math.min(length, 1))).map(
-      (term, degree) => BASIS[0][degree] - term,
-    );
+    const knownInput = projectFeedback((fraction) =>
+      getFeedback(fraction * Math.min(length, 1)),
+    ).map((term, degree) => BASIS[0][degree] - term);
     const result = getStepper(length)(state, knownInput);
     const { output } = result;
     const { value, termMagnitude } = computeOutput(system, state, 1 - getFeedback(0));

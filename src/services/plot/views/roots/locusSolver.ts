@@ -19,7 +19,7 @@ import type { Task } from '../../../scheduling/task';
 import { createSlider, type Slider } from '../../../variables/sliders/slider';
 
 /** The locus of one expression against one slider, for fixed values of its other sliders. */
-export interface Locus {
+interface Locus {
   readonly traceRegion: (region: Region) => Task<LocusSample[]>;
   readonly findStableIntervals: () => Task<Interval[]>;
 }

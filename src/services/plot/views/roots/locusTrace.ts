@@ -16,6 +16,9 @@ import type { FrequencyUnit } from '../../frequencyUnit';
 import { createPlotResponse } from '../../plotResponse';
 import type { Curve, TraceValue } from '../../plotView';
 
+/** Radii of the region. Framing a point further out would make the roots of H hard to tell apart. */
+const KEY_POINT_RADIUS_FACTOR = 1.5;
+
 export function createBranchCurves(samples: readonly LocusSample[]): Curve[] {
   const inputs = samples.map(({ value }) => value);
   return (samples.at(0)?.poles ?? []).map((_, index) => ({
@@ -27,7 +30,7 @@ export function createBranchCurves(samples: readonly LocusSample[]): Curve[] {
   }));
 }
 
-/** Lists the points in `region` at which a branch starts, ends, or meets one of the axes. */
+/** Lists the points near `region` at which a branch starts, ends, or meets one of the axes. */
 export function listKeyPoints(samples: readonly LocusSample[], region: Region): Complex[] {
   const isReal = ({ im }: Complex): boolean => Math.abs(im) < region.resolution;
   return samples
@@ -41,7 +44,7 @@ export function listKeyPoints(samples: readonly LocusSample[], region: Region): 
           : previous.re * pole.re < -(region.resolution ** 2);
       }),
     )
-    .filter((pole) => getDistance(pole, region.center) < region.radius);
+    .filter((pole) => getDistance(pole, region.center) < KEY_POINT_RADIUS_FACTOR * region.radius);
 }
 
 /** Solves the loop at `value`, and reads the pole that lies on the branch `branchIndex`. */

@@ -41,9 +41,6 @@ interface LocusContext {
   readonly findRegion: (request: SampleRequest) => Task<Region>;
 }
 
-/** Times the longer side of the requested ranges, which equal scales and the key points extend. */
-const REGION_RADIUS_FACTOR = 1.5;
-
 function listValues(rootSets: readonly Pick<RootSet, 'roots'>[]): Complex[] {
   return rootSets.flatMap(({ roots }) => roots.map(({ value }) => value));
 }
@@ -58,11 +55,12 @@ function* listStoredRoots(sources: readonly PlotSource[]): Task<Complex[]> {
   return values;
 }
 
+/** The radius is twice that of the ranges, since equal scales extend one of them. */
 function createRegion(xRange: Interval, yRange: Interval, columnCount: number): Region {
   const size = Math.max(getSpan(xRange), getSpan(yRange));
   return {
     center: createComplex(getCenter(xRange), getCenter(yRange)),
-    radius: REGION_RADIUS_FACTOR * size,
+    radius: size,
     resolution: size / columnCount,
   };
 }

@@ -10,7 +10,7 @@ import { getTransferFunction } from '../../../analysis/transferFunction';
 import { formatComplex } from '../../../formatting/formatComplex';
 import type { Root } from '../../../math/polynomial/polynomial';
 import type { ColorRole } from '../../../theme/palettes';
-import { formatRoot } from '../../analysisSheet/rootTables';
+import { formatRoot, getRootSuffix } from '../../analysisSheet/rootTables';
 import {
   formatFrequency,
   formatReadoutValue,
@@ -67,7 +67,7 @@ export function describeMissingRoots(response: FrequencyResponse): string | null
 export function formatRootLines(root: RootDescription, unit: FrequencyUnit): string[] {
   const { value, dampingRatio, naturalFrequency } = root;
   return compact([
-    `s = ${formatComplex(value, PRECISE_DIGITS)}`,
+    `s = ${formatComplex(value, PRECISE_DIGITS)}${getRootSuffix(unit)}`,
     dampingRatio !== null && `ζ = ${formatReadoutValue(dampingRatio)}`,
     `${unit.variable}ₙ = ${formatFrequency(naturalFrequency, unit)}`,
   ]);

@@ -20,6 +20,8 @@ const PREFIXES: Record<Stability, string> = {
   unstable: 'Unstable now. ',
 };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function createPoleVerdict(systemName: string, poles: readonly Root[]): Verdict {
   const { severity, text } = VERDICTS[classifyPoles(poles)];
   return { severity, text: `${systemName} ${text}` };
@@ -45,6 +47,11 @@ export function createIntervalVerdict(
   const stability = classifyPoles(poles);
   const { severity } = VERDICTS[stability];
   if (intervals.length === 0) return { severity, text: `No ${name} makes the closed loop stable` };
-  const conditions = intervals.map((interval) => formatInterval(interval, name)).join(' or ');
-  return { severity, text: `${PREFIXES[stability]}Stable for ${conditions}` };
+  const [first, ...others] = intervals.map((interval) => formatInterval(interval, name));
+  // Further conditions take a second line, which must not start inside one of them.
+  const conditions = [
+    first,
+    ...others.map((condition) => condition.replaceAll(' ', NO_BREAK_SPACE)),
+  ];
+  return { severity, text: `${PREFIXES[stability]}Stable for ${conditions.join(' or ')}` };
 }
