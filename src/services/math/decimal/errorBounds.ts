@@ -206,18 +206,20 @@ export const boundRoot: ErrorBound = (w, z, degree) => {
   return boundPower(w, z, createEstimate(divideComplex(ONE, degree.value), logError));
 };
 
-/**
- * w′/w is the digamma function, which is below ln|z| + π + 1/d at a distance d from a pole.
- * Stirling's series also rounds its exponent, which is about z·ln z.
- */
+/** Bounds the digamma function ψ(z + 1), which is near ln z, plus π·cot(πz) among the poles. */
+function getMaxDigamma({ value: { re, im }, logMagnitude }: DecimalEstimate): number {
+  const smoothPart = Math.hypot(addLogs(logMagnitude, LOG_TWO) * Math.LN10, 2);
+  if (re.gte(-0.5)) return Math.log10(smoothPart);
+  const logPoleDistance = getLog10Magnitude({ re: re.minus(re.round()), im });
+  return addLogs(Math.log10(smoothPart + Math.PI), -logPoleDistance);
+}
+
+/** w′/w = ψ(z + 1). Stirling's series also rounds its exponent, which is about z·ln z. */
 export const boundFactorial: ErrorBound = (w, z) => {
-  const logShiftedMagnitude = addLogs(z.logMagnitude, Math.log10(MIN_STIRLING_ARGUMENT));
-  const logSlope = Math.log10(logShiftedMagnitude * Math.LN10 + Math.PI);
-  const { re, im } = z.value;
-  const logPoleDistance = re.lt(-0.5) ? getLog10Magnitude({ re: re.minus(re.round()), im }) : 0;
-  const logExponentError = addLogs(
-    z.logError + addLogs(logSlope, -logPoleDistance),
-    LOG_ROUNDING_RATIO + (isExactFactorial(z.value) ? 0 : logShiftedMagnitude + logSlope),
-  );
+  const logShifted = addLogs(z.logMagnitude, Math.log10(MIN_STIRLING_ARGUMENT));
+  const logExponent = isExactFactorial(z.value)
+    ? 0
+    : logShifted + Math.log10(logShifted * Math.LN10);
+  const logExponentError = addLogs(z.logError + getMaxDigamma(z), logExponent + LOG_ROUNDING_RATIO);
   return w.logMagnitude + getGrowth(logExponentError);
 };
