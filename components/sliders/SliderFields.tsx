@@ -26,7 +26,7 @@ const MIN_FONT_SIZE = 11;
 const VALUE_FONT_SIZE = 14;
 
 /** A tabular digit's width as a fraction of the font size, with its share of the field's padding. */
-const CHARACTER_WIDTH_RATIO = 0.68;
+const CHARACTER_WIDTH_RATIO = 0.72;
 
 /** The only part of a slider's row that renders during a drag. */
 function ValueText({ slider, width }: SliderProps & { readonly width: number }): ReactNode {

@@ -104,7 +104,7 @@ describe('a letter that a workspace has set', () => {
   });
 
   it('is named in a question', () => {
-    expect(screen.getByText(/In workspace 2, R is 3\./)).toBeOnTheScreen();
+    expect(screen.getByText(/R is 3 in workspace 2/)).toBeOnTheScreen();
   });
 
   it('is taken after confirmation', async () => {

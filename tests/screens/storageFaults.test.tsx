@@ -107,14 +107,14 @@ describe('a damaged history', () => {
 
   it('is reported at launch', async () => {
     await renderApp({ services: createFakeServices(items) });
-    expectAlert(/your history .* damaged/);
+    expectAlert(/your history.* damaged/);
   });
 
   it('is still reported in History after the toast has gone', async () => {
     await renderApp({ services: createFakeServices(items) });
     await advanceTime(10_000);
     await pressButton('History');
-    expect(screen.getByText(/your history .* damaged/)).toBeOnTheScreen();
+    expect(screen.getByText(/your history.* damaged/)).toBeOnTheScreen();
   });
 
   it('is not reported again at the next launch', async () => {

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,12 +8,19 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NumberField } from '@/components/ui/NumberField';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { formatWithPrefix } from '@/src/services/formatting/siPrefix';
 import { MAX_SIGNIFICANT_DIGITS } from '@/src/services/settings/settings';
 import { FONT_SIZES, KEY_GAP, RADII, SPACING } from '@/src/services/theme/tokens';
 
 import { NumberPadKeys } from './NumberPadKeys';
 import type { NumberPadState } from './useNumberPad';
+
+/** A long number shrinks to this size in points, so that its prefix or exponent stays in view. */
+const MIN_FONT_SIZE = 11;
+
+/** A digit's width as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.66;
 
 interface PadFieldProps {
   readonly pad: NumberPadState;
@@ -25,23 +33,25 @@ function PadField({ pad, fieldIndex }: PadFieldProps): ReactNode {
   const field = pad.fields[fieldIndex];
   const placeholder = field.placeholder ?? formatWithPrefix(field.value, MAX_SIGNIFICANT_DIGITS);
   const text = pad.texts[fieldIndex] ?? '';
+  const { size, onLayout } = useLayoutSize();
+  const textWidth = (size?.width ?? Infinity) - 2 * SPACING.md;
+  const fittingFontSize = textWidth / (DIGIT_WIDTH_RATIO * (text || placeholder).length);
+  const fontSize = clamp(fittingFontSize, MIN_FONT_SIZE, FONT_SIZES.title);
   return (
-    <View style={styles.field}>
+    <View onLayout={onLayout} style={styles.field}>
       {fieldIndex === pad.fieldIndex ? (
         <NumberField
           label={field.label}
           placeholder={placeholder}
           value={text}
           isInvalid={pad.rejection !== null}
+          allowFontScaling={false}
           caretHidden
           selectTextOnFocus={false}
           showSoftInputOnFocus={false}
           onChangeText={(nextText) => pad.editText(() => nextText)}
           onSubmitEditing={pad.submitAndClose}
-          style={[
-            pad.rejection === null && styles.selectedField,
-            pad.fields.length === 1 && styles.singleField,
-          ]}
+          style={[pad.rejection === null && styles.selectedField, { fontSize }]}
         />
       ) : (
         <TouchTarget
@@ -50,7 +60,7 @@ function PadField({ pad, fieldIndex }: PadFieldProps): ReactNode {
           onPress={() => pad.selectField(fieldIndex)}
           style={styles.unselectedField}
         >
-          <AppText weight="medium" color={text ? 'text' : 'secondaryText'} isControlLabel>
+          <AppText weight="medium" color={text ? 'text' : 'secondaryText'} allowFontScaling={false} isControlLabel style={{ fontSize }}>
             {text || placeholder}
           </AppText>
         </TouchTarget>
@@ -76,7 +86,7 @@ export interface NumberPadHeading {
 
 interface NumberPadFormProps extends NumberPadHeading {
   readonly pad: NumberPadState;
-  /** Controls after a single field. */
+  /** Controls at the end of the title's row. */
   readonly trailing?: ReactNode;
   /** A row of controls above the keys. */
   readonly children?: ReactNode;
@@ -116,7 +126,8 @@ export function NumberPadForm({
         )}
         {hasSingleField && fields}
         <Caption text={unit} />
-        {hasSingleField ? trailing : <View style={styles.field} />}
+        {!hasSingleField && <View style={styles.field} />}
+        {trailing}
         <IconButton icon="close" label="Cancel" onPress={pad.closePad} />
       </View>
       {!hasSingleField && <View style={styles.row}>{fields}</View>}
@@ -143,7 +154,6 @@ const useStyles = createUseStyles((palette) => ({
   header: { marginRight: -KEY_GAP },
   title: { flexShrink: 1 },
   field: { flex: 1, minWidth: 0 },
-  singleField: { fontSize: FONT_SIZES.title },
   selectedField: { borderColor: palette.accent },
   unselectedField: {
     paddingHorizontal: SPACING.md + 1,

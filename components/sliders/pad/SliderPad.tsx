@@ -19,7 +19,6 @@ import { SPACING } from '@/src/services/theme/tokens';
 import {
   formatInRange,
   formatVariableNumber,
-  MAX_SLIDER_PRECISION,
   type SliderField,
 } from '@/src/services/variables/sliders/slider';
 import {
@@ -40,13 +39,16 @@ const SCALE_OPTIONS: readonly SegmentOption<SliderScale>[] = [
   { value: 'logarithmic', label: 'Log' },
 ];
 
+/** The significant digits that the field has room for on a 360 pt screen. */
+const PLACEHOLDER_PRECISION = 12;
+
 function createPadField(variable: NumberVariable, field: SliderField): NumberPadField {
   const label = describeSliderField(variable.symbolId, field);
   if (field === 'value') {
-    const placeholder = formatVariableNumber(variable, MAX_SLIDER_PRECISION);
+    const placeholder = formatVariableNumber(variable, PLACEHOLDER_PRECISION);
     return { label, value: Number(variable.value.re), placeholder };
   }
-  const placeholder = formatInRange(variable[field], variable, MAX_SLIDER_PRECISION);
+  const placeholder = formatInRange(variable[field], variable, PLACEHOLDER_PRECISION);
   return { label, caption: field, value: variable[field], placeholder };
 }
 

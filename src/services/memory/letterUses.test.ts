@@ -38,13 +38,13 @@ describe('describeStoreEffects', () => {
   it('names the stored value and the number that a Store replaces', () => {
     expect(describeStoreEffects(findUses(NUMBER_WORKSPACE, 5), createExactValue(14), 10)).toEqual([
       'Its value 5 will be replaced with 14.',
-      'In workspace 2, R is 4.7k. It will be 14 in the next expression that you type it into.',
+      'R is 4.7k in workspace 2. It will be 14 in the next expression that you type it into.',
     ]);
   });
 
   it('says that a formula keeps its letter', () => {
     expect(describeStoreEffects(findUses(FORMULA_WORKSPACE), createExactValue(14), 10)).toEqual([
-      'In workspace 2, R stays a formula until you delete it there.',
+      'R stays a formula in workspace 2 until you delete it there.',
     ]);
   });
 });

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 
 import type { Memory, StoredValue } from './memory';
@@ -47,12 +48,15 @@ export function describeStoreEffects(
   significantDigits: number,
 ): string[] {
   const valueText = formatValue(value, significantDigits);
-  const workspaceEffects = workspaceUses.map(({ workspaceId, variable }) =>
-    variable.kind === 'formula'
-      ? `In workspace ${workspaceId}, ${name} stays a formula until you delete it there.`
-      : `In workspace ${workspaceId}, ${name} is ${formatVariableNumber(variable)}. It will be ${valueText} in the next expression that you type it into.`,
+  const numberTexts = workspaceUses.flatMap(({ workspaceId, variable }) =>
+    variable.kind === 'number' ? `${formatVariableNumber(variable)} in workspace ${workspaceId}` : [],
   );
-  if (!storedValue) return workspaceEffects;
-  const storedText = formatValue(storedValue.value, significantDigits);
-  return [`Its value ${storedText} will be replaced with ${valueText}.`, ...workspaceEffects];
+  const formulaTexts = workspaceUses.flatMap(({ workspaceId, variable }) =>
+    variable.kind === 'formula' ? `workspace ${workspaceId}` : [],
+  );
+  return compact([
+    storedValue && `Its value ${formatValue(storedValue.value, significantDigits)} will be replaced with ${valueText}.`,
+    numberTexts.length > 0 && `${name} is ${numberTexts.join(' and ')}. It will be ${valueText} in the next expression that you type it into.`,
+    formulaTexts.length > 0 && `${name} stays a formula in ${formulaTexts.join(' and ')} until you delete it there.`,
+  ]);
 }

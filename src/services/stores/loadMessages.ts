@@ -17,7 +17,7 @@ export function describeLoadStatus(status: LoadStatus, name: string): string {
     case 'unreadable':
       return `Could not load ${name}. Nothing is deleted, and Rolloff will try again.`;
     case 'damaged':
-      return `Some of ${name} could not be loaded, because the saved copy was damaged.`;
+      return `Could not load all of ${name}. The saved copy was damaged.`;
     case 'loaded':
       return `Recovered ${name}.`;
   }
