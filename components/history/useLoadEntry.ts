@@ -19,7 +19,7 @@ export function useLoadEntry(): (entry: HistoryEntry) => void {
 
   return useCallback(
     ({ row, variables, angleUnit }) => {
-      loadExpression(row, variables);
+      if (!loadExpression(row, variables)) return;
       returnToCalculator();
       if (angleUnit !== null && angleUnit !== currentAngleUnit) {
         showToast(`This was calculated in ${ANGLE_UNIT_NAMES[angleUnit]}`, {

@@ -16,7 +16,7 @@ const OPEN_INDEX = 1;
 
 /** The half row shows that the list scrolls. */
 const VISIBLE_ROW_COUNT = 4.5;
-const SHORT_SCREEN_VISIBLE_ROW_COUNT = 3.5;
+const SHORT_SCREEN_VISIBLE_ROW_COUNT = 2.5;
 
 /** Slides off the screen as the drawer collapses, so that no row stays under the system's bar. */
 function DrawerContent({ isCollapsed }: { readonly isCollapsed: boolean }): ReactNode {

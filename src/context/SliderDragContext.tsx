@@ -27,13 +27,14 @@ export function useIsSliderDragging(): boolean {
   return useStore(useSliderDrag().valuesStore, (values) => values !== null);
 }
 
-/** Returns the slider values of a workspace, including those of the drags in progress. */
+/** Returns the slider values of a workspace, following drags unless another screen covers the caller. */
 export function useParameterValues(workspaceId: WorkspaceId): ParameterValues {
   const variables = useUsedVariables(workspaceId);
   const storedValues = useMemo(() => getParameterValues(listSliders(variables)), [variables]);
   const isActive = useActiveWorkspaceId() === workspaceId;
+  const isFocused = useIsFocused();
   const draggedValues = useStore(useSliderDrag().valuesStore, (values) =>
-    isActive ? values : null,
+    isActive && isFocused ? values : null,
   );
   return useMemo(() => ({ ...storedValues, ...draggedValues }), [storedValues, draggedValues]);
 }
