@@ -3,25 +3,14 @@ import { expect, type Page, test } from '@playwright/test';
 import { expectExpression } from './support/expectExpression';
 import { openApp } from './support/openApp';
 import { locateKey, tapKeys } from './support/tapKeys';
+import { tapOverlapping } from './support/tapOverlapping';
 import { getCenter, startTouch, swipeBy } from './support/touch';
 
-/** Puts each finger down before the previous one lifts, without waiting for a frame. */
 async function tapKeysOverlapping(page: Page, keys: string) {
-  const touches = await Promise.all(
-    keys.split(' ').map(async (keyId, index) => ({
-      ...(await getCenter(locateKey(page, keyId))),
-      id: index % 2,
-    })),
+  await tapOverlapping(
+    page,
+    keys.split(' ').map((keyId) => locateKey(page, keyId)),
   );
-  const session = await page.context().newCDPSession(page);
-  for (const [index, touch] of touches.entries()) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [touch] });
-    if (index > 0) {
-      const touchPoints = [touches[index - 1]];
-      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints });
-    }
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 for (const joystick of [false, true]) {

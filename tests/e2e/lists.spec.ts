@@ -6,7 +6,11 @@ import { locateResult } from './support/locators';
 import { DEVICES, openApp } from './support/openApp';
 import { getCenter, startTouch, swipeBy } from './support/touch';
 
-const STORED_VALUE = { name: 'A', re: 5, im: 0, createdAt: '2027-03-10T09:00:00.000Z' };
+const STORED_VALUE = {
+  name: 'A',
+  value: { re: '5', im: '0', error: '0' },
+  createdAt: '2027-03-10T09:00:00.000Z',
+};
 
 function locateHistoryRow(page: Page, index: number) {
   return page.getByRole('button', { name: new RegExp(`^${index} gives`) });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { findCrossing } from '@/tests/support/plotPaths';
-import { pressButton } from '@/tests/support/screen/controls';
+import { pressButton, pressTab } from '@/tests/support/screen/controls';
 import { getElementName, listRenderedNames } from '@/tests/support/screen/listRenderedNames';
 import { getGridPoint, listTickLabels, readCurve } from '@/tests/support/screen/readPlot';
 import { renderPlot } from '@/tests/support/screen/renderApp';
@@ -78,9 +79,33 @@ describe('during a slider drag', () => {
         'phase-crossover',
         'Phase margin 20.0° at 0.969 rad/s',
         'Gain margin 6.02 dB at 1.41 rad/s',
-        'Value of K',
       ]),
     );
+  });
+});
+
+describe("the stable interval 0 < K < 20 on K's track", () => {
+  async function showClosedLoopRoots(slider) {
+    await renderPlot(['K/(s*(s+1)*(s+4))'], { sliders: { K: slider } });
+    await pressTab('Roots');
+    await pressTab('Closed loop');
+  }
+
+  it.each([
+    [{ max: 50 }, 40],
+    [{ min: 0.2, max: 2000, scale: 'logarithmic' }, 50],
+  ])('covers the slider %j for %d percent', async (slider, expectedPercent) => {
+    await showClosedLoopRoots(slider);
+
+    const { left, width } = StyleSheet.flatten(screen.getByTestId('track-highlight').props.style);
+
+    expect([left, width].map(parseFloat)).toEqual([0, expect.closeTo(expectedPercent)]);
+  });
+
+  it('is not drawn on a range beyond it', async () => {
+    await showClosedLoopRoots({ value: 30, min: 30, max: 50 });
+
+    expect(screen.queryByTestId('track-highlight')).toBeNull();
   });
 });
 

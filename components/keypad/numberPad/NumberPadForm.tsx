@@ -60,7 +60,13 @@ function PadField({ pad, fieldIndex }: PadFieldProps): ReactNode {
           onPress={() => pad.selectField(fieldIndex)}
           style={styles.unselectedField}
         >
-          <AppText weight="medium" color={text ? 'text' : 'secondaryText'} allowFontScaling={false} isControlLabel style={{ fontSize }}>
+          <AppText
+            weight="medium"
+            color={text ? 'text' : 'secondaryText'}
+            allowFontScaling={false}
+            isControlLabel
+            style={{ fontSize }}
+          >
             {text || placeholder}
           </AppText>
         </TouchTarget>

@@ -49,14 +49,19 @@ export function describeStoreEffects(
 ): string[] {
   const valueText = formatValue(value, significantDigits);
   const numberTexts = workspaceUses.flatMap(({ workspaceId, variable }) =>
-    variable.kind === 'number' ? `${formatVariableNumber(variable)} in workspace ${workspaceId}` : [],
+    variable.kind === 'number'
+      ? `${formatVariableNumber(variable)} in workspace ${workspaceId}`
+      : [],
   );
   const formulaTexts = workspaceUses.flatMap(({ workspaceId, variable }) =>
     variable.kind === 'formula' ? `workspace ${workspaceId}` : [],
   );
   return compact([
-    storedValue && `Its value ${formatValue(storedValue.value, significantDigits)} will be replaced with ${valueText}.`,
-    numberTexts.length > 0 && `${name} is ${numberTexts.join(' and ')}. It will be ${valueText} in the next expression that you type it into.`,
-    formulaTexts.length > 0 && `${name} stays a formula in ${formulaTexts.join(' and ')} until you delete it there.`,
+    storedValue &&
+      `Its value ${formatValue(storedValue.value, significantDigits)} will be replaced with ${valueText}.`,
+    numberTexts.length > 0 &&
+      `${name} is ${numberTexts.join(' and ')}. It will be ${valueText} in the next expression that you type it into.`,
+    formulaTexts.length > 0 &&
+      `${name} stays a formula in ${formulaTexts.join(' and ')} until you delete it there.`,
   ]);
 }
