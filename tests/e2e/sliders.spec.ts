@@ -93,16 +93,20 @@ test('a drag brings the selected chip back into view', async ({ page }) => {
 test('a tap on a partly hidden chip brings it into view', async ({ page }) => {
   await openApp(page, {
     expressions: [TWELVE_PARAMETERS],
-    sliders: { c: { value: 4700, max: 10_000 } },
+    sliders: { b: { value: 4712.3, max: 10_000 } },
     device: '360x640',
   });
-  const chip = page.getByRole('button', { name: 'c = 4.7k' });
-  await expect(chip).not.toBeInViewport({ ratio: 1 });
-  const { x, y } = await getCenter(chip);
+  const chip = page.getByRole('button', { name: 'b = 4.7123k' });
+  async function getHiddenWidth() {
+    const { x, width } = (await chip.boundingBox())!;
+    const countBox = (await page.getByRole('button', { name: /more variables/ }).boundingBox())!;
+    return x + width - countBox.x;
+  }
+  await expect.poll(getHiddenWidth).toBeGreaterThan(0);
 
-  await page.touchscreen.tap(x, y);
+  await chip.tap();
 
-  await expect(chip).toBeInViewport({ ratio: 1 });
+  await expect.poll(getHiddenWidth).toBeLessThanOrEqual(0);
 });
 
 test.describe("a tap on the handle of the plot's drawer", () => {

@@ -140,7 +140,7 @@ describe('the pad of a value', () => {
   it("opens the letter's formula in the editor", async () => {
     await openValuePad('2*R');
     await pressPadKeys('Formula…');
-    await pressKeys('3 + 4');
+    await pressKeys('3 + 4 =');
     expectResult('14');
   });
 

@@ -28,7 +28,7 @@ interface PadFieldProps {
 }
 
 /** The selected field is a text input, for a hardware keyboard and for Paste. */
-function PadField({ pad, fieldIndex }: PadFieldProps): ReactNode {
+export function PadField({ pad, fieldIndex }: PadFieldProps): ReactNode {
   const styles = useStyles();
   const field = pad.fields[fieldIndex];
   const placeholder = field.placeholder ?? formatWithPrefix(field.value, MAX_SIGNIFICANT_DIGITS);
