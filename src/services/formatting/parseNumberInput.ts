@@ -8,7 +8,7 @@ import { PREFIX_EXPONENTS } from './siPrefix';
 /** How a number was written: 4700, 4.7e3 or 4.7k. */
 export type InputNotation = 'plain' | 'exponent' | 'prefix';
 
-export interface NumberInput {
+interface NumberInput {
   readonly status: 'parsed';
   readonly value: number;
   /** The number with every typed digit, of which `value` is the nearest double. */

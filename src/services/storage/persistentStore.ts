@@ -11,7 +11,7 @@ import {
 import { updateStore } from './updateStore';
 import type { WriteQueue } from './writeQueue';
 
-export interface StorageStatus {
+interface StorageStatus {
   readonly loadStatus: LoadStatus;
   /** True from a failed write until a successful one. */
   readonly isUnsaved: boolean;
@@ -119,7 +119,7 @@ export async function loadPersistentStore<Value>(
   }
 
   await readUnreadKeys();
-  // A second attempt keeps a passing fault from the user.
+  // One immediate retry covers a transient I/O error.
   await readUnreadKeys();
   if (damagedText !== null || hasInterimText) writeQueue.scheduleWrite(writeValue);
   store.subscribe(() => writeQueue.scheduleWrite(writeValue));

@@ -101,10 +101,10 @@ export function listDecades({ min, max, scale }: SliderRange): number[] {
 
 /** Returns the position of `value` on the track, from 0 at `min` to 1 at `max`. */
 export function getTrackFraction({ min, max, scale }: SliderRange, value: number): number {
-  const project = (x: number): number => (scale === 'linear' ? x : Math.log(x));
+  const projectValue = (x: number): number => (scale === 'linear' ? x : Math.log(x));
   // Limits a few doubles apart can have equal logarithms.
-  const span = project(max) - project(min);
-  return span > 0 ? (project(clamp(value, min, max)) - project(min)) / span : 0;
+  const span = projectValue(max) - projectValue(min);
+  return span > 0 ? (projectValue(clamp(value, min, max)) - projectValue(min)) / span : 0;
 }
 
 function interpolateLinearly(range: SliderRange, fraction: number): number {
@@ -125,6 +125,7 @@ function interpolateLogarithmically(range: SliderRange, fraction: number): numbe
 export function getValueAtFraction(range: SliderRange, fraction: number): number {
   if (fraction <= 0) return range.min;
   if (fraction >= 1) return range.max;
-  const interpolate = range.scale === 'linear' ? interpolateLinearly : interpolateLogarithmically;
-  return clamp(interpolate(range, fraction), range.min, range.max);
+  const interpolateValue =
+    range.scale === 'linear' ? interpolateLinearly : interpolateLogarithmically;
+  return clamp(interpolateValue(range, fraction), range.min, range.max);
 }

@@ -9,7 +9,7 @@ import { type Formulas, getSlot, isStructure, type Row } from '../../editor/node
 export type StepDirection = 1 | -1;
 
 /** What − and + move through: the multiples of a number, or the E24 series. */
-export type SliderStep = number | 'E24';
+type SliderStep = number | 'E24';
 
 /** The preferred values of IEC 60063 in the decade from 10. */
 // prettier-ignore
