@@ -25,7 +25,7 @@ const DUPLICATE_DISTANCE = 1e-14;
 const MAX_CALCULUS_SAMPLE_COUNT = 200;
 
 /** Periodic roots are resolved until they are this many base grid steps apart, or else this many. */
-const MIN_ALIAS_SPACING = 2;
+const MIN_ALIAS_SPACING = 4;
 const MIN_ALIAS_COUNT = 8;
 
 /** Thins the base grid of a response that is slow to evaluate; refinement restores its detail. */

@@ -41,6 +41,9 @@ export interface Margins {
 /** A margin below this many dB or degrees is the error of solving for its crossover. */
 const MAX_ROUNDOFF = 1e-9;
 
+/** The error of the phase where a peak only touches 0 dB, as that of a band-pass filter does at 0°. */
+const MAX_TANGENCY_ERROR_DEG = 5e-5;
+
 /** dB or degrees. Margins that differ by less read the same, so the lower frequency is selected. */
 const MARGIN_RESOLUTION = 1e-4;
 
@@ -60,8 +63,9 @@ function rankByDistance(margin: number): number {
 }
 
 function createWrappedCrossover(point: ResponsePoint, isStable: boolean): GainCrossover {
-  const turnCount = Math.ceil((point.phaseDeg - MAX_ROUNDOFF) / 360);
-  const phaseMarginDeg = removeRoundoff(point.phaseDeg + 180 - 360 * turnCount);
+  const turnCount = Math.ceil((point.phaseDeg - MAX_TANGENCY_ERROR_DEG) / 360);
+  const lagDeg = 360 * turnCount - point.phaseDeg;
+  const phaseMarginDeg = lagDeg < MAX_TANGENCY_ERROR_DEG ? 180 : removeRoundoff(180 - lagDeg);
   return { omega: point.omega, phaseMarginDeg, isLead: isStable && phaseMarginDeg < 0 };
 }
 

@@ -14,6 +14,7 @@ function* isProper(response: FrequencyResponse): Task<boolean> {
 export function* isLoopGain(response: FrequencyResponse): Task<boolean> {
   if (!response.isTransferFunction || !(yield* isProper(response))) return false;
   const { phaseMargin, gainMargin } = yield* computeMargins(response);
-  if (phaseMargin || gainMargin) return true;
+  // A margin of 180° is H = +1, where a filter's passband touches unity gain.
+  if (gainMargin || (phaseMargin && phaseMargin.phaseMarginDeg !== 180)) return true;
   return (yield* assessClosedLoop(response))?.stability === 'unstable';
 }
