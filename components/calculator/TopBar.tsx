@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,7 +14,7 @@ const DESTINATIONS = [
   { route: '/settings', label: 'Settings', icon: 'cog-outline' },
 ] as const;
 
-export function TopBar(): ReactNode {
+export const TopBar = memo(function TopBar(): ReactNode {
   return (
     <View style={styles.bar}>
       <WorkspaceTabs />
@@ -30,7 +30,7 @@ export function TopBar(): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Eight touch targets need 352 pt, so on a 360 pt screen the bar also uses both screen margins.

@@ -20,7 +20,7 @@ import {
   type SheetKeyId,
 } from '@/src/services/keypad/keypadLayout';
 import { describeCursor } from '@/src/services/typesetting/describeCursor';
-import { findNamingError } from '@/src/services/workspace/naming';
+import { findExpressionError } from '@/src/services/workspace/naming';
 import { getEditorState, type Workspace } from '@/src/services/workspace/workspace';
 
 export function useKeypadController(onOpenSheet: (keyId: SheetKeyId) => void): KeypadController {
@@ -41,7 +41,7 @@ export function useKeypadController(onOpenSheet: (keyId: SheetKeyId) => void): K
     }
 
     function openSheet(keyId: SheetKeyId): void {
-      const message = keyId === 'Name' && findNamingError(getWorkspace());
+      const message = keyId === 'Name' && findExpressionError(getWorkspace());
       if (message) showToast(message);
       else onOpenSheet(keyId);
     }

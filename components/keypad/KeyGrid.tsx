@@ -25,9 +25,10 @@ export function KeyGrid({
 }: KeyGridProps): ReactNode {
   return rows.map((keyIds, rowIndex) => (
     <View key={rowIndex} style={[styles.row, { height: keyHeight + KEY_GAP }]}>
-      {keyIds.map((keyId) => (
+      {keyIds.map((keyId, columnIndex) => (
         <Key
-          key={keyId}
+          // A change of page reuses the native view and gesture handler in each position.
+          key={columnIndex}
           keyId={keyId}
           height={keyHeight}
           controller={controller}

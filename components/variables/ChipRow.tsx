@@ -1,12 +1,11 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { createUseStyles } from '@/components/ui/createUseStyles';
 import { KEY_GAP } from '@/src/services/theme/tokens';
 
-import { EdgeFade } from './EdgeFade';
-import { LEFT_PADDING, OVERFLOW_WIDTH, useChipScroll } from './useChipScroll';
+import { EdgeFade, FADE_WIDTH } from './EdgeFade';
+import { LEFT_PADDING, useChipScroll } from './useChipScroll';
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
@@ -18,7 +17,6 @@ interface ChipRowProps {
 
 /** A scrolling row that starts at the card's edge. A last chip counts those that are out of view. */
 export function ChipRow({ symbolIds, selectedSymbolId, renderChip }: ChipRowProps): ReactNode {
-  const styles = useStyles();
   const { scrollViewRef, hiddenCount, onViewportLayout, onChipLayout, onScroll, showNextChips } =
     useChipScroll(symbolIds, selectedSymbolId);
   return (
@@ -38,7 +36,7 @@ export function ChipRow({ symbolIds, selectedSymbolId, renderChip }: ChipRowProp
         ))}
       </ScrollView>
       {hiddenCount > 0 && (
-        <View style={styles.overflow}>
+        <View>
           <EdgeFade />
           <Chip
             label={`+${hiddenCount}`}
@@ -51,10 +49,9 @@ export function ChipRow({ symbolIds, selectedSymbolId, renderChip }: ChipRowProp
   );
 }
 
-const useStyles = createUseStyles((palette) => ({
+const styles = StyleSheet.create({
   // A track in the same row has a flex of 1.
-  viewport: { flex: 2 },
+  viewport: { flex: 2, flexDirection: 'row' },
   content: { gap: KEY_GAP, paddingLeft: LEFT_PADDING },
-  overflowingContent: { paddingRight: OVERFLOW_WIDTH },
-  overflow: { position: 'absolute', top: 0, right: 0, backgroundColor: palette.surface },
-}));
+  overflowingContent: { paddingRight: FADE_WIDTH },
+});

@@ -35,7 +35,7 @@ interface ChipScroll {
 export const LEFT_PADDING = SPACING.lg;
 
 /** The points that the count of hidden chips and its fade cover. */
-export const OVERFLOW_WIDTH = MIN_TOUCH_SIZE + FADE_WIDTH;
+const OVERFLOW_WIDTH = MIN_TOUCH_SIZE + FADE_WIDTH;
 
 function listChipExtents(widths: readonly number[]): Interval[] {
   let left = LEFT_PADDING;

@@ -58,13 +58,15 @@ export function useKnownVariables(): KnownVariables {
 export function useVariableText(variable: Variable, overrides = NO_VARIABLES): string | null {
   const angleUnit = useSetting('angleUnit');
   const workspaceVariables = useDeferredValue(useActiveWorkspace(({ variables }) => variables));
+  const { symbolId } = variable;
+  const hasFormula = variable.kind === 'formula' && variable.row.length > 0;
   const input = useMemo(() => {
-    if (variable.kind === 'number' || variable.row.length === 0) return null;
-    const row = [parseSymbolId(variable.symbolId)];
+    if (!hasFormula) return null;
+    const row = [parseSymbolId(symbolId)];
     if (hasPlotVariable(row, workspaceVariables)) return null;
     const variables = mergeVariables(listUsedVariables(row, workspaceVariables), overrides);
     return { row, variables };
-  }, [variable, workspaceVariables, overrides]);
+  }, [symbolId, hasFormula, workspaceVariables, overrides]);
   const draggedValues = useDeferredValue(
     useStore(useSliderDrag().valuesStore, (values) =>
       values && input?.variables.some((used) => used.symbolId in values) ? values : null,

@@ -20,7 +20,7 @@ import {
 const SCENARIO_TIMEOUT_MS = 120_000;
 
 function queryDesignMargin() {
-  return screen.queryByLabelText(/Phase margin.*50\.5°.*8\.89 rad\/s/);
+  return screen.queryByLabelText(/^Phase margin.*50\.5°.*8\.89 rad\/s/);
 }
 
 it(
@@ -90,7 +90,7 @@ describe('the plot of CG', () => {
   it('follows a drag of a', async () => {
     const drag = await startSliderDrag('a');
     await drag.moveTo(0.2);
-    expect(screen.getByLabelText(/Phase margin.*50\.2°.*15\.4 rad\/s/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Phase margin.*50\.2°.*15\.4 rad\/s/)).toBeOnTheScreen();
   });
 
   it('is overlaid on another workspace', async () => {

@@ -2,6 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { locateEditor } from './support/locators';
 import { DEVICES, openApp } from './support/openApp';
+import { locateKey } from './support/tapKeys';
 
 const MIN_EDITOR_HEIGHT = 80;
 
@@ -14,17 +15,24 @@ const SCREENS = [
   { title: 'an empty calculator', expressions: [] },
   { title: 'a complex result with sliders', expressions: ['(R∠30°)/(3+7j*L)'] },
   { title: 'a transfer function with sliders', expressions: [TRANSFER_FUNCTION] },
+  { title: 'formulas with sliders', expressions: ['C*G'], formulas: { G: TRANSFER_FUNCTION } },
   { title: 'a Bode plot with sliders', expressions: [TRANSFER_FUNCTION], path: '/plot' },
 ];
 
+/** Leaves out the controls of a list that scrolls, since they have no fixed position. */
 function listControlBounds(page: Page) {
   return page
     .getByRole('button')
     .or(page.getByRole('tab'))
     .evaluateAll((elements) =>
-      elements.map((element) => {
+      elements.flatMap((element) => {
         const { left, top, right, bottom } = element.getBoundingClientRect();
-        return { name: element.ariaLabel, left, top, right, bottom };
+        for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+          const overflows =
+            parent.scrollWidth > parent.clientWidth || parent.scrollHeight > parent.clientHeight;
+          if (overflows && getComputedStyle(parent).overflow.includes('auto')) return [];
+        }
+        return [{ name: element.ariaLabel, left, top, right, bottom }];
       }),
     );
 }
@@ -65,6 +73,19 @@ for (const device of Object.keys(DEVICES) as (keyof typeof DEVICES)[]) {
       });
     }
 
+    test('the Var page and Name fit the screen', async ({ page }) => {
+      await openApp(page, { device, expressions: ['2*Z'], formulas: { Z: '41.57+21.49j' } });
+      await locateKey(page, 'Var').tap();
+      await expect.poll(() => listOverlaps(page)).toEqual([]);
+      await locateKey(page, 'Name').tap();
+      await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
+    });
+
+    test('a complex result with sliders shows its polar form', async ({ page }) => {
+      await openApp(page, { device, expressions: ['3*a+4j*b'] });
+      await expect(page.getByLabel('Other form')).toBeInViewport({ ratio: 1 });
+    });
+
     test('the editor keeps 80 pt beside a plot preview and sliders', async ({ page }) => {
       await openApp(page, { device, expressions: [TRANSFER_FUNCTION] });
       const bounds = await locateEditor(page).boundingBox();
@@ -72,3 +93,15 @@ for (const device of Object.keys(DEVICES) as (keyof typeof DEVICES)[]) {
     });
   });
 }
+
+test('a tall expression takes height from the plot preview and the sliders', async ({ page }) => {
+  await openApp(page, { expressions: ['(K+1/(1+a/s))/(1+1/(s+b/s))'] });
+  const drawing = locateEditor(page).locator('svg').first();
+  await expect(drawing).toBeInViewport({ ratio: 1 });
+});
+
+test('the count of hidden chips scrolls to them', async ({ page }) => {
+  await openApp(page, { device: '360x640', expressions: ['a+b+c+d'] });
+  await page.getByRole('button', { name: '2 more variables' }).tap();
+  await expect(page.getByRole('button', { name: 'd = 1' })).toBeInViewport({ ratio: 1 });
+});

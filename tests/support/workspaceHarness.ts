@@ -8,6 +8,8 @@ import { setStoredValue } from '@/src/services/memory/memory';
 import { DEFAULT_SETTINGS } from '@/src/services/settings/settings';
 import { updateStore } from '@/src/services/storage/updateStore';
 import { createWorkspaceActions } from '@/src/services/stores/workspaceActions';
+import { getValueAtFraction } from '@/src/services/variables/sliders/slider';
+import { createSliderVariable, getVariable, listSliders } from '@/src/services/variables/variable';
 import { createCalculator } from '@/src/services/workspace/calculator';
 import { EMPTY_WORKSPACE } from '@/src/services/workspace/workspace';
 import { WORKSPACE_IDS } from '@/src/services/workspace/workspaceId';
@@ -28,6 +30,7 @@ export const workspaceCommandsArbitrary = fc.array(
     },
     fc.tuple(fc.constant('setValue'), symbolIdArbitrary, fc.integer({ min: -9, max: 9000 })),
     fc.tuple(fc.constant('setValue'), symbolIdArbitrary, fc.nat(9), fc.nat(9)),
+    fc.tuple(fc.constant('releaseSlider'), symbolIdArbitrary, fc.constantFrom(0, 0.3, 0.8, 1)),
     fc.tuple(fc.constant('storeValue'), symbolIdArbitrary, fc.nat(9)),
     fc.tuple(fc.constant('nameExpression'), symbolIdArbitrary),
     fc.tuple(fc.constantFrom('editFormula', 'deleteVariable'), symbolIdArbitrary),
@@ -75,8 +78,18 @@ export function createWorkspaceHarness() {
       }
     },
 
+    /** Does what a tap on a solution does. */
     setValue(symbolId: string, re: number, im = 0) {
       actions.setNumber(symbolId, createExactValue(re, im));
+    },
+
+    releaseSlider(symbolId: string, fraction: number) {
+      const sliders = listSliders([getVariable(harness.getWorkspace().variables, symbolId)]);
+      actions.setVariables(
+        sliders.map((slider) =>
+          createSliderVariable({ ...slider, value: getValueAtFraction(slider, fraction) }),
+        ),
+      );
     },
 
     /** Does what Memory's Store does. */

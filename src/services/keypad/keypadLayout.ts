@@ -3,7 +3,7 @@ import type { WorkspaceKeyId } from '../workspace/workspaceInput';
 const VARIABLE_KEY_PREFIX = 'variable:';
 
 /** A key of the Var page that inserts a letter, such as `variable:Z_1`. */
-export type VariableKeyId = `${typeof VARIABLE_KEY_PREFIX}${string}`;
+type VariableKeyId = `${typeof VARIABLE_KEY_PREFIX}${string}`;
 
 /** The keys that open a sheet. */
 export const SHEET_KEY_IDS = ['Name', 'Solve', 'All'] as const;

@@ -1,5 +1,5 @@
 /** The symbol id on each variable key of the Var page, or null for an empty position. */
-export type VariableSlots = readonly (string | null)[];
+type VariableSlots = readonly (string | null)[];
 
 export const VARIABLE_KEYS_PER_ROW = 4;
 

@@ -7,7 +7,6 @@ import type { DecimalValue } from '../math/decimal/decimalValue';
 import { updateStore } from '../storage/updateStore';
 import type { Variable } from '../variables/variable';
 import { nameExpression } from '../workspace/naming';
-import type { PlotState } from '../workspace/plotState';
 import { supersedeNumber } from '../workspace/storedNumbers';
 import {
   closeFormula,
@@ -20,7 +19,7 @@ import type { Workspace } from '../workspace/workspace';
 import { loadExpression, redoEdit, setCursor, undoEdit } from '../workspace/workspaceEdits';
 import type { WorkspaceId } from '../workspace/workspaceId';
 import {
-  checkVariableLimits,
+  checkLimits,
   type InputResult,
   insertNodes,
   pressKey,
@@ -48,7 +47,6 @@ export interface WorkspaceActions {
   readonly closeFormula: () => void;
   /** Tells every workspace that Memory has just stored a number under `symbolId`. */
   readonly supersedeNumbers: (symbolId: string) => void;
-  readonly updatePlotState: (getNextState: (plotState: PlotState) => PlotState) => void;
 }
 
 /** `onRefuse` receives the user's message for a refused edit. */
@@ -78,7 +76,7 @@ export function createWorkspaceActions(
   }
 
   function applyWithinLimits(transition: (workspace: Workspace) => Workspace): boolean {
-    return applyInput((workspace) => checkVariableLimits(workspace, transition(workspace)));
+    return applyInput((workspace) => checkLimits(workspace, transition(workspace)));
   }
 
   function supersedeNumbers(symbolId: string): void {
@@ -109,7 +107,5 @@ export function createWorkspaceActions(
       applyWithinLimits((workspace) => editFormula(workspace, symbolId, getMemory())),
     closeFormula: () => updateWorkspace(closeFormula),
     supersedeNumbers,
-    updatePlotState: (getNextState) =>
-      updateWorkspace((workspace) => ({ ...workspace, plot: getNextState(workspace.plot) })),
   };
 }

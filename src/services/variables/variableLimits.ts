@@ -1,6 +1,8 @@
+import difference from 'lodash/difference';
 import sumBy from 'lodash/sumBy';
 
 import type { Variable } from './variable';
+import { findLimitError } from '../editor/limits';
 import { getByteLength } from '../storage/storageDefinition';
 
 export const MAX_VARIABLE_COUNT = 100;
@@ -29,5 +31,8 @@ export function findVariableLimitError(
   if (sumBy(next, countBytes) > Math.max(MAX_VARIABLE_BYTES, sumBy(previous, countBytes))) {
     return 'This workspace has no room for more formulas. Delete some under All on the Var page.';
   }
-  return null;
+  const changedRows = difference(next, previous).flatMap((variable) =>
+    variable.kind === 'formula' ? [variable.row] : [],
+  );
+  return changedRows.map(findLimitError).find((message) => message !== null) ?? null;
 }

@@ -1,7 +1,7 @@
 import { serializeEditorState } from '@/tests/support/serializeEditorState';
 import { createWorkspaceHarness } from '@/tests/support/workspaceHarness';
 
-import { findNamingError, suggestName } from './naming';
+import { findExpressionError, suggestName } from './naming';
 
 jest.useFakeTimers();
 
@@ -69,7 +69,7 @@ it.each([
   ['1 +', /Finish the expression/],
 ])('has nothing to name after "%s"', (keys, expected) => {
   harness.pressKeys(keys);
-  expect(findNamingError(harness.getWorkspace())).toMatch(expected);
+  expect(findExpressionError(harness.getWorkspace())).toMatch(expected);
 });
 
 it.each([

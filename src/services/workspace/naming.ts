@@ -2,7 +2,7 @@ import { listShownVariables } from './shownVariables';
 import { assignVariables, setExpression } from './snapshotEdits';
 import type { Workspace } from './workspace';
 import { commitEdit, markResultFinal } from './workspaceEdits';
-import { checkVariableLimits, findShownValue, type InputResult } from './workspaceInput';
+import { checkLimits, findShownValue, type InputResult } from './workspaceInput';
 import { formatSymbolId } from '../editor/formatSymbol';
 import { isVariableId, parseSymbolId } from '../editor/symbols';
 import type { AngleUnit } from '../expression/evaluation';
@@ -16,7 +16,7 @@ function usesLetter(workspace: Workspace, symbolId: string): boolean {
 }
 
 /** Returns the user's message if there is no finished expression to name, or null. */
-export function findNamingError(workspace: Workspace): string | null {
+export function findExpressionError(workspace: Workspace): string | null {
   if (workspace.openFormula)
     return 'This formula has a name. Tap Done to return to the expression.';
   const { status } = resolveExpression(workspace.row, listShownVariables(workspace), 'rad');
@@ -65,5 +65,5 @@ export function nameExpression(
       : assignRow(previous, workspace.row);
   const edit = assignVariables(setExpression(workspace, [parseSymbolId(symbolId)]), [variable]);
   const named = markResultFinal(commitEdit(workspace, edit), value, angleUnit);
-  return checkVariableLimits(workspace, named);
+  return checkLimits(workspace, named);
 }

@@ -13,6 +13,7 @@ import {
 
 import { listShownVariables } from './shownVariables';
 import { getEditorState } from './workspace';
+import { MAX_NODE_COUNT } from '../editor/limits';
 import { MAX_VARIABLE_COUNT } from '../variables/variableLimits';
 
 jest.useFakeTimers();
@@ -79,6 +80,11 @@ describe('the formula of C, opened from 10/C with C = 4', () => {
     expect(harness.getResultText()).toBe('Enter a formula for C');
   });
 
+  it('lets an insertion that assigns C go into the expression', () => {
+    harness.insertNodes(parseText('C'), createVariables({ formulas: { C: '2+3' } }));
+    expect([serializeEditor(), harness.getResultText()]).toEqual(['[10/CC|]', '0.4']);
+  });
+
   it.each([
     ['deleted', () => harness.deleteVariable('C'), '10'],
     ['given a number', () => harness.setValue('C', 5), '2'],
@@ -139,6 +145,13 @@ describe('limits', () => {
     expect(harness.refusals).toEqual([expect.stringContaining('no room')]);
   });
 
+  it('refuses a key that makes a formula too long', () => {
+    setFormulas(1, () => '1'.repeat(MAX_NODE_COUNT));
+    harness.editFormula('G_1');
+    harness.pressKeys('2');
+    expect(harness.refusals).toEqual([expect.stringContaining('too long')]);
+  });
+
   it('reports 30 formulas that each use the previous one twice', () => {
     setFormulas(30, (index) => `G_${index}+G_${index}`);
     harness.pressKeys('G 3 0');
@@ -146,7 +159,7 @@ describe('limits', () => {
   });
 });
 
-it('undo and redo restore every state through any mix of keys, numbers, names and deletions', () => {
+it('undo and redo restore every state through any mix of keys, drags, names and solves', () => {
   fc.assert(
     fc.property(workspaceCommandsArbitrary, (commands) => {
       const { getWorkspace, runCommand, undoEdit, redoEdit } = createWorkspaceHarness();

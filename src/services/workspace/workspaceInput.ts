@@ -5,7 +5,7 @@ import { commitEdit, markResultFinal } from './workspaceEdits';
 import { applyKey } from '../editor/applyKey';
 import { ARROW_KEYS, type KeyId, PREFIX_KEYS } from '../editor/keys';
 import { findLimitError } from '../editor/limits';
-import { type EditorState, OPERATORS, type Row } from '../editor/nodes';
+import { OPERATORS, type Row } from '../editor/nodes';
 import { insertRow } from '../editor/rowInsertion';
 import { createDigit, createOperator } from '../editor/tokens';
 import type { AngleUnit } from '../expression/evaluation';
@@ -68,25 +68,21 @@ function getStartState(workspace: Workspace, keyId: KeyId): WorkspaceSnapshot {
   return setExpression(workspace, LEFT_OPERAND_KEYS.includes(keyId) ? getResultRow(workspace) : []);
 }
 
-/** Refuses `next` if its variables have grown past a limit since `previous`. */
-export function checkVariableLimits(previous: Workspace, next: Workspace): InputResult {
-  const message = findVariableLimitError(previous.variables, next.variables);
+/** Refuses `next` if it has grown past a limit since `previous`. Derived marks count too. */
+export function checkLimits(previous: Workspace, next: Workspace): InputResult {
+  const message =
+    findLimitError(next.row) ?? findVariableLimitError(previous.variables, next.variables);
   return message === null ? { status: 'applied', workspace: next } : { status: 'refused', message };
 }
 
 function commitInput(
   workspace: Workspace,
   startState: WorkspaceSnapshot,
-  editorState: EditorState,
-  variables: readonly Variable[],
+  edit: WorkspaceSnapshot,
   storedNumbers: readonly StoredNumber[],
 ): InputResult {
-  const message = findLimitError(editorState.row);
-  if (message !== null) return { status: 'refused', message };
-  const edited = setEditorState(startState, editorState);
-  const assigned = variables.length > 0 ? assignVariables(edited, variables) : edited;
-  const edit = adoptStoredNumbers(assigned, startState, storedNumbers);
-  return checkVariableLimits(workspace, commitEdit(workspace, edit));
+  const edited = commitEdit(workspace, adoptStoredNumbers(edit, startState, storedNumbers));
+  return checkLimits(workspace, edited);
 }
 
 /** Inserts `row` and assigns `variables` in one undo step. After "=" it starts a new expression. */
@@ -97,8 +93,9 @@ export function insertNodes(
   storedNumbers: readonly StoredNumber[] = [],
 ): InputResult {
   const startState = workspace.isFinal ? setExpression(workspace, []) : workspace;
-  const editorState = insertRow(getEditorState(startState), row);
-  return commitInput(workspace, startState, editorState, variables, storedNumbers);
+  const assigned = assignVariables(startState, variables);
+  const edit = setEditorState(assigned, insertRow(getEditorState(assigned), row));
+  return commitInput(workspace, startState, edit, storedNumbers);
 }
 
 export function pressKey(
@@ -112,6 +109,6 @@ export function pressKey(
       : { status: 'applied', workspace };
   }
   const startState = getStartState(workspace, keyId);
-  const editorState = applyKey(getEditorState(startState), keyId);
-  return commitInput(workspace, startState, editorState, [], storedNumbers);
+  const edit = setEditorState(startState, applyKey(getEditorState(startState), keyId));
+  return commitInput(workspace, startState, edit, storedNumbers);
 }

@@ -1,26 +1,20 @@
-import unionBy from 'lodash/unionBy';
 import * as v from 'valibot';
 
-import { migratePlotState, plotStateSchema } from './plotState';
+import { migrateWorkspace } from './migrateWorkspace';
+import { plotStateSchema } from './plotState';
 import { decodeStack, encodeStack, type StoredSnapshot } from './storedStacks';
 import { EMPTY_WORKSPACE, type Workspace } from './workspace';
 import { WORKSPACE_IDS, type WorkspaceId, workspaceIdSchema } from './workspaceId';
 import { isValidCursor } from '../editor/paths';
 import { rowSchema } from '../editor/rowSchema';
 import { decimalValueSchema } from '../math/decimal/decimalValue';
-import { getFields, mapItems, recoverFields, recoverItems } from '../storage/recovery';
+import { getFields, recoverFields, recoverItems } from '../storage/recovery';
 import {
   getByteLength,
   type StorageDefinition,
   takeWithinBytes,
 } from '../storage/storageDefinition';
-import { migrateExpression, migrateValue } from '../variables/migrateVersion1';
-import {
-  isDefaultVariable,
-  numberVariableSchema,
-  symbolIdSchema,
-  variableSchema,
-} from '../variables/variable';
+import { numberVariableSchema, symbolIdSchema, variableSchema } from '../variables/variable';
 
 interface StoredWorkspace extends Omit<Workspace, 'undoStack' | 'redoStack'> {
   readonly undoStack: readonly StoredSnapshot[];
@@ -109,40 +103,6 @@ function recoverWorkspace(data: unknown): Workspace {
     // A lost field may have changed the value of the expression.
     ansAngleUnit: null,
   });
-}
-
-/** Version 1 also stored the sliders that were never set. Memory's numbers supersede those alone. */
-function migrateSnapshot(data: unknown): Record<string, unknown> {
-  const snapshot = migrateExpression(data);
-  const supersededIds = recoverItems(variableSchema, snapshot.variables)
-    .filter(isDefaultVariable)
-    .map(({ symbolId }) => symbolId);
-  return { ...snapshot, supersededIds, openFormula: null };
-}
-
-/**
- * Version 1 recorded no step for a slider, so its snapshots lack the values set since. Each takes the
- * most recent value of every slider, or the first Undo would reset them.
- */
-function migrateStack(stack: unknown, workspaceSliders: unknown): unknown {
-  let sliders = recoverItems(v.unknown(), workspaceSliders);
-  return mapItems(stack, (item) => {
-    const snapshot = getFields(item);
-    sliders = unionBy(sliders, recoverItems(v.unknown(), snapshot.sliders), 'symbolId');
-    return migrateSnapshot({ ...snapshot, sliders });
-  });
-}
-
-function migrateWorkspace(data: unknown): unknown {
-  const { sliders, undoStack, redoStack, ans, plot } = getFields(data);
-  return {
-    ...migrateSnapshot(data),
-    undoStack: migrateStack(undoStack, sliders),
-    redoStack: migrateStack(redoStack, sliders),
-    ans: migrateValue(ans),
-    plot: migratePlotState(plot),
-    ansAngleUnit: null,
-  };
 }
 
 export function createWorkspaceStorage(workspaceId: WorkspaceId): StorageDefinition<Workspace> {
