@@ -28,7 +28,7 @@ interface SolutionRowProps {
 function SolutionRow({ symbolId, solution, onApply }: SolutionRowProps): ReactNode {
   const styles = useStyles();
   const text = formatSolution(solution.value, useSetting('sigDigits'));
-  const repetition = solution.multiplicity > 1 ? `${solution.multiplicity} times` : null;
+  const repetition = solution.multiplicity > 1 ? `multiplicity ${solution.multiplicity}` : null;
   return (
     <TouchTarget
       aria-label={`Use ${formatSymbolId(symbolId)} = ${text}${repetition ? `, ${repetition}` : ''}`}

@@ -27,12 +27,12 @@ interface SolveProps {
 }
 
 const NO_UNKNOWN_TEXT =
-  'Type an expression with a letter, such as x² − 2. Solve then finds the value of the letter that gives the result you want. The letters s, t, f and ω draw plots, so use another.';
+  'Type an expression with a letter, such as x²\u00a0−\u00a02. Solve then finds the value of the letter that gives the result you want. The letters s, t, f and ω draw plots, so use another.';
 
 function formatTarget(target: number, unit: string): string {
   const isWord = /[a-z]/i.test(unit);
   return isWord
-    ? formatExactQuantity(target, unit)
+    ? formatExactQuantity(target, unit).replace(' ', '\u00a0')
     : formatWithPrefix(target, MAX_SIGNIFICANT_DIGITS) + unit;
 }
 
@@ -115,7 +115,7 @@ function SolvePages({ unknown, unknownPicker, onClose }: SolvePagesProps): React
       return (
         <>
           <SolveHeader
-            title={`${goal.name} = ${formatTarget(target, goal.unit)}`}
+            title={`${goal.name} =\u00a0${formatTarget(target, goal.unit)}`}
             onBack={showTarget}
             onClose={onClose}
           />

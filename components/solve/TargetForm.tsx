@@ -81,7 +81,7 @@ export function TargetForm({ goal, pad, onChooseGoal }: TargetFormProps): ReactN
 
 const useStyles = createUseStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: KEY_GAP, paddingLeft: SPACING.xs },
-  goalButton: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%' },
+  goalButton: { flexDirection: 'row', alignItems: 'center', maxWidth: '45%' },
   goalName: { flexShrink: 1 },
   field: { flex: 1, minWidth: 0, fontSize: FONT_SIZES.title },
   selectedField: { borderColor: palette.accent },

@@ -21,6 +21,9 @@ export const SAMPLE_COSTS = {
 /** Evaluating a tree with a bound on its error takes this multiple of its cost. */
 export const ERROR_ANALYSIS_FACTOR = 2;
 
+/** Copying a tree and listing its breakpoint terms takes this multiple of its cost. */
+export const COMPILATION_FACTOR = 6;
+
 /** Repeating an operation in the extended range takes this multiple of its cost, plus a constant. */
 const EXTENDED_RANGE_FACTOR = 4;
 const EXTENDED_RANGE_COST = 22;

@@ -4,7 +4,7 @@ import range from 'lodash/range';
 
 import { listOuterNodes } from '../../expression/breakpoints/expandTemplates';
 import { applyOperation } from '../../expression/decimal/applyOperation';
-import { evaluateDecimal } from '../../expression/decimal/evaluateDecimal';
+import { estimateTree } from '../../expression/decimal/evaluateDecimal';
 import {
   type BinaryOperator,
   createNumberNode,
@@ -12,11 +12,7 @@ import {
 } from '../../expression/syntaxTree';
 import { isTemplateNode, listChildren, listNodes } from '../../expression/treeQueries';
 import { isFiniteComplex, isZeroComplex, ONE, UNDEFINED, ZERO } from '../../math/decimal/complex';
-import {
-  createEstimate,
-  type DecimalEstimate,
-  parseEstimate,
-} from '../../math/decimal/decimalEstimate';
+import { createEstimate, type DecimalEstimate } from '../../math/decimal/decimalEstimate';
 import type { DecimalValue } from '../../math/decimal/decimalValue';
 import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
@@ -93,10 +89,11 @@ export function* expandPolynomial(
 
   const polynomials = new Map<SyntaxNode, DecimalPolynomial>();
   function* getPolynomial(node: SyntaxNode): Task<DecimalPolynomial> {
-    const polynomial = polynomials.get(node);
-    if (polynomial) return polynomial;
-    const outcome = yield* evaluateDecimal(node, parameters, 'final');
-    return [outcome.status === 'value' ? parseEstimate(outcome.value) : createEstimate(UNDEFINED)];
+    return (
+      polynomials.get(node) ?? [
+        (yield* estimateTree(node, parameters)) ?? createEstimate(UNDEFINED),
+      ]
+    );
   }
 
   for (const node of nodes) {

@@ -1,8 +1,11 @@
-import mapValues from 'lodash/mapValues';
-
 import type { SolveOutcome, Unknown } from './solution';
 import { solveQuantity } from './solveQuantity';
-import { containsImaginaryNumber, type ResultPart, solveResult } from './solveResult';
+import {
+  containsImaginaryNumber,
+  roundParameters,
+  type ResultPart,
+  solveResult,
+} from './solveResult';
 import { compileExpression } from '../../expression/compileExpression';
 import type { ExpressionInput } from '../../expression/evaluateRow';
 import type { ParameterValues } from '../../expression/evaluation';
@@ -49,13 +52,9 @@ const PART_NAMES: Readonly<Record<ResultPart, string>> = {
 
 const COMPLEX_PARTS: readonly ResultPart[] = ['magnitude', 'angle', 're', 'im'];
 
-function getParameterValues({ parameters }: ResolvedExpression): ParameterValues {
-  return mapValues(parameters, ({ re }) => Number(re));
-}
-
 /** Without j a result is complex only by accident, as √(x − 2) is at 1, and so it stays the default. */
 function listResultParts(expression: ResolvedExpression): readonly ResultPart[] {
-  const options = { parameterValues: getParameterValues(expression), profile: 'plot' } as const;
+  const options = { parameterValues: roundParameters(expression), profile: 'plot' } as const;
   const isComplex = hasImaginaryPart(compileExpression(expression.tree, options).evaluate(0));
   const hasJ = containsImaginaryNumber(expression.tree);
   if (isComplex && hasJ) return [...COMPLEX_PARTS, 'value'];
@@ -76,7 +75,7 @@ function* listTileGoals(
   unknown: Unknown,
   readTiles: TileReader,
 ): Task<Goal[]> {
-  const values = getParameterValues(expression);
+  const values = roundParameters(expression);
   return (yield* readTiles(expression.tree, values)).map(({ id, name, unit }) => {
     function* computeQuantity(x: number): Task<number> {
       const quantities = yield* readTiles(expression.tree, { ...values, [unknown.symbolId]: x });

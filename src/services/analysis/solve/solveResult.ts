@@ -5,12 +5,13 @@ import { expandPolynomial } from './expandPolynomial';
 import { findAllRoots } from './polynomialRoots';
 import { type Measurement, type SearchProblem, searchSolutions } from './searchSolutions';
 import type { SolveOutcome, Unknown } from './solution';
-import type { FunctionName } from '../../editor/functionNames';
 import { compileExpression } from '../../expression/compileExpression';
-import { evaluateDecimal } from '../../expression/decimal/evaluateDecimal';
+import { estimateTree } from '../../expression/decimal/evaluateDecimal';
+import type { ParameterValues } from '../../expression/evaluation';
 import type { ResolvedExpression } from '../../expression/resolve/resolveExpression';
 import {
   createBinaryNode,
+  createCallNode,
   createDecimalNode,
   createNumberNode,
   type SyntaxNode,
@@ -36,10 +37,6 @@ interface Equation extends Expression {
 /** The relative roundoff that is assumed of an expression in doubles. */
 const DOUBLE_ROUNDOFF_RATIO = 1e-13;
 
-function createCall(name: FunctionName, argument: SyntaxNode): SyntaxNode {
-  return { type: 'call', name, args: [argument], path: [] };
-}
-
 function createEquation(
   { tree, parameters }: Expression,
   part: ResultPart,
@@ -49,7 +46,7 @@ function createEquation(
   if (part !== 'angle') {
     // z + 0·z is undefined where z is infinite, and so has no real or imaginary part.
     const zero = createBinaryNode('multiply', createNumberNode(0), tree);
-    const side = createCall(
+    const side = createCallNode(
       part === 'magnitude' ? 'abs' : part,
       createBinaryNode('add', tree, zero),
     );
@@ -57,9 +54,13 @@ function createEquation(
   }
   // Rotating the target onto 0° moves the jump of arg away from it. z/|z| leaves 0 without an angle.
   const angle = createDecimalNode(createExactValue(0, PI.times(-target).div(180).toString()));
-  const direction = createBinaryNode('divide', tree, createCall('abs', tree));
-  const rotated = createBinaryNode('multiply', direction, createCall('exp', angle));
-  return { tree: createCall('arg', rotated), parameters, constant: 0 };
+  const direction = createBinaryNode('divide', tree, createCallNode('abs', tree));
+  const rotated = createBinaryNode('multiply', direction, createCallNode('exp', angle));
+  return { tree: createCallNode('arg', rotated), parameters, constant: 0 };
+}
+
+export function roundParameters({ parameters }: Expression): ParameterValues {
+  return mapValues(parameters, ({ re }) => Number(re));
 }
 
 function createResidualTree({ tree, constant }: Equation): SyntaxNode {
@@ -70,12 +71,12 @@ function createDecimalMeasurement(equation: Equation, symbolId: string): Measure
   const tree = createResidualTree(equation);
   return function* (x) {
     const parameters = { ...equation.parameters, [symbolId]: createExactValue(x) };
-    const outcome = yield* evaluateDecimal(tree, parameters, 'final');
-    if (outcome.status !== 'value' || outcome.value.im !== '0') return { value: NaN, error: 0 };
-    const { re, error } = outcome.value;
+    const residual = yield* estimateTree(tree, parameters);
+    if (!residual?.value.im.isZero()) return { value: NaN, error: 0 };
+    const { re } = residual.value;
     // A residual that underflows doubles is not 0.
-    const minValue = re.startsWith('-') ? -Number.MIN_VALUE : Number.MIN_VALUE;
-    return { value: re === '0' ? 0 : Number(re) || minValue, error: Number(error) };
+    const value = re.isZero() ? 0 : re.toNumber() || re.s * Number.MIN_VALUE;
+    return { value, error: 10 ** residual.logError };
   };
 }
 
@@ -86,8 +87,7 @@ function createSearchProblem(equation: Equation, symbolId: string): SearchProble
       ? { type: 'variable', name: 't' }
       : null,
   );
-  const parameterValues = mapValues(equation.parameters, ({ re }) => Number(re));
-  const options = { parameterValues, profile: 'plot' } as const;
+  const options = { parameterValues: roundParameters(equation), profile: 'plot' } as const;
   const { evaluate } = compileExpression(tree, options);
   const error = DOUBLE_ROUNDOFF_RATIO * Math.abs(equation.constant);
   const measureRoughly: Measurement = function* (x) {
@@ -115,7 +115,7 @@ function listSearchProblems(
   if (!problem.isCostly) problems.push({ measure: problem.measure, isCostly: true });
   if (part === 'value' && containsImaginaryNumber(equation.tree)) {
     // A complex result is real only at isolated points, where its distance from the target is least.
-    const tree = createCall('abs', createResidualTree(equation));
+    const tree = createCallNode('abs', createResidualTree(equation));
     problems.push(createSearchProblem({ ...equation, tree, constant: 0 }, symbolId));
   }
   return problems;

@@ -33,8 +33,9 @@ export function* findBreakpoints(
   upper: number,
   stepCount: number,
 ): Task<Breakpoints> {
+  if (!terms.isComplete) return { points: [], isComplete: false };
   let points = terms.linearTerms.map(findLinearZero);
-  let { isComplete } = terms;
+  let isComplete = true;
   for (const { evaluate, phases } of terms.nonlinearTerms) {
     const sides = points.flatMap((x) => [x * (1 - SIDE_OFFSET), x * (1 + SIDE_OFFSET)]);
     let grid: readonly number[] | null = createSearchGrid(lower, upper, stepCount, sides);

@@ -1,15 +1,16 @@
 /** A narrow peak lies at a zero of a nonlinear term, such as x² - 2 in e^(-10⁸(x² - 2)²). */
 import { mapDegrees, type VariableTest } from './linearTerms';
-import type { FunctionName } from '../../editor/functionNames';
-import { type CallNode, createBinaryNode, createNumberNode, type SyntaxNode } from '../syntaxTree';
+import {
+  type CallNode,
+  createBinaryNode,
+  createCallNode,
+  createNumberNode,
+  type SyntaxNode,
+} from '../syntaxTree';
 import { findFunction, isCircularFunction, listChildren } from '../treeQueries';
 
 /** A power up to this one is about as wide as its base. A higher one peaks where |base| is 1. */
 const MAX_LOW_EXPONENT = 16;
-
-function createCall(name: FunctionName, argument: SyntaxNode): SyntaxNode {
-  return { type: 'call', name, args: [argument], path: [] };
-}
 
 /** Returns node² - 1, which is 0 where `node` is ±1. */
 function createUnitDistance(node: SyntaxNode): SyntaxNode {
@@ -21,7 +22,7 @@ function createUnitDistance(node: SyntaxNode): SyntaxNode {
 function createPhase(node: SyntaxNode): SyntaxNode | null {
   if (node.type !== 'call') return null;
   const [argument] = node.args;
-  if (node.name === 'exp') return createCall('im', argument);
+  if (node.name === 'exp') return createCallNode('im', argument);
   if (isCircularFunction(node)) return argument;
   if (findFunction(node)?.steps !== 'periodic') return null;
   return createBinaryNode('multiply', createNumberNode(Math.PI), argument);
@@ -34,12 +35,12 @@ function createSingularTerm(node: CallNode): SyntaxNode | null {
     case 'tan':
     case 'sec':
     case 'round':
-      return phase && createCall('cos', phase);
+      return phase && createCallNode('cos', phase);
     case 'cot':
     case 'csc':
     case 'floor':
     case 'ceil':
-      return phase && createCall('sin', phase);
+      return phase && createCallNode('sin', phase);
     case 'asin':
     case 'acos':
     case 'acosh':

@@ -16,7 +16,7 @@ import { expandTemplates } from '../breakpoints/expandTemplates';
 import { type CriticalTerms, findBreakpoints } from '../breakpoints/findBreakpoints';
 import { listLinearTerms } from '../breakpoints/linearTerms';
 import { listNonlinearTerms, listPhaseTerms } from '../breakpoints/nonlinearTerms';
-import { SAMPLE_COSTS } from '../costs';
+import { COMPILATION_FACTOR, getTreeCost, SAMPLE_COSTS } from '../costs';
 import { PROFILE_LIMITS } from '../profiles';
 import type { SyntaxNode } from '../syntaxTree';
 
@@ -34,6 +34,7 @@ function compileIntegrand(body: SyntaxNode, scope: BodyScope, stepCount: number)
     body,
     (node) => scope.compileTerm(node).constant?.re ?? null,
   );
+  scope.context.state.remainingBudget -= COMPILATION_FACTOR * sumBy(trees, getTreeCost);
   const terms: CriticalTerms = {
     linearTerms: trees.flatMap((tree) => listLinearTerms(tree, isVariable)).map(compileTerm),
     nonlinearTerms: trees
@@ -57,12 +58,14 @@ function getLimitError(f: EstimateFunction, { value, error }: Estimate): number 
 
 export function compileIntegral(body: SyntaxNode, scope: BodyScope): TemplateMethod {
   const options = PROFILE_LIMITS[scope.context.options.profile];
-  const integrand = compileIntegrand(body, scope, options.stepCount);
+  // Nested integrals have exponentially many terms, so only one that is evaluated lists its own.
+  const getIntegrand = once(() => compileIntegrand(body, scope, options.stepCount));
 
   return function* (limits) {
     if (limits.some(({ value }) => hasImaginaryPart(value))) {
       return { reason: 'complexArgument', message: 'The limits of an integral must be real' };
     }
+    const integrand = getIntegrand();
     const [start, end] = limits.map(({ value }) => value.re);
     const total = yield* computeIntegral(integrand, start, end, options);
     if (!total) return { reason: 'noConvergence', message: 'Integral did not converge' };

@@ -24,7 +24,7 @@ const TYPICAL_SAMPLE_COUNT = 100;
 const MAX_RELATIVE_ERROR = 0.01;
 
 /** Samples that underflowed could change the digits of a result below this. */
-const MIN_RELIABLE_MAGNITUDE = 1e-292;
+const MIN_RELIABLE_MAGNITUDE = 1e-302;
 
 function hasLostDigits(result: Estimate | Total): boolean {
   if (!('magnitude' in result) || result.magnitude === 0) return !Number.isFinite(result.error);

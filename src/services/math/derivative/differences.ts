@@ -1,5 +1,5 @@
 /**
- * f(z) - f(c) for the functions that level off at a value other than 0. Subtracting their values
+ * f(z) - f(c) for the functions that are nearly constant around a value other than 0. Subtracting their values
  * there would leave no digits, so these forms avoid it. They hold for z near c.
  */
 import { rotateByQuarterTurns } from '../angles';
