@@ -21,9 +21,10 @@ function describeQuestion(
   }
   const names = question.symbolIds.map(formatSymbolId);
   const isSingle = names.length === 1;
+  const nameList = isSingle ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
   return {
     title: isSingle ? `Replace the formula ${names[0]}?` : `Replace ${names.length} formulas?`,
-    message: `The text defines ${names.join(', ').replace(/, (?!.*,)/, ' and ')} differently. Undo brings ${isSingle ? 'yours' : 'them'} back.`,
+    message: `The text defines ${nameList} differently from this workspace.`,
     actions: [{ label: 'Replace', onPress: question.onConfirm }],
   };
 }

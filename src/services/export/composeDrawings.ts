@@ -104,3 +104,13 @@ export function drawText(text: string, style: TextStyle, maxWidth = Infinity): L
     shapes: [{ ...style, kind: 'text', text, fontSize, textAnchor: 'start', x: 0, y: baseline }],
   };
 }
+
+/** Draws `text` in lines of at most `maxWidth`, broken between words. */
+export function drawParagraph(text: string, style: TextStyle, maxWidth: number): LineDrawing {
+  const lineLength = Math.floor(maxWidth / (style.fontSize * CHARACTER_WIDTH));
+  const lines = text.match(new RegExp(`\\S.{0,${lineLength - 1}}(?= |$)|\\S+`, 'g')) ?? [text];
+  return stackLines(
+    lines.map((line) => drawText(line, style, maxWidth)),
+    0,
+  );
+}

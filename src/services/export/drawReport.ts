@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import compact from 'lodash/compact';
 
-import { drawText, stackDrawings } from './composeDrawings';
+import { drawParagraph, drawText, stackDrawings } from './composeDrawings';
 import { drawLegend } from './drawLegend';
 import { drawResults } from './drawResults';
 import type { Report } from './report';
@@ -26,7 +26,7 @@ function drawHeader(title: string, date: Date): Drawing {
 /** Lays out `report` without margins. The PNG and the PDF both show this drawing. */
 export function drawReport(report: Report, date: Date): Drawing {
   const { title, entries, plot, notes } = report;
-  const noteLines = notes.map((note) => drawText(note, TEXT_STYLES.caption, REPORT_WIDTH));
+  const noteLines = notes.map((note) => drawParagraph(note, TEXT_STYLES.caption, REPORT_WIDTH));
   const sections = compact([
     drawHeader(title, date),
     drawLegend(entries),

@@ -3,6 +3,7 @@ import compact from 'lodash/compact';
 import {
   alignBaselines,
   arrangeInColumns,
+  drawParagraph,
   drawText,
   type LineDrawing,
   stackDrawings,
@@ -29,17 +30,6 @@ function drawReadout(
   return stackLines(lines, 0);
 }
 
-/** A sentence too long for one line breaks after its first clause. */
-function drawStatement(statement: string, maxWidth: number): LineDrawing {
-  const line = drawText(statement, TEXT_STYLES.label);
-  if (line.width <= maxWidth) return line;
-  const clauses = statement.replace(', ', ',\n').split('\n');
-  return stackLines(
-    clauses.map((clause) => drawText(clause, TEXT_STYLES.label, maxWidth)),
-    0,
-  );
-}
-
 function drawEntryResults(
   { readouts, statement }: FigureEntry,
   valueStyle: TextStyle,
@@ -49,7 +39,7 @@ function drawEntryResults(
   const columns = readouts.map((readout) => drawReadout(readout, valueStyle, columnWidth));
   const lines = compact([
     columns.length > 0 && arrangeInColumns(columns, columnWidth),
-    statement && drawStatement(statement, width),
+    statement && drawParagraph(statement, TEXT_STYLES.label, width),
   ]);
   return stackLines(lines, SPACING.xs);
 }

@@ -90,3 +90,17 @@ it('pastes exported text whose values have no ranges and whose verdict has no la
 
   expect(serializePastedText(text)).toBe('[K_[p]/s+a]; K_p = 4; a = 2');
 });
+
+it.each([
+  [{ bodeMode: 'response' }, 'Bode plot', 'Cutoff: '],
+  [{ bodeMode: 'loop' }, 'Bode plot', 'Phase margin: '],
+  [{ bodeMode: 'closedLoop' }, 'Closed-loop Bode plot', 'Bandwidth: '],
+  [{ frequencyViewId: 'roots', isClosedLoop: true }, 'Root locus', 'K < 8'],
+])('follows the plot state %j', (plotState, title, resultText) => {
+  const report = createTestPlotReport(['K/(s+1)^3'], {
+    ...plotState,
+    sliders: { K: { value: 4 } },
+  });
+
+  expect(report).toMatchObject({ title, clipboardText: expect.stringContaining(resultText) });
+});

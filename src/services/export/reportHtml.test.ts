@@ -49,3 +49,13 @@ it('prints the values that only a formula uses', () => {
 
   expect(createHtml(createTestCalculationReport('2*Z', options))).toContain('>= 1.23456789k<');
 });
+
+it('wraps a long note instead of shrinking it', () => {
+  const html = createHtml({
+    ...createTestCalculationReport('1+1'),
+    notes: ['A word. '.repeat(30)],
+  });
+
+  const fontSizes = html.match(/(?<=font-size=")[\d.]+/g).map(Number);
+  expect(Math.min(...fontSizes)).toBeGreaterThanOrEqual(11);
+});

@@ -152,7 +152,7 @@ describe('copy and paste', () => {
     const result = compileExpression(tree, options).evaluate(0.37);
     const entries = sliders.map((slider) => {
       const { re, error } = getVariable(variables, slider.symbolId).value;
-      const digits = [re, error].map((text) => createDecimal(text).toString());
+      const digits = [createDecimal(re).toString(), createDecimal(error).toFixed(30)];
       return [slider.symbolId, { digits, ...pick(slider, 'min', 'max', 'scale') }];
     });
     return {

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 import findKey from 'lodash/findKey';
+import sortBy from 'lodash/sortBy';
 
 import { isExactDouble } from './symbolValues';
 import type { Row } from '../editor/nodes';
@@ -68,7 +69,7 @@ export function formatWorkspaceText(
   { angleUnit, sDefinition }: TextSettings,
   resultLines: readonly string[] = [],
 ): string {
-  const variables = listUsedVariables(row, allVariables);
+  const variables = sortBy(listUsedVariables(row, allVariables), ({ kind }) => kind === 'number');
   const sideRows = variables.flatMap((variable) => [
     [parseSymbolId(variable.symbolId)],
     variable.kind === 'formula' ? variable.row : [],

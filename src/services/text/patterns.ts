@@ -7,7 +7,7 @@ export const LETTERS = 'A-Za-zΑ-ΡΣ-Ωα-ρσ-ω';
 export const WORD_END = `(?![${LETTERS}\\d_])`;
 
 /** A lookbehind that fails inside a braced subscript, so that C_{1nF} keeps its name. */
-export const OUTSIDE_SUBSCRIPT = `(?<!_\\{[${LETTERS}\\d]*)`;
+export const OUTSIDE_SUBSCRIPT = `(?<!_\\{[${LETTERS}\\d]{0,99})`;
 
 /** R1, loop_gain or V_{in}. The bound on its length keeps repeated matching linear. */
 export const IDENTIFIER = `[${LETTERS}][${LETTERS}\\d_]{0,99}(?:(?<=_)\\{[${LETTERS}\\d]+\\})?`;

@@ -41,8 +41,8 @@ interface Attempt<Value> {
 function attemptReading<Value>(read: (choose: Choose) => Value, choices: Choices): Attempt<Value> {
   let question: Question | undefined;
   const choose: Choose = (topic, message, options) => {
-    const isOpen = options.length > 1 && !(topic in choices);
-    if (isOpen) question ??= { topic, message, optionCount: options.length };
+    if (options.length === 1) return options[0];
+    if (!(topic in choices)) question ??= { topic, message, optionCount: options.length };
     return options[choices[topic] ?? 0];
   };
   try {

@@ -1,6 +1,5 @@
-import type { Row, SymbolToken } from '../../editor/nodes';
-import { createSymbol, isPlainSymbol } from '../../editor/tokens';
-import { GREEK_LETTERS_BY_NAME, GREEK_NAME } from '../greekNames';
+import type { Row } from '../../editor/nodes';
+import { isPlainSymbol } from '../../editor/tokens';
 import type { CallDefinition } from '../rows/callTable';
 
 export interface FunctionLexeme {
@@ -28,23 +27,12 @@ export interface Scan {
   readonly length: number;
 }
 
-/** A Greek letter's name, unless it is only the start of a word such as num or pitch. */
-const GREEK_PREFIX = new RegExp(`^(?!(?:[Pp]i|[mn]u|xi)[a-z]|PI[A-Z])(?:${GREEK_NAME})`);
-
 export function createValueLexeme(text: string, nodes: Row): Lexeme {
   return { kind: 'symbol', text, nodes };
 }
 
 export function createScan(...lexemes: Lexeme[]): Scan {
   return { lexemes, length: lexemes.map(({ text }) => text).join('').length };
-}
-
-/** Returns the first letter of `name` with the rest as its subscript: gain, R_1, tau2, V_{in}. */
-export function parseName(name: string): SymbolToken {
-  if (name === 'wn' || name === 'w_n') return createSymbol('ω', 'n');
-  const head = GREEK_PREFIX.exec(name)?.[0] ?? name[0];
-  const subscript = name.slice(head.length).replace(/[_{}]/g, '');
-  return createSymbol(GREEK_LETTERS_BY_NAME.get(head) ?? head, subscript);
 }
 
 export function isFactorStart(lexeme: Lexeme | undefined): boolean {

@@ -1,25 +1,22 @@
 /** What a call is: whether the bracket after a name holds its arguments or another factor. */
-import { createScan, createValueLexeme, parseName, type Scan } from './lexeme';
-import { INLINE_FUNCTION, TEXTBOOK_NAME } from './readName';
+import { createScan, createValueLexeme, type Scan } from './lexeme';
+import { isInlineFunction, parseName, splitWord } from './readName';
 import type { Row } from '../../editor/nodes';
 import { getSymbolId } from '../../editor/symbols';
 import { isPlainSymbol } from '../../editor/tokens';
 import { quoteText } from '../../formatting/quoteText';
-import { BRACKET_GROUP, createSplitter, LETTERS, matchAt } from '../patterns';
+import { BRACKET_GROUP, createSplitter, matchAt } from '../patterns';
 import { findCall } from '../rows/callTable';
 import { TextError } from '../textError';
 import type { TextScope } from '../textScope';
 
 const OPENING_BRACKET = / ?[([]/y;
 const ARGUMENTS = new RegExp(` ?(${BRACKET_GROUP})`, 'y');
-const LEADING_LETTERS = new RegExp(`^[${LETTERS}]+`);
-const WORD_PART = new RegExp(TEXTBOOK_NAME, 'g');
-const FUNCTION_PART = new RegExp(`^(?:${INLINE_FUNCTION})$`);
 
 /** Greek letters that name special functions, so that gamma(5) is not 5γ. */
 const SPECIAL_FUNCTION = /^(?:[Gg]amma|[Dd]elta|zeta|psi|Γ|δ)$/;
 
-/** Spellings that are function names rather than products such as sRC: erf, Erf, SUM. */
+/** Spellings that are function names rather than products such as sRC: erf, Erf, MAX. */
 const FUNCTION_SPELLING = /^(?:[a-z]{2,}|[A-Z]{3,}|.*[a-z]{3}.*|[A-Z][a-z]{2})$/;
 
 /** Words that are spelled like functions, but are known as factors. */
@@ -39,22 +36,17 @@ export function createFunctionScan(text: string, name = text, base?: Row): Scan 
   return call ? createScan({ kind: 'function', text, call, base }) : null;
 }
 
-/** Splits the letters at the start of `identifier` into the names of a textbook. */
-export function splitWord(identifier: string): string[] {
-  return LEADING_LETTERS.exec(identifier)?.[0].match(WORD_PART) ?? [];
-}
-
 /** Tells whether a function's name is only the end of a longer one, as in cumsin or gammaln. */
 export function hasAccidentalFunction(parts: readonly string[]): boolean {
-  const functionIndex = parts.findIndex((part) => FUNCTION_PART.test(part));
+  const functionIndex = parts.findIndex(isInlineFunction);
   return functionIndex > 0 && /^(?![ijt]$)[a-z]+$/.test(parts.slice(0, functionIndex).join(''));
 }
 
 function isSpelledAsFunction(identifier: string): boolean {
   const parts = splitWord(identifier);
   const word = parts.join('');
-  if (parts.some((part) => FUNCTION_PART.test(part))) {
-    const endsWithFunction = word === identifier && FUNCTION_PART.test(parts[parts.length - 1]);
+  if (parts.some(isInlineFunction)) {
+    const endsWithFunction = word === identifier && isInlineFunction(parts[parts.length - 1]);
     return !endsWithFunction || hasAccidentalFunction(parts);
   }
   const hasLooseLetters = parts.some((part) => /^(?:[^j]|[A-Z].*)$/.test(part));
@@ -78,14 +70,12 @@ function isSum(group: string): boolean {
 /** Refuses the word `identifier`, which ends at `endIndex`, if it calls an unknown function. */
 export function checkUnknownCall(identifier: string, text: string, endIndex: number): void {
   const group = findArguments(text, endIndex)?.group;
-  const isList = group && splitArguments(group.slice(1, -1)).length > 1;
-  if (
-    group &&
-    (isSpelledAsFunction(identifier) || (isList && !DECIMAL_COMMA_FORM.test(identifier + group)))
-  ) {
-    throw new TextError(
-      `Unknown function ${quoteText(identifier)}. To multiply, put * before the bracket.`,
-    );
+  if (!group) return;
+  const message = `Unknown function ${quoteText(identifier)}.`;
+  const isList = splitArguments(group.slice(1, -1)).length > 1;
+  if (isList && !DECIMAL_COMMA_FORM.test(identifier + group)) throw new TextError(message);
+  if (isSpelledAsFunction(identifier)) {
+    throw new TextError(`${message} To multiply, put * before the bracket.`);
   }
 }
 

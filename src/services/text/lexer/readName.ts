@@ -1,11 +1,14 @@
 /** What a name is: how far the name that starts at one letter of the text reaches. */
+import { resolveVariableSuffix } from './variableSuffix';
+import type { SymbolToken } from '../../editor/nodes';
+import { createSymbol } from '../../editor/tokens';
 import { quoteText } from '../../formatting/quoteText';
-import { GREEK_NAME } from '../greekNames';
+import { GREEK_LETTERS_BY_NAME, GREEK_NAME } from '../greekNames';
 import { LETTERS, matchAt } from '../patterns';
 import type { TextScope } from '../textScope';
 
 /** The functions that textbooks run together with their neighbours, as in Asinωt. */
-export const INLINE_FUNCTION = '(?:arc)?(?:sin|cos|tan)h?|exp|sqrt|ln|log';
+const INLINE_FUNCTION = '(?:arc)?(?:sin|cos|tan)h?|exp|sqrt|ln|log';
 
 /** A factor that ends the name before it: sin x, e^(-s), u(t) or jw. */
 const NEXT_FACTOR = [
@@ -18,7 +21,7 @@ const NEXT_FACTOR = [
 const SMALL_LETTER = `(?:(?!${NEXT_FACTOR})[a-z])`;
 
 /** One factor of a run of letters. */
-export const TEXTBOOK_NAME = [
+const TEXTBOOK_NAME = [
   INLINE_FUNCTION,
   GREEK_NAME,
   // Kp or Rth, but not the product in Ktau, Xj or jLw.
@@ -44,8 +47,8 @@ const PRODUCT = new RegExp(
   [
     // RC, R1C1s, R_fC_f and kT, but not fL or tR.
     '^(?![eft])[a-z]?(?:[A-Z]\\d*(?:_\\w)?)+[st]?$',
-    // sRC, jwL, wt, jb, j4 and jomega.
-    `^(?:j?w|j|s)[A-Z]|^j?wt$|^j(?:[a-z]$|\\d|${GREEK_NAME})|^[a-z]j$`,
+    // sRC, jwL, jwt, jb, j4 and jomega.
+    `^(?:j?w|j|s)[A-Z]|^jwt$|^j(?:[a-z]$|\\d|${GREEK_NAME})|^[a-z]j$`,
     `^(?:${INLINE_FUNCTION})(?:w?t$|x$|\\d)`,
     '[^\\w]',
   ].join('|'),
@@ -54,52 +57,39 @@ const PRODUCT = new RegExp(
 /** A name of one or two letters and the next factor, as in Ke^(-s) and Vmsin(wt). */
 const COEFFICIENT = new RegExp(`(?:[A-Z]_?[a-z]?|[ijt])(?:${NEXT_FACTOR})`, 'y');
 
+/** A run such as vbe, whose e is unlikely to be Euler's number since it has no exponent. */
+const RUN_WITH_LONE_E = /\b(?!pie|eta|exp|j)(?=\w?\w?e)[a-z]{2,3}\b(?!\^)/y;
+
+/** The characters on each side of a name that are searched for its meaning. Bounds the work. */
+const CONTEXT_LENGTH = 200;
+
+/** A Greek letter's name, unless it is only the start of a word such as num or pitch. */
+const GREEK_PREFIX = new RegExp(`^(?!(?:[Pp]i|[mn]u|xi)[a-z]|PI[A-Z])(?:${GREEK_NAME})`);
+
 const LETTER = new RegExp(`[${LETTERS}]`);
+const LEADING_LETTERS = new RegExp(`^[${LETTERS}]+`);
+const WORD_PART = new RegExp(TEXTBOOK_NAME, 'g');
+const FUNCTION_NAME = new RegExp(`^(?:${INLINE_FUNCTION})$`);
+
+export function isInlineFunction(name: string): boolean {
+  return FUNCTION_NAME.test(name);
+}
 
 export function isWordStart(text: string, index: number): boolean {
   return !LETTER.test(text[index - 1] ?? '');
 }
 
-/** Tells whether `name` and `pattern` occur in one of the parts between the `separator`s. */
-function isInSamePart(text: string, separator: RegExp, name: string, pattern: RegExp): boolean {
-  return text.split(separator).some((part) => part.includes(name) && pattern.test(part));
+/** Splits the letters at the start of `identifier` into the names of a textbook. */
+export function splitWord(identifier: string): string[] {
+  return LEADING_LETTERS.exec(identifier)?.[0].match(WORD_PART) ?? [];
 }
 
-/** Tells whether reading `name` as a product would mix t with s, or repeat s in a term or a sum. */
-function isProductImplausible(name: string, text: string): boolean {
-  if (!name.endsWith('s')) return /\bs(?![a-z_\d])/.test(text);
-  return (
-    isInSamePart(text, /[-+()]/, name, /\bs(?![a-z_\d])/) ||
-    isInSamePart(text, /[()]/, name, /\* ?s\b(?!\^)|\bs ?\*/)
-  );
-}
-
-/** Tells whether code shows a sign that `name` is a product, as in Ts+1, e^(-at) and s^2+Bs. */
-function resemblesProduct(name: string, text: string, { declaredNames }: TextScope): boolean {
-  const [letter, variable] = name;
-  const term = new RegExp(
-    `\\b1 ?\\+ ?${name}\\b|\\b${name} ?\\+ ?1\\b|\\(-${name}\\)|\\b${variable}\\b`,
-  );
-  return term.test(text) || (declaredNames.has(letter) && !text.includes('*'));
-}
-
-/** Reads Ts, at or the Cf of 2πRCf as one name, or as a letter before a plot variable. */
-function resolveVariableSuffix(
-  name: string,
-  text: string,
-  index: number,
-  scope: TextScope,
-): string {
-  const [letter, variable] = name;
-  const isWholeWord = isWordStart(text, index);
-  if (isProductImplausible(name, text) || (variable === 'f' && isWholeWord)) return name;
-  if (variable !== 'f') {
-    const hasOperator = new RegExp(`[*×] ?${name}\\b|\\b${name} ?[*×]`).test(text);
-    if (!isWholeWord || (!scope.isCode && !hasOperator)) return letter;
-    if (scope.isCode && (hasOperator || !resemblesProduct(name, text, scope))) return name;
-  }
-  const message = `${quoteText(name)} could be ${letter} times ${variable} or one name.`;
-  return scope.choose(`suffix ${variable}`, message, [letter, name]);
+/** Returns the first letter of `name` with the rest as its subscript: gain, R_1, tau2, V_{in}. */
+export function parseName(name: string): SymbolToken {
+  if (name === 'wn' || name === 'w_n') return createSymbol('ω', 'n');
+  const head = GREEK_PREFIX.exec(name)?.[0] ?? name[0];
+  const subscript = name.slice(head.length).replace(/[_{}]/g, '');
+  return createSymbol(GREEK_LETTERS_BY_NAME.get(head) ?? head, subscript);
 }
 
 /** Returns the first name of `identifier`, which starts at `index` of `text`. */
@@ -121,7 +111,8 @@ export function readName(
   if (declaredNames.has(name)) return name;
 
   if (/^(?:[A-Z][stf]|(?![ft]s)[a-z][st])$/.test(name)) {
-    return resolveVariableSuffix(name, text, index, scope);
+    const nearbyText = text.slice(Math.max(0, index - CONTEXT_LENGTH), index + CONTEXT_LENGTH);
+    return resolveVariableSuffix(name, nearbyText, isWordStart(text, index), scope);
   }
   // K_ds, and the Tis and Tds of a PID controller.
   if ((!isCode && /_[a-z][st]$/.test(name)) || /^[KT][di]s$/.test(name)) {
@@ -129,8 +120,10 @@ export function readName(
     const message = `${quoteText(name)} could be ${product} times ${name.at(-1)} or one name.`;
     return choose('subscript end', message, [product, name]);
   }
-  if (name.length > 1 && [...name].every((letter) => declaredNames.has(letter))) {
-    return choose('product', `${quoteText(name)} could be a product or one name.`, [name[0], name]);
-  }
-  return name;
+  // Code may write mgh for the product of three assigned letters.
+  const hasTwoReadings = isOneName
+    ? name.length > 1 && [...name].every((letter) => declaredNames.has(letter))
+    : matchAt(RUN_WITH_LONE_E, text, index);
+  const message = `${quoteText(identifier)} could be a product or one name.`;
+  return hasTwoReadings ? choose('product', message, [name[0], identifier]) : name;
 }

@@ -4,9 +4,8 @@ import {
   createFunctionScan,
   hasAccidentalFunction,
   readSymbol,
-  splitWord,
 } from './readCall';
-import { INLINE_FUNCTION, isWordStart, readName } from './readName';
+import { isInlineFunction, isWordStart, readName, splitWord } from './readName';
 import { findConstant } from '../../constants/catalogue';
 import { createPower, createSymbol } from '../../editor/tokens';
 import { quoteText } from '../../formatting/quoteText';
@@ -21,7 +20,7 @@ const CONSTANT = /const\( ?([^() ]*) ?\)/y;
 const INFINITY = new RegExp(`∞|\\b(?:inf(?:inity|ty)?|oo)${WORD_END}`, 'iy');
 const OPENING_BRACKET = / ?[([{]/y;
 const OPERAND_START = new RegExp(`\\^| [${LETTERS}\\d.√]`, 'y');
-const FUNCTION_NAME = new RegExp(`^(?:${INLINE_FUNCTION})$`);
+const SPACED_NEIGHBOUR = /(?<=[\w)] )|\w+ \w/y;
 
 /** log_3, log_{b}, and the log2 of "log2 256". */
 const LOGARITHM_WITH_BASE = new RegExp(
@@ -79,9 +78,8 @@ function readFunction(
 function checkUnknownWord(identifier: string, text: string, index: number, isName: boolean): void {
   const parts = splitWord(identifier);
   const looseLetters = parts.filter((part) => part.length === 1).join('');
-  const surroundings = `${text.slice(Math.max(0, index - 2), index)}|${text.substr(index + identifier.length, 2)}`;
   const isWord = isName
-    ? /^[a-z]{3,}$/.test(looseLetters) && /[\w)] \||\| \w/.test(surroundings)
+    ? /^[a-z]{3,}$/.test(looseLetters) && matchAt(SPACED_NEIGHBOUR, text, index)
     : WORD_SPELLING.test(looseLetters) || hasAccidentalFunction(parts);
   if (isWord || RESERVED_WORD.test(identifier)) {
     throw new TextError(
@@ -115,6 +113,6 @@ export function readWord(text: string, index: number, scope: TextScope): Scan | 
     checkUnknownCall(identifier, text, index + identifier.length);
     checkUnknownWord(identifier, text, index, name === identifier);
   }
-  if (FUNCTION_NAME.test(name) && !scope.declaredNames.has(name)) return createFunctionScan(name);
+  if (isInlineFunction(name) && !scope.declaredNames.has(name)) return createFunctionScan(name);
   return resolveLostSuperscript(name, readSymbol(name, text, index + name.length, scope), scope);
 }

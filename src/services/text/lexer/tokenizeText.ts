@@ -43,7 +43,7 @@ function readValue(text: string, index: number, previous: Lexeme | undefined): S
   return value && createScan(createValueLexeme(value.source, [value.token]));
 }
 
-/** Updates `openBrackets`. Every bracket becomes a round one, except the [ that opens a list. */
+/** Updates `openBrackets`. Every bracket becomes a round one, except those of a list. */
 function readBracket(
   character: string,
   openBrackets: OpenBracket[],
@@ -60,7 +60,7 @@ function readBracket(
   if (openBrackets.pop()?.character !== OPENING_BRACKETS[CLOSING_BRACKETS.indexOf(character)]) {
     throw new TextError(`The bracket ${quoteText(character)} has no opening bracket.`);
   }
-  return createScan({ kind: 'punctuation', text: ')' });
+  return createScan({ kind: 'punctuation', text: hasLists && character === ']' ? ']' : ')' });
 }
 
 /** Splits one expression in the plain syntax into lexemes, whose brackets are balanced. */

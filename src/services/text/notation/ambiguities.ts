@@ -1,5 +1,5 @@
 import { quoteText } from '../../formatting/quoteText';
-import { BRACKET_GROUP, LETTERS } from '../patterns';
+import { BRACKET_GROUP, LETTERS, matchAt, OUTSIDE_SUBSCRIPT } from '../patterns';
 import type { Choose } from '../readings';
 import { TextError } from '../textError';
 
@@ -70,7 +70,7 @@ export const NOTATION_AMBIGUITIES: readonly Ambiguity[] = [
     listReadings: ([text, realPart, digits]) => [`${realPart}j${digits}`, text],
   },
   {
-    patterns: [/(?<![\w.])([\d.]+)J\b/g],
+    patterns: [/(?<![\w.])([\d.]+(?:[eE]\d+)?)J\b/g],
     cause: 'could be imaginary or a multiple of J.',
     listReadings: ([text, number]) => [`${number}j`, text],
   },
@@ -124,15 +124,13 @@ export const NOTATION_AMBIGUITIES: readonly Ambiguity[] = [
   },
 ];
 
+const SUBSCRIPT_FREE_POSITION = new RegExp(OUTSIDE_SUBSCRIPT, 'y');
+
 /** No ambiguity applies inside a subscript, as in t_{5ms}, or to a word that the text assigns. */
-function isPartOfName(
-  text: string,
-  { 0: matchText, index }: RegExpExecArray,
-  declaredNames: ReadonlySet<string> | undefined,
-): boolean {
-  const words = matchText.match(/[A-Za-z]\w+/g) ?? [];
+function isPartOfName(match: RegExpExecArray, declaredNames?: ReadonlySet<string>): boolean {
+  const words = match[0].match(/[A-Za-z]\w+/g) ?? [];
   return (
-    text.lastIndexOf('_{', index) > text.lastIndexOf('}', index) ||
+    !matchAt(SUBSCRIPT_FREE_POSITION, match.input, match.index) ||
     words.some((word) => declaredNames?.has(word))
   );
 }
@@ -147,15 +145,14 @@ export function resolveAmbiguities(
   let result = text;
   for (const { patterns, cause, listReadings } of ambiguities) {
     for (const pattern of patterns) {
-      // From the end, so that a replacement leaves the indices of earlier matches valid.
-      for (const match of [...result.matchAll(pattern)].reverse()) {
-        if (isPartOfName(result, match, declaredNames)) continue;
+      const readings = Array.from(result.matchAll(pattern), (match) => {
+        if (isPartOfName(match, declaredNames)) return match[0];
         const message = `${quoteText(match[0])} ${cause}`;
         if (!listReadings) throw new TextError(message);
-        const reading = choose(cause, message, listReadings(match));
-        result =
-          result.slice(0, match.index) + reading + result.slice(match.index + match[0].length);
-      }
+        return choose(cause, message, listReadings(match));
+      });
+      let matchIndex = 0;
+      result = result.replace(pattern, () => readings[matchIndex++]);
     }
   }
   return result;

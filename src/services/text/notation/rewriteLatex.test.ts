@@ -17,6 +17,8 @@ it.each([
   ['\\omega R_LC', 'ωR_[L]C'],
   ['2\\zeta\\omega_ns', '2ζω_[n]s'],
   ['V_\\text{in}s', 'V_[in]s'],
+  ['\\frac\\pi2+\\frac1{s}+\\frac{a}b', '[π/2]+[1/s]+[a/b]'],
+  ['R_1 \\| R_2', 'R_[1]∥R_[2]'],
   ['\\sqrt[n]{8}', 'root[n,8]'],
   ['\\$\\Re\\{V I^{*}\\}\\$', 're(Vconj(I))'],
   ['\\begin{equation}\n\\frac{1}\n{s+1} \\label{eq:1}\n\\end{equation}', '[1/s+1]'],

@@ -4,7 +4,7 @@ import { applyReplacements, BRACKET_GROUP, type Replacement } from '../patterns'
 import { findCall } from '../rows/callTable';
 import { TextError } from '../textError';
 
-const LATEX_MARKER = /\\[A-Za-z([$\\]|^\$.*\$$|&=/;
+const LATEX_MARKER = /\\[A-Za-z([$|\\]|^\$.*\$$|&=/;
 const UPRIGHT_TEXT = '\\\\(?:math(?:rm|it|bf)|text(?:rm)?|operatorname) ?\\{([^{}]*)\\} ?';
 
 const LAYOUT: readonly Replacement[] = [
@@ -21,12 +21,15 @@ const LAYOUT: readonly Replacement[] = [
   [/\\\{/g, '('],
   [/\\\}/g, ')'],
   [/\\[lr]?vert/g, '|'],
+  [/\\\|/g, '∥'],
   [/\{,\}/g, ','],
   [/\^(?:\\circ|\{\\circ ?\})/g, '°'],
   [/\\sqrt(?! ?[{[])/g, '√'],
   [new RegExp(`\\\\sqrt ?\\[(\\w+)\\] ?(${BRACKET_GROUP})`, 'g'), ' root($2, $1)'],
   [/\\[cdt]?frac ?/g, '\\frac'],
-  [/\\frac(\d)(\d)/g, '\\frac{$1}{$2}'],
+  // An argument without braces is one character or command.
+  [/\\frac(\w|\\[a-z]+) ?/g, '\\frac{$1}'],
+  [new RegExp(`(\\\\frac${BRACKET_GROUP}) ?(\\w|\\\\[a-z]+)`, 'g'), '$1{$2}'],
   [/\{([^{}]*)\\over\b([^{}]*)\}/g, '\\frac{$1}{$2}'],
   [/\\var(?=phi|theta|epsilon)/g, '\\'],
 ];

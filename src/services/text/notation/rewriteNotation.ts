@@ -13,7 +13,7 @@ import type { TextScope } from '../textScope';
 
 const MODULE_NAME =
   'np|numpy|c?math|Math|mp|mpmath|sp|sym|sympy|scipy|integrate|signal|sig|co|ct|ctl|ctrl|control|matlab';
-const MODULE = `\\b(?:(?:(?:${MODULE_NAME})\\.)+|std::)`;
+const MODULE = `\\b(?:(?:(?:${MODULE_NAME})\\.){1,3}|std::)`;
 
 const CODE_NOTATION: readonly Replacement[] = [
   // A wide gap between digits stays, since one space there would group them.
@@ -34,10 +34,11 @@ const CODE_NOTATION: readonly Replacement[] = [
   [/\bM_PI\b|\bPI\(\)|\bpi\(\)/g, 'pi'],
   [/\bfloat\('inf'\)/g, 'inf'],
   [/, ?sign ?=/g, ','],
-  // Python's z.real.
+  // Python's G.feedback(H) and z.real.
+  [/\b(\w+)\.feedback\((?!\))/g, 'feedback($1,'],
   [
     new RegExp(
-      `(\\b\\w+(?:${BRACKET_GROUP})?|${BRACKET_GROUP})\\.(real|imag|conj(?:ugate)?)(?:\\(\\))?`,
+      `(\\b\\w+(?:${BRACKET_GROUP})?|${BRACKET_GROUP})\\.(feedback|real|imag|conj(?:ugate)?)(?:\\(\\))?`,
       'g',
     ),
     '$2($1)',

@@ -16,9 +16,9 @@ const SUFFIXES: Readonly<Partial<Record<string, string>>> = {
 const NETLIST_FORMS: readonly Replacement[] = [
   // Comments, and the commands other than .param.
   [/^\*.*|;.*|^\.(?!param)[a-z].*/i, ''],
-  [/(?<=^\.params?\s.*=.*\S)\s+(?=\w+\s*=)/gi, ';'],
   [PARAMETER_PREFIX, ''],
   [LAPLACE_PREFIX, ''],
+  [/\s(?=\w+\s*=)/g, ';'],
   [/\{(\w+)\}/g, '$1'],
   [/\{([^{}]*)\}/g, '($1)'],
   [/\bS\b/g, 's'],

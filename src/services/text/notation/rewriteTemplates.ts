@@ -22,6 +22,7 @@ const CALL = '\\b(integral|sum) ?[([]';
 const TEMPLATE_FORMS: readonly Replacement[] = [
   [/\b(?:N?Integrate|integrate|Integral|int|quad)(?= ?[([])/g, 'integral'],
   [/\b(?:Sum|symsum|summation)(?= ?[([])/g, 'sum'],
+  [new RegExp(`([∫Σ∑])\\^(${LIMIT})_(${LIMIT})`, 'g'), '$1_$3^$2'],
   // The differential as a numerator, from \frac{dx}{x}.
   [new RegExp(`\\(\\{d(?<=∫.{1,80}) ?([${LETTERS}])\\}/(${BRACKET_GROUP})\\)`, 'g'), '(1/$2) d$1'],
   // ∫_0^1 x dx and Σ_{n=1}^{10} n.

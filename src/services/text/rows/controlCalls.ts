@@ -23,8 +23,8 @@ export function buildFeedback([forward, backward = ONE, sign = MINUS_ONE]: reado
     throw new TextError('The third argument of “feedback” must be 1 or -1.');
   }
   const operator = createOperator(isOperator(sign[0], '−') ? '+' : '−');
-  const loopGain = multiplyRows([forward, backward]);
-  const denominator = [...ONE, operator, ...bracketSum(loopGain)];
+  const loopGain = multiplyRows([forward, backward].map(bracketSum));
+  const denominator = [...ONE, operator, ...loopGain];
   // Each nested call doubles the row.
   return checkRowLimits(wrapInBrackets([createStructure('fraction', forward, denominator)]));
 }

@@ -2,7 +2,8 @@ import type { Statement } from './splitStatements';
 import type { SymbolToken } from '../../editor/nodes';
 import { getSymbolId, isVariableId } from '../../editor/symbols';
 import { createSymbol } from '../../editor/tokens';
-import { type Lexeme, parseName } from '../lexer/lexeme';
+import type { Lexeme } from '../lexer/lexeme';
+import { parseName } from '../lexer/readName';
 
 const AXIS_LETTERS = new Map(
   Object.entries({ t: 't', time: 't', f: 'f', freq: 'f', w: 'ω', omega: 'ω', ω: 'ω' }),

@@ -7,13 +7,13 @@ import {
   isCommand,
   isDeclaration,
 } from './droppedStatements';
-import { isListText } from '../notation/rewriteLists';
-import { checkStatementCount } from '../textLimits';
 import type { Line } from './splitLines';
 import { parseNumberInput } from '../../formatting/parseNumberInput';
 import { quoteText } from '../../formatting/quoteText';
+import { isListText } from '../notation/rewriteLists';
 import { applyReplacements, createSplitter, IDENTIFIER, type Replacement } from '../patterns';
 import { readAtLine, TextError } from '../textError';
+import { checkStatementCount } from '../textLimits';
 
 /** A slider's range, written after its value: "(47 to 470k, log)". */
 export interface WrittenRange {
@@ -155,7 +155,7 @@ function readLine({ lineNumber, text }: Line): Statement[] {
   );
 }
 
-/** Lists the statements of `lines`. A plotted model counts only if it is all that they define. */
+/** Lists the statements of `lines`. A plotted model counts only at the start or after a list. */
 export function splitStatements(lines: readonly Line[]): Statement[] {
   const statements = lines.flatMap(readLine);
   checkStatementCount(statements.length);

@@ -1,8 +1,13 @@
 import isEqual from 'lodash/isEqual';
 
-import { multiplyRows } from './buildProduct';
 import { buildRow } from './buildRow';
-import { LAPLACE_VARIABLE } from './controlCalls';
+import type { Row } from '../../editor/nodes';
+import { createOperator, createPower, createSymbol, isOperator } from '../../editor/tokens';
+import { quoteText } from '../../formatting/quoteText';
+import { GREEK_LETTERS_BY_NAME } from '../greekNames';
+import { createValueLexeme, joinLexemes, type Lexeme } from '../lexer/lexeme';
+import { multiplyRows } from '../rows/buildProduct';
+import { LAPLACE_VARIABLE } from '../rows/controlCalls';
 import {
   addRows,
   bracketBase,
@@ -13,12 +18,7 @@ import {
   isZero,
   ONE,
   stripBrackets,
-} from './rowBuilders';
-import type { Row } from '../../editor/nodes';
-import { createOperator, createPower, createSymbol, isOperator } from '../../editor/tokens';
-import { quoteText } from '../../formatting/quoteText';
-import { GREEK_LETTERS_BY_NAME } from '../greekNames';
-import { createValueLexeme, joinLexemes, type Lexeme } from '../lexer/lexeme';
+} from '../rows/rowBuilders';
 import { TextError } from '../textError';
 import type { TextScope } from '../textScope';
 
@@ -39,7 +39,7 @@ function splitItems(lexemes: Lexemes): Lexeme[][] {
     if (depth === 0 && !isKeyword(lexemes[index - 1], 'tf', 'zpk', 'conv', 'poly')) items.push([]);
     items[items.length - 1].push(lexeme);
     if (isKeyword(lexeme, '(', '[')) depth += 1;
-    if (isKeyword(lexeme, ')')) depth -= 1;
+    if (isKeyword(lexeme, ')', ']')) depth -= 1;
   });
   return items;
 }
@@ -169,7 +169,7 @@ function buildModel(call: Lexemes, scope: TextScope): Row {
   return multiplyRows(factors);
 }
 
-/** Replaces each call of tf or zpk with one factor. Any list that is left has no meaning. */
+/** Replaces each call of tf or zpk with one factor. A list elsewhere may have only one element. */
 function expandModels(lexemes: Lexemes, scope: TextScope): Lexemes {
   const result: Lexeme[] = [];
   for (let index = 0; index < lexemes.length; index++) {
@@ -178,8 +178,9 @@ function expandModels(lexemes: Lexemes, scope: TextScope): Lexemes {
       continue;
     }
     const [item] = splitItems(lexemes.slice(index));
-    if (isListItem(item)) throw createListError(item);
-    const model = buildModel(item, scope);
+    const isScalar = isKeyword(item[0], '[') && listArguments(item).length === 1;
+    if (isListItem(item) && !isScalar) throw createListError(item);
+    const model = isScalar ? buildListItem(item, scope) : buildModel(item, scope);
     index += item.length - 1;
     const factor = isKeyword(lexemes[index + 1], '^') ? bracketBase(model) : bracketSum(model);
     result.push(createValueLexeme(`${item[0].text}(…)`, factor));

@@ -23,6 +23,8 @@ it.each([
   ["tf(3,[8 1],'InputDelay',1.5)", '[3/8s+1]e^[−1.5s]'],
   ['tf(3,[8 1],InputDelay=a+b)', '[3/8s+1]e^[−(a+b)s]'],
   ["zpk([],-1,2,'ioDelay',T)", '[2/s+1]e^[−Ts]'],
+  ['G.feedback(H)', '[G/1+GH]'],
+  ['feedback(tf(1,[1 0]),[2])', '[[1/s]/1+[1/s]×2]'],
   ['feedback(G)', '[G/1+G]'],
   ['feedback(C*G,H+1)', '[CG/1+CG(H+1)]'],
   ['feedback(a+b,1,+1)', '[a+b/1−(a+b)]'],

@@ -1,5 +1,3 @@
-import { buildProduct, type Operand, type ProductItem } from './buildProduct';
-import { buildCall, buildFunction } from './callTable';
 import { LexemeReader } from './lexemeReader';
 import {
   checkMissingOperand,
@@ -13,17 +11,19 @@ import {
   startsLostExponent,
   takesLeftPowerFirst,
 } from './operandEnds';
+import { wrapInBrackets } from '../../editor/brackets';
+import type { EditorNode, Row } from '../../editor/nodes';
+import { createOperator, createPower } from '../../editor/tokens';
+import { type FunctionLexeme, isFactorStart, isValue, type Lexeme } from '../lexer/lexeme';
+import { buildProduct, type Operand, type ProductItem } from '../rows/buildProduct';
+import { buildCall, buildFunction } from '../rows/callTable';
 import {
   adjustBrackets,
   appendPostfix,
   createDigits,
   createStructure,
   stripBrackets,
-} from './rowBuilders';
-import { wrapInBrackets } from '../../editor/brackets';
-import type { EditorNode, Row } from '../../editor/nodes';
-import { createOperator, createPower } from '../../editor/tokens';
-import { type FunctionLexeme, isFactorStart, isValue, type Lexeme } from '../lexer/lexeme';
+} from '../rows/rowBuilders';
 import { TextError } from '../textError';
 import type { TextScope } from '../textScope';
 

@@ -81,8 +81,9 @@ export function takesLeftPowerFirst({ choose, dialect }: Context): boolean {
 
 /** Tells Python's 7//2 from R1//R2, which are in parallel. */
 export function isFloorDivision({ reader, choose }: Context): boolean {
-  const isImpedance = /^[RrZX]|\d[kKM]/.test(reader.peekLexeme(1)?.text ?? '');
-  if (reader.peekLexeme()?.text !== '//' || isImpedance) return false;
+  if (reader.peekLexeme()?.text !== '//') return false;
+  const operands = [reader.peekLexeme(-1), reader.peekLexeme(1)];
+  if (operands.some((operand) => /^[RrZX]|\d[kKM]/.test(operand?.text ?? ''))) return false;
   return choose('//', '“//” could mean parallel or a division that rounds down.', [false, true]);
 }
 
