@@ -6,6 +6,7 @@ import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign'
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { createUseStyles } from '@/components/ui/createUseStyles';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useDoubleTapGuard } from '@/src/context/TouchLockContext';
@@ -71,26 +72,13 @@ export function SolutionList({ goal, target, onBack, ...rowProps }: SolutionList
   useAnnouncement(summary);
   // A tap that is meant for Cancel must not land on the solution that replaces it.
   useDoubleTapGuard(summary);
-  const percentage = Math.round(100 * progress);
 
   return (
     <View style={styles.list}>
       <AppText size="label" color="secondaryText" style={styles.summary}>
         {summary ?? 'Searching…'}
       </AppText>
-      {!outcome && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Searching"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percentage}
-          style={styles.track}
-        >
-          <View style={[styles.fill, { width: `${percentage}%` }]} />
-        </View>
-      )}
+      {!outcome && <ProgressBar label="Searching" progress={progress} style={styles.progressBar} />}
       {outcome?.solutions.map((solution, index) => (
         <SolutionRow key={index} solution={solution} {...rowProps} />
       ))}
@@ -119,11 +107,5 @@ const useStyles = createUseStyles((palette) => ({
     backgroundColor: palette.background,
   },
   value: { flex: 1 },
-  track: {
-    marginHorizontal: SPACING.xs,
-    marginBottom: SPACING.md,
-    borderRadius: RADII.pill,
-    backgroundColor: palette.accentContainer,
-  },
-  fill: { height: 4, borderRadius: RADII.pill, backgroundColor: palette.accent },
+  progressBar: { marginHorizontal: SPACING.xs, marginBottom: SPACING.md },
 }));

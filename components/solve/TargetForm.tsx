@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { PadField } from '@/components/keypad/numberPad/NumberPadForm';
 import { NumberPadKeys } from '@/components/keypad/numberPad/NumberPadKeys';
 import type { NumberPadState } from '@/components/keypad/numberPad/useNumberPad';
 import { AppText } from '@/components/ui/AppText';
-import { createUseStyles } from '@/components/ui/createUseStyles';
 import { Icon } from '@/components/ui/Icon';
-import { NumberField } from '@/components/ui/NumberField';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Goal } from '@/src/services/analysis/solve/listGoals';
-import { FONT_SIZES, KEY_GAP, SPACING } from '@/src/services/theme/tokens';
+import { KEY_GAP, SPACING } from '@/src/services/theme/tokens';
 
 interface TargetFormProps {
   readonly goal: Goal;
@@ -20,7 +19,6 @@ interface TargetFormProps {
 }
 
 export function TargetForm({ goal, pad, onChooseGoal }: TargetFormProps): ReactNode {
-  const styles = useStyles();
   useAnnouncement(pad.rejection);
   return (
     <>
@@ -49,18 +47,7 @@ export function TargetForm({ goal, pad, onChooseGoal }: TargetFormProps): ReactN
         <AppText color="secondaryText" isControlLabel aria-hidden>
           =
         </AppText>
-        <NumberField
-          label={pad.fields[0].label}
-          placeholder={pad.fields[0].placeholder}
-          value={pad.texts[0] ?? ''}
-          isInvalid={pad.rejection !== null}
-          caretHidden
-          selectTextOnFocus={false}
-          showSoftInputOnFocus={false}
-          onChangeText={(text) => pad.editText(() => text)}
-          onSubmitEditing={pad.submitAndClose}
-          style={[styles.field, pad.rejection === null && styles.selectedField]}
-        />
+        <PadField pad={pad} fieldIndex={0} />
         {goal.unit !== '' && (
           <AppText color="secondaryText" isControlLabel>
             {goal.unit}
@@ -79,12 +66,10 @@ export function TargetForm({ goal, pad, onChooseGoal }: TargetFormProps): ReactN
   );
 }
 
-const useStyles = createUseStyles((palette) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: KEY_GAP, paddingLeft: SPACING.xs },
   goalButton: { flexDirection: 'row', alignItems: 'center', maxWidth: '45%' },
   goalName: { flexShrink: 1 },
-  field: { flex: 1, minWidth: 0, fontSize: FONT_SIZES.title },
-  selectedField: { borderColor: palette.accent },
   rejection: { paddingHorizontal: SPACING.xs },
   keys: { marginTop: SPACING.xs },
-}));
+});

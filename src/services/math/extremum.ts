@@ -11,7 +11,7 @@ export interface HeightSample {
 export type PeakBracket = readonly [left: HeightSample, best: HeightSample, right: HeightSample];
 
 /** The width in x below which a bracket is narrow enough, or a test of the whole bracket. */
-export type PeakTolerance = number | ((bracket: PeakBracket) => boolean);
+type PeakTolerance = number | ((bracket: PeakBracket) => boolean);
 
 const GOLDEN_SECTION = (3 - Math.sqrt(5)) / 2;
 

@@ -4,7 +4,7 @@ import { createNumberNode, type SyntaxNode, type TemplateNode } from '../syntaxT
 import { isTemplateNode, listChildren, replaceNodes } from '../treeQueries';
 
 /** Returns the value of a real constant subtree, and null for any other. */
-export type ConstantReader = (node: SyntaxNode) => number | null;
+type ConstantReader = (node: SyntaxNode) => number | null;
 
 /** Compiling more copies of a body than this would delay a key press. */
 const MAX_TREE_COUNT = 1024;

@@ -21,7 +21,7 @@ export interface BodyScope {
   hasLeftRange: boolean;
 }
 
-export type MethodFailure = Omit<EvaluationFailure, 'path'>;
+type MethodFailure = Omit<EvaluationFailure, 'path'>;
 
 /**
  * The numerical method of a template. No operand is NaN. Without `needsError` it may leave the

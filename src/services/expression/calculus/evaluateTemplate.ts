@@ -12,7 +12,7 @@ import { RANGE_FAILURE } from '../failures';
 import { PROFILE_LIMITS } from '../profiles';
 import type { TemplateNode } from '../syntaxTree';
 
-export type TemplateOutcome =
+type TemplateOutcome =
   /** `value` has NaN parts where the template is undefined, as a derivative is at a corner. */
   | (Estimate & { readonly status: 'value' })
   | { readonly status: 'failure'; readonly failure: EvaluationFailure };
