@@ -21,10 +21,10 @@ const VALUE_TOLERANCE = 1e-7;
 /** Relative. A smaller difference between two abscissas may be roundoff. */
 const MIN_PROMINENCE = 1e-6;
 
-type Abscissa = (value: number) => Task<number>;
+type AbscissaSolver = (value: number) => Task<number>;
 
 /** Returns the extrema at which the abscissa approaches 0, since it may cross 0 between samples. */
-function* findExtrema(findAbscissa: Abscissa, samples: HeightSample[]): Task<HeightSample[]> {
+function* findExtrema(findAbscissa: AbscissaSolver, samples: HeightSample[]): Task<HeightSample[]> {
   const extrema: HeightSample[] = [];
   for (let index = 1; index < samples.length - 1; index++) {
     const sign = -Math.sign(samples[index].height);
@@ -45,7 +45,7 @@ function* findExtrema(findAbscissa: Abscissa, samples: HeightSample[]): Task<Hei
 
 /** Bisection, since the abscissa jumps where a pole passes through infinity. */
 function* findSignChange(
-  findAbscissa: Abscissa,
+  findAbscissa: AbscissaSolver,
   start: HeightSample,
   endValue: number,
 ): Task<number> {
@@ -59,7 +59,7 @@ function* findSignChange(
 }
 
 /** Returns the values at which the spectral abscissa, the largest real part of a pole, changes sign. */
-function* findCriticalValues(findAbscissa: Abscissa, scale: number): Task<number[]> {
+function* findCriticalValues(findAbscissa: AbscissaSolver, scale: number): Task<number[]> {
   const magnitudes = range(-DECADE_COUNT, DECADE_COUNT, 1 / SAMPLES_PER_DECADE).map(
     (exponent) => scale * 10 ** (exponent + SAMPLE_OFFSET),
   );

@@ -35,7 +35,7 @@ function listDerivatives(polynomial: Polynomial, count: number): Polynomial[] {
   return derivatives;
 }
 
-/** Tells whether the polynomial is 0 at `point` to within the rounding of its coefficients. */
+/** Tests whether the polynomial is 0 at `point` to within the rounding of its coefficients. */
 export function isRoot(evaluate: PolynomialEvaluator, point: Complex): boolean {
   const { value, bound } = evaluate(point);
   return getMagnitude(value) <= REPEATED_ROOT_TOLERANCE * bound;

@@ -29,7 +29,7 @@ import {
 /** Relative error radius up to which a root needs no refinement in higher precision. */
 const WELL_CONDITIONED_RADIUS = 1e-13;
 
-/** Damping ratio above which the real part of a root is never taken for rounding error. */
+/** Damping ratio above which the real part of a root is never treated as roundoff. */
 const AXIS_DISTANCE = 1e-9;
 
 /** Relative error of a coefficient rebuilt from the roots; keeps a response within 1e-8 dB. */
@@ -154,7 +154,7 @@ function* findNonZeroRoots(
 
 /**
  * Returns the distinct roots, in no particular order. The coefficients must be finite and the
- * leading one non-zero. A root within rounding error of an axis lies exactly on it. In a dense
+ * leading one non-zero. A root within roundoff of an axis lies exactly on it. In a dense
  * cluster of high degree the roots can be inaccurate, which `areRootsAccurate` detects. `terms`,
  * if given, add up to a multiple of `polynomial`.
  */

@@ -162,7 +162,7 @@ export function createLocusView(
   return {
     id: 'closedLoopRoots',
     title: 'Root locus',
-    note: `The lines are the poles of H/(1 + H) as ${name} varies, and the squares are those poles now. Crosses and circles are the poles and zeros of H, the expression above.`,
+    note: 'Lines and squares are poles of H/(1 + H). Crosses and circles are poles and zeros of H.',
     xAxis: LINEAR_SCALE.createAxis('Re'),
     yAxes: [{ ...LINEAR_SCALE.createAxis('Im'), title: `Poles as ${name} varies` }],
     isParametric: true,
