@@ -18,7 +18,7 @@ import {
 import { memoizeTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
 
-export interface ClosedLoop {
+interface ClosedLoop {
   /** H/(1 + H). */
   readonly complementary: FrequencyResponse;
   /** 1/(1 + H). */

@@ -17,7 +17,7 @@ import { SEARCH_LIMITS } from './searchLimits';
 import { memoizeTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
 
-export interface GainPoints {
+interface GainPoints {
   /** Where |H| = 1, ascending in ω. */
   readonly gainPoints: readonly ResponsePoint[];
   /** False if they are only the first ones of many. */
@@ -25,7 +25,7 @@ export interface GainPoints {
 }
 
 /** Orders margins, most critical first. */
-export type MarginRanking = (margin: number) => number;
+type MarginRanking = (margin: number) => number;
 
 const UNITY_GAIN: Level = { quantity: 'magnitudeDb', value: 0 };
 const NEGATIVE_REAL_AXIS: Level = { quantity: 'phaseDeg', value: 180 };

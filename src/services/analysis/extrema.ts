@@ -14,7 +14,7 @@ import { runToCompletion, type Task } from '../scheduling/task';
 export type Quantity = 'magnitudeDb' | 'phaseDeg';
 
 /** Both lists hold finite points. */
-export interface Extrema {
+interface Extrema {
   readonly maxima: ResponsePoint[];
   readonly minima: ResponsePoint[];
 }

@@ -37,7 +37,7 @@ const MAX_LEVEL_ERROR = 1e-4;
 const NEIGHBOR_DISTANCE = 1e-6;
 const MAX_NEIGHBOR_CHANGE_DB = 3;
 
-/** Relative width at which an interval holds no further doubles worth trying. */
+/** Relative width at which an interval spans only a few doubles. */
 const MIN_RELATIVE_WIDTH = 4 * Number.EPSILON;
 
 /** The solver converges in about 8 steps, and never at a jump. */

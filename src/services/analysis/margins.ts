@@ -30,7 +30,7 @@ export interface Margins {
   readonly hasAllGainCrossovers: boolean;
   /** Where H is real and negative, ascending. With dead time: the first three and `gainMargin`. */
   readonly phaseCrossovers: readonly PhaseCrossover[];
-  /** Whether the loop has dead time, and is unstable or cannot be decided. */
+  /** Whether the loop has dead time and a last gain crossover, and is unstable or undecided. */
   readonly hasUnwrappedMargin: boolean;
   /** The margin closest to 0° or, with `hasUnwrappedMargin`, the lowest one without wrapping. */
   readonly phaseMargin: GainCrossover | null;
@@ -103,7 +103,7 @@ export const computeMargins = memoizeTask(function* (response: FrequencyResponse
   const stability = (yield* assessClosedLoop(response))?.stability;
   const isStable = stability === 'stable';
   const hasUnwrappedMargin =
-    hasEndlessCrossovers(response) && !isStable && stability !== 'marginal';
+    hasEndlessCrossovers(response) && isComplete && !isStable && stability !== 'marginal';
   const rankMargin = hasUnwrappedMargin ? rankByValue : rankByDistance;
 
   const gainCrossovers = gainPoints.map((point) => createWrappedCrossover(point, isStable));

@@ -22,7 +22,7 @@ import type { Root } from '../math/polynomial/polynomial';
 import { memoizeTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
 
-export interface ClosedLoopAssessment {
+interface ClosedLoopAssessment {
   readonly stability: Stability | 'undecided';
   /**
    * Poles in the open right half-plane: Infinity for a chain without end, and null if they were not

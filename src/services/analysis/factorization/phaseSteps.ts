@@ -5,7 +5,7 @@ import type { Complex } from '../../math/complex';
 import type { LinearFactor } from '../rational/rationalFunction';
 
 /** The terms of a sum at one frequency. */
-export interface TermValues {
+interface TermValues {
   readonly logarithms: readonly Complex[];
   /** Index of the term with the largest magnitude, or −1 without any term. */
   readonly largestIndex: number;

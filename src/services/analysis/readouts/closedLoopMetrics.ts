@@ -6,7 +6,7 @@ import { computeClosedLoop } from '../closedLoop';
 import type { FrequencyResponse } from '../frequencyResponse';
 import type { ResponsePoint } from '../responsePoint';
 
-export interface ClosedLoopMetrics {
+interface ClosedLoopMetrics {
   /** Where |H/(1 + H)| first falls to half the power at DC. */
   readonly bandwidth: ResponsePoint | null;
   /** The maximum of |H/(1 + H)|. */

@@ -9,7 +9,7 @@ import { type FrequencyResponse, isSampledSystem } from '../frequencyResponse';
 import { computeMargins } from '../margins';
 
 /** Frequencies in rad/s, each list ascending. For a sampled system they end at π/T. */
-export interface ResponseFeatures {
+interface ResponseFeatures {
   /** The natural frequencies of the roots, 1/T for a delay T, and the half-power cutoffs. */
   readonly corners: readonly number[];
   /** The gain crossovers, and the phase crossover of the gain margin. */
