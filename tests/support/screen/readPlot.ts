@@ -30,10 +30,13 @@ export function listDrawnTexts(container = screen.container): string[] {
   return container.queryAll(({ type }) => type === 'RNSVGTSpan').map(({ props }) => props.content);
 }
 
+function isBodeCurve(name: string): boolean {
+  return name === 'magnitude' || name === 'phase';
+}
+
 /** Returns the subpaths of a drawn curve, in the units of the axes' labels. */
 export function readCurve(name: string, workspaceId = 1): Point[][] {
-  const isBode = name === 'magnitude' || name === 'phase';
-  const readX = createAxisReader(listTicks('x'), isBode ? 'log' : 'linear');
+  const readX = createAxisReader(listTicks('x'), isBodeCurve(name) ? 'log' : 'linear');
   const readY = createAxisReader(listTicks(name === 'phase' ? 'y1' : 'y0'), 'linear');
   return parsePath(screen.getByTestId(`${name}-trace-${workspaceId}`).props.d).map((points) =>
     points.map(({ x, y }) => ({ x: readX(x), y: readY(y) })),
@@ -42,5 +45,8 @@ export function readCurve(name: string, workspaceId = 1): Point[][] {
 
 /** Returns the y at which the first subpath of a drawn curve passes `x`. */
 export function readCurveAt(name: string, x: number, workspaceId = 1): number {
-  return findCrossing(readCurve(name, workspaceId)[0], 'x', x).y;
+  // A segment is straight on the screen, where a Bode plot has the logarithm of x.
+  const scaleX = (value: number) => (isBodeCurve(name) ? Math.log(value) : value);
+  const points = readCurve(name, workspaceId)[0].map((point) => ({ ...point, x: scaleX(point.x) }));
+  return findCrossing(points, 'x', scaleX(x)).y;
 }
