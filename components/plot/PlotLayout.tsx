@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SliderDrawer } from '@/components/sliders/SliderDrawer';
 import { SliderList } from '@/components/sliders/SliderList';
 import { Card } from '@/components/ui/Card';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useActiveSliders } from '@/src/context/useWorkspace';
+import { CANVAS_OVERHANG } from '@/src/services/plot/pane';
 import { SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
 
 interface PlotLayoutProps {
@@ -28,15 +30,22 @@ function useHasSliders(): boolean {
   return useActiveSliders().length > 0;
 }
 
+/** Returns the space under a card that ends the screen, which keeps its canvas off the home bar. */
+function useCardMargin(): number {
+  return Math.max(useScreenLayout().bottomMargin, useSafeAreaInsets().bottom + CANVAS_OVERHANG);
+}
+
 /** The plot takes the height that the drawer leaves. */
 function PortraitLayout({ renderToolbar, caption, card, readouts }: PlotLayoutProps): ReactNode {
   const { bottomMargin } = useScreenLayout();
+  const cardMargin = useCardMargin();
+  const minPadding = readouts ? bottomMargin : cardMargin;
   const [drawerHeight, setDrawerHeight] = useState(0);
   return (
     <>
       {renderToolbar()}
       <View
-        style={[styles.stack, { paddingBottom: Math.max(drawerHeight + SPACING.sm, bottomMargin) }]}
+        style={[styles.stack, { paddingBottom: Math.max(drawerHeight + SPACING.sm, minPadding) }]}
       >
         {caption}
         {card}
@@ -49,7 +58,7 @@ function PortraitLayout({ renderToolbar, caption, card, readouts }: PlotLayoutPr
 
 /** The plot takes the whole height, beside a column in which only the sliders scroll. */
 function SideColumnLayout({ renderToolbar, caption, card, readouts }: PlotLayoutProps): ReactNode {
-  const { bottomMargin } = useScreenLayout();
+  const bottomMargin = useCardMargin();
   const hasSliders = useHasSliders();
   return (
     <View style={[styles.columns, { paddingBottom: bottomMargin }]}>
@@ -78,7 +87,7 @@ function SideColumnLayout({ renderToolbar, caption, card, readouts }: PlotLayout
 
 /** With nothing to fill a side column, the plot takes the whole width. */
 function FullWidthLayout({ renderToolbar, caption, card }: PlotLayoutProps): ReactNode {
-  const { bottomMargin } = useScreenLayout();
+  const bottomMargin = useCardMargin();
   return (
     <>
       {renderToolbar(<View style={styles.toolbarCaption}>{caption}</View>)}

@@ -36,7 +36,7 @@ export function AnalysisSheet({ plot, firstSection, onClose }: AnalysisSheetProp
   const crossovers = (
     <>
       <AppText role="heading" weight="semibold" style={styles.heading}>
-        H(s) as a loop gain
+        Margins of H(s)
       </AppText>
       <CrossoverList response={response} unit={unit} />
     </>

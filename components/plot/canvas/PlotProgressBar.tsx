@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { createUseStyles } from '@/components/ui/createUseStyles';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { CANVAS_OVERHANG } from '@/src/services/plot/pane';
 import { RADII } from '@/src/services/theme/tokens';
 
@@ -9,21 +9,7 @@ import { PlotNotice } from './PlotNotice';
 
 /** Lies along the top edge of the plot's card. `progress` runs from 0 to 1. */
 export function PlotProgressBar({ progress }: { readonly progress: number }): ReactNode {
-  const styles = useStyles();
-  const percentage = Math.round(100 * progress);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Plotting"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${percentage}%` }]} />
-    </View>
-  );
+  return <ProgressBar label="Plotting" progress={progress} style={styles.bar} />;
 }
 
 /** Fills the card until there is a first curve to draw. */
@@ -36,14 +22,6 @@ export function PendingPlot({ progress }: { readonly progress: number | null }):
   );
 }
 
-const useStyles = createUseStyles((palette) => ({
-  track: {
-    position: 'absolute',
-    top: CANVAS_OVERHANG,
-    left: RADII.card,
-    right: RADII.card,
-    borderRadius: RADII.pill,
-    backgroundColor: palette.accentContainer,
-  },
-  fill: { height: 4, borderRadius: RADII.pill, backgroundColor: palette.accent },
-}));
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', top: CANVAS_OVERHANG, left: RADII.card, right: RADII.card },
+});

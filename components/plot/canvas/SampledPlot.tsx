@@ -53,7 +53,8 @@ export function SampledPlot({
   const committedAnalysis = useHeldValue(analysis, isMoving);
 
   const progress = samplingProgress ?? framingProgress ?? analysisProgress;
-  if (!activeTrace) return <PendingPlot progress={progress} />;
+  // A trace without curves has no axes. Its analysis is about to say why.
+  if (!activeTrace?.curves.length) return <PendingPlot progress={progress} />;
   return (
     <ActiveTraceContext value={activeTrace}>
       <PlotCanvas

@@ -44,7 +44,6 @@ export function findFailureMessage(
   { mode, tree, sliders }: PlotSource,
   trace: Trace,
 ): string | undefined {
-  if (trace.curves.length === 0) return undefined;
   const { inputs } = trace.curves[0];
   const parameterValues = getParameterValues(sliders);
   const expression = compileExpression(tree, { parameterValues, profile: 'plot' });

@@ -126,7 +126,8 @@ it.each([
 
     function checkFit(texts, commands) {
       const openingState = { ...DEFAULT_PLOT_STATE, isOverlayEnabled: true, ...options };
-      const { view, geometry } = createTestPlot(texts, openingState);
+      const { view, geometry, traces } = createTestPlot(texts, openingState);
+      fc.pre(traces[0].curves.length > 0);
       const movedViewport = commands.reduce(
         (viewport, command) => applyViewportCommand(command, { ...geometry, viewport }),
         geometry.viewport,
