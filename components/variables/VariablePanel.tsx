@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { memo, type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SliderRow } from '@/components/sliders/SliderRow';
@@ -27,6 +27,10 @@ export const VariablePanel = memo(function VariablePanel({
   const sliders = useActiveSliders();
   const openFormulaId = useOpenFormulaId();
   const openSliderPad = useOpenSliderPad();
+  const editValue = useCallback(
+    (symbolId: string) => openSliderPad({ symbolId, field: 'value' }),
+    [openSliderPad],
+  );
   const [selectedSymbolId, setSelectedSymbolId] = useState<string | null>(null);
   if (variables.length === 0) return null;
 
@@ -48,15 +52,9 @@ export const VariablePanel = memo(function VariablePanel({
     if (!slider) {
       return <FormulaChip variable={variable} isOpen={variable.symbolId === openFormulaId} />;
     }
-    return slider === selectedSlider ? (
-      <SliderChip
-        slider={slider}
-        isSelected
-        onPress={(symbolId) => openSliderPad({ symbolId, field: 'value' })}
-      />
-    ) : (
-      <SliderChip slider={slider} isSelected={false} onPress={setSelectedSymbolId} />
-    );
+    const isSelected = slider === selectedSlider;
+    const onPress = isSelected ? editValue : setSelectedSymbolId;
+    return <SliderChip slider={slider} isSelected={isSelected} onPress={onPress} />;
   }
 
   const isSingleSlider = hasOnlySliders && sliders.length === 1;

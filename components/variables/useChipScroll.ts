@@ -14,7 +14,6 @@ import type {
   ScrollView,
 } from 'react-native';
 
-import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { useIsSliderDragging } from '@/src/context/SliderDragContext';
 import type { Interval } from '@/src/services/math/interval';
 import { KEY_GAP, MIN_TOUCH_SIZE, SPACING } from '@/src/services/theme/tokens';
@@ -37,50 +36,76 @@ export const LEFT_PADDING = SPACING.lg;
 /** The points that the count of hidden chips and its fade cover. */
 const OVERFLOW_WIDTH = MIN_TOUCH_SIZE + FADE_WIDTH;
 
-function listChipExtents(widths: readonly number[]): Interval[] {
+/** In points. A drag changes a chip's width on most frames, so this is not React state. */
+interface RowMetrics {
+  viewportWidth: number;
+  scrollOffset: number;
+  readonly chipWidths: Map<string, number>;
+}
+
+function listChipExtents(symbolIds: readonly string[], { chipWidths }: RowMetrics): Interval[] {
   let left = LEFT_PADDING;
-  return widths.map((width) => {
-    const extent = { min: left, max: left + width };
-    left += width + KEY_GAP;
+  return symbolIds.map((symbolId) => {
+    const extent = { min: left, max: left + (chipWidths.get(symbolId) ?? 0) };
+    left = extent.max + KEY_GAP;
     return extent;
   });
 }
 
-/** Brings the selected chip into view when it changes and when its slider is used. */
+function listHiddenExtents(symbolIds: readonly string[], metrics: RowMetrics): Interval[] {
+  const { viewportWidth, scrollOffset } = metrics;
+  const extents = listChipExtents(symbolIds, metrics);
+  if (extents.every(({ max }) => max <= viewportWidth)) return [];
+  const visibleEnd = scrollOffset + viewportWidth - MIN_TOUCH_SIZE;
+  return extents.filter(({ min, max }) => min < scrollOffset || max > visibleEnd);
+}
+
+/** Brings the selected chip into view when the layout changes and when its slider is used. */
 export function useChipScroll(symbolIds: readonly string[], selectedSymbolId: string): ChipScroll {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const { size, onLayout: onViewportLayout } = useLayoutSize();
-  const [chipWidths, setChipWidths] = useState<Readonly<Record<string, number>>>({});
-  const [scrollOffset, setScrollOffset] = useState(0);
+  const metricsRef = useRef<RowMetrics>({
+    viewportWidth: Infinity,
+    scrollOffset: 0,
+    chipWidths: new Map(),
+  });
+  const [hiddenCount, setHiddenCount] = useState(0);
   const isDragging = useIsSliderDragging();
 
-  const viewportWidth = size?.width ?? Infinity;
-  const extents = listChipExtents(symbolIds.map((symbolId) => chipWidths[symbolId] ?? 0));
-  const isOverflowing = extents.some(({ max }) => max > viewportWidth);
-  const visibleEnd = scrollOffset + viewportWidth - MIN_TOUCH_SIZE;
-  const hiddenExtents = extents.filter(({ min, max }) => min < scrollOffset || max > visibleEnd);
-  const selectedExtent = extents.find((_, index) => symbolIds[index] === selectedSymbolId);
+  function updateHiddenCount(): void {
+    setHiddenCount(listHiddenExtents(symbolIds, metricsRef.current).length);
+  }
 
-  const revealSelectedChip = useEffectEvent(() => {
-    if (!selectedExtent || !isOverflowing) return;
-    const minOffset = selectedExtent.max + OVERFLOW_WIDTH - viewportWidth;
-    const x = clamp(scrollOffset, minOffset, selectedExtent.min - LEFT_PADDING);
-    scrollViewRef.current?.scrollTo({ x });
-  });
-  useEffect(() => revealSelectedChip(), [selectedExtent?.max, viewportWidth, isDragging]);
+  function followLayout(): void {
+    updateHiddenCount();
+    const { viewportWidth, scrollOffset } = metricsRef.current;
+    const extents = listChipExtents(symbolIds, metricsRef.current);
+    const { min, max } = extents[symbolIds.indexOf(selectedSymbolId)];
+    const x = clamp(scrollOffset, max + OVERFLOW_WIDTH - viewportWidth, min - LEFT_PADDING);
+    if (x !== scrollOffset) scrollViewRef.current?.scrollTo({ x });
+  }
+
+  const onChipsChange = useEffectEvent(followLayout);
+  useEffect(() => onChipsChange(), [symbolIds.length, selectedSymbolId, isDragging]);
 
   return {
     scrollViewRef,
-    hiddenCount: isOverflowing ? hiddenExtents.length : 0,
-    onViewportLayout,
-    onChipLayout: (symbolId, { nativeEvent: { layout } }) =>
-      setChipWidths((widths) =>
-        widths[symbolId] === layout.width ? widths : { ...widths, [symbolId]: layout.width },
-      ),
-    onScroll: ({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x),
+    hiddenCount,
+    onViewportLayout: ({ nativeEvent }) => {
+      metricsRef.current.viewportWidth = nativeEvent.layout.width;
+      followLayout();
+    },
+    onChipLayout: (symbolId, { nativeEvent }) => {
+      metricsRef.current.chipWidths.set(symbolId, nativeEvent.layout.width);
+      followLayout();
+    },
+    onScroll: ({ nativeEvent }) => {
+      metricsRef.current.scrollOffset = nativeEvent.contentOffset.x;
+      updateHiddenCount();
+    },
     showNextChips: () => {
-      const nextExtent = hiddenExtents.find(
-        ({ min }) => min > scrollOffset + LEFT_PADDING + KEY_GAP,
+      const metrics = metricsRef.current;
+      const nextExtent = listHiddenExtents(symbolIds, metrics).find(
+        ({ min }) => min > metrics.scrollOffset + LEFT_PADDING + KEY_GAP,
       );
       scrollViewRef.current?.scrollTo({ x: nextExtent ? nextExtent.min - LEFT_PADDING : 0 });
     },

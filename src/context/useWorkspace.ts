@@ -59,7 +59,11 @@ export function useShownVariables(): readonly Variable[] {
 }
 
 export function useActiveSliders(): readonly Slider[] {
-  const variables = useShownVariables();
+  const variables = useActiveWorkspace(
+    useShallow((workspace) =>
+      listShownVariables(workspace).filter(({ kind }) => kind === 'number'),
+    ),
+  );
   return useMemo(() => listSliders(variables), [variables]);
 }
 

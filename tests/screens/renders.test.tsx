@@ -42,3 +42,10 @@ it('a cursor move re-renders no button', async () => {
   await renderApp({ expressions: ['a+b+1'] });
   expect(await listRenderedButtons(() => pressKeys('←'))).toEqual([]);
 });
+
+it('a digit in a formula re-renders no slider or slider chip', async () => {
+  await renderApp({ expressions: ['K*G'], formulas: { G: 'a*s+1' } });
+  await pressButton('G = formula');
+  const sliderButtons = screen.getAllByRole('button', { name: /^[Ka] = | of K$/ });
+  expect(await listRenderedNames(sliderButtons, () => pressKeys('2'))).toEqual([]);
+});
