@@ -91,6 +91,7 @@ export const PlotTouchArea = memo(function PlotTouchArea({
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <View
           accessible
+          focusable
           role="img"
           aria-label={summary}
           accessibilityActions={ACCESSIBILITY_ACTIONS}

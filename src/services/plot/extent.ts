@@ -18,6 +18,13 @@ const QUANTILE_SAMPLE_COUNT = 499;
 /** A fraction of the typical span, shown beyond it so that the curve is seen to diverge. */
 const POLE_HEADROOM = 0.25;
 
+export function limitExtent({ min, max }: Interval): Interval {
+  return {
+    min: clampToInterval(min, PLOTTABLE_VALUES),
+    max: clampToInterval(max, PLOTTABLE_VALUES),
+  };
+}
+
 /** Returns the interval of the finite `values`, or null when there is none. */
 export function findExtent(values: readonly number[]): Interval | null {
   let min = Infinity;
@@ -26,11 +33,7 @@ export function findExtent(values: readonly number[]): Interval | null {
     if (value < min && value > -Infinity) min = value;
     if (value > max && value < Infinity) max = value;
   }
-  if (min > max) return null;
-  return {
-    min: clampToInterval(min, PLOTTABLE_VALUES),
-    max: clampToInterval(max, PLOTTABLE_VALUES),
-  };
+  return min > max ? null : limitExtent({ min, max });
 }
 
 /** Weights values by x and not by count, because adaptive samples crowd around a pole. */

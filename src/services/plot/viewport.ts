@@ -1,5 +1,5 @@
 import type { Axis, AxisLimits } from './axes/axes';
-import { findExtent } from './extent';
+import { findExtent, limitExtent } from './extent';
 import { createPanes, type Pane } from './pane';
 import type { Bounds, PlotView, Trace } from './plotView';
 import type { Rectangle, Size } from '../drawing/shapes';
@@ -8,6 +8,7 @@ import {
   getCenter,
   getSpan,
   uniteIntervals,
+  widenInterval,
   type Interval,
 } from '../math/interval';
 import type { Viewport } from '../workspace/plotState';
@@ -37,13 +38,28 @@ function uniteExtents(extents: readonly (Interval | null)[]): Interval {
   return uniteIntervals(extents) ?? EMPTY_EXTENT;
 }
 
-/** Returns the viewport that shows `boundsList`, whose first entry is that of the active trace. */
+/** Returns a range with a finite, resolvable span, whatever the size of `extents`. */
+function frameExtents(axis: Axis, extents: readonly (Interval | null)[]): Interval {
+  return widenInterval(axis.frameExtent(limitExtent(uniteExtents(extents))));
+}
+
+/** Leaves out the divergent entries of `boundsList`, except the first: that of the active trace. */
+export function selectFramedBounds(boundsList: readonly Bounds[]): Bounds[] {
+  return boundsList.filter(({ isDivergent }, index) => index === 0 || !isDivergent);
+}
+
 export function frameBounds(view: PlotView, boundsList: readonly Bounds[]): Viewport {
-  const framedBounds = boundsList.filter(({ isDivergent }, index) => index === 0 || !isDivergent);
+  const framedBounds = selectFramedBounds(boundsList);
   return {
-    xRange: view.xAxis.frameExtent(uniteExtents(framedBounds.map(({ xExtent }) => xExtent))),
+    xRange: frameExtents(
+      view.xAxis,
+      framedBounds.map(({ xExtent }) => xExtent),
+    ),
     yRanges: view.yAxes.map((axis, paneIndex) =>
-      axis.frameExtent(uniteExtents(framedBounds.map(({ yExtents }) => yExtents[paneIndex]))),
+      frameExtents(
+        axis,
+        framedBounds.map(({ yExtents }) => yExtents[paneIndex]),
+      ),
     ),
   };
 }

@@ -3,7 +3,7 @@ import type { Task } from '../../scheduling/task';
 import type { TypedRanges, Viewport } from '../../workspace/plotState';
 import { createModels, mapModels, type Plot } from '../plot';
 import type { PlotModel, PlotView, SampleRequest } from '../plotView';
-import { autoscaleViewport, frameBounds } from '../viewport';
+import { autoscaleViewport, frameBounds, selectFramedBounds } from '../viewport';
 
 /** Framing needs extremes only, which refinement finds at any resolution. */
 const FIT_REQUEST: SampleRequest = { viewport: null, sampleCount: 400, columnCount: 200 };
@@ -22,9 +22,7 @@ function* autoscaleRange(
 function* fitViewport(view: PlotView, models: readonly PlotModel[]): Task<Viewport> {
   const boundsList = yield* mapModels(models, (model) => model.findFitBounds(FIT_REQUEST));
   if (view.isParametric) return frameBounds(view, boundsList);
-  const xExtents = boundsList
-    .filter(({ isDivergent }, index) => index === 0 || !isDivergent)
-    .map(({ xExtent }) => xExtent);
+  const xExtents = selectFramedBounds(boundsList).map(({ xExtent }) => xExtent);
   return yield* autoscaleRange(view, models, uniteIntervals(xExtents));
 }
 

@@ -18,12 +18,14 @@ interface TimeScales {
   readonly transient: Transient | null;
 }
 
-/** In seconds: from femtosecond pulses to decays that take centuries. */
-const SWEEP_DURATIONS: Interval = { min: 1e-18, max: 1e12 };
+/** In seconds. Well before a femtosecond pulse. */
+const MIN_SWEEP_DURATION = 1e-18;
 
-/** Ends the sweep of an oscillation before its phase loses digits, or its integral the budget. */
-const MAX_SWEPT_CYCLE_COUNT = 1e6;
-const MAX_COSTLY_SWEPT_CYCLE_COUNT = 100;
+/** A sweep ends before a phase loses its digits or, with a template, a sample takes long. */
+const SWEEP_LIMITS = {
+  plain: { duration: 1e12, cycleCount: 1e6 },
+  costly: { duration: 1e6, cycleCount: 100 },
+};
 
 /** Fractions of the largest excursion that define the settling time and the rise time. */
 const SETTLING_BAND = 0.02;
@@ -58,13 +60,13 @@ export function* measureTimeScales(
   const frequencies = listTimeFrequencies(tree, options, startTime);
   const frequencyExtent = findExtent(frequencies);
   const features = findTimeFeatures(tree, options);
-  const cycleCount = features.isCostly ? MAX_COSTLY_SWEPT_CYCLE_COUNT : MAX_SWEPT_CYCLE_COUNT;
-  const maxDuration = frequencyExtent ? cycleCount / frequencyExtent.min : SWEEP_DURATIONS.max;
+  const { duration, cycleCount } = SWEEP_LIMITS[features.isCostly ? 'costly' : 'plain'];
+  const maxDuration = frequencyExtent ? cycleCount / frequencyExtent.min : duration;
   const transient = yield* measureTransient(compileExpression(tree, options).evaluate, {
     ...features,
     startTime,
     frequencies,
-    durations: { min: SWEEP_DURATIONS.min, max: maxDuration },
+    durations: { min: MIN_SWEEP_DURATION, max: maxDuration },
   });
   return { frequencies: frequencyExtent, transient };
 }
