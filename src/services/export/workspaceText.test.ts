@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import pick from 'lodash/pick';
+import times from 'lodash/times';
 
 import { editorStateArbitrary } from '@/tests/support/arbitraries';
 import { completeRowArbitrary } from '@/tests/support/completeRowArbitrary';
@@ -26,6 +27,7 @@ import { parseExpressionText } from '../text/parseExpressionText';
 import { getParameterValues } from '../variables/sliders/slider';
 import { listUsedVariables } from '../variables/usedVariables';
 import { assignNumber, createFormula, getVariable, listSliders } from '../variables/variable';
+import { MAX_VARIABLE_COUNT } from '../variables/variableLimits';
 
 const OTHER_SETTINGS = { ...DEFAULT_SETTINGS, angleUnit: 'deg', sDefinition: 'j2pif' } as const;
 
@@ -109,6 +111,15 @@ describe.each([
 
     expect(evaluateWorkspace(pasted)).toMatchObject({ re: '0', im: '0' });
   });
+});
+
+it('pastes back a workspace with the maximum number of variables', () => {
+  const chain = times(MAX_VARIABLE_COUNT - 1, (index) => [`a_${index}`, `a_${index + 1}+1`]);
+  const workspace = createWorkspace('a_0', {}, Object.fromEntries(chain));
+
+  const pasted = pasteWorkspace(copyWorkspace(workspace));
+
+  expect(evaluateWorkspace(pasted).re).toBe(String(MAX_VARIABLE_COUNT));
 });
 
 it('pastes the 64 digits of Ans as one token', () => {

@@ -90,7 +90,8 @@ function checkUnknownWord(identifier: string, text: string, index: number, isNam
 
 /** Nobody writes a power of 0 or 1, so f0 and t1 have subscripts, while s2 may have been s². */
 function resolveLostSuperscript(name: string, scan: Scan, scope: TextScope): Scan {
-  const pattern = scope.isCode ? /^(s)(?![01]$)(\d+)$/ : /^(e|[stfω](?![01]$))(\d+)$/;
+  // Code often numbers its times and frequencies, as in t2 and f2.
+  const pattern = scope.isCode ? /^([sω])(?![01]$)(\d+)$/ : /^(e|[stfω](?![01]$))(\d+)$/;
   const [, letter, digits] = pattern.exec(name) ?? [];
   if (!letter || scope.declaredNames.has(name)) return scan;
   const readings = `${letter}${formatSuperscript(digits)} or ${letter}${formatSubscript(digits)}`;

@@ -70,6 +70,7 @@ function createSuffixReader(
       return isPlainPrefix(suffix) ? [false, true] : [false];
     }
     if (isPlainPrefix(suffix)) return [true];
+    if (suffix.hasSpaceBefore && /R|\d/.test(text)) return [false];
     // 4R7 has the form of a value, and 4.7K or 10 k may stand among values.
     const resemblesValue = text.length > 1 || hasPlainPrefix || (hasFewProducts && text !== 'R');
     return resemblesValue ? [true, false] : [false];
