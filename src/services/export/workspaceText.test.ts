@@ -168,7 +168,7 @@ describe('copy and paste', () => {
     });
     return {
       mode,
-      symbolIds: usedVariables.map(({ symbolId }) => symbolId).sort(),
+      kinds: usedVariables.map(({ symbolId, kind }) => `${symbolId}: ${kind}`).sort(),
       sliders: Object.fromEntries(entries),
       result: isFiniteComplex(result) ? `${result.re}, ${result.im}` : formatComplex(result, 1),
     };

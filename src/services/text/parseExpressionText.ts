@@ -12,7 +12,7 @@ export interface ParsedText extends Script {
   readonly isFromProgram: boolean;
 }
 
-export type TextParseResult =
+type TextParseResult =
   | ({ readonly status: 'parsed' } & ParsedText)
   | Ambiguity<ParsedText>
   | { readonly status: 'error'; readonly message: string };

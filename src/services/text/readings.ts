@@ -13,7 +13,7 @@ export type Choose = <Option>(topic: string, message: string, options: readonly 
 /** The index of the chosen option, by topic. */
 export type Choices = Readonly<Partial<Record<string, number>>>;
 
-export interface Reading<Value> {
+interface Reading<Value> {
   /** With the first option of any later question. */
   readonly value: Value;
   /** Selects this reading when the text is read again. */

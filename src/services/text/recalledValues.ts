@@ -28,13 +28,16 @@ export function formatExactValue(value: DecimalValue): string {
   return realPart + imaginaryPart + (isEstimate ? `±${error}` : '');
 }
 
-/** Reads a computed value in brackets as one token instead of its many digits. */
+/** Reads a value in brackets as one token if it was computed, or is all that a script assigns. */
 export function readRecalledValue(
   text: string,
   index: number,
+  isInScript: boolean,
 ): { source: string; token: Token } | null {
   const [source = '', re = '0', im = '0', error = '0'] = matchAt(VALUE, text, index) ?? [];
-  return source.includes('±') || COMPUTED_DIGITS.test(source)
+  return source.includes('±') ||
+    COMPUTED_DIGITS.test(source) ||
+    (isInScript && source === text && im !== '0')
     ? { source, token: { type: 'recalled', label: 'Ans', value: { re, im, error } } }
     : null;
 }

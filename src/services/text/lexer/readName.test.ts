@@ -26,6 +26,7 @@ describe('in code', () => {
     ['Vs/(R+s*L)', '[V_[s]/R+sL]'],
     ['Rs+1/(s*C)', 'R_[s]+[1/sC]'],
     ['K*(1+s/wt)', 'K(1+[s/w_[t]])'],
+    ['p = 1; i = 2; pi*p*i', 'πpi; p = 1; i = 2'],
     ['2*gain', '2g_[ain]'],
     ['loop_gain*dampingRatio', 'l_[oopgain]d_[ampingRatio]'],
     ['gm*V_gs', 'g_[m]V_[gs]'],

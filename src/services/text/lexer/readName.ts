@@ -108,7 +108,7 @@ export function readName(
     !PRODUCT.test(identifier) &&
     !matchAt(COEFFICIENT, text, index);
   const name = isOneName ? identifier : textbookName;
-  if (declaredNames.has(name)) return name;
+  if (declaredNames.has(name) || GREEK_LETTERS_BY_NAME.has(name)) return name;
 
   if (/^(?:[A-Z][stf]|(?![ft]s)[a-z][st])$/.test(name)) {
     const nearbyText = text.slice(Math.max(0, index - CONTEXT_LENGTH), index + CONTEXT_LENGTH);

@@ -38,8 +38,8 @@ function readPunctuation(pattern: RegExp, text: string, index: number): Scan | n
   return match && createScan({ kind: 'punctuation', text: match[0] });
 }
 
-function readValue(text: string, index: number, previous: Lexeme | undefined): Scan | null {
-  const value = previous?.kind === 'function' ? null : readRecalledValue(text, index);
+function readValue(text: string, index: number, { declaredNames }: TextScope): Scan | null {
+  const value = readRecalledValue(text, index, declaredNames.size > 0);
   return value && createScan(createValueLexeme(value.source, [value.token]));
 }
 
@@ -74,7 +74,7 @@ export function tokenizeText(text: string, scope: TextScope): Lexeme[] {
       continue;
     }
     const scan =
-      readValue(text, index, lexemes.at(-1)) ??
+      (lexemes.at(-1)?.kind === 'function' ? null : readValue(text, index, scope)) ??
       readPunctuation(OPERATOR, text, index) ??
       readBracket(text[index], openBrackets, lexemes.at(-1), scope.hasLists) ??
       readNumber(text, index, !openBrackets.at(-1)?.hasListSyntax, scope.choose) ??
