@@ -6,6 +6,7 @@ import { typeKeys } from '@/tests/support/typeKeys';
 
 import { drawExpression } from './drawExpression';
 import { CLOSE_BRACKET, createDigit } from '../editor/tokens';
+import { createExactValue } from '../math/decimal/decimalValue';
 
 const SQUARE = { type: 'power', slots: [[createDigit('2')]] };
 
@@ -25,7 +26,7 @@ describe('drawExpression', () => {
     ['a constant', [{ type: 'constant', id: 'k_B' }], ['accent']],
     [
       'a recalled value',
-      [{ type: 'recalled', label: 'Ans', value: { re: 1, im: 2 } }],
+      [{ type: 'recalled', label: 'Ans', value: createExactValue(1, 2) }],
       ['accentContainer', 'accent'],
     ],
     ['the partner of an opening bracket', typeKeys('( 1').row, ['faint text', 'text']],

@@ -5,6 +5,7 @@ import { PHYSICAL_CONSTANTS } from '../constants/catalogue';
 import { LETTERS } from '../editor/keys';
 import { DIGITS, OPERATORS, POSTFIX_OPERATORS, SI_PREFIXES } from '../editor/nodes';
 import { FUNCTION_TABLE } from '../expression/functionTable';
+import { createExactValue } from '../math/decimal/decimalValue';
 
 const GREEK_ALPHABET = 'αβγδεζηθικλμνξοπρστυφχψω';
 const ALL_LETTERS = [...LETTERS, ...GREEK_ALPHABET, ...GREEK_ALPHABET.toUpperCase()];
@@ -17,7 +18,7 @@ describe.each(MATH_STYLES)('the glyphs of script level $level', (style) => {
     ['letter', ALL_LETTERS],
     ['function label', Object.values(FUNCTION_TABLE).map(({ label }) => label.normalize('NFKC'))],
     ['constant', PHYSICAL_CONSTANTS.map(({ symbol, subscript = '' }) => symbol + subscript)],
-    ['recalled value', [formatRecalledValue({ re: -1.5e-30, im: 2e-30 })]],
+    ['recalled value', [formatRecalledValue(createExactValue(-1.5e-30, 2e-30))]],
   ])('cover every %s', (_kind, texts) => {
     const missingCharacters = [...texts.join('')].filter(
       (character) => getGlyph(character, 'upright', style) === fallbackGlyph,
