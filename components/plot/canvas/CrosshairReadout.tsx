@@ -76,7 +76,7 @@ export function CrosshairReadout({
           aria-label={label}
           accessibilityHint="Types the position"
           onPress={onPress}
-          style={styles.target}
+          style={[styles.target, isInGap && styles.gapTarget]}
         >
           {values}
         </TouchTarget>
@@ -112,6 +112,7 @@ const useStyles = createUseStyles((palette) => ({
   inert: { pointerEvents: 'none' },
   // On Android the radius gives the view a background, without which a tap reaches the plot too.
   target: { borderRadius: RADII.field },
+  gapTarget: { flexShrink: 1 },
   bubble: {
     gap: 2,
     paddingHorizontal: RADII.field,
@@ -120,7 +121,12 @@ const useStyles = createUseStyles((palette) => ({
     backgroundColor: palette.text,
   },
   gapBubble: { gap: 0, paddingVertical: 2 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   cell: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { fontSize: 12, lineHeight: 15 },
   applyButton: {

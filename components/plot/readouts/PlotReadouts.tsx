@@ -40,7 +40,7 @@ export function PlotReadouts({ plot, onOpenDialog }: PlotReadoutsProps): ReactNo
 
   const hasTiles = frequencyViewId !== 'roots';
   const isVerdictInTiles = hasTiles && analysis?.readouts.length === 0;
-  const loopPosition = isCompact && frequencyViewId === 'bode' ? 'link' : 'line';
+  const verdictPosition = isCompact && frequencyViewId === 'bode' ? 'link' : 'line';
   return (
     <>
       {hasTiles && analysis && (
@@ -55,7 +55,7 @@ export function PlotReadouts({ plot, onOpenDialog }: PlotReadoutsProps): ReactNo
         viewId={view.id}
         bodeMode={bodeMode}
         verdict={isVerdictInTiles ? null : (analysis?.verdict ?? null)}
-        verdictPosition={isLoop || !hasTiles ? loopPosition : 'none'}
+        verdictPosition={isLoop || !hasTiles ? verdictPosition : 'none'}
         onShowDetails={showDetails}
       />
     </>

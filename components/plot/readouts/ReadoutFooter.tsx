@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
-  verdictLine: { height: 34, flexShrink: 1, justifyContent: 'center', paddingLeft: SPACING.sm },
+  verdictLine: { minHeight: 34, flexShrink: 1, justifyContent: 'center', paddingLeft: SPACING.sm },
   bodeSwitch: { flexGrow: 1, maxWidth: 256 },
   link: { flexDirection: 'row', alignItems: 'center' },
   verdictLink: { width: 108, flexShrink: 1, marginRight: -SPACING.sm },

@@ -1,7 +1,7 @@
 import { parseText } from '@/tests/support/parseText';
 import { createLongSum } from '@/tests/support/reportFixtures';
 
-import { layoutCaption } from './layoutCaption';
+import { layoutCaption, layoutFormulaCaption } from './layoutCaption';
 
 const SIZE = { width: 328, height: 42 };
 
@@ -16,4 +16,15 @@ it.each([
   const { lines, fontSize, isOverflowing } = layoutCaption(row, SIZE, maxLineCount);
 
   expect([lines.length, fontSize, isOverflowing]).toEqual(expected);
+});
+
+it.each([
+  ['sets a short formula smaller than the expression', 2, [22, 17, false]],
+  ['scrolls to a long formula', 40, [11, 11, true]],
+])('%s', (_title, termCount, expected) => {
+  const formula = { kind: 'formula', symbolId: 'G', row: parseText(createLongSum(termCount)) };
+
+  const layout = layoutFormulaCaption(parseText('G'), [formula], SIZE);
+
+  expect([layout.fontSize, layout.formulaFontSize, layout.isOverflowing]).toEqual(expected);
 });

@@ -18,7 +18,7 @@ const MAGNITUDE_SCALES = ['decibel', 'absolute'] as const;
 export type FrequencyViewId = (typeof FREQUENCY_VIEW_IDS)[number];
 export type PlotViewId = (typeof PLOT_VIEW_IDS)[number];
 export type BodeMode = (typeof BODE_MODES)[number];
-export type MagnitudeScale = (typeof MAGNITUDE_SCALES)[number];
+type MagnitudeScale = (typeof MAGNITUDE_SCALES)[number];
 
 /**
  * The visible ranges, in coordinates that are linear on the screen. A frequency axis holds

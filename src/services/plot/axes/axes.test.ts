@@ -63,6 +63,10 @@ it('labels absolute magnitudes by decades', () => {
   expect(formatLabels(ABSOLUTE_MAGNITUDE_AXIS, -25, 65, 6)).toBe('0.1 1 10 100 1k');
 });
 
+it('has no absolute labels below the smallest double', () => {
+  expect(formatLabels(ABSOLUTE_MAGNITUDE_AXIS, -6475, -6460, 6)).toBe('');
+});
+
 describe('value ticks', () => {
   const axis = createValueAxis('y');
 

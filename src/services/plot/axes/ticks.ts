@@ -32,6 +32,9 @@ const PLAIN_LABEL_MAGNITUDES: Interval = { min: 0.01, max: 9999 };
 const MAX_STEP_FOR_MANTISSA_LABELS = 0.35;
 const MAX_STEP_FOR_MANTISSA_LINES = 1.4;
 
+/** A logarithmic axis has no labels beyond this power of ten, near which doubles end. */
+const MAX_EXPONENT = 300;
+
 /** A fraction of the span. Keeps a tick that rounding error puts just beyond an end of the range. */
 const RANGE_TOLERANCE = 1e-6;
 
@@ -95,10 +98,12 @@ function listMantissaPositions(exponents: Interval, mantissas: readonly number[]
 
 function labelExponents(positions: readonly number[], minorPositions: readonly number[]): Ticks {
   return {
-    major: positions.map((position) => ({
-      position,
-      label: formatWithPrefix(10 ** position, LABEL_DIGITS),
-    })),
+    major: positions
+      .filter((position) => Math.abs(position) <= MAX_EXPONENT)
+      .map((position) => ({
+        position,
+        label: formatWithPrefix(10 ** position, LABEL_DIGITS),
+      })),
     minorPositions: minorPositions.filter((position) => !positions.includes(position)),
     offsetLabel: null,
   };
@@ -106,6 +111,7 @@ function labelExponents(positions: readonly number[], minorPositions: readonly n
 
 /** Returns the ticks of a logarithmic axis. `exponents` and the positions are base-10 logarithms. */
 export function createLogTicks(exponents: Interval, tickCount: number): Ticks {
+  if (exponents.min > MAX_EXPONENT || exponents.max < -MAX_EXPONENT) return labelExponents([], []);
   const decadeCount = getSpan(exponents);
   if (decadeCount < 1) {
     const values = listRoundValues(

@@ -7,7 +7,7 @@ import { containsPoint, projectPoint, type Pane } from '../pane';
 import { getDistance } from '../paths/polylines';
 import type { PlotView, Trace } from '../plotView';
 
-export interface SnapTarget {
+interface SnapTarget {
   readonly view: PlotView;
   readonly pane: Pane;
   readonly trace: Trace;
