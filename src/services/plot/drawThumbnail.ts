@@ -13,9 +13,6 @@ import type { Viewport } from '../workspace/plotState';
 /** The computing time after which a thumbnail is given up. An ordinary one takes a few percent of it. */
 const THUMBNAIL_BUDGET_MS = 300;
 
-/** In points. Less than the width of the line, so that an envelope has no gaps. */
-const COLUMN_WIDTH = 2;
-
 const AXIS_LINE: LineStyle = { stroke: 'border', strokeWidth: 1 };
 
 /** Draws the curves of the top pane of `plot` in its resolved `viewport`, without labels. */
@@ -26,8 +23,8 @@ function* drawThumbnail(
   size: Size,
 ): Task<Drawing | null> {
   const { tree, workspaceId } = activeSource;
-  const columnCount = Math.ceil(size.width / COLUMN_WIDTH);
-  const request = { viewport, sampleCount: Math.ceil(size.width) + 1, columnCount };
+  const columnCount = Math.ceil(size.width);
+  const request = { viewport, sampleCount: columnCount + 1, columnCount };
   const model = view.createModel(tree, parameterValues);
   const activeTrace = { ...(yield* model.sampleTrace(request)), workspaceId };
   if (activeTrace.curves.length === 0) return null;
