@@ -1,8 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+
+import { IconSet } from '@/components/ui/iconSet';
 
 import { AppProviders } from './context/AppProviders';
 import type { Services } from './services/services';
@@ -14,7 +15,7 @@ const FONTS = {
   [FONT_FAMILIES.regular]: require('../assets/fonts/Inter_400Regular.ttf'),
   [FONT_FAMILIES.medium]: require('../assets/fonts/Inter_500Medium.ttf'),
   [FONT_FAMILIES.semibold]: require('../assets/fonts/Inter_600SemiBold.ttf'),
-  ...MaterialCommunityIcons.font,
+  ...IconSet.font,
 };
 
 // The root layout hides the splash screen, once the fonts and the stored data have loaded.

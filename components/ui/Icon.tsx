@@ -1,10 +1,11 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
 import { useTheme } from '@/src/context/ThemeContext';
 import type { ColorRole } from '@/src/services/theme/palettes';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+import { IconSet } from './iconSet';
+
+export type IconName = keyof typeof IconSet.glyphMap;
 
 interface IconProps {
   readonly name: IconName;
@@ -15,5 +16,5 @@ interface IconProps {
 /** A decorative icon. The control or text beside it carries the accessibility label. */
 export function Icon({ name, size = 24, color = 'secondaryText' }: IconProps): ReactNode {
   const { palette } = useTheme();
-  return <MaterialCommunityIcons name={name} size={size} color={palette[color]} aria-hidden />;
+  return <IconSet name={name} size={size} color={palette[color]} aria-hidden />;
 }
