@@ -3,8 +3,10 @@ import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'reac
 import { useStore } from 'zustand';
 
 import type { Evaluation } from '@/src/services/expression/evaluation';
-import { formatValue } from '@/src/services/formatting/formatValue';
-import { type CalculationInput, PLOT_TITLES } from '@/src/services/workspace/calculationInput';
+import { createHistoryEntry } from '@/src/services/history/createHistoryEntry';
+import { addHistoryEntry } from '@/src/services/history/history';
+import { updateStore } from '@/src/services/storage/updateStore';
+import type { CalculationInput } from '@/src/services/workspace/calculationInput';
 import {
   type CalculationState,
   type Calculator,
@@ -14,32 +16,21 @@ import {
 import { createRequiredContext } from './createRequiredContext';
 import { useSliderDrag } from './SliderDragContext';
 import { useStores } from './StoresContext';
-import { useHistoryActions } from './useHistory';
 
 const [CalculationContext, useCalculator] = createRequiredContext<Calculator>('CalculationContext');
 
 export function CalculationProvider({ children }: PropsWithChildren): ReactNode {
   const stores = useStores();
   const draggedValues = useSliderDrag().valuesStore;
-  const { addEntry } = useHistoryActions();
 
   const calculator = useMemo(() => {
-    function recordSubmission(
-      { workspaceId, row, variables }: CalculationInput,
-      evaluation: Evaluation,
-    ): void {
-      if (evaluation.status === 'value') {
-        const { value } = evaluation;
-        const resultText = formatValue(value, stores.settings.getState().sigDigits);
-        addEntry({ workspaceId, row, variables, resultText, value, plotMode: null });
-      } else if (evaluation.status === 'plot') {
-        const plotMode = evaluation.mode;
-        addEntry({ workspaceId, row, variables, resultText: PLOT_TITLES[plotMode], plotMode });
-        router.navigate('/plot');
-      }
+    function recordSubmission(input: CalculationInput, evaluation: Evaluation): void {
+      const entry = createHistoryEntry(input, evaluation, stores.settings.getState().sigDigits);
+      if (entry) updateStore(stores.history, (history) => addHistoryEntry(history, entry));
+      if (evaluation.status === 'plot') router.navigate('/plot');
     }
     return createCalculator({ ...stores, draggedValues }, recordSubmission);
-  }, [stores, draggedValues, addEntry]);
+  }, [stores, draggedValues]);
   useEffect(() => calculator.subscribeToSources(), [calculator]);
 
   return <CalculationContext value={calculator}>{children}</CalculationContext>;

@@ -3,10 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-import { createHistoryEntry } from '@/src/services/history/createHistoryEntry';
 import {
-  addHistoryEntry,
-  type Calculation,
   type History,
   type HistoryEntry,
   isNamedEntry,
@@ -21,7 +18,6 @@ import { useStores } from './StoresContext';
 import { useUndoableDeletion } from './useUndoableDeletion';
 
 interface HistoryActions {
-  readonly addEntry: (calculation: Calculation) => void;
   /** A blank `name` unpins `entry`. Returns false if there is no room for another named entry. */
   readonly nameEntry: (entry: HistoryEntry, name: string) => boolean;
   /** Keeps the named entries. */
@@ -36,11 +32,6 @@ export function useHistoryActions(): HistoryActions {
   const stores = useStores();
 
   return useMemo(() => {
-    function addEntry(calculation: Calculation): void {
-      const entry = createHistoryEntry(calculation, stores.settings.getState());
-      updateStore(stores.history, (history) => addHistoryEntry(history, entry));
-    }
-
     function nameEntry(entry: HistoryEntry, name: string): boolean {
       const nextHistory = nameHistoryEntry(stores.history.getState(), entry, name);
       if (nextHistory) updateStore(stores.history, () => nextHistory);
@@ -51,7 +42,7 @@ export function useHistoryActions(): HistoryActions {
       updateStore(stores.history, (history) => history.filter(isNamedEntry));
     }
 
-    return { addEntry, nameEntry, clearHistory };
+    return { nameEntry, clearHistory };
   }, [stores]);
 }
 

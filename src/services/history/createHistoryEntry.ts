@@ -1,48 +1,45 @@
 import uuid from 'react-native-uuid';
 
-import type { Calculation, HistoryEntry } from './history';
+import type { HistoryEntry } from './history';
+import type { Evaluation, PlotMode } from '../expression/evaluation';
 import { resolveExpression } from '../expression/resolve/resolveExpression';
-import { formatPolar } from '../formatting/formatValue';
-import type { Settings } from '../settings/settings';
-import { listUsedVariables } from '../variables/usedVariables';
-import { PLOT_TITLES } from '../workspace/calculationInput';
-import type { WorkspaceSnapshot } from '../workspace/workspace';
-import type { WorkspaceId } from '../workspace/workspaceId';
+import { formatPolar, formatValue } from '../formatting/formatValue';
+import type { CalculationInput } from '../workspace/calculationInput';
 
-type EntrySettings = Pick<Settings, 'angleUnit' | 'sigDigits'>;
+type EntryResult = Pick<HistoryEntry, 'resultText' | 'polarText' | 'plotMode'>;
 
-/** Returns an entry for `calculation`, evaluated now under the given settings. */
-export function createHistoryEntry(
-  { workspaceId, row, variables, resultText, value, plotMode }: Calculation,
-  { angleUnit, sigDigits }: EntrySettings,
-): HistoryEntry {
-  const resolution = resolveExpression(row, variables, angleUnit);
-  const usesAngleUnit = resolution.status === 'resolved' && resolution.dependsOnAngleUnit;
-  const polarText = value && formatPolar(value, sigDigits);
+const PLOT_TITLES: Readonly<Record<PlotMode, string>> = {
+  frequency: 'Bode plot',
+  time: 'Time plot',
+};
+
+function describeResult(evaluation: Evaluation, significantDigits: number): EntryResult | null {
+  if (evaluation.status === 'plot') {
+    return { resultText: PLOT_TITLES[evaluation.mode], plotMode: evaluation.mode };
+  }
+  if (evaluation.status !== 'value') return null;
   return {
-    id: uuid.v4(),
-    workspaceId,
-    row,
-    variables,
-    resultText,
-    ...(polarText && { polarText }),
-    plotMode,
-    angleUnit: usesAngleUnit ? angleUnit : null,
-    createdAt: new Date().toISOString(),
+    resultText: formatValue(evaluation.value, significantDigits),
+    polarText: formatPolar(evaluation.value, significantDigits) ?? undefined,
+    plotMode: null,
   };
 }
 
-/** Returns the entry that opening the plot of `workspace` writes, or null if it has no plot. */
-export function createPlotEntry(
-  workspaceId: WorkspaceId,
-  workspace: WorkspaceSnapshot,
-  settings: EntrySettings,
+/** Returns null if `evaluation`, that of `input`, is neither a value nor a plot. */
+export function createHistoryEntry(
+  input: CalculationInput,
+  evaluation: Evaluation,
+  significantDigits: number,
 ): HistoryEntry | null {
-  const { row } = workspace;
-  const variables = listUsedVariables(row, workspace.variables);
-  const resolution = resolveExpression(row, variables, settings.angleUnit);
-  const plotMode = resolution.status === 'resolved' ? resolution.mode : null;
-  if (!plotMode) return null;
-  const resultText = PLOT_TITLES[plotMode];
-  return createHistoryEntry({ workspaceId, row, variables, resultText, plotMode }, settings);
+  const result = describeResult(evaluation, significantDigits);
+  if (!result) return null;
+  const resolution = resolveExpression(input.row, input.variables, input.angleUnit);
+  const usesAngleUnit = resolution.status === 'resolved' && resolution.dependsOnAngleUnit;
+  return {
+    id: uuid.v4(),
+    ...input,
+    ...result,
+    angleUnit: usesAngleUnit ? input.angleUnit : null,
+    createdAt: new Date().toISOString(),
+  };
 }

@@ -7,7 +7,6 @@ import unionBy from 'lodash/unionBy';
 import { isSameRow } from '../editor/isSameRow';
 import type { Row } from '../editor/nodes';
 import type { AngleUnit, PlotMode } from '../expression/evaluation';
-import type { DecimalValue } from '../math/decimal/decimalValue';
 import { getByteLength } from '../storage/storageDefinition';
 import type { Variable } from '../variables/variable';
 import type { WorkspaceId } from '../workspace/workspaceId';
@@ -21,25 +20,20 @@ const MAX_NAMED_BYTES = 850_000;
 /** In characters: about one line on a phone. */
 export const MAX_ENTRY_NAME_LENGTH = 40;
 
-export interface Calculation {
+export interface HistoryEntry {
+  readonly id: string;
+  /** A named entry is pinned: it is never updated, trimmed or cleared. */
+  readonly name?: string;
   readonly workspaceId: WorkspaceId;
   readonly row: Row;
   /** Those that `row` uses. */
   readonly variables: readonly Variable[];
   /** The result line, or "Bode plot" or "Time plot". */
   readonly resultText: string;
-  /** Absent for a plot. */
-  readonly value?: DecimalValue;
-  /** Null for a numeric result. */
-  readonly plotMode: PlotMode | null;
-}
-
-export interface HistoryEntry extends Omit<Calculation, 'value'> {
-  readonly id: string;
-  /** A named entry is pinned: it is never updated, trimmed or cleared. */
-  readonly name?: string;
   /** The polar form of a complex result. */
   readonly polarText?: string;
+  /** Null for a numeric result. */
+  readonly plotMode: PlotMode | null;
   /** Null when the result does not depend on the angle unit. */
   readonly angleUnit: AngleUnit | null;
   /** An ISO 8601 timestamp in UTC. */

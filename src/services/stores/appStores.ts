@@ -11,8 +11,7 @@ import {
 } from '../storage/persistentStore';
 import type { StorageDefinition, KeyValueStore } from '../storage/storageDefinition';
 import type { WriteQueue } from '../storage/writeQueue';
-import { listUsedVariables } from '../variables/usedVariables';
-import type { CalculationInput } from '../workspace/calculationInput';
+import { type CalculationInput, createInput } from '../workspace/calculationInput';
 import type { Workspace } from '../workspace/workspace';
 import { WORKSPACE_IDS, type WorkspaceId } from '../workspace/workspaceId';
 import { ACTIVE_WORKSPACE_STORAGE, createWorkspaceStorage } from '../workspace/workspaceStorage';
@@ -63,11 +62,6 @@ export function retryReads({ settings, history, memory, isUnlocked, workspaces }
 
 export function getActiveInput(stores: AppStores): CalculationInput {
   const workspaceId = stores.activeWorkspaceId.getState();
-  const { row, variables } = stores.workspaces[workspaceId].getState();
-  return {
-    workspaceId,
-    row,
-    variables: listUsedVariables(row, variables),
-    angleUnit: stores.settings.getState().angleUnit,
-  };
+  const { angleUnit } = stores.settings.getState();
+  return createInput(workspaceId, stores.workspaces[workspaceId].getState(), angleUnit);
 }

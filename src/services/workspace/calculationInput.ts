@@ -1,6 +1,8 @@
+import type { WorkspaceSnapshot } from './workspace';
 import type { WorkspaceId } from './workspaceId';
 import type { ExpressionInput } from '../expression/evaluateRow';
-import type { PlotMode } from '../expression/evaluation';
+import type { AngleUnit } from '../expression/evaluation';
+import { listUsedVariables } from '../variables/usedVariables';
 import { isSameVariable, type Variable } from '../variables/variable';
 
 /** Everything that the result of a workspace depends on. */
@@ -8,6 +10,14 @@ export interface CalculationInput extends ExpressionInput {
   readonly workspaceId: WorkspaceId;
   /** Those that `row` uses. */
   readonly variables: readonly Variable[];
+}
+
+export function createInput(
+  workspaceId: WorkspaceId,
+  { row, variables }: WorkspaceSnapshot,
+  angleUnit: AngleUnit,
+): CalculationInput {
+  return { workspaceId, row, variables: listUsedVariables(row, variables), angleUnit };
 }
 
 export function isSameInput(first: CalculationInput, second: CalculationInput): boolean {
@@ -19,8 +29,3 @@ export function isSameInput(first: CalculationInput, second: CalculationInput): 
     first.variables.every((variable, index) => isSameVariable(variable, second.variables[index]))
   );
 }
-
-export const PLOT_TITLES: Readonly<Record<PlotMode, string>> = {
-  frequency: 'Bode plot',
-  time: 'Time plot',
-};
