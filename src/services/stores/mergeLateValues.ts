@@ -1,5 +1,6 @@
 /** How settings and a workspace that were read late combine with what the user did meanwhile. */
 import pickBy from 'lodash/pickBy';
+import union from 'lodash/union';
 
 import { DEFAULT_SETTINGS, findSettingsError, type Settings } from '../settings/settings';
 import { assignVariables } from '../workspace/snapshotEdits';
@@ -19,7 +20,14 @@ export function mergeSettings(older: Settings, newer: Settings): Settings {
 
 /** The newer state becomes one edit of the older workspace, so Undo returns to that. */
 export function mergeWorkspaces(older: Workspace, newer: Workspace): Workspace {
-  const { row, cursor, openFormula, plot } = newer.row.length > 0 ? newer : older;
-  const edit = { ...assignVariables(older, newer.variables), row, cursor, openFormula };
-  return { ...commitEdit(older, edit), ans: newer.ans ?? older.ans, plot };
+  const assigned = { ...older, ...assignVariables(older, newer.variables) };
+  const shown = newer.row.length > 0 || newer.openFormula ? newer : assigned;
+  const supersededIds = union(assigned.supersededIds, newer.supersededIds);
+  return {
+    ...commitEdit(older, { ...shown, variables: assigned.variables, supersededIds }),
+    ans: newer.ans ?? older.ans,
+    ansAngleUnit: null,
+    isFinal: shown.isFinal,
+    plot: shown.plot,
+  };
 }

@@ -92,7 +92,7 @@ export function createWorkspaceActions(
     insertNodes: (row, variables) =>
       applyInput((workspace) => insertNodes(workspace, row, variables, getMemory())),
     loadExpression: (row, variables) =>
-      applyWithinLimits((workspace) => loadExpression(workspace, row, variables)),
+      applyWithinLimits((workspace) => loadExpression(closeFormula(workspace), row, variables)),
     undoEdit: () => updateWorkspace(undoEdit),
     redoEdit: () => updateWorkspace(redoEdit),
     setVariables: (variables) =>

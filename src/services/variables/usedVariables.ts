@@ -4,6 +4,11 @@ import type { Row, SymbolToken } from '../editor/nodes';
 import { getSymbolId, isVariableId, parseSymbolId } from '../editor/symbols';
 import { getFormulas } from '../expression/resolve/definitions';
 
+type Variables = readonly Variable[];
+
+/** After a key press, the result and each subscriber of the workspace ask about the same row. */
+const cache = new WeakMap<Row, { variables: Variables; usedVariables: Variables }>();
+
 function getNumericSubscript({ subscript }: SymbolToken): number {
   return Number(subscript) || 0;
 }
@@ -22,7 +27,11 @@ function sortSymbolIds(symbolIds: readonly string[]): string[] {
 }
 
 /** Lists the variables that `row` uses, directly or through a formula. A letter never set is 1. */
-export function listUsedVariables(row: Row, variables: readonly Variable[]): Variable[] {
+export function listUsedVariables(row: Row, variables: Variables): Variables {
+  const cached = cache.get(row);
+  if (cached?.variables === variables) return cached.usedVariables;
   const symbolIds = listFreeSymbols(row, getFormulas(variables)).filter(isVariableId);
-  return sortSymbolIds(symbolIds).map((symbolId) => getVariable(variables, symbolId));
+  const usedVariables = sortSymbolIds(symbolIds).map((id) => getVariable(variables, id));
+  cache.set(row, { variables, usedVariables });
+  return usedVariables;
 }

@@ -113,6 +113,29 @@ it('follows a drag after "=", and returns to the result when the drag is cancell
   expect(harness.getResultText()).toBe('2');
 });
 
+it('edits the expression on an operator during a drag, as after its release', () => {
+  harness.pressKeys('2 K =');
+  harness.stores.draggedValues.setState({ K: 4 });
+  harness.pressKeys('+ 1');
+  expect(harness.getResultText()).toBe('9');
+});
+
+it('submits the value on screen during a drag', () => {
+  harness.pressKeys('2 K');
+  harness.stores.draggedValues.setState({ K: 4 });
+  harness.pressKeys('=');
+  expect(harness.getWorkspace().ans.re).toBe('8');
+});
+
+it('continues from a result that was still being computed when "=" was pressed', () => {
+  harness.pressKeys('∫ 0 → 2 → x');
+  simulateSlowDevice();
+  harness.pressKeys('+ 1');
+  jest.restoreAllMocks();
+  harness.pressKeys('= × 2');
+  expect(harness.getResultText()).toBe('8');
+});
+
 it('keeps its state on a cursor move', () => {
   harness.pressKeys('1 + 2');
   const state = harness.calculator.store.getState();

@@ -1,15 +1,16 @@
+import difference from 'lodash/difference';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { type CalculationInput, isSameInput } from './calculationInput';
+import { type CalculationInput, createInput, isSameInput } from './calculationInput';
 import { createFinishedJob, type EvaluationJob, startEvaluationJob } from './evaluationJob';
+import { setVariables } from './variableEdits';
 import type { Workspace } from './workspace';
 import { markResultFinal } from './workspaceEdits';
 import type { WorkspaceId } from './workspaceId';
 import type { Evaluation, ParameterValues } from '../expression/evaluation';
 import type { Settings } from '../settings/settings';
 import { updateStore } from '../storage/updateStore';
-import { listUsedVariables } from '../variables/usedVariables';
 import { applyDraggedValues, hasSameFormulas } from '../variables/variable';
 
 /** The result of the active workspace's expression. */
@@ -42,8 +43,8 @@ interface CalculatorSources {
 /** The longest that a typed symbol waits for its result. */
 const KEY_PRESS_SLICE_MS = 8;
 
-/** A slider's thumb moves on the UI thread, so its result may take longer rather than blink. */
-const VALUE_CHANGE_SLICE_MS = 40;
+/** A slider and "=" change only the result, which may therefore take longer rather than blink. */
+const RESULT_SLICE_MS = 40;
 
 const PENDING_EVALUATION: Evaluation = { status: 'overBudget' };
 
@@ -58,9 +59,8 @@ export function createCalculator(
   const store = createStore(computeState);
 
   function getInput(workspaceId: WorkspaceId): CalculationInput {
-    const { row, variables } = workspaces[workspaceId].getState();
     const { angleUnit } = settings.getState();
-    return { workspaceId, row, variables: listUsedVariables(row, variables), angleUnit };
+    return createInput(workspaceId, workspaces[workspaceId].getState(), angleUnit);
   }
 
   function startLiveJob(input: CalculationInput, isDragging: boolean): EvaluationJob {
@@ -70,7 +70,7 @@ export function createCalculator(
     }
     const isValueChange =
       liveJob?.input.row === input.row && hasSameFormulas(liveJob.input.variables, input.variables);
-    const firstSliceMs = isValueChange ? VALUE_CHANGE_SLICE_MS : KEY_PRESS_SLICE_MS;
+    const firstSliceMs = isValueChange ? RESULT_SLICE_MS : KEY_PRESS_SLICE_MS;
     return startEvaluationJob(input, { profile: 'live', firstSliceMs, onSlice: updateState });
   }
 
@@ -114,9 +114,19 @@ export function createCalculator(
     if (!shallow(state, store.getState())) store.setState(state);
   }
 
-  /** A plot's evaluation is only its tree, which no drag changes. */
-  function followDrag(): void {
+  function followDrag(values: ParameterValues | null): void {
+    const workspaceStore = workspaces[activeWorkspaceId.getState()];
+    // The next key must not continue from a final result that the drag has replaced on screen.
+    if (values && workspaceStore.getState().isFinal) workspaceStore.setState({ isFinal: false });
+    // A plot's evaluation is only its tree, which no drag changes.
     if (store.getState().evaluation.status !== 'plot') updateState();
+  }
+
+  function commitDraggedValues(workspaceId: WorkspaceId): void {
+    const { variables } = getInput(workspaceId);
+    const changes = difference(applyDraggedValues(variables, draggedValues.getState()), variables);
+    if (changes.length === 0) return;
+    updateStore(workspaces[workspaceId], (workspace) => setVariables(workspace, changes));
   }
 
   function reportSubmission({ input, getStep }: EvaluationJob): void {
@@ -132,17 +142,19 @@ export function createCalculator(
 
   function submitExpression(): void {
     const workspaceId = activeWorkspaceId.getState();
-    const input = getInput(workspaceId);
-    const previousSubmission = submissions.get(workspaceId);
-    const knownJob = previousSubmission ?? getLiveJob();
+    commitDraggedValues(workspaceId);
+    const knownJob = submissions.get(workspaceId) ?? getLiveJob();
     const step = knownJob.getStep();
-    if (previousSubmission && !step.done) return;
-    const isKnown =
-      step.done && step.value.status !== 'overBudget' && isSameInput(knownJob.input, input);
-    const onSlice = (): void => reportSubmission(job);
-    const job = isKnown
-      ? knownJob
-      : startEvaluationJob(input, { profile: 'final', firstSliceMs: 0, onSlice });
+    if (submissions.has(workspaceId) && !step.done) return;
+    const job: EvaluationJob =
+      step.done && step.value.status !== 'overBudget'
+        ? knownJob
+        : startEvaluationJob(knownJob.input, {
+            profile: 'final',
+            // An unfinished live result is nearly there, and the next key would cancel it.
+            firstSliceMs: step.done ? 0 : RESULT_SLICE_MS,
+            onSlice: () => reportSubmission(job),
+          });
     submissions.set(workspaceId, job);
     reportSubmission(job);
   }

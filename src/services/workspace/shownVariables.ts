@@ -3,10 +3,10 @@ import { parseSymbolId } from '../editor/symbols';
 import { listUsedVariables } from '../variables/usedVariables';
 import { createFormula, mergeVariables, type Variable } from '../variables/variable';
 
-/** Each subscriber of a workspace asks again after every key press. */
+/** A store's selector must return the same variables for the same state. */
 const cache = new WeakMap<WorkspaceSnapshot, readonly Variable[]>();
 
-function collectVariables({ row, variables, openFormula }: WorkspaceSnapshot): Variable[] {
+function collectVariables({ row, variables, openFormula }: WorkspaceSnapshot): readonly Variable[] {
   if (!openFormula) return listUsedVariables(row, variables);
   const formula = createFormula(openFormula.symbolId, openFormula.row);
   return listUsedVariables(

@@ -28,6 +28,20 @@ export function assignVariables(
   };
 }
 
+/** Makes the letters count as never set. Closes the open formula if it is among them. */
+export function removeVariables(
+  snapshot: WorkspaceSnapshot,
+  symbolIds: readonly string[],
+): WorkspaceSnapshot {
+  const { variables, openFormula } = snapshot;
+  const keptVariables = variables.filter(({ symbolId }) => !symbolIds.includes(symbolId));
+  return {
+    ...snapshot,
+    variables: keptVariables.length === variables.length ? variables : keptVariables,
+    openFormula: openFormula && symbolIds.includes(openFormula.symbolId) ? null : openFormula,
+  };
+}
+
 /** Writes to the open formula and its variable, or else to the expression. */
 export function setEditorState(
   snapshot: WorkspaceSnapshot,

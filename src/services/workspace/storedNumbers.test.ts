@@ -1,5 +1,7 @@
 import { createWorkspaceHarness } from '@/tests/support/workspaceHarness';
 
+import { getActiveInput } from '../stores/appStores';
+
 jest.useFakeTimers();
 
 let harness;
@@ -32,6 +34,17 @@ it('counts on with A + 1, "=" and Store', () => {
   harness.storeValue('A', 2);
   harness.pressKeys('A + 1');
   expect(harness.getResultText()).toBe('3');
+});
+
+it('gives a letter its stored value after an expression that had it unset was loaded', () => {
+  harness.pressKeys('2 A');
+  const { row, variables } = getActiveInput(harness.stores);
+  harness.storeValue('A', 7);
+  harness.pressKeys('AC A');
+  harness.loadExpression(row, variables);
+  expect(harness.getResultText()).toBe('2');
+  harness.pressKeys('AC A');
+  expect(harness.getResultText()).toBe('7');
 });
 
 it('leaves a formula its letter', () => {

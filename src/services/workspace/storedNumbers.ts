@@ -12,19 +12,15 @@ import {
   type StoredNumber,
 } from '../variables/variable';
 
-function supersedeInSnapshot(snapshot: WorkspaceSnapshot, symbolId: string): WorkspaceSnapshot {
-  return findVariable(snapshot.variables, symbolId)?.kind === 'number'
-    ? { ...snapshot, supersededIds: union(snapshot.supersededIds, [symbolId]) }
-    : snapshot;
-}
-
 /** Records a Store under `symbolId`. It is more recent than every state that undo can restore. */
 export function supersedeNumber(workspace: Workspace, symbolId: string): Workspace {
+  function markSuperseded<State extends WorkspaceSnapshot>(state: State): State {
+    return { ...state, supersededIds: union(state.supersededIds, [symbolId]) };
+  }
   return {
-    ...workspace,
-    ...supersedeInSnapshot(workspace, symbolId),
-    undoStack: workspace.undoStack.map((snapshot) => supersedeInSnapshot(snapshot, symbolId)),
-    redoStack: workspace.redoStack.map((snapshot) => supersedeInSnapshot(snapshot, symbolId)),
+    ...markSuperseded(workspace),
+    undoStack: workspace.undoStack.map(markSuperseded),
+    redoStack: workspace.redoStack.map(markSuperseded),
   };
 }
 
@@ -39,7 +35,10 @@ export function listStoredVariables(
   storedNumbers: readonly StoredNumber[],
 ): NumberVariable[] {
   return storedNumbers
-    .filter(({ name }) => supersededIds.includes(name) || !findVariable(variables, name))
+    .filter(({ name }) => {
+      const variable = findVariable(variables, name);
+      return !variable || (variable.kind === 'number' && supersededIds.includes(name));
+    })
     .map(({ name, value }) => assignNumber(getVariable(variables, name), value));
 }
 

@@ -67,6 +67,12 @@ describe('the formula of C, opened from 10/C with C = 4', () => {
     ]);
   });
 
+  it('becomes a slider also when a loaded expression closes it', () => {
+    harness.pressKeys('5');
+    harness.loadExpression(parseText('7'), []);
+    expect(harness.getWorkspace().variables[0].kind).toBe('number');
+  });
+
   it('opens again when one of its keys is undone', () => {
     harness.pressKeys('s + 1 =');
     harness.undoEdit();

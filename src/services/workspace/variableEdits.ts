@@ -1,6 +1,4 @@
-import without from 'lodash/without';
-
-import { assignVariables } from './snapshotEdits';
+import { assignVariables, removeVariables } from './snapshotEdits';
 import { adoptStoredNumbers } from './storedNumbers';
 import type { Workspace } from './workspace';
 import { commitEdit } from './workspaceEdits';
@@ -19,13 +17,7 @@ export function setNumber(workspace: Workspace, symbolId: string, value: Decimal
 
 /** Where the letter is still in use, it counts as never set. */
 export function deleteVariable(workspace: Workspace, symbolId: string): Workspace {
-  const { variables, supersededIds, openFormula } = workspace;
-  return commitEdit(workspace, {
-    ...workspace,
-    variables: variables.filter((variable) => variable.symbolId !== symbolId),
-    supersededIds: without(supersededIds, symbolId),
-    openFormula: openFormula?.symbolId === symbolId ? null : openFormula,
-  });
+  return commitEdit(workspace, removeVariables(workspace, [symbolId]));
 }
 
 /** Returns to the expression. A formula that is a plain number becomes a slider. */

@@ -18,7 +18,7 @@ export interface OpenFormula extends EditorState {
 export interface WorkspaceSnapshot extends EditorState {
   /** Every number and formula that the user gave, the most recent first. */
   readonly variables: readonly Variable[];
-  /** The letters among `variables` for which Memory has a more recent number. */
+  /** The letters that Store has taken since the workspace last set them. */
   readonly supersededIds: readonly string[];
   readonly openFormula: OpenFormula | null;
 }

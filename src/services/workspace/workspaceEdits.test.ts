@@ -123,9 +123,9 @@ describe('loadExpression', () => {
     expect(loadExpression(EMPTY_WORKSPACE, row, [unsetResistor]).variables).toEqual([]);
   });
 
-  it('returns a letter to 1 if the expression had it unset', () => {
+  it('unsets a letter that the expression had unset', () => {
     const workspace = setVariables(EMPTY_WORKSPACE, [RESISTOR]);
-    expect(loadExpression(workspace, row, [unsetResistor]).variables).toEqual([unsetResistor]);
+    expect(loadExpression(workspace, row, [unsetResistor]).variables).toEqual([]);
   });
 
   it.each(['1 a/b K', 'R C'])('is one undo step after "%s"', (keys) => {

@@ -1,5 +1,14 @@
+import map from 'lodash/map';
+import partition from 'lodash/partition';
+
 import { type PlotState, resetPlotChoices, resetViewports } from './plotState';
-import { assignVariables, deriveAllMarks, setEditorState, setExpression } from './snapshotEdits';
+import {
+  assignVariables,
+  deriveAllMarks,
+  removeVariables,
+  setEditorState,
+  setExpression,
+} from './snapshotEdits';
 import {
   getEditorState,
   MAX_UNDO_DEPTH,
@@ -11,12 +20,7 @@ import type { CursorPath, Row } from '../editor/nodes';
 import { isValidCursor } from '../editor/paths';
 import type { AngleUnit } from '../expression/evaluation';
 import { type DecimalValue, isFiniteValue } from '../math/decimal/decimalValue';
-import {
-  findVariable,
-  hasSameFormulas,
-  isDefaultVariable,
-  type Variable,
-} from '../variables/variable';
+import { hasSameFormulas, isDefaultVariable, type Variable } from '../variables/variable';
 
 function takeSnapshot(source: WorkspaceSnapshot): WorkspaceSnapshot {
   const { row, cursor, variables, supersededIds, openFormula } = source;
@@ -78,17 +82,15 @@ export function setCursor(workspace: Workspace, cursor: CursorPath): Workspace {
   return commitEdit(workspace, setEditorState(workspace, { row, cursor }));
 }
 
-/** Replaces the expression and assigns its `variables`. A letter that was never set stays so. */
+/** Replaces the expression and assigns its `variables`. A default one unsets its letter. */
 export function loadExpression(
   workspace: Workspace,
   row: Row,
   variables: readonly Variable[],
 ): Workspace {
-  const changes = variables.filter(
-    (variable) =>
-      !isDefaultVariable(variable) || findVariable(workspace.variables, variable.symbolId),
-  );
-  const loaded = commitEdit(workspace, assignVariables(setExpression(workspace, row), changes));
+  const [unsetVariables, changes] = partition(variables, isDefaultVariable);
+  const edit = assignVariables(setExpression(workspace, row), changes);
+  const loaded = commitEdit(workspace, removeVariables(edit, map(unsetVariables, 'symbolId')));
   return isSameRow(loaded.row, workspace.row)
     ? loaded
     : { ...loaded, plot: resetPlotChoices(loaded.plot) };

@@ -38,6 +38,7 @@ describe('after "="', () => {
     ['⌫ 4', '2+4|'],
     ['← 4', '2+4|3'],
     ['→ 4', '2+34|'],
+    ['xₙ', '2+3|'],
     [') × 4', '2+3)×4|'],
   ])('%s edits the old expression', (keys, expected) => {
     expect(serializeAfterKeys(keys)).toBe(expected);
@@ -48,7 +49,6 @@ describe('after "="', () => {
     ['sin Ans', 'sin({Ans=5}|'],
     ['√', 'sqrt[|]'],
     ['EXP', '1E|'],
-    ['xₙ', '|'],
     ['Ans', '{Ans=5}|'],
     ['AC Ans', '{Ans=5}|'],
   ])('%s starts a new expression', (keys, expected) => {

@@ -26,7 +26,7 @@ export type InputResult =
 const LEFT_OPERAND_KEYS: readonly KeyId[] = [...OPERATORS, 'a/b', 'x²', 'xʸ', 'x⁻¹', 'n!', '°'];
 
 /** After "=", these keys edit the submitted expression at its cursor. */
-const EDITING_KEYS: readonly KeyId[] = [...ARROW_KEYS, '⌫'];
+const EDITING_KEYS: readonly KeyId[] = [...ARROW_KEYS, '⌫', 'xₙ'];
 
 function createAnsRow(value: DecimalValue): Row {
   return [{ type: 'recalled', label: 'Ans', value }];
