@@ -1,14 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import { memo, useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { DrawingView } from '@/components/ui/DrawingView';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { useIsSliderDragging, useParameterValues } from '@/src/context/SliderDragContext';
+import { useDeferredOutsideDrag, useParameterValues } from '@/src/context/SliderDragContext';
 import { useCreatePlot } from '@/src/context/usePlot';
 import { useTask } from '@/src/context/useTask';
-import { useActiveWorkspaceId } from '@/src/context/useWorkspace';
 import type { Size } from '@/src/services/drawing/shapes';
 import type { ParameterValues } from '@/src/services/expression/evaluation';
 import { createThumbnailRenderer } from '@/src/services/plot/drawThumbnail';
@@ -54,16 +53,13 @@ const ThumbnailContent = memo(function ThumbnailContent({
 export const PlotThumbnail = memo(function PlotThumbnail(): ReactNode {
   const { size, onLayout } = useLayoutSize();
   const createPlot = useCreatePlot();
-  const parameterValues = useParameterValues(useActiveWorkspaceId());
+  const parameterValues = useParameterValues();
   const isCovered = !useIsFocused();
   const liveInput = useMemo(() => ({ createPlot, parameterValues }), [createPlot, parameterValues]);
-  const input = useHeldValue(liveInput, isCovered);
-  const deferredInput = useDeferredValue(input);
-  // Each frame of a drag would interrupt a deferred render, and the curve would not follow.
-  const shownInput = useIsSliderDragging() ? input : deferredInput;
+  const input = useDeferredOutsideDrag(useHeldValue(liveInput, isCovered));
   return (
     <View aria-hidden onLayout={onLayout} style={styles.thumbnail}>
-      {size && <ThumbnailContent {...shownInput} size={size} />}
+      {size && <ThumbnailContent {...input} size={size} />}
     </View>
   );
 });

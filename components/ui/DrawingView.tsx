@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -12,7 +12,7 @@ interface DrawingViewProps {
 }
 
 /** Shows `drawing` at `scale` times its size. Touches pass through it to the parent. */
-export function DrawingView({
+export const DrawingView = memo(function DrawingView({
   drawing: { width, height, shapes },
   scale = 1,
 }: DrawingViewProps): ReactNode {
@@ -23,6 +23,6 @@ export function DrawingView({
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ container: { pointerEvents: 'none' } });

@@ -18,7 +18,7 @@ interface VariableChipProps {
   readonly onPress: (symbolId: string) => void;
 }
 
-function VariableChip({
+const VariableChip = memo(function VariableChip({
   symbolId,
   valueText,
   hint,
@@ -37,22 +37,27 @@ function VariableChip({
       onPress={() => onPress(symbolId)}
     />
   );
-}
+});
 
 interface SliderChipProps extends Pick<VariableChipProps, 'isSelected' | 'onPress'> {
   readonly slider: Slider;
+  /** Whether `onPress` opens the slider's pad. By default only a selected chip's does. */
+  readonly opensPad?: boolean;
 }
 
 export const SliderChip = memo(function SliderChip({
   slider,
-  ...props
+  isSelected,
+  opensPad = isSelected,
+  onPress,
 }: SliderChipProps): ReactNode {
   return (
     <VariableChip
-      {...props}
       symbolId={slider.symbolId}
       valueText={useLiveSliderText(slider)}
-      hint={props.isSelected ? 'Edits the value' : 'Shows the slider'}
+      hint={opensPad ? 'Edits the value' : 'Shows the slider'}
+      isSelected={isSelected}
+      onPress={onPress}
     />
   );
 });

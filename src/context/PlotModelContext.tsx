@@ -37,8 +37,8 @@ export function PlotModelProvider({
   children,
 }: PropsWithChildren<{ readonly plot: Plot }>): ReactNode {
   const { view } = plot;
-  const { tree, workspaceId } = plot.activeSource;
-  const parameterValues = useParameterValues(workspaceId);
+  const { tree } = plot.activeSource;
+  const parameterValues = useParameterValues();
   const model = useMemo(
     () => view.createModel(tree, parameterValues),
     [view, tree, parameterValues],

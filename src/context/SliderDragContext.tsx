@@ -1,5 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import { useStore } from 'zustand';
 
 import type { ParameterValues } from '@/src/services/expression/evaluation';
@@ -10,7 +18,6 @@ import {
 } from '@/src/services/variables/sliders/slider';
 import { createSliderDrag, type SliderDrag } from '@/src/services/variables/sliders/sliderDrag';
 import { listSliders } from '@/src/services/variables/variable';
-import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useActiveWorkspaceId, useUsedVariables } from './useWorkspace';
@@ -18,32 +25,45 @@ import { useActiveWorkspaceId, useUsedVariables } from './useWorkspace';
 const [SliderDragContext, useSliderDrag] = createRequiredContext<SliderDrag>('SliderDragContext');
 export { useSliderDrag };
 
+/** False around content that is scrolled out of view, which then ignores a drag until its release. */
+export const IsInViewContext = createContext(true);
+
 export function SliderDragProvider({ children }: PropsWithChildren): ReactNode {
   const [sliderDrag] = useState(createSliderDrag);
   return <SliderDragContext value={sliderDrag}>{children}</SliderDragContext>;
 }
 
-export function useIsSliderDragging(): boolean {
-  return useStore(useSliderDrag().valuesStore, (values) => values !== null);
+/** Selects from the dragged values. They are null between drags, and for a caller that is out of view. */
+export function useDraggedValues<Value>(
+  selector: (values: ParameterValues | null) => Value,
+): Value {
+  const isFocused = useIsFocused();
+  const isInView = useContext(IsInViewContext) && isFocused;
+  return useStore(useSliderDrag().valuesStore, (values) => selector(isInView ? values : null));
 }
 
-/** Returns the slider values of a workspace, following drags unless another screen covers the caller. */
-export function useParameterValues(workspaceId: WorkspaceId): ParameterValues {
-  const variables = useUsedVariables(workspaceId);
+export function useIsSliderDragging(): boolean {
+  return useDraggedValues((values) => values !== null);
+}
+
+/** Like `useDeferredValue`, except in a drag, where each frame would interrupt the deferred render. */
+export function useDeferredOutsideDrag<Value extends object>(value: Value): Value {
+  const isDragging = useIsSliderDragging();
+  // The null outlasts the drag by one render, so that the release never shows the value from before.
+  const deferredValue = useDeferredValue(isDragging ? null : value);
+  return isDragging ? value : (deferredValue ?? value);
+}
+
+/** Returns the slider values of the active workspace, and follows a drag. */
+export function useParameterValues(): ParameterValues {
+  const variables = useUsedVariables(useActiveWorkspaceId());
   const storedValues = useMemo(() => getParameterValues(listSliders(variables)), [variables]);
-  const isActive = useActiveWorkspaceId() === workspaceId;
-  const isFocused = useIsFocused();
-  const draggedValues = useStore(useSliderDrag().valuesStore, (values) =>
-    isActive && isFocused ? values : null,
-  );
+  const draggedValues = useDraggedValues((values) => values);
   return useMemo(() => ({ ...storedValues, ...draggedValues }), [storedValues, draggedValues]);
 }
 
-/** Returns the text of a slider's value, following a drag unless another screen covers the caller. */
+/** Returns the text of a slider's value, and follows a drag. */
 export function useLiveSliderText(slider: Slider): string {
-  const isFocused = useIsFocused();
-  const draggedValue = useStore(useSliderDrag().valuesStore, (values) =>
-    isFocused ? values?.[slider.symbolId] : undefined,
-  );
-  return formatSliderField({ ...slider, value: draggedValue ?? slider.value }, 'value');
+  const value = useDraggedValues((values) => values?.[slider.symbolId] ?? slider.value);
+  return formatSliderField({ ...slider, value }, 'value');
 }

@@ -1,7 +1,6 @@
 import differenceBy from 'lodash/differenceBy';
 import orderBy from 'lodash/orderBy';
-import { useCallback, useDeferredValue, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 
 import { parseSymbolId } from '@/src/services/editor/symbols';
@@ -18,7 +17,7 @@ import {
 } from '@/src/services/variables/variable';
 import { isEnteringLetter, listStoredVariables } from '@/src/services/workspace/storedNumbers';
 
-import { useSliderDrag } from './SliderDragContext';
+import { useDeferredOutsideDrag, useDraggedValues } from './SliderDragContext';
 import { useMemory } from './useMemory';
 import { useSetting } from './useSettings';
 import { useTask } from './useTask';
@@ -52,12 +51,14 @@ export function useKnownVariables(): KnownVariables {
 
 /**
  * Returns the short text of a number or of a formula's value, or null for a formula without a single
- * finite one. A formula follows key presses and drags at low priority, and takes `overrides` in
- * place of the workspace's variables.
+ * finite one. A formula follows a drag at once and other changes at low priority. `overrides` replace
+ * the workspace's variables.
  */
 export function useVariableText(variable: Variable, overrides = NO_VARIABLES): string | null {
   const angleUnit = useSetting('angleUnit');
-  const workspaceVariables = useDeferredValue(useActiveWorkspace(({ variables }) => variables));
+  const workspaceVariables = useDeferredOutsideDrag(
+    useActiveWorkspace(({ variables }) => variables),
+  );
   const { symbolId } = variable;
   const hasFormula = variable.kind === 'formula' && variable.row.length > 0;
   const input = useMemo(() => {
@@ -67,10 +68,8 @@ export function useVariableText(variable: Variable, overrides = NO_VARIABLES): s
     const variables = mergeVariables(listUsedVariables(row, workspaceVariables), overrides);
     return { row, variables };
   }, [symbolId, hasFormula, workspaceVariables, overrides]);
-  const draggedValues = useDeferredValue(
-    useStore(useSliderDrag().valuesStore, (values) =>
-      values && input?.variables.some((used) => used.symbolId in values) ? values : null,
-    ),
+  const draggedValues = useDraggedValues((values) =>
+    values && input?.variables.some((used) => used.symbolId in values) ? values : null,
   );
   const createTask = useCallback(
     function* () {
