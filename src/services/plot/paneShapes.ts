@@ -19,6 +19,7 @@ const CHARACTER_WIDTH = 0.6;
 
 /** In points. */
 const MARKER_RADIUS = 4;
+const MARKER_STROKE_WIDTH = 1.75;
 const MARKER_LABEL_GAP = 6;
 const MARKER_LABEL_HEIGHT = 16;
 
@@ -74,19 +75,21 @@ export function drawComplexAxes(pane: Pane): Shape[] {
   ];
 }
 
-/** Draws an open circle around `point`, in plot coordinates, if it is visible. */
+/** Draws an open circle around `point`, in plot coordinates. At a side of the pane it stays whole. */
 export function drawMarker(pane: Pane, point: Point, id: string): CircleShape[] {
   const center = projectPoint(pane, point);
   if (!containsPoint(pane, center)) return [];
+  const outerRadius = MARKER_RADIUS + MARKER_STROKE_WIDTH / 2;
   return [
     {
       kind: 'circle',
       id,
-      ...center,
+      x: clamp(center.x, pane.x + outerRadius, pane.x + pane.width - outerRadius),
+      y: center.y,
       radius: MARKER_RADIUS,
       fill: 'surface',
       stroke: 'text',
-      strokeWidth: 1.75,
+      strokeWidth: MARKER_STROKE_WIDTH,
     },
   ];
 }

@@ -8,9 +8,12 @@ import {
 
 const OMEGA_AXIS = createFrequencyAxis({ variable: 'ω', symbol: 'rad/s', radiansPerSecond: 1 });
 
+function createTicks(axis, min, max, tickCount) {
+  return axis.createTicks({ min, max }, { tickCount, maxLabelLength: 6 });
+}
+
 function formatLabels(axis, min, max, tickCount) {
-  return axis
-    .createTicks({ min, max }, tickCount)
+  return createTicks(axis, min, max, tickCount)
     .major.map(({ label }) => label)
     .join(' ');
 }
@@ -26,7 +29,7 @@ describe('frequency ticks', () => {
   });
 
   it('have eight minor lines in each decade', () => {
-    expect(OMEGA_AXIS.createTicks({ min: -2, max: 5 }, 7).minorPositions).toHaveLength(7 * 8);
+    expect(createTicks(OMEGA_AXIS, -2, 5, 7).minorPositions).toHaveLength(7 * 8);
   });
 
   it('put 1 Hz at 2π rad/s', () => {
@@ -36,7 +39,7 @@ describe('frequency ticks', () => {
       radiansPerSecond: 2 * Math.PI,
     });
 
-    expect(axis.createTicks({ min: -2, max: 5 }, 7).major).toContainEqual({
+    expect(createTicks(axis, -2, 5, 7).major).toContainEqual({
       label: '1',
       position: Math.log10(2 * Math.PI),
     });
@@ -74,8 +77,13 @@ describe('value ticks', () => {
     expect(formatLabels(axis, 0, 3e-6, 3)).toBe('0 1µ 2µ 3µ');
   });
 
-  it('share an offset when their labels would be long', () => {
-    expect(formatLabels(axis, 1e6, 1e6 + 0.3, 3)).toBe('0 0.1 0.2 0.3');
-    expect(axis.createTicks({ min: 1e6, max: 1e6 + 0.3 }, 3).offsetLabel).toBe('1000000');
+  it.each([
+    [1e6, 1e6 + 0.3, '0 0.1 0.2 0.3', 'relative to 1000000'],
+    [-0.0124, -0.0121, '0 100µ 200µ 300µ', 'relative to −0.0124'],
+    [-1.5e-18, 0, '−15 −10 −5 0', '× 1e−19'],
+    [1.00001e-18, 1.000025e-18, '0 5 10 15', '× 1e−24, relative to 1.00001e−18'],
+  ])('from %d to %d are shortened to %s, %s', (min, max, expectedLabels, expectedNote) => {
+    expect(formatLabels(axis, min, max, 3)).toBe(expectedLabels);
+    expect(createTicks(axis, min, max, 3).note).toBe(expectedNote);
   });
 });

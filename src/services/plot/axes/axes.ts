@@ -7,7 +7,13 @@ import {
   type Interval,
 } from '../../math/interval';
 import type { FrequencyUnit } from '../frequencyUnit';
-import { createLinearTicks, createLogTicks, createSteppedTicks, type Ticks } from './ticks';
+import {
+  createLinearTicks,
+  createLogTicks,
+  createSteppedTicks,
+  type TickRequest,
+  type Ticks,
+} from './ticks';
 
 /** The values that the centre and the span of an axis's range may take in a gesture. */
 export interface AxisLimits {
@@ -24,7 +30,7 @@ export interface Axis {
   readonly logScale?: { readonly offset: number; readonly perDecade: number };
   /** The preferred distance between labelled ticks, in points. */
   readonly tickSpacing: number;
-  readonly createTicks: (range: Interval, tickCount: number) => Ticks;
+  readonly createTicks: (range: Interval, request: TickRequest) => Ticks;
   /** Returns the range that shows data within `extent`, whose span may be 0. */
   readonly frameExtent: (extent: Interval) => Interval;
   /** Absent where the limits follow the data. */
@@ -108,8 +114,8 @@ function createLogScale(offset: number, perDecade: number): Pick<Axis, 'logScale
   const getPosition = (exponent: number): number => offset + perDecade * exponent;
   return {
     logScale: { offset, perDecade },
-    createTicks: ({ min, max }, tickCount) => {
-      const ticks = createLogTicks({ min: getExponent(min), max: getExponent(max) }, tickCount);
+    createTicks: ({ min, max }, request) => {
+      const ticks = createLogTicks({ min: getExponent(min), max: getExponent(max) }, request);
       return {
         ...ticks,
         major: ticks.major.map((tick) => ({ ...tick, position: getPosition(tick.position) })),
@@ -124,7 +130,7 @@ export const MAGNITUDE_AXIS: Axis = {
   name: 'Magnitude',
   unitSymbol: 'dB',
   tickSpacing: 26,
-  createTicks: (range, tickCount) => createSteppedTicks(range, tickCount, MAGNITUDE_STEPS),
+  createTicks: (range, request) => createSteppedTicks(range, request, MAGNITUDE_STEPS),
   frameExtent: frameMagnitudeExtent,
 };
 
@@ -141,7 +147,7 @@ export const PHASE_AXIS: Axis = {
   name: 'Phase',
   unitSymbol: '°',
   tickSpacing: 26,
-  createTicks: (range, tickCount) => createSteppedTicks(range, tickCount, PHASE_STEPS),
+  createTicks: (range, request) => createSteppedTicks(range, request, PHASE_STEPS),
   frameExtent: framePhaseExtent,
 };
 

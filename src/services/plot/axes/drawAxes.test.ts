@@ -64,6 +64,14 @@ describe.each([
     });
   });
 
+  it('start within the canvas', () => {
+    checkEveryAxis((labels, axis) => {
+      for (const { x, text } of labels) {
+        expect(x).toBeGreaterThanOrEqual(estimateLabelWidth(text) / (axis === 'x' ? 2 : 1));
+      }
+    });
+  });
+
   it('do not overlap', () => {
     checkEveryAxis((labels, axis) => {
       labels.slice(1).forEach((label, index) => {

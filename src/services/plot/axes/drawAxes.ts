@@ -1,6 +1,6 @@
 import type { Axis } from './axes';
 import type { Shape } from '../../drawing/shapes';
-import { PANE_INSETS, projectX, projectY, type Pane } from '../pane';
+import { projectX, projectY, type Pane } from '../pane';
 import {
   drawLabel,
   estimateLabelWidth,
@@ -36,6 +36,9 @@ export const PANE_TITLE_OFFSET = 9;
 /** In points. On a wider pane the ticks spread out, so that a tablet is not covered in labels. */
 const MAX_UNSCALED_PANE_WIDTH = 460;
 
+/** In characters. The inset of the y labels is fixed, so that a zoom never moves the pane. */
+const MAX_LABEL_LENGTHS = { x: 8, y: 6 };
+
 /** Returns how many ticks to request for the `length` of one side of `pane`. */
 function getTickCount(axis: Axis, pane: Pane, length: number): number {
   const spacing = axis.tickSpacing * Math.max(pane.width / MAX_UNSCALED_PANE_WIDTH, 1);
@@ -44,7 +47,10 @@ function getTickCount(axis: Axis, pane: Pane, length: number): number {
 
 function createXTicks(axis: Axis, pane: Pane): Ticks {
   const createTicks = (spacingFactor: number): Ticks =>
-    axis.createTicks(pane.xRange, getTickCount(axis, pane, pane.width / spacingFactor));
+    axis.createTicks(pane.xRange, {
+      tickCount: getTickCount(axis, pane, pane.width / spacingFactor),
+      maxLabelLength: MAX_LABEL_LENGTHS.x,
+    });
   for (const spacingFactor of SPACING_FACTORS) {
     const ticks = createTicks(spacingFactor);
     if (!hasOverlappingLabels(ticks, pane)) return ticks;
@@ -62,7 +68,10 @@ function hasOverlappingLabels({ major }: Ticks, pane: Pane): boolean {
 }
 
 function createYTicks(axis: Axis, pane: Pane): Ticks {
-  return axis.createTicks(pane.yRange, getTickCount(axis, pane, pane.height));
+  return axis.createTicks(pane.yRange, {
+    tickCount: getTickCount(axis, pane, pane.height),
+    maxLabelLength: MAX_LABEL_LENGTHS.y,
+  });
 }
 
 function drawGrid(pane: Pane, xTicks: Ticks, yTicks: Ticks): Shape[] {
@@ -94,15 +103,15 @@ function drawGrid(pane: Pane, xTicks: Ticks, yTicks: Ticks): Shape[] {
   ];
 }
 
-function formatXTitle({ title }: Axis, { offsetLabel }: Ticks): string {
-  return offsetLabel === null ? title : `${title}, relative to ${offsetLabel}`;
+function formatXTitle({ title }: Axis, { note }: Ticks): string {
+  return note === null ? title : `${title}, ${note}`;
 }
 
 /** Draws inside the pane, because the legend and the card's buttons share the line of the title. */
-function drawYOffset(pane: Pane, { offsetLabel }: Ticks): Shape[] {
-  if (offsetLabel === null) return [];
+function drawYNote(pane: Pane, { note }: Ticks): Shape[] {
+  if (note === null) return [];
   const position = { x: pane.x + LABEL_GAP, y: pane.y + LABEL_GAP + LABEL_FONT_SIZE };
-  return [drawLabel(`relative to ${offsetLabel}`, position, { textAnchor: 'start' })];
+  return [drawLabel(note, position, { textAnchor: 'start' })];
 }
 
 function drawXLabels(pane: Pane, ticks: Ticks): Shape[] {
@@ -112,15 +121,12 @@ function drawXLabels(pane: Pane, ticks: Ticks): Shape[] {
   );
 }
 
-/** Long labels shrink to the inset, whose width is fixed so that a zoom never moves the pane. */
 function drawYLabels(pane: Pane, ticks: Ticks): Shape[] {
-  const labelWidth = Math.max(1, ...ticks.major.map(({ label }) => estimateLabelWidth(label)));
-  const fontSize = LABEL_FONT_SIZE * Math.min((PANE_INSETS.left - LABEL_GAP) / labelWidth, 1);
   return ticks.major.map(({ position, label }) =>
     drawLabel(
       label,
       { x: pane.x - LABEL_GAP, y: projectY(pane, position) + LABEL_BASELINE_OFFSET },
-      { id: `y${pane.index}-tick-${label}`, textAnchor: 'end', fontSize },
+      { id: `y${pane.index}-tick-${label}`, textAnchor: 'end' },
     ),
   );
 }
@@ -143,7 +149,7 @@ function drawFrame(axis: Axis, pane: Pane, ticks: Ticks): Shape[] {
       { x, y: y - PANE_TITLE_OFFSET },
       { id: getTitleId(index), textAnchor: 'start', fontWeight: 'semibold' },
     ),
-    ...drawYOffset(pane, ticks),
+    ...drawYNote(pane, ticks),
   ];
 }
 

@@ -11,19 +11,27 @@ interface Tick {
   readonly label: string;
 }
 
+interface Labelling {
+  readonly labels: readonly string[];
+  readonly note: Ticks['note'];
+}
+
 export interface Ticks {
   readonly major: readonly Tick[];
   readonly minorPositions: readonly number[];
-  /** The value that was subtracted from every label to keep it short, or null. */
-  readonly offsetLabel: string | null;
+  /** What all labels share to stay short, such as "relative to 1000" or "× 1e−18", or null. */
+  readonly note: string | null;
+}
+
+export interface TickRequest {
+  /** The approximate number of labelled ticks. */
+  readonly tickCount: number;
+  /** In characters. */
+  readonly maxLabelLength: number;
 }
 
 /** Hides the rounding error of a tick, and exceeds the digits of any label. */
-const LABEL_DIGITS = 6;
-const OFFSET_DIGITS = 14;
-
-/** Past this ratio of value to step, labels need more than five digits and share an offset. */
-const MAX_STEPS_FROM_ZERO = 2e4;
+const LABEL_DIGITS = 14;
 
 /** Outside these magnitudes an SI prefix is shorter than plain digits. */
 const PLAIN_LABEL_MAGNITUDES: Interval = { min: 0.01, max: 9999 };
@@ -43,29 +51,52 @@ function listRoundValues(interval: Interval, tickCount: number): number[] {
   return listTicks(min, max, tickCount);
 }
 
-/** Labels evenly spaced `values`. */
-function labelValues(values: readonly number[], getPosition = (value: number) => value): Ticks {
-  const step = values[1] - values[0];
-  const hasOffset = Math.abs(values[0]) > MAX_STEPS_FROM_ZERO * step;
-  const roundStep = Number(step.toPrecision(2));
-  const labelledValues = hasOffset ? values.map((_, index) => index * roundStep) : values;
-  const magnitude = Math.max(...labelledValues.map(Math.abs));
+function formatLabels(values: readonly number[]): string[] {
+  const magnitude = Math.max(...values.map(Math.abs));
   const isPlain =
     magnitude >= PLAIN_LABEL_MAGNITUDES.min && magnitude <= PLAIN_LABEL_MAGNITUDES.max;
-  const formatLabel = isPlain ? formatNumber : formatWithPrefix;
-  return {
-    major: values.map((value, index) => ({
-      position: getPosition(value),
-      label: formatLabel(labelledValues[index], LABEL_DIGITS),
-    })),
-    minorPositions: [],
-    offsetLabel: hasOffset ? formatNumber(values[0], OFFSET_DIGITS) : null,
+  return values.map((value) => (isPlain ? formatNumber : formatWithPrefix)(value, LABEL_DIGITS));
+}
+
+/** Yields the ways to label evenly spaced `values`, from the most direct to the shortest. */
+function* listLabellings(values: readonly number[]): Generator<Labelling> {
+  yield { labels: formatLabels(values), note: null };
+  const step = Number((values[1] - values[0]).toPrecision(2));
+  const scale = Number(`1e${Math.floor(Math.log10(step))}`);
+  const differences = values.map((_, index) => index * step);
+  const divideByScale = (value: number): number => Number((value / scale).toFixed(1));
+  const offsetNote = `relative to ${formatNumber(values[0], LABEL_DIGITS)}`;
+  const scaleNote = `× ${formatNumber(scale, LABEL_DIGITS)}`;
+  if (!values.includes(0)) yield { labels: formatLabels(differences), note: offsetNote };
+  yield { labels: formatLabels(values.map(divideByScale)), note: scaleNote };
+  yield {
+    labels: formatLabels(differences.map(divideByScale)),
+    note: `${scaleNote}, ${offsetNote}`,
   };
 }
 
+function labelValues(
+  values: readonly number[],
+  maxLabelLength: number,
+  getPosition = (value: number) => value,
+): Ticks {
+  for (const { labels, note } of listLabellings(values)) {
+    if (values.length > 1 && labels.some((label) => label.length > maxLabelLength)) continue;
+    const major = values.map((value, index) => ({
+      position: getPosition(value),
+      label: labels[index],
+    }));
+    return { major, minorPositions: [], note };
+  }
+  return { major: [], minorPositions: [], note: null };
+}
+
 /** Returns about `tickCount` ticks, 1, 2 or 5 times a power of ten apart. */
-export function createLinearTicks(interval: Interval, tickCount: number): Ticks {
-  return labelValues(listRoundValues(interval, tickCount));
+export function createLinearTicks(
+  interval: Interval,
+  { tickCount, maxLabelLength }: TickRequest,
+): Ticks {
+  return labelValues(listRoundValues(interval, tickCount), maxLabelLength);
 }
 
 /**
@@ -74,11 +105,12 @@ export function createLinearTicks(interval: Interval, tickCount: number): Ticks 
  */
 export function createSteppedTicks(
   interval: Interval,
-  tickCount: number,
+  request: TickRequest,
   steps: readonly number[],
 ): Ticks {
+  const { tickCount, maxLabelLength } = request;
   const span = getSpan(interval);
-  if (span < 2 * steps[0]) return createLinearTicks(interval, tickCount);
+  if (span < 2 * steps[0]) return createLinearTicks(interval, request);
   const usableSteps = steps.filter((step) => 2 * step <= span);
   const step =
     usableSteps.find((candidate) => candidate * tickCount >= span) ?? Math.max(...usableSteps);
@@ -86,7 +118,10 @@ export function createSteppedTicks(
     { min: interval.min / step, max: interval.max / step },
     Math.min(tickCount, span / step),
   );
-  return labelValues(multiples.map((multiple) => multiple * step));
+  return labelValues(
+    multiples.map((multiple) => multiple * step),
+    maxLabelLength,
+  );
 }
 
 function listMantissaPositions(exponents: Interval, mantissas: readonly number[]): number[] {
@@ -102,15 +137,18 @@ function labelExponents(positions: readonly number[], minorPositions: readonly n
       .filter((position) => Math.abs(position) <= MAX_EXPONENT)
       .map((position) => ({
         position,
-        label: formatWithPrefix(10 ** position, LABEL_DIGITS),
+        label: formatWithPrefix(10 ** position, 1),
       })),
     minorPositions: minorPositions.filter((position) => !positions.includes(position)),
-    offsetLabel: null,
+    note: null,
   };
 }
 
 /** Returns the ticks of a logarithmic axis. `exponents` and the positions are base-10 logarithms. */
-export function createLogTicks(exponents: Interval, tickCount: number): Ticks {
+export function createLogTicks(
+  exponents: Interval,
+  { tickCount, maxLabelLength }: TickRequest,
+): Ticks {
   if (exponents.min > MAX_EXPONENT || exponents.max < -MAX_EXPONENT) return labelExponents([], []);
   const decadeCount = getSpan(exponents);
   if (decadeCount < 1) {
@@ -118,7 +156,7 @@ export function createLogTicks(exponents: Interval, tickCount: number): Ticks {
       { min: 10 ** exponents.min, max: 10 ** exponents.max },
       tickCount,
     );
-    return labelValues(values, Math.log10);
+    return labelValues(values, maxLabelLength, Math.log10);
   }
   const step = decadeCount / tickCount;
   const majorPositions =

@@ -39,9 +39,13 @@ function createLogarithmicScale(linearExponent: number): RootScale {
   const getValue = (position: number): number =>
     Math.sign(position) * threshold * (10 ** Math.abs(position) - 1);
 
-  const createTicks: Axis['createTicks'] = ({ min, max }, tickCount) => {
+  const createTicks: Axis['createTicks'] = ({ min, max }, request) => {
+    const { tickCount } = request;
     if (max - min < MIN_DECADE_TICK_SPAN) {
-      const ticks = createLinearTicks({ min: getValue(min), max: getValue(max) }, tickCount / 2);
+      const ticks = createLinearTicks(
+        { min: getValue(min), max: getValue(max) },
+        { ...request, tickCount: tickCount / 2 },
+      );
       const major = ticks.major.map((tick) => ({ ...tick, position: getPosition(tick.position) }));
       return { ...ticks, major, minorPositions: [] };
     }
@@ -55,7 +59,7 @@ function createLogarithmicScale(linearExponent: number): RootScale {
         label: formatWithPrefix(value, READOUT_DIGITS),
       }))
       .filter(({ position }) => position >= min && position <= max);
-    return { major, minorPositions: [], offsetLabel: null };
+    return { major, minorPositions: [], note: null };
   };
   return {
     createAxis: (name) => ({ ...createValueAxis(`${name} (rad/s, log scale)`), createTicks }),
