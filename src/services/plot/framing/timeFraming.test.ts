@@ -41,6 +41,12 @@ describe('a time plot', () => {
     ['a narrow peak beyond the default range', 'exp(-(t-100)^2)', 110, 200],
     ['a rational transient', 't/(t+1e-6)', 2e-5, 2e-4],
     ['a slow logistic curve', '1/(1+exp(-(t-500)/50))', 800, 1500],
+    ['a ramp that starts beyond the default range', 't*u(t-20)', 40, 40],
+    ['a ramp that starts after a millisecond', '(t-0.001)*u(t-0.001)', 0.002, 0.002],
+    ['a late, growing oscillation', 't*sin(t)*u(t-50)', 100, 100],
+    ['a fast exponential growth', 'exp(1000*t)', 0.004, 0.006],
+    ['a growth from 0', '1e-14*(exp(t/0.026)-1)', 0.09, 0.15],
+    ['the build-up of an oscillator', 'exp(500*t)*sin(2000*t)', 0.005, 0.02],
   ])('opens on %s', (_title, text, minEndTime, maxEndTime) => {
     expectEndBetween(openPlot(text), minEndTime, maxEndTime);
   });
@@ -57,6 +63,12 @@ describe('a time plot', () => {
     't',
     't^2',
     'exp(t)',
+    'exp(t^2)',
+    '1.05^t',
+    't^100',
+    't*u(t)',
+    't*u(t-2)',
+    't-100',
     'ln(t)',
     'sqrt(t)',
     '1/t^4',
@@ -84,6 +96,7 @@ describe('Fit in time', () => {
   it.each([
     ['narrows to a transient', '1-exp(-t)', 7, 7],
     ['widens to a transient', '1-exp(-t/5)', 30, 40],
+    ['widens to a slow growth', '1.05^t', 80, 120],
     ['keeps the default range for a curve without a time scale', 't^2', 10, 10],
     ['keeps the default range for a pole at the start', '1/t^4', 10, 10],
   ])('%s', (_title, text, minEndTime, maxEndTime) => {

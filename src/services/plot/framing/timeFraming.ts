@@ -2,11 +2,12 @@ import { nice } from 'd3-array';
 import clamp from 'lodash/clamp';
 
 import { listTimeFrequencies } from './timeFrequencies';
-import { measureTransient, type Transient } from './transient';
+import { measureGrowthTime, measureTransient, sweepCurve, type Transient } from './transient';
 import { findTimeFeatures } from '../../analysis/timeSampling/timeFeatures';
 import { compileExpression } from '../../expression/compileExpression';
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { SyntaxNode } from '../../expression/syntaxTree';
+import { findFunction, listNodes } from '../../expression/treeQueries';
 import { widenInterval, type Interval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
 import { findExtent } from '../extent';
@@ -16,6 +17,10 @@ interface TimeScales {
   /** In Hz. Null without a periodic function. */
   readonly frequencies: Interval | null;
   readonly transient: Transient | null;
+  /** In seconds, for a curve without a transient: how long its exponential growth stays readable. */
+  readonly growthTime: number | null;
+  /** In seconds, for a curve without a transient: the time of its last unit step. */
+  readonly stepTime: number | null;
 }
 
 /** In seconds. Well before a femtosecond pulse. */
@@ -34,6 +39,9 @@ const RISE_FRACTION = 0.63;
 /** Both give about 6.5 time constants of an exponential, so that it is seen to level off. */
 const SETTLING_TIME_FACTOR = 1.6;
 const RISE_TIME_FACTOR = 6;
+
+/** Fit shows as much of an unbounded curve after its last step as before it. */
+const STEP_TIME_FACTOR = 2;
 
 /** Fit shows between these many cycles of the lowest frequency. */
 const MIN_CYCLE_COUNT = 2;
@@ -62,46 +70,57 @@ export function* measureTimeScales(
   const features = findTimeFeatures(tree, options);
   const { duration, cycleCount } = SWEEP_LIMITS[features.isCostly ? 'costly' : 'plain'];
   const maxDuration = frequencyExtent ? cycleCount / frequencyExtent.min : duration;
-  const transient = yield* measureTransient(compileExpression(tree, options).evaluate, {
+  const samples = yield* sweepCurve(compileExpression(tree, options).evaluate, {
     ...features,
     startTime,
     frequencies,
     durations: { min: MIN_SWEEP_DURATION, max: maxDuration },
   });
-  return { frequencies: frequencyExtent, transient };
+  const transient = measureTransient(samples);
+  const hasStep = listNodes(tree).some((node) => findFunction(node)?.steps === 'single');
+  const stepTime = (features.breakpoints.at(-1) ?? startTime) - startTime;
+  return {
+    frequencies: frequencyExtent,
+    transient,
+    growthTime: transient ? null : measureGrowthTime(samples),
+    stepTime: !transient && hasStep && stepTime > 0 ? stepTime : null,
+  };
 }
 
 /** Tests whether the first `duration` seconds are too long or too short to read the curve. */
 export function isHiddenInDuration(
-  { frequencies, transient }: TimeScales,
+  { frequencies, transient, growthTime, stepTime }: TimeScales,
   duration: number,
 ): boolean {
   const settlingTime = transient?.findSettlingTime(SETTLING_BAND) ?? Infinity;
   const cycleCount = (frequencies?.max ?? 0) * Math.min(duration, settlingTime);
   if (Math.round(cycleCount) > MAX_VISIBLE_CYCLE_COUNT) return true;
-  if (!transient) return false;
+  const minDuration = MIN_TRANSIENT_FRACTION * duration;
+  if (stepTime !== null) return stepTime < minDuration || stepTime >= duration;
+  if (!transient) return growthTime !== null && growthTime < minDuration;
   if (settlingTime === Infinity) {
     return transient.findRiseTime(1 - MAX_REMAINING_FRACTION) > duration;
   }
   return (
-    settlingTime < MIN_TRANSIENT_FRACTION * duration ||
-    transient.findSettlingTime(MAX_REMAINING_FRACTION) > duration
+    settlingTime < minDuration || transient.findSettlingTime(MAX_REMAINING_FRACTION) > duration
   );
 }
 
 /** Returns the time until the curve settles or, if sooner, has risen and shown its waveform. */
-function getFitDuration({ frequencies, transient }: TimeScales): number {
+function getFitDuration({ frequencies, transient, growthTime, stepTime }: TimeScales): number {
   const settlingTime = transient?.findSettlingTime(SETTLING_BAND) ?? Infinity;
   const settlingDuration = SETTLING_TIME_FACTOR * settlingTime;
-  if (!frequencies) return settlingDuration;
+  const stepDuration = stepTime && STEP_TIME_FACTOR * stepTime;
+  if (!frequencies) return stepDuration ?? growthTime ?? settlingDuration;
   const maxCycleCount = settlingTime === Infinity ? STEADY_CYCLE_COUNT : READABLE_CYCLE_COUNT;
   const waveformDuration = clamp(
     READABLE_CYCLE_COUNT / frequencies.max,
     MIN_CYCLE_COUNT / frequencies.min,
     maxCycleCount / frequencies.min,
   );
-  const riseDuration = RISE_TIME_FACTOR * (transient?.findRiseTime(RISE_FRACTION) ?? 0);
-  return Math.min(settlingDuration, Math.max(riseDuration, waveformDuration));
+  const riseDuration =
+    stepDuration ?? RISE_TIME_FACTOR * (transient?.findRiseTime(RISE_FRACTION) ?? 0);
+  return Math.min(growthTime ?? settlingDuration, Math.max(riseDuration, waveformDuration));
 }
 
 /** Returns null for a curve without a time scale, such as t². */

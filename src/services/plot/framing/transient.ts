@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import findLastIndex from 'lodash/findLastIndex';
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
@@ -48,6 +49,12 @@ const BOUNDED_FRACTION = 0.97;
 /** Relative to the initial value. A smaller excursion is roundoff. */
 const MIN_RELATIVE_EXCURSION = 1e-9;
 
+/** A sweep that ends above this magnitude was stopped by an overflow. */
+const OVERFLOW_MAGNITUDE = 1e100;
+
+/** What an exponential gains during the second half of its first five time constants. */
+const GROWTH_FACTOR = Math.exp(2.5);
+
 /** Adds the breakpoints and the midpoints between them, which hit every pulse. */
 function listSweepDurations(options: SweepOptions): number[] {
   const { startTime, durations, breakpoints, isCostly } = options;
@@ -97,19 +104,33 @@ function listRecurrences(samples: readonly SweepSample[], { frequencies }: Sweep
   );
 }
 
-function* sweepCurve(evaluate: ComplexFunction, options: SweepOptions): Task<SweepSample[]> {
+export function* sweepCurve(evaluate: ComplexFunction, options: SweepOptions): Task<SweepSample[]> {
   const samples = yield* sampleDurations(evaluate, listSweepDurations(options), options);
   if (samples.length === 0) return samples;
   const recurrences = yield* sampleDurations(evaluate, listRecurrences(samples, options), options);
   return sortBy([...samples, ...recurrences], 'duration');
 }
 
+/**
+ * Returns the last time at which the curve's peak is within `GROWTH_FACTOR` of its peak at half that
+ * time. Any longer range draws it as a right angle. Returns null unless it grows until it overflows.
+ */
+export function measureGrowthTime(samples: readonly SweepSample[]): number | null {
+  let peak = 0;
+  const envelope = samples.map(({ duration, value }) => {
+    peak = Math.max(peak, getMagnitude(value));
+    return { duration, peak };
+  });
+  if (peak < OVERFLOW_MAGNITUDE) return null;
+  const lastReadable = findLast(envelope, (sample, index) => {
+    const halfway = findLast(envelope, ({ duration }) => duration <= sample.duration / 2, index);
+    return halfway !== undefined && sample.peak < GROWTH_FACTOR * halfway.peak;
+  });
+  return lastReadable?.duration ?? null;
+}
+
 /** Returns null for a curve that is constant, singular at the start or unbounded. */
-export function* measureTransient(
-  evaluate: ComplexFunction,
-  options: SweepOptions,
-): Task<Transient | null> {
-  const samples = yield* sweepCurve(evaluate, options);
+export function measureTransient(samples: readonly SweepSample[]): Transient | null {
   if (samples.length === 0) return null;
   const first = samples[0];
   const last = samples[samples.length - 1];
