@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useBackButton } from '@/components/ui/useBackButton';
 import { useCalculationActions, useCalculationSelector } from '@/src/context/CalculationContext';
+import { useDoubleTapGuard } from '@/src/context/TouchLockContext';
 import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/useWorkspace';
 import { formatSymbolId } from '@/src/services/editor/formatSymbol';
 import { listVariables } from '@/src/services/expression/treeQueries';
@@ -60,6 +61,7 @@ export function FormulaToolbar({ symbolId }: { readonly symbolId: string }): Rea
   const { closeFormula } = useWorkspaceActions();
   const label = `Formula of ${formatSymbolId(symbolId)}`;
   useBackButton(closeFormula);
+  useDoubleTapGuard();
   useAnnouncement(label);
   return (
     <View style={[styles.toolbar, styles.formulaToolbar]}>
@@ -70,13 +72,13 @@ export function FormulaToolbar({ symbolId }: { readonly symbolId: string }): Rea
         </AppText>
       </View>
       <UndoButtons />
-      <Button label="Done" variant="plain" onPress={closeFormula} />
+      <Button label="Done" isCompact onPress={closeFormula} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-  formulaToolbar: { paddingLeft: SPACING.lg },
+  formulaToolbar: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
   leading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: KEY_GAP },
 });

@@ -8,7 +8,7 @@ import { useSetFraming } from '@/src/context/usePlot';
 import { PANE_INSETS } from '@/src/services/plot/pane';
 import { LABEL_FONT_SIZE } from '@/src/services/plot/paneShapes';
 import type { PlotView } from '@/src/services/plot/plotView';
-import { RADII, SPACING } from '@/src/services/theme/tokens';
+import { SPACING, TOUCH_BLOCKING_COLOR } from '@/src/services/theme/tokens';
 
 interface FramingButtonProps {
   readonly label: string;
@@ -93,12 +93,11 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  // On Android the radius gives the view a background, without which a tap reaches the plot too.
   button: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: SPACING.lg,
-    borderRadius: RADII.key,
+    backgroundColor: TOUCH_BLOCKING_COLOR,
   },
   framingButton: { paddingHorizontal: SPACING.xs },
   titleButton: { flexShrink: 1, marginRight: 'auto' },

@@ -94,8 +94,8 @@ export function SolutionList({ goal, target, onBack, ...rowProps }: SolutionList
 }
 
 const useStyles = createUseStyles((palette) => ({
-  list: { gap: KEY_GAP },
-  summary: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  list: { gap: KEY_GAP, paddingBottom: KEY_GAP },
+  summary: { paddingBottom: SPACING.xs },
   row: {
     minHeight: 48,
     flexDirection: 'row',
@@ -104,8 +104,8 @@ const useStyles = createUseStyles((palette) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.key,
-    backgroundColor: palette.background,
+    backgroundColor: palette.accentContainer,
   },
   value: { flex: 1 },
-  progressBar: { marginHorizontal: SPACING.xs, marginBottom: SPACING.md },
+  progressBar: { marginBottom: SPACING.md },
 }));

@@ -1,8 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NumberPadForm } from '@/components/keypad/numberPad/NumberPadForm';
+import { PadHeader } from '@/components/keypad/numberPad/PadHeader';
 import { useNumberPad } from '@/components/keypad/numberPad/useNumberPad';
 import { AppText } from '@/components/ui/AppText';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ModalCard } from '@/components/ui/ModalCard';
 import { useDoubleTapGuard } from '@/src/context/TouchLockContext';
 import { useGoals, useUnknowns } from '@/src/context/useSolve';
@@ -14,10 +17,8 @@ import { formatExactQuantity } from '@/src/services/plot/formatQuantities';
 import { MAX_SIGNIFICANT_DIGITS } from '@/src/services/settings/settings';
 import { SPACING } from '@/src/services/theme/tokens';
 
-import { GoalMenu } from './GoalMenu';
 import { SolutionList } from './SolutionList';
-import { SolveHeader } from './SolveHeader';
-import { TargetForm } from './TargetForm';
+import { TargetRow } from './TargetRow';
 import { UnknownPicker } from './UnknownPicker';
 
 interface SolveProps {
@@ -58,7 +59,9 @@ function SolvePages({ unknown, unknownPicker, onClose }: SolvePagesProps): React
   useDoubleTapGuard(page);
   const goalList = useGoals(unknown);
   const pad = useNumberPad({
-    fields: [{ label: 'Target', value: target, placeholder: formatTarget(target, '') }],
+    fields: [
+      { label: 'Target', caption: '=', value: target, placeholder: formatTarget(target, '') },
+    ],
     onSubmit: ([value]) => {
       setTarget(value);
       return null;
@@ -67,9 +70,9 @@ function SolvePages({ unknown, unknownPicker, onClose }: SolvePagesProps): React
   });
 
   const header = (
-    <SolveHeader title="Solve for" onClose={onClose}>
+    <PadHeader closeLabel="Close" title="Solve for" onClose={onClose}>
       {unknownPicker}
-    </SolveHeader>
+    </PadHeader>
   );
   if (goalList?.status !== 'available') {
     return (
@@ -95,26 +98,36 @@ function SolvePages({ unknown, unknownPicker, onClose }: SolvePagesProps): React
   switch (page) {
     case 'target':
       return (
-        <>
-          {header}
-          <TargetForm
+        <NumberPadForm pad={pad} header={header} doneLabel="Solve">
+          <TargetRow
             goal={goal}
             pad={pad}
             onChooseGoal={goals.length > 1 ? () => setPage('goals') : undefined}
           />
-        </>
+        </NumberPadForm>
       );
     case 'goals':
       return (
         <>
-          <SolveHeader title="Quantity" onBack={showTarget} onClose={onClose} />
-          <GoalMenu goals={goals} selectedId={goal.id} onSelect={selectGoal} />
+          <PadHeader closeLabel="Close" title="Quantity" onBack={showTarget} onClose={onClose} />
+          <View role="radiogroup" style={styles.goals}>
+            {goals.map(({ id, name }) => (
+              <ChoiceRow
+                key={id}
+                role="radio"
+                label={name}
+                isChecked={id === goal.id}
+                onPress={() => selectGoal(id)}
+              />
+            ))}
+          </View>
         </>
       );
     case 'solutions':
       return (
         <>
-          <SolveHeader
+          <PadHeader
+            closeLabel="Close"
             title={`${goal.name} =\u00a0${formatTarget(target, goal.unit)}`}
             onBack={showTarget}
             onClose={onClose}
@@ -139,7 +152,7 @@ export function SolveContent({ symbolId, onClose }: SolveProps): ReactNode {
   if (!unknown) {
     return (
       <View style={styles.content}>
-        <SolveHeader title="Solve" onClose={onClose} />
+        <PadHeader closeLabel="Close" title="Solve" onClose={onClose} />
         <Notice text={NO_UNKNOWN_TEXT} />
       </View>
     );
@@ -169,5 +182,7 @@ export function SolveSheet(props: SolveProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs },
-  notice: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+  // Cancels the padding of a list row, since the card has its own.
+  goals: { marginHorizontal: -SPACING.lg },
+  notice: { paddingBottom: SPACING.sm },
 });

@@ -1,12 +1,11 @@
 import { type ComponentRef, type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { MathView } from '@/components/editor/MathView';
-import { createUseStyles } from '@/components/ui/createUseStyles';
-import { TouchTarget } from '@/components/ui/TouchTarget';
+import { Chip } from '@/components/ui/Chip';
 import { formatSymbolId } from '@/src/services/editor/formatSymbol';
 import { parseSymbolId } from '@/src/services/editor/symbols';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/services/theme/tokens';
+import { KEY_GAP, MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
 interface UnknownPickerProps {
   readonly symbolIds: readonly string[];
@@ -15,7 +14,6 @@ interface UnknownPickerProps {
 }
 
 export function UnknownPicker({ symbolIds, selectedId, onSelect }: UnknownPickerProps): ReactNode {
-  const styles = useStyles();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   function scrollIntoView({ nativeEvent }: LayoutChangeEvent): void {
     // Half of an earlier letter stays visible, which shows that the row scrolls.
@@ -24,42 +22,35 @@ export function UnknownPicker({ symbolIds, selectedId, onSelect }: UnknownPicker
   }
 
   return (
-    <ScrollView ref={scrollRef} horizontal role="radiogroup" showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
       {symbolIds.map((symbolId) => {
         const isSelected = symbolId === selectedId;
         return (
-          <TouchTarget
-            key={symbolId}
-            role="radio"
-            aria-label={`Solve for ${formatSymbolId(symbolId)}`}
-            aria-checked={isSelected}
-            onLayout={isSelected ? scrollIntoView : undefined}
-            onPress={() => onSelect(symbolId)}
-          >
-            <View style={[styles.letter, isSelected && styles.selected]}>
-              <MathView
-                row={[parseSymbolId(symbolId)]}
-                fontSize={20}
-                color={isSelected ? 'accent' : 'text'}
-              />
-            </View>
-          </TouchTarget>
+          <View key={symbolId} onLayout={isSelected ? scrollIntoView : undefined}>
+            <Chip
+              role="radio"
+              accessibilityLabel={`Solve for ${formatSymbolId(symbolId)}`}
+              leading={
+                <MathView
+                  row={[parseSymbolId(symbolId)]}
+                  fontSize={17}
+                  color={isSelected ? 'accent' : 'text'}
+                />
+              }
+              isSelected={isSelected}
+              onPress={() => onSelect(symbolId)}
+            />
+          </View>
         );
       })}
     </ScrollView>
   );
 }
 
-const useStyles = createUseStyles((palette) => ({
-  letter: {
-    height: 34,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: 3,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: palette.border,
-  },
-  selected: { backgroundColor: palette.accentContainer, borderColor: palette.accentContainer },
-}));
+const styles = StyleSheet.create({ chips: { gap: KEY_GAP } });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/src/context/ThemeContext';
 import type { ColorRole } from '@/src/services/theme/palettes';
-import { RADII, SPACING } from '@/src/services/theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/services/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +16,8 @@ export interface ButtonProps {
   readonly onPress: () => void;
   readonly variant?: ButtonVariant;
   readonly trailingIcon?: IconName;
+  /** Draws a smaller pill within the same touch target. */
+  readonly isCompact?: boolean;
   readonly isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   readonly isBusy?: boolean;
@@ -33,6 +35,7 @@ export function Button({
   onPress,
   variant = 'primary',
   trailingIcon,
+  isCompact,
   isDisabled,
   isBusy = false,
 }: ButtonProps): ReactNode {
@@ -44,24 +47,40 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : onPress}
-      style={[
-        styles.button,
-        fill && [styles.filled, { backgroundColor: palette[fill] }],
-        trailingIcon && styles.withTrailingIcon,
-      ]}
     >
-      {isBusy && <ActivityIndicator color={palette[content]} style={styles.spinner} />}
-      <AppText weight={fill ? 'semibold' : 'medium'} color={content} isControlLabel>
-        {label}
-      </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={22} color={content} />}
+      <View
+        style={[
+          styles.button,
+          fill && [styles.filled, { backgroundColor: palette[fill] }],
+          isCompact && styles.compact,
+          trailingIcon && styles.withTrailingIcon,
+        ]}
+      >
+        {isBusy && <ActivityIndicator color={palette[content]} style={styles.spinner} />}
+        <AppText
+          size={isCompact ? 'label' : 'body'}
+          weight={fill ? 'semibold' : 'medium'}
+          color={content}
+          isControlLabel
+        >
+          {label}
+        </AppText>
+        {trailingIcon && <Icon name={trailingIcon} size={22} color={content} />}
+      </View>
     </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.md },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+  },
   filled: { paddingHorizontal: 20, borderRadius: RADII.pill },
+  compact: { minHeight: 32, paddingHorizontal: SPACING.md },
   withTrailingIcon: { gap: 2, paddingRight: SPACING.md },
   spinner: { marginRight: SPACING.sm },
 });

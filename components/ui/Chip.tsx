@@ -8,7 +8,9 @@ import { createUseStyles } from './createUseStyles';
 import { TouchTarget } from './TouchTarget';
 
 interface ChipProps {
-  readonly label: string;
+  /** Absent for a chip that shows only `leading`. */
+  readonly label?: string;
+  readonly role?: 'button' | 'radio';
   readonly accessibilityLabel?: string;
   readonly accessibilityHint?: string;
   /** Drawn before the label. */
@@ -20,6 +22,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  role = 'button',
   accessibilityLabel = label,
   accessibilityHint,
   leading,
@@ -30,15 +33,17 @@ export function Chip({
   const content = (
     <View style={[styles.chip, isSelected && styles.selected]}>
       {leading}
-      <AppText
-        size="caption"
-        weight="medium"
-        color={isSelected ? 'accent' : 'secondaryText'}
-        isTabular
-        isControlLabel
-      >
-        {label}
-      </AppText>
+      {label !== undefined && (
+        <AppText
+          size="caption"
+          weight="medium"
+          color={isSelected ? 'accent' : 'secondaryText'}
+          isTabular
+          isControlLabel
+        >
+          {label}
+        </AppText>
+      )}
     </View>
   );
   if (!onPress) {
@@ -50,9 +55,10 @@ export function Chip({
   }
   return (
     <TouchTarget
+      role={role}
       aria-label={accessibilityLabel}
       accessibilityHint={accessibilityHint}
-      aria-selected={isSelected}
+      {...(role === 'radio' ? { 'aria-checked': isSelected } : { 'aria-selected': isSelected })}
       onPress={onPress}
     >
       {content}

@@ -17,10 +17,16 @@ interface DialogProps {
   readonly children?: ReactNode;
 }
 
-/** A themed dialog, shown while it is mounted. iOS presents only one at a time. */
-export function Dialog({ title, message, actions, onDismiss, children }: DialogProps): ReactNode {
+/** A dialog without its card, for a modal that is already open: iOS presents one at a time. */
+export function DialogContent({
+  title,
+  message,
+  actions,
+  onDismiss,
+  children,
+}: DialogProps): ReactNode {
   return (
-    <ModalCard onDismiss={onDismiss}>
+    <>
       <View style={styles.body}>
         <AppText role="heading" size="title" weight="semibold">
           {title}
@@ -36,6 +42,15 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
           <Button key={action.label} {...action} />
         ))}
       </View>
+    </>
+  );
+}
+
+/** A themed dialog, shown while it is mounted. */
+export function Dialog(props: DialogProps): ReactNode {
+  return (
+    <ModalCard onDismiss={props.onDismiss}>
+      <DialogContent {...props} />
     </ModalCard>
   );
 }

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,10 +13,13 @@ import { useScreenLayout } from './useScreenLayout';
 
 export const SCRIM_OPACITY = 0.5;
 
+/** Light enough to read the result or the plot that a docked card changes. */
+const DOCKED_SCRIM_OPACITY = 0.25;
+
 interface ModalCardProps {
   /** Called by a tap outside the card and by Android's back button. */
   readonly onDismiss: () => void;
-  /** 'keypad' leaves the result in view. 'top' stays clear of the system keyboard. */
+  /** 'keypad' docks the card where it leaves the result in view. 'top' clears the system keyboard. */
   readonly position?: 'center' | 'keypad' | 'top';
   readonly children: ReactNode;
 }
@@ -26,6 +30,9 @@ export function ModalCard({ onDismiss, position = 'center', children }: ModalCar
   const insets = useSafeAreaInsets();
   const { isLandscape, bottomMargin } = useScreenLayout();
   useDoubleTapGuard();
+  const isDocked = position === 'keypad';
+  // In landscape a plot is on the right, and a result on the left.
+  const sideStyle = usePathname() === '/plot' ? styles.left : styles.right;
   return (
     <Modal
       transparent
@@ -36,26 +43,29 @@ export function ModalCard({ onDismiss, position = 'center', children }: ModalCar
       onRequestClose={onDismiss}
     >
       <TouchRoot>
-        <Pressable role="button" aria-label="Dismiss" onPress={onDismiss} style={styles.scrim} />
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onDismiss}
+          style={[styles.scrim, { opacity: isDocked ? DOCKED_SCRIM_OPACITY : SCRIM_OPACITY }]}
+        />
         <View
           style={[
             styles.frame,
             position === 'top' && styles.top,
-            position === 'keypad' && styles.bottom,
-            position === 'keypad' && isLandscape && styles.right,
-            {
-              marginTop: insets.top,
-              paddingBottom: bottomMargin,
-              marginLeft: insets.left,
-              marginRight: insets.right,
-            },
+            isDocked ? [styles.docked, isLandscape && sideStyle] : { paddingBottom: bottomMargin },
+            { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right },
           ]}
         >
-          <Card testID="modal-card" style={styles.card} onAccessibilityEscape={onDismiss}>
+          <Card
+            testID="modal-card"
+            style={[styles.card, isDocked && [styles.dockedCard, isLandscape && styles.halfWidth]]}
+            onAccessibilityEscape={onDismiss}
+          >
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="always"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, isDocked && { paddingBottom: bottomMargin }]}
             >
               {children}
             </ScrollView>
@@ -67,7 +77,7 @@ export function ModalCard({ onDismiss, position = 'center', children }: ModalCar
 }
 
 const useStyles = createUseStyles((palette) => ({
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim, opacity: SCRIM_OPACITY },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
   frame: {
     flex: 1,
     alignItems: 'center',
@@ -76,7 +86,8 @@ const useStyles = createUseStyles((palette) => ({
     pointerEvents: 'box-none',
   },
   top: { justifyContent: 'flex-start' },
-  bottom: { justifyContent: 'flex-end' },
+  docked: { justifyContent: 'flex-end', padding: 0 },
+  left: { alignItems: 'flex-start' },
   right: { alignItems: 'flex-end' },
   card: {
     width: '100%',
@@ -85,5 +96,12 @@ const useStyles = createUseStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.border,
   },
+  dockedCard: {
+    maxWidth: 440,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  halfWidth: { width: '50%', minWidth: 360 },
   content: { gap: SPACING.sm, padding: SPACING.md },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { IsInViewContext } from '@/src/context/SliderDragContext';
 import { KEY_GAP } from '@/src/services/theme/tokens';
 
 import { EdgeFade, FADE_WIDTH } from './EdgeFade';
@@ -17,8 +18,16 @@ interface ChipRowProps {
 
 /** A scrolling row that starts at the card's edge. A last chip counts those that are out of view. */
 export function ChipRow({ symbolIds, selectedSymbolId, renderChip }: ChipRowProps): ReactNode {
-  const { scrollViewRef, hiddenCount, onViewportLayout, onChipLayout, onScroll, showNextChips } =
-    useChipScroll(symbolIds, selectedSymbolId);
+  const {
+    scrollViewRef,
+    hiddenCount,
+    outOfViewIds,
+    onViewportLayout,
+    onChipLayout,
+    onScroll,
+    followLayout,
+    showNextChips,
+  } = useChipScroll(symbolIds, selectedSymbolId);
   return (
     <View onLayout={onViewportLayout} style={styles.viewport}>
       <ScrollView
@@ -27,11 +36,14 @@ export function ChipRow({ symbolIds, selectedSymbolId, renderChip }: ChipRowProp
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={onScroll}
+        onContentSizeChange={followLayout}
         contentContainerStyle={[styles.content, hiddenCount > 0 && styles.overflowingContent]}
       >
         {symbolIds.map((symbolId, index) => (
           <View key={symbolId} onLayout={(event) => onChipLayout(symbolId, event)}>
-            {renderChip(index)}
+            <IsInViewContext value={!outOfViewIds.includes(symbolId)}>
+              {renderChip(index)}
+            </IsInViewContext>
           </View>
         ))}
       </ScrollView>

@@ -3,14 +3,16 @@ import { View } from 'react-native';
 
 import { MathView } from '@/components/editor/MathView';
 import { KeyGrid } from '@/components/keypad/KeyGrid';
+import { PadHeader } from '@/components/keypad/numberPad/PadHeader';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { createUseStyles } from '@/components/ui/createUseStyles';
-import { Dialog } from '@/components/ui/Dialog';
+import { DialogContent } from '@/components/ui/Dialog';
 import { ModalCard } from '@/components/ui/ModalCard';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { useServices } from '@/src/context/ServicesContext';
+import { useDoubleTapGuard } from '@/src/context/TouchLockContext';
 import { useMemory } from '@/src/context/useMemory';
 import { useSetting } from '@/src/context/useSettings';
 import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/useWorkspace';
@@ -24,7 +26,7 @@ import {
   type NameEntry,
 } from '@/src/services/keypad/nameEntry';
 import { createTouchTracker } from '@/src/services/keypad/touchTracker';
-import { KEY_GAP, RADII, SPACING } from '@/src/services/theme/tokens';
+import { KEY_GAP, MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/services/theme/tokens';
 import { formatVariableNumber } from '@/src/services/variables/sliders/slider';
 import { findVariable, type Variable } from '@/src/services/variables/variable';
 import { findNameError, suggestName } from '@/src/services/workspace/naming';
@@ -32,7 +34,7 @@ import { findNameError, suggestName } from '@/src/services/workspace/naming';
 const KEY_HEIGHTS = { portrait: 42, landscape: 36 };
 
 /** Points, in the field that shows the name. */
-const MAX_NAME_SIZE = { maxWidth: 110, maxHeight: 40 };
+const MAX_NAME_SIZE = { maxWidth: 90, maxHeight: 38 };
 
 function useNameEntry(suggestedId: string): [NameEntry, KeyController] {
   const { haptics } = useServices();
@@ -70,15 +72,30 @@ export function NameDialog({ onClose }: { readonly onClose: () => void }): React
   const replacedVariable = findVariable(workspace.variables, symbolId);
   const error = findNameError(workspace, symbolId, useSetting('angleUnit'));
   useAnnouncement(error ?? name);
+  useDoubleTapGuard(isConfirming);
 
   function nameAndClose(): void {
     nameExpression(symbolId);
     onClose();
   }
 
+  if (isConfirming) {
+    const showKeys = (): void => setIsConfirming(false);
+    return (
+      <ModalCard position="keypad" onDismiss={showKeys}>
+        <DialogContent
+          title={`Replace ${name}?`}
+          message={`Its formula will be replaced, and everything that uses ${name} will follow.`}
+          actions={[{ label: 'Replace', variant: 'destructive', onPress: nameAndClose }]}
+          onDismiss={showKeys}
+        />
+      </ModalCard>
+    );
+  }
+
   return (
     <ModalCard position="keypad" onDismiss={onClose}>
-      <View style={styles.header}>
+      <PadHeader title="Name the expression" onClose={onClose}>
         <View
           accessible
           accessibilityRole="text"
@@ -88,20 +105,11 @@ export function NameDialog({ onClose }: { readonly onClose: () => void }): React
         >
           <MathView
             row={[isSubscriptOpen ? { subscript: '', ...symbol } : symbol]}
-            fontSize={28}
-            color="accent"
+            fontSize={26}
             {...MAX_NAME_SIZE}
           />
         </View>
-        <View style={styles.titles}>
-          <AppText role="heading" weight="semibold" isControlLabel>
-            Name the expression
-          </AppText>
-          <AppText size="caption" color={error ? 'error' : 'secondaryText'}>
-            {error ?? describeEffect(name, replacedVariable)}
-          </AppText>
-        </View>
-      </View>
+      </PadHeader>
       <View style={styles.keys}>
         <KeyGrid
           rows={listNameKeyRows(entry)}
@@ -111,7 +119,9 @@ export function NameDialog({ onClose }: { readonly onClose: () => void }): React
         />
       </View>
       <View style={styles.actions}>
-        <Button label="Cancel" variant="plain" onPress={onClose} />
+        <AppText size="caption" color={error ? 'error' : 'secondaryText'} style={styles.hint}>
+          {error ?? describeEffect(name, replacedVariable)}
+        </AppText>
         <Button
           label="Done"
           isDisabled={error !== null}
@@ -120,35 +130,27 @@ export function NameDialog({ onClose }: { readonly onClose: () => void }): React
           }
         />
       </View>
-      {isConfirming && (
-        <Dialog
-          title={`Replace ${name}?`}
-          message={`Its formula will be replaced, and everything that uses ${name} will follow.`}
-          actions={[{ label: 'Replace', variant: 'destructive', onPress: nameAndClose }]}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
     </ModalCard>
   );
 }
 
 const useStyles = createUseStyles((palette) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   field: {
-    minWidth: 64,
-    height: 52,
-    alignItems: 'center',
+    flex: 1,
+    height: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.key,
-    backgroundColor: palette.accentContainer,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    borderColor: palette.accent,
+    backgroundColor: palette.background,
   },
-  titles: { flex: 1, gap: 2 },
   // The keys take the card's whole width, on the background that the keypad has.
   keys: {
     marginHorizontal: -SPACING.md,
     padding: KEY_GAP / 2,
     backgroundColor: palette.background,
   },
-  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  hint: { flex: 1 },
 }));

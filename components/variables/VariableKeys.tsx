@@ -1,5 +1,7 @@
 import chunk from 'lodash/chunk';
+import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
+import unionBy from 'lodash/unionBy';
 import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +10,7 @@ import { Key } from '@/components/keypad/Key';
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { useKnownVariables, useVariableText } from '@/src/context/useVariables';
+import { useShownVariables } from '@/src/context/useWorkspace';
 import { formatSymbolId } from '@/src/services/editor/formatSymbol';
 import { parseSymbolId } from '@/src/services/editor/symbols';
 import type { KeyController } from '@/src/services/keypad/keypadController';
@@ -71,7 +74,9 @@ const VariableKey = memo(function VariableKey({
 /** The two upper rows of the Var page. Each key keeps its position while they are mounted. */
 export function VariableKeys({ keyHeight, controller }: VariableKeysProps): ReactNode {
   const styles = useStyles();
-  const { workspaceVariables, storedVariables } = useKnownVariables();
+  const { workspaceVariables: assignedVariables, storedVariables } = useKnownVariables();
+  const shownVariables = differenceBy(useShownVariables(), storedVariables, 'symbolId');
+  const workspaceVariables = unionBy(assignedVariables, shownVariables, 'symbolId');
   const [previousSlots, setPreviousSlots] = useState(EMPTY_SLOTS);
   const slots = assignSlots(
     previousSlots,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SliderRow } from '@/components/sliders/SliderRow';
 import { SliderTrack } from '@/components/sliders/SliderTrack';
 import { IconButton } from '@/components/ui/IconButton';
-import { useOpenSliderPad } from '@/src/context/SliderPadContext';
+import { useOpenSliderPad, useSliderPadTarget } from '@/src/context/SliderPadContext';
 import { useActiveSliders, useOpenFormulaId, useShownVariables } from '@/src/context/useWorkspace';
 import { SPACING } from '@/src/services/theme/tokens';
 
@@ -32,12 +32,15 @@ export const VariablePanel = memo(function VariablePanel({
     [openSliderPad],
   );
   const [selectedSymbolId, setSelectedSymbolId] = useState<string | null>(null);
+  const padSymbolId = useSliderPadTarget()?.symbolId;
+  if (padSymbolId && padSymbolId !== selectedSymbolId) setSelectedSymbolId(padSymbolId);
   if (variables.length === 0) return null;
 
   const hasOnlySliders = sliders.length === variables.length;
   const chosenSlider = sliders.find(({ symbolId }) => symbolId === selectedSymbolId);
-  // Only its chip names a compact track, and formulas can push that chip out of view.
-  const selectedSlider = chosenSlider ?? (hasOnlySliders || !isCompact ? sliders.at(0) : undefined);
+  // Beside the chips of formulas, a compact track would push its own chip out of view.
+  const hasTrack = hasOnlySliders || !isCompact;
+  const selectedSlider = hasTrack ? (chosenSlider ?? sliders.at(0)) : undefined;
   const panelStyle = isCompact ? styles.compactPanel : styles.spacedPanel;
   const drawerButton = sliders.length > 0 && (
     <IconButton icon="tune-variant" label="All sliders" onPress={onOpenDrawer} />
@@ -53,8 +56,15 @@ export const VariablePanel = memo(function VariablePanel({
       return <FormulaChip variable={variable} isOpen={variable.symbolId === openFormulaId} />;
     }
     const isSelected = slider === selectedSlider;
-    const onPress = isSelected ? editValue : setSelectedSymbolId;
-    return <SliderChip slider={slider} isSelected={isSelected} onPress={onPress} />;
+    const opensPad = isSelected || !hasTrack;
+    return (
+      <SliderChip
+        slider={slider}
+        isSelected={isSelected}
+        opensPad={opensPad}
+        onPress={opensPad ? editValue : setSelectedSymbolId}
+      />
+    );
   }
 
   const isSingleSlider = hasOnlySliders && sliders.length === 1;

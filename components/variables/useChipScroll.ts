@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import isEqual from 'lodash/isEqual';
 import {
   type ComponentRef,
   type RefObject,
@@ -24,9 +25,13 @@ interface ChipScroll {
   readonly scrollViewRef: RefObject<ComponentRef<typeof ScrollView> | null>;
   /** The chips that are not wholly in view. */
   readonly hiddenCount: number;
+  /** The chips of which no part is in view. */
+  readonly outOfViewIds: readonly string[];
   readonly onViewportLayout: (event: LayoutChangeEvent) => void;
   readonly onChipLayout: (symbolId: string, event: LayoutChangeEvent) => void;
   readonly onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** Updates `hiddenCount` and scrolls to the selected chip. */
+  readonly followLayout: () => void;
   /** Scrolls to the first chip that is hidden on the right, or back to the start. */
   readonly showNextChips: () => void;
 }
@@ -60,6 +65,15 @@ function listHiddenExtents(symbolIds: readonly string[], metrics: RowMetrics): I
   return extents.filter(({ min, max }) => min < scrollOffset || max > visibleEnd);
 }
 
+function listOutOfViewIds(symbolIds: readonly string[], metrics: RowMetrics): string[] {
+  const { viewportWidth, scrollOffset } = metrics;
+  const extents = listChipExtents(symbolIds, metrics);
+  return symbolIds.filter(
+    (_, index) =>
+      extents[index].max < scrollOffset || extents[index].min > scrollOffset + viewportWidth,
+  );
+}
+
 /** Brings the selected chip into view when the layout changes and when its slider is used. */
 export function useChipScroll(symbolIds: readonly string[], selectedSymbolId: string): ChipScroll {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -69,14 +83,17 @@ export function useChipScroll(symbolIds: readonly string[], selectedSymbolId: st
     chipWidths: new Map(),
   });
   const [hiddenCount, setHiddenCount] = useState(0);
+  const [outOfViewIds, setOutOfViewIds] = useState<readonly string[]>([]);
   const isDragging = useIsSliderDragging();
 
-  function updateHiddenCount(): void {
+  function updateHiddenChips(): void {
     setHiddenCount(listHiddenExtents(symbolIds, metricsRef.current).length);
+    const nextIds = listOutOfViewIds(symbolIds, metricsRef.current);
+    setOutOfViewIds((previousIds) => (isEqual(nextIds, previousIds) ? previousIds : nextIds));
   }
 
   function followLayout(): void {
-    updateHiddenCount();
+    updateHiddenChips();
     const { viewportWidth, scrollOffset } = metricsRef.current;
     const extents = listChipExtents(symbolIds, metricsRef.current);
     const { min, max } = extents[symbolIds.indexOf(selectedSymbolId)];
@@ -90,6 +107,7 @@ export function useChipScroll(symbolIds: readonly string[], selectedSymbolId: st
   return {
     scrollViewRef,
     hiddenCount,
+    outOfViewIds,
     onViewportLayout: ({ nativeEvent }) => {
       metricsRef.current.viewportWidth = nativeEvent.layout.width;
       followLayout();
@@ -100,8 +118,9 @@ export function useChipScroll(symbolIds: readonly string[], selectedSymbolId: st
     },
     onScroll: ({ nativeEvent }) => {
       metricsRef.current.scrollOffset = nativeEvent.contentOffset.x;
-      updateHiddenCount();
+      updateHiddenChips();
     },
+    followLayout,
     showNextChips: () => {
       const metrics = metricsRef.current;
       const nextExtent = listHiddenExtents(symbolIds, metrics).find(

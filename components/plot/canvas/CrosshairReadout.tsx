@@ -3,15 +3,18 @@ import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { Icon } from '@/components/ui/Icon';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useCrosshair } from '@/src/context/CrosshairContext';
+import { useDoubleTapGuard } from '@/src/context/TouchLockContext';
 import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import { createExactValue } from '@/src/services/math/decimal/decimalValue';
 import type { CrosshairDrawing } from '@/src/services/plot/crosshair/drawCrosshair';
 import type { ReadoutAnchor } from '@/src/services/plot/crosshair/readoutAnchor';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/src/services/theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING, TOUCH_BLOCKING_COLOR } from '@/src/services/theme/tokens';
 
 interface CrosshairReadoutProps {
   readonly drawing: CrosshairDrawing;
@@ -26,13 +29,30 @@ function layoutRow(
   canvasHeight: number,
 ): Record<'row' | 'leadingSpace', ViewStyle> {
   if (anchor.kind === 'gap') {
-    return { row: { top: anchor.y - MIN_TOUCH_SIZE / 2, right: 0 }, leadingSpace: { flexGrow: 1 } };
+    return {
+      row: { top: anchor.y - MIN_TOUCH_SIZE / 2, right: 0 },
+      leadingSpace: { flexGrow: 1, maxWidth: anchor.x },
+    };
   }
   const { x, y, extendsLeft, extendsUp } = anchor;
   const level = extendsUp ? { bottom: canvasHeight - y + SPACING.xs } : { top: y + SPACING.xs };
   return extendsLeft
     ? { row: { ...level, minWidth: x - SPACING.xs }, leadingSpace: { flexGrow: 1 } }
     : { row: { ...level, right: 0 }, leadingSpace: { width: x + SPACING.xs, flexShrink: 1 } };
+}
+
+/** Hides the crosshair, whose dot would cover the pole that moves there. */
+function ApplyButton({ symbolId, value }: NonNullable<CrosshairDrawing['assignment']>): ReactNode {
+  const { setNumber } = useWorkspaceActions();
+  const { setCrosshair } = useCrosshair();
+  useDoubleTapGuard();
+
+  function applyValue(): void {
+    setNumber(symbolId, createExactValue(value));
+    setCrosshair(null);
+  }
+
+  return <Button label="Apply" isCompact onPress={applyValue} />;
 }
 
 /** Lies beside the crosshair, and slides over it where it would otherwise leave the card. */
@@ -42,7 +62,6 @@ export function CrosshairReadout({
   onPress,
 }: CrosshairReadoutProps): ReactNode {
   const styles = useStyles();
-  const { setNumber } = useWorkspaceActions();
   const spokenText = lines.join(', ');
   useAnnouncement(spokenText);
   const isInGap = readoutAnchor.kind === 'gap';
@@ -86,15 +105,9 @@ export function CrosshairReadout({
         </View>
       )}
       {assignment && (
-        <TouchTarget
-          aria-label={`Apply ${lines[0]}`}
-          onPress={() => setNumber(assignment.symbolId, createExactValue(assignment.value))}
-          style={styles.applyButton}
-        >
-          <AppText size="caption" color="onAccent" weight="semibold" isControlLabel>
-            Apply
-          </AppText>
-        </TouchTarget>
+        <View style={styles.action}>
+          <ApplyButton {...assignment} />
+        </View>
       )}
     </View>
   );
@@ -110,8 +123,7 @@ const useStyles = createUseStyles((palette) => ({
     pointerEvents: 'box-none',
   },
   inert: { pointerEvents: 'none' },
-  // On Android the radius gives the view a background, without which a tap reaches the plot too.
-  target: { borderRadius: RADII.field },
+  target: { backgroundColor: TOUCH_BLOCKING_COLOR },
   gapTarget: { flexShrink: 1 },
   bubble: {
     gap: 2,
@@ -129,10 +141,5 @@ const useStyles = createUseStyles((palette) => ({
   },
   cell: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { fontSize: 12, lineHeight: 15 },
-  applyButton: {
-    marginLeft: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.field,
-    backgroundColor: palette.accent,
-  },
+  action: { marginLeft: SPACING.xs, backgroundColor: TOUCH_BLOCKING_COLOR },
 }));

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useChangePlotState } from '@/src/context/usePlot';
 import type { MenuOption, PlotView } from '@/src/services/plot/plotView';
@@ -9,11 +8,6 @@ import type { MenuOption, PlotView } from '@/src/services/plot/plotView';
 interface TitleMenuProps {
   readonly view: PlotView;
   readonly onClose: () => void;
-}
-
-function getIconName({ role, isChecked }: MenuOption): IconName {
-  if (role === 'radio') return isChecked ? 'radiobox-marked' : 'radiobox-blank';
-  return isChecked ? 'checkbox-marked' : 'checkbox-blank-outline';
 }
 
 /** The choices behind the title of the top pane. A tap applies one and closes the menu. */
@@ -28,19 +22,7 @@ export function TitleMenu({ view, onClose }: TitleMenuProps): ReactNode {
   return (
     <Sheet isOpen title={view.title} onClose={onClose}>
       {view.menuOptions?.map((option) => (
-        <ListRow
-          key={option.label}
-          role={option.role}
-          aria-label={option.label}
-          aria-checked={option.isChecked}
-          accessibilityHint={option.detail}
-          title={option.label}
-          subtitle={option.detail}
-          leading={
-            <Icon name={getIconName(option)} color={option.isChecked ? 'accent' : undefined} />
-          }
-          onPress={() => selectOption(option)}
-        />
+        <ChoiceRow key={option.label} {...option} onPress={() => selectOption(option)} />
       ))}
     </Sheet>
   );

@@ -2,6 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NumberPadForm } from '@/components/keypad/numberPad/NumberPadForm';
+import { PadFields } from '@/components/keypad/numberPad/PadFields';
+import { PadHeader } from '@/components/keypad/numberPad/PadHeader';
 import { type NumberPadField, useNumberPad } from '@/components/keypad/numberPad/useNumberPad';
 import { SolveContent } from '@/components/solve/SolveSheet';
 import { AppText } from '@/components/ui/AppText';
@@ -15,7 +17,6 @@ import {
   useActiveWorkspace,
   useWorkspaceActions,
 } from '@/src/context/useWorkspace';
-import { SPACING } from '@/src/services/theme/tokens';
 import {
   formatInRange,
   formatVariableNumber,
@@ -116,28 +117,39 @@ function SliderPad({ variable, field }: SliderPadProps): ReactNode {
   const valueForm = (
     <NumberPadForm
       pad={pad}
-      title={name}
-      trailing={<SliderStepper variable={variable} onEdit={submitAndEdit} />}
+      header={
+        <PadHeader title={name} onClose={pad.closePad}>
+          <PadFields pad={pad} />
+          <SliderStepper variable={variable} onEdit={submitAndEdit} />
+        </PadHeader>
+      }
       onNext={nextSymbolId ? showNextSlider : null}
     >
-      <View style={styles.options}>
-        {scaleControl}
-        <View style={styles.actions}>
-          <Button label="Solve…" variant="plain" onPress={() => setIsSolving(pad.submitTexts())} />
-          <Button label="Formula…" variant="plain" onPress={openFormula} />
-        </View>
-      </View>
+      <View style={styles.leading}>{scaleControl}</View>
+      <Button
+        label="Solve…"
+        variant="secondary"
+        isCompact
+        onPress={() => setIsSolving(pad.submitTexts())}
+      />
+      <Button label="Formula…" variant="secondary" isCompact onPress={openFormula} />
     </NumberPadForm>
   );
-  const rangeTitle = (
-    <>
-      {name}
-      <AppText color="secondaryText" isControlLabel>
-        range
-      </AppText>
-    </>
+  const rangeForm = (
+    <NumberPadForm
+      pad={pad}
+      header={
+        <PadHeader title={name} onClose={pad.closePad}>
+          <AppText weight="semibold" isControlLabel style={styles.leading}>
+            range
+          </AppText>
+          {scaleControl}
+        </PadHeader>
+      }
+    >
+      <PadFields pad={pad} />
+    </NumberPadForm>
   );
-  const rangeForm = <NumberPadForm pad={pad} title={rangeTitle} trailing={scaleControl} />;
 
   return (
     <ModalCard position="keypad" onDismiss={pad.dismissPad}>
@@ -156,7 +168,4 @@ export function SliderPadHost(): ReactNode {
   return <SliderPad variable={variable} field={target.field} />;
 }
 
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  actions: { flexDirection: 'row', marginRight: -SPACING.sm },
-});
+const styles = StyleSheet.create({ leading: { marginRight: 'auto' } });

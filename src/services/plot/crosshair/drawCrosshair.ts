@@ -30,7 +30,7 @@ function findReadoutAnchor(
   panes: readonly Pane[],
   x: number,
 ): ReadoutAnchor {
-  if (panes.length > 1) return getGapAnchor(panes[0], panes[1]);
+  if (panes.length > 1) return getGapAnchor(panes[0], panes[1], x);
   const curves = traces.flatMap((trace) => trace.curves);
   const points = curves.flatMap((curve) => projectCurve(view, curve, panes[0]).flat());
   return findCornerAnchor(points, panes[0], x);

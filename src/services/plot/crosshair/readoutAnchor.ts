@@ -11,9 +11,8 @@ interface CornerAnchor extends Point {
 }
 
 /** The middle of the gap between two panes, where the readout covers no curve. */
-interface GapAnchor {
+interface GapAnchor extends Point {
   readonly kind: 'gap';
-  readonly y: number;
 }
 
 export type ReadoutAnchor = CornerAnchor | GapAnchor;
@@ -21,8 +20,15 @@ export type ReadoutAnchor = CornerAnchor | GapAnchor;
 /** In points, with the distance from the anchor. */
 const TYPICAL_READOUT_SIZE: Size = { width: 140, height: 72 };
 
-export function getGapAnchor(upperPane: Pane, lowerPane: Pane): GapAnchor {
-  return { kind: 'gap', y: (upperPane.y + upperPane.height + lowerPane.y) / 2 };
+/** In points. The width of the lower pane's title, which shares the gap. */
+const TITLE_WIDTH = 52;
+
+export function getGapAnchor(upperPane: Pane, lowerPane: Pane, x: number): GapAnchor {
+  return {
+    kind: 'gap',
+    x: Math.max(x, lowerPane.x + TITLE_WIDTH),
+    y: (upperPane.y + upperPane.height + lowerPane.y) / 2,
+  };
 }
 
 function countCoveredPoints(points: readonly Point[], anchor: CornerAnchor): number {
