@@ -9,7 +9,7 @@ import {
 } from '@/src/services/stores/workspaceActions';
 import type { Slider } from '@/src/services/variables/sliders/slider';
 import { listUsedVariables } from '@/src/services/variables/usedVariables';
-import { listSliders, type Variable } from '@/src/services/variables/variable';
+import { listDisplayedSliders, type Variable } from '@/src/services/variables/variable';
 import { listShownVariables } from '@/src/services/workspace/shownVariables';
 import { getEditorState, type Workspace } from '@/src/services/workspace/workspace';
 import type { WorkspaceId } from '@/src/services/workspace/workspaceId';
@@ -64,7 +64,7 @@ export function useActiveSliders(): readonly Slider[] {
       listShownVariables(workspace).filter(({ kind }) => kind === 'number'),
     ),
   );
-  return useMemo(() => listSliders(variables), [variables]);
+  return useMemo(() => listDisplayedSliders(variables), [variables]);
 }
 
 export function useWorkspaceActions(): WorkspaceActions {

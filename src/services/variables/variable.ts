@@ -13,7 +13,12 @@ import {
 import { isSameRow } from '../editor/isSameRow';
 import type { Row } from '../editor/nodes';
 import type { ParameterValues } from '../expression/evaluation';
-import { createSlider, type Slider } from './sliders/slider';
+import {
+  createSlider,
+  MAX_SLIDER_PRECISION,
+  roundToSupportedDigits,
+  type Slider,
+} from './sliders/slider';
 import { rowSchema } from '../editor/rowSchema';
 import type { FormulaDefinition, NumberDefinition } from '../expression/resolve/definitions';
 import type { InputNotation } from '../formatting/parseNumberInput';
@@ -101,6 +106,17 @@ export function listSliders(variables: readonly Variable[]): Slider[] {
     const { kind, value, ...slider } = variable;
     return [{ ...slider, value: Number(value.re) }];
   });
+}
+
+/** Like `listSliders`, but an inexact value has only the digits that its error supports. */
+export function listDisplayedSliders(variables: readonly Variable[]): Slider[] {
+  return listSliders(
+    variables.map((variable) => {
+      if (variable.kind === 'formula' || variable.value.error === '0') return variable;
+      const re = roundToSupportedDigits(variable.value, MAX_SLIDER_PRECISION);
+      return { ...variable, value: createExactValue(re, variable.value.im) };
+    }),
+  );
 }
 
 /** Returns `variables` with the values of the sliders that are being dragged. */

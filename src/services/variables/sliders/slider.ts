@@ -8,7 +8,7 @@ import { formatMantissa, replaceMinusSigns, roundToDigits } from '../../formatti
 import { getEngineeringExponent } from '../../formatting/formatNumber';
 import { formatValue } from '../../formatting/formatValue';
 import { formatWithPrefix, SI_PREFIX_EXPONENTS } from '../../formatting/siPrefix';
-import { isRealDouble } from '../../math/decimal/decimalValue';
+import { type DecimalValue, isRealDouble } from '../../math/decimal/decimalValue';
 
 /** A real variable, as its control and the plots see it. */
 export interface Slider extends SliderRange {
@@ -67,16 +67,20 @@ export function formatSliderField(slider: Slider, field: SliderField): string {
   return formatInRange(slider[field], slider, precision);
 }
 
+/** Returns a real `value` with at most `precision` digits, and only those that its error supports. */
+export function roundToSupportedDigits(value: DecimalValue, precision: number): number {
+  return Number(replaceMinusSigns(formatValue(value, precision)));
+}
+
 /** Formats any number variable: a real one as its slider does, and with only its supported digits. */
 export function formatVariableNumber(
   variable: NumberDefinition & SliderRange,
-  precision = getDisplayPrecision(variable) + 1,
+  precision = Math.min(getDisplayPrecision(variable) + 1, MAX_SLIDER_PRECISION),
 ): string {
-  const text = formatValue(variable.value, Math.min(precision, MAX_SLIDER_PRECISION));
-  const roundedValue = Number(replaceMinusSigns(text));
+  const roundedValue = roundToSupportedDigits(variable.value, precision);
   return isRealDouble(variable.value) && Number.isFinite(roundedValue)
     ? formatInRange(roundedValue, variable, MAX_SLIDER_PRECISION)
-    : text;
+    : formatValue(variable.value, precision);
 }
 
 /** Returns the most characters that the value's text can take, now and during a drag. */

@@ -72,9 +72,10 @@ function createLogarithmicRange(value: number): SliderRange {
   };
 }
 
-function getDisplayedNotation(value: number): InputNotation {
+function getDisplayedNotation({ isPrefixTyped }: SliderRange, value: number): InputNotation {
   const magnitude = Math.abs(value);
-  const isPlain = magnitude >= MIN_PLAIN_MAGNITUDE && magnitude < MAX_PLAIN_MAGNITUDE;
+  const minPlainMagnitude = isPrefixTyped ? 1 : MIN_PLAIN_MAGNITUDE;
+  const isPlain = magnitude >= minPlainMagnitude && magnitude < MAX_PLAIN_MAGNITUDE;
   return isPlain || value === 0 ? 'plain' : 'prefix';
 }
 
@@ -101,7 +102,7 @@ function fitLimits(range: SliderRange, value: number, notation: InputNotation): 
 export function fitSliderRange(
   range: SliderRange,
   value: number,
-  notation = getDisplayedNotation(value),
+  notation = getDisplayedNotation(range, value),
 ): SliderRange {
   return {
     ...fitLimits(range, value, notation),
