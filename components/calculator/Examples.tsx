@@ -1,4 +1,3 @@
-import differenceBy from 'lodash/differenceBy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +5,8 @@ import { MathView } from '@/components/editor/MathView';
 import { AppText } from '@/components/ui/AppText';
 import { createUseStyles } from '@/components/ui/createUseStyles';
 import { TouchTarget } from '@/components/ui/TouchTarget';
-import { useActiveWorkspace, useWorkspaceActions } from '@/src/context/useWorkspace';
+import { useTouchLock } from '@/src/context/TouchLockContext';
+import { useWorkspaceActions } from '@/src/context/useWorkspace';
 import { KEY_GAP, RADII } from '@/src/services/theme/tokens';
 import { EXAMPLES } from '@/src/services/workspace/examples';
 
@@ -15,18 +15,18 @@ const EXPRESSION_SIZE = { maxWidth: 88, maxHeight: 38 };
 
 export function Examples({ isCompact }: { readonly isCompact: boolean }): ReactNode {
   const styles = useStyles();
-  const { loadExpression } = useWorkspaceActions();
-  // An example never replaces what the user gave to one of its letters.
-  const workspaceVariables = useActiveWorkspace((workspace) => workspace.variables);
+  const { loadExample } = useWorkspaceActions();
+  const { lockTouches } = useTouchLock();
   return (
     <View style={styles.examples}>
       {EXAMPLES.map(({ title, row, variables }) => (
         <TouchTarget
           key={title}
           aria-label={`Example: ${title}`}
-          onPress={() =>
-            loadExpression(row, differenceBy(variables, workspaceVariables, 'symbolId'))
-          }
+          onPress={() => {
+            lockTouches();
+            loadExample(row, variables);
+          }}
           style={styles.example}
         >
           <View style={styles.expression}>

@@ -1,23 +1,35 @@
-import { type ReactNode, useCallback } from 'react';
+import partition from 'lodash/partition';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useOpenSliderPad } from '@/src/context/SliderPadContext';
-import { useDeleteStoredValue, useMemory } from '@/src/context/useMemory';
+import { useStores } from '@/src/context/StoresContext';
 import { useUndoableDeletion } from '@/src/context/useUndoableDeletion';
 import { useKnownVariables } from '@/src/context/useVariables';
 import { useActiveWorkspaceId, useWorkspaceActions } from '@/src/context/useWorkspace';
 import { formatSymbolId } from '@/src/services/editor/formatSymbol';
 import { parseSymbolId } from '@/src/services/editor/symbols';
+import { mergeMemory } from '@/src/services/memory/memory';
+import { updateStore } from '@/src/services/storage/updateStore';
 import { SPACING } from '@/src/services/theme/tokens';
 import { listSliders, type Variable } from '@/src/services/variables/variable';
 
 import { VariableRow } from './VariableRow';
 
-function describeDeletion(variables: readonly Variable[]): string {
-  return `Deleted ${variables.map(({ symbolId }) => formatSymbolId(symbolId)).join(', ')}`;
+interface Deletion {
+  readonly symbolId: string;
+  readonly restore: () => void;
+}
+
+function describeDeletions(deletions: readonly Deletion[]): string {
+  return `Deleted ${deletions.map(({ symbolId }) => formatSymbolId(symbolId)).join(', ')}`;
+}
+
+function undoDeletions(deletions: readonly Deletion[]): void {
+  deletions.forEach(({ restore }) => restore());
 }
 
 /** Every variable and stored value. `onClose` is called once one is inserted or opened. */
@@ -25,17 +37,9 @@ export function VariableList({ onClose }: { readonly onClose: () => void }): Rea
   const { workspaceVariables, storedVariables } = useKnownVariables();
   const workspaceId = useActiveWorkspaceId();
   const actions = useWorkspaceActions();
-  const memory = useMemory();
-  const deleteValue = useDeleteStoredValue();
+  const { memory } = useStores();
   const openSliderPad = useOpenSliderPad();
-  const restoreVariables = useCallback(
-    (variables: readonly Variable[]) => {
-      actions.selectWorkspace(workspaceId);
-      actions.setVariables(variables);
-    },
-    [actions, workspaceId],
-  );
-  const offerUndo = useUndoableDeletion(describeDeletion, restoreVariables);
+  const offerUndo = useUndoableDeletion(describeDeletions, undoDeletions);
 
   function insertLetter({ symbolId }: Variable): void {
     if (actions.insertNodes([parseSymbolId(symbolId)])) onClose();
@@ -50,13 +54,18 @@ export function VariableList({ onClose }: { readonly onClose: () => void }): Rea
 
   function deleteVariable(variable: Variable): void {
     actions.deleteVariable(variable.symbolId);
-    offerUndo(variable);
+    const restore = (): void => {
+      actions.selectWorkspace(workspaceId);
+      actions.setVariables([variable]);
+    };
+    offerUndo({ symbolId: variable.symbolId, restore });
   }
 
   function deleteStoredValue({ symbolId }: Variable): void {
-    memory
-      .filter(({ name }) => name === symbolId)
-      .forEach((storedValue) => deleteValue(storedValue));
+    const [deletedValues, keptValues] = partition(memory.getState(), { name: symbolId });
+    updateStore(memory, () => keptValues);
+    const restore = (): void => updateStore(memory, (values) => mergeMemory(deletedValues, values));
+    offerUndo({ symbolId, restore });
   }
 
   if (workspaceVariables.length + storedVariables.length === 0) {

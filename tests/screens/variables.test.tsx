@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/createFakeServices';
+import { createExactValue } from '@/src/services/math/decimal/decimalValue';
 import { pressButton, pressTab } from '@/tests/support/screen/controls';
 import { expectAlert, expectExpression, expectResult } from '@/tests/support/screen/expectDisplay';
 import { deleteRow } from '@/tests/support/screen/listActions';
@@ -206,6 +207,7 @@ describe('All', () => {
       expressions: ['K*Z'],
       formulas: { Z: '3+4j' },
       sliders: { K: { value: 2 } },
+      data: { memory: [{ name: 'A', value: createExactValue(7), createdAt: new Date() }] },
     });
     await openVarPage();
     await pressButton('All variables');
@@ -230,6 +232,13 @@ describe('All', () => {
     await deleteRow('Z = 3 plus 4 j');
     await pressButton('Close');
     expectResult('2');
+  });
+
+  it('restores a stored value and a variable that were deleted in a row', async () => {
+    await deleteRow('A = 7');
+    await deleteRow('K = 2');
+    await pressButton('Undo');
+    expect(screen.getAllByRole('button', { name: /^(A = 7|K = 2)$/ })).toHaveLength(2);
   });
 
   it('restores a deleted variable from its toast', async () => {

@@ -24,3 +24,8 @@ it.each([
   const slots = assignSlots(EMPTY_SLOTS, [...firstIds], []);
   expect(formatSlots(assignSlots(slots, [...nextIds], []))).toBe(expected);
 });
+
+it('orders the variables by letter and subscript, whichever is the most recent', () => {
+  const slots = assignSlots(EMPTY_SLOTS, ['Z_10', 'Z_2', 'I', 'Z_1'], []);
+  expect(slots.slice(0, 4)).toEqual(['I', 'Z_1', 'Z_2', 'Z_10']);
+});

@@ -1,3 +1,5 @@
+import { sortSymbolIds } from '../variables/usedVariables';
+
 /** The symbol id on each variable key of the Var page, or null for an empty position. */
 type VariableSlots = readonly (string | null)[];
 
@@ -9,8 +11,8 @@ export const EMPTY_SLOTS: VariableSlots = Array(2 * VARIABLE_KEYS_PER_ROW).fill(
 const RESERVED_STORED_COUNT = 2;
 
 /**
- * Puts the most recent letters on the keys. A letter that is among `slots` keeps its position.
- * Both lists of ids have the most recent first.
+ * Puts the most recent letters on the keys, those of the workspace by name. A letter that is among
+ * `slots` keeps its position. Both lists of ids have the most recent first.
  */
 export function assignSlots(
   slots: VariableSlots,
@@ -18,7 +20,8 @@ export function assignSlots(
   storedIds: readonly string[],
 ): VariableSlots {
   const workspaceCount = slots.length - Math.min(storedIds.length, RESERVED_STORED_COUNT);
-  const recentIds = [...workspaceIds.slice(0, workspaceCount), ...storedIds].slice(0, slots.length);
+  const sortedIds = sortSymbolIds(workspaceIds.slice(0, workspaceCount).sort());
+  const recentIds = [...sortedIds, ...storedIds].slice(0, slots.length);
   const newIds = recentIds.filter((symbolId) => !slots.includes(symbolId));
   return slots.map((symbolId) =>
     symbolId !== null && recentIds.includes(symbolId) ? symbolId : (newIds.shift() ?? null),

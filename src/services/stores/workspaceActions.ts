@@ -12,6 +12,7 @@ import {
   closeFormula,
   deleteVariable,
   editFormula,
+  loadExample,
   setNumber,
   setVariables,
 } from '../workspace/variableEdits';
@@ -37,6 +38,7 @@ export interface WorkspaceActions {
   readonly setCursor: (cursor: CursorPath) => void;
   readonly insertNodes: (row: Row, variables?: readonly Variable[]) => boolean;
   readonly loadExpression: (row: Row, variables: readonly Variable[]) => boolean;
+  readonly loadExample: (row: Row, defaults: readonly Variable[]) => void;
   readonly undoEdit: () => void;
   readonly redoEdit: () => void;
   readonly setVariables: (variables: readonly Variable[]) => boolean;
@@ -93,6 +95,8 @@ export function createWorkspaceActions(
       applyInput((workspace) => insertNodes(workspace, row, variables, getMemory())),
     loadExpression: (row, variables) =>
       applyWithinLimits((workspace) => loadExpression(closeFormula(workspace), row, variables)),
+    loadExample: (row, defaults) =>
+      applyWithinLimits((workspace) => loadExample(workspace, row, defaults, getMemory())),
     undoEdit: () => updateWorkspace(undoEdit),
     redoEdit: () => updateWorkspace(redoEdit),
     setVariables: (variables) =>

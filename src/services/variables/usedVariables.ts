@@ -14,7 +14,7 @@ function getNumericSubscript({ subscript }: SymbolToken): number {
 }
 
 /** Groups ids by letter and orders numeric subscripts, as a parts list does: R₁ R₂ R₁₀ C₁ C₂. */
-function sortSymbolIds(symbolIds: readonly string[]): string[] {
+export function sortSymbolIds(symbolIds: readonly string[]): string[] {
   const symbols = symbolIds.map(parseSymbolId);
   const names = symbols.map(({ name }) => name);
   return symbols

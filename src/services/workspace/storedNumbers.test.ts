@@ -1,3 +1,4 @@
+import { createWorkspace } from '@/tests/support/createWorkspace';
 import { createWorkspaceHarness } from '@/tests/support/workspaceHarness';
 
 import { getActiveInput } from '../stores/appStores';
@@ -45,6 +46,17 @@ it('gives a letter its stored value after an expression that had it unset was lo
   expect(harness.getResultText()).toBe('2');
   harness.pressKeys('AC A');
   expect(harness.getResultText()).toBe('7');
+});
+
+it.each([
+  ['its own number', () => {}, '3'],
+  ['the number of the workspace', () => harness.setValue('K', 5), '5'],
+  ['a stored number', () => harness.storeValue('K', 7), '7'],
+])('gives the letter of an example %s', (_title, setLetter, expected) => {
+  const { row, variables } = createWorkspace('K', { K: { value: 3 } });
+  setLetter();
+  harness.loadExample(row, variables);
+  expect(harness.getResultText()).toBe(expected);
 });
 
 it('leaves a formula its letter', () => {

@@ -1,10 +1,18 @@
 import { assignVariables, removeVariables } from './snapshotEdits';
-import { adoptStoredNumbers } from './storedNumbers';
+import { adoptStoredNumbers, listStoredVariables } from './storedNumbers';
 import type { Workspace } from './workspace';
-import { commitEdit } from './workspaceEdits';
+import { commitEdit, loadExpression } from './workspaceEdits';
+import type { Row } from '../editor/nodes';
 import type { DecimalValue } from '../math/decimal/decimalValue';
 import { assignRow, getEditableRow } from '../variables/numberRows';
-import { assignNumber, getVariable, type StoredNumber, type Variable } from '../variables/variable';
+import { listUsedVariables } from '../variables/usedVariables';
+import {
+  assignNumber,
+  getVariable,
+  mergeVariables,
+  type StoredNumber,
+  type Variable,
+} from '../variables/variable';
 
 export function setVariables(workspace: Workspace, changes: readonly Variable[]): Workspace {
   return commitEdit(workspace, assignVariables(workspace, changes));
@@ -18,6 +26,17 @@ export function setNumber(workspace: Workspace, symbolId: string, value: Decimal
 /** Where the letter is still in use, it counts as never set. */
 export function deleteVariable(workspace: Workspace, symbolId: string): Workspace {
   return commitEdit(workspace, removeVariables(workspace, [symbolId]));
+}
+
+/** Loads `row`. Each of `defaults` applies only if neither the workspace nor Memory has its letter. */
+export function loadExample(
+  workspace: Workspace,
+  row: Row,
+  defaults: readonly Variable[],
+  storedNumbers: readonly StoredNumber[],
+): Workspace {
+  const given = mergeVariables(workspace.variables, listStoredVariables(workspace, storedNumbers));
+  return loadExpression(workspace, row, listUsedVariables(row, mergeVariables(defaults, given)));
 }
 
 /** Returns to the expression. A formula that is a plain number becomes a slider. */
