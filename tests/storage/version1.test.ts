@@ -7,6 +7,7 @@ import { formatValue } from '@/src/services/formatting/formatValue';
 import { type AppStores, getActiveInput } from '@/src/services/stores/appStores';
 import { createWorkspaceActions } from '@/src/services/stores/workspaceActions';
 import { listSliders } from '@/src/services/variables/variable';
+import { failWrites } from '@/tests/support/storageFaults';
 
 import { createFixtureItems, openStores } from './openStores';
 import version1 from './version1.json';
@@ -107,5 +108,45 @@ describe('a version 1 history entry, loaded while Memory holds its letters', () 
     const [{ row, variables }] = stores.history.getState();
     createWorkspaceActions(stores, jest.fn()).loadExpression(row, variables);
     expect(formatActiveResult(stores)).toBe(entry.resultText);
+  });
+});
+
+describe('the backups that version 1 made after a failed read', () => {
+  let storage;
+  beforeEach(() => {
+    storage = createMemoryStore({
+      memory: JSON.stringify(CONFLICTING_MEMORY),
+      'memory:backup': ITEMS.memory,
+      'history:backup': ITEMS.history,
+    });
+  });
+
+  async function loadStoredNames() {
+    return (await openStores(storage)).values.memory.map(({ name }) => name).join('');
+  }
+
+  it('return to Memory, beside the newer values', async () => {
+    expect(await loadStoredNames()).toBe('ABCKRZ');
+  });
+
+  it('return to History', async () => {
+    expect((await openStores(storage)).values.history).toHaveLength(version1.history.data.length);
+  });
+
+  it('are removed once their values are saved', async () => {
+    await openStores(storage);
+    expect(Object.keys(storage.items)).toEqual(['memory', 'history']);
+  });
+
+  it('stay while writes fail', async () => {
+    failWrites(storage);
+    await openStores(storage);
+    expect(storage.items['memory:backup']).toBe(ITEMS.memory);
+  });
+
+  it('add nothing twice when their removal fails', async () => {
+    jest.spyOn(storage, 'removeItem').mockRejectedValue(new Error('I/O error'));
+    await openStores(storage);
+    expect(await loadStoredNames()).toBe('ABCKRZ');
   });
 });

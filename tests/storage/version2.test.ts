@@ -18,7 +18,7 @@ it('has a fixture for every key that the app reads', async () => {
   const storage = createMemoryStore();
   const getItem = jest.spyOn(storage, 'getItem');
   await openStores(storage);
-  const keys = getItem.mock.calls.flat().filter((key) => !key.endsWith(':interim'));
+  const keys = getItem.mock.calls.flat().filter((key) => !/:(interim|backup)$/.test(key));
   expect(keys.sort()).toEqual(Object.keys(version2).sort());
 });
 

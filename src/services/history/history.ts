@@ -7,14 +7,14 @@ import unionBy from 'lodash/unionBy';
 import { isSameRow } from '../editor/isSameRow';
 import type { Row } from '../editor/nodes';
 import type { AngleUnit, PlotMode } from '../expression/evaluation';
-import { getByteLength } from '../storage/storageDefinition';
+import { countJsonBytes } from '../storage/storageDefinition';
 import type { Variable } from '../variables/variable';
 import type { WorkspaceId } from '../workspace/workspaceId';
 
 /** Named entries do not count. */
 const MAX_ENTRY_COUNT = 500;
 
-/** Bytes of JSON: half of the stored history, so that the rest remains for new calculations. */
+/** Bytes of JSON: about half of the stored history, so that the rest remains for new calculations. */
 const MAX_NAMED_BYTES = 850_000;
 
 /** In characters: about one line on a phone. */
@@ -106,7 +106,7 @@ export function nameHistoryEntry(
 ): History | null {
   if (name.trim() === '') return replaceEntry(history, omit(entry, 'name'));
   const nextHistory = replaceEntry(history, { ...entry, name: name.trim() });
-  const namedByteCount = getByteLength(JSON.stringify(nextHistory.filter(isNamedEntry)));
+  const namedByteCount = countJsonBytes(nextHistory.filter(isNamedEntry));
   return isNamedEntry(entry) || namedByteCount <= MAX_NAMED_BYTES ? nextHistory : null;
 }
 

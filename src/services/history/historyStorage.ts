@@ -2,22 +2,22 @@ import partition from 'lodash/partition';
 import * as v from 'valibot';
 
 import { type History, type HistoryEntry, isNamedEntry, trimHistory } from './history';
+import { migrateEntry } from './migrateEntry';
 import { rowSchema } from '../editor/rowSchema';
 import { getFields, mapItems, recoverItems } from '../storage/recovery';
 import {
-  getByteLength,
+  countJsonBytes,
   type StorageDefinition,
   takeWithinBytes,
 } from '../storage/storageDefinition';
-import { migrateExpression } from '../variables/migrateVersion1';
 import { type Variable, variableSchema } from '../variables/variable';
 import { workspaceIdSchema } from '../workspace/workspaceId';
 
 /**
- * 1.7 MB less the envelope. Android cannot read a value over about 2 MB, and the 1.5 MB of a full
- * version 1 history grow a little in migration.
+ * 1.9 MB less the envelope. Android cannot read a value over about 2 MB, and the 1.5 MB of a full
+ * version 1 history grow in migration.
  */
-const MAX_STORED_BYTES = 1_699_000;
+const MAX_STORED_BYTES = 1_899_000;
 
 /** A stored number variable omits these fields, which would more than double its size. */
 const USUAL_VARIABLE_FIELDS = { kind: 'number', scale: 'linear', isRangeTyped: false };
@@ -63,7 +63,7 @@ function encodeHistory(history: History): object[] {
   const [namedEntries, unnamedEntries] = partition(history, isNamedEntry).map((entries) =>
     entries.map(abbreviateEntry),
   );
-  const freeByteCount = MAX_STORED_BYTES - getByteLength(JSON.stringify(namedEntries));
+  const freeByteCount = MAX_STORED_BYTES - countJsonBytes(namedEntries);
   const entryCount = takeWithinBytes(unnamedEntries, freeByteCount).length;
   return trimHistory(history, entryCount).map(abbreviateEntry);
 }
@@ -72,7 +72,7 @@ export const HISTORY_STORAGE: StorageDefinition<History> = {
   key: 'history',
   schema: v.array(entrySchema),
   defaultValue: [],
-  migrateVersion1: (data) => mapItems(data, migrateExpression),
+  migrateVersion1: (data) => mapItems(data, migrateEntry),
   recoverValue: (data) => recoverItems(entrySchema, data),
   encodeData: encodeHistory,
 };

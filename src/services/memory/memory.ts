@@ -35,6 +35,13 @@ export function removeStoredValue(memory: Memory, name: string): Memory {
   return memory.filter((storedValue) => storedValue.name !== name);
 }
 
+function includesValue(memory: Memory, { name, value }: StoredValue): boolean {
+  return memory.some(
+    (candidate) =>
+      [candidate.name, candidate.formerName].includes(name) && isEqual(candidate.value, value),
+  );
+}
+
 /**
  * Adds `olderValues`, which were deleted or read late. One whose letter has since been given to
  * another number takes the first free letter, if there is one.
@@ -43,10 +50,7 @@ export function mergeMemory(olderValues: Memory, memory: Memory): Memory {
   const merged = unionBy(memory, olderValues, 'name');
   const freeNames = difference(MEMORY_NAMES, map(merged, 'name'));
   const renamedValues = olderValues
-    .filter(
-      (older) =>
-        !merged.some(({ name, value }) => name === older.name && isEqual(value, older.value)),
-    )
+    .filter((older) => !includesValue(merged, older))
     .slice(0, freeNames.length)
     .map((older, index) => ({ ...older, name: freeNames[index], formerName: older.name }));
   return sortBy([...merged, ...renamedValues], 'name');

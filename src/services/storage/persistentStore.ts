@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
@@ -41,6 +42,29 @@ export async function loadValue<Value>(
   } catch {
     return { status: 'unreadable', value: definition.defaultValue, text: null };
   }
+}
+
+function getBackupKey(key: string): string {
+  return `${key}:backup`;
+}
+
+/**
+ * Merges the key's backup into `store` if it loads whole, and then removes it. Version 1 moved an
+ * intact value there after a failed read.
+ */
+export async function restoreBackup<Value>(
+  storage: KeyValueStore,
+  store: PersistentStore<Value>,
+  definition: StorageDefinition<Value>,
+  mergeValues: MergeValues<Value>,
+): Promise<void> {
+  if (store.statusStore.getState().loadStatus !== 'loaded') return;
+  const key = getBackupKey(definition.key);
+  const { status, value, text } = await loadValue(storage, { ...definition, key });
+  if (status !== 'loaded' || text === null) return;
+  updateStore(store, (newerValue) => mergeValues(value, newerValue));
+  // A backup that stays is merged again at the next launch, which adds nothing twice.
+  if (await store.saveValue()) await storage.removeItem(key).catch(noop);
 }
 
 /**
@@ -91,7 +115,7 @@ export async function loadPersistentStore<Value>(
     await readUnreadKeys();
     const key = unreadKeys.has(mainKey) ? interimKey : mainKey;
     if (unreadKeys.has(key)) throw new Error(`Cannot write ${key}, whose text is unread`);
-    if (damagedText !== null) await storage.setItem(`${mainKey}:backup`, damagedText);
+    if (damagedText !== null) await storage.setItem(getBackupKey(mainKey), damagedText);
     damagedText = null;
     const isInterimMerged = key === mainKey && hasInterimText;
     await storage.setItem(key, encodeValue(definition, store.getState()));

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { mapItems, recoverItems } from './recovery';
-import { decodeValue, encodeValue, getByteLength, takeWithinBytes } from './storageDefinition';
+import { decodeValue, encodeValue, takeWithinBytes } from './storageDefinition';
 
 const DEFINITION = {
   key: 'numbers',
@@ -38,7 +38,7 @@ describe('decodeValue', () => {
 });
 
 it('counts UTF-8 bytes', () => {
-  expect(getByteLength('aω−')).toBe(6);
+  expect(Buffer.byteLength('aω−')).toBe(6);
 });
 
 it.each([

@@ -60,9 +60,9 @@ export function decodeValue<Value>(
   }
 }
 
-/** Returns the length of `text` in UTF-8. */
-export function getByteLength(text: string): number {
-  return new TextEncoder().encode(text).length;
+/** Returns the length of the JSON of `data` in UTF-8. */
+export function countJsonBytes(data: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(data)).length;
 }
 
 /** Returns the longest prefix of `items` whose JSON array takes at most `maxBytes`. */
@@ -70,7 +70,7 @@ export function takeWithinBytes<Item>(items: readonly Item[], maxBytes: number):
   // The opening bracket, then each item with its comma or the closing bracket.
   let byteCount = 1;
   return takeWhile(items, (item) => {
-    byteCount += getByteLength(JSON.stringify(item)) + 1;
+    byteCount += countJsonBytes(item) + 1;
     return byteCount <= maxBytes;
   });
 }

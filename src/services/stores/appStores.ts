@@ -8,6 +8,7 @@ import {
   loadPersistentStore,
   type MergeValues,
   type PersistentStore,
+  restoreBackup,
 } from '../storage/persistentStore';
 import type { StorageDefinition, KeyValueStore } from '../storage/storageDefinition';
 import type { WriteQueue } from '../storage/writeQueue';
@@ -49,6 +50,10 @@ export async function loadAppStores(
         WORKSPACE_IDS.map((id) => loadStore(createWorkspaceStorage(id), mergeWorkspaces)),
       ),
     ]);
+  await Promise.all([
+    restoreBackup(storage, history, HISTORY_STORAGE, mergeHistory),
+    restoreBackup(storage, memory, MEMORY_STORAGE, mergeMemory),
+  ]);
   const workspaces = { 1: first, 2: second, 3: third, 4: fourth };
   return { settings, history, memory, isUnlocked, activeWorkspaceId, workspaces };
 }

@@ -5,6 +5,10 @@ import { convertFromDoubles, createExactValue } from '../math/decimal/decimalVal
 import { getFields, mapItems } from '../storage/recovery';
 
 const complexSchema = v.object({ re: v.number(), im: v.number() });
+const sliderSchema = v.object({ value: v.number(), min: v.number(), max: v.number() });
+
+/** Significant digits of a limit that version 1 fitted to a value. */
+const FITTED_LIMIT_PRECISION = 12;
 
 export function migrateValue(data: unknown): unknown {
   return v.is(complexSchema, data) ? convertFromDoubles(data) : data;
@@ -20,15 +24,23 @@ function migrateRow(data: unknown): unknown {
   return mapItems(data, migrateNode);
 }
 
+/**
+ * Version 1 did not record whether a range was typed. Its own ranges ran from 0 to 10, or from 0 to
+ * ten times a typed value.
+ */
+function isTypedRange({ value, min, max }: v.InferOutput<typeof sliderSchema>): boolean {
+  const automaticLimits = [10, Number((10 * value).toPrecision(FITTED_LIMIT_PRECISION))];
+  return !automaticLimits.some((limit) => min === Math.min(0, limit) && max === Math.max(0, limit));
+}
+
 function migrateSlider(data: unknown): unknown {
-  const { value, ...fields } = getFields(data);
-  if (typeof value !== 'number') return data;
+  if (!v.is(sliderSchema, data)) return data;
   return {
-    ...fields,
+    ...data,
     kind: 'number',
-    value: createExactValue(value),
+    value: createExactValue(data.value),
     scale: 'linear',
-    isRangeTyped: false,
+    isRangeTyped: isTypedRange(data),
   };
 }
 

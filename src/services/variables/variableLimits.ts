@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import type { Variable } from './variable';
 import { findLimitError } from '../editor/limits';
-import { getByteLength } from '../storage/storageDefinition';
+import { countJsonBytes } from '../storage/storageDefinition';
 
 export const MAX_VARIABLE_COUNT = 100;
 
@@ -14,7 +14,7 @@ const MAX_VARIABLE_BYTES = 700_000;
 const byteCounts = new WeakMap<Variable, number>();
 
 function countBytes(variable: Variable): number {
-  const byteCount = byteCounts.get(variable) ?? getByteLength(JSON.stringify(variable));
+  const byteCount = byteCounts.get(variable) ?? countJsonBytes(variable);
   byteCounts.set(variable, byteCount);
   return byteCount;
 }

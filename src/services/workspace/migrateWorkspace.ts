@@ -1,6 +1,4 @@
 /** Converts a version 1 workspace. A damaged part stays damaged, for its schema to reject. */
-import map from 'lodash/map';
-import matches from 'lodash/matches';
 import reject from 'lodash/reject';
 import unionBy from 'lodash/unionBy';
 
@@ -8,17 +6,17 @@ import { migratePlotState } from './plotState';
 import { getFields, mapItems } from '../storage/recovery';
 import { migrateExpression, migrateValue } from '../variables/migrateVersion1';
 
-const isUnsetSlider = matches<object, unknown>({ value: 1, min: 0, max: 10 });
+const UNSET_SLIDER = { value: 1, min: 0, max: 10 };
 
-function getSliders(data: unknown): unknown[] {
-  const { sliders } = getFields(data);
-  return Array.isArray(sliders) ? sliders : [];
+/** Version 1 also stored the sliders that were never set. */
+function listSetSliders(snapshot: unknown): unknown[] {
+  const { sliders } = getFields(snapshot);
+  return Array.isArray(sliders) ? reject(sliders, UNSET_SLIDER) : [sliders];
 }
 
-/** Version 1 also stored the sliders that were never set. Memory's numbers supersede those alone. */
-function migrateSnapshot(data: unknown): Record<string, unknown> {
-  const supersededIds = map(getSliders(data).filter(isUnsetSlider), 'symbolId');
-  return { ...migrateExpression(data), supersededIds, openFormula: null };
+function migrateSnapshot(snapshot: unknown, sliders: readonly unknown[]): Record<string, unknown> {
+  const expression = migrateExpression({ ...getFields(snapshot), sliders });
+  return { ...expression, supersededIds: [], openFormula: null };
 }
 
 /**
@@ -28,18 +26,18 @@ function migrateSnapshot(data: unknown): Record<string, unknown> {
 function migrateStack(stack: unknown, workspaceSliders: readonly unknown[]): unknown {
   let sliders = workspaceSliders;
   return mapItems(stack, (snapshot) => {
-    const ownSliders = getSliders(snapshot);
-    sliders = unionBy(reject(ownSliders, isUnsetSlider), sliders, ownSliders, 'symbolId');
-    return migrateSnapshot({ ...getFields(snapshot), sliders });
+    sliders = unionBy(listSetSliders(snapshot), sliders, 'symbolId');
+    return migrateSnapshot(snapshot, sliders);
   });
 }
 
 export function migrateWorkspace(data: unknown): unknown {
   const { undoStack, redoStack, ans, plot } = getFields(data);
+  const sliders = listSetSliders(data);
   return {
-    ...migrateSnapshot(data),
-    undoStack: migrateStack(undoStack, getSliders(data)),
-    redoStack: migrateStack(redoStack, getSliders(data)),
+    ...migrateSnapshot(data, sliders),
+    undoStack: migrateStack(undoStack, sliders),
+    redoStack: migrateStack(redoStack, sliders),
     ans: migrateValue(ans),
     ansAngleUnit: null,
     plot: migratePlotState(plot),

@@ -3,9 +3,10 @@
  * those that differ from the snapshot before it in the stack, or for the first from the workspace.
  */
 import compact from 'lodash/compact';
+import keyBy from 'lodash/keyBy';
 
 import type { WorkspaceSnapshot } from './workspace';
-import { findVariable, type Variable } from '../variables/variable';
+import { findVariable, isSameVariable, type Variable } from '../variables/variable';
 
 export interface StoredSnapshot extends Omit<WorkspaceSnapshot, 'variables'> {
   /** A symbol id stands for an unchanged variable. Absent when the whole list is unchanged. */
@@ -19,10 +20,11 @@ export function encodeStack(
   return stack.map(({ variables, ...snapshot }, index) => {
     const previous = index === 0 ? workspaceVariables : stack[index - 1].variables;
     if (variables === previous) return snapshot;
+    const previousById = keyBy(previous, 'symbolId');
     return {
       ...snapshot,
       variables: variables.map((variable) =>
-        previous.includes(variable) ? variable.symbolId : variable,
+        isSameVariable(variable, previousById[variable.symbolId]) ? variable.symbolId : variable,
       ),
     };
   });

@@ -10,7 +10,7 @@ import { rowSchema } from '../editor/rowSchema';
 import { decimalValueSchema } from '../math/decimal/decimalValue';
 import { getFields, recoverFields, recoverItems } from '../storage/recovery';
 import {
-  getByteLength,
+  countJsonBytes,
   type StorageDefinition,
   takeWithinBytes,
 } from '../storage/storageDefinition';
@@ -21,8 +21,11 @@ interface StoredWorkspace extends Omit<Workspace, 'undoStack' | 'redoStack'> {
   readonly redoStack: readonly StoredSnapshot[];
 }
 
-/** Bytes of JSON for both stacks. Android's store holds 6 MB in all. */
-const MAX_STACK_BYTES = 300_000;
+/** Bytes of JSON. Four workspaces and the history must fit in the 6 MB of Android's store. */
+const MAX_WORKSPACE_BYTES = 800_000;
+
+/** Of those, for both stacks. It bounds the time of a write, and holds those of version 1 whole. */
+const MAX_STACK_BYTES = 400_000;
 
 const CURSOR_MESSAGE = 'cursor must address a position in row';
 
@@ -64,9 +67,11 @@ const workspaceShape = {
 
 /** Leaves out the snapshots furthest from the present. Redo gets at most half of the space. */
 function encodeWorkspace(workspace: Workspace): StoredWorkspace {
-  const { variables, undoStack, redoStack } = workspace;
-  const storedRedoStack = takeWithinBytes(encodeStack(redoStack, variables), MAX_STACK_BYTES / 2);
-  const freeByteCount = MAX_STACK_BYTES - getByteLength(JSON.stringify(storedRedoStack));
+  const { undoStack, redoStack, ...fields } = workspace;
+  const { variables } = fields;
+  const stackByteCount = Math.min(MAX_STACK_BYTES, MAX_WORKSPACE_BYTES - countJsonBytes(fields));
+  const storedRedoStack = takeWithinBytes(encodeStack(redoStack, variables), stackByteCount / 2);
+  const freeByteCount = stackByteCount - countJsonBytes(storedRedoStack);
   return {
     ...workspace,
     undoStack: takeWithinBytes(encodeStack(undoStack, variables), freeByteCount),
