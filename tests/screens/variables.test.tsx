@@ -133,11 +133,11 @@ describe('the Var page', () => {
   it('keeps its keys in position until it is opened again', async () => {
     await renderApp({ expressions: ['G'], formulas: { G: '1/s' } });
     await pressKeys('AC 1 2 0');
-    await nameExpression('Capital V');
-    expect(listButtonLabels(/^Insert/)).toEqual(['Insert G, formula', 'Insert V, 120']);
+    await nameExpression('Capital E');
+    expect(listButtonLabels(/^Insert/)).toEqual(['Insert G, formula', 'Insert E, 120']);
     await pressTab('Main');
     await openVarPage();
-    expect(listButtonLabels(/^Insert/)).toEqual(['Insert V, 120', 'Insert G, formula']);
+    expect(listButtonLabels(/^Insert/)).toEqual(['Insert E, 120', 'Insert G, formula']);
   });
 });
 
