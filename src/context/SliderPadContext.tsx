@@ -5,7 +5,7 @@ import type { SliderField } from '@/src/services/variables/sliders/slider';
 import { createRequiredContext } from './createRequiredContext';
 
 /** The number that the slider's pad edits. */
-export interface SliderPadTarget {
+interface SliderPadTarget {
   readonly symbolId: string;
   readonly field: SliderField;
 }

@@ -22,22 +22,17 @@ export function StoresProvider({ children }: PropsWithChildren): ReactNode {
     const writeQueue = createWriteQueue(() =>
       showToast('Could not save your changes. Check the free space on this device.'),
     );
-    loadAppStores(storage, writeQueue).then((loadedStores) => {
+    const storesPromise = loadAppStores(storage, writeQueue);
+    storesPromise.then((loadedStores) => {
       reportLoadStatuses(loadedStores, showToast);
       setStores(loadedStores);
     });
     const subscription = AppState.addEventListener('change', (appState) => {
       writeQueue.setIsForeground(appState === 'active');
+      if (appState === 'active') storesPromise.then(retryReads);
     });
     return () => subscription.remove();
   }, [storage, showToast]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (stores && appState === 'active') retryReads(stores);
-    });
-    return () => subscription.remove();
-  }, [stores]);
 
   return stores && <StoresContext value={stores}>{children}</StoresContext>;
 }

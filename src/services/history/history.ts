@@ -1,5 +1,4 @@
 import isEqual from 'lodash/isEqual';
-import omit from 'lodash/omit';
 import orderBy from 'lodash/orderBy';
 import reject from 'lodash/reject';
 import unionBy from 'lodash/unionBy';
@@ -104,7 +103,7 @@ export function nameHistoryEntry(
   entry: HistoryEntry,
   name: string,
 ): History | null {
-  if (name.trim() === '') return replaceEntry(history, omit(entry, 'name'));
+  if (name.trim() === '') return replaceEntry(history, { ...entry, name: undefined });
   const nextHistory = replaceEntry(history, { ...entry, name: name.trim() });
   const namedByteCount = countJsonBytes(nextHistory.filter(isNamedEntry));
   return isNamedEntry(entry) || namedByteCount <= MAX_NAMED_BYTES ? nextHistory : null;

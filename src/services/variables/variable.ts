@@ -1,7 +1,7 @@
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import memoize from 'lodash/memoize';
 import unionBy from 'lodash/unionBy';
-import xor from 'lodash/xor';
 import * as v from 'valibot';
 
 import {
@@ -13,15 +13,11 @@ import {
 import { isSameRow } from '../editor/isSameRow';
 import type { Row } from '../editor/nodes';
 import type { ParameterValues } from '../expression/evaluation';
-import {
-  createSlider,
-  MAX_SLIDER_PRECISION,
-  roundToSupportedDigits,
-  type Slider,
-} from './sliders/slider';
+import { createSlider, roundToSupportedDigits, type Slider } from './sliders/slider';
 import { rowSchema } from '../editor/rowSchema';
 import type { FormulaDefinition, NumberDefinition } from '../expression/resolve/definitions';
 import type { InputNotation } from '../formatting/parseNumberInput';
+import { PRECISION } from '../math/decimal/decimal';
 import {
   createExactValue,
   type DecimalValue,
@@ -99,24 +95,23 @@ export function assignNumber(
   return { ...number, ...range, value };
 }
 
+function hasSlider(variable: Variable): variable is NumberVariable {
+  return variable.kind === 'number' && isRealDouble(variable.value);
+}
+
 /** Returns a slider for each real number among `variables`. */
 export function listSliders(variables: readonly Variable[]): Slider[] {
-  return variables.flatMap((variable) => {
-    if (variable.kind !== 'number' || !isRealDouble(variable.value)) return [];
-    const { kind, value, ...slider } = variable;
-    return [{ ...slider, value: Number(value.re) }];
-  });
+  return variables
+    .filter(hasSlider)
+    .map(({ kind, value, ...slider }) => ({ ...slider, value: Number(value.re) }));
 }
 
 /** Like `listSliders`, but an inexact value has only the digits that its error supports. */
 export function listDisplayedSliders(variables: readonly Variable[]): Slider[] {
-  return listSliders(
-    variables.map((variable) => {
-      if (variable.kind === 'formula' || variable.value.error === '0') return variable;
-      const re = roundToSupportedDigits(variable.value, MAX_SLIDER_PRECISION);
-      return { ...variable, value: createExactValue(re, variable.value.im) };
-    }),
-  );
+  return variables.filter(hasSlider).map(({ kind, value, ...slider }) => ({
+    ...slider,
+    value: roundToSupportedDigits(value, PRECISION),
+  }));
 }
 
 /** Returns `variables` with the values of the sliders that are being dragged. */
@@ -173,5 +168,7 @@ export function listReplacedFormulaIds(
 
 /** Compares the formulas by identity, in any order. */
 export function hasSameFormulas(first: readonly Variable[], second: readonly Variable[]): boolean {
-  return first === second || xor(first, second).every(({ kind }) => kind === 'number');
+  if (first === second) return true;
+  const changes = [...difference(first, second), ...difference(second, first)];
+  return changes.every(({ kind }) => kind === 'number');
 }

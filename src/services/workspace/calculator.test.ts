@@ -1,5 +1,11 @@
+import fc from 'fast-check';
+
 import { parseText } from '@/tests/support/parseText';
-import { createWorkspaceHarness } from '@/tests/support/workspaceHarness';
+import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
+import {
+  createWorkspaceHarness,
+  workspaceCommandsArbitrary,
+} from '@/tests/support/workspaceHarness';
 
 import { clearResultCache } from '../expression/decimal/resultCache';
 
@@ -141,4 +147,22 @@ it('keeps its state on a cursor move', () => {
   const state = harness.calculator.store.getState();
   harness.pressKeys('←');
   expect(harness.calculator.store.getState()).toBe(state);
+});
+
+it('continues from the value on screen after any edits, "=" and a change of angle unit', () => {
+  const angleUnitArbitrary = fc.constantFrom('rad', 'deg');
+  fc.assert(
+    fc.property(workspaceCommandsArbitrary, angleUnitArbitrary, (commands, angleUnit) => {
+      const { runCommand, closeFormula, pressKeys, stores, getResultText } =
+        createWorkspaceHarness();
+      commands.forEach(runCommand);
+      closeFormula();
+      pressKeys('AC A + sin 3 0 ) + B =');
+      stores.settings.setState({ angleUnit });
+      const expected = getResultText();
+      pressKeys('+ 0');
+      expect(getResultText()).toBe(expected);
+    }),
+    PROPERTY_OPTIONS,
+  );
 });

@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import omit from 'lodash/omit';
+import pickBy from 'lodash/pickBy';
 import * as v from 'valibot';
 
 import type { Interval } from '../math/interval';
@@ -141,5 +141,6 @@ export function applyDefaultRanges(
     ...(hasSameTimeRange(settings, previousSettings) ? [] : ['time']),
   ];
   if (!viewIds.some((viewId) => viewId in plotState.viewports)) return plotState;
-  return { ...plotState, viewports: omit(plotState.viewports, viewIds) };
+  const viewports = pickBy(plotState.viewports, (_, viewId) => !viewIds.includes(viewId));
+  return { ...plotState, viewports };
 }

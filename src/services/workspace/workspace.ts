@@ -8,7 +8,7 @@ import type { NumberVariable, Variable } from '../variables/variable';
 export const MAX_UNDO_DEPTH = 100;
 
 /** The formula that the editor shows instead of the expression. Each edit updates its variable. */
-export interface OpenFormula extends EditorState {
+interface OpenFormula extends EditorState {
   readonly symbolId: string;
   /** The number that the letter stood for on opening, and stands for whenever `row` is empty. */
   readonly previousNumber: NumberVariable | null;
