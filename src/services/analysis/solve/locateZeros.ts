@@ -80,7 +80,7 @@ function* searchDomainEdge(
   return Math.abs(inside.value) < Math.abs(initialInside.value) / 2 ? [inside.x] : [];
 }
 
-function haveOppositeSigns(a: Residual, b: Residual): boolean {
+export function haveOppositeSigns(a: Residual, b: Residual): boolean {
   return Math.sign(a.value) * Math.sign(b.value) < 0;
 }
 

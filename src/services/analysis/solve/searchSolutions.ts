@@ -2,7 +2,12 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
 import { confirmZero, isExactZero } from './confirmZero';
-import { locateZeros, type Residual, type ResidualFunction } from './locateZeros';
+import {
+  haveOppositeSigns,
+  locateZeros,
+  type Residual,
+  type ResidualFunction,
+} from './locateZeros';
 import { createSolveGrid } from './searchGrid';
 import type { SolveOutcome, Unknown } from './solution';
 import { createExactValue, type DecimalValue } from '../../math/decimal/decimalValue';
@@ -76,12 +81,34 @@ export function* searchSolutions(problem: SearchProblem, unknown: Unknown): Task
     return isFirst && (yield* isExactZero(accurate, x));
   }
 
+  /** Walks from `index` by `step` past the points at which roundoff gives `rough` the wrong sign. */
+  function* skipWrongSigns(index: number, step: number): Task<number> {
+    let current = index;
+    while (current > 2 && current < grid.length - 3) {
+      const x = grid[current];
+      if (!haveOppositeSigns(yield* rough(x), yield* accurate(x))) break;
+      current += step;
+    }
+    return current;
+  }
+
+  /** Cancellation turns a small residual, such as 1 - (1 - x)¹⁰⁰⁰, into a plateau and a jump. */
+  function* isJumpFromPlateau(index: number): Task<boolean> {
+    const [left, right] = [yield* rough(grid[index]), yield* rough(grid[index + 1])];
+    if (!haveOppositeSigns(left, right)) return false;
+    const [before, after] = [yield* rough(grid[index - 1]), yield* rough(grid[index + 2])];
+    return before.value === left.value || after.value === right.value;
+  }
+
   function* examinePoint(index: number): Task<(DecimalValue | null)[]> {
     const values = [(yield* isPlateauStart(index)) ? createExactValue(grid[index]) : null];
-    if ((yield* locateAround(rough, index)).length === 0) return values;
-    // Roundoff can move a zero into the next interval.
-    for (const offset of [-1, 0, 1]) {
-      for (const x of yield* locateAround(accurate, index + offset)) {
+    const hasRoughZero = (yield* locateAround(rough, index)).length > 0;
+    if (!hasRoughZero && !(yield* isJumpFromPlateau(index))) return values;
+    const first = yield* skipWrongSigns(index, -1);
+    const last = yield* skipWrongSigns(index + 1, 1);
+    if (!hasRoughZero && last === first + 1) return values;
+    for (const nearIndex of range(first - 1, last + 1)) {
+      for (const x of yield* locateAround(accurate, nearIndex)) {
         values.push(yield* confirmZero(accurate, x));
       }
     }

@@ -37,6 +37,7 @@ describe('the search', () => {
     ['where the result only touches the target', 'x*exp(-x/pi)/pi*e', 1, ['3.1416']],
     ['on a plateau', 'floor(x)', 3, ['3']],
     ['that cancellation hides from doubles', 'sqrt(1+x^3)-1', 4e-30, ['200p']],
+    ['that doubles move, beside one that they find', '1-(1-x)^1000', 1e-15, ['2', '1e−18']],
     ['as the limit of an integral', 'integral(exp(-y^2),y,0,x)', 0.5, ['0.55104']],
     ['inside an integral', 'integral(exp(-x*y)*cos(y),y,0,inf)', 0.3, ['0.33333', '3']],
     ['as the point of a derivative', 'derivative(y*exp(-y/3),y,x)', 0, ['3']],
@@ -54,6 +55,7 @@ describe('the search', () => {
     ['an asymptote that rounds', 'tanh(x)', 1],
     ['a near miss', 'sin(x)', 1.0000001],
     ['a complex value', 'sqrt(x)', -1],
+    ['a sign change within one ulp of a huge angle', '1/sin(x)', 0.5],
   ])('does not take %s for a solution', (_title, text, target) => {
     expect(listSolutionTexts(text, target)).toEqual([]);
   });

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { expandPolynomial } from './expandPolynomial';
 import { findAllRoots } from './polynomialRoots';
 import { type Measurement, type SearchProblem, searchSolutions } from './searchSolutions';
-import type { SolveOutcome, Unknown } from './solution';
+import type { Solution, SolveOutcome, Unknown } from './solution';
 import { compileExpression } from '../../expression/compileExpression';
 import { estimateTree } from '../../expression/decimal/evaluateDecimal';
 import type { ParameterValues } from '../../expression/evaluation';
@@ -137,6 +137,20 @@ function* solvePolynomialEquation(equation: Equation, unknown: Unknown): Task<So
   return { solutions, coverage: 'all' };
 }
 
+/** Drops each solution whose own error leaves `tree` no digit, as 10²⁰ does for sin x. */
+function* keepResolvedSolutions(
+  solutions: readonly Solution[],
+  { tree, parameters }: Equation,
+  symbolId: string,
+): Task<Solution[]> {
+  const resolvedSolutions: Solution[] = [];
+  for (const solution of solutions) {
+    const task = estimateTree(tree, { ...parameters, [symbolId]: solution.value });
+    if (yield* mapProgress(task, () => 1)) resolvedSolutions.push(solution);
+  }
+  return resolvedSolutions;
+}
+
 /** Finds the values of `unknown` for which `part` of an expression without a plot variable is `target`. */
 export function* solveResult(
   expression: Expression,
@@ -151,7 +165,8 @@ export function* solveResult(
   for (const [index, problem] of problems.entries()) {
     const getProgress = (progress: number): number => (index + progress) / problems.length;
     const outcome = yield* mapProgress(searchSolutions(problem, unknown), getProgress);
-    if (outcome.solutions.length > 0) return outcome;
+    const solutions = yield* keepResolvedSolutions(outcome.solutions, equation, unknown.symbolId);
+    if (solutions.length > 0) return { ...outcome, solutions };
   }
   return { solutions: [], coverage: 'found' };
 }
