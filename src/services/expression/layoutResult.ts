@@ -61,13 +61,16 @@ function layoutSecondLine(
   value: DecimalValue,
   options: ResultOptions,
 ): ResultLine | null {
-  const { isPolar, significantDigits, width, isCompact } = options;
+  const { isPolar, significantDigits, width } = options;
   const formatText = (digitCount: number): string =>
     isPolar ? formatValue(value, digitCount) : (formatSecondLine(row, value, digitCount) ?? '');
   const { text, shortText } = fitDigits(formatText, significantDigits, width, FONT_SIZES.caption);
   if (text === '') return null;
-  const maxFontSize = isCompact ? FONT_SIZES.caption : SECOND_LINE_FONT_SIZE;
-  return { text, lines: [shortText], fontSize: fitFontSize(shortText, width, maxFontSize) };
+  return {
+    text,
+    lines: [shortText],
+    fontSize: fitFontSize(shortText, width, SECOND_LINE_FONT_SIZE),
+  };
 }
 
 /** Returns the texts and font sizes that show `value`, the result of `row`. */
