@@ -43,6 +43,21 @@ it('evaluates a function of time despite an intermediate overflow', () => {
   expectCloseTo(compileText('exp(100*t)/(1+exp(100*t))').evaluate(10), 1, TOLERANCE);
 });
 
+it.each([
+  ['floor(10*(100.1-100))', 1, 0],
+  ['floor(10*(a-100))', 1, 0],
+  ['1000000.1-1000000', 0.1, 0],
+  ['floor(2*sin(750°))', 1, 0],
+  ['sqrt((1∠-60°)^3)', 0, 1],
+  ['10∠-25°+10∠-145°+10∠95°', 0, 0],
+  ['1-cos(1e-9)', 5e-19, 0],
+  ['b^2-2', 0, 0],
+  ['integral(sin(x),x,0,2*pi)', 0, 0],
+])('leaves no roundoff in the constant %s', (text, re, im) => {
+  const { evaluate } = compileText(`(${text})*t`, { a: 100.1, b: Math.SQRT2 });
+  expect(evaluate(1)).toEqual({ re, im });
+});
+
 it('reports the failure of the latest point only', () => {
   const { evaluate, getFailure } = compileText('floor(sqrt(t))');
   evaluate(-1);

@@ -10,15 +10,15 @@ import type {
 } from './compileContext';
 import type { EvaluationFailure, EvaluationOptions } from './evaluation';
 import { extendRange } from './extendedRange';
+import { foldConstant, getExtendedValue } from './foldConstant';
 import { createOperation } from './operations';
 import { PROFILE_LIMITS } from './profiles';
-import type { NumberNode, OperationNode, SyntaxNode } from './syntaxTree';
+import type { OperationNode, SyntaxNode } from './syntaxTree';
 import { isStepFunction, listChildren } from './treeQueries';
 import type { PlotVariable } from '../editor/symbols';
 import { RADIANS_PER_TURN } from '../math/angles';
-import { type Complex, createComplex, isInNormalRange, UNDEFINED, ZERO } from '../math/complex';
-import { snapToInteger } from '../math/roundoff';
-import { convertFromScaled, type ExtendedComplex, parseScaled } from '../math/scaledComplex';
+import { type Complex, createComplex, UNDEFINED, ZERO } from '../math/complex';
+import type { ExtendedComplex } from '../math/scaledComplex';
 
 interface CompiledExpression {
   /** `x` is t, or ω in rad/s with s = jω and f = ω/2π. A failure gives NaN parts. */
@@ -30,17 +30,6 @@ interface CompiledExpression {
 function compileConstant(value: ExtendedComplex, hasSteps = false): CompiledNode {
   const evaluate = (): Complex => value;
   return { evaluate, operation: null, constant: value, variableDepth: Infinity, hasSteps };
-}
-
-/** Roundoff beside an integer would move the argument of ln or acos off the zero or branch point at 1. */
-function foldConstant(value: ExtendedComplex, hasSteps = false): CompiledNode {
-  if (value.scaled) return compileConstant(value, hasSteps);
-  return compileConstant({ re: snapToInteger(value.re), im: snapToInteger(value.im) }, hasSteps);
-}
-
-/** A number beyond the range of doubles, such as Ans after 171!, enters the extended range. */
-function getExtendedValue({ value, decimal }: NumberNode): ExtendedComplex {
-  return !decimal || isInNormalRange(value) ? value : convertFromScaled(parseScaled(decimal));
 }
 
 function createVariableNode(evaluate: Evaluator, variableDepth: number): CompiledNode {
@@ -84,7 +73,9 @@ function compileOperationNode(
   const plainOperation = createOperation(node, children, context);
   const operation = staysInDoubles ? plainOperation : extendRange(node, plainOperation, context);
   if (first.constant && last.constant) {
-    return foldConstant(operation(first.constant, last.constant), hasSteps);
+    const value = operation(first.constant, last.constant);
+    const { parameterValues } = context.options;
+    return compileConstant(foldConstant(node, value, first.constant, parameterValues), hasSteps);
   }
   const fastEvaluator =
     staysInDoubles && node.type === 'binary'

@@ -1,4 +1,3 @@
-/** The failures that the double and the decimal evaluator share. */
 import type { EvaluationFailure } from './evaluation';
 import { FUNCTION_TABLE } from './functionTable';
 import type { CallNode } from './syntaxTree';
@@ -7,6 +6,12 @@ import type { CallNode } from './syntaxTree';
 export const RANGE_FAILURE: EvaluationFailure = {
   reason: 'outOfRange',
   message: 'A value inside this expression is too large or too small',
+  path: [],
+};
+
+export const BUDGET_FAILURE: EvaluationFailure = {
+  reason: 'overBudget',
+  message: 'This expression takes too long to calculate',
   path: [],
 };
 

@@ -13,10 +13,10 @@ interface ProfileLimits extends QuadratureOptions {
  * Shared by the live and the final result, so that "=" never changes a digit. `tolerance` secures
  * the ten digits that are shown by default.
  */
-const RESULT_ACCURACY = { tolerance: 1e-11, relaxedTolerance: 1e-10, stepCount: 64 };
+const RESULT_ACCURACY = { tolerance: 1e-11, stepCount: 64 };
 
 export const PROFILE_LIMITS: Readonly<Record<EvaluationProfile, ProfileLimits>> = {
   live: { ...RESULT_ACCURACY, budget: 5e4, totalBudget: 3e5 },
-  final: { ...RESULT_ACCURACY, budget: 1e6, totalBudget: 2e8 },
-  plot: { tolerance: 1e-5, relaxedTolerance: 1e-4, stepCount: 32, budget: 5e5, totalBudget: 5e5 },
+  final: { ...RESULT_ACCURACY, budget: 5e5, totalBudget: 2e8 },
+  plot: { tolerance: 1e-5, stepCount: 32, budget: 5e5, totalBudget: 5e5 },
 };

@@ -53,9 +53,28 @@ export function replaceNodes(
   }
 }
 
+/** Returns `tree` with `value` in place of the bound variable `symbolId`, where that is not shadowed. */
+export function substituteVariable(
+  tree: SyntaxNode,
+  symbolId: string,
+  value: SyntaxNode,
+): SyntaxNode {
+  return replaceNodes(tree, (node) => {
+    if (node.type === 'boundVariable') return node.symbolId === symbolId ? value : null;
+    if (!isTemplateNode(node) || node.symbolId !== symbolId) return null;
+    const operands = node.operands.map((operand) => substituteVariable(operand, symbolId, value));
+    return { ...node, operands };
+  });
+}
+
 export function listVariables(tree: SyntaxNode): ReadonlySet<PlotVariable> {
   const variableNodes = listNodes(tree).filter((node) => node.type === 'variable');
   return new Set(variableNodes.map((node) => node.name));
+}
+
+/** True for a + b and a − b. */
+export function isAddition(node: SyntaxNode): boolean {
+  return node.type === 'binary' && (node.operator === 'add' || node.operator === 'subtract');
 }
 
 export function isTemplateNode(node: SyntaxNode): node is TemplateNode {

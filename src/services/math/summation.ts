@@ -14,6 +14,9 @@ interface CompensatedSum {
   compensation: number;
 }
 
+/** Relative to Σ|f| or ∫|f|. With a larger error, a total near 0 is not known to have cancelled. */
+export const MAX_CANCELLED_ERROR_RATIO = 0.01;
+
 export const ZERO_TOTAL: Total = { value: ZERO, error: 0, magnitude: 0 };
 
 /** Neumaier's variant of Kahan summation. */

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 
 import { createNumberNode, type SyntaxNode, type TemplateNode } from '../syntaxTree';
-import { isTemplateNode, listChildren, replaceNodes } from '../treeQueries';
+import { isTemplateNode, listChildren, substituteVariable } from '../treeQueries';
 
 /** Returns the value of a real constant subtree, and null for any other. */
 type ConstantReader = (node: SyntaxNode) => number | null;
@@ -14,15 +14,6 @@ export function listOuterNodes(tree: SyntaxNode): SyntaxNode[] {
   const nodes = [tree];
   for (const node of nodes) if (!isTemplateNode(node)) nodes.push(...listChildren(node));
   return nodes;
-}
-
-function substituteVariable(tree: SyntaxNode, symbolId: string, value: SyntaxNode): SyntaxNode {
-  return replaceNodes(tree, (node) => {
-    if (node.type === 'boundVariable') return node.symbolId === symbolId ? value : null;
-    if (!isTemplateNode(node) || node.symbolId !== symbolId) return null;
-    const operands = node.operands.map((operand) => substituteVariable(operand, symbolId, value));
-    return { ...node, operands };
-  });
 }
 
 /**

@@ -7,7 +7,7 @@ import {
   createNumberNode,
   type SyntaxNode,
 } from '../syntaxTree';
-import { findFunction, isCircularFunction, listChildren } from '../treeQueries';
+import { findFunction, isAddition, isCircularFunction, listChildren } from '../treeQueries';
 
 /** A power up to this one is about as wide as its base. A higher one peaks where |base| is 1. */
 const MAX_LOW_EXPONENT = 16;
@@ -51,10 +51,6 @@ function createSingularTerm(node: CallNode): SyntaxNode | null {
   }
 }
 
-function isSum(node: SyntaxNode): boolean {
-  return node.type === 'binary' && (node.operator === 'add' || node.operator === 'subtract');
-}
-
 /** An exponent that is no literal may be high. */
 function isHighPower(node: SyntaxNode): boolean {
   if (node.type !== 'binary' || node.operator !== 'power') return false;
@@ -76,7 +72,7 @@ function canCreateSingularity(parent: SyntaxNode, child: SyntaxNode): boolean {
 }
 
 function hasOwnZeros(node: SyntaxNode, parent: SyntaxNode): boolean {
-  if (node.type !== 'call') return isSum(node) && !isSum(parent);
+  if (node.type !== 'call') return isAddition(node) && !isAddition(parent);
   return isCircularFunction(node) || findFunction(node)?.hasOwnZeros === true;
 }
 

@@ -26,6 +26,14 @@ const CONVERGENT_CASES = {
     ['sin(x)', 0, 10000, 1 - cos(10000)],
     ['sin(2*pi*1000*x)^2', 0, 1, 0.5],
     ['cos(ln(x))', 0, 1, 0.5],
+    ['exp(-x)*sin(200*x)', 0, 1e4, 200 / 40001],
+  ],
+  // The expected values come from mpmath.
+  'endless oscillations towards 0': [
+    ['x*sin(1/x)', 0, 1, 0.3785300171241613],
+    ['x*sin(1/x)', -1, 1, 0.7570600342483226],
+    ['sin(1/x)', -1, 0, -0.5040670619069284],
+    ['sin(1/x)/x', 0, 'inf', PI / 2],
   ],
   'a narrow peak': [
     ['exp(-(x-3)^2/1e-10)', 0, 10, sqrt(PI) * 1e-5],
@@ -154,6 +162,7 @@ it.each([
   ['sin(x)*(1e-6+1/x)', 1, 'inf'],
   ['sin(x)+sin(1.01*x)', 0, 'inf'],
   ['cos(x)/x', 0, 'inf'],
+  ['sin(1/x)/x^2', 0, 1],
   ['(1+sin(x))/sqrt(x)', 1, 'inf'],
   ['1/x', 1, 'inf'],
   ['x/(1+x^2)', '-inf', 'inf'],

@@ -1,4 +1,3 @@
-import once from 'lodash/once';
 import sumBy from 'lodash/sumBy';
 
 import {
@@ -11,6 +10,7 @@ import {
 import { type ComplexFunction, getMagnitude, hasImaginaryPart } from '../../math/complex';
 import { type Estimate, type EstimateFunction, getRoundingError } from '../../math/estimate';
 import { computeIntegral, type Integrand } from '../../math/integral/computeIntegral';
+import { createRunningIntegral } from '../../math/integral/runningIntegral';
 import type { Phase } from '../../math/integral/zeroSearch';
 import { expandTemplates } from '../breakpoints/expandTemplates';
 import { type CriticalTerms, findBreakpoints } from '../breakpoints/findBreakpoints';
@@ -45,7 +45,7 @@ function compileIntegrand(body: SyntaxNode, scope: BodyScope, stepCount: number)
   return {
     f: createEstimateFunction(body, scope, SAMPLE_COSTS.integral),
     findBreakpoints: (lower, upper) => findBreakpoints(terms, lower, upper, stepCount),
-    listPhases: once(() => trees.flatMap(compilePhases)),
+    phases: trees.flatMap(compilePhases),
   };
 }
 
@@ -57,17 +57,21 @@ function getLimitError(f: EstimateFunction, { value, error }: Estimate): number 
 }
 
 export function compileIntegral(body: SyntaxNode, scope: BodyScope): TemplateMethod {
-  const options = PROFILE_LIMITS[scope.context.options.profile];
-  // Nested integrals have exponentially many terms, so only one that is evaluated lists its own.
-  const getIntegrand = once(() => compileIntegrand(body, scope, options.stepCount));
+  const { profile } = scope.context.options;
+  const options = PROFILE_LIMITS[profile];
+  const integrand = compileIntegrand(body, scope, options.stepCount);
+  const isBodyFixed = scope.compileTerm(body).variableDepth > scope.context.bindings.length;
+  const integrate =
+    profile === 'plot' && isBodyFixed
+      ? createRunningIntegral(integrand, options)
+      : (start: number, end: number) => computeIntegral(integrand, start, end, options);
 
   return function* (limits) {
     if (limits.some(({ value }) => hasImaginaryPart(value))) {
       return { reason: 'complexArgument', message: 'The limits of an integral must be real' };
     }
-    const integrand = getIntegrand();
     const [start, end] = limits.map(({ value }) => value.re);
-    const total = yield* computeIntegral(integrand, start, end, options);
+    const total = yield* integrate(start, end);
     if (!total) return { reason: 'noConvergence', message: 'Integral did not converge' };
     const limitError = sumBy(limits, (limit) => getLimitError(integrand.f, limit));
     return { ...total, error: total.error + limitError };

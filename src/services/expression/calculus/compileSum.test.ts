@@ -26,8 +26,34 @@ it('shows only the digits that survive the cancellation of its terms', () => {
   expect(formatValue(value, 15)).toBe('4.53999e−5');
 });
 
-it('is 0 when its terms cancel', () => {
-  expect(evaluateValue('sum(exp(2*pi*j*n/7),n,0,6)')).toEqual({ re: 0, im: 0 });
+it.each([
+  'sum(exp(2*pi*j*n/7),n,0,6)',
+  'sum(sin(2*pi*n/10000),n,1,10000)',
+  'sum((-1)^n*pi^(2*n+1)/(2*n+1)!,n,0,60)',
+  'sum(integral(sin(n*x),x,0,2*pi),n,1,3)',
+])('is 0 for %s, whose terms cancel', (text) => {
+  expect(evaluateValue(text)).toEqual({ re: 0, im: 0 });
+});
+
+it.each([
+  ['sum((-30)^n/n!,n,0,150)', Math.exp(-30)],
+  ['sum((-1)^n*40^(2*n+1)/(2*n+1)!,n,0,80)', Math.sin(40)],
+  ['sum(1-cos(1e-9*n),n,1,10)', 1.925e-16],
+])('finds the value of %s, which cancels completely in doubles', (text, expected) => {
+  expectEstimate(text, expected, 1e-14);
+});
+
+it.each([
+  ['sum(floor(2*sin(pi*n/6)),n,1,1200)', -200],
+  ['sum(u(sin(pi*n/6)-0.5),n,1,1200)', 500],
+  ['sum(floor(10*(n+0.1-n)),n,1,1000)', 1000],
+])('lets no roundoff move a term of %s across a step', (text, expected) => {
+  expect(evaluateValue(text).re).toBe(expected);
+});
+
+it('passes the error of a large argument through floor', () => {
+  // The expected value comes from exact rational arithmetic.
+  expectEstimate('sum(floor(1.1^n),n,1,400)', 3.967041543027686e17, 1e-12);
 });
 
 it('is 0 when the upper limit is below the lower one', () => {
@@ -52,6 +78,7 @@ it.each([
   ['sum(1/n^2,n,1,inf)', 'A sum can have up to 100,000 terms'],
   ['sum(floor(j*n),n,1,3)', 'floor is not defined for complex numbers'],
   ['sum(sin(n^10),n,1,100)', 'A value inside this sum is too large for an accurate result'],
+  ['sum((1+n/1e18)^1e18,n,1,3)', 'A value inside this sum is too large for an accurate result'],
   ['sum(factorial(n),n,1,200)', 'A value inside this expression is too large or too small'],
   ['sum(2^n,n,0,1023)', 'A value inside this expression is too large or too small'],
   ['sum(exp(-1000*n),n,1,3)', 'A value inside this expression is too large or too small'],

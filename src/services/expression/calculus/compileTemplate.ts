@@ -1,3 +1,5 @@
+import once from 'lodash/once';
+
 import {
   type BodyScope,
   createBodyScope,
@@ -9,7 +11,7 @@ import { compileIntegral } from './compileIntegral';
 import { compileSum } from './compileSum';
 import { type CompiledTemplate, compileEstimate } from './runningError';
 import type { TemplateName } from '../../editor/templates';
-import { isNanComplex } from '../../math/complex';
+import { createComplex, getDistance, isNanComplex } from '../../math/complex';
 import { type Estimate, UNDEFINED_ESTIMATE } from '../../math/estimate';
 import type { Total } from '../../math/summation';
 import { runToCompletion, type Task } from '../../scheduling/task';
@@ -24,18 +26,22 @@ const METHOD_COMPILERS: Readonly<
   sum: compileSum,
 };
 
+/** Relative to Σ|f| or ∫|f|. The error estimate of a plotted point is far above its true error. */
+const MAX_ZERO_RATIO = 1e-10;
+
 /** Returns the method of `node` as a task that records a failure in the state and then gives NaN. */
 export function compileTemplateTask(
   { name, body, path }: TemplateNode,
   scope: BodyScope,
 ): (...parameters: Parameters<TemplateMethod>) => Task<Estimate | Total> {
   const { state } = scope.context;
-  const runMethod = METHOD_COMPILERS[name](body, scope);
+  // Nested integrals have exponentially many terms, so only a template that runs is compiled.
+  const getMethod = once(() => METHOD_COMPILERS[name](body, scope));
 
   return function* (operands, needsError) {
     const earlierFailure = state.failure;
     const canRun = state.remainingBudget >= 0 && !operands.some(({ value }) => isNanComplex(value));
-    const result = canRun ? yield* runMethod(operands, needsError) : UNDEFINED_ESTIMATE;
+    const result = canRun ? yield* getMethod()(operands, needsError) : UNDEFINED_ESTIMATE;
     if (state.remainingBudget < 0) {
       // Replaces the failure to converge that the missing samples caused.
       const message = `This ${name} takes too long to calculate`;
@@ -47,6 +53,16 @@ export function compileTemplateTask(
     if (!isNanComplex(result.value)) state.failure = earlierFailure;
     return result;
   };
+}
+
+/** Zeroes each part that is within the error of 0, so that no roundoff is plotted or integrated. */
+function snapPartsToZero(result: Estimate | Total): Estimate {
+  const { value, error } = result;
+  const maxPart =
+    'magnitude' in result ? Math.min(error, MAX_ZERO_RATIO * result.magnitude) : error;
+  const snapPart = (part: number): number => (Math.abs(part) < maxPart ? 0 : part);
+  const snapped = createComplex(snapPart(value.re), snapPart(value.im));
+  return error < Infinity ? { value: snapped, error: error + getDistance(snapped, value) } : result;
 }
 
 /** A template that reads no outer variable is evaluated here, once. */
@@ -63,7 +79,7 @@ export function compileTemplate(
   const operands = node.operands.map((operand) => compileEstimate(operand, compileOperand));
   function runTask(needsError: boolean): Estimate {
     const operandValues = operands.map((estimateOperand) => estimateOperand());
-    return runToCompletion(createTask(operandValues, needsError));
+    return snapPartsToZero(runToCompletion(createTask(operandValues, needsError)));
   }
 
   const slots = [scope.compileTerm(node.body), ...node.operands.map(compileOperand)];

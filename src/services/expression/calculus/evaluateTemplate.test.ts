@@ -1,3 +1,5 @@
+import range from 'lodash/range';
+
 import { evaluateText } from '@/tests/support/evaluateText';
 import { evaluateValue } from '@/tests/support/evaluateValue';
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
@@ -5,9 +7,12 @@ import { parseText } from '@/tests/support/parseText';
 import { createInput, resolveText } from '@/tests/support/resolveText';
 
 import { compileExpression } from '../compileExpression';
+import { clearResultCache } from '../decimal/resultCache';
 import { createEvaluationTask } from '../evaluateRow';
 
 const LIVE = { profile: 'live' };
+
+beforeEach(clearResultCache);
 
 describe('nesting', () => {
   it.each([
@@ -52,7 +57,9 @@ describe('the live budget', () => {
 
   it('gives the same digits as the final budget', () => {
     const text = 'integral(exp(-x)*sin(3*x),x,0,5)';
-    expect(evaluateValue(text, LIVE)).toEqual(evaluateValue(text));
+    const expected = evaluateValue(text);
+    clearResultCache();
+    expect(evaluateValue(text, LIVE)).toEqual(expected);
   });
 
   it('suffices to detect a pole', () => {
@@ -99,6 +106,28 @@ describe('the plot budget', () => {
     const { evaluate } = compilePlot('integral(exp(-x)*exp(-s*x),x,0,inf)');
     const expected = { re: 1 / (1 + omega ** 2), im: -omega / (1 + omega ** 2) };
     expectCloseTo(evaluate(omega), expected, { relative: 1e-4 });
+  });
+
+  it.each([
+    ['sin(2*pi*1000*x)^2', 5],
+    ['abs(sin(2*pi*50*x))', 20 / Math.PI],
+    ['1-tanh(3*x)', Math.LN2 / 3],
+  ])('covers the running integral of %s, point by point', (body, expected) => {
+    const { evaluate } = compilePlot(`integral(${body},x,0,t)`);
+    const values = range(1, 41).map((index) => evaluate(index / 4).re);
+    expect(values.filter(Number.isNaN)).toEqual([]);
+    expectCloseTo(values.at(-1), expected, { relative: 1e-5 });
+  });
+
+  it.each([
+    ['integral(x,x,0,t)', [4.5, 0.5, 2, 0.5]],
+    ['integral(x,x,t-1,t)', [2.5, 0.5, 1.5, -1.5]],
+    ['integral(t,x,0,t)', [9, 1, 4, 1]],
+    ['integral(1/(x-2.5)^2,x,0.5,t)', [NaN, 1 / 6, 1.5, -3 / 14]],
+  ])('evaluates %s at times in any order', (text, expected) => {
+    const { evaluate } = compilePlot(text);
+    const actual = [3, 1, 2, -1].map((time) => evaluate(time).re);
+    expect(actual.map((x) => x.toFixed(5))).toEqual(expected.map((x) => x.toFixed(5)));
   });
 
   it('runs out on a triple integral', () => {

@@ -2,7 +2,7 @@ import { createBodyScope } from './bodyScope';
 import { compileTemplateTask } from './compileTemplate';
 import { getMagnitude, isFiniteComplex, ZERO } from '../../math/complex';
 import type { Estimate } from '../../math/estimate';
-import type { Total } from '../../math/summation';
+import { MAX_CANCELLED_ERROR_RATIO, type Total } from '../../math/summation';
 import { mapProgress, UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
 import type { EvaluationState } from '../compileContext';
@@ -12,34 +12,27 @@ import { RANGE_FAILURE } from '../failures';
 import { PROFILE_LIMITS } from '../profiles';
 import type { TemplateNode } from '../syntaxTree';
 
-type TemplateOutcome =
-  /** `value` has NaN parts where the template is undefined, as a derivative is at a corner. */
-  | (Estimate & { readonly status: 'value' })
-  | { readonly status: 'failure'; readonly failure: EvaluationFailure };
-
 /** A method that cannot know its length reports half its progress after this many samples. */
 const TYPICAL_SAMPLE_COUNT = 100;
-
-/** Relative to Σ|f| or ∫|f|. With a larger error, a total near 0 is not known to have cancelled. */
-const MAX_RELATIVE_ERROR = 0.01;
 
 /** Samples that underflowed could change the digits of a result below this. */
 const MIN_RELIABLE_MAGNITUDE = 1e-302;
 
 function hasLostDigits(result: Estimate | Total): boolean {
   if (!('magnitude' in result) || result.magnitude === 0) return !Number.isFinite(result.error);
-  return !(result.error <= MAX_RELATIVE_ERROR * result.magnitude);
+  return !(result.error <= MAX_CANCELLED_ERROR_RATIO * result.magnitude);
 }
 
 /**
  * Evaluates a template that lies in no other, and yields between its samples. `operands` are the
- * values of `node.operands`, whose errors enter that of the result.
+ * values of `node.operands`, whose errors enter that of the result. The result has NaN parts where
+ * the template is undefined, as a derivative is at a corner.
  */
 export function* evaluateTemplate(
   node: TemplateNode,
   operands: readonly Estimate[],
   options: EvaluationOptions,
-): Task<TemplateOutcome> {
+): Task<Estimate | Total | EvaluationFailure> {
   const { budget, totalBudget } = PROFILE_LIMITS[options.profile];
   const state: EvaluationState = { x: 0, s: ZERO, remainingBudget: budget, failure: null };
   const context = { options, state, bindings: [], compiledNodes: null, hasExtendedRange: true };
@@ -57,14 +50,13 @@ export function* evaluateTemplate(
     return sampleCount / (sampleCount + TYPICAL_SAMPLE_COUNT);
   });
 
-  const { value, error } = result;
-  if (state.failure) return { status: 'failure', failure: state.failure };
-  const bound = getMagnitude(value) + error;
+  if (state.failure) return state.failure;
+  const { name, path } = node;
+  const bound = getMagnitude(result.value) + result.error;
   if (scope.hasLeftRange && !(bound > MIN_RELIABLE_MAGNITUDE && bound < Infinity)) {
-    return { status: 'failure', failure: { ...RANGE_FAILURE, path: node.path } };
+    return { ...RANGE_FAILURE, path };
   }
-  if (!isFiniteComplex(value)) return { status: 'value', value, error: 0 };
-  if (!hasLostDigits(result)) return { status: 'value', value, error };
-  const message = `A value inside this ${node.name} is too large for an accurate result`;
-  return { status: 'failure', failure: { reason: 'outOfRange', message, path: node.path } };
+  if (!isFiniteComplex(result.value) || !hasLostDigits(result)) return result;
+  const message = `A value inside this ${name} is too large for an accurate result`;
+  return { reason: 'outOfRange', message, path };
 }

@@ -2,7 +2,7 @@
  * Running error analysis (Higham, Accuracy and Stability of Numerical Algorithms, section 3.3): each
  * operation in doubles passes on the errors of its operands and adds its own roundoff.
  */
-import { type Complex, getDistance, getMagnitude } from '../../math/complex';
+import { type Complex, getDistance, getMagnitude, isFiniteComplex, ZERO } from '../../math/complex';
 import {
   createRoundedEstimate,
   type Estimate,
@@ -10,6 +10,8 @@ import {
   getQuotientError,
   hasIntegerParts,
 } from '../../math/estimate';
+import type { ExtendedComplex } from '../../math/scaledComplex';
+import { MAX_CANCELLED_ERROR_RATIO } from '../../math/summation';
 import type { CompiledNode, Operation } from '../compileContext';
 import { getNodeCost } from '../costs';
 import {
@@ -18,7 +20,13 @@ import {
   type OperationNode,
   type SyntaxNode,
 } from '../syntaxTree';
-import { isCircularFunction, isStepFunction, listChildren } from '../treeQueries';
+import {
+  findFunction,
+  isAddition,
+  isCircularFunction,
+  isStepFunction,
+  listChildren,
+} from '../treeQueries';
 
 /** A template has an error of its own, besides that of rounding its value. */
 export interface CompiledTemplate extends CompiledNode {
@@ -35,6 +43,9 @@ type ErrorRule = (first: Estimate, second: Estimate, result: Complex) => number;
 
 /** In radians. Beyond this error in its angle, a circular function has no digits. */
 export const MAX_ANGLE_ERROR = 0.01;
+
+/** With a larger error, the argument of floor is near a step by chance too often. */
+const MAX_SNAP_ERROR = 1e-3;
 
 /** Relative to an operand. The effect of a smaller perturbation would be lost in roundoff. */
 const MIN_PERTURBATION = 16 * Number.EPSILON;
@@ -66,7 +77,8 @@ function createErrorRule(node: OperationNode, operation: Operation): ErrorRule {
     case 'divide':
       return getQuotientError;
   }
-  if (isStepFunction(node)) return () => 0;
+  const steps = findFunction(node)?.steps;
+  if (steps) return ({ error }) => (steps === 'periodic' && error > MAX_SNAP_ERROR ? error + 1 : 0);
   if (listChildren(node).length === 2) {
     return (first, second, result) =>
       measureSensitivity((z) => operation(z, second.value), first, result) +
@@ -85,20 +97,42 @@ function isExact(first: Estimate, second: Estimate, result: Complex): boolean {
   return hasIntegerParts(result) && hasIntegerParts(first.value) && hasIntegerParts(second.value);
 }
 
+/** Steps lie at multiples of 1/2. An argument within its error of one lies on it. */
+function snapToStep({ value, error }: Estimate): Complex {
+  const step = Math.round(2 * value.re) / 2;
+  return step !== value.re && Math.abs(value.re - step) <= error ? { ...value, re: step } : value;
+}
+
+function isInDoubleRange(z: ExtendedComplex): boolean {
+  return !z.scaled && isFiniteComplex(z);
+}
+
+/** The roundoff rules for sums and steps reach as far as the error, as they do in a result. */
 export function createEstimateOperation(
   node: OperationNode,
   operation: Operation,
 ): EstimateOperation {
   const getInheritedError = createErrorRule(node, operation);
+  const isStep = isStepFunction(node);
+  const canCancel = isAddition(node);
   // The cost counts the arithmetic inside an operation, each step of which rounds.
-  const roundoff = isStepFunction(node) ? 0 : (getNodeCost(node) * Number.EPSILON) / 2;
+  const roundoff = isStep ? 0 : (getNodeCost(node) * Number.EPSILON) / 2;
   return (first, second) => {
-    const value = operation(first.value, second.value);
-    if (first.error + second.error === 0 && isExact(first, second, value))
+    const value = operation(isStep ? snapToStep(first) : first.value, second.value);
+    if (first.error + second.error === 0 && isExact(first, second, value)) {
       return { value, error: 0 };
+    }
     const magnitude = getMagnitude(value);
     const error = getInheritedError(first, second, value) + roundoff * magnitude;
-    return { value, error: error < Infinity ? error : EXTENDED_RANGE_ERROR * magnitude };
+    const hasCancelled =
+      canCancel &&
+      magnitude < error &&
+      error < MAX_CANCELLED_ERROR_RATIO * getMagnitude(first.value);
+    if (hasCancelled) return { value: ZERO, error: error + magnitude };
+    if (error < Infinity) return { value, error };
+    // Within the range of doubles an infinite error is true, as that of (1 + 10⁻¹⁸x)^(10¹⁸) is.
+    const isInRange = [first.value, second.value, value].every(isInDoubleRange);
+    return { value, error: isInRange ? Infinity : EXTENDED_RANGE_ERROR * magnitude };
   };
 }
 

@@ -24,9 +24,10 @@ import {
   snapToMultiple,
 } from '../../math/decimal/decimalEstimate';
 import { AngleRangeError, MAX_EXPONENT } from '../../math/decimal/primitives';
+import { MAX_CANCELLED_ERROR_RATIO } from '../../math/summation';
 import { getOperation } from '../operatorTable';
 import { getOperationName, type OperationNode } from '../syntaxTree';
-import { isCircularFunction } from '../treeQueries';
+import { isAddition, isCircularFunction } from '../treeQueries';
 
 const HALF = createDecimal(0.5);
 
@@ -61,10 +62,6 @@ function findSnapSpacing(node: OperationNode): Decimal | null {
   return getOperation(node).steps ? HALF : DECIMAL_ONE;
 }
 
-function isSum(node: OperationNode): boolean {
-  return node.type === 'binary' && (node.operator === 'add' || node.operator === 'subtract');
-}
-
 /** Nothing cancels in the sum of such a pair, so both its parts are true however small one is. */
 function isRealAndImaginary(real: DecimalEstimate, imaginary: DecimalEstimate): boolean {
   return real.value.im.isZero() && imaginary.value.re.isZero();
@@ -80,6 +77,13 @@ function boundResultError(
   return Math.max(a.logMagnitude, b.logMagnitude) < Infinity
     ? getOperation(node).boundError(w, a, b)
     : addLogs(Math.max(a.logError, b.logError), w.logMagnitude + LOG_ROUNDING_RATIO);
+}
+
+/** Tells whether two terms whose sum is within `logError` of 0 are opposite, and not lost in that error. */
+function haveCancelled(a: DecimalEstimate, b: DecimalEstimate, logError: number): boolean {
+  const logMagnitude = addLogs(a.logMagnitude, b.logMagnitude);
+  const logMaxError = logMagnitude + Math.log10(MAX_CANCELLED_ERROR_RATIO);
+  return logMagnitude === LOG_ZERO || logError <= logMaxError;
 }
 
 function computeEstimate(
@@ -98,15 +102,16 @@ function computeEstimate(
   const logError = boundResultError(node, result, a, b);
   const estimate = { value, logMagnitude, logError };
   if (logError < logMagnitude) {
-    const joinsParts = isSum(node) && (isRealAndImaginary(a, b) || isRealAndImaginary(b, a));
+    const joinsParts = isAddition(node) && (isRealAndImaginary(a, b) || isRealAndImaginary(b, a));
     return joinsParts ? estimate : snapPartsToZero(estimate);
   }
-  return (isZero || isSum(node)) && logError < MAX_EXPONENT ? snapPartsToZero(estimate) : null;
+  const isKnownZero = isAddition(node) ? haveCancelled(a, b, logError) : isZero;
+  return isKnownZero && logError < MAX_EXPONENT ? snapPartsToZero(estimate) : null;
 }
 
 /**
  * Applies `node` to one or two `operands`. Returns null if the error of the result exceeds its
- * magnitude, unless it is a sum, which is then 0.
+ * magnitude, unless it is a sum whose terms cancel, which is then 0.
  */
 export function applyOperation(
   node: OperationNode,

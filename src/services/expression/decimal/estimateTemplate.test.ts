@@ -1,4 +1,5 @@
 import { evaluateDecimalValue, getResultText } from '@/tests/support/evaluateDecimalValue';
+import { evaluateText } from '@/tests/support/evaluateText';
 import { expectCorrectDigits } from '@/tests/support/expectCorrectDigits';
 
 import { convertFromDoubles } from '../../math/decimal/decimalValue';
@@ -64,6 +65,31 @@ it.each([
   ['integral(x*171!/170!,x,0,2)', '342'],
 ])('shows %s as %s', (text, expected) => {
   expect(getResultText(text)).toBe(expected);
+});
+
+it.each([
+  'integral(sin(x),x,0,2*pi)+integral(cos(x),x,0,2*pi)',
+  '1e20*integral(sin(x),x,0,2*pi)',
+  'integral(sin(x)^2+cos(x)^2-1,x,0,3)',
+  'integral((x+1)^2-x^2-2*x-1,x,0,30)',
+  'integral(integral(x*y,y,-1,1),x,0,3)',
+  'integral(derivative(sin(y),y,x)-cos(x),x,0,3)',
+])('shows the true cancellation %s as 0', (text) => {
+  expect(getResultText(text)).toBe('0');
+});
+
+it.each([
+  '1e20*integral(sin(x),x,0,2*pi)+1',
+  '1e-20-integral(sin(x),x,0,2*pi)',
+  'integral(const(c)^2*(1/sqrt(1-(x/const(c))^2)-1),x,0,1)',
+])('gives a message for %s, whose value is lost in an error', (text) => {
+  expect(getResultText(text)).toBe(ACCURACY_MESSAGE);
+});
+
+it('keeps the value that "=" computed for a live result', () => {
+  evaluateText('sum(1/n,n,1,50000)');
+
+  expect(evaluateText('sum(1/n,n,1,50000)+1', { profile: 'live' }).status).toBe('value');
 });
 
 // The expected values come from mpmath.

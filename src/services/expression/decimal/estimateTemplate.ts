@@ -16,6 +16,7 @@ import {
 } from '../../math/decimal/decimalEstimate';
 import { createExactValue, DOUBLE_ERROR_RATIO } from '../../math/decimal/decimalValue';
 import { type Estimate, getRoundingError } from '../../math/estimate';
+import type { Total } from '../../math/summation';
 import { mapProgress } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
 import { evaluateTemplate } from '../calculus/evaluateTemplate';
@@ -30,6 +31,11 @@ interface TemplateInput {
   readonly operands: readonly DecimalEstimate[];
   /** The values of the largest subtrees of the body that read no bound variable. */
   readonly constants: ReadonlyMap<SyntaxNode, CachedResult>;
+}
+
+export interface TemplateEstimate extends DecimalEstimate {
+  /** True if every sample of an integral or a sum has cancelled to 0. */
+  readonly isBodyCancelled?: boolean;
 }
 
 /** A double keeps under 12 digits of a distance from an integer that is this small a fraction of it. */
@@ -91,7 +97,7 @@ function foldConstants(
 export function* estimateTemplate(
   input: TemplateInput,
   profile: EvaluationProfile,
-): Task<DecimalEstimate | EvaluationFailure> {
+): Task<TemplateEstimate | EvaluationFailure> {
   const operands = input.operands.map(roundToDoubles).filter((operand) => operand !== null);
   if (operands.length < input.operands.length || isRangeLostInDoubles(input.operands)) {
     return { ...RANGE_FAILURE, path: input.node.path };
@@ -105,18 +111,19 @@ export function* estimateTemplate(
   });
   const nodes = [foldConstants(input, ({ estimate }) => estimate), ...perturbedNodes];
 
-  const outcomes: Estimate[] = [];
+  const outcomes: (Estimate | Total)[] = [];
   for (const node of nodes) {
     const outcome = yield* mapProgress(
       evaluateTemplate(node, operands, { parameterValues: {}, profile }),
       (progress) => (outcomes.length + progress) / nodes.length,
     );
-    if (outcome.status === 'failure') return outcome.failure;
+    if ('reason' in outcome) return outcome;
     outcomes.push(outcome);
   }
   const [{ value, error }] = outcomes;
   if (!isFiniteComplex(value)) return createDoubleEstimate(value, 0);
   const totalError = error + sumBy(outcomes, (outcome) => getDistance(outcome.value, value));
   if (!Number.isFinite(totalError)) return { ...RANGE_FAILURE, path: input.node.path };
-  return snapPartsToZero(createDoubleEstimate(value, totalError));
+  const isBodyCancelled = 'magnitude' in outcomes[0] && outcomes[0].magnitude === 0 && error > 0;
+  return { ...snapPartsToZero(createDoubleEstimate(value, totalError)), isBodyCancelled };
 }

@@ -1,3 +1,4 @@
+import { evaluateTemplateNode } from './evaluateTemplateNode';
 import { type DecimalState, evaluateTree, getLeafValue } from './evaluateTree';
 import {
   type DecimalEstimate,
@@ -23,6 +24,13 @@ const ACCURACY_FAILURE: EvaluationFailure = {
   path: [],
 };
 
+function createState(
+  parameters: DecimalState['parameters'],
+  profile: EvaluationProfile,
+): DecimalState {
+  return { parameters, profile, costMs: 0, evaluateTemplate: evaluateTemplateNode };
+}
+
 /** Names the likelier cause of a result without a digit: an estimate in `tree`, or an extreme value. */
 function explainLostDigits(tree: SyntaxNode, state: DecimalState): EvaluationFailure {
   const hasEstimate = listNodes(tree).some((node) => {
@@ -39,7 +47,7 @@ export function* evaluateDecimal(
   parameters: DecimalState['parameters'],
   profile: EvaluationProfile,
 ): Task<DecimalOutcome> {
-  const state = { parameters, profile, costMs: 0 };
+  const state = createState(parameters, profile);
   const outcome = yield* evaluateTree(tree, state);
   if ('estimate' in outcome && hasSupportedDigit(outcome.estimate)) {
     return { status: 'value', value: serializeEstimate(outcome.estimate) };
@@ -53,6 +61,6 @@ export function* estimateTree(
   tree: SyntaxNode,
   parameters: DecimalState['parameters'],
 ): Task<DecimalEstimate | null> {
-  const outcome = yield* evaluateTree(tree, { parameters, profile: 'final', costMs: 0 });
+  const outcome = yield* evaluateTree(tree, createState(parameters, 'final'));
   return 'estimate' in outcome ? outcome.estimate : null;
 }

@@ -1,14 +1,12 @@
 import { applyOperation, hasImaginaryPart } from './applyOperation';
-import { getDecimalCost, LIVE_BUDGET_MS, TEMPLATE_COST_MS } from './decimalCosts';
-import { estimateTemplate } from './estimateTemplate';
+import { getDecimalCost, LIVE_BUDGET_MS } from './decimalCosts';
 import { addResult, type CachedResult, findResult } from './resultCache';
-import { splitTemplate } from './splitTemplate';
 import { parseEstimate } from '../../math/decimal/decimalEstimate';
 import { createExactValue, type DecimalValue } from '../../math/decimal/decimalValue';
 import { mapProgress } from '../../scheduling/progress';
 import type { Task } from '../../scheduling/task';
 import type { EvaluationFailure, EvaluationProfile } from '../evaluation';
-import { createComplexArgumentFailure, RANGE_FAILURE } from '../failures';
+import { BUDGET_FAILURE, createComplexArgumentFailure, RANGE_FAILURE } from '../failures';
 import { FUNCTION_TABLE } from '../functionTable';
 import {
   getOperationName,
@@ -19,26 +17,27 @@ import {
 } from '../syntaxTree';
 import { isTemplateNode, listChildren } from '../treeQueries';
 
-type NodeOutcome = CachedResult | EvaluationFailure;
+export type NodeOutcome = CachedResult | EvaluationFailure;
 
 export interface DecimalState {
   readonly parameters: Readonly<Record<string, DecimalValue>>;
   readonly profile: EvaluationProfile;
   /** The cost of all operations so far that were not in the cache. */
   costMs: number;
+  readonly evaluateTemplate: (
+    node: TemplateNode,
+    operands: readonly CachedResult[],
+    state: DecimalState,
+  ) => Task<NodeOutcome>;
 }
 
 /** The cost after which a task yields, so that arithmetic alone finishes in one step. */
 const YIELD_INTERVAL_MS = 1;
 
-const BUDGET_FAILURE: EvaluationFailure = {
-  reason: 'overBudget',
-  message: 'This expression takes too long to calculate',
-  path: [],
-};
-
-function isOverBudget({ profile, costMs }: DecimalState): boolean {
-  return profile === 'live' && costMs > LIVE_BUDGET_MS;
+/** Adds `costMs` to the cost so far. Returns false once that exceeds the budget of a live result. */
+export function chargeCost(state: DecimalState, costMs: number): boolean {
+  state.costMs += costMs;
+  return state.profile !== 'live' || state.costMs <= LIVE_BUDGET_MS;
 }
 
 /** Lists each node after its operands, without recursion. A template's body is left out. */
@@ -77,34 +76,9 @@ function evaluateOperation(
   const estimates = operands.map(({ estimate }) => estimate);
   const isRealOnly = node.type === 'call' && FUNCTION_TABLE[node.name].isRealOnly;
   if (isRealOnly && estimates.some(hasImaginaryPart)) return createComplexArgumentFailure(node);
-  state.costMs += getDecimalCost(node, estimates);
-  if (isOverBudget(state)) return BUDGET_FAILURE;
+  if (!chargeCost(state, getDecimalCost(node, estimates))) return BUDGET_FAILURE;
   const estimate = applyOperation(node, estimates);
   return estimate ? addResult(key, estimate) : RANGE_FAILURE;
-}
-
-function* evaluateTemplateNode(
-  node: TemplateNode,
-  operands: readonly CachedResult[],
-  state: DecimalState,
-): Task<NodeOutcome> {
-  const { signature, constantSubtrees } = splitTemplate(node);
-  const constants = new Map<SyntaxNode, CachedResult>();
-  let key = [state.profile, signature, ...operands.map(({ id }) => id)].join(' ');
-  for (const subtree of constantSubtrees) {
-    const constant = yield* mapProgress(evaluateTree(subtree, state), () => 0);
-    if ('reason' in constant) return constant;
-    constants.set(subtree, constant);
-    key += ` ${constant.id}`;
-  }
-  const cachedResult = findResult(key);
-  if (cachedResult) return cachedResult;
-
-  state.costMs += TEMPLATE_COST_MS;
-  if (isOverBudget(state)) return BUDGET_FAILURE;
-  const input = { node, operands: operands.map(({ estimate }) => estimate), constants };
-  const outcome = yield* estimateTemplate(input, state.profile);
-  return 'reason' in outcome ? outcome : addResult(key, outcome);
 }
 
 /** A stack machine. Its progress counts the templates if there are any, and otherwise the nodes. */
@@ -133,7 +107,7 @@ export function* evaluateTree(tree: SyntaxNode, state: DecimalState): Task<NodeO
       outcome = evaluateOperation(node, stack.splice(-operandCount), state);
     } else if (isTemplateNode(node)) {
       const operands = stack.splice(-node.operands.length);
-      outcome = yield* mapProgress(evaluateTemplateNode(node, operands, state), getProgress);
+      outcome = yield* mapProgress(state.evaluateTemplate(node, operands, state), getProgress);
       templateIndex += 1;
     } else {
       throw new TypeError(`tree must have no free variable, got a ${node.type} node`);

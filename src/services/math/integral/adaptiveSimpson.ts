@@ -1,10 +1,14 @@
-/** Globally adaptive quadrature as in QUADPACK's QAGP, with Simpson's rule on each panel. */
+/**
+ * Globally adaptive quadrature as in QUADPACK's QAGP, with Simpson's rule on each panel. A segment
+ * starts as one long panel, which halves its step. Once its error proves local, it is divided into
+ * short panels of four steps, which are bisected.
+ */
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
 import { mapInSteps } from '../../scheduling/mapInSteps';
 import type { Task } from '../../scheduling/task';
-import { addComplex, getMagnitude, scaleComplex, subtractComplex } from '../complex';
+import { getMagnitude } from '../complex';
 import type { Estimate, EstimateFunction } from '../estimate';
 import { addTotals, type Total, ZERO_TOTAL } from '../summation';
 
@@ -18,87 +22,89 @@ export interface Segment {
 export interface QuadratureOptions {
   /** Relative to ∫|f|. */
   readonly tolerance: number;
-  /** Replaces `tolerance` once the panels hold `MAX_STRICT_SAMPLE_COUNT` samples. */
-  readonly relaxedTolerance: number;
+  /** An error up to this is acceptable too. */
+  readonly absoluteTolerance?: number;
   /** The number of steps across the whole range before any refinement, a power of two. */
   readonly stepCount: number;
 }
 
 interface Panel extends Segment {
-  /** At equal steps, both ends included. The number of steps is a multiple of `MIN_STEP_COUNT`. */
+  /** At equal steps, both ends included. The number of steps is a multiple of `SHORT_STEP_COUNT`. */
   readonly samples: readonly Estimate[];
   /** Its error is the roundoff of the samples. */
   readonly total: Total;
   readonly truncationError: number;
 }
 
-/** The weights of a composite rule, which repeat every `MIN_STEP_COUNT` samples. */
-const SIMPSON_WEIGHTS = [2 / 3, 4 / 3, 2 / 3, 4 / 3];
-const DOUBLE_STEP_SIMPSON_WEIGHTS = [4 / 3, 0, 8 / 3, 0];
-const TRAPEZOID_WEIGHTS = [1, 1, 1, 1];
+/** The fewest steps on which Simpson's rule can be compared with that of twice the step. */
+const SHORT_STEP_COUNT = 4;
 
-/** The smallest panel, on which Simpson's rule can be compared with that of twice the step. */
-const MIN_STEP_COUNT = 4;
+/** Simpson's rule with Richardson's correction, and its difference from that of twice the step. */
+const SHORT_PANEL_RULE = {
+  weights: [28 / 45, 64 / 45, 24 / 45, 64 / 45],
+  errorWeights: [-2 / 3, 4 / 3, -2, 4 / 3],
+};
 
+/**
+ * The integrand of a long panel vanishes smoothly at both ends, so the trapezoidal rule corrects
+ * Simpson's. Their difference counts 16 times, since errors within the panel can cancel by chance.
+ */
+const LONG_PANEL_RULE = {
+  weights: [1, 1, 1, 1],
+  errorWeights: [-16 / 3, 16 / 3, -16 / 3, 16 / 3],
+};
+
+/** Beyond this many samples the tolerance is `RELAXATION_FACTOR` times as wide. */
 const MAX_STRICT_SAMPLE_COUNT = 10_000;
+const RELAXATION_FACTOR = 10;
 
 /** Segments share the initial steps, down to this many each. */
 const MIN_INITIAL_STEP_COUNT = 16;
 
-/** The errors within a long panel cancel, and could do so by chance up to this factor. */
-const CANCELLATION_FACTOR = 16;
-
 /** A panel with fewer steps than this is too coarse to show where its error lies. */
 const MIN_DIVISIBLE_STEP_COUNT = 256;
 
-/** Equal steps need far fewer samples, so they pay while this fraction of a panel is rough. */
-const MIN_ROUGH_FRACTION = 1 / 50;
+/** Equal steps need fewer samples than bisection while this fraction of a panel is unresolved. */
+const MIN_UNRESOLVED_FRACTION = 1 / 50;
 
-/** A part of a panel is rough if its error is at least this fraction of the worst part's. */
-const ROUGH_ERROR_RATIO = 1e-3;
+/** A part of a panel is unresolved if its error is at least this fraction of the worst part's. */
+const UNRESOLVED_ERROR_RATIO = 1e-3;
 
-/** Each round refines the worst panel, and those whose error is at least this fraction of its error. */
-const WORST_ERROR_RATIO = 1 / 4;
+/** Each round refines the panels whose error is at least this fraction of the worst one's. */
+const REFINED_ERROR_RATIO = 1 / 4;
 
-/** Relative to ∫|f|. Roundoff excuses a truncation error up to this; that beside a pole is larger. */
+/** Relative to ∫|f|. Roundoff widens the tolerance up to this; the roundoff beside a pole is larger. */
 const MAX_ROUNDOFF_TOLERANCE = 1e-4;
 
 /** The smallest absolute tolerance. Subnormal samples have too few digits for a relative one. */
 const MIN_ABSOLUTE_TOLERANCE = 1e-310;
 
-function applyRule(weights: readonly number[], samples: readonly Estimate[], step: number): Total {
-  const lastIndex = samples.length - 1;
-  let re = 0;
-  let im = 0;
+/** The weights of a rule repeat along the panel, and are halved at its ends. */
+function createPanel({ f, lower, upper }: Segment, samples: readonly Estimate[]): Panel {
+  const stepCount = samples.length - 1;
+  const step = (upper - lower) / stepCount;
+  const { weights, errorWeights } =
+    stepCount === SHORT_STEP_COUNT ? SHORT_PANEL_RULE : LONG_PANEL_RULE;
+  const value = { re: 0, im: 0 };
+  const difference = { re: 0, im: 0 };
   let error = 0;
   let magnitude = 0;
-  for (let index = 0; index <= lastIndex; index++) {
-    const sample = samples[index];
-    const weight = weights[index % MIN_STEP_COUNT] * (index % lastIndex === 0 ? step / 2 : step);
-    re += weight * sample.value.re;
-    im += weight * sample.value.im;
-    error += weight * sample.error;
-    magnitude += weight * getMagnitude(sample.value);
+  for (let index = 0; index <= stepCount; index++) {
+    const { value: z, error: sampleError } = samples[index];
+    const width = index === 0 || index === stepCount ? step / 2 : step;
+    const weight = width * weights[index % SHORT_STEP_COUNT];
+    const errorWeight = width * errorWeights[index % SHORT_STEP_COUNT];
+    value.re += weight * z.re;
+    value.im += weight * z.im;
+    difference.re += errorWeight * z.re;
+    difference.im += errorWeight * z.im;
+    error += weight * sampleError;
+    magnitude += weight * getMagnitude(z);
   }
   // The roundoff of the summation grows as a random walk does.
-  error += Number.EPSILON * Math.sqrt(lastIndex) * magnitude;
-  return { value: { re, im }, error, magnitude };
-}
-
-/**
- * Compares Simpson's rule with that of twice the step, and applies Richardson's correction. A long
- * panel is a whole segment, whose integrand vanishes smoothly at both ends. There the trapezoidal
- * rule converges faster, and gives both the error and the correction.
- */
-function createPanel({ f, lower, upper }: Segment, samples: readonly Estimate[]): Panel {
-  const step = (upper - lower) / (samples.length - 1);
-  const isLong = samples.length - 1 > MIN_STEP_COUNT;
-  const simpson = applyRule(SIMPSON_WEIGHTS, samples, step);
-  const check = applyRule(isLong ? TRAPEZOID_WEIGHTS : DOUBLE_STEP_SIMPSON_WEIGHTS, samples, step);
-  const difference = subtractComplex(simpson.value, check.value);
-  const value = isLong ? check.value : addComplex(simpson.value, scaleComplex(difference, 1 / 15));
-  const truncationError = (isLong ? CANCELLATION_FACTOR : 1) * getMagnitude(difference);
-  return { f, lower, upper, samples, total: { ...simpson, value }, truncationError };
+  error += Number.EPSILON * Math.sqrt(stepCount) * magnitude;
+  const total = { value, error, magnitude };
+  return { f, lower, upper, samples, total, truncationError: getMagnitude(difference) };
 }
 
 function getPoint({ lower, upper }: Segment, fraction: number): number {
@@ -110,21 +116,21 @@ function* sampleSegment(segment: Segment, stepCount: number): Task<Estimate[]> {
   return yield* mapInSteps(range(stepCount + 1), sampleAt);
 }
 
-/** Returns the samples of `panel` at half its step. */
-function* halveStep(panel: Panel): Task<Estimate[]> {
-  const stepCount = panel.samples.length - 1;
-  const samples = [panel.samples[0]];
+/** Returns `samples`, which lie across `segment`, with a new one between each two. */
+function* halveStep(segment: Segment, samples: readonly Estimate[]): Task<Estimate[]> {
+  const stepCount = samples.length - 1;
+  const finerSamples = [samples[0]];
   yield* mapInSteps(range(stepCount), (index) =>
-    samples.push(panel.f(getPoint(panel, (index + 0.5) / stepCount)), panel.samples[index + 1]),
+    finerSamples.push(segment.f(getPoint(segment, (index + 0.5) / stepCount)), samples[index + 1]),
   );
-  return samples;
+  return finerSamples;
 }
 
-/** Divides `segment`, across which `samples` lie, into panels of the smallest size. */
+/** Divides `segment`, across which `samples` lie, into short panels. */
 function* divideSegment(segment: Segment, samples: readonly Estimate[]): Task<Panel[]> {
   const stepCount = samples.length - 1;
-  return yield* mapInSteps(range(0, stepCount, MIN_STEP_COUNT), (start) => {
-    const end = start + MIN_STEP_COUNT;
+  return yield* mapInSteps(range(0, stepCount, SHORT_STEP_COUNT), (start) => {
+    const end = start + SHORT_STEP_COUNT;
     const lower = getPoint(segment, start / stepCount);
     const upper = getPoint(segment, end / stepCount);
     return createPanel({ f: segment.f, lower, upper }, samples.slice(start, end + 1));
@@ -135,17 +141,33 @@ function getWorstError(panels: readonly Panel[]): number {
   return panels.reduce((worst, { truncationError }) => Math.max(worst, truncationError), 0);
 }
 
-/** A long panel halves its step until its error proves local, and then falls into small panels. */
+function hasLocalError(parts: readonly Panel[]): boolean {
+  const minError = UNRESOLVED_ERROR_RATIO * getWorstError(parts);
+  const unresolvedParts = parts.filter(({ truncationError }) => truncationError >= minError);
+  return unresolvedParts.length < MIN_UNRESOLVED_FRACTION * parts.length;
+}
+
+/** Returns `panel` without those of its `parts` at either end that add less than roundoff. */
+function trimPanel(panel: Panel, parts: readonly Panel[]): Segment & Pick<Panel, 'samples'> {
+  const minMagnitude = (Number.EPSILON * panel.total.magnitude) / parts.length;
+  const significance = parts.map(({ total }) => total.magnitude >= minMagnitude);
+  const first = significance.indexOf(true);
+  const last = significance.lastIndexOf(true);
+  const samples = panel.samples.slice(SHORT_STEP_COUNT * first, SHORT_STEP_COUNT * (last + 1) + 1);
+  return { f: panel.f, lower: parts[first].lower, upper: parts[last].upper, samples };
+}
+
 function* refinePanel(panel: Panel): Task<Panel[]> {
   const stepCount = panel.samples.length - 1;
-  if (stepCount === MIN_STEP_COUNT) return yield* divideSegment(panel, yield* halveStep(panel));
   if (stepCount >= MIN_DIVISIBLE_STEP_COUNT) {
     const parts = yield* divideSegment(panel, panel.samples);
-    const minError = ROUGH_ERROR_RATIO * getWorstError(parts);
-    const roughCount = parts.filter(({ truncationError }) => truncationError >= minError).length;
-    if (roughCount < MIN_ROUGH_FRACTION * parts.length) return parts;
+    if (hasLocalError(parts)) return parts;
+    const trimmed = trimPanel(panel, parts);
+    return [createPanel(trimmed, yield* halveStep(trimmed, trimmed.samples))];
   }
-  return [createPanel(panel, yield* halveStep(panel))];
+  const samples = yield* halveStep(panel, panel.samples);
+  if (stepCount === SHORT_STEP_COUNT) return yield* divideSegment(panel, samples);
+  return [createPanel(panel, samples)];
 }
 
 /** Returns the truncation error that is acceptable for `total`, whose error is roundoff. */
@@ -160,23 +182,24 @@ export function getMaxTruncationError({ error, magnitude }: Total, tolerance: nu
  */
 export function* integrateAdaptively(
   segments: readonly Segment[],
-  { tolerance, relaxedTolerance, stepCount }: QuadratureOptions,
+  { tolerance, absoluteTolerance = 0, stepCount }: QuadratureOptions,
 ): Task<Total | null> {
   const sharedStepCount = stepCount / 2 ** Math.floor(Math.log2(segments.length));
+  const initialStepCount = Math.max(sharedStepCount, MIN_INITIAL_STEP_COUNT);
   let panels: Panel[] = [];
   for (const segment of segments) {
-    const count = Math.max(sharedStepCount, MIN_INITIAL_STEP_COUNT);
-    panels.push(createPanel(segment, yield* sampleSegment(segment, count)));
+    panels.push(createPanel(segment, yield* sampleSegment(segment, initialStepCount)));
   }
   for (;;) {
     const total = panels.reduce((sum, panel) => addTotals(sum, panel.total), ZERO_TOTAL);
     const truncationError = sumBy(panels, (panel) => panel.truncationError);
     if (!Number.isFinite(total.error + truncationError)) return null;
-    const isStrict = sumBy(panels, ({ samples }) => samples.length) < MAX_STRICT_SAMPLE_COUNT;
-    if (truncationError <= getMaxTruncationError(total, isStrict ? tolerance : relaxedTolerance)) {
+    const sampleCount = sumBy(panels, ({ samples }) => samples.length);
+    const factor = sampleCount < MAX_STRICT_SAMPLE_COUNT ? 1 : RELAXATION_FACTOR;
+    if (truncationError <= getMaxTruncationError(total, factor * tolerance) + absoluteTolerance) {
       return { ...total, error: total.error + truncationError };
     }
-    const minError = WORST_ERROR_RATIO * getWorstError(panels);
+    const minError = REFINED_ERROR_RATIO * getWorstError(panels);
     const refinements: (Panel | Panel[])[] = [];
     for (const panel of panels) {
       refinements.push(panel.truncationError < minError ? panel : yield* refinePanel(panel));

@@ -9,7 +9,7 @@ import { runToCompletion } from '../../scheduling/task';
 import { createComplex } from '../complex';
 import { createRoundedEstimate } from '../estimate';
 
-const OPTIONS = { tolerance: 1e-10, relaxedTolerance: 1e-10, stepCount: 64 };
+const OPTIONS = { tolerance: 1e-11, stepCount: 64 };
 
 function wrapReal(f) {
   return (x) => createRoundedEstimate(createComplex(f(x)));
@@ -86,7 +86,7 @@ describe('computeIntegral', () => {
     function* findBreakpoints() {
       return { points: [], isComplete };
     }
-    const integrand = { f: wrapReal(f), findBreakpoints, listPhases: () => [] };
+    const integrand = { f: wrapReal(f), findBreakpoints, phases: [] };
     return runToCompletion(computeIntegral(integrand, 0, upper, OPTIONS));
   }
 

@@ -1,3 +1,9 @@
+/**
+ * The stages of an integral, outermost first: an oscillating tail becomes a series of finite
+ * integrals (oscillatingTail.ts); the range is split at its breakpoints, and an infinite segment is
+ * made finite (infiniteRange.ts); the ends of each segment are extrapolated (endpoints.ts); and its
+ * interior is substituted (tanhSinh.ts) and integrated (adaptiveSimpson.ts).
+ */
 import type { QuadratureOptions, Segment } from './adaptiveSimpson';
 import { integrateOpenSegments } from './endpoints';
 import { splitInfiniteRange } from './infiniteRange';
@@ -19,8 +25,8 @@ export interface Integrand {
   readonly f: EstimateFunction;
   /** Returns the breakpoints strictly between two ascending limits. */
   readonly findBreakpoints: (lower: number, upper: number) => Task<Breakpoints>;
-  /** Lists the arguments of the periodic functions in f. */
-  readonly listPhases: () => readonly Phase[];
+  /** The arguments of the periodic functions in f. */
+  readonly phases: readonly Phase[];
 }
 
 /** An integral that needs more evaluations of f than this does not converge. */
@@ -61,24 +67,24 @@ function* integrateBetween(
   return yield* integrateOpenSegments(segments, options);
 }
 
-/** Integrates in ascending x between the finite `start` and the infinite `end`. */
-function* integrateToInfinity(
+/** Integrates in ascending x between the proper limit `start` and the improper limit `end`. */
+function* integrateToImproperLimit(
   integrand: Integrand,
   start: number,
   end: number,
   options: QuadratureOptions,
 ): Task<Total | null> {
+  const { f, phases, findBreakpoints } = integrand;
   const integrate = (from: number, to: number): Task<Total | null> =>
     integrateBetween(integrand, from, to, options);
-  const phases = integrand.listPhases();
   if (phases.length === 0) return yield* integrate(start, end);
 
   // The periodic breakpoints, which this search leaves out, are found in each half period.
-  const { points } = yield* integrand.findBreakpoints(Math.min(start, end), Math.max(start, end));
-  const origin = points.at(end > 0 ? -1 : 0) ?? start;
-  const tail = findOscillatingTail(phases, origin, Math.sign(end));
+  const { points } = yield* findBreakpoints(Math.min(start, end), Math.max(start, end));
+  const origin = points.at(end > start ? -1 : 0) ?? start;
+  const tail = findOscillatingTail(phases, origin, end);
   if (!tail) return yield* integrate(start, end);
-  if (!(yield* hasVanishingTerms(integrand.f, tail))) return null;
+  if (!(yield* hasVanishingTerms(f, tail))) return null;
 
   const headTotal = yield* integrate(start, origin);
   if (!headTotal) return null;
@@ -88,20 +94,34 @@ function* integrateToInfinity(
   return tailTotal && addTotals(headTotal, tailTotal);
 }
 
+/** The integrand can oscillate without end towards ±∞, and towards 0 as sin(1/x) does. */
+function isImproperLimit({ phases }: Integrand, x: number): boolean {
+  if (x !== 0) return !Number.isFinite(x);
+  return phases.some((phase) => Math.abs(phase(0)) === Infinity);
+}
+
+/** Returns a point at which to split a range that holds more than one improper limit, or null. */
+function findSplitPoint(integrand: Integrand, lower: number, upper: number): number | null {
+  const areBothImproper = isImproperLimit(integrand, lower) && isImproperLimit(integrand, upper);
+  if (lower < 0 && upper > 0) return areBothImproper || isImproperLimit(integrand, 0) ? 0 : null;
+  return areBothImproper ? Math.sign(lower + upper) : null;
+}
+
 function* integrateAscending(
   integrand: Integrand,
   lower: number,
   upper: number,
   options: QuadratureOptions,
 ): Task<Total | null> {
-  if (lower === -Infinity && upper === Infinity) {
-    const left = yield* integrateToInfinity(integrand, 0, lower, options);
-    const right = left && (yield* integrateToInfinity(integrand, 0, upper, options));
+  const splitPoint = findSplitPoint(integrand, lower, upper);
+  if (splitPoint !== null) {
+    const left = yield* integrateAscending(integrand, lower, splitPoint, options);
+    const right = left && (yield* integrateAscending(integrand, splitPoint, upper, options));
     return left && right && addTotals(left, right);
   }
-  if (lower === -Infinity) return yield* integrateToInfinity(integrand, upper, lower, options);
-  if (upper === Infinity) return yield* integrateToInfinity(integrand, lower, upper, options);
-  return yield* integrateBetween(integrand, lower, upper, options);
+  const [start, end] = isImproperLimit(integrand, lower) ? [upper, lower] : [lower, upper];
+  const integrate = isImproperLimit(integrand, end) ? integrateToImproperLimit : integrateBetween;
+  return yield* integrate(integrand, start, end, options);
 }
 
 /**

@@ -62,10 +62,10 @@ export function* extrapolateSeries(
 
     const count = Math.max(Math.ceil(AGREEMENT_FRACTION * limits.length), MIN_AGREEMENT_COUNT);
     const spread = Math.max(...limits.slice(-count).map((limit) => getDistance(limit, value)));
-    // The terms that were not computed have the same relative error as those that were.
-    const factor = Math.max(getMagnitude(value) / partialSum.magnitude || 1, 1);
-    const error = factor * partialSum.error;
-    const magnitude = factor * partialSum.magnitude;
+    // The remainder follows from the ratio of the last terms, and so magnifies their roundoff.
+    const remainderRatio = getDistance(value, partialSum.value) / (term.magnitude || Infinity);
+    const error = partialSum.error + 2 * remainderRatio * (1 + remainderRatio) * term.error;
+    const magnitude = Math.max(getMagnitude(value), partialSum.magnitude);
     if (spread <= getMaxTruncationError({ value, error, magnitude }, tolerance)) {
       return { value, error: error + SAFETY_FACTOR * spread, magnitude };
     }

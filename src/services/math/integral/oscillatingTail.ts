@@ -1,4 +1,4 @@
-/** An oscillating integral to ∞ as a series over half periods, as in QUADPACK's QAWF. */
+/** An integral over endless oscillations as a series over half periods, as in QUADPACK's QAWF. */
 import range from 'lodash/range';
 
 import { getMaxTruncationError } from './adaptiveSimpson';
@@ -12,12 +12,10 @@ import type { EstimateFunction } from '../estimate';
 import { createBracket, findSignChange } from '../rootBracket';
 import { addTotals, type Total } from '../summation';
 
-/** The range from `origin` to ∞ in `direction`, ±1. */
 interface Tail {
   readonly origin: number;
-  readonly direction: number;
-  /** Returns the distance from `origin` after a number of half periods of the fastest phase. */
-  readonly findDistance: (halfPeriodCount: number) => number;
+  /** Returns the point that lies a number of half periods of the fastest phase from `origin`. */
+  readonly findPoint: (halfPeriodCount: number) => number;
 }
 
 /** Distances from the origin are sought between this and its reciprocal. */
@@ -28,7 +26,7 @@ const NEAR_HALF_PERIOD_COUNT = 1e9;
 const FAR_HALF_PERIOD_COUNT = 1e15;
 const MIN_DECAY_FACTOR = 15;
 
-/** The number of samples, across one octave of distance, whose maximum is the envelope of f. */
+/** The number of samples, across one octave of half periods, whose maximum is the envelope of f. */
 const ENVELOPE_SAMPLE_COUNT = 16;
 
 /** Bulirsch's sequence in half periods, on which Richardson extrapolation is stable. */
@@ -37,43 +35,47 @@ const RICHARDSON_TERM_COUNTS = [2, 4, 6, 8, 12, 16, 24, 32, 48, 64, 96];
 /** An amplitude that grows more slowly than this, as that of x·e^-x does at first, is summed right. */
 const SERIES_LIMITS = { maxTermCount: Math.max(...RICHARDSON_TERM_COUNTS), maxTermRatio: 1.2 };
 
-/** Returns null if none of `phases` grows without bound. */
+/** Returns null if none of `phases` grows without bound towards `end`, which is ±∞ or 0. */
 export function findOscillatingTail(
   phases: readonly Phase[],
   origin: number,
-  direction: number,
+  end: number,
 ): Tail | null {
+  // An infinite distance reaches `end`.
+  const getPoint = (distance: number): number =>
+    end === 0 ? origin / (1 + distance) : origin + Math.sign(end) * distance;
   const counters = phases
     .filter((phase) => Number.isFinite(phase(origin)))
     .map((phase) => {
       const initialPhase = phase(origin);
-      return (distance: number) =>
-        Math.abs(phase(origin + direction * distance) - initialPhase) / Math.PI;
+      return (distance: number) => Math.abs(phase(getPoint(distance)) - initialPhase) / Math.PI;
     })
     .filter((countHalfPeriods) => countHalfPeriods(MAX_DISTANCE) > FAR_HALF_PERIOD_COUNT);
   if (counters.length === 0) return null;
 
   // On logarithmic axes a power of x is a straight line, which one secant step solves.
-  function findDistance(halfPeriodCount: number): number {
+  function findPoint(halfPeriodCount: number): number {
     const getError = (logDistance: number): number => {
       const counts = counters.map((countHalfPeriods) => countHalfPeriods(Math.exp(logDistance)));
       return Math.log(Math.max(...counts) / halfPeriodCount);
     };
     const bound = Math.log(MAX_DISTANCE);
     const bracket = createBracket(-bound, getError(-bound), bound, getError(bound));
-    return Math.exp(runToCompletion(findSignChange(getError, bracket)).latest);
+    return getPoint(Math.exp(runToCompletion(findSignChange(getError, bracket)).latest));
   }
-  return { origin, direction, findDistance };
+  return { origin, findPoint };
 }
 
 /** Returns about the largest area of a half period after `halfPeriodCount` of them. */
 function* measureArea(f: EstimateFunction, tail: Tail, halfPeriodCount: number): Task<number> {
-  const distance = tail.findDistance(halfPeriodCount);
+  const start = tail.findPoint(halfPeriodCount);
+  const length = tail.findPoint(2 * halfPeriodCount) - start;
   const heights = yield* mapInSteps(range(ENVELOPE_SAMPLE_COUNT), (index) => {
-    const offset = tail.direction * distance * 2 ** (index / ENVELOPE_SAMPLE_COUNT);
-    return getMagnitude(f(tail.origin + offset).value);
+    // Equal steps would meet every period at the same phase.
+    const fraction = 2 ** (index / ENVELOPE_SAMPLE_COUNT) - 1;
+    return getMagnitude(f(start + fraction * length).value);
   });
-  return Math.max(...heights) * (distance / halfPeriodCount);
+  return (Math.max(...heights) * Math.abs(length)) / halfPeriodCount;
 }
 
 /** The term test. Extrapolation alone would give the divergent ∫sin x a value. */
@@ -99,14 +101,14 @@ function extrapolateWholePeriods(terms: readonly Total[], tolerance: number): To
 
 /** `integrateBetween` takes its limits in either order. Returns null if no limit emerges. */
 export function* sumHalfPeriods(
-  { origin, direction, findDistance }: Tail,
+  { origin, findPoint }: Tail,
   integrateBetween: (start: number, end: number) => Task<Total | null>,
   tolerance: number,
 ): Task<Total | null> {
   const terms: Total[] = [];
   let start = origin;
   function* integrateHalfPeriod(index: number): Task<Total | null> {
-    const end = origin + direction * findDistance(index + 1);
+    const end = findPoint(index + 1);
     const term = yield* integrateBetween(start, end);
     if (term) terms.push(term);
     start = end;
