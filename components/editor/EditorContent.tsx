@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useActiveWorkspace, useEditorState } from '@/src/context/useWorkspace';
 import type { Size } from '@/src/services/drawing/shapes';
 import type { NodePath } from '@/src/services/editor/nodes';
+import { drawRegion } from '@/src/services/typesetting/drawRegion';
 import { layoutEditor, listVisibleTiles } from '@/src/services/typesetting/editorLayout';
 import { getCursorRectangle, getNodeRectangle } from '@/src/services/typesetting/geometry';
 
@@ -26,8 +27,16 @@ export function EditorContent({ size, errorPath, scroll }: EditorContentProps): 
   const isFinal = useActiveWorkspace((workspace) => workspace.isFinal);
   const layout = useMemo(() => layoutEditor(row, size), [row, size]);
   const { frame, maxScrollOffset } = layout;
-  const { tileOffset, scrollIntoView } = scroll;
+  const { tileOffsetX, tileOffsetY, scrollIntoView } = scroll;
 
+  const tiles = useMemo(
+    () =>
+      listVisibleTiles(layout, { x: tileOffsetX, y: tileOffsetY }).map((tile) => ({
+        ...tile,
+        ...drawRegion(layout.frame, tile),
+      })),
+    [layout, tileOffsetX, tileOffsetY],
+  );
   const cursorRectangle = useMemo(() => getCursorRectangle(frame, cursor), [frame, cursor]);
   const errorRectangle = useMemo(
     () => errorPath && getNodeRectangle(frame, errorPath),
@@ -48,8 +57,8 @@ export function EditorContent({ size, errorPath, scroll }: EditorContentProps): 
       style={{ width: size.width + maxScrollOffset.x, height: size.height + maxScrollOffset.y }}
     >
       {errorRectangle && <ErrorHighlight rectangle={errorRectangle} />}
-      {listVisibleTiles(layout, tileOffset).map((tile) => (
-        <ExpressionTile key={`${tile.x},${tile.y - layout.bounds.y}`} frame={frame} {...tile} />
+      {tiles.map((tile) => (
+        <ExpressionTile key={`${tile.x},${tile.y - layout.bounds.y}`} {...tile} />
       ))}
       {!isFinal && <EditorCursor rectangle={cursorRectangle} />}
     </View>

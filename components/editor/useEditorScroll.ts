@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -11,7 +11,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useEditorState } from '@/src/context/useWorkspace';
-import type { Point, Rectangle, Size } from '@/src/services/drawing/shapes';
+import type { Rectangle, Size } from '@/src/services/drawing/shapes';
 import {
   type EditorLayout,
   getOffsetToReveal,
@@ -25,8 +25,9 @@ const TILE_OFFSET_STEP = OVERSCAN / 2;
 export interface EditorScroll {
   readonly offsetX: SharedValue<number>;
   readonly offsetY: SharedValue<number>;
-  /** The offset that selects the tiles, rounded to `TILE_OFFSET_STEP`. */
-  readonly tileOffset: Point;
+  /** The offsets that select the tiles, rounded to `TILE_OFFSET_STEP`. */
+  readonly tileOffsetX: number;
+  readonly tileOffsetY: number;
   readonly isScrollable: boolean;
   readonly scrollGesture: PanGesture;
   readonly scrollIntoView: (layout: EditorLayout, target: Rectangle) => void;
@@ -47,7 +48,8 @@ function useTileOffset(offset: SharedValue<number>): number {
 export function useEditorScroll(size: Size): EditorScroll {
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
-  const tileOffset = { x: useTileOffset(offsetX), y: useTileOffset(offsetY) };
+  const tileOffsetX = useTileOffset(offsetX);
+  const tileOffsetY = useTileOffset(offsetY);
   const maxX = useSharedValue(0);
   const maxY = useSharedValue(0);
   const isScrollable = useEditorState(({ row }) => {
@@ -74,16 +76,32 @@ export function useEditorScroll(size: Size): EditorScroll {
     },
   });
 
+  useLayoutEffect(() => {
+    if (isScrollable) return;
+    offsetX.set(0);
+    offsetY.set(0);
+  }, [isScrollable, offsetX, offsetY]);
+
   const scrollIntoView = useCallback(
     (layout: EditorLayout, target: Rectangle) => {
+      // Each write schedules work on the UI thread, and a read can wait for that thread.
+      if (!isScrollable) return;
       const { x, y } = getOffsetToReveal(layout, { x: offsetX.get(), y: offsetY.get() }, target);
       offsetX.set(x);
       offsetY.set(y);
       maxX.set(layout.maxScrollOffset.x);
       maxY.set(layout.maxScrollOffset.y);
     },
-    [offsetX, offsetY, maxX, maxY],
+    [isScrollable, offsetX, offsetY, maxX, maxY],
   );
 
-  return { offsetX, offsetY, tileOffset, isScrollable, scrollGesture, scrollIntoView };
+  return {
+    offsetX,
+    offsetY,
+    tileOffsetX,
+    tileOffsetY,
+    isScrollable,
+    scrollGesture,
+    scrollIntoView,
+  };
 }

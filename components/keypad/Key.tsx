@@ -15,8 +15,8 @@ import { getKeyColors } from './keyColors';
 import { KeyLabel } from './KeyLabel';
 import { useKeypadGesture } from './useKeypadGesture';
 
-/** The opacity of the text colour over a pressed key. */
-const HIGHLIGHT_OPACITY = 0.16;
+/** In hexadecimal: a pressed key is tinted with 16% of the text colour. */
+const HIGHLIGHT_ALPHA = '29';
 
 interface KeyProps {
   readonly keyId: KeypadKeyId;
@@ -43,8 +43,9 @@ export const Key = memo(function Key({
     controller.touchTracker,
     isDisabled ? null : keyId,
   );
+  const highlightColor = `${palette.text}${HIGHLIGHT_ALPHA}`;
   const highlightStyle = useAnimatedStyle(() => ({
-    opacity: isPressed.get() && !isDisabled ? HIGHLIGHT_OPACITY : 0,
+    backgroundColor: isPressed.get() && !isDisabled ? highlightColor : 'transparent',
   }));
 
   const shownKeyId = applyShift(keyId, shiftMode);
@@ -60,12 +61,9 @@ export const Key = memo(function Key({
         onPress={isDisabled ? undefined : () => controller.pressKey(keyId)}
       >
         <View style={[styles.face, { backgroundColor: palette[colors.fill] }]}>
-          <View style={[styles.label, isDisabled && styles.disabled]}>
+          <Animated.View style={[styles.content, isDisabled && styles.disabled, highlightStyle]}>
             {children ?? <KeyLabel keyId={shownKeyId} keyHeight={height} color={colors.label} />}
-          </View>
-          <Animated.View
-            style={[styles.highlight, { backgroundColor: palette.text }, highlightStyle]}
-          />
+          </Animated.View>
         </View>
       </KeyButton>
     </GestureDetector>
@@ -73,8 +71,7 @@ export const Key = memo(function Key({
 });
 
 const styles = StyleSheet.create({
-  face: { flex: 1, justifyContent: 'center', borderRadius: RADII.key },
-  highlight: { position: 'absolute', inset: 0, borderRadius: RADII.key },
-  label: { alignItems: 'center' },
+  face: { flex: 1, borderRadius: RADII.key },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.key },
   disabled: { opacity: DISABLED_OPACITY },
 });

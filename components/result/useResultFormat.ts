@@ -26,11 +26,13 @@ interface ResultFormat {
  */
 export function useResultFormat(value: DecimalValue, includesPolar: boolean): ResultFormat {
   const { haptics } = useServices();
-  const [form, setForm] = useState(INITIAL_FORM);
-  const [formattedValue, setFormattedValue] = useState(value);
-  if (!shallow(value, formattedValue)) {
-    setFormattedValue(value);
-    setForm(INITIAL_FORM);
+  const [choice, setChoice] = useState<{ value: DecimalValue; form: ResultForm } | null>(null);
+  if (choice && !shallow(value, choice.value)) setChoice(null);
+  const form = choice?.form ?? INITIAL_FORM;
+
+  /** Several swipe events can arrive before the next render, so it takes a function. */
+  function updateForm(getForm: (previous: ResultForm) => ResultForm): void {
+    setChoice((previous) => ({ value, form: getForm(previous?.form ?? INITIAL_FORM) }));
   }
 
   function getNextForm({ format, isPolar }: ResultForm): ResultForm {
@@ -45,13 +47,12 @@ export function useResultFormat(value: DecimalValue, includesPolar: boolean): Re
       getPointShift(shiftDecimalPoint(form.format, digitCount)) === getPointShift(form.format);
     if (hasDecimalPoint && !isAtLimit) {
       haptics.playTick();
-      // Several swipe events can arrive before the next render.
-      setForm(({ format, isPolar }) => ({
+      updateForm(({ format, isPolar }) => ({
         format: shiftDecimalPoint(format, digitCount),
         isPolar,
       }));
     }
   }
 
-  return { form, cycleNotation: () => setForm(getNextForm), moveDecimalPoint };
+  return { form, cycleNotation: () => updateForm(getNextForm), moveDecimalPoint };
 }
