@@ -1,6 +1,7 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { useCrosshair } from '@/src/context/CrosshairContext';
 import { useTouchLock } from '@/src/context/TouchLockContext';
@@ -12,6 +13,7 @@ import {
 import { locateCrosshair } from '@/src/services/plot/crosshair/drawCrosshair';
 import { describePlot } from '@/src/services/plot/describeValues';
 import { getAxis } from '@/src/services/plot/framing/typedValues';
+import type { CrosshairHandle } from '@/src/services/plot/gestures/touchSession';
 import {
   applyViewportCommand,
   VIEWPORT_COMMANDS,
@@ -34,6 +36,10 @@ interface PlotTouchAreaProps extends Omit<
   readonly onOpenDialog: OpenDialog;
 }
 
+type TouchSurfaceProps = PlotTouchAreaProps &
+  Pick<PlotGestureOptions, 'crosshairHandle'> &
+  Pick<ReturnType<typeof useCrosshair>, 'setCrosshair'>;
+
 const CROSSHAIR_COMMANDS = [
   { name: 'nextPoint', label: 'Read next point', direction: 1 },
   { name: 'previousPoint', label: 'Read previous point', direction: -1 },
@@ -43,37 +49,35 @@ const ACCESSIBILITY_ACTIONS = [...CROSSHAIR_COMMANDS, ...VIEWPORT_COMMANDS].map(
   ({ name, label }) => ({ name, label }),
 );
 
-/** Covers the canvas and takes its input: touches, and a screen reader's equivalent actions. */
-export const PlotTouchArea = memo(function PlotTouchArea({
+const TouchSurface = memo(function TouchSurface({
   view,
   traces,
   analysis,
+  setCrosshair,
   onOpenDialog,
   ...gestureOptions
-}: PlotTouchAreaProps): ReactNode {
-  const { geometry, onViewportCommit } = gestureOptions;
+}: TouchSurfaceProps): ReactNode {
+  const { geometry, crosshairHandle, onViewportCommit } = gestureOptions;
   const { panes, viewport } = geometry;
-  const { crosshair, setCrosshair } = useCrosshair();
   const { lockTouches } = useTouchLock();
   const summary = useMemo(() => describePlot(view, traces[0], analysis), [view, traces, analysis]);
-  const crosshairHandle =
-    (crosshair && locateCrosshair(view, traces, panes[0], crosshair)?.handle) ?? null;
   const axisRegions = layoutAxisRegions(panes);
 
   const gesture = usePlotGesture({
     ...gestureOptions,
-    crosshairHandle,
     onTap: (paneIndex, touch) => {
       const pane = panes[paneIndex];
       const isOnAxis = axisRegions.some(({ region }) => containsPoint(region, touch));
       if (isOnAxis && !containsPoint(pane, touch)) return;
       // The readout's buttons can appear under the finger.
       lockTouches();
-      setCrosshair(toggleCrosshair({ view, traces, pane }, touch, crosshairHandle !== null));
+      setCrosshair(toggleCrosshair({ view, traces, pane }, touch, crosshairHandle.get() !== null));
     },
     onCrosshairDrag: (paneIndex, touch) => {
-      if (!crosshair) return;
-      setCrosshair(dragCrosshair({ view, traces, pane: panes[paneIndex] }, touch, crosshair));
+      const pane = panes[paneIndex];
+      setCrosshair(
+        (crosshair) => crosshair && dragCrosshair({ view, traces, pane }, touch, crosshair),
+      );
     },
   });
 
@@ -82,7 +86,9 @@ export const PlotTouchArea = memo(function PlotTouchArea({
     if (viewportCommand) onViewportCommit(applyViewportCommand(viewportCommand, geometry));
     const direction = CROSSHAIR_COMMANDS.find(({ name }) => name === actionName)?.direction;
     if (direction) {
-      setCrosshair(stepCrosshair({ view, traces, pane: panes[0] }, crosshair, direction));
+      setCrosshair((crosshair) =>
+        stepCrosshair({ view, traces, pane: panes[0] }, crosshair, direction),
+      );
     }
   }
 
@@ -110,3 +116,18 @@ export const PlotTouchArea = memo(function PlotTouchArea({
     </GestureDetector>
   );
 });
+
+/**
+ * Covers the canvas and takes its input: touches, and a screen reader's equivalent actions. The
+ * crosshair reaches the gesture as a shared value, so that a drag does not reconfigure it each frame.
+ */
+export function PlotTouchArea(props: PlotTouchAreaProps): ReactNode {
+  const { view, traces, geometry } = props;
+  const { crosshair, setCrosshair } = useCrosshair();
+  const crosshairHandle = useSharedValue<CrosshairHandle | null>(null);
+  useEffect(() => {
+    const location = crosshair && locateCrosshair(view, traces, geometry.panes[0], crosshair);
+    crosshairHandle.set(location?.handle ?? null);
+  }, [view, traces, geometry, crosshair, crosshairHandle]);
+  return <TouchSurface {...props} crosshairHandle={crosshairHandle} setCrosshair={setCrosshair} />;
+}

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { ShapeLayer } from '@/components/ui/ShapeLayer';
@@ -15,11 +15,14 @@ interface RegionProps {
 export function SvgRegion({ region, children }: PropsWithChildren<RegionProps>): ReactNode {
   const { x = 0, y = 0, width, height } = region;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
-        {children}
-      </Svg>
-    </View>
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`${x} ${y} ${width} ${height}`}
+      style={styles.layer}
+    >
+      {children}
+    </Svg>
   );
 }
 
@@ -35,4 +38,4 @@ export const ShapeView = memo(function ShapeView({
   );
 }, isEqual);
 
-const styles = StyleSheet.create({ layer: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ layer: { position: 'absolute' } });

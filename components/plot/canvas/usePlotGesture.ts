@@ -17,7 +17,7 @@ import type { Viewport } from '@/src/services/workspace/plotState';
 
 export interface PlotGestureOptions {
   readonly geometry: PlotGeometry;
-  readonly crosshairHandle: CrosshairHandle | null;
+  readonly crosshairHandle: SharedValue<CrosshairHandle | null>;
   /** The viewport under the pointers; null between gestures. */
   readonly gestureViewport: SharedValue<Viewport | null>;
   readonly onViewportChange: (viewport: Viewport) => void;
@@ -49,7 +49,9 @@ export function usePlotGesture(options: PlotGestureOptions): PanGesture {
     onTouchesDown: ({ allTouches }) => {
       'worklet';
       const viewport = gestureViewport.get() ?? geometry.viewport;
-      touchSession.set(startTouchSession(allTouches, viewport, geometry.panes, crosshairHandle));
+      touchSession.set(
+        startTouchSession(allTouches, viewport, geometry.panes, crosshairHandle.get()),
+      );
     },
     onTouchesMove: ({ allTouches }) => {
       'worklet';

@@ -40,6 +40,7 @@ export function PlotReadouts({ plot, onOpenDialog }: PlotReadoutsProps): ReactNo
 
   const hasTiles = frequencyViewId !== 'roots';
   const isVerdictInTiles = hasTiles && analysis?.readouts.length === 0;
+  const hasVerdictLine = isLoop || !hasTiles;
   const verdictPosition = isCompact && frequencyViewId === 'bode' ? 'link' : 'line';
   return (
     <>
@@ -54,8 +55,8 @@ export function PlotReadouts({ plot, onOpenDialog }: PlotReadoutsProps): ReactNo
       <ReadoutFooter
         viewId={view.id}
         bodeMode={bodeMode}
-        verdict={isVerdictInTiles ? null : (analysis?.verdict ?? null)}
-        verdictPosition={isLoop || !hasTiles ? verdictPosition : 'none'}
+        verdict={hasVerdictLine && !isVerdictInTiles ? (analysis?.verdict ?? null) : null}
+        verdictPosition={hasVerdictLine ? verdictPosition : 'none'}
         onShowDetails={showDetails}
       />
     </>
