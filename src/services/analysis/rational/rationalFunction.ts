@@ -1,11 +1,19 @@
 import sumBy from 'lodash/sumBy';
 
-import { type Complex, conjugateComplex, isZeroComplex, ONE, ZERO } from '../../math/complex';
+import {
+  type Complex,
+  conjugateComplex,
+  getMagnitude,
+  isZeroComplex,
+  ONE,
+  ZERO,
+} from '../../math/complex';
 import type { Root } from '../../math/polynomial/polynomial';
 import {
   convertFromScaled,
   createScaled,
   divideScaled,
+  getLog2Magnitude,
   multiplyScaled,
   raiseScaled,
   type ScaledComplex,
@@ -61,6 +69,23 @@ export function listZeros({ factors }: RationalFunction): Root[] {
 export function listPoles({ factors }: RationalFunction): Root[] {
   return factors.flatMap(({ root, order }) =>
     order < 0 ? [{ value: root, multiplicity: -order }] : [],
+  );
+}
+
+export function countPoles({ factors }: RationalFunction): number {
+  return sumBy(factors, ({ order }) => Math.max(-order, 0));
+}
+
+/** Returns the right-half-plane poles that a zero cancels. They are modes of the closed loop too. */
+export function listHiddenPoles({ cancelledPoles }: RationalFunction): Root[] {
+  return cancelledPoles.filter(({ value }) => value.re > 0);
+}
+
+/** Returns log₂|K| of the asymptote K·sⁿ at s → 0. */
+export function getLowFrequencyLog2Gain({ gain, factors }: RationalFunction): number {
+  return (
+    getLog2Magnitude(gain) +
+    sumBy(factors, ({ root, order }) => order * Math.log2(getMagnitude(root) || 1))
   );
 }
 

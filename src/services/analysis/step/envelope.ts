@@ -1,14 +1,11 @@
+import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
+
 import { boundPolynomial, type Mode } from './modes';
 import type { TimeInterval, TimeSample } from './timeCurve';
 import { RADIANS_PER_TURN } from '../../math/angles';
+import { type Complex, getMagnitude } from '../../math/complex';
 import type { Interval } from '../../math/interval';
-
-/** The curve stays within `chordError` of the region between the ranges `start` and `end`. */
-interface Envelope {
-  readonly start: Interval;
-  readonly end: Interval;
-  readonly chordError: number;
-}
 
 /** Modes that differ from `carrier`, in rad/s, by less than one cycle over an interval. */
 interface Band {
@@ -16,30 +13,81 @@ interface Band {
   readonly modes: Mode[];
 }
 
-/** Returns the values that `sample` has with all of `bands` at their minimum, and at their maximum. */
-function getRange({ time, value }: TimeSample, bands: readonly Band[]): Interval {
-  let center = value;
-  let amplitude = 0;
-  for (let bandIndex = 0; bandIndex < bands.length; bandIndex++) {
-    const { modes } = bands[bandIndex];
-    let re = 0;
-    let im = 0;
-    for (let index = 0; index < modes.length; index++) {
-      const { pole, coefficients, timeUnit } = modes[index];
-      const cosine = Math.cos(pole.im * time);
-      const sine = Math.sin(pole.im * time);
-      let weight = Math.exp(pole.re * time);
-      for (let power = 0; power < coefficients.length; power++) {
-        const coefficient = coefficients[power];
-        re += weight * (coefficient.re * cosine - coefficient.im * sine);
-        im += weight * (coefficient.re * sine + coefficient.im * cosine);
-        weight *= time / timeUnit;
-      }
+/** The complex sum of a band at one time. */
+interface Phasor extends Complex {
+  readonly carrier: number;
+}
+
+/** Two sinusoids in a ratio of larger whole numbers come within about 3% of their summed amplitudes. */
+const MAX_HARMONIC_NUMERATOR = 8;
+const HARMONIC_DENOMINATORS = [1, 2, 3, 4];
+
+/** Radians of the strongest harmonic. A prime count over 12 cycles samples any such period evenly. */
+const PERIOD_ANGLES = range(97).map((index) => (12 * RADIANS_PER_TURN * index) / 97);
+
+function sumBand({ carrier, modes }: Band, time: number): Phasor {
+  let re = 0;
+  let im = 0;
+  for (let index = 0; index < modes.length; index++) {
+    const { pole, coefficients, timeUnit } = modes[index];
+    const cosine = Math.cos(pole.im * time);
+    const sine = Math.sin(pole.im * time);
+    let weight = Math.exp(pole.re * time);
+    for (let power = 0; power < coefficients.length; power++) {
+      const coefficient = coefficients[power];
+      re += weight * (coefficient.re * cosine - coefficient.im * sine);
+      im += weight * (coefficient.re * sine + coefficient.im * cosine);
+      weight *= time / timeUnit;
     }
-    center -= re;
-    amplitude += Math.hypot(re, im);
   }
-  return { min: center - amplitude, max: center + amplitude };
+  return { re, im, carrier };
+}
+
+/** Returns whether two carriers keep a ratio of small whole numbers to one radian over `duration`. */
+function isHarmonic(carrier: number, reference: number, duration: number): boolean {
+  return HARMONIC_DENOMINATORS.some((denominator) => {
+    const numerator = Math.round((denominator * carrier) / reference);
+    const slip = Math.abs(denominator * carrier - numerator * reference) * duration;
+    return numerator <= MAX_HARMONIC_NUMERATOR && slip < 1;
+  });
+}
+
+/** Each group starts with its strongest member. */
+function groupHarmonics(phasors: Phasor[], duration: number): Phasor[][] {
+  const groups: Phasor[][] = [];
+  for (const phasor of phasors.sort((left, right) => getMagnitude(right) - getMagnitude(left))) {
+    const group = groups.find(([{ carrier }]) => isHarmonic(phasor.carrier, carrier, duration));
+    if (group) group.push(phasor);
+    else groups.push([phasor]);
+  }
+  return groups;
+}
+
+/** Returns the range of the sum of `harmonics` over its period. */
+function measureWaveform(harmonics: readonly Phasor[]): Interval {
+  const amplitude = getMagnitude(harmonics[0]);
+  if (harmonics.length === 1) return { min: -amplitude, max: amplitude };
+  const values = PERIOD_ANGLES.map((angle) => {
+    const time = angle / harmonics[0].carrier;
+    return sumBy(
+      harmonics,
+      ({ re, im, carrier }) => re * Math.cos(carrier * time) - im * Math.sin(carrier * time),
+    );
+  });
+  return { min: Math.min(...values), max: Math.max(...values) };
+}
+
+/** Returns the values that `value` has with all `groups` at their minimum, and at their maximum. */
+function getRange(value: number, groups: readonly Phasor[][]): Interval {
+  let min = value;
+  let max = value;
+  for (let index = 0; index < groups.length; index++) {
+    const waveform = measureWaveform(groups[index]);
+    const groupValue = sumBy(groups[index], ({ re }) => re);
+    min += waveform.min - groupValue;
+    max += waveform.max - groupValue;
+  }
+  return { min, max };
 }
 
 /** Bounds the distance of f = mode·e^(−j·carrier·t) from its chord by max|f″|·duration²/8. */
@@ -56,12 +104,14 @@ function boundChordError(mode: Mode, carrier: number, { start, end }: TimeInterv
 }
 
 /**
- * Encloses the sum of `modes` over an interval of any number of cycles. The modes that complete no
- * cycle count with their value, and each band of the others with the modulus of its complex sum.
+ * Returns the bands that complete a cycle over `interval`, and how far the envelope of all `modes` may
+ * lie from its chord.
  */
-export function computeEnvelope(modes: readonly Mode[], interval: TimeInterval): Envelope {
-  const { start, end } = interval;
-  const bandwidth = RADIANS_PER_TURN / (end.time - start.time);
+function groupBands(
+  modes: readonly Mode[],
+  interval: TimeInterval,
+): { bands: Band[]; chordError: number } {
+  const bandwidth = RADIANS_PER_TURN / (interval.end.time - interval.start.time);
   const bands: Band[] = [{ carrier: 0, modes: [] }];
   let chordError = 0;
   for (let index = 0; index < modes.length; index++) {
@@ -72,6 +122,36 @@ export function computeEnvelope(modes: readonly Mode[], interval: TimeInterval):
     else bands.push({ carrier: omega, modes: [mode] });
     chordError += boundChordError(mode, band?.carrier ?? omega, interval);
   }
-  const cyclingBands = bands.slice(1);
-  return { start: getRange(start, cyclingBands), end: getRange(end, cyclingBands), chordError };
+  return { bands: bands.slice(1), chordError };
+}
+
+/**
+ * Encloses the sum of `modes` over an interval of any number of cycles. The modes that complete no
+ * cycle count with their value, and each band of the others with the modulus of its complex sum.
+ */
+export function boundModes(modes: readonly Mode[], interval: TimeInterval): Interval {
+  const { bands, chordError } = groupBands(modes, interval);
+  const boundSample = ({ time, value }: TimeSample): Interval =>
+    getRange(
+      value,
+      bands.map((band) => [sumBand(band, time)]),
+    );
+  const start = boundSample(interval.start);
+  const end = boundSample(interval.end);
+  const min = Math.min(start.min, end.min) - chordError;
+  const max = Math.max(start.max, end.max) + chordError;
+  return Number.isNaN(max) ? { min: -Infinity, max: Infinity } : { min, max };
+}
+
+/** Implements `TimeCurve.findEnvelope` for the sum of `modes`. */
+export function findModalEnvelope(
+  modes: readonly Mode[],
+  interval: TimeInterval,
+  tolerance: number,
+): Interval | null {
+  const { bands, chordError } = groupBands(modes, interval);
+  if (!(chordError <= tolerance)) return null;
+  const { time, value } = interval.end;
+  const phasors = bands.map((band) => sumBand(band, time));
+  return getRange(value, groupHarmonics(phasors, time - interval.start.time));
 }

@@ -1,8 +1,7 @@
 /** The inverse Laplace transform of a rational function, by partial fractions. */
 import memoize from 'lodash/memoize';
-import sumBy from 'lodash/sumBy';
 
-import { computeEnvelope } from './envelope';
+import { boundModes, findModalEnvelope } from './envelope';
 import { ceilToPowerOfTwo, expandClusters, expandPartialFractions } from './modalExpansion';
 import {
   estimateModalDuration,
@@ -13,7 +12,7 @@ import {
 } from './modes';
 import { findMidpointTime, type TimeCurve } from './timeCurve';
 import { getMagnitude } from '../../math/complex';
-import { listPoles, type RationalFunction } from '../rational/rationalFunction';
+import { countPoles, type RationalFunction } from '../rational/rationalFunction';
 
 type Sampler = (time: number, tolerance: number) => ModalSample;
 
@@ -101,16 +100,8 @@ function createCurve(modes: readonly Mode[], takeSample: Sampler): TimeCurve {
       const angle = (end.time - start.time) * estimateBandwidth(start.time, tolerance);
       return angle > 1 ? findMidpointTime(interval) : null;
     },
-    boundValues(interval) {
-      const { start, end, chordError } = computeEnvelope(modes, interval);
-      const min = Math.min(start.min, end.min) - chordError;
-      const max = Math.max(start.max, end.max) + chordError;
-      return Number.isNaN(max) ? { min: -Infinity, max: Infinity } : { min, max };
-    },
-    findEnvelope(interval, tolerance) {
-      const { end, chordError } = computeEnvelope(modes, interval);
-      return chordError <= tolerance ? end : null;
-    },
+    boundValues: (interval) => boundModes(modes, interval),
+    findEnvelope: (interval, tolerance) => findModalEnvelope(modes, interval, tolerance),
     *findDecayTime(tolerance) {
       return Math.max(0, ...getDecayTimes(tolerance).filter(Number.isFinite));
     },
@@ -125,7 +116,7 @@ function createCurve(modes: readonly Mode[], takeSample: Sampler): TimeCurve {
  * beyond the range or the precision of a double.
  */
 export function createModalCurve(transform: RationalFunction): TimeCurve | null {
-  const order = sumBy(listPoles(transform), 'multiplicity');
+  const order = countPoles(transform);
   if (order > MAX_ORDER) return null;
   const modes = expandPartialFractions(transform);
   const coefficients = modes.flatMap((mode) => mode.coefficients);

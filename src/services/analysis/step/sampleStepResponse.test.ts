@@ -70,6 +70,18 @@ it('fills the sum of the envelopes of two modes that are no harmonics', () => {
 });
 
 it.each([
+  ['1:2', '1/(s^2+1)+4/(s^2+4)', 3.125],
+  ['2:3', '4/(s^2+4)+9/(s^2+9)', 3.634],
+  ['1:2:3', '1/(s^2+1)+4/(s^2+4)+9/(s^2+9)', 4.316],
+  ['1:2, beside an unrelated mode', '1/(s^2+1)+4/(s^2+4)+7/(s^2+7)', 5.125],
+])(
+  'fills only the height of the waveform of harmonics in the ratio %s',
+  (_title, text, expected) => {
+    expect(listHeights(text, 1e6)).toEqual(Array(5).fill(expect.closeTo(expected, 1)));
+  },
+);
+
+it.each([
   ['a beat over many columns', '1/(s^2+1)+1/(s^2+1.00004)', 4],
   ['a beat over two columns', '1/(s^2+1)+1/(s^2+1.0004)', 4],
   ['three modes', '1/(s^2+1)+2/(s^2+2)+5/(s^2+5)', 6],
