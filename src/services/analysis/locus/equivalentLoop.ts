@@ -1,12 +1,11 @@
 /** Evans's form of the characteristic equation: 1 + H = 0 as 1 + k·L = 0, for a parameter k of H. */
 import dropRightWhile from 'lodash/dropRightWhile';
-import range from 'lodash/range';
 
 import type { EvaluationOptions } from '../../expression/evaluation';
 import type { BinaryOperator, SyntaxNode } from '../../expression/syntaxTree';
-import { listNodes } from '../../expression/treeQueries';
+import { listChildren, listNodes } from '../../expression/treeQueries';
 import { createComplex, ONE, ZERO } from '../../math/complex';
-import { runToCompletion } from '../../scheduling/task';
+import type { Task } from '../../scheduling/task';
 import { isRational } from '../factorization/factorization';
 import { factorizeTree } from '../factorization/factorizeTree';
 import {
@@ -26,12 +25,6 @@ interface Fraction {
   readonly denominator: Coefficients;
 }
 
-interface Context {
-  readonly symbolId: string;
-  readonly options: EvaluationOptions;
-  readonly sumContext: SumContext;
-}
-
 const UNITY = createMonomial(ONE, 0);
 const PARAMETER: Fraction = { numerator: [createMonomial(ZERO, 0), UNITY], denominator: [UNITY] };
 
@@ -49,23 +42,24 @@ function negateFraction({ numerator, denominator }: Fraction): Fraction {
 }
 
 /** Returns Σ left·right over `products`, or null if the zeros of a coefficient cannot be found. */
-function sumProducts(
-  products: readonly (readonly [Coefficients, Coefficients])[],
-  { sumContext }: Context,
-): Coefficients | null {
-  const length = Math.max(...products.map(([left, right]) => left.length + right.length - 1), 0);
-  const coefficients = range(length).map((power) => {
+function* sumProducts(
+  context: SumContext,
+  ...products: (readonly [Coefficients, Coefficients])[]
+): Task<Coefficients | null> {
+  const length = Math.max(...products.map(([left, right]) => left.length + right.length - 1));
+  const coefficients: RationalFunction[] = [];
+  for (let power = 0; power < length; power++) {
     const terms = products.flatMap(([left, right]) =>
       left.flatMap((term, index) =>
         right[power - index] ? [multiplyRationals(term, right[power - index])] : [],
       ),
     );
     const nonZeroTerms = terms.filter((term) => !isZeroFunction(term));
-    return runToCompletion(addRationals(nonZeroTerms, sumContext));
-  });
-  return coefficients.every((term) => term !== null)
-    ? dropRightWhile(coefficients, isZeroFunction)
-    : null;
+    const coefficient = yield* addRationals(nonZeroTerms, context);
+    if (!coefficient) return null;
+    coefficients.push(coefficient);
+  }
+  return dropRightWhile(coefficients, isZeroFunction);
 }
 
 /** Cancels a common factor k. Returns null unless both polynomials then have degree 1 at most. */
@@ -80,35 +74,33 @@ function createBilinear(
   return numerator.length <= 2 && denominator.length <= 2 ? { numerator, denominator } : null;
 }
 
-function applyOperator(
+function* applyOperator(
   operator: BinaryOperator,
   left: Fraction,
   right: Fraction,
-  context: Context,
-): Fraction | null {
+  context: SumContext,
+): Task<Fraction | null> {
   switch (operator) {
     case 'add':
       return createBilinear(
-        sumProducts(
-          [
-            [left.numerator, right.denominator],
-            [right.numerator, left.denominator],
-          ],
+        yield* sumProducts(
           context,
+          [left.numerator, right.denominator],
+          [right.numerator, left.denominator],
         ),
-        sumProducts([[left.denominator, right.denominator]], context),
+        yield* sumProducts(context, [left.denominator, right.denominator]),
       );
     case 'multiply':
       return createBilinear(
-        sumProducts([[left.numerator, right.numerator]], context),
-        sumProducts([[left.denominator, right.denominator]], context),
+        yield* sumProducts(context, [left.numerator, right.numerator]),
+        yield* sumProducts(context, [left.denominator, right.denominator]),
       );
     case 'subtract':
-      return applyOperator('add', left, negateFraction(right), context);
+      return yield* applyOperator('add', left, negateFraction(right), context);
     case 'divide':
-      return applyOperator('multiply', left, invertFraction(right), context);
+      return yield* applyOperator('multiply', left, invertFraction(right), context);
     case 'parallel': {
-      const sum = applyOperator('add', invertFraction(left), invertFraction(right), context);
+      const sum = yield* applyOperator('add', invertFraction(left), invertFraction(right), context);
       return sum && invertFraction(sum);
     }
     case 'power':
@@ -116,43 +108,47 @@ function applyOperator(
   }
 }
 
-function factorizeConstant(node: SyntaxNode, { options }: Context): Fraction | null {
-  const { factorization } = runToCompletion(factorizeTree(node, options));
-  return isRational(factorization) ? createConstant(factorization.rational) : null;
-}
-
-/** Returns 'constant' for a node without k, so that each largest such subtree is factorized once. */
-function expandNode(node: SyntaxNode, context: Context): Fraction | 'constant' | null {
-  const isParameter = (other: SyntaxNode): boolean =>
-    other.type === 'parameter' && other.symbolId === context.symbolId;
-  if (isParameter(node)) return PARAMETER;
-  if (node.type === 'negate') {
-    const operand = expandNode(node.operand, context);
-    return operand && operand !== 'constant' ? negateFraction(operand) : operand;
-  }
-  if (node.type !== 'binary') return listNodes(node).some(isParameter) ? null : 'constant';
-
-  let left = expandNode(node.left, context);
-  let right = expandNode(node.right, context);
-  if (left === 'constant' && right === 'constant') return 'constant';
-  if (left === 'constant') left = factorizeConstant(node.left, context);
-  if (right === 'constant') right = factorizeConstant(node.right, context);
-  return left && right && applyOperator(node.operator, left, right, context);
-}
-
 /**
  * Returns L, whose poles and zeros are the ends of the locus. Returns null unless `tree` is a bilinear
  * function of the parameter `symbolId`, as it is of a gain, a corner frequency or a component value.
  */
-export function findEquivalentLoop(
+export function* findEquivalentLoop(
   tree: SyntaxNode,
   symbolId: string,
   options: EvaluationOptions,
-): RationalFunction | null {
-  const context = { symbolId, options, sumContext: createSumContext() };
-  const loop = expandNode(tree, context);
-  if (!loop || loop === 'constant') return null;
-  const characteristic = applyOperator('add', createConstant(UNITY), loop, context)?.numerator;
-  if (characteristic?.length !== 2 || isZeroFunction(characteristic[0])) return null;
-  return multiplyRationals(characteristic[1], raiseRational(characteristic[0], -1));
+): Task<RationalFunction | null> {
+  const context = createSumContext();
+  // Only the nodes that contain k, so that each largest subtree without it is factorized once.
+  const fractions = new Map<SyntaxNode, Fraction>();
+
+  function* expandOperand(node: SyntaxNode): Task<Fraction | null> {
+    const fraction = fractions.get(node);
+    if (fraction) return fraction;
+    const { factorization } = yield* factorizeTree(node, options);
+    return isRational(factorization) ? createConstant(factorization.rational) : null;
+  }
+
+  function* expandOperation(node: SyntaxNode): Task<Fraction | null> {
+    if (node.type === 'negate') {
+      const operand = yield* expandOperand(node.operand);
+      return operand && negateFraction(operand);
+    }
+    if (node.type !== 'binary') return null;
+    const left = yield* expandOperand(node.left);
+    const right = yield* expandOperand(node.right);
+    return left && right && (yield* applyOperator(node.operator, left, right, context));
+  }
+
+  // In reverse, each node follows its children.
+  for (const node of [...listNodes(tree)].reverse()) {
+    if (node.type === 'parameter' && node.symbolId === symbolId) fractions.set(node, PARAMETER);
+    if (!listChildren(node).some((child) => fractions.has(child))) continue;
+    const fraction = yield* expandOperation(node);
+    if (!fraction) return null;
+    fractions.set(node, fraction);
+  }
+  const loop = fractions.get(tree);
+  const sum = loop && (yield* applyOperator('add', createConstant(UNITY), loop, context));
+  if (sum?.numerator.length !== 2 || isZeroFunction(sum.numerator[0])) return null;
+  return multiplyRationals(sum.numerator[1], raiseRational(sum.numerator[0], -1));
 }

@@ -23,13 +23,12 @@ import {
   expandRoots,
   type FactoredPolynomial,
   listRootValues,
-  type Root,
 } from '../../math/polynomial/polynomial';
 import { solvePolynomial } from '../../math/polynomial/roots';
 import { scaleByPowerOfTwo } from '../../math/scaledComplex';
 import type { Task } from '../../scheduling/task';
 import { factorCharacteristicPolynomial } from '../rational/characteristicPolynomial';
-import { removeRoundoff } from '../rational/productSum';
+import { removeRoundoff, scaleRoots } from '../rational/productSum';
 import {
   createMonomial,
   getRelativeDegree,
@@ -56,16 +55,14 @@ const PROBE_DIRECTIONS = [createComplex(0.8, 0.6), createComplex(-0.8, 0.6)];
 function scaleLoop(loop: RationalFunction): ScaledLoop {
   const magnitudes = loop.factors.map(({ root }) => getMagnitude(root)).filter(Boolean);
   const unitExponent = Math.floor(meanBy(magnitudes, Math.log2)) || 0;
-  const scaleRoots = (roots: Root[]): Root[] =>
-    roots.map((root) => ({ ...root, value: scaleByPowerOfTwo(root.value, -unitExponent) }));
   const gain = scaleByPowerOfTwo(
     createComplex(loop.gain.mantissa.re),
     loop.gain.exponent - unitExponent * getRelativeDegree(loop),
   );
   return {
     unit: 2 ** unitExponent,
-    numerator: { leadingCoefficient: gain, roots: scaleRoots(listZeros(loop)) },
-    denominator: { leadingCoefficient: ONE, roots: scaleRoots(listPoles(loop)) },
+    numerator: { leadingCoefficient: gain, roots: scaleRoots(listZeros(loop), -unitExponent) },
+    denominator: { leadingCoefficient: ONE, roots: scaleRoots(listPoles(loop), -unitExponent) },
   };
 }
 
@@ -140,19 +137,21 @@ export function createGainFamily(rational: RationalFunction): PoleFamily {
     expandRoots(numerator.leadingCoefficient, numerator.roots).polynomial,
   );
   return {
-    *solvePoles(gain, estimates, tolerance = 0) {
-      if (!estimates) {
+    *solvePoles(gain, prediction) {
+      if (!prediction) {
         const openLoop = multiplyRationals(rational, createMonomial(createComplex(gain), 0));
         const solution = yield* factorCharacteristicPolynomial(openLoop);
         return solution.status === 'solved' ? listRootValues(solution.roots) : null;
       }
+      const { poles, indices, tolerance } = prediction;
       const leadingCoefficient = scaleComplex(numerator.leadingCoefficient, gain);
       const roots = yield* iterateRoots(
         createFactoredEvaluator([denominator, { leadingCoefficient, roots: numerator.roots }]),
-        estimates.map(({ re, im }) => ({ re: re / unit, im: im / unit })),
+        poles.map(({ re, im }) => ({ re: re / unit, im: im / unit })),
         tolerance / unit,
+        indices,
       );
-      if (!roots.every(({ errorRadius }) => Number.isFinite(errorRadius))) return null;
+      if (!indices.every((index) => Number.isFinite(roots[index].errorRadius))) return null;
       return roots.map(({ value: { re, im } }) => ({ re: re * unit, im: im * unit }));
     },
     findMagnitudeRange: (region) => findMagnitudeRange(loop, region),

@@ -67,7 +67,7 @@ export function* createParametricLoop(
     return (yield* assessClosedLoop(response))?.stability === 'stable';
   }
 
-  const loop = findEquivalentLoop(tree, symbolId, options);
+  const loop = yield* findEquivalentLoop(tree, symbolId, options);
   if (!loop || !hasRealCoefficients(loop)) {
     const poleCount = (yield* findPoles(GENERIC_FACTOR * scale))?.length;
     if (poleCount === undefined) return null;
@@ -76,7 +76,7 @@ export function* createParametricLoop(
   const gainFamily = createGainFamily(loop);
   const rootCount = sumBy(loop.factors, ({ order }) => Math.abs(order));
   const { findCriticalValues, mayBeStable } =
-    rootCount > MAX_EXACT_ROOT_COUNT ? createSweptFamily(findPoles, scale) : gainFamily;
+    rootCount > MAX_EXACT_ROOT_COUNT ? createSweptFamily(gainFamily.solvePoles, scale) : gainFamily;
   return { ...gainFamily, findCriticalValues, mayBeStable, scale, isStable };
 }
 

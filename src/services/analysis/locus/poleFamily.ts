@@ -11,17 +11,20 @@ export interface Region {
   readonly resolution: number;
 }
 
+/** Estimates of all poles, of which those at `indices` need a correction to the distance `tolerance`. */
+export interface Prediction {
+  readonly poles: readonly Complex[];
+  readonly indices: readonly number[];
+  readonly tolerance: number;
+}
+
 /** The closed-loop poles as a function of one parameter. */
 export interface PoleFamily {
   /**
    * Returns each pole that moves as often as its multiplicity, or null if there is no solution at
-   * `value`. `estimates` allow a faster iteration, which ends within the distance `tolerance`.
+   * `value`. A `prediction` allows a faster iteration.
    */
-  readonly solvePoles: (
-    value: number,
-    estimates?: readonly Complex[],
-    tolerance?: number,
-  ) => Task<Complex[] | null>;
+  readonly solvePoles: (value: number, prediction?: Prediction) => Task<Complex[] | null>;
   /** Returns the range of |value| outside which no pole moves visibly in `region`. */
   readonly findMagnitudeRange: (region: Region) => Interval;
   /** Lists values that include every non-zero one at which the stability changes. */

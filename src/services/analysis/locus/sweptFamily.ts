@@ -5,8 +5,9 @@ import sortBy from 'lodash/sortBy';
 import type { PoleFamily } from './poleFamily';
 import type { Complex } from '../../math/complex';
 import { findMaximum, type HeightSample } from '../../math/extremum';
+import { createBracket, findSignChange } from '../../math/rootBracket';
 import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
-import { runToCompletion, type Task } from '../../scheduling/task';
+import type { Task } from '../../scheduling/task';
 
 /** Decades that the sweep extends to each side of the scale of the parameter. */
 const DECADE_COUNT = 6;
@@ -15,8 +16,8 @@ const SAMPLES_PER_DECADE = 4;
 /** Decades. Keeps the samples off round values, at which a zero often cancels a pole. */
 const SAMPLE_OFFSET = 0.0123;
 
-/** Relative. A critical value is solved to more digits than its statement shows. */
-const VALUE_TOLERANCE = 1e-7;
+/** Relative to the value. The error of the abscissa at an extremum is about its square. */
+const EXTREMUM_TOLERANCE = 3e-4;
 
 /** Relative. A smaller difference between two abscissas may be roundoff. */
 const MIN_PROMINENCE = 1e-6;
@@ -34,28 +35,15 @@ function* findExtrema(findAbscissa: AbscissaSolver, samples: HeightSample[]): Ta
     const prominence = middle.height - Math.max(left.height, right.height);
     if (left.x * right.x < 0 || prominence <= -MIN_PROMINENCE * middle.height) continue;
     const [, { x, height }] = yield* findMaximum(
-      (value) => sign * runToCompletion(findAbscissa(value)),
+      function* (value) {
+        return sign * (yield* findAbscissa(value));
+      },
       [left, middle, right],
-      Math.sqrt(VALUE_TOLERANCE) * Math.abs(middle.x),
+      EXTREMUM_TOLERANCE * Math.abs(middle.x),
     );
     extrema.push({ x, height: sign * height });
   }
   return extrema;
-}
-
-/** Bisection, since the abscissa jumps where a pole passes through infinity. */
-function* findSignChange(
-  findAbscissa: AbscissaSolver,
-  start: HeightSample,
-  endValue: number,
-): Task<number> {
-  let [min, max] = [start.x, endValue];
-  while (max - min > VALUE_TOLERANCE * Math.abs(min)) {
-    const value = (min + max) / 2;
-    if ((yield* findAbscissa(value)) * start.height > 0) min = value;
-    else max = value;
-  }
-  return (min + max) / 2;
 }
 
 /** Returns the values at which the spectral abscissa, the largest real part of a pole, changes sign. */
@@ -74,7 +62,8 @@ function* findCriticalValues(findAbscissa: AbscissaSolver, scale: number): Task<
   for (let index = 1; index < samples.length; index++) {
     const [start, end] = [samples[index - 1], samples[index]];
     if (start.x / end.x > 0 && start.height / end.height < 0) {
-      values.push(yield* findSignChange(findAbscissa, start, end.x));
+      const bracket = createBracket(start.x, start.height, end.x, end.height);
+      values.push((yield* findSignChange(findAbscissa, bracket)).latest);
     }
   }
   return values;

@@ -3,7 +3,8 @@ import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
-import type { PoleFamily, Region } from './poleFamily';
+import { listMovedIndices, matchPoles, sortPoles } from './matchPoles';
+import type { PoleFamily, Prediction, Region } from './poleFamily';
 import { type Complex, isFiniteComplex, UNDEFINED } from '../../math/complex';
 import type { Interval } from '../../math/interval';
 import type { Task } from '../../scheduling/task';
@@ -37,45 +38,19 @@ const MIN_RELATIVE_STEP = 1e-12;
 /** Ends the bisection where roundoff scatters the poles. A locus of order 12 has about 100. */
 const MAX_SAMPLE_COUNT = 2000;
 
-/**
- * Poles are compared along a direction this far off the real axis. At a breakaway point, where
- * both matches are equally near, the right pole thus always continues as the upper one.
- */
-const ORDER_SLOPE = 0.5;
-
-/** In points. A pole that moves less in a step keeps its branch without a comparison. */
-const MIN_MOVEMENT = 0.02;
-
-/** Returns `poles` in the order of the nearest of `previous`: greedily, then by pairwise exchanges. */
-function matchPoles(
-  previous: readonly Complex[],
-  poles: readonly Complex[],
+/** Displaces each of `estimates` at `indices`, for the corrector to find its pole. */
+function createPrediction(
+  estimates: readonly Complex[],
+  indices: readonly number[],
   resolution: number,
-): Complex[] {
-  const matched = poles.slice();
-  function getCost(previousIndex: number, index: number): number {
-    const im = matched[index].im - previous[previousIndex].im;
-    const re = matched[index].re - previous[previousIndex].re + ORDER_SLOPE * im;
-    return re * re + im * im;
+): Prediction {
+  const offset = ESTIMATE_OFFSET * resolution;
+  const poles = estimates.slice();
+  for (const index of indices) {
+    const { re, im } = poles[index];
+    poles[index] = { re: re + offset * Math.cos(index + 1), im: im + offset * Math.sin(index + 1) };
   }
-  const movedIndices = range(poles.length).filter(
-    (index) => getCost(index, index) > (MIN_MOVEMENT * resolution) ** 2,
-  );
-  function exchangePoles(isBetter: (first: number, second: number) => boolean): void {
-    movedIndices.forEach((first, position) =>
-      movedIndices.slice(position + 1).forEach((second) => {
-        if (isBetter(first, second))
-          [matched[first], matched[second]] = [matched[second], matched[first]];
-      }),
-    );
-  }
-  exchangePoles((first, second) => getCost(first, second) < getCost(first, first));
-  exchangePoles(
-    (first, second) =>
-      getCost(first, second) + getCost(second, first) <
-      getCost(first, first) + getCost(second, second),
-  );
-  return matched;
+  return { poles, indices, tolerance: resolution };
 }
 
 /** Tests whether the line from `start` to `end` passes `middle` at `fraction` of its length. */
@@ -139,17 +114,12 @@ export function* traceLocus(
   signs: readonly number[],
 ): Task<LocusSample[]> {
   const { resolution } = region;
-  const offset = ESTIMATE_OFFSET * resolution;
   const samples: LocusSample[] = [];
 
-  function* solveSample(value: number, estimates?: readonly Complex[]): Task<LocusSample | null> {
-    const displaced = estimates?.map(({ re, im }, index) => ({
-      re: re + offset * Math.cos(index + 1),
-      im: im + offset * Math.sin(index + 1),
-    }));
-    const poles = yield* family.solvePoles(value, displaced, resolution);
+  function* solveSample(value: number, prediction?: Prediction): Task<LocusSample | null> {
+    const poles = yield* family.solvePoles(value, prediction);
     const isComplete =
-      poles?.every(isFiniteComplex) && (!estimates || estimates.length === poles.length);
+      poles?.every(isFiniteComplex) && (!prediction || prediction.poles.length === poles.length);
     return poles && isComplete ? { value, poles } : null;
   }
 
@@ -161,9 +131,9 @@ export function* traceLocus(
       const value = start.value * (end.value / start.value) ** SPLIT_FRACTION;
       const canBisect =
         step > MIN_RELATIVE_STEP * Math.abs(value) && samples.length < MAX_SAMPLE_COUNT;
-      const middle = canBisect
-        ? yield* solveSample(value, interpolatePoles(start, end, value))
-        : null;
+      const indices = listMovedIndices(start.poles, end.poles, resolution);
+      const prediction = createPrediction(interpolatePoles(start, end, value), indices, resolution);
+      const middle = canBisect ? yield* solveSample(value, prediction) : null;
       if (!middle) {
         samples.push({ ...start, poles: start.poles.map(() => UNDEFINED) });
         samples.push({ ...end, poles: matchPoles(start.poles, end.poles, resolution) });
@@ -172,8 +142,8 @@ export function* traceLocus(
       const middlePoles = matchPoles(start.poles, middle.poles, resolution);
       const endPoles = matchPoles(middlePoles, end.poles, resolution);
       const fraction = (value - start.value) / step;
-      const isAccepted = start.poles.every((pole, index) =>
-        isStraight(region, pole, middlePoles[index], endPoles[index], fraction),
+      const isAccepted = indices.every((index) =>
+        isStraight(region, start.poles[index], middlePoles[index], endPoles[index], fraction),
       );
       if (isAccepted) samples.push({ value, poles: middlePoles }, { ...end, poles: endPoles });
       else pending.push(end, middle);
@@ -181,11 +151,13 @@ export function* traceLocus(
   }
 
   for (const value of listInitialValues(family.findMagnitudeRange(region), signs)) {
-    const sample = yield* solveSample(value, samples.at(-1)?.poles);
+    const estimates = samples.at(-1)?.poles;
+    const prediction =
+      estimates && createPrediction(estimates, range(estimates.length), resolution);
+    const sample = yield* solveSample(value, prediction);
     if (!sample) continue;
     if (samples.length > 0) yield* appendStep(sample);
-    else
-      samples.push({ value, poles: sortBy(sample.poles, ({ re, im }) => -re - ORDER_SLOPE * im) });
+    else samples.push({ value, poles: sortPoles(sample.poles) });
   }
-  return samples;
+  return samples.length > 1 ? samples : [];
 }

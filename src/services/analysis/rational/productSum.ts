@@ -125,7 +125,7 @@ export function* solveProductSum(products: readonly Product[]): Task<SumSolution
       gain.mantissa,
       gain.exponent + frequencyShift * degree - gainShift,
     ),
-    roots: shiftRoots(roots, -frequencyShift),
+    roots: scaleRoots(roots, -frequencyShift),
   }));
   const expansions: Expansion[] = [];
   for (const term of terms) {
@@ -143,13 +143,14 @@ export function* solveProductSum(products: readonly Product[]): Task<SumSolution
   return {
     status: 'solved',
     gain: createScaled(sum[degree], gainShift - frequencyShift * degree),
-    roots: shiftRoots(roots, frequencyShift),
+    roots: scaleRoots(roots, frequencyShift),
     degree,
     checkAccuracy: () => areRootsAccurate(monic, roots),
   };
 }
 
-function shiftRoots(roots: readonly Root[], exponent: number): Root[] {
+/** Multiplies `roots` by 2^`exponent`. */
+export function scaleRoots(roots: readonly Root[], exponent: number): Root[] {
   return roots.map(({ value, multiplicity }) => ({
     value: scaleByPowerOfTwo(value, exponent),
     multiplicity,

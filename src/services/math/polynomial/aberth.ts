@@ -1,4 +1,6 @@
 /** The Aberth–Ehrlich iteration for all roots of a polynomial, with Bini's initial values. */
+import range from 'lodash/range';
+
 import type { PolynomialEvaluator } from './evaluators';
 import type { Polynomial } from './polynomial';
 import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
@@ -67,13 +69,14 @@ function sumReciprocalDistances(roots: readonly Complex[], rootIndex: number): C
 }
 
 /**
- * Refines all roots together, and yields between sweeps. A root has converged once its Newton
- * correction is roundoff, or within the distance `tolerance`.
+ * Refines the roots at `indices` together, and yields between sweeps. A root has converged once its
+ * Newton correction is roundoff, or within the distance `tolerance`.
  */
 export function* iterateRoots(
   evaluate: PolynomialEvaluator,
   initialRoots: readonly Complex[],
   tolerance = 0,
+  indices: readonly number[] = range(initialRoots.length),
 ): Task<RootEstimate[]> {
   const { hypot } = Math;
   const roots = initialRoots.slice();
@@ -99,7 +102,7 @@ export function* iterateRoots(
     return residual > slope * (maxError + CONVERGENCE_TOLERANCE * hypot(root.re, root.im));
   }
 
-  let activeIndices = roots.map((_, index) => index).filter(stepRoot);
+  let activeIndices = indices.filter(stepRoot);
   for (let sweepCount = 1; sweepCount < MAX_SWEEP_COUNT && activeIndices.length > 0; sweepCount++) {
     yield UNKNOWN_PROGRESS;
     activeIndices = activeIndices.filter(stepRoot);
