@@ -12,6 +12,7 @@ import {
 } from './levelCrossings';
 import { findLowFrequencyLaw } from './powerLaw';
 import { insertPoints, isFinitePoint, type ResponsePoint } from './responsePoint';
+import { boundRipple, mayEnterRange } from './rippleBounds';
 import { scanResponse } from './scanResponse';
 import { SEARCH_LIMITS } from './searchLimits';
 import { memoizeTask } from '../scheduling/shareTask';
@@ -108,7 +109,8 @@ const findUnityCrossings = memoizeTask(function* (response: FrequencyResponse): 
   const crossings = yield* solveFirstCrossings(response, intervals, maxCrossoverCount);
   return {
     gainPoints: [...crossings, ...listNyquistCrossovers(response, UNITY_GAIN)],
-    isComplete: intervals.length <= maxCrossoverCount,
+    isComplete:
+      intervals.length <= maxCrossoverCount && !mayEnterRange(yield* boundRipple(response), 0, 0),
   };
 });
 

@@ -4,12 +4,12 @@ import minBy from 'lodash/minBy';
 import union from 'lodash/union';
 
 import type { FrequencyResponse } from './frequencyResponse';
+import { runSearch } from './gridEvaluation';
 import { getDefinedPhaseDeg, type ResponsePoint } from './responsePoint';
 import { SEARCH_LIMITS } from './searchLimits';
 import { RADIANS_PER_TURN } from '../math/angles';
 import { findMaximum } from '../math/extremum';
-import { UNKNOWN_PROGRESS } from '../scheduling/progress';
-import { runToCompletion, type Task } from '../scheduling/task';
+import type { Task } from '../scheduling/task';
 
 export type Quantity = 'magnitudeDb' | 'phaseDeg';
 
@@ -53,7 +53,7 @@ function listTurningIndices(points: readonly ResponsePoint[], quantity: Quantity
 }
 
 function* locateExtremum(
-  { evaluatePoint, batchSize }: FrequencyResponse,
+  response: FrequencyResponse,
   bracket: readonly ResponsePoint[],
   getHeight: (point: ResponsePoint) => number,
   tolerance: number,
@@ -63,13 +63,12 @@ function* locateExtremum(
     height: getHeight(point),
   }));
   const search = findMaximum(
-    (omega) => getHeight(evaluatePoint(omega)),
+    (omega) => getHeight(response.evaluatePoint(omega)),
     [left, best, right],
     tolerance * (right.x - left.x),
   );
-  yield UNKNOWN_PROGRESS;
-  const [, extremum] = batchSize === 1 ? yield* search : runToCompletion(search);
-  return evaluatePoint(extremum.x);
+  const [, extremum] = yield* runSearch(response, search);
+  return response.evaluatePoint(extremum.x);
 }
 
 /**

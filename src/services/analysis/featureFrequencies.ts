@@ -1,9 +1,9 @@
-import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
 import type { Factorization } from './factorization/factorization';
 import { getPrincipalRoot, listPeriodicRoots } from './factorization/periodicRoots';
 import {
+  getLowFrequencyLog2Gain,
   getOrderAt,
   getRelativeDegree,
   multiplyRationals,
@@ -27,8 +27,12 @@ export const ASYMPTOTE_RATIO = 1e3;
 export const MIN_OMEGA = 1e-60;
 const MAX_OMEGA = 1e60;
 
+export function isAnalyzedFrequency(omega: number): boolean {
+  return omega > MIN_OMEGA && omega < MAX_OMEGA;
+}
+
 export function sortFrequencies(omegas: readonly number[]): number[] {
-  return sortDistinct(omegas.filter((omega) => omega > MIN_OMEGA && omega < MAX_OMEGA));
+  return sortDistinct(omegas.filter(isAnalyzedFrequency));
 }
 
 export function listRoots(rationals: readonly RationalFunction[]): Complex[] {
@@ -44,9 +48,7 @@ export function listResonances(rationals: readonly RationalFunction[]): number[]
 function listUnityFrequencies(rational: RationalFunction): number[] {
   const highLog2Gain = getLog2Magnitude(rational.gain);
   const highSlope = -getRelativeDegree(rational);
-  const lowLog2Gain =
-    highLog2Gain +
-    sumBy(rational.factors, ({ root, order }) => order * Math.log2(getMagnitude(root) || 1));
+  const lowLog2Gain = getLowFrequencyLog2Gain(rational);
   const lowSlope = getOrderAt(rational, ZERO);
   return [2 ** (-lowLog2Gain / lowSlope), 2 ** (-highLog2Gain / highSlope)];
 }

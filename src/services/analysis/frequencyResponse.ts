@@ -1,6 +1,6 @@
 import { wrapGainPhase } from './factorization/continuousLogarithm';
 import { expandSums } from './factorization/expandSums';
-import { type Factorization, hasClosedForm, listDenominators } from './factorization/factorization';
+import { hasClosedForm, listDenominators } from './factorization/factorization';
 import { type FactorizedTree, factorizeTree } from './factorization/factorizeTree';
 import { findSamplePeriod } from './factorization/polynomialsInZ';
 import { createProductLogarithm } from './factorization/productLogarithm';
@@ -90,10 +90,20 @@ function inspectNotation(tree: SyntaxNode): Notation {
   };
 }
 
-function classifyResponse(factorization: Factorization, { hasTemplate }: Notation): ResponseKind {
+function classifyResponse(
+  tree: FactorizedTree,
+  { hasTemplate, hasVariableExponent }: Notation,
+): ResponseKind {
+  const { factorization } = tree;
   const { irrationalFactors } = factorization;
   if (hasClosedForm(factorization)) return 'closedForm';
   if (irrationalFactors.every(({ terms }) => terms)) return 'quasiRational';
+  if (
+    irrationalFactors.every(({ isAnalytic }) => isAnalytic) &&
+    !hasVariableExponent &&
+    !tree.hasUnsolvedSum
+  )
+    return 'fractional';
   return hasTemplate ? 'calculus' : 'irrational';
 }
 
@@ -107,7 +117,7 @@ export function assembleResponse(tree: FactorizedTree, notation: Notation): Freq
   const { factorization } = tree;
   const { rational, delay, irrationalFactors } = factorization;
   const { evaluate, unwrapPhase } = createProductLogarithm(factorization);
-  const kind = classifyResponse(factorization, notation);
+  const kind = classifyResponse(tree, notation);
   const phaseOffset = notation.isComplex ? 0 : getRealNotationOffset(rational);
   const samplePeriod = findSamplePeriod(factorization, tree.writtenDelays);
   const isSampled = samplePeriod !== null && listDenominators(factorization).length > 0;
@@ -153,6 +163,11 @@ export function createFrequencyResponse(
   options: EvaluationOptions,
 ): FrequencyResponse {
   return runToCompletion(computeFrequencyResponse(tree, options));
+}
+
+/** Returns whether H is a formula with a factor whose zeros and poles are not all known. */
+export function hasUnknownFactor({ kind }: FrequencyResponse): boolean {
+  return kind === 'fractional' || kind === 'irrational';
 }
 
 export function isSampledSystem({ nyquistFrequency }: FrequencyResponse): boolean {

@@ -3,9 +3,9 @@ import sumBy from 'lodash/sumBy';
 import type { Quantity } from './extrema';
 import { createRationalLogarithm } from './factorization/rationalLogarithm';
 import type { FrequencyResponse } from './frequencyResponse';
+import { runSearch } from './gridEvaluation';
 import { DECIBELS_PER_NEPER, isFinitePoint, type ResponsePoint } from './responsePoint';
-import { createBracket, getSecantPoint, narrowBracket } from '../math/rootBracket';
-import { UNKNOWN_PROGRESS } from '../scheduling/progress';
+import { createBracket, findSignChange } from '../math/rootBracket';
 import type { Task } from '../scheduling/task';
 
 /** A value of the magnitude, or a value of the phase together with all that differ by 360°. */
@@ -36,12 +36,6 @@ const MAX_LEVEL_ERROR = 1e-4;
 /** Over this relative distance in ω, only a zero or a pole changes the magnitude by so many dB. */
 const NEIGHBOR_DISTANCE = 1e-6;
 const MAX_NEIGHBOR_CHANGE_DB = 3;
-
-/** Relative width at which an interval spans only a few doubles. */
-const MIN_RELATIVE_WIDTH = 4 * Number.EPSILON;
-
-/** The solver converges in about 8 steps, and never at a jump. */
-const MAX_SOLVER_STEP_COUNT = 40;
 
 /** Jumps over a level after which the search for crossings ends. */
 const MAX_JUMP_COUNT = 8;
@@ -127,8 +121,8 @@ function isBesideAxisRoot(response: FrequencyResponse, point: ResponsePoint): bo
 }
 
 /**
- * Solves for crossing number `crossingIndex` of `interval` by the Illinois method in ln ω. Returns
- * null if the quantity jumps over the value, or ends on it at a zero or a pole.
+ * Solves for crossing number `crossingIndex` of `interval` by the Illinois method. Returns null
+ * if the quantity jumps over the value, or ends on it at a zero or a pole.
  */
 export function* solveCrossing(
   response: FrequencyResponse,
@@ -136,17 +130,12 @@ export function* solveCrossing(
   crossingIndex: number,
 ): Task<ResponsePoint | null> {
   const value = firstValue + 360 * crossingIndex * Math.sign(right[quantity] - left[quantity]);
-  let latest = right;
-  const logWidth = Math.log(right.omega / left.omega);
-  let bracket = createBracket(-logWidth, left[quantity] - value, 0, right[quantity] - value);
-
-  for (let stepIndex = 0; stepIndex < MAX_SOLVER_STEP_COUNT; stepIndex++) {
-    const logRatio = getSecantPoint(bracket);
-    if (!(Math.abs(logRatio - bracket.latest) > MIN_RELATIVE_WIDTH)) break;
-    if (stepIndex % response.batchSize === 0) yield UNKNOWN_PROGRESS;
-    latest = response.evaluatePoint(right.omega * Math.exp(logRatio));
-    bracket = narrowBracket(bracket, logRatio, latest[quantity] - value);
-  }
+  const search = findSignChange(
+    (omega) => response.evaluatePoint(omega)[quantity] - value,
+    createBracket(left.omega, left[quantity] - value, right.omega, right[quantity] - value),
+  );
+  const bracket = yield* runSearch(response, search);
+  const latest = response.evaluatePoint(bracket.latest);
   if (!isFinitePoint(latest)) return null;
   if (response.kind === 'closedForm') return latest;
   const isJump = !(Math.abs(bracket.latestError) < MAX_LEVEL_ERROR);

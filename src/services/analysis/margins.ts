@@ -4,6 +4,8 @@ import { findGainPoints, findPhasePoints, hasEndlessCrossovers } from './crossov
 import { type FrequencyResponse, isSampledSystem } from './frequencyResponse';
 import { findCriticalPhaseDeg } from './nyquistCriterion';
 import type { ResponsePoint } from './responsePoint';
+import { boundRipple, mayEnterRange } from './rippleBounds';
+import { hasUnsolvedRipple } from './scanResponse';
 import { assessClosedLoop } from './stability';
 import { memoizeTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
@@ -36,6 +38,8 @@ export interface Margins {
   readonly phaseMargin: GainCrossover | null;
   /** The margin closest to 0 dB or, with `hasUnwrappedMargin`, the lowest one. */
   readonly gainMargin: PhaseCrossover | null;
+  /** Whether a margin is null because a ripple may hide a more critical crossover. */
+  readonly isUnknown: Readonly<Record<'phaseMargin' | 'gainMargin', boolean>>;
 }
 
 /** A margin below this many dB or degrees is the error of solving for its crossover. */
@@ -97,6 +101,15 @@ function shortenList<Crossover extends { readonly omega: number }>(
   );
 }
 
+function* mayHideGainMargin(
+  response: FrequencyResponse,
+  found: PhaseCrossover,
+  isLowest: boolean,
+): Task<boolean> {
+  const marginDb = isLowest ? found.gainMarginDb : Math.abs(found.gainMarginDb);
+  return mayEnterRange(yield* boundRipple(response), -marginDb, isLowest ? Infinity : marginDb);
+}
+
 /** Finds the crossovers over all frequencies, or up to π/T, whatever range is plotted. */
 export const computeMargins = memoizeTask(function* (response: FrequencyResponse): Task<Margins> {
   const { gainPoints, isComplete } = yield* findGainPoints(response);
@@ -114,12 +127,20 @@ export const computeMargins = memoizeTask(function* (response: FrequencyResponse
   const phaseMargin = minBy(candidates, ({ phaseMarginDeg }) => rankMargin(phaseMarginDeg)) ?? null;
   const gainMargin = minBy(phaseCrossovers, ({ gainMarginDb }) => rankMargin(gainMarginDb)) ?? null;
   const listedGainCrossovers = shortenList(response, gainCrossovers, phaseMargin);
+  const hasHiddenCrossovers = !isComplete && hasUnsolvedRipple(response);
+  const isUnknown = {
+    phaseMargin: hasHiddenCrossovers,
+    gainMargin:
+      gainMargin !== null &&
+      (hasHiddenCrossovers || (yield* mayHideGainMargin(response, gainMargin, hasUnwrappedMargin))),
+  };
   return {
     gainCrossovers: listedGainCrossovers,
     hasAllGainCrossovers: isComplete && listedGainCrossovers.length === gainCrossovers.length,
     phaseCrossovers: shortenList(response, phaseCrossovers, gainMargin),
     hasUnwrappedMargin,
-    phaseMargin,
-    gainMargin,
+    phaseMargin: isUnknown.phaseMargin ? null : phaseMargin,
+    gainMargin: isUnknown.gainMargin ? null : gainMargin,
+    isUnknown,
   };
 });

@@ -1,7 +1,7 @@
 import { countUnstableZeros } from './argumentPrinciple';
 import { findGainPoints } from './crossovers';
 import { listDenominators } from './factorization/factorization';
-import type { FrequencyResponse } from './frequencyResponse';
+import { type FrequencyResponse, hasUnknownFactor } from './frequencyResponse';
 import { findHighFrequencyLaw, findLowFrequencyLaw } from './powerLaw';
 import { countUnstableRoots } from './rational/poleStability';
 import { getOrderAt, listPoles } from './rational/rationalFunction';
@@ -17,9 +17,9 @@ function* findOriginHalfTurns(response: FrequencyResponse): Task<number | null> 
 }
 
 /** Counts the right-half-plane poles of the rational part that no unknown factor can cancel. */
-function countRationalUnstablePoles({ factorization, operands, kind }: FrequencyResponse): number {
-  const unknownOperands = kind === 'irrational' ? operands : [];
-  const poles = listPoles(factorization.rational).filter(({ value }) =>
+function countRationalUnstablePoles(response: FrequencyResponse): number {
+  const unknownOperands = hasUnknownFactor(response) ? response.operands : [];
+  const poles = listPoles(response.factorization.rational).filter(({ value }) =>
     unknownOperands.every((operand) => getOrderAt(operand, value) === 0),
   );
   return countUnstableRoots(poles);

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import {
   getOrderAt,
+  listHiddenPoles,
   listPoles,
   listZeros,
   type RationalFunction,
@@ -57,9 +58,7 @@ export function listPolesAndZeros({ rational }: RationalTransferFunction): Poles
   return {
     poles: describeRoots(listPoles(rational)),
     zeros: describeRoots(listZeros(rational)),
-    cancelledUnstablePoles: describeRoots(
-      rational.cancelledPoles.filter(({ value }) => value.re > 0),
-    ),
+    cancelledUnstablePoles: describeRoots(listHiddenPoles(rational)),
     dcGain: computeDcGain(rational),
   };
 }

@@ -7,8 +7,10 @@ import {
   type GridOptions,
 } from './frequencyGrid';
 import type { FrequencyResponse } from './frequencyResponse';
+import { evaluateGridSparsely } from './gridEvaluation';
+import { refineBends } from './refineBends';
 import { insertPoints, isFinitePoint, type ResponsePoint } from './responsePoint';
-import { traceResponse } from './traceResponse';
+import { SEARCH_LIMITS } from './searchLimits';
 import { estimateProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 
@@ -77,7 +79,12 @@ function* sampleBodeTraces(response: FrequencyResponse, options: GridOptions): T
     axisDistance: clearance / 2,
   };
   const omegas = createFrequencyGrid(response, options, resolution);
-  const trace = yield* traceResponse(response, omegas, {
+  const grid = yield* evaluateGridSparsely(
+    response,
+    omegas,
+    SEARCH_LIMITS[response.kind].sampleStride,
+  );
+  const trace = yield* refineBends(response, grid, {
     logStep,
     maxEvaluationCount: MAX_REFINEMENT_COUNT,
   });

@@ -6,9 +6,10 @@ import { hasKnownRoots } from './factorization/factorization';
 import { ASYMPTOTE_RATIO } from './featureFrequencies';
 import { createFrequencyGrid } from './frequencyGrid';
 import { type FrequencyResponse, isSampledSystem } from './frequencyResponse';
+import { evaluateGrid } from './gridEvaluation';
+import { refineBends } from './refineBends';
 import { insertPoints, isFinitePoint, type ResponsePoint } from './responsePoint';
 import { SEARCH_LIMITS } from './searchLimits';
-import { traceResponse } from './traceResponse';
 import { RADIANS_PER_TURN } from '../math/angles';
 import { estimateProgress } from '../scheduling/progress';
 import { memoizeTask } from '../scheduling/shareTask';
@@ -43,9 +44,14 @@ const RIPPLE_END_RATIO = 4;
 /** Steps that the scan takes for a typical response with an integral. */
 const EXPECTED_STEP_COUNT = 400;
 
-/** Returns evenly spaced frequencies for the ripple of the sums of delays whose roots are unknown. */
+/** Returns whether H holds a sum of delays whose roots are unknown. */
+export function hasUnsolvedRipple({ rippleDelay, factorization }: FrequencyResponse): boolean {
+  return rippleDelay > 0 && !hasKnownRoots(factorization);
+}
+
+/** Returns evenly spaced frequencies for the ripple of such a sum. */
 function listRippleFrequencies(response: FrequencyResponse, omegaMax: number): number[] {
-  if (response.rippleDelay === 0 || hasKnownRoots(response.factorization)) return [];
+  if (!hasUnsolvedRipple(response)) return [];
   const step = RADIANS_PER_TURN / RIPPLE_SAMPLE_COUNT / response.rippleDelay;
   const listSamples = (start: number, count: number): number[] =>
     times(Math.min(count, MAX_RIPPLE_SAMPLE_COUNT), (index) => start + (index + 1) * step);
@@ -70,6 +76,14 @@ function listScanFrequencies(response: FrequencyResponse): number[] {
   ];
 }
 
+function* traceResponse(response: FrequencyResponse): Task<ResponsePoint[]> {
+  const grid = yield* evaluateGrid(response, listScanFrequencies(response));
+  return yield* refineBends(response, grid, {
+    logStep: Math.LN10 / SEARCH_LIMITS[response.kind].samplesPerDecade,
+    maxEvaluationCount: MAX_REFINEMENT_COUNT,
+  });
+}
+
 /** Returns `extrema` and the isolated points of `trace` at which the magnitude is `limitDb`. */
 function addAxisRoots(
   extrema: readonly ResponsePoint[],
@@ -90,11 +104,8 @@ function addAxisRoots(
 export const scanResponse = memoizeTask(function* (
   response: FrequencyResponse,
 ): Task<ResponseScan> {
-  const tracing = traceResponse(response, listScanFrequencies(response), {
-    logStep: Math.LN10 / SEARCH_LIMITS[response.kind].samplesPerDecade,
-    maxEvaluationCount: MAX_REFINEMENT_COUNT,
-  });
-  const trace = yield* estimateProgress(tracing, EXPECTED_STEP_COUNT);
+  if (response.hasExtremeDelay) return { points: [], peaks: [], notches: [] };
+  const trace = yield* estimateProgress(traceResponse(response), EXPECTED_STEP_COUNT);
   const { maxima, minima } = yield* findExtrema(response, trace, 'magnitudeDb');
   return {
     points: insertPoints(trace, [...maxima, ...minima]),

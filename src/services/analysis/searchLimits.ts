@@ -1,9 +1,10 @@
 /**
  * 'closedForm': a rational function times a delay. 'quasiRational': any other combination of rational
- * terms and delays. 'irrational': any other formula. 'calculus': one with a numerical integral,
- * derivative or sum.
+ * terms and delays. 'fractional': one of rational terms and fractional powers. 'irrational': any other
+ * formula. 'calculus': one with a numerical integral, derivative or sum.
  */
-export type ResponseKind = 'closedForm' | 'quasiRational' | 'irrational' | 'calculus';
+export type ResponseKind =
+  'closedForm' | 'quasiRational' | 'fractional' | 'irrational' | 'calculus';
 
 interface SearchLimits {
   /** rad/s. Where features are searched for when the expression does not reveal all of them. */
@@ -14,6 +15,8 @@ interface SearchLimits {
   readonly tailRatios: readonly number[];
   /** Ratios beyond the feature range at which, in turn, H is compared with a power law. */
   readonly powerLawRatios: readonly number[];
+  /** Where a Bode curve is straight, one sample in this many is evaluated. */
+  readonly sampleStride: number;
   /** The share that H gets of the evaluations that refine a curve. */
   readonly refinementShare: number;
   /** Of each quantity. A comb filter has extrema without end. */
@@ -27,28 +30,32 @@ const CLOSED_FORM_LIMITS: SearchLimits = {
   samplesPerDecade: 10,
   tailRatios: [1e1, 1e2, 1e4],
   powerLawRatios: [1e7],
+  sampleStride: 1,
   refinementShare: 1,
-  maxExtremumCount: 256,
+  maxExtremumCount: 512,
   maxCrossoverCount: 64,
+};
+
+const IRRATIONAL_LIMITS: SearchLimits = {
+  ...CLOSED_FORM_LIMITS,
+  assumedScales: [1e-2, 1e4],
+  samplesPerDecade: 30,
+  powerLawRatios: [1, 1e2, 1e5, 1e10, 1e20, 1e50],
+  maxExtremumCount: 24,
+  maxCrossoverCount: 32,
 };
 
 export const SEARCH_LIMITS: Readonly<Record<ResponseKind, SearchLimits>> = {
   closedForm: CLOSED_FORM_LIMITS,
-  quasiRational: { ...CLOSED_FORM_LIMITS, powerLawRatios: [1, 1e2, 1e5] },
-  irrational: {
-    assumedScales: [1e-2, 1e4],
-    samplesPerDecade: 30,
-    tailRatios: CLOSED_FORM_LIMITS.tailRatios,
-    powerLawRatios: [1, 1e2, 1e5, 1e10, 1e20, 1e50],
-    refinementShare: 1,
-    maxExtremumCount: 24,
-    maxCrossoverCount: 32,
-  },
+  quasiRational: { ...CLOSED_FORM_LIMITS, powerLawRatios: [1, 1e2, 1e5], sampleStride: 4 },
+  fractional: { ...IRRATIONAL_LIMITS, samplesPerDecade: 10, sampleStride: 4 },
+  irrational: IRRATIONAL_LIMITS,
   calculus: {
     assumedScales: [1e-1, 1e2],
     samplesPerDecade: 12,
     tailRatios: [],
     powerLawRatios: [1],
+    sampleStride: 1,
     refinementShare: 1 / 8,
     maxExtremumCount: 4,
     maxCrossoverCount: 6,

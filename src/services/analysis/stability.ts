@@ -1,5 +1,3 @@
-import sumBy from 'lodash/sumBy';
-
 import { countUnstableZeros } from './argumentPrinciple';
 import { computeClosedLoop, computeReturnDifference, solveClosedLoopPoles } from './closedLoop';
 import { findGainPoints } from './crossovers';
@@ -13,11 +11,11 @@ import {
   UNIT_FACTORIZATION,
 } from './factorization/factorization';
 import { getPrincipalRoot } from './factorization/periodicRoots';
-import type { FrequencyResponse } from './frequencyResponse';
+import { type FrequencyResponse, hasUnknownFactor } from './frequencyResponse';
 import { countPolesByEncirclements } from './nyquistCriterion';
 import { findHighFrequencyLaw, findLowFrequencyLaw } from './powerLaw';
 import { classifyPoles, countUnstableRoots, type Stability } from './rational/poleStability';
-import { hasRealCoefficients, listPoles, listZeros } from './rational/rationalFunction';
+import { countPoles, hasRealCoefficients, listPoles, listZeros } from './rational/rationalFunction';
 import type { Root } from '../math/polynomial/polynomial';
 import { memoizeTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
@@ -48,8 +46,7 @@ function* assessByRoots(response: FrequencyResponse): Task<ClosedLoopAssessment 
   const { roots, degree } = characteristic;
   const stability = classifyPoles(roots);
   // The degree drops when H(∞) = −1: a pole at infinity is on the boundary, like one on the axis.
-  const hasPoleAtInfinity =
-    degree < sumBy(listPoles(response.factorization.rational), 'multiplicity');
+  const hasPoleAtInfinity = degree < countPoles(response.factorization.rational);
   const isMarginal = stability === 'stable' && hasPoleAtInfinity;
   return assessPoleCount(countUnstableRoots(roots), isMarginal ? 'marginal' : stability);
 }
@@ -127,8 +124,7 @@ function* assessReturnDifference(response: FrequencyResponse): Task<ClosedLoopAs
 
 /** An unknown factor may have unstable poles of its own, so only 'unstable' is certain. */
 function* assessByLowerBound(response: FrequencyResponse): Task<ClosedLoopAssessment> {
-  const isCountable =
-    response.kind === 'irrational' && !(yield* passesThroughCriticalPoint(response));
+  const isCountable = hasUnknownFactor(response) && !(yield* passesThroughCriticalPoint(response));
   const minPoleCount = isCountable ? yield* countPolesByEncirclements(response) : null;
   return { stability: (minPoleCount ?? 0) > 0 ? 'unstable' : 'undecided', unstablePoleCount: null };
 }

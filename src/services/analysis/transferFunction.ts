@@ -1,5 +1,5 @@
 import { isRational } from './factorization/factorization';
-import type { FrequencyResponse } from './frequencyResponse';
+import { type FrequencyResponse, isSampledSystem } from './frequencyResponse';
 import { factorCharacteristicPolynomial } from './rational/characteristicPolynomial';
 import {
   createFromZeros,
@@ -25,7 +25,13 @@ import type { Task } from '../scheduling/task';
 
 /** 'orderTooHigh' also covers coefficients beyond the range of a double. */
 export type NonRationalReason =
-  'deadTime' | 'irrational' | 'complexCoefficients' | 'orderTooHigh' | 'undefined';
+  | 'deadTime'
+  | 'extremeDelay'
+  | 'sampled'
+  | 'irrational'
+  | 'complexCoefficients'
+  | 'orderTooHigh'
+  | 'undefined';
 
 /** A rational function of s with real coefficients, in lowest terms. */
 export interface RationalTransferFunction {
@@ -84,6 +90,8 @@ export function getTransferFunction(response: FrequencyResponse): TransferFuncti
   const { rational } = factorization;
   if (response.isUndefined) return createUnavailable('undefined');
   if (isZeroFunction(rational)) return createTransferFunction(cancelAllPoles(rational));
+  if (response.hasExtremeDelay) return createUnavailable('extremeDelay');
+  if (isSampledSystem(response)) return createUnavailable('sampled');
   if (response.hasDelay) return createUnavailable('deadTime');
   if (isRational(factorization)) return createTransferFunction(rational);
   return createUnavailable(response.hasUnsolvedSum ? 'orderTooHigh' : 'irrational');

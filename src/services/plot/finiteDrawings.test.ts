@@ -33,6 +33,8 @@ const FREQUENCY_TEXTS = createTextArbitrary(
   'A+B/s',
   'A*exp(-s)/(s+B)',
   'A*exp(-B*s)',
+  'A*exp(-B*s)/s',
+  'A/(exp(B*s)-1)',
   'A/sqrt(s+B)',
 );
 const TIME_TEXTS = createTextArbitrary(
@@ -97,4 +99,32 @@ it.each([
     ...PLOT_PROPERTY_OPTIONS,
     examples,
   });
+});
+
+it.each([
+  ['7e20/(exp(3e150*s)-1)', { bodeMode: 'loop' }],
+  ['7e20/(exp(3e150*s)-1)', { bodeMode: 'response' }],
+  ['3*exp(1.7e308*s)', { bodeMode: 'closedLoop' }],
+  ['7e20/(exp(5e-324*s)-1)', { frequencyViewId: 'nyquist' }],
+  ['-exp(-5e-324*s)', { frequencyViewId: 'step', isClosedLoop: false }],
+  ['7e20*exp(-1.7e308*s)/s', { frequencyViewId: 'step', isClosedLoop: true }],
+])('says that the dead time of %s is out of range, with %j', (text, options) => {
+  const { view, plot } = createTestPlot([text], options);
+
+  const analysis = runToCompletion(view.createModel(plot.activeSource.tree, {}).computeAnalysis());
+
+  expect(analysis).toMatchObject({
+    readouts: [],
+    verdict: { text: expect.stringContaining('H has too long or too short a dead time') },
+  });
+});
+
+it('reads every point of a locus whose gains underflow', () => {
+  const options = { frequencyViewId: 'roots', isClosedLoop: true };
+  const [{ curves, evaluateAt }] = createTestPlot(['(s-1.7e308)/(s+1)'], options).traces;
+
+  const readPoints = () =>
+    curves.flatMap(({ inputs }, index) => inputs.map((input) => evaluateAt(input, index)));
+
+  expect(readPoints).not.toThrow();
 });

@@ -9,6 +9,8 @@ export function getSystemName(isClosedLoop: boolean): string {
 
 const PREDICATES: Record<NoStepReason, string> = {
   deadTime: 'has dead time',
+  extremeDelay: 'has too long or too short a dead time',
+  sampled: 'is a sampled system',
   delayedSum: 'is not a ratio of polynomials times one dead time',
   advance: 'has a negative dead time',
   irrational: 'is not a ratio of polynomials in s',

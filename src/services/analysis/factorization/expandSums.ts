@@ -6,7 +6,7 @@ import {
   type SyntaxNode,
   type TemplateNode,
 } from '../../expression/syntaxTree';
-import { listChildren, listNodes, listVariables } from '../../expression/treeQueries';
+import { listNodes, listVariables, replaceNodes } from '../../expression/treeQueries';
 
 /** The nodes that writing out the sums of one expression may add. */
 const MAX_ADDED_NODE_COUNT = 5000;
@@ -14,30 +14,14 @@ const MAX_ADDED_NODE_COUNT = 5000;
 /** Each term nests the written-out sum one level deeper. */
 const MAX_TERM_COUNT = 256;
 
-/** A loop keeps the native frame of `Array.map` out of the recursion; Hermes allows few of those. */
-function mapChildren(node: SyntaxNode, mapChild: (child: SyntaxNode) => SyntaxNode): SyntaxNode {
-  const children: SyntaxNode[] = [];
-  for (const child of listChildren(node)) children.push(mapChild(child));
-  switch (node.type) {
-    case 'negate':
-      return { ...node, operand: children[0] };
-    case 'binary':
-      return { ...node, left: children[0], right: children[1] };
-    case 'call':
-      return { ...node, args: children };
-    case 'template':
-      return { ...node, operands: children.slice(0, -1), body: children[children.length - 1] };
-    default:
-      return node;
-  }
-}
-
-function substituteIndex(node: SyntaxNode, symbolId: string, index: number): SyntaxNode {
-  if (node.type === 'boundVariable' && node.symbolId === symbolId) return createNumberNode(index);
-  const shadowedBody = node.type === 'template' && node.symbolId === symbolId ? node.body : null;
-  return mapChildren(node, (child) =>
-    child === shadowedBody ? child : substituteIndex(child, symbolId, index),
-  );
+function substituteIndex(body: SyntaxNode, symbolId: string, index: number): SyntaxNode {
+  return replaceNodes(body, (node) => {
+    if (node.type === 'boundVariable' && node.symbolId === symbolId) return createNumberNode(index);
+    if (node.type !== 'template' || node.symbolId !== symbolId) return null;
+    // The body of this template has an index of its own.
+    const operands = node.operands.map((operand) => substituteIndex(operand, symbolId, index));
+    return { ...node, operands };
+  });
 }
 
 /** Returns the value of a limit, or NaN unless it is one integer at every frequency. */
@@ -60,16 +44,16 @@ export function expandSums(tree: SyntaxNode, options: EvaluationOptions): Syntax
 
     let expansion: SyntaxNode = createNumberNode(0);
     for (let index = lower; index <= upper; index++) {
-      const term = expandNode(substituteIndex(sum.body, sum.symbolId, index));
+      const term = replaceNodes(substituteIndex(sum.body, sum.symbolId, index), expandTemplate);
       expansion = createBinaryNode('add', expansion, term);
     }
     return expansion;
   }
 
-  function expandNode(node: SyntaxNode): SyntaxNode {
-    if (node.type !== 'template') return mapChildren(node, expandNode);
+  function expandTemplate(node: SyntaxNode): SyntaxNode | null {
+    if (node.type !== 'template') return null;
     return node.name === 'sum' && listVariables(node.body).size > 0 ? expandSum(node) : node;
   }
 
-  return expandNode(tree);
+  return replaceNodes(tree, expandTemplate);
 }

@@ -42,6 +42,7 @@ import { RADIANS_PER_TURN } from '../../math/angles';
 import { type Complex, createComplex, isFiniteComplex, isNanComplex } from '../../math/complex';
 import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import { runToCompletion, type Task } from '../../scheduling/task';
+import { isAnalyzedFrequency } from '../featureFrequencies';
 import { createMonomial, type RationalFunction } from '../rational/rationalFunction';
 
 export interface FactorizedTree {
@@ -54,6 +55,8 @@ export interface FactorizedTree {
   readonly isUndefined: boolean;
   /** Whether an irrational factor is a rational sum that was too large to solve. */
   readonly hasUnsolvedSum: boolean;
+  /** Whether a delay has its corner outside the analyzed frequencies. H is then only evaluated. */
+  readonly hasExtremeDelay: boolean;
 }
 
 /** Each variable as a multiple of s = jω. */
@@ -132,6 +135,10 @@ function factorizePower(node: BinaryNode, context: FactorizationContext): Factor
   return powerFactor ?? factorizeNode(rewritePower(node.left, node.right), context);
 }
 
+function isExtremeDelay(delay: number): boolean {
+  return !isAnalyzedFrequency(1 / Math.abs(delay));
+}
+
 function factorizeExponential(
   exponentNode: SyntaxNode,
   context: FactorizationContext,
@@ -141,7 +148,8 @@ function factorizeExponential(
   if (!isNonZero(exponent)) return UNIT_FACTORIZATION;
   const delayFactor = isRational(exponent) ? createDelayFactor(exponent.rational) : null;
   if (delayFactor) context.writtenDelays.push(delayFactor.delay);
-  return delayFactor ?? createExponentialFactor(exponentNode, context);
+  if (delayFactor && !isExtremeDelay(delayFactor.delay)) return delayFactor;
+  return createExponentialFactor(exponentNode, context);
 }
 
 function factorizeCall(node: CallNode, context: FactorizationContext): Factorization {
@@ -217,5 +225,6 @@ export function* factorizeTree(tree: SyntaxNode, options: EvaluationOptions): Ta
     writtenDelays: context.writtenDelays,
     isUndefined: context.hasIndeterminateForm || isInfinite(factorization),
     hasUnsolvedSum: context.hasUnsolvedSum,
+    hasExtremeDelay: context.writtenDelays.some(isExtremeDelay),
   };
 }

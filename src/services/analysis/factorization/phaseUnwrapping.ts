@@ -1,5 +1,4 @@
 import sortBy from 'lodash/sortBy';
-import sortedLastIndex from 'lodash/sortedLastIndex';
 
 import { type ContinuousLogarithm, getBranchOffset } from './continuousLogarithm';
 import type { Factorization } from './factorization';
@@ -22,6 +21,7 @@ import { RADIANS_PER_TURN } from '../../math/angles';
 import { type Complex, type ComplexFunction, UNDEFINED } from '../../math/complex';
 import { UNKNOWN_PROGRESS } from '../../scheduling/progress';
 import { runToCompletion, type Task } from '../../scheduling/task';
+import { createIndexFinder } from '../createIndexFinder';
 import { listResonances, listScaleFrequencies } from '../featureFrequencies';
 
 interface UnwrappingOptions {
@@ -68,13 +68,13 @@ export function createUnwrappedLogarithm(
   const resonances = listResonances(operands);
   const nodes: PhaseNode[] = [];
   const nodeOmegas: number[] = [];
+  const findNodeIndex = createIndexFinder(nodeOmegas);
   let gainPhase = 0;
   let unwrappedOmega = -Infinity;
   let stepSize = Infinity;
   let stepCount = 0;
   let latestOmega = NaN;
   let latestLogarithm = UNDEFINED;
-  let latestIndex = 0;
 
   function evaluateAnyBranch(omega: number): Complex {
     const logarithm = evaluateLogarithm(omega);
@@ -96,13 +96,6 @@ export function createUnwrappedLogarithm(
     nodes.push(node);
     nodeOmegas.push(node.omega);
     unwrappedOmega = node.omega;
-  }
-
-  /** Returns the index of the last node at or below `omega`, or 0. */
-  function findNodeIndex(omega: number): number {
-    const isLatest = omega >= nodeOmegas[latestIndex] && omega < nodeOmegas[latestIndex + 1];
-    if (!isLatest) latestIndex = Math.max(0, sortedLastIndex(nodeOmegas, omega) - 1);
-    return latestIndex;
   }
 
   /** A zero on the axis leads by π and a pole lags, as in the limit from the left half-plane. */

@@ -13,7 +13,8 @@ function* isProper(response: FrequencyResponse): Task<boolean> {
 /** Returns whether H is proper, and has a finite margin or an unstable closed loop. */
 export function* isLoopGain(response: FrequencyResponse): Task<boolean> {
   if (!response.isTransferFunction || !(yield* isProper(response))) return false;
-  const { phaseMargin, gainMargin } = yield* computeMargins(response);
+  const { phaseMargin, gainMargin, isUnknown } = yield* computeMargins(response);
+  if (isUnknown.phaseMargin || isUnknown.gainMargin) return true;
   // A margin of 180° is H = +1, where a filter's passband touches unity gain.
   if (gainMargin || (phaseMargin && phaseMargin.phaseMarginDeg !== 180)) return true;
   return (yield* assessClosedLoop(response))?.stability === 'unstable';

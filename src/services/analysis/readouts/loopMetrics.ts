@@ -37,11 +37,15 @@ function* hasUnityGainAtInfinity(response: FrequencyResponse): Task<boolean> {
   );
 }
 
-/** Returns the least added dead time that destabilizes the loop, or null unless it is stable. */
+/**
+ * Returns the least added dead time that destabilizes the loop. Returns null unless the loop is stable
+ * and all its gain crossovers are known.
+ */
 export function* computeDelayMargin(response: FrequencyResponse): Task<DelayMargin | null> {
   if ((yield* assessClosedLoop(response))?.stability !== 'stable') return null;
   if (yield* hasUnityGainAtInfinity(response)) return { delay: 0, omega: null };
-  const { gainPoints } = yield* findGainPoints(response);
+  const { gainPoints, isComplete } = yield* findGainPoints(response);
+  if (!isComplete) return null;
   return minBy(gainPoints.map(getCrossoverDelay), 'delay') ?? { delay: Infinity, omega: null };
 }
 

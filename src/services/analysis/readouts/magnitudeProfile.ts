@@ -1,10 +1,11 @@
 import maxBy from 'lodash/maxBy';
+import partition from 'lodash/partition';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
 import { memoizeTask } from '../../scheduling/shareTask';
 import type { Task } from '../../scheduling/task';
 import type { FrequencyResponse } from '../frequencyResponse';
-import { findHighFrequencyLaw, findLowFrequencyLaw, type PowerLaw } from '../powerLaw';
+import { findHighFrequencyLaw, findLowFrequencyLaw } from '../powerLaw';
 import type { ResponsePoint } from '../responsePoint';
 import { type ResponseScan, scanResponse } from '../scanResponse';
 
@@ -32,32 +33,16 @@ function getHighestDb(points: readonly MagnitudePoint[]): number {
 }
 
 /** `direction` is −1 towards ω = 0 and 1 towards infinity. */
-function getLimitDb({ power, gainDb }: PowerLaw, direction: number): number {
-  return power === 0 ? gainDb : direction * power * Infinity;
-}
+function* findLimitDb(response: FrequencyResponse, direction: -1 | 1): Task<number> {
+  const law = yield* (direction < 0 ? findLowFrequencyLaw : findHighFrequencyLaw)(response);
+  if (law) return law.power === 0 ? law.gainDb : direction * law.power * Infinity;
 
-/** Without a power law, an end that does not diverge counts as a gain of 0: it is no passband. */
-function estimateLimitDb(
-  points: readonly ResponsePoint[],
-  isBeyondFeatures: (omega: number) => boolean,
-): number {
-  const tailDb = getHighestDb(points.filter(({ omega }) => isBeyondFeatures(omega)));
-  const bodyDb = getHighestDb(points.filter(({ omega }) => !isBeyondFeatures(omega)));
+  // Without a power law, an end that does not diverge counts as a gain of 0: it is no passband.
+  const { omegaMin, omegaMax } = response.featureRange;
+  const [tailDb, bodyDb] = partition((yield* scanResponse(response)).points, ({ omega }) =>
+    direction < 0 ? omega < omegaMin : omega > omegaMax,
+  ).map(getHighestDb);
   return tailDb === Infinity || tailDb > bodyDb + MIN_DIVERGENT_GROWTH_DB ? Infinity : -Infinity;
-}
-
-function* findStart(response: FrequencyResponse, { points }: ResponseScan): Task<MagnitudePoint> {
-  const law = yield* findLowFrequencyLaw(response);
-  if (law) return { omega: 0, magnitudeDb: getLimitDb(law, -1) };
-  const { omegaMin } = response.featureRange;
-  return { omega: 0, magnitudeDb: estimateLimitDb(points, (omega) => omega < omegaMin) };
-}
-
-function* findEnd(response: FrequencyResponse, { points }: ResponseScan): Task<MagnitudePoint> {
-  const law = yield* findHighFrequencyLaw(response);
-  if (law) return { omega: Infinity, magnitudeDb: getLimitDb(law, 1) };
-  const { omegaMax } = response.featureRange;
-  return { omega: Infinity, magnitudeDb: estimateLimitDb(points, (omega) => omega > omegaMax) };
 }
 
 /**
@@ -94,8 +79,8 @@ export const computeMagnitudeProfile = memoizeTask(function* (
     points,
     peaks: scan.peaks.filter((peak) => isProminent(innerPoints, peak, 1)),
     notches: scan.notches.filter((notch) => isProminent(innerPoints, notch, -1)),
-    start: yield* findStart(response, scan),
-    end: lastPoint ?? (yield* findEnd(response, scan)),
+    start: { omega: 0, magnitudeDb: yield* findLimitDb(response, -1) },
+    end: lastPoint ?? { omega: Infinity, magnitudeDb: yield* findLimitDb(response, 1) },
   };
 });
 

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import {
   computeMagnitudeProfile,
   findHighestPoint,
@@ -12,6 +14,7 @@ import type { FrequencyResponse } from '../frequencyResponse';
 import { listCrossingIntervals, solveFirstCrossings } from '../levelCrossings';
 import { findHighFrequencyLaw } from '../powerLaw';
 import type { ResponsePoint } from '../responsePoint';
+import { boundRipple, mayEnterRange, type RippleBound } from '../rippleBounds';
 
 interface HalfPowerBand {
   /** No point, the cutoff, or the two edges of a band, ascending in ω. */
@@ -26,6 +29,8 @@ export interface ResponseMetrics extends HalfPowerBand {
   readonly notch: MagnitudePoint | null;
   /** dB per decade as ω → ∞. Null unless the magnitude tends to a straight line. */
   readonly finalSlopeDb: number | null;
+  /** Whether a result is left out because a ripple may hide the true one. */
+  readonly isUnknown: Readonly<Record<'cutoffs' | 'peak' | 'notch', boolean>>;
 }
 
 const HALF_POWER_DB = 10 * Math.log10(2);
@@ -35,12 +40,16 @@ const MIN_PASSBAND_PEAK_DB = 20;
 
 const NO_BAND: HalfPowerBand = { cutoffs: [], isStopBand: false };
 
-/** Returns the nearest point on each side of `omega` with half the power of `passbandDb`. */
+/**
+ * Returns the nearest point on each side of `omega` with half the power of `passbandDb`, or null if
+ * `ripple` may hide a nearer one.
+ */
 export function* findHalfPowerPoints(
   response: FrequencyResponse,
   passbandDb: number,
   omega: number,
-): Task<ResponsePoint[]> {
+  ripple: readonly RippleBound[],
+): Task<ResponsePoint[] | null> {
   if (!Number.isFinite(passbandDb)) return [];
   const { points } = yield* computeMagnitudeProfile(response);
   const level = { quantity: 'magnitudeDb', value: passbandDb - HALF_POWER_DB } as const;
@@ -49,13 +58,19 @@ export function* findHalfPowerPoints(
   );
   const below = intervals.filter(({ right }) => right.omega <= omega).reverse();
   const above = intervals.filter(({ left }) => left.omega >= omega);
-  return [
-    ...(yield* solveFirstCrossings(response, below, 1)),
-    ...(yield* solveFirstCrossings(response, above, 1)),
-  ];
+  const lower = (yield* solveFirstCrossings(response, below, 1)).at(0);
+  const upper = (yield* solveFirstCrossings(response, above, 1)).at(0);
+  const innerRipple = ripple.filter(
+    ({ omegaMin, omegaMax }) =>
+      omegaMax > (lower?.omega ?? 0) && omegaMin < (upper?.omega ?? Infinity),
+  );
+  return mayEnterRange(innerRipple, level.value, level.value) ? null : compact([lower, upper]);
 }
 
-function* findBand(response: FrequencyResponse, profile: MagnitudeProfile): Task<HalfPowerBand> {
+function* findBand(
+  response: FrequencyResponse,
+  profile: MagnitudeProfile,
+): Task<HalfPowerBand | null> {
   const { start, end, peaks, notches } = profile;
   const [lowerEnd, higherEnd] = end.magnitudeDb > start.magnitudeDb ? [start, end] : [end, start];
   const peak = selectExtreme(peaks, 1);
@@ -64,8 +79,9 @@ function* findBand(response: FrequencyResponse, profile: MagnitudeProfile): Task
   const isStopBand = !isBandPass && lowerEnd.magnitudeDb > passband.magnitudeDb - HALF_POWER_DB;
   const center = isStopBand ? selectExtreme(notches, -1) : passband;
   if (!center) return NO_BAND;
-  const cutoffs = yield* findHalfPowerPoints(response, passband.magnitudeDb, center.omega);
-  return { cutoffs, isStopBand: isStopBand && cutoffs.length === 2 };
+  const ripple = yield* boundRipple(response);
+  const cutoffs = yield* findHalfPowerPoints(response, passband.magnitudeDb, center.omega, ripple);
+  return cutoffs && { cutoffs, isStopBand: isStopBand && cutoffs.length === 2 };
 }
 
 /** Returns whether the magnitude is back within half power of `passbandDb` on both sides of `notch`. */
@@ -105,9 +121,19 @@ export const computeResponseMetrics = memoizeTask(function* (
   response: FrequencyResponse,
 ): Task<ResponseMetrics> {
   const profile = yield* computeMagnitudeProfile(response);
+  const ripple = yield* boundRipple(response);
+  const band = yield* findBand(response, profile);
+  const { peak, notch } = selectPeakOrNotch(profile);
+  const isUnknown = {
+    cutoffs: band === null,
+    peak: peak !== null && mayEnterRange(ripple, peak.magnitudeDb, Infinity),
+    notch: notch !== null && mayEnterRange(ripple, -Infinity, notch.magnitudeDb),
+  };
   return {
-    ...(yield* findBand(response, profile)),
-    ...selectPeakOrNotch(profile),
+    ...(band ?? NO_BAND),
+    peak: isUnknown.peak ? null : peak,
+    notch: isUnknown.notch ? null : notch,
+    isUnknown,
     finalSlopeDb: yield* findFinalSlopeDb(response),
   };
 });

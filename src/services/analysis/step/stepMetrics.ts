@@ -1,11 +1,9 @@
-import clamp from 'lodash/clamp';
-
 import { findTransient, searchCurve, type Transient } from './searchCurve';
 import type { StepResponse } from './stepResponse';
 import type { TimeInterval, TimeSample } from './timeCurve';
 import type { Interval } from '../../math/interval';
-import { createBracket, getSecantPoint, narrowBracket } from '../../math/rootBracket';
-import type { Task } from '../../scheduling/task';
+import { createBracket, findSignChange } from '../../math/rootBracket';
+import { runToCompletion, type Task } from '../../scheduling/task';
 
 /** In terms of r = y/finalValue, so they hold for a negative gain too. Times are in seconds. */
 export interface StepMetrics {
@@ -26,12 +24,6 @@ const RISE_END = 0.9;
 /** A fraction of the final value. A smaller overshoot could be roundoff, and counts as none. */
 const VALUE_TOLERANCE = 1e-8;
 
-/** The error of a solved time, relative to that time or to its interval, whichever is shorter. */
-const TIME_TOLERANCE = 1e-9;
-
-/** The Illinois method takes about 7 iterations at a simple root, and more at a tangency. */
-const MAX_ITERATION_COUNT = 60;
-
 function getMaxRatio({ min, max }: Interval, level: number): number {
   return Math.max(min / level, max / level);
 }
@@ -44,14 +36,11 @@ function solveLevel(
 ): number {
   const { start, end } = interval;
   if (start.time === 0 && Math.abs(start.value - level) <= tolerance) return 0;
-  let bracket = createBracket(start.time, start.value - level, end.time, end.value - level);
-  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    const time = clamp(getSecantPoint(bracket), start.time, end.time);
-    const maxError = TIME_TOLERANCE * Math.min(time, end.time - start.time);
-    if (!(Math.abs(time - bracket.latest) > maxError)) break;
-    bracket = narrowBracket(bracket, time, curve.takeSample(time, tolerance).value - level);
-  }
-  return bracket.latest;
+  const search = findSignChange(
+    (time) => curve.takeSample(time, tolerance).value - level,
+    createBracket(start.time, start.value - level, end.time, end.value - level),
+  );
+  return runToCompletion(search).latest;
 }
 
 /** Returns the first time with y/level ≥ 1, or null if the search is incomplete. */

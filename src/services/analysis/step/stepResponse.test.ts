@@ -91,7 +91,7 @@ it.each([
   ['more zeros than poles', 's+1', {}, 'improper'],
   ['a closed loop with H(∞) = −1', '-s/(s+1)', CLOSED_LOOP, 'improper'],
   ['a delayed loop with more zeros than poles', '(s+1)*exp(-s)', CLOSED_LOOP, 'improper'],
-  ['a sampled loop', '0.5/(exp(0.1*s)-1)', CLOSED_LOOP, 'delayedSum'],
+  ['a sampled loop', '0.5/(exp(0.1*s)-1)', CLOSED_LOOP, 'sampled'],
   ['a negative delay', 'exp(s)/(s+1)', {}, 'advance'],
   ['a delay inside a sum', '1/(s+exp(-s))', {}, 'delayedSum'],
   ['a delayed plant with complex coefficients', 'exp(-s)/(s+j)', {}, 'complexCoefficients'],

@@ -6,12 +6,13 @@ import type { Task } from '../../scheduling/task';
 import { computeClosedLoop } from '../closedLoop';
 import type { FrequencyResponse } from '../frequencyResponse';
 import { computeDcGain } from '../polesAndZeros';
-import { classifyPoles, countUnstableRoots } from '../rational/poleStability';
+import { classifyPoles, type Stability } from '../rational/poleStability';
 import {
   createMonomial,
   getOrderAt,
   getRelativeDegree,
   isZeroFunction,
+  listHiddenPoles,
   multiplyRationals,
   type RationalFunction,
 } from '../rational/rationalFunction';
@@ -59,7 +60,7 @@ interface System {
   readonly curve: TimeCurve | null;
   readonly dcGain: number;
   /** That of the poles other than s = 0. */
-  readonly stability: 'stable' | 'marginal' | 'unstable' | 'undecided';
+  readonly stability: Stability | 'undecided';
 }
 
 /** Below this, the tolerances of the metrics underflow. */
@@ -108,8 +109,9 @@ export function findNoStepReason(
 ): NoStepReason | null {
   const { plant, delay } = splitDelay(response);
   if (plant.status === 'unavailable') {
-    if (plant.reason !== 'deadTime') return plant.reason;
-    return isClosedLoop ? null : 'delayedSum';
+    if (plant.reason !== 'deadTime' && plant.reason !== 'sampled') return plant.reason;
+    if (isClosedLoop) return null;
+    return plant.reason === 'sampled' ? plant.reason : 'delayedSum';
   }
   if (delay < 0) return 'advance';
   return !isClosedLoop && getRelativeDegree(plant.rational) < 0 ? 'improper' : null;
@@ -137,17 +139,19 @@ export function* solveStepResponse(
   if (!curve || hasDcUnderflow(rational, dcGain)) {
     return { status: 'unavailable', reason: 'orderTooHigh' };
   }
-  const hasHiddenUnstablePole = countUnstableRoots(rational.cancelledPoles) > 0;
+  const hasHiddenUnstablePole = listHiddenPoles(rational).length > 0;
   const behavior =
     isClosedLoop && hasHiddenUnstablePole ? 'hiddenUnstable' : classifySystem(system);
   const finalValue = behavior === 'settling' || behavior === 'zeroFinalValue' ? dcGain : null;
   return { status: 'solved', curve, delay, behavior, finalValue, hasHiddenUnstablePole };
 }
 
-/** The delays in the sums of a matched Smith predictor cancel in its closed loop, all but one factor. */
+/** The sums of delays cancel in the closed loop of a matched Smith predictor or a deadbeat controller. */
 function* solvePredictorStep(response: FrequencyResponse): Task<StepSolution> {
   const step = yield* solveStepResponse((yield* computeClosedLoop(response)).complementary, false);
-  if (step.status === 'unavailable') return { status: 'unavailable', reason: 'delayedSum' };
+  if (step.status === 'unavailable') {
+    return { ...step, reason: findNoStepReason(response, false) ?? step.reason };
+  }
   const isUnstable = (yield* assessClosedLoop(response))?.stability === 'unstable';
   if (!isUnstable || step.finalValue === null) return step;
   return { ...step, behavior: 'hiddenUnstable', finalValue: null, hasHiddenUnstablePole: true };

@@ -43,5 +43,5 @@ it('gives a real formula in ω no system type', () => {
 });
 
 it('says where the crossovers of a sampled loop end', () => {
-  expect(listSections('0.5/(exp(0.1*s)-1)').at(-1).note).toContain('31.4 rad/s');
+  expect(listSections('0.5/(exp(0.1*s)-1)')[1].note).toContain('31.4 rad/s');
 });

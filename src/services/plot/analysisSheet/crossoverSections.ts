@@ -62,6 +62,7 @@ export function* listCrossoverSections(
   response: FrequencyResponse,
   unit: FrequencyUnit,
 ): Task<CrossoverSection[]> {
+  if (response.hasExtremeDelay) return [];
   const margins = yield* computeMargins(response);
   const { gainCrossovers, phaseCrossovers } = margins;
   const delayMargin = yield* computeDelayMargin(response);
@@ -71,7 +72,6 @@ export function* listCrossoverSections(
     ...(systemType ? listSystemTypeReadouts(systemType) : []),
   ];
   return compact([
-    loopReadouts.length > 0 && { title: 'Loop', readouts: loopReadouts },
     {
       title: 'Gain crossovers (0 dB)',
       readouts: gainCrossovers.map((crossover) => createPhaseMarginReadout(crossover, unit)),
@@ -90,10 +90,11 @@ export function* listCrossoverSections(
         phaseCrossovers.length === 0 && 'The phase never crosses −180°.',
         phaseCrossovers.length > 0 &&
           hasEndlessCrossovers(response) &&
-          'A delay has endless phase crossovers. These are the first few and the worst.',
+          `A delay has endless phase crossovers. These are the first few${margins.gainMargin ? ' and the worst' : ''}.`,
         isSampledSystem(response) &&
           `A sampled loop’s crossovers end at its Nyquist frequency, ${formatFrequency(response.nyquistFrequency, unit)}.`,
       ]),
     },
+    loopReadouts.length > 0 && { title: 'Delay and steady state', readouts: loopReadouts },
   ]);
 }

@@ -109,3 +109,30 @@ describe('Closed loop', () => {
     expect(listTiles(describeClosedLoop, text)).toContain(expected);
   });
 });
+
+describe('a ripple that the scan does not resolve', () => {
+  const TWO_DELAYS = '1.4*(s+0.175)/(s+0.105)*exp(-0.169*s)+0.271/(0.108*s+1)*exp(-0.423*s)';
+
+  it.each([
+    ['Peak', TWO_DELAYS, describeClosedLoop],
+    ['Max sensitivity', TWO_DELAYS, describeClosedLoop],
+    ['Bandwidth', '0.01*exp(-s)/(1e-4*s+1)', describeClosedLoop],
+    ['Phase margin', '1e4*exp(-s)/(s+1e4*(1-exp(-s)))', describeLoop],
+    ['Gain margin', '0.3*(exp(-s)+exp(-sqrt(2)*s)+exp(-sqrt(3)*s))', describeLoop],
+    ['Cutoff', '(1+0.1*exp(-s)*s/(s+1))/(1e-5*s+1)', describeResponse],
+    ['Notch', '1+0.5*exp(-s)+0.3*exp(-sqrt(2)*s)', describeResponse],
+  ])('leaves no number in the tile %s of %s', (label, text, describeMode) => {
+    expect(listTiles(describeMode, text)).toContain(`${label} Unknown dense ripple`);
+  });
+
+  it.each([
+    ['a long dead time beside a fast pole', '(0.25+0.06/s)*exp(-10*s)/(0.01*s+1)'],
+    ['an unfiltered derivative', '0.9*(1+1/(3*s)+0.6*s)*exp(-2*s)/(4*s+1)'],
+    ['a mismatched Smith predictor', 'exp(-11*s)/(2*s+1-exp(-10*s))'],
+    ['a digital lead with a hold', '400*(exp(0.05*s)-0.9)/(exp(0.05*s)-0.4)*(1-exp(-0.05*s))/s^3'],
+  ])('keeps every number of %s', (_title, text) => {
+    const tiles = [...listTiles(describeLoop, text), ...listTiles(describeClosedLoop, text)];
+
+    expect(tiles).toEqual(Array(5).fill(expect.stringMatching(/\d/)));
+  });
+});

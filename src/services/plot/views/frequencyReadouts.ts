@@ -22,7 +22,8 @@ import {
   PRECISE_DIGITS,
 } from '../formatQuantities';
 import type { FrequencyUnit } from '../frequencyUnit';
-import type { PlotAnalysis, Verdict } from '../plotView';
+import type { PlotAnalysis, Readout, Verdict } from '../plotView';
+import { describeCause } from '../unavailableCauses';
 
 type Description = Pick<PlotAnalysis, 'readouts' | 'verdict'>;
 
@@ -39,6 +40,14 @@ const VERDICTS = {
 
 const NO_FEATURES: Verdict = { severity: 'info', text: 'No cutoff, peak or final slope' };
 const UNDEFINED_LOOP: Verdict = { severity: 'info', text: 'The closed loop is undefined' };
+const EXTREME_DELAY: Description = {
+  readouts: [],
+  verdict: { severity: 'info', text: `${describeCause('extremeDelay', false)} to analyze` },
+};
+
+function createUnknownReadout(label: string): Readout {
+  return { label, value: 'Unknown', detail: 'dense ripple' };
+}
 
 /** Returns the crosshair's lines: the frequency, H, and its magnitude and phase where they exist. */
 export function formatResponseLines(
@@ -76,12 +85,15 @@ export function* describeResponse(
   unit: FrequencyUnit,
   isAbsolute: boolean,
 ): Task<Description> {
+  if (response.hasExtremeDelay) return EXTREME_DELAY;
   const metrics = yield* computeResponseMetrics(response);
-  const { peak, notch, finalSlopeDb } = metrics;
+  const { peak, notch, finalSlopeDb, isUnknown } = metrics;
   const format = { unit, isAbsolute };
   const readouts = compact([
-    createCutoffReadout(metrics, format),
+    isUnknown.cutoffs ? createUnknownReadout('Cutoff') : createCutoffReadout(metrics, format),
+    isUnknown.peak && createUnknownReadout('Peak'),
     peak && createExtremumReadout('Peak', peak, format),
+    isUnknown.notch && createUnknownReadout('Notch'),
     notch && createExtremumReadout('Notch', notch, format),
     finalSlopeDb !== null && createSlopeReadout(finalSlopeDb),
   ]);
@@ -90,11 +102,16 @@ export function* describeResponse(
 
 /** Describes H as a loop gain. */
 export function* describeLoop(response: FrequencyResponse, unit: FrequencyUnit): Task<Description> {
-  const { phaseMargin, gainMargin } = yield* computeMargins(response);
+  if (response.hasExtremeDelay) return EXTREME_DELAY;
+  const { phaseMargin, gainMargin, isUnknown } = yield* computeMargins(response);
   return {
     readouts: [
-      createPhaseMarginReadout(phaseMargin, unit),
-      createGainMarginReadout(gainMargin, unit),
+      isUnknown.phaseMargin
+        ? createUnknownReadout('Phase margin')
+        : createPhaseMarginReadout(phaseMargin, unit),
+      isUnknown.gainMargin
+        ? createUnknownReadout('Gain margin')
+        : createGainMarginReadout(gainMargin, unit),
     ],
     verdict: yield* describeStability(response),
   };
@@ -106,10 +123,14 @@ export function* describeClosedLoop(
   unit: FrequencyUnit,
   isAbsolute: boolean,
 ): Task<Description> {
-  const { bandwidth, peak, maxSensitivity } = yield* computeClosedLoopMetrics(openLoop);
+  if (openLoop.hasExtremeDelay) return EXTREME_DELAY;
+  const { bandwidth, peak, maxSensitivity, isUnknown } = yield* computeClosedLoopMetrics(openLoop);
   const readouts = compact([
+    isUnknown.bandwidth && createUnknownReadout('Bandwidth'),
     bandwidth && createFrequencyReadout('Bandwidth', bandwidth, { unit, isAbsolute }),
+    isUnknown.peak && createUnknownReadout('Peak'),
     peak && createExtremumReadout('Peak', peak, { unit, isAbsolute }),
+    isUnknown.maxSensitivity && createUnknownReadout('Max sensitivity'),
     maxSensitivity &&
       createExtremumReadout('Max sensitivity', maxSensitivity, { unit, isAbsolute: true }),
   ]);

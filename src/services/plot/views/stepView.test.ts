@@ -1,6 +1,7 @@
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
 import { createTestPlot } from '@/tests/support/plotFixtures';
 
+import { solveQuantity } from '../../analysis/solve/solveQuantity';
 import { runToCompletion } from '../../scheduling/task';
 
 const createStepPlot = (texts) => createTestPlot(texts, { frequencyViewId: 'step' });
@@ -45,4 +46,31 @@ it('gives Solve the numbers of its tiles', () => {
     { id: 'riseTime', value: expect.closeTo(1.519, 3), unit: 's' },
     { id: 'settlingTime', value: expect.closeTo(4.216, 3), unit: 's' },
   ]);
+});
+
+// Expected: the closed forms of a second-order loop, and the series Σ (−1)ⁿ⁺¹·(K(t − n))ⁿ/n!.
+it.each([
+  ['overshoot', 10, 'K/(s*(s+2))', 1 + (Math.PI / Math.LN10) ** 2],
+  ['peakTime', 1, 'K/(s*(s+2))', 1 + Math.PI ** 2],
+  ['overshoot', 20, 'K*exp(-s)/s', 0.6935586147],
+])('lets Solve find the gain for the %s %d of %s', (quantityId, target, text, expected) => {
+  const { view, plot } = createStepPlot([text]);
+  function* computeQuantity(K) {
+    const { readouts } = yield* view.createModel(plot.activeSource.tree, { K }).computeAnalysis();
+    const quantities = readouts.flatMap((readout) => readout.quantities);
+    return quantities.find(({ id }) => id === quantityId)?.value ?? NaN;
+  }
+  const unknown = { symbolId: 'K', start: 1, min: 0, max: 10, isInteger: false };
+
+  const { solutions } = runToCompletion(solveQuantity(computeQuantity, unknown, target));
+
+  expect(solutions.map(({ value }) => Number(value.re))).toEqual([expect.closeTo(expected, 4)]);
+});
+
+it('draws an expression that is long enough to be factorized in slices', () => {
+  const text = Array(40).fill('1/(s+1)').join('+');
+
+  const [{ getSummary }] = createStepPlot([text]).traces;
+
+  expect(getSummary()).toContain('final value of 40');
 });

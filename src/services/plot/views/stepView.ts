@@ -9,11 +9,10 @@ import {
 } from '../../analysis/step/stepResponse';
 import type { Interval } from '../../math/interval';
 import { shareTask } from '../../scheduling/shareTask';
-import type { Task } from '../../scheduling/task';
-import { getParameterValues } from '../../variables/sliders/slider';
+import { runToCompletion, type Task } from '../../scheduling/task';
 import { createValueAxis, STEP_TIME_AXIS } from '../axes/axes';
 import { drawZeroLine } from '../paneShapes';
-import { createPlotResponse } from '../plotResponse';
+import { computeStoredResponse, createModelFactory } from '../plotResponse';
 import type { PlotSource } from '../plotSource';
 import type { PlotModel, PlotView } from '../plotView';
 import { createDeferredModel, createUnavailableModel, describeCause } from '../unavailableCauses';
@@ -21,13 +20,9 @@ import { createDeferredModel, createUnavailableModel, describeCause } from '../u
 /** An overlay stretches the time range to at most this multiple of the active response's own. */
 const MAX_OVERLAY_DURATION_FACTOR = 5;
 
-function createStoredResponse({ tree, sliders }: PlotSource): FrequencyResponse {
-  return createPlotResponse(tree, getParameterValues(sliders));
-}
-
 /** Returns `choice` or, until the user has made one, whether H alone has no final value. */
 export function resolveClosedLoop(source: PlotSource, choice: boolean | null): boolean {
-  return choice ?? lacksFinalValue(createStoredResponse(source));
+  return choice ?? lacksFinalValue(runToCompletion(computeStoredResponse(source)));
 }
 
 /** Returns the time range that overlaid responses share, or null if the active one has none. */
@@ -35,13 +30,16 @@ function* findSharedRange(
   [activeSource, ...overlaySources]: readonly PlotSource[],
   isClosedLoop: boolean,
 ): Task<Interval | null> {
-  const activeStep = yield* solveStepResponse(createStoredResponse(activeSource), isClosedLoop);
+  const activeStep = yield* solveStepResponse(
+    yield* computeStoredResponse(activeSource),
+    isClosedLoop,
+  );
   if (activeStep.status !== 'solved') return null;
   const activeDuration = yield* findStepDuration(activeStep);
   if (isStepDivergent(activeStep)) return createStepRange(activeDuration);
   let duration = activeDuration;
   for (const source of overlaySources) {
-    const step = yield* solveStepResponse(createStoredResponse(source), isClosedLoop);
+    const step = yield* solveStepResponse(yield* computeStoredResponse(source), isClosedLoop);
     if (step.status !== 'solved' || isStepDivergent(step)) continue;
     duration = Math.max(duration, yield* findStepDuration(step));
   }
@@ -83,6 +81,6 @@ export function createStepView(
     isParametric: false,
     inputScale: 1,
     drawGuides: drawZeroLine,
-    createModel: (tree, parameterValues) => createModel(createPlotResponse(tree, parameterValues)),
+    createModel: createModelFactory(createModel),
   };
 }

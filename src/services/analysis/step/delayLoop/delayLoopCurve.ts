@@ -1,19 +1,12 @@
 import sum from 'lodash/sum';
-import sumBy from 'lodash/sumBy';
 
 import { createIntegrator, evaluatePiece, type Integrator, type Piece } from './methodOfSteps';
 import { createStateSpace, type StateSpace } from './stateSpace';
-import {
-  createComplex,
-  getDistance,
-  getMagnitude,
-  isFiniteComplex,
-  isZeroComplex,
-} from '../../../math/complex';
-import { getLog2Magnitude } from '../../../math/scaledComplex';
+import { getMagnitude, isFiniteComplex, isZeroComplex } from '../../../math/complex';
 import { UNKNOWN_PROGRESS } from '../../../scheduling/progress';
 import { runToCompletion, type Task } from '../../../scheduling/task';
-import { listPoles, type RationalFunction } from '../../rational/rationalFunction';
+import { createRationalLogarithm } from '../../factorization/rationalLogarithm';
+import { countPoles, type RationalFunction } from '../../rational/rationalFunction';
 import { findMidpointTime, type TimeCurve, type TimeInterval } from '../timeCurve';
 
 /** Relative to the scale of the response: ten times the tolerance of one step. */
@@ -40,14 +33,9 @@ const MAX_EXTREMUM_COUNT = 16;
 const MAX_MAGNITUDE = 20;
 
 /** Returns the largest |plant(jω)| at `omegas`. */
-function findMaxGain({ gain, factors }: RationalFunction, omegas: readonly number[]): number {
-  const exponents = omegas.map((omega) =>
-    sumBy(
-      factors,
-      ({ root, order }) => order * Math.log2(getDistance(createComplex(0, omega), root)),
-    ),
-  );
-  return 2 ** (getLog2Magnitude(gain) + Math.max(...exponents));
+function findMaxGain(plant: RationalFunction, omegas: readonly number[]): number {
+  const { evaluate } = createRationalLogarithm(plant, 0);
+  return Math.exp(Math.max(...omegas.map((omega) => evaluate(omega).re)));
 }
 
 /** The states are about as large as the input, so large weights mean that the terms of y cancel. */
@@ -110,7 +98,7 @@ export function createDelayLoopCurve(
   delay: number,
   dcGain: number,
 ): TimeCurve | null {
-  if (sumBy(listPoles(plant), 'multiplicity') > MAX_ORDER) return null;
+  if (countPoles(plant) > MAX_ORDER) return null;
   const system = createStateSpace(plant);
   const corners = plant.factors.map(({ root }) => getMagnitude(root)).filter((omega) => omega > 0);
   const scale = Math.min(1, Math.abs(dcGain) || findMaxGain(plant, corners));

@@ -3,7 +3,6 @@
  * from the output before it. Positions and lengths are in units of the delay T.
  */
 import memoize from 'lodash/memoize';
-import sortedLastIndex from 'lodash/sortedLastIndex';
 import unzip from 'lodash/unzip';
 
 import { createStepper, listBasisOutputs, type Stepper, type StepResult } from './galerkinStep';
@@ -19,6 +18,7 @@ import {
 import { createLinearSolver, type Matrix, multiplyMatrixVector } from './linearAlgebra';
 import { computeOutput, type StateSpace } from './stateSpace';
 import { type Complex, getMagnitude, ZERO } from '../../../math/complex';
+import { createIndexFinder } from '../../createIndexFinder';
 
 /** y over one step. `length` is a power of two. */
 export interface Piece {
@@ -99,18 +99,11 @@ export function createIntegrator(system: StateSpace, delay: number, scale: numbe
   });
   const pieces: Piece[] = [];
   const starts: number[] = [];
+  const findPieceIndex = createIndexFinder(starts);
   let state: readonly Complex[] = zeroState;
   let end = 0;
   const maxRate = Math.max(0, ...system.sections.map(({ pole }) => getMagnitude(pole)));
   let nextLength = Math.min(1, floorToPowerOfTwo(Math.PI / (maxRate * delay)));
-
-  // Successive positions mostly lie in one piece.
-  let latestIndex = 0;
-  function findPieceIndex(position: number): number {
-    const isInLatest = position >= starts[latestIndex] && !(position >= starts[latestIndex + 1]);
-    if (!isInLatest) latestIndex = sortedLastIndex(starts, position) - 1;
-    return latestIndex;
-  }
 
   /** Returns y(t − T) at an `offset` below 1 into the next step. */
   function getFeedback(offset: number): number {

@@ -1,6 +1,5 @@
 /** The series realization of a rational function: one section for each real pole or conjugate pair. */
 import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
 
 import {
   addComplex,
@@ -13,7 +12,12 @@ import {
   ZERO,
 } from '../../../math/complex';
 import { listRootValues, type Root } from '../../../math/polynomial/polynomial';
-import { listPoles, listZeros, type RationalFunction } from '../../rational/rationalFunction';
+import {
+  getLowFrequencyLog2Gain,
+  listPoles,
+  listZeros,
+  type RationalFunction,
+} from '../../rational/rationalFunction';
 
 /**
  * x′ = pole·x + inputGain·v, where v is the output Re(outputWeight·x) of the previous section. Its
@@ -86,12 +90,7 @@ function applyZero(system: StateSpace, zero: Complex): StateSpace {
  * the slowest, so that the terms of y do not cancel in a stiff system.
  */
 export function createStateSpace(rational: RationalFunction): StateSpace {
-  const { mantissa, exponent } = rational.gain;
-  const scaleExponent = sumBy(
-    rational.factors,
-    ({ root, order }) => order * Math.log2(getScale(root)),
-  );
-  const gain = mantissa.re * 2 ** (exponent + scaleExponent);
+  const gain = Math.sign(rational.gain.mantissa.re) * 2 ** getLowFrequencyLog2Gain(rational);
   const sections = listUpperRoots(listPoles(rational)).map(createSection);
   const allPoleSystem = {
     sections,

@@ -7,7 +7,6 @@ import { drawPlaneGuides } from './rootShapes';
 import {
   createRootTrace,
   describeMissingRoots,
-  listHiddenPoles,
   listOpenLoopRoots,
   type RootSet,
 } from './rootTrace';
@@ -15,6 +14,7 @@ import { createIntervalVerdict, createPoleVerdict } from './rootVerdicts';
 import type { FrequencyResponse } from '../../../analysis/frequencyResponse';
 import { findClosedLoopPoles } from '../../../analysis/locus/parametricLoop';
 import type { Region } from '../../../analysis/locus/poleFamily';
+import { listHiddenPoles } from '../../../analysis/rational/rationalFunction';
 import { formatSymbolId } from '../../../editor/formatSymbol';
 import type { ParameterValues } from '../../../expression/evaluation';
 import type { SyntaxNode } from '../../../expression/syntaxTree';
@@ -22,9 +22,8 @@ import { type Complex, createComplex } from '../../../math/complex';
 import { getCenter, getSpan, type Interval } from '../../../math/interval';
 import { shareTask } from '../../../scheduling/shareTask';
 import type { Task } from '../../../scheduling/task';
-import { getParameterValues } from '../../../variables/sliders/slider';
 import type { FrequencyUnit } from '../../frequencyUnit';
-import { createPlotResponse } from '../../plotResponse';
+import { computeStoredResponse, createModelFactory } from '../../plotResponse';
 import type { PlotSource } from '../../plotSource';
 import type { PlotModel, PlotView, SampleRequest, Trace } from '../../plotView';
 import {
@@ -47,8 +46,8 @@ function listValues(rootSets: readonly Pick<RootSet, 'roots'>[]): Complex[] {
 
 function* listStoredRoots(sources: readonly PlotSource[]): Task<Complex[]> {
   const values: Complex[] = [];
-  for (const { tree, sliders } of sources) {
-    const response = createPlotResponse(tree, getParameterValues(sliders));
+  for (const source of sources) {
+    const response = yield* computeStoredResponse(source);
     const roots = yield* findClosedLoopPoles(response);
     if (roots) values.push(...listValues([...listOpenLoopRoots(response), { roots }]));
   }
@@ -78,7 +77,7 @@ function* solveLocusModel(
     );
   }
   const { symbolId, name } = solver;
-  const poles = [...movingPoles, ...listHiddenPoles(response)];
+  const poles = [...movingPoles, ...listHiddenPoles(response.factorization.rational)];
   // Alone, the roots of H contrast with the locus. In an overlay, their colour tells whose they are.
   const color = isOverlaid ? undefined : 'text';
   const rootSets: RootSet[] = [
@@ -169,13 +168,12 @@ export function createLocusView(
     inputScale: 1,
     menuOptions: menuOptions.length > 1 ? menuOptions : undefined,
     drawGuides: drawPlaneGuides,
-    createModel(tree, parameterValues) {
-      const response = createPlotResponse(tree, parameterValues);
+    createModel: createModelFactory((response, tree, parameterValues) => {
       const unavailableText = describeMissingRoots(response);
       if (unavailableText) return createUnavailableModel(unavailableText);
       return createDeferredModel(() =>
         solveLocusModel(getSolver(tree), response, parameterValues, context),
       );
-    },
+    }),
   };
 }

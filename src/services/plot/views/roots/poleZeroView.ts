@@ -2,9 +2,9 @@ import { selectRootScale } from './rootScale';
 import { drawPlaneGuides } from './rootShapes';
 import { createRootTrace, describeMissingRoots, listOpenLoopRoots } from './rootTrace';
 import { createPoleVerdict } from './rootVerdicts';
-import { getParameterValues } from '../../../variables/sliders/slider';
+import { runToCompletion } from '../../../scheduling/task';
 import type { FrequencyUnit } from '../../frequencyUnit';
-import { createPlotResponse } from '../../plotResponse';
+import { computeStoredResponse, createModelFactory } from '../../plotResponse';
 import type { PlotSource } from '../../plotSource';
 import type { PlotView } from '../../plotView';
 import { createUnavailableModel } from '../../unavailableCauses';
@@ -13,7 +13,7 @@ import { createUnavailableModel } from '../../unavailableCauses';
 export function createPoleZeroView(sources: readonly PlotSource[], unit: FrequencyUnit): PlotView {
   const scale = selectRootScale(
     sources
-      .map(({ tree, sliders }) => createPlotResponse(tree, getParameterValues(sliders)))
+      .map((source) => runToCompletion(computeStoredResponse(source)))
       .filter((response) => describeMissingRoots(response) === null)
       .flatMap(listOpenLoopRoots)
       .flatMap(({ roots }) => roots.map(({ value }) => value)),
@@ -27,8 +27,7 @@ export function createPoleZeroView(sources: readonly PlotSource[], unit: Frequen
     isParametric: true,
     inputScale: 1,
     drawGuides: drawPlaneGuides,
-    createModel(tree, parameterValues) {
-      const response = createPlotResponse(tree, parameterValues);
+    createModel: createModelFactory((response) => {
       const unavailableText = describeMissingRoots(response);
       if (unavailableText) return createUnavailableModel(unavailableText);
       const [zeros, poles] = listOpenLoopRoots(response);
@@ -48,6 +47,6 @@ export function createPoleZeroView(sources: readonly PlotSource[], unit: Frequen
           };
         },
       };
-    },
+    }),
   };
 }

@@ -5,7 +5,7 @@ import { frameRoots, type RootScale } from './rootScale';
 import { drawRoots, type RootKind } from './rootShapes';
 import type { FrequencyResponse } from '../../../analysis/frequencyResponse';
 import { describeRoots, type RootDescription } from '../../../analysis/polesAndZeros';
-import { listPoles, listZeros } from '../../../analysis/rational/rationalFunction';
+import { listHiddenPoles, listPoles, listZeros } from '../../../analysis/rational/rationalFunction';
 import { getTransferFunction } from '../../../analysis/transferFunction';
 import { formatComplex } from '../../../formatting/formatComplex';
 import type { Root } from '../../../math/polynomial/polynomial';
@@ -38,15 +38,10 @@ const NOUNS: Record<RootKind, string> = {
   'closed-loop-pole': 'closed-loop pole',
 };
 
-/** Returns the right-half-plane poles that a zero cancels. They are modes of the closed loop too. */
-export function listHiddenPoles({ factorization }: FrequencyResponse): Root[] {
-  return factorization.rational.cancelledPoles.filter(({ value }) => value.re > 0);
-}
-
 /** Lists the zeros and then the poles of a rational H, which it keeps while its gain is 0. */
 export function listOpenLoopRoots(response: FrequencyResponse): [RootSet, RootSet] {
   const { rational } = response.factorization;
-  const hiddenPoles = listHiddenPoles(response);
+  const hiddenPoles = listHiddenPoles(rational);
   return [
     { kind: 'zero', roots: [...listZeros(rational), ...hiddenPoles] },
     { kind: 'pole', roots: [...listPoles(rational), ...hiddenPoles] },

@@ -1,6 +1,5 @@
 import { hasKnownRoots } from './factorization/factorization';
 import type { FrequencyResponse } from './frequencyResponse';
-import { evaluateGrid } from './gridEvaluation';
 import type { ResponsePoint } from './responsePoint';
 import { type SplitTest, subdivideIntervals } from './subdivision';
 import type { Task } from '../scheduling/task';
@@ -24,7 +23,7 @@ const SUBPIXEL_WIDTH = 1 / 6;
 const MIN_PHASE_JUMP_DEG = 20;
 
 /** Radians of a ripple. Every wider interval bends by aliasing, so none is split. */
-const MAX_RIPPLE_ANGLE = Math.PI / 2;
+export const MAX_RIPPLE_ANGLE = Math.PI / 2;
 
 /** Returns a test of whether the magnitude bends against ln ω, or the phase against ω. */
 function createBendTest({ rippleDelay }: FrequencyResponse, logStep: number): SplitTest {
@@ -48,13 +47,12 @@ function createBendTest({ rippleDelay }: FrequencyResponse, logStep: number): Sp
   };
 }
 
-/** Evaluates H at `omegas` and, unless its roots reveal its shape, wherever it bends between them. */
-export function* traceResponse(
+/** Adds points wherever H bends between those of `grid`, unless its roots reveal its shape. */
+export function* refineBends(
   response: FrequencyResponse,
-  omegas: readonly number[],
+  grid: ResponsePoint[],
   { logStep, maxEvaluationCount }: RefinementOptions,
 ): Task<ResponsePoint[]> {
-  const grid = yield* evaluateGrid(response, omegas);
   if (hasKnownRoots(response.factorization)) return grid;
   const isBent = createBendTest(response, logStep);
   return (yield* subdivideIntervals(response, grid, maxEvaluationCount, isBent)).points;
