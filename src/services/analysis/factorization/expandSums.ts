@@ -6,23 +6,18 @@ import {
   type SyntaxNode,
   type TemplateNode,
 } from '../../expression/syntaxTree';
-import { listNodes, listVariables, replaceNodes } from '../../expression/treeQueries';
+import {
+  listNodes,
+  listVariables,
+  replaceNodes,
+  substituteVariable,
+} from '../../expression/treeQueries';
 
 /** The nodes that writing out the sums of one expression may add. */
 const MAX_ADDED_NODE_COUNT = 5000;
 
 /** Each term nests the written-out sum one level deeper. */
 const MAX_TERM_COUNT = 256;
-
-function substituteIndex(body: SyntaxNode, symbolId: string, index: number): SyntaxNode {
-  return replaceNodes(body, (node) => {
-    if (node.type === 'boundVariable' && node.symbolId === symbolId) return createNumberNode(index);
-    if (node.type !== 'template' || node.symbolId !== symbolId) return null;
-    // The body of this template has an index of its own.
-    const operands = node.operands.map((operand) => substituteIndex(operand, symbolId, index));
-    return { ...node, operands };
-  });
-}
 
 /** Returns the value of a limit, or NaN unless it is one integer at every frequency. */
 function evaluateLimit(limit: SyntaxNode, options: EvaluationOptions): number {
@@ -44,8 +39,8 @@ export function expandSums(tree: SyntaxNode, options: EvaluationOptions): Syntax
 
     let expansion: SyntaxNode = createNumberNode(0);
     for (let index = lower; index <= upper; index++) {
-      const term = replaceNodes(substituteIndex(sum.body, sum.symbolId, index), expandTemplate);
-      expansion = createBinaryNode('add', expansion, term);
+      const term = substituteVariable(sum.body, sum.symbolId, createNumberNode(index));
+      expansion = createBinaryNode('add', expansion, replaceNodes(term, expandTemplate));
     }
     return expansion;
   }
