@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useBackButton } from '@/components/ui/useBackButton';
+import { useDoubleTapGuard } from '@/src/context/TouchLockContext';
 import { useActiveWorkspace } from '@/src/context/useWorkspace';
 import { SPACING, TOUCH_BLOCKING_COLOR } from '@/src/services/theme/tokens';
 import { getEditorState, type Workspace } from '@/src/services/workspace/workspace';
@@ -43,6 +44,7 @@ export function ClipboardToolbar({ onCopy, onPaste, onClose }: ClipboardToolbarP
   const workspace = useActiveWorkspace((activeWorkspace) => activeWorkspace);
   const [initialWorkspace] = useState(workspace);
   useBackButton(onClose);
+  useDoubleTapGuard();
   useEffect(() => {
     if (workspace !== initialWorkspace) {
       onClose();

@@ -82,7 +82,7 @@ describe('Copy', () => {
 
     await pressButton('Copy');
 
-    expect(clipboard.text).toBe('10/(s^2+2*s)');
+    expect(clipboard.text).toBe('10/(s^2+2*s)\nFrequency: rad/s (s = jω)');
     expectAlert('Expression copied');
   });
 
@@ -200,6 +200,25 @@ describe('a script', () => {
   });
 });
 
+describe('an assignment to a letter of the expression', () => {
+  it('sets its slider and keeps the expression, also after "="', async () => {
+    await openMenu({ expressions: ['2*R'], clipboardText: 'R = 4.7k' });
+    await pressKeys('=');
+    await fireGesture('editor-long-press');
+
+    await pressButton('Paste');
+
+    expectExpressionOfText('2*R');
+    expectResult('9400');
+  });
+
+  it('defines its formula', async () => {
+    await pasteText('Z = 3+4j', { expressions: ['2*Z'] });
+
+    expectResult('6 + 8j');
+  });
+});
+
 describe('text with two readings', () => {
   it('names the cause and changes nothing until one is chosen', async () => {
     await pasteText('1,000');
@@ -245,7 +264,7 @@ describe('text that defines an existing formula', () => {
   it('replaces it after a confirmation', async () => {
     await pasteText('Z = 2j\n2*Z', workspace);
 
-    expect(screen.getByRole('heading', { name: 'Replace the formula Z?' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Replace Z?' })).toBeOnTheScreen();
     await pressButton('Replace');
     expectResult('6j');
   });

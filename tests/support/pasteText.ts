@@ -1,5 +1,6 @@
 import type { Row } from '@/src/services/editor/nodes';
 import { type ParsedText, parseExpressionText } from '@/src/services/text/parseExpressionText';
+import type { Destination } from '@/src/services/text/textScope';
 
 import { serializeEditorState } from './serializeEditorState';
 
@@ -16,8 +17,8 @@ function serializeParsedText({ row, assignments }: ParsedText): string {
  * Returns the row that `text` pastes as, with slots in square brackets, and then its assignments.
  * Throws if Paste refuses it or asks.
  */
-export function serializePastedText(text: string, formulaIds: string[] = []): string {
-  const result = parseExpressionText(text, { formulaIds });
+export function serializePastedText(text: string, destination?: Destination): string {
+  const result = parseExpressionText(text, destination);
   if (result.status !== 'parsed')
     throw new Error(`"${text}" is ${result.status}: ${result.message}`);
   return serializeParsedText(result);

@@ -23,9 +23,9 @@ function describeQuestion(
   const isSingle = names.length === 1;
   const nameList = isSingle ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
   return {
-    title: isSingle ? `Replace the formula ${names[0]}?` : `Replace ${names.length} formulas?`,
+    title: isSingle ? `Replace ${names[0]}?` : `Replace ${names.length} formulas?`,
     message: `The text defines ${nameList} differently from this workspace.`,
-    actions: [{ label: 'Replace', onPress: question.onConfirm }],
+    actions: [{ label: 'Replace', variant: 'destructive', onPress: question.onConfirm }],
   };
 }
 

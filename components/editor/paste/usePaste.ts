@@ -4,8 +4,7 @@ import { useServices } from '@/src/context/ServicesContext';
 import { useStores } from '@/src/context/StoresContext';
 import { useShowToast } from '@/src/context/ToastContext';
 import { useWorkspaceActions } from '@/src/context/useWorkspace';
-import { createPastedVariables } from '@/src/services/export/pastedVariables';
-import { getFormulas } from '@/src/services/expression/resolve/definitions';
+import { createPastedVariables, getDestination } from '@/src/services/export/pastedVariables';
 import { type ParsedText, parseExpressionText } from '@/src/services/text/parseExpressionText';
 import type { Choices } from '@/src/services/text/readings';
 import { listReplacedFormulaIds } from '@/src/services/variables/variable';
@@ -36,7 +35,7 @@ interface Paste {
 export function usePaste(): Paste {
   const { clipboard } = useServices();
   const stores = useStores();
-  const { insertNodes } = useWorkspaceActions();
+  const { insertNodes, setVariables } = useWorkspaceActions();
   const showToast = useShowToast();
   const offerSettings = useOfferSettings();
   const [question, setQuestion] = useState<PasteQuestion | null>(null);
@@ -54,7 +53,9 @@ export function usePaste(): Paste {
     );
     const insertAll = (): void => {
       setQuestion(null);
-      if (insertNodes(text.row, variables)) offerSettings(text);
+      const isApplied =
+        text.row.length > 0 ? insertNodes(text.row, variables) : setVariables(variables);
+      if (isApplied) offerSettings(text);
     };
     const symbolIds = listReplacedFormulaIds(workspace.variables, variables);
     if (symbolIds.length === 0) insertAll();
@@ -62,8 +63,7 @@ export function usePaste(): Paste {
   }
 
   function pasteText(text: string, choices?: Choices): void {
-    const formulaIds = [...getFormulas(getWorkspace().variables).keys()];
-    const result = parseExpressionText(text, { choices, formulaIds });
+    const result = parseExpressionText(text, { choices, ...getDestination(getWorkspace()) });
     switch (result.status) {
       case 'parsed':
         return pasteParsedText(result);

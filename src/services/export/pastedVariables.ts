@@ -1,12 +1,21 @@
 import isMatch from 'lodash/isMatch';
 
+import { listFreeSymbols } from '../editor/freeSymbols';
 import type { Row } from '../editor/nodes';
 import { getFormulas } from '../expression/resolve/definitions';
 import { formatExpressionText } from '../text/formatExpressionText';
 import type { Assignment } from '../text/script/buildScript';
 import type { WrittenRange } from '../text/script/splitStatements';
+import type { Destination } from '../text/textScope';
 import { assignRow } from '../variables/numberRows';
 import { getVariable, type NumberVariable, type Variable } from '../variables/variable';
+import { getEditorState, type Workspace } from '../workspace/workspace';
+
+export function getDestination(workspace: Workspace): Destination {
+  const formulas = getFormulas(workspace.variables);
+  const usedIds = listFreeSymbols(getEditorState(workspace).row, formulas);
+  return { formulaIds: [...formulas.keys()], usedIds };
+}
 
 /** A written range counts as typed, unless the slider has it already or would get it anyway. */
 function applyRange(pasted: NumberVariable, range: WrittenRange, current: Variable): Variable {

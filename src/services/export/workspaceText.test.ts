@@ -57,8 +57,8 @@ describe('Copy', () => {
     ]);
   });
 
-  it('writes an expression without variables as one line', () => {
-    expect(copyWorkspace(createWorkspace('1/(s+1)'))).toBe('1/(s+1)');
+  it('writes an expression without variables or settings as one line', () => {
+    expect(copyWorkspace(createWorkspace('1/(t+1)'))).toBe('1/(t+1)');
   });
 
   it('leaves out a variable that the expression does not use', () => {
@@ -132,7 +132,7 @@ it.each([
   ['sin(1)', OTHER_SETTINGS, DEFAULT_SETTINGS, { angleUnit: 'deg' }],
   ['sin(1)', DEFAULT_SETTINGS, OTHER_SETTINGS, { angleUnit: 'rad' }],
   ['1/s', OTHER_SETTINGS, DEFAULT_SETTINGS, { sDefinition: 'j2pif' }],
-  ['K/s', DEFAULT_SETTINGS, OTHER_SETTINGS, { sDefinition: 'jw' }],
+  ['1/s', DEFAULT_SETTINGS, OTHER_SETTINGS, { sDefinition: 'jw' }],
   ['sin(30°)+f', OTHER_SETTINGS, DEFAULT_SETTINGS, {}],
   ['sin(1)/s', OTHER_SETTINGS, OTHER_SETTINGS, {}],
 ])(

@@ -14,7 +14,7 @@ import { formatNumber } from '../formatting/formatNumber';
 import { findPrefixedForm, SI_PREFIX_EXPONENTS } from '../formatting/siPrefix';
 import { createDecimal } from '../math/decimal/decimal';
 import { isRealDouble } from '../math/decimal/decimalValue';
-import { DEFAULT_SETTINGS, type Settings } from '../settings/settings';
+import type { Settings } from '../settings/settings';
 import { formatExpressionTexts } from '../text/formatExpressionText';
 import type { ParsedText } from '../text/parseExpressionText';
 import { formatExactValue } from '../text/recalledValues';
@@ -83,17 +83,11 @@ export function formatWorkspaceText(
 
   const resolution = resolveExpression(row, variables, angleUnit);
   const isResolved = resolution.status === 'resolved';
-  // A lone expression in the default s stays one line, which other programs can read.
-  const isOneLine =
-    variables.length + resultLines.length === 0 && sDefinition === DEFAULT_SETTINGS.sDefinition;
   return compact([
     expression,
     ...variableLines,
     isResolved && resolution.dependsOnAngleUnit && SETTING_LINES.angleUnit[angleUnit],
-    isResolved &&
-      !isOneLine &&
-      listVariables(resolution.tree).has('s') &&
-      SETTING_LINES.sDefinition[sDefinition],
+    isResolved && listVariables(resolution.tree).has('s') && SETTING_LINES.sDefinition[sDefinition],
     ...resultLines.map(replaceMinusSigns),
   ]).join('\n');
 }
@@ -112,7 +106,9 @@ export function findDifferentSettings(
   current: TextSettings,
 ): Partial<TextSettings> {
   const lines =
-    text.isFromProgram && dependsOnAngleUnit(text) ? [SETTING_LINES.angleUnit.rad] : text.remarks;
+    text.isFromProgram && dependsOnAngleUnit(text)
+      ? [SETTING_LINES.angleUnit.rad]
+      : text.footerLines;
   const entries = (['angleUnit', 'sDefinition'] as const).flatMap((name) => {
     const value = findKey(SETTING_LINES[name], (line: string) => lines.includes(line));
     return value && value !== current[name] ? [[name, value]] : [];

@@ -20,14 +20,9 @@ export const BRACKET_GROUP = times(MAX_GROUP_DEPTH).reduce(
   '(?!)',
 );
 
-/** The arguments of `String.prototype.replace`. */
-export type Replacement = readonly [pattern: RegExp, replacement: string];
-
-export function applyReplacements(text: string, replacements: readonly Replacement[]): string {
-  return replacements.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+/** Returns a function that applies each pair of a pattern and its replacement in turn. */
+export function createRewriter(rules: readonly [RegExp, string][]): (text: string) => string {
+  return (source) => rules.reduce((text, rule) => text.replace(rule[0], rule[1]), source);
 }
 
 /** Matches the sticky `pattern` at `index` of `text`. */
@@ -45,3 +40,5 @@ export function createSplitter(separator: string): (text: string) => string[] {
       .split('\n')
       .map((part) => part.trim());
 }
+
+export const splitAtCommas = createSplitter(',');

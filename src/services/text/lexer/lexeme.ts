@@ -17,22 +17,12 @@ export type Lexeme = (
   | FunctionLexeme
 ) & {
   readonly hasSpaceBefore?: boolean;
-  /** Marks the i of 4i, which an assignment to i leaves alone. */
-  readonly isLiteral?: true;
+  /** Present on a symbol that an assignment can bind: G for G(s), and none for the i of 4i. */
+  readonly name?: string;
 };
 
-/** The lexemes for `length` characters of text. */
-export interface Scan {
-  readonly lexemes: readonly Lexeme[];
-  readonly length: number;
-}
-
-export function createValueLexeme(text: string, nodes: Row): Lexeme {
-  return { kind: 'symbol', text, nodes };
-}
-
-export function createScan(...lexemes: Lexeme[]): Scan {
-  return { lexemes, length: lexemes.map(({ text }) => text).join('').length };
+export function createValueLexeme(text: string, nodes: Row, name?: string): Lexeme {
+  return { kind: 'symbol', text, nodes, name };
 }
 
 export function isFactorStart(lexeme: Lexeme | undefined): boolean {
@@ -49,5 +39,6 @@ export function isSymbol(lexeme: Lexeme | undefined, letters: string): boolean {
 }
 
 export function joinLexemes(lexemes: readonly Lexeme[]): string {
-  return lexemes.map(({ text, hasSpaceBefore }) => (hasSpaceBefore ? ` ${text}` : text)).join('');
+  const texts = lexemes.map(({ text, hasSpaceBefore }) => (hasSpaceBefore ? ` ${text}` : text));
+  return texts.join('').trim();
 }

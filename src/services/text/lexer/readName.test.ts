@@ -2,6 +2,9 @@ import { serializePastedText } from '@/tests/support/pasteText';
 
 it.each([
   ['Ls+R', 'Ls+R'],
+  ['Ls^2+Rs', 'Ls^[2]+Rs'],
+  ['exp(-Rt/L)', 'e^[−[Rt/L]]'],
+  ['\\frac{1-e^{-Ts}}{s}', '[1−e^[−Ts]/s]'],
   ['K/(s(Ts+1))', '[K/s(Ts+1)]'],
 ])('reads the s or t after a capital in %s as a factor', (text, expected) => {
   expect(serializePastedText(text)).toBe(expected);
@@ -27,6 +30,7 @@ describe('in code', () => {
     ['Rs+1/(s*C)', 'R_[s]+[1/sC]'],
     ['K*(1+s/wt)', 'K(1+[s/w_[t]])'],
     ['p = 1; i = 2; pi*p*i', 'πpi; p = 1; i = 2'],
+    ['VDD*RL/(RL+ESR)', '[V_[DD]R_[L]/R_[L]+E_[SR]]'],
     ['2*gain', '2g_[ain]'],
     ['loop_gain*dampingRatio', 'l_[oopgain]d_[ampingRatio]'],
     ['gm*V_gs', 'g_[m]V_[gs]'],
@@ -41,6 +45,7 @@ describe('in code', () => {
 
   it.each([
     ['2*pi*RC', '2πRC'],
+    ['R*kT', 'RkT'],
     ['K*sRC', 'KsRC'],
     ['K*sCgs', 'KsC_[gs]'],
     ['K*(R1C1s+1)', 'K(R_[1]C_[1]s+1)'],
@@ -73,6 +78,14 @@ describe('outside code', () => {
     ['1+sTd', '1+sT_[d]'],
     ['sRfCf', 'sR_[f]C_[f]'],
   ])('a capital and its small letters are one name in %s', (text, expected) => {
+    expect(serializePastedText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['VCC/2', '[V_[CC]/2]'],
+    ['Δx/Δt', '[Δ_[x]/Δ_[t]]'],
+    ['mc\\Delta T', 'mcΔ_[T]'],
+  ])('a supply voltage or a difference is one name in %s', (text, expected) => {
     expect(serializePastedText(text)).toBe(expected);
   });
 

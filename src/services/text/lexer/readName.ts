@@ -1,5 +1,5 @@
 /** What a name is: how far the name that starts at one letter of the text reaches. */
-import { resolveVariableSuffix } from './variableSuffix';
+import { listSuffixReadings } from './variableSuffix';
 import type { SymbolToken } from '../../editor/nodes';
 import { createSymbol } from '../../editor/tokens';
 import { quoteText } from '../../formatting/quoteText';
@@ -26,6 +26,8 @@ const TEXTBOOK_NAME = [
   GREEK_NAME,
   // Kp or Rth, but not the product in Ktau, Xj or jLw.
   `[A-Z](?!(?:${GREEK_NAME})[st]?(?![a-z])|j|(?<=[${LETTERS}].)w)${SMALL_LETTER}+`,
+  // Differences, and the supply and terminal voltages of a transistor.
+  `Δ(?!${NEXT_FACTOR})[${LETTERS}]${SMALL_LETTER}*|V(?:CC|DD|EE|SS|BE|CE|GS|DS)`,
   // Frequencies and times. As products, f/fc and t-td would plot the wrong curve.
   `wn|ω(?!${NEXT_FACTOR})[cdnopz]|(?<![${LETTERS}])(?:[fw][cdnopz]|fs|t[dprs])(?![${LETTERS}])`,
   `[${LETTERS}]`,
@@ -45,8 +47,8 @@ const SUBSCRIPTED_NAME = new RegExp(
 /** The identifiers that are products even in code. */
 const PRODUCT = new RegExp(
   [
-    // RC, R1C1s, R_fC_f and kT, but not fL or tR.
-    '^(?![eft])[a-z]?(?:[A-Z]\\d*(?:_\\w)?)+[st]?$',
+    // RC, LCs, R_fC_f, G1G2 and kT, but not the loads RL and CL.
+    '^(?![RC]L$)(?:[RLC]\\d*(?:_\\w)?)+s?$|^(?:[A-Z]\\d+)+[A-Zst]?$|^(?:kT|n[kR]T)$|^GH$',
     // sRC, jwL, jwt, jb, j4 and jomega.
     `^(?:j?w|j|s)[A-Z]|^jwt$|^j(?:[a-z]$|\\d|${GREEK_NAME})|^[a-z]j$`,
     `^(?:${INLINE_FUNCTION})(?:w?t$|x$|\\d)`,
@@ -58,7 +60,7 @@ const PRODUCT = new RegExp(
 const COEFFICIENT = new RegExp(`(?:[A-Z]_?[a-z]?|[ijt])(?:${NEXT_FACTOR})`, 'y');
 
 /** A run such as vbe, whose e is unlikely to be Euler's number since it has no exponent. */
-const RUN_WITH_LONE_E = /\b(?!pie|eta|exp|j)(?=\w?\w?e)[a-z]{2,3}\b(?!\^)/y;
+const RUN_WITH_E = /\b(?!pie|eta|exp|j)(?=\w?\w?e)[a-z]{2,3}\b(?!\^)/y;
 
 /** The characters on each side of a name that are searched for its meaning. Bounds the work. */
 const CONTEXT_LENGTH = 200;
@@ -99,31 +101,29 @@ export function readName(
   index: number,
   scope: TextScope,
 ): string {
-  const { choose, declaredNames, isCode } = scope;
-  if (declaredNames.has(identifier)) return identifier;
-  const textbookName = matchAt(SUBSCRIPTED_NAME, text, index)?.[0] ?? identifier;
+  const { choose, declaredNames, formulaIds = [], isCode } = scope;
+  if (identifier.length === 1 || declaredNames.has(identifier)) return identifier;
   const isOneName =
     isCode &&
     isWordStart(text, index) &&
     !PRODUCT.test(identifier) &&
     !matchAt(COEFFICIENT, text, index);
-  const name = isOneName ? identifier : textbookName;
+  const name = isOneName ? identifier : (matchAt(SUBSCRIPTED_NAME, text, index)?.[0] ?? identifier);
   if (declaredNames.has(name) || GREEK_LETTERS_BY_NAME.has(name)) return name;
 
+  const message = `${quoteText(name.length > 1 ? name : identifier)} could be a product or one name.`;
   if (/^(?:[A-Z][stf]|(?![ft]s)[a-z][st])$/.test(name)) {
     const nearbyText = text.slice(Math.max(0, index - CONTEXT_LENGTH), index + CONTEXT_LENGTH);
-    return resolveVariableSuffix(name, nearbyText, isWordStart(text, index), scope);
+    const isWholeWord = isWordStart(text, index) || text[index - 1] === 'j';
+    const readings = listSuffixReadings(name, nearbyText, isWholeWord, scope);
+    return choose(`suffix ${name[1]}`, message, readings);
   }
   // K_ds, and the Tis and Tds of a PID controller.
   if ((!isCode && /_[a-z][st]$/.test(name)) || /^[KT][di]s$/.test(name)) {
-    const product = name.slice(0, -1);
-    const message = `${quoteText(name)} could be ${product} times ${name.at(-1)} or one name.`;
-    return choose('subscript end', message, [product, name]);
+    return choose('subscript end', message, [name.slice(0, -1), name]);
   }
-  // Code may write mgh for the product of three assigned letters.
-  const hasTwoReadings = isOneName
-    ? name.length > 1 && [...name].every((letter) => declaredNames.has(letter))
-    : matchAt(RUN_WITH_LONE_E, text, index);
-  const message = `${quoteText(identifier)} could be a product or one name.`;
+  // Code may write mgh for the product of three letters that have values.
+  const isDefined = (id: string): boolean => declaredNames.has(id) || formulaIds.includes(id);
+  const hasTwoReadings = isOneName ? [...name].every(isDefined) : matchAt(RUN_WITH_E, text, index);
   return hasTwoReadings ? choose('product', message, [name[0], identifier]) : name;
 }

@@ -39,11 +39,12 @@ it.each([
 it.each([
   ['1.2.3', '“1.2.3” is not a number'],
   ['1,2,3', '“1,2,3” is not a number'],
+  ['1,5 + 2.000', '“2.000” is unclear'],
   ['2 1/2', '“2 1” is not a number'],
   ['1   200', 'An operator is missing'],
   ['4.7k7', '“4.7k7” is not a number'],
   ['2e-0.5', 'An operator is missing'],
-  ['s^2 100', '“^2 100” lacks an operator'],
+  ['s^2 100', '“^2 100” could be one exponent'],
   ['[1,2]', 'list'],
   ['[1 -2]', 'list'],
   ['[1 200]', 'list'],

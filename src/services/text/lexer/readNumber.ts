@@ -1,66 +1,66 @@
-import { createScan, createValueLexeme, type Lexeme, type Scan } from './lexeme';
+import { createValueLexeme, type Lexeme } from './lexeme';
 import type { Row } from '../../editor/nodes';
 import { createOperator, createSymbol } from '../../editor/tokens';
-import { quoteText } from '../../formatting/quoteText';
 import { resolveSeparators } from '../../formatting/resolveSeparators';
 import { matchAt, WORD_END } from '../patterns';
 import type { Choose } from '../readings';
-import { bracketBase, createDigits } from '../rows/rowBuilders';
+import { createDigits } from '../rows/rowBuilders';
 import { TextError } from '../textError';
 
 const MANTISSA = /\.?\d(?:[\d.]|[ '_](?=\d))*/y;
 const MANTISSA_WITH_COMMAS = /\.?\d(?:[\d.]|[ '_,](?=\d))*/y;
 const EXPONENT = /[eE]([+-]?)0*(\d+)/y;
-const IMAGINARY_SUFFIX = new RegExp(`[ij]${WORD_END}`, 'y');
-const POWER_OPERATOR = / *\^/y;
+const IMAGINARY_UNIT = new RegExp(`(?:1|(?<=[\\d.]))[ij]${WORD_END}`, 'y');
 
 /** 1,000 or 1.000: a whole number in one convention, and a decimal in the other. */
-export const ONE_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const ONE_GROUP_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const DECIMAL_COMMA = /^\d[^,]*,(?!\d{3}$)[^,.]*$/;
 
 function createExponent([, sign, digits]: RegExpExecArray): Row {
   const signNodes = sign === '-' ? [createOperator('−')] : [];
   return [{ type: 'exponentMarker' }, ...signNodes, ...createDigits(digits)];
 }
 
-/** Returns the digits of a `ONE_GROUP_NUMBER`, with its separator dropped or as a point. */
-export function chooseSeparator(text: string, choose: Choose): string {
-  const [whole, separator, group] = text.split(/([.,])/);
-  const readings = [whole + group, String(Number(`${whole}.${group}`))];
-  const message = `${quoteText(text)} could mean ${readings.join(' or ')}.`;
-  return choose(`separator ${separator}`, message, readings);
-}
-
 function parseMantissa(text: string, choose: Choose): string {
-  if (text.includes(',') && ONE_GROUP_NUMBER.test(text)) return chooseSeparator(text, choose);
+  if (text.includes(',') && ONE_GROUP_NUMBER.test(text)) {
+    const readings = [text.replace(',', ''), String(Number(text.replace(',', '.')))];
+    return choose('comma', `“${text}” could mean ${readings.join(' or ')}.`, readings);
+  }
   const mantissa = resolveSeparators(text);
   if (mantissa.status === 'error') throw new TextError(mantissa.message);
   return mantissa.literal;
 }
 
-/** Reads the number at `index` of `text`, with the suffix of 4i or 2j. Returns null if none starts there. */
+/** Reads the number at `index` of `text`. Returns null if none starts there. */
 export function readNumber(
   text: string,
   index: number,
   allowsCommas: boolean,
   choose: Choose,
-): Scan | null {
-  const mantissaText = matchAt(allowsCommas ? MANTISSA_WITH_COMMAS : MANTISSA, text, index)?.[0];
-  if (!mantissaText) return null;
-  const exponent = matchAt(EXPONENT, text, index + mantissaText.length);
-  const nodes = [
-    ...createDigits(parseMantissa(mantissaText, choose)),
-    ...(exponent ? createExponent(exponent) : []),
-  ];
-  const number: Lexeme = { kind: 'number', text: mantissaText + (exponent?.[0] ?? ''), nodes };
-  const suffix = matchAt(IMAGINARY_SUFFIX, text, index + number.text.length)?.[0];
-  if (!suffix) return createScan(number);
+): Lexeme | null {
+  const mantissa = matchAt(allowsCommas ? MANTISSA_WITH_COMMAS : MANTISSA, text, index)?.[0];
+  if (!mantissa) return null;
+  const digits = createDigits(parseMantissa(mantissa, choose));
+  const exponent = matchAt(EXPONENT, text, index + mantissa.length);
+  const nodes = exponent ? [...digits, ...createExponent(exponent)] : digits;
+  return { kind: 'number', text: mantissa + (exponent?.[0] ?? ''), nodes };
+}
 
-  const literal = number.text + suffix;
-  const unit: Lexeme = { ...createValueLexeme(suffix, [createSymbol('j')]), isLiteral: true };
-  if (number.text === '1') return createScan({ ...unit, text: literal });
-  const scan = createScan(number, unit);
-  if (!matchAt(POWER_OPERATOR, text, index + literal.length)) return scan;
-  const message = `The power after ${quoteText(literal)} could apply to all of it or only to ${suffix}.`;
-  const base = createValueLexeme(literal, bracketBase([...nodes, createSymbol('j')]));
-  return choose('imaginary power', message, [createScan(base), scan]);
+/** Reads all of 1j, or the suffix of 4i unless that is the index of sum(4i,i,1,9). */
+export function readImaginaryUnit(text: string, index: number, previous?: Lexeme): Lexeme | null {
+  const source = matchAt(IMAGINARY_UNIT, text, index)?.[0];
+  if (!source) return null;
+  const isSuffix = previous?.kind === 'number' && !(source === 'i' && /, ?i ?,/.test(text));
+  return isSuffix || source.length > 1 ? createValueLexeme(source, [createSymbol('j')]) : null;
+}
+
+/** Refuses 1,5 + 2.000, since a text with decimal commas may group thousands with points. */
+export function checkSeparators(lexemes: readonly Lexeme[]): void {
+  const numbers = lexemes.filter(({ kind }) => kind === 'number').map(({ text }) => text);
+  const number = numbers.find((text) => text.includes('.') && ONE_GROUP_NUMBER.test(text));
+  if (number && numbers.some((text) => DECIMAL_COMMA.test(text))) {
+    throw new TextError(
+      `“${number}” is unclear beside a decimal comma. Write it without the point.`,
+    );
+  }
 }

@@ -123,8 +123,11 @@ describe('refusals', () => {
     ['const(zz)', 'Unknown constant “zz”'],
     ['G(s)/(1+G(s))', '“G(s)” is a function'],
     ['2*Gc(s)', '“Gc(s)” is a function'],
+    ['V(out)/V(in)', '“V(out)” is a function'],
+    ['θ(t - 1)', '“θ(t-1)” is a function'],
+    ['Re 3+4j', 'brackets around the argument of “Re”'],
     ['2*x(0)', '“x(0)” is a function'],
-    ['L*di/dt', '“di/dt” looks like a derivative'],
+    ['L*di/dt', '“di/dt” could be a derivative'],
   ])('refuses %s', (text, expected) => {
     expect(getPasteError(text)).toContain(expected);
   });

@@ -2,25 +2,16 @@ import takeRightWhile from 'lodash/takeRightWhile';
 import takeWhile from 'lodash/takeWhile';
 
 import { isSymbol, joinLexemes, type Lexeme } from './lexeme';
-import type { SymbolToken } from '../../editor/nodes';
-import { createSymbol } from '../../editor/tokens';
 import { quoteText } from '../../formatting/quoteText';
 import { LETTERS, WORD_END } from '../patterns';
 import type { TextScope } from '../textScope';
-
-/** The lexemes of all statements, and their text. */
-interface Evidence {
-  readonly lexemes: readonly Lexeme[];
-  readonly text: string;
-  readonly scope: TextScope;
-}
 
 const STATEMENT_END: Lexeme = { kind: 'punctuation', text: ';' };
 
 /** The frequencies, angles and imaginary parts that an imaginary unit usually multiplies. */
 const IMAGINARY_PART_LETTERS = 'wωfπθφbyX';
 
-/** Mathematica's E^(-2 t) and E^(I Pi). In E^2, E^(1/2) and E^n the letter is a parameter. */
+/** Mathematica's E^(-2 t) and E^(I Pi). In E^2, E^(1/2) and E^n the letter is a variable. */
 const CAPITAL_EULER_NUMBER = new RegExp(
   `\\bE\\^(?:-?|\\([^)]{0,40})(?<![${LETTERS}_])[Ijstx]${WORD_END}`,
 );
@@ -48,7 +39,7 @@ function endsName(lexemes: readonly Lexeme[], index: number): boolean {
 }
 
 /** Tells 3+4*i, i*w*L and exp(i*x) from the current in i*R and the rate in P*(1+i)^n. */
-function resolveSmallI({ lexemes, scope }: Evidence): string {
+function resolveSmallI(lexemes: readonly Lexeme[], scope: TextScope): string {
   const isName = ({ text }: Lexeme, index: number): boolean =>
     /^1?j$/.test(text) || (text === 'i' && endsName(lexemes, index));
   if (lexemes.some(isName)) return 'i';
@@ -72,32 +63,26 @@ function resolveSmallI({ lexemes, scope }: Evidence): string {
   return isImaginary ? 'j' : 'i';
 }
 
-function resolveCapitalI({ text, scope }: Evidence): string {
+function resolveCapitalI(lexemes: readonly Lexeme[], scope: TextScope): string {
+  const text = joinLexemes(lexemes);
   if (CAPITAL_IMAGINARY_UNIT.test(text)) return 'j';
   const match = SYMPY_COMPLEX_FORMS.map((pattern) => pattern.exec(text)).find(Boolean);
   if (!match) return 'I';
-  const message = `${quoteText(match[0])} could be imaginary or have a parameter I.`;
+  const message = `${quoteText(match[0])} could be imaginary or have a variable I.`;
   return scope.choose('letter I', message, ['j', 'I']);
 }
 
-/** An S in a denominator may be the Laplace variable, unless the text has a plot variable. */
-function resolveCapitalS({ lexemes, text, scope }: Evidence): string {
-  const isDivisor = text.includes('/') && text.lastIndexOf('S') > text.indexOf('/');
+/** An S in a denominator may be s, unless the text has a plot variable or S ends a name, as in RS. */
+function resolveCapitalS(lexemes: readonly Lexeme[], scope: TextScope): string {
+  const isDivisor = /^[^/]*\/.*(?<![EIRVXZ])S/.test(joinLexemes(lexemes));
   if (!isDivisor || lexemes.some((lexeme) => isSymbol(lexeme, 'stfω'))) return 'S';
-  return scope.choose('letter S', '“S” could be the Laplace variable or a parameter.', ['s', 'S']);
+  return scope.choose('letter S', '“S” could be the Laplace variable or another one.', ['s', 'S']);
 }
 
-const RESOLVERS: Readonly<Record<string, (evidence: Evidence) => string>> = {
-  i: resolveSmallI,
-  I: resolveCapitalI,
-  E: ({ text }) => (CAPITAL_EULER_NUMBER.test(text) ? 'e' : 'E'),
-  S: resolveCapitalS,
-};
-
 /** Every w is ω in a text that has jw, or that has j*w and is not a function of time. */
-function isOmega(lexemes: readonly Lexeme[], symbols: Map<string, SymbolToken>): boolean {
+function isOmega(lexemes: readonly Lexeme[], letters: ReadonlyMap<string, string>): boolean {
   const texts = lexemes.map((lexeme) =>
-    isSymbol(lexeme, 'j') ? 'j' : (symbols.get(lexeme.text)?.name ?? lexeme.text),
+    isSymbol(lexeme, 'j') ? 'j' : (letters.get(lexeme.text) ?? lexeme.text),
   );
   const outline = texts.filter((text) => /^[-+();jw]$/.test(text)).join('');
   const hasJw = texts.some((text, index) => text === 'w' && texts[index - 1] === 'j');
@@ -105,21 +90,21 @@ function isOmega(lexemes: readonly Lexeme[], symbols: Map<string, SymbolToken>):
 }
 
 /**
- * Returns the symbols for the letters i, I, E, S and w, whose meaning depends on the whole text.
- * A letter that the text assigns, or writes with a trailing underscore, is a parameter.
+ * Returns the letter that each of i, I, E, S and w stands for, which depends on the whole text.
+ * A letter that the text assigns, or writes with a trailing underscore, is a variable.
  */
 export function resolveLetters(
   lexemeLists: readonly (readonly Lexeme[])[],
   scope: TextScope,
-): Map<string, SymbolToken> {
+): Map<string, string> {
   const lexemes = lexemeLists.flatMap((statement) => [...statement, STATEMENT_END]);
-  const evidence = { lexemes, text: joinLexemes(lexemes), scope };
-  const isFree = (letter: string): boolean =>
-    !scope.declaredNames.has(letter) && lexemes.some(({ text }) => text === letter);
-  const symbols = new Map<string, SymbolToken>();
-  for (const [letter, resolveLetter] of Object.entries(RESOLVERS)) {
-    if (isFree(letter)) symbols.set(letter, createSymbol(resolveLetter(evidence)));
-  }
-  if (isFree('w') && isOmega(lexemes, symbols)) symbols.set('w', createSymbol('ω'));
-  return symbols;
+  const names = new Set(lexemes.map(({ name }) => name));
+  const isFree = (name: string): boolean => names.has(name) && !scope.declaredNames.has(name);
+  const letters = new Map<string, string>();
+  if (isFree('i')) letters.set('i', resolveSmallI(lexemes, scope));
+  if (isFree('I')) letters.set('I', resolveCapitalI(lexemes, scope));
+  if (isFree('E') && CAPITAL_EULER_NUMBER.test(joinLexemes(lexemes))) letters.set('E', 'e');
+  if (isFree('S')) letters.set('S', resolveCapitalS(lexemes, scope));
+  if (isFree('w') && isOmega(lexemes, letters)) letters.set('w', 'ω');
+  return letters;
 }

@@ -18,6 +18,7 @@ it.each([
   ['2\\zeta\\omega_ns', '2ζω_[n]s'],
   ['V_\\text{in}s', 'V_[in]s'],
   ['\\frac\\pi2+\\frac1{s}+\\frac{a}b', '[π/2]+[1/s]+[a/b]'],
+  ['\\mathrm{Re}\\,z', 're(z)'],
   ['R_1 \\| R_2', 'R_[1]∥R_[2]'],
   ['\\sqrt[n]{8}', 'root[n,8]'],
   ['\\$\\Re\\{V I^{*}\\}\\$', 're(Vconj(I))'],
@@ -35,7 +36,7 @@ it('reads the source that follows the flattened formula in text from Wikipedia',
 });
 
 it.each([
-  ['\\frac{d^2y}{dt^2}', 'looks like a derivative'],
+  ['\\frac{d^2y}{dt^2}', 'could be a derivative'],
   ['\\prod_{n=1}^3 n', 'LaTeX command “\\prod”'],
   ['\\frac{1}', 'never closed'],
 ])('refuses %s', (text, expected) => {

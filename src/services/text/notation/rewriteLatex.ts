@@ -1,13 +1,13 @@
 import { quoteText } from '../../formatting/quoteText';
 import { GREEK_LETTERS_BY_NAME } from '../greekNames';
-import { applyReplacements, BRACKET_GROUP, type Replacement } from '../patterns';
+import { createRewriter, BRACKET_GROUP } from '../patterns';
 import { findCall } from '../rows/callTable';
 import { TextError } from '../textError';
 
 const LATEX_MARKER = /\\[A-Za-z([$|\\]|^\$.*\$$|&=/;
 const UPRIGHT_TEXT = '\\\\(?:math(?:rm|it|bf)|text(?:rm)?|operatorname) ?\\{([^{}]*)\\} ?';
 
-const LAYOUT: readonly Replacement[] = [
+const rewriteLayout = createRewriter([
   [/\s+/g, ' '],
   [/\\\\/g, ';'],
   [/^\{\\(?:display|text)style(.*)\}[.,]?$/, '$1'],
@@ -17,6 +17,7 @@ const LAYOUT: readonly Replacement[] = [
   // Without braces, a script is one letter: T_is is T_i times s.
   [/([_^])([A-Za-z])/g, '$1{$2}'],
   [new RegExp(`_${UPRIGHT_TEXT}`, 'g'), '_{$1}'],
+  [/\\(?:mathrm|text|operatorname) ?\{(Re|Im)\}/g, ' $1 '],
   [new RegExp(UPRIGHT_TEXT, 'g'), ' $1'],
   [/\\\{/g, '('],
   [/\\\}/g, ')'],
@@ -32,7 +33,7 @@ const LAYOUT: readonly Replacement[] = [
   [new RegExp(`(\\\\frac${BRACKET_GROUP}) ?(\\w|\\\\[a-z]+)`, 'g'), '$1{$2}'],
   [/\{([^{}]*)\\over\b([^{}]*)\}/g, '\\frac{$1}{$2}'],
   [/\\var(?=phi|theta|epsilon)/g, '\\'],
-];
+]);
 
 const CHARACTERS_BY_COMMAND = new Map([
   ...GREEK_LETTERS_BY_NAME,
@@ -71,11 +72,9 @@ function rewriteCommand(command: string): string {
 
 /** Translates a line of LaTeX into the plain syntax. Any other line is returned unchanged. */
 export function rewriteLatex(text: string): string {
-  if (!LATEX_MARKER.test(text)) {
-    return text;
-  }
-  return rewriteFractions(applyReplacements(text, LAYOUT))
+  if (!LATEX_MARKER.test(text)) return text;
+  return rewriteFractions(rewriteLayout(text))
     .replace(/\\sqrt\[|\\[A-Za-z]+/g, rewriteCommand)
     .replace(/ +/g, ' ')
-    .replace(/ (?=[_^}])|([_{]) /g, '$1');
+    .replace(/ (?=[_^}])|([_{Δ]) /g, '$1');
 }

@@ -2,57 +2,37 @@ import { NOTATION_AMBIGUITIES, resolveAmbiguities, SPREADSHEET_AMBIGUITIES } fro
 import { rewriteLists } from './rewriteLists';
 import { rewriteTemplates } from './rewriteTemplates';
 import { rewriteUnits } from './rewriteUnits';
-import {
-  applyReplacements,
-  BRACKET_GROUP,
-  LETTERS,
-  OUTSIDE_SUBSCRIPT,
-  type Replacement,
-} from '../patterns';
+import { BRACKET_GROUP, createRewriter } from '../patterns';
 import type { TextScope } from '../textScope';
 
 const MODULE_NAME =
-  'np|numpy|c?math|Math|mp|mpmath|sp|sym|sympy|scipy|integrate|signal|sig|co|ct|ctl|ctrl|control|matlab';
-const MODULE = `\\b(?:(?:(?:${MODULE_NAME})\\.){1,3}|std::)`;
+  'np|numpy|c?math|Math|mp|mpmath|sp|sym|sympy|scipy|signal|sig|co|ct|ctl|ctrl|control|matlab';
+const MODULE_MEMBER = new RegExp(`\\b(?:(?:${MODULE_NAME})\\.){1,3}(\\w+)`, 'g');
 
-const CODE_NOTATION: readonly Replacement[] = [
+/** The underscore keeps a module's constant apart from an assigned name, as in pi = np.pi. */
+const MODULE_MEMBERS = new Map(
+  Object.entries({ log: 'loge', tau: '(2π_)', pi: 'π_', e: 'e_', i: 'j_', float64: '' }),
+);
+
+const rewriteCodeNotation = createRewriter([
   // A wide gap between digits stays, since one space there would group them.
   [/\t/g, '  '],
-  [/(?<!\d) {2}| {2}(?!\d)/g, ' '],
+  [/ {2}(?!(?<=\d {2})\d)/g, ' '],
   [/\*\*/g, '^'],
   // MATLAB's element-wise operators.
   [/\.([*/^])/g, '$1'],
-  [new RegExp(`${MODULE}log\\b`, 'gi'), 'loge'],
-  [new RegExp(`${MODULE}A(?=sin|cos)`, 'g'), 'a'],
-  // The underscore keeps a module's constant apart from an assigned name, as in pi = np.pi.
-  [new RegExp(`${MODULE}tau\\b`, 'g'), '(2π_)'],
-  [new RegExp(`${MODULE}pi\\b`, 'gi'), 'π_'],
-  [new RegExp(`${MODULE}e\\b`, 'gi'), 'e_'],
-  [new RegExp(`${MODULE}I\\b`, 'g'), 'j_'],
-  // NumPy prints a scalar as np.float64(0.25).
-  [new RegExp(`${MODULE}(?:(?:float|int|complex)\\d+)?`, 'g'), ''],
-  [/\bM_PI\b|\bPI\(\)|\bpi\(\)/g, 'pi'],
-  [/\bfloat\('inf'\)/g, 'inf'],
+  [/\bM_PI\b|\bpi\(\)/gi, 'pi'],
+  // Python's feedback(G, H, sign=1) and z.real.
   [/, ?sign ?=/g, ','],
-  // Python's G.feedback(H) and z.real.
-  [/\b(\w+)\.feedback\((?!\))/g, 'feedback($1,'],
-  [
-    new RegExp(
-      `(\\b\\w+(?:${BRACKET_GROUP})?|${BRACKET_GROUP})\\.(feedback|real|imag|conj(?:ugate)?)(?:\\(\\))?`,
-      'g',
-    ),
-    '$2($1)',
-  ],
+  [new RegExp(`(\\b\\w+|\\w*${BRACKET_GROUP})\\.(real|imag|conjugate)(?:\\(\\))?`, 'g'), '$2($1)'],
   // Mathematica's Log is natural, and takes a base first.
   [/\bLog\[([^,[\]]+),([^,[\]]+)\]/g, 'log($2,$1)'],
   [/\bLog\[/g, 'loge['],
-  // Mathematica's 1.5*^-3.
-  [/([\d.])\*\^/g, '$1e'],
-  // Julia's 4im.
-  [new RegExp(`(?<![${LETTERS}_])(\\d)im\\b(?!\\()${OUTSIDE_SUBSCRIPT}`, 'g'), '$1j'],
-];
+  // A spreadsheet's absolute reference.
+  [/\$?\b([A-Z])\$(?=\d)/g, '$1'],
+]);
 
-const TEXTBOOK_NOTATION: readonly Replacement[] = [
+const rewriteTextbookNotation = createRewriter([
   // The letter x as a multiplication sign: 3 x 4 and 1.6x10^-19.
   [/(\d)(?: [xX] (?=\d)| ?[xX] ?(?=10\^))/g, '$1×'],
   // The uncertainty in 6.67430(15)×10^-11.
@@ -73,7 +53,12 @@ const TEXTBOOK_NOTATION: readonly Replacement[] = [
   // A star marks a conjugate if it is raised, or has a phasor before it and no operand after it.
   [/\^(?:\*|\{\*\}|\(\*\))/g, '†'],
   [/\*(?= ?(?:[)/×|]|$))(?<=[EIVYZz](?:_?\w|_\{\w+\})?\*|[∠ij][^()]{0,40}\)\*)/g, '†'],
-];
+]);
+
+function rewriteModuleMember(_match: string, member: string): string {
+  // A module's Asin is the inverse sine, and never has an amplitude A.
+  return MODULE_MEMBERS.get(member.toLowerCase()) ?? member.replace(/^A/, 'a');
+}
 
 /** Bars pair up as absolute values only in a text that does not use || for parallel. */
 function rewriteBars(text: string): string {
@@ -83,15 +68,12 @@ function rewriteBars(text: string): string {
 }
 
 /** Translates one expression from a program, a textbook or a data sheet into the plain syntax. */
-export function rewriteNotation(text: string, scope: TextScope): string {
+export function rewriteNotation(source: string, scope: TextScope): string {
   const { choose, declaredNames, dialect, hasLists } = scope;
-  const code = rewriteTemplates(applyReplacements(text, CODE_NOTATION));
-  const unambiguousText = resolveAmbiguities(
-    hasLists ? rewriteLists(code) : code,
-    [...NOTATION_AMBIGUITIES, ...(dialect === 'spreadsheet' ? SPREADSHEET_AMBIGUITIES : [])],
-    choose,
-    declaredNames,
-  );
-  const withoutUnits = rewriteUnits(unambiguousText.replace(/·/g, '*'));
-  return rewriteBars(applyReplacements(withoutUnits, TEXTBOOK_NOTATION));
+  let text = source.replace(MODULE_MEMBER, rewriteModuleMember);
+  text = rewriteTemplates(rewriteCodeNotation(text));
+  if (hasLists) text = rewriteLists(text, declaredNames);
+  if (dialect === 'spreadsheet') text = resolveAmbiguities(text, SPREADSHEET_AMBIGUITIES, choose);
+  text = resolveAmbiguities(text, NOTATION_AMBIGUITIES, choose, declaredNames);
+  return rewriteBars(rewriteTextbookNotation(rewriteUnits(text.replace(/·/g, '*'))));
 }

@@ -1,4 +1,4 @@
-import { serializePastedText } from '@/tests/support/pasteText';
+import { getPasteError, serializePastedText } from '@/tests/support/pasteText';
 
 it.each([
   ['4.7 kΩ*100nF', '4.7{k}×100{n}'],
@@ -19,6 +19,7 @@ it.each([
 
 it.each([
   ['2A', '2A'],
+  ['2*f1Hz', '2f_[1Hz]'],
   ['2Ω²', '2Ω^[2]'],
   ['sin(2Ω t)', 'sin(2Ωt)'],
   ['2m/s', '[2{m}/s]'],
@@ -26,4 +27,8 @@ it.each([
   ['2 k/(s+1)', '[2k/s+1]'],
 ])('finds no unit in %s', (text, expected) => {
   expect(serializePastedText(text)).toBe(expected);
+});
+
+it.each(['3 cm', '2 kg', '25 °C'])('refuses %s and says what to do', (text) => {
+  expect(getPasteError(text)).toContain('Remove its unit');
 });

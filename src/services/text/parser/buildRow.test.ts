@@ -103,6 +103,7 @@ describe('phasors', () => {
 
 describe('a star', () => {
   it.each([
+    ['VI*', 'Vconj(I)'],
     ['V I*', 'Vconj(I)'],
     ['V·I_1*/2', '[Vconj(I_[1])/2]'],
     ['(3+4j)*', 'conj(3+4j)'],
@@ -138,6 +139,8 @@ describe('textbook function notation', () => {
     ['log3 81', 'logBase[3,81]'],
     ['20 lg 5', '20log10(5)'],
     ['Re{3+4j}', 're(3+4j)'],
+    ['Re z', 're(z)'],
+    ['Im cos(wt)', 'I_[m]cos(wt)'],
     ['ℑ[z]', 'im(z)'],
     ['2|x - 1| + |y|', '2abs(x−1)+abs(y)'],
   ])('typesets %s as %s', (text, expected) => {

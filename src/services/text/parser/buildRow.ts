@@ -1,7 +1,6 @@
 import { LexemeReader } from './lexemeReader';
 import {
   checkMissingOperand,
-  type Context,
   continuesArgument,
   continuesDivisor,
   continuesExponent,
@@ -20,6 +19,7 @@ import { buildCall, buildFunction } from '../rows/callTable';
 import {
   adjustBrackets,
   appendPostfix,
+  checkRowLimits,
   createDigits,
   createStructure,
   stripBrackets,
@@ -30,17 +30,16 @@ import type { TextScope } from '../textScope';
 const ROOT_DEGREES = { '∛': '3', '∜': '4' } as const;
 const SUM_OPERATORS = { '+': '+', '-': '−', '∥': '∥', '//': '∥' } as const;
 
-function readSum(context: Context): Row {
-  const parts = [readProduct(context)];
+function readSum(reader: LexemeReader): Row {
+  const nodes = [...readProduct(reader)];
   let operator;
-  while ((operator = context.reader.acceptPunctuation('+', '-', '∥', '//'))) {
-    parts.push([createOperator(SUM_OPERATORS[operator])], readProduct(context));
+  while ((operator = reader.acceptPunctuation('+', '-', '∥', '//'))) {
+    nodes.push(createOperator(SUM_OPERATORS[operator]), ...readProduct(reader));
   }
-  return parts.flat();
+  return nodes;
 }
 
-function readProduct(context: Context, firstOperand = readOperand(context)): Row {
-  const { reader } = context;
+function readProduct(reader: LexemeReader, firstOperand = readOperand(reader)): Row {
   const items: ProductItem[] = [{ operator: '*', ...firstOperand }];
   let operator: ProductItem['operator'] | undefined;
   // A factor with no operator before it follows a divisor, and multiplies the quotient.
@@ -49,16 +48,16 @@ function readProduct(context: Context, firstOperand = readOperand(context)): Row
       ? '*'
       : reader.acceptPunctuation('*', '×', '/', '÷'))
   ) {
-    items.push({ operator, ...(operator === '/' ? readDivisor(context) : readOperand(context)) });
+    items.push({ operator, ...(operator === '/' ? readDivisor(reader) : readOperand(reader)) });
   }
-  if (!isFloorDivision(context)) return buildProduct(items);
+  if (!isFloorDivision(reader)) return buildProduct(items);
   reader.skipLexeme();
-  const quotient = buildProduct([...items, { operator: '/', ...readOperand(context) }]);
+  const quotient = buildProduct([...items, { operator: '/', ...readOperand(reader) }]);
   const nodes = buildFunction('floor', quotient);
-  return reader.readNested(() => readProduct(context, { signs: [], nodes }));
+  return reader.readNested(() => readProduct(reader, { signs: [], nodes }));
 }
 
-function readSigns({ reader }: Context): Row {
+function readSigns(reader: LexemeReader): Row {
   const signs: EditorNode[] = [];
   let sign;
   while ((sign = reader.acceptPunctuation('+', '-')))
@@ -66,49 +65,45 @@ function readSigns({ reader }: Context): Row {
   return signs;
 }
 
-function readOperand(context: Context, canContinue = isFactorStart): Operand {
-  const signs = readSigns(context);
-  const parts = [readFactors(context, canContinue)];
-  while (context.reader.acceptPunctuation('∠')) {
-    parts.push([createOperator('∠')], readSigns(context), readFactors(context));
+function readOperand(reader: LexemeReader, canContinue = isFactorStart): Operand {
+  const signs = readSigns(reader);
+  const nodes = readFactors(reader, canContinue);
+  while (reader.acceptPunctuation('∠')) {
+    nodes.push(createOperator('∠'), ...readSigns(reader), ...readFactors(reader));
   }
-  return { signs, nodes: parts.flat() };
+  return { signs, nodes };
 }
 
 /** A divisor may contain spaces if a space also sets it off from the slash. */
-function readDivisor(context: Context): Operand {
-  const slashIndex = context.reader.index - 1;
-  return context.reader.peekLexeme()?.hasSpaceBefore
-    ? readOperand(context)
-    : readOperand(context, () => continuesDivisor(context, slashIndex));
+function readDivisor(reader: LexemeReader): Operand {
+  const slashIndex = reader.index - 1;
+  return reader.peekLexeme()?.hasSpaceBefore
+    ? readOperand(reader)
+    : readOperand(reader, () => continuesDivisor(reader, slashIndex));
 }
 
 /** Reads juxtaposed factors for as long as `canContinue` accepts the next lexeme. */
-function readFactors(context: Context, canContinue = isFactorStart): Row {
-  const { reader } = context;
-  const factors: Row[] = [];
+function readFactors(reader: LexemeReader, canContinue = isFactorStart): EditorNode[] {
+  const nodes: EditorNode[] = [];
   while (canContinue(reader.peekLexeme())) {
-    const factor = reader.readNested(() => readFactor(context));
-    factors.push(adjustBrackets(factor, factors.at(-1)?.at(-1)));
+    const factor = reader.readNested(() => readFactor(reader));
+    nodes.push(...adjustBrackets(factor, nodes.at(-1)));
   }
-  if (factors.length === 0) checkMissingOperand(context);
-  return factors.flat();
+  if (nodes.length === 0) checkMissingOperand(reader);
+  return nodes;
 }
 
-function readFactor(context: Context): Row {
-  const { reader } = context;
+function readFactor(reader: LexemeReader, isExponent = false): Row {
   const startIndex = reader.index;
-  let factor = readPrimary(context);
+  let factor = readPrimary(reader);
+  if (isExponent && takesLeftPowerFirst(reader)) return factor;
   let operator: '^' | '!' | '°' | '†' | undefined;
   while (
-    (operator = startsLostExponent(context) ? '^' : reader.acceptPunctuation('^', '!', '°', '†'))
+    (operator = startsLostExponent(reader) ? '^' : reader.acceptPunctuation('^', '!', '°', '†'))
   ) {
     if (operator === '^') {
-      const read = takesLeftPowerFirst(context) ? readPrimary : readFactor;
-      const base = factor;
-      const exponent = readScript(context, read, () =>
-        continuesExponent(context, startIndex, base),
-      );
+      const start = readSigned(reader, () => readFactor(reader, true));
+      const exponent = readRest(reader, start, continuesExponent(reader, startIndex, factor));
       factor = appendPostfix(factor, createPower(exponent));
     } else if (operator === '†') {
       factor = buildFunction('conj', stripBrackets(factor));
@@ -119,47 +114,46 @@ function readFactor(context: Context): Row {
   return factor;
 }
 
-/** Reads an exponent or a radicand: signs, what `read` reads, and the rest of its run if it continues. */
-function readScript(
-  context: Context,
-  read: (context: Context) => Row,
-  isContinued = (): boolean => false,
-): Row {
-  const nodes = [...readSigns(context), ...context.reader.readNested(() => read(context))];
-  if (!isContinued()) return stripBrackets(nodes);
-  return [...nodes, ...adjustBrackets(readFactors(context, isAttachedValue), nodes.at(-1))];
+/** Reads any signs, and then calls `read` one level deeper. */
+function readSigned(reader: LexemeReader, read: () => Row): Row {
+  return [...readSigns(reader), ...reader.readNested(read)];
 }
 
-function readPrimary(context: Context): Row {
-  const { reader } = context;
+/** Completes the exponent or radicand that begins with `start`. */
+function readRest(reader: LexemeReader, start: Row, isContinued: boolean): Row {
+  if (!isContinued) return stripBrackets(start);
+  return [...start, ...adjustBrackets(readFactors(reader, isAttachedValue), start.at(-1))];
+}
+
+function readPrimary(reader: LexemeReader): Row {
   const lexeme = reader.peekLexeme();
   if (lexeme && lexeme.kind !== 'punctuation') {
     reader.skipLexeme();
-    return lexeme.kind === 'function' ? readCall(context, lexeme) : lexeme.nodes;
+    return lexeme.kind === 'function' ? readCall(reader, lexeme) : lexeme.nodes;
   }
   if (reader.acceptPunctuation('(')) {
-    const content = readExpression(context);
+    const content = readExpression(reader);
     reader.skipLexeme();
     return wrapInBrackets(content);
   }
   const radicalIndex = reader.index;
   const radical = reader.acceptPunctuation('√', '∛', '∜');
   if (!radical) {
-    checkMissingOperand(context);
+    checkMissingOperand(reader);
     return [];
   }
-  const radicand = readScript(context, readFactor, () => continuesRadicand(context, radicalIndex));
+  const start = readSigned(reader, () => readFactor(reader));
+  const radicand = readRest(reader, start, continuesRadicand(reader, radicalIndex));
   return radical === '√'
     ? [createStructure('sqrt', radicand)]
     : [createStructure('root', createDigits(ROOT_DEGREES[radical]), radicand)];
 }
 
-function readArguments(context: Context, functionIndex: number): Row[] {
-  const { reader } = context;
+function readArguments(reader: LexemeReader, functionIndex: number): Row[] {
   if (isValue(reader.peekLexeme())) {
-    const nodes = readFactors(context, isValue);
-    const isContinued = continuesArgument(context, functionIndex);
-    return [isContinued ? readProduct(context, { signs: [], nodes }) : nodes];
+    const nodes = readFactors(reader, isValue);
+    const isContinued = continuesArgument(reader, functionIndex);
+    return [isContinued ? readProduct(reader, { signs: [], nodes }) : nodes];
   }
   if (!reader.acceptPunctuation('(')) {
     throw new TextError(
@@ -168,25 +162,26 @@ function readArguments(context: Context, functionIndex: number): Row[] {
   }
   const args: Row[] = [];
   do {
-    args.push(stripBrackets(readSum(context)));
+    args.push(stripBrackets(readSum(reader)));
   } while (reader.acceptPunctuation(',', ')') === ',');
   return args;
 }
 
-function readCall(context: Context, lexeme: FunctionLexeme): Row {
-  const functionIndex = context.reader.index - 1;
-  const exponent = context.reader.acceptPunctuation('^') ? readScript(context, readPrimary) : null;
-  const args = [...readArguments(context, functionIndex), ...(lexeme.base ? [lexeme.base] : [])];
-  return buildCall(lexeme.text, lexeme.call, args, exponent, context.choose);
+function readCall(reader: LexemeReader, lexeme: FunctionLexeme): Row {
+  const functionIndex = reader.index - 1;
+  const hasExponent = reader.acceptPunctuation('^');
+  const exponent = hasExponent && stripBrackets(readSigned(reader, () => readPrimary(reader)));
+  const args = [...readArguments(reader, functionIndex), ...(lexeme.base ? [lexeme.base] : [])];
+  return buildCall(lexeme.text, lexeme.call, args, exponent, reader.scope.choose);
 }
 
 /** Reads up to a closing bracket or the end of the text. */
-function readExpression(context: Context): Row {
-  const row = readSum(context);
-  if (context.reader.acceptPunctuation(',')) {
+function readExpression(reader: LexemeReader): Row {
+  const row = readSum(reader);
+  if (reader.acceptPunctuation(',')) {
     throw new TextError('The text has a list with “,”. Paste one value at a time.');
   }
-  checkMissingOperand(context);
+  checkMissingOperand(reader);
   return row;
 }
 
@@ -194,6 +189,6 @@ function readExpression(context: Context): Row {
  * Arranges `lexemes`, whose brackets are balanced, as an editor row. It follows the precedence of
  * `parseRow` only to find where each slot of a fraction, power or root ends.
  */
-export function buildRow(lexemes: readonly Lexeme[], { choose, dialect }: TextScope): Row {
-  return readExpression({ reader: new LexemeReader(lexemes), choose, dialect });
+export function buildRow(lexemes: readonly Lexeme[], scope: TextScope): Row {
+  return checkRowLimits(readExpression(new LexemeReader(lexemes, scope)));
 }

@@ -1,15 +1,18 @@
 import { quoteText } from '../../formatting/quoteText';
 import { joinLexemes, type Lexeme } from '../lexer/lexeme';
-import { checkDepth } from '../textLimits';
+import { checkLimit } from '../textLimits';
+import type { TextScope } from '../textScope';
 
 /** A position in a list of lexemes. */
 export class LexemeReader {
   index = 0;
+  readonly scope: TextScope;
   private depth = 0;
   private readonly lexemes: readonly Lexeme[];
 
-  constructor(lexemes: readonly Lexeme[]) {
+  constructor(lexemes: readonly Lexeme[], scope: TextScope) {
     this.lexemes = lexemes;
+    this.scope = scope;
   }
 
   peekLexeme(offset = 0): Lexeme | undefined {
@@ -22,22 +25,21 @@ export class LexemeReader {
 
   /** Consumes the next lexeme if it is one of `candidates`. */
   acceptPunctuation<Text extends string>(...candidates: Text[]): Text | undefined {
-    const text = candidates.find((candidate) => candidate === this.peekLexeme()?.text);
-    if (text) {
-      this.skipLexeme();
-    }
+    const text = this.lexemes[this.index]?.text as Text;
+    if (!candidates.includes(text)) return undefined;
+    this.index += 1;
     return text;
   }
 
   /** Quotes the text from the lexeme at `startIndex` through `extraCount` unread lexemes. */
   quoteFrom(startIndex: number, extraCount: number): string {
-    return quoteText(joinLexemes(this.lexemes.slice(startIndex, this.index + extraCount)).trim());
+    return quoteText(joinLexemes(this.lexemes.slice(startIndex, this.index + extraCount)));
   }
 
   /** Calls `read` one nesting level deeper. */
   readNested<Result>(read: () => Result): Result {
     this.depth += 1;
-    checkDepth(this.depth);
+    checkLimit('depth', this.depth);
     const result = read();
     this.depth -= 1;
     return result;

@@ -2,7 +2,8 @@ import isEqual from 'lodash/isEqual';
 import zipObject from 'lodash/zipObject';
 
 import { multiplyRows } from './buildProduct';
-import { buildFeedback, buildPid } from './controlCalls';
+import { buildFeedback, buildPid, buildProductList, buildTf, buildZpk } from './controlCalls';
+import { buildPolynomial, buildRootFactors, createList } from './lists';
 import {
   appendPostfix,
   bracketBase,
@@ -33,7 +34,8 @@ import type { Choose } from '../readings';
 import { TextError } from '../textError';
 
 export interface CallDefinition {
-  readonly argumentCounts: readonly number[];
+  /** Absent if any count is allowed. */
+  readonly argumentCounts?: readonly number[];
   /** Returns one factor. */
   readonly buildRow: (args: readonly Row[], choose: Choose) => Row;
 }
@@ -119,6 +121,11 @@ const TYPESET_CALLS: Readonly<Record<string, CallDefinition>> = {
   radians: defineCall(1, (degrees) => [...bracketBase(degrees), DEGREE_SIGN]),
   degrees: defineCall(1, convertToDegrees),
   complex: defineCall(2, (re, im) => wrapInBrackets(buildComplex(re, im))),
+  list: { buildRow: createList },
+  conv: defineCall(2, (...lists) => buildProductList(lists.map(buildPolynomial))),
+  poly: defineCall(1, (roots) => buildProductList(buildRootFactors(roots))),
+  tf: { argumentCounts: [1, 2, 3, 4], buildRow: buildTf },
+  zpk: { argumentCounts: [3, 4, 5], buildRow: buildZpk },
   feedback: { argumentCounts: [1, 2, 3], buildRow: buildFeedback },
   series: defineCall(2, (...systems) => wrapInBrackets(multiplyRows(systems))),
   pid: { argumentCounts: [1, 2, 3, 4], buildRow: buildPid },
@@ -126,23 +133,13 @@ const TYPESET_CALLS: Readonly<Record<string, CallDefinition>> = {
   ...createRecord(TEMPLATE_NAMES, defineTemplateCall),
 };
 
-/** The names that MATLAB, Python, spreadsheets and textbooks use. */
+/** The names that MATLAB, Python, spreadsheets and textbooks use, apart from arcsin for asin. */
 const ALIASES = new Map(
   Object.entries({
     absolute: 'abs',
     fabs: 'abs',
     angle: 'arg',
     phase: 'arg',
-    arccos: 'acos',
-    arccosh: 'acosh',
-    arcosh: 'acosh',
-    arcsin: 'asin',
-    arcsinh: 'asinh',
-    arsinh: 'asinh',
-    arctan: 'atan',
-    arctan2: 'atan2',
-    arctanh: 'atanh',
-    artanh: 'atanh',
     ceiling: 'ceil',
     conjugate: 'conj',
     cosec: 'csc',
@@ -167,7 +164,9 @@ const CALLS = new Map<string, CallDefinition>([
 
 /** Looks up a function by any of its names, in any letter case. */
 export function findCall(name: string): CallDefinition | undefined {
-  const lowerCaseName = name.toLowerCase();
+  // A spreadsheet's SUM adds its arguments, unlike the template.
+  if (name === 'SUM') return undefined;
+  const lowerCaseName = name.toLowerCase().replace(/^arc?(?=sin|cos|tan)/, 'a');
   return CALLS.get(name) ?? CALLS.get(ALIASES.get(lowerCaseName) ?? lowerCaseName);
 }
 
@@ -176,10 +175,10 @@ export function buildCall(
   name: string,
   call: CallDefinition,
   args: readonly Row[],
-  exponent: Row | null,
+  exponent: Row | undefined,
   choose: Choose,
 ): Row {
-  if (!call.argumentCounts.includes(args.length)) {
+  if (call.argumentCounts && !call.argumentCounts.includes(args.length)) {
     const expected = call.argumentCounts.join(' or ');
     const noun = expected === '1' ? 'argument' : 'arguments';
     throw new TextError(

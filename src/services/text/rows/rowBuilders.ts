@@ -1,9 +1,15 @@
 import { matchBrackets, wrapInBrackets } from '../../editor/brackets';
 import { findLimitError } from '../../editor/limits';
 import type { Digit, EditorNode, Row, StructureType } from '../../editor/nodes';
-import { findProductStart } from '../../editor/operands';
-import { isTemplateName } from '../../editor/templates';
-import { createDigit, createOperator, isOperator, isPlainSymbol } from '../../editor/tokens';
+import { findFactorStart, findProductStart, isNumberPart } from '../../editor/operands';
+import { TEMPLATE_NAMES } from '../../editor/templates';
+import {
+  createDigit,
+  createOperator,
+  isOperator,
+  isPlainSymbol,
+  isSign,
+} from '../../editor/tokens';
 import { TextError } from '../textError';
 
 export function createStructure(type: StructureType, ...slots: Row[]): EditorNode {
@@ -36,7 +42,7 @@ export function stripBrackets(row: Row): Row {
   return row[0]?.type === 'openBracket' && isEnclosed(row) ? stripBrackets(row.slice(1, -1)) : row;
 }
 
-/** Removes the brackets around a lone fraction, whose bar already groups it. */
+/** Removes the brackets around a single fraction, whose bar already groups it. */
 function unwrapFraction(row: Row): Row {
   const content = stripBrackets(row);
   return content.length === 1 && content[0].type === 'fraction' ? content : row;
@@ -54,19 +60,27 @@ export function adjustBrackets(factor: Row, previousNode: EditorNode | undefined
 
 export function appendPostfix(base: Row, postfix: EditorNode): Row {
   const { type } = base[base.length - 1];
-  return [...(type === 'power' || isTemplateName(type) ? wrapInBrackets(base) : base), postfix];
+  const needsBrackets =
+    ['power', 'fraction', ...TEMPLATE_NAMES].includes(type) ||
+    findFactorStart(base, base.length) > 0;
+  return [...(needsBrackets ? wrapInBrackets(base) : base), postfix];
 }
 
 /** Adds brackets unless a power or postfix operator after `row` clearly applies to all of it. */
 export function bracketBase(row: Row): Row {
   const isSingleToken = row.length === 1 && ['symbol', 'constant'].includes(row[0].type);
-  const isPlainNumber = row.length > 0 && row.every((node) => node.type === 'digit');
-  return isSingleToken || isPlainNumber || isEnclosed(row) ? row : wrapInBrackets(row);
+  const isDigits = row.length > 0 && row.every((node) => node.type === 'digit');
+  return isSingleToken || isDigits || isEnclosed(row) ? row : wrapInBrackets(row);
 }
 
 /** Adds brackets if `row` has an operator outside brackets. */
 export function bracketSum(row: Row): Row {
   return findProductStart(row, row.length) > 0 ? wrapInBrackets(row) : row;
+}
+
+/** Tells whether `row` is one typed number, with any sign, exponent and SI prefix. */
+export function isPlainNumber(row: Row): boolean {
+  return row.every((node, index) => isNumberPart(row, index) || (index === 0 && isSign(node)));
 }
 
 export function isZero(row: Row): boolean {

@@ -6,7 +6,12 @@ describe('the editor receives', () => {
   it.each([
     ['the last expression', 'a = 2; b = 3\na*b', 'ab; a = 2; b = 3'],
     ['the last assignment', 'K = 5; G = K/s', '[K/s]; K = 5; G = [K/s]'],
-    ['a lone assignment, without a variable', 'G = 1/s', '[1/s]'],
+    ['a single formula, without a variable', 'G = 1/s', '[1/s]'],
+    ['a single number, which also sets its slider', 'R = 4.7 kΩ', '4.7{k}; R = 4.7{k}'],
+    ['the value of a function, without a variable', 'V(0) = 5', '5'],
+    ['what is printed after a number', 'a = 2\nprint("twice", 2*a)', '2a; a = 2'],
+    ['what is formatted after a number', 'a = 2\nprint("%f" % a)', 'a; a = 2'],
+    ['what is plotted after a number', 'a = 2; plot(t, a*t)', 'at; a = 2'],
     ['an expression above its values', 'K/(s+a_1)\nK = 4, a₁ = 2', '[K/s+a_[1]]; K = 4; a_1 = 2'],
     [
       'the formula before "where"',
@@ -21,6 +26,26 @@ describe('the editor receives', () => {
     ['an assignment rather than what is plotted', 'G = 1/s; bode(tf(1,[1 1]))', '[1/s]'],
   ])('%s', (_title, text, expected) => {
     expect(serializePastedText(text)).toBe(expected);
+  });
+});
+
+describe('when the editor uses R and G', () => {
+  const destination = { usedIds: ['R', 'G'] };
+
+  it.each([
+    ['R = 4.7k', '; R = 4.7{k}'],
+    ['R = 2, C = 3', '; R = 2; C = 3'],
+    ['G(s) = 1/s', '; G = [1/s]'],
+    ['K = 2; G = K/s', '; K = 2; G = [K/s]'],
+  ])('%s assigns its variables and inserts nothing', (text, expected) => {
+    expect(serializePastedText(text, destination)).toBe(expected);
+  });
+
+  it.each([
+    ['R = 2*R', '2R'],
+    ['R = 2; V = 3*R', '3R; R = 2; V = 3R'],
+  ])('%s inserts its expression', (text, expected) => {
+    expect(serializePastedText(text, destination)).toBe(expected);
   });
 });
 
@@ -79,7 +104,7 @@ describe('a name with its variable in brackets', () => {
   });
 
   it('is a formula of the workspace', () => {
-    expect(serializePastedText('C(s)G(s)', ['C', 'G'])).toBe('CG');
+    expect(serializePastedText('C(s)G(s)', { formulaIds: ['C', 'G'] })).toBe('CG');
   });
 });
 
@@ -98,6 +123,8 @@ it.each([
   't = 0:0.01:2;',
   '%{\nsome notes\n%}',
   '"""Some notes."""',
+  "'''Some\nnotes.'''",
+  'print("%.2f" % (2*G))',
 ])('drops the line %j', (line) => {
   expect(serializePastedText(`K = 2\n${line}\nG = K/s\n${line}`)).toBe('[K/s]; K = 2; G = [K/s]');
 });
@@ -141,7 +168,7 @@ describe('a refusal', () => {
   });
 
   it('says how to finish a script that ends in a list', () => {
-    expect(getPasteError('K = 2; den = [1 K]')).toContain('“den” is a list');
+    expect(getPasteError('K = 2; den = [1 K]')).toContain('Pass it to tf');
   });
 
   it.each([

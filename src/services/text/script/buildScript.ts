@@ -1,21 +1,22 @@
 import findLast from 'lodash/findLast';
-import sumBy from 'lodash/sumBy';
 
-import { allocateSymbols, findAxisSymbol } from './allocateSymbols';
+import { allocateSymbols } from './allocateSymbols';
 import { SEVERAL_VALUES_MESSAGE, type Statement, type WrittenRange } from './splitStatements';
-import { resolveLostFractionBar, resolveRightHandSide } from './statementAmbiguities';
 import { listFreeSymbols } from '../../editor/freeSymbols';
 import { NO_FORMULAS, type Row } from '../../editor/nodes';
 import { getSymbolId } from '../../editor/symbols';
+import { createSymbol } from '../../editor/tokens';
 import { quoteText } from '../../formatting/quoteText';
-import { createValueLexeme, type Lexeme } from '../lexer/lexeme';
+import type { Lexeme } from '../lexer/lexeme';
 import { resolveLetters } from '../lexer/resolveLetters';
 import { tokenizeText } from '../lexer/tokenizeText';
 import { rewriteNotation } from '../notation/rewriteNotation';
-import { buildExpression, isList } from '../parser/transferFunctions';
-import { bracketBase, stripBrackets } from '../rows/rowBuilders';
+import { rewriteQuantity } from '../notation/rewriteUnits';
+import { buildRow } from '../parser/buildRow';
+import { isListRow, LIST_ID, LIST_MESSAGE } from '../rows/lists';
+import { bracketBase, isPlainNumber, stripBrackets } from '../rows/rowBuilders';
 import { readAtLine, TextError } from '../textError';
-import { checkLexemeCount } from '../textLimits';
+import { checkLimit } from '../textLimits';
 import type { TextScope } from '../textScope';
 
 export interface Assignment {
@@ -25,32 +26,35 @@ export interface Assignment {
 }
 
 export interface Script {
-  /** For the editor. */
+  /** For the editor. Empty if the text only assigns letters that the editor uses already. */
   readonly row: Row;
-  /** The last assignment to each name. Empty if the text is a single statement. */
+  /** The last assignment to each name. */
   readonly assignments: readonly Assignment[];
 }
 
-/** An assignment, or an expression without a `symbolId`. */
-interface Entry extends Partial<Assignment> {
-  readonly row: Row;
+/** An assignment, or an expression if `symbolId` is empty. */
+interface Entry extends Assignment {
   readonly lineNumber: number;
   readonly usedIds: readonly string[];
 }
 
 /** What each name stands for at one statement. Null marks an array, which has no single value. */
-type Bindings = Map<string, readonly Lexeme[] | null>;
+type Bindings = Map<string | undefined, Row | null>;
+
+/** The plot variable that an array of samples stands for, by the array's name. */
+const AXIS_LETTERS = new Map(
+  Object.entries({ t: 't', time: 't', f: 'f', freq: 'f', w: 'ω', omega: 'ω' }),
+);
 
 function bindNames(lexemes: readonly Lexeme[], bindings: Bindings): Lexeme[] {
   let nodeCount = 0;
-  return lexemes.flatMap((lexeme) => {
-    const binding =
-      lexeme.kind === 'symbol' && !lexeme.isLiteral ? bindings.get(lexeme.text) : undefined;
-    if (binding === undefined) return [lexeme];
-    if (binding === null) throw new TextError(`${quoteText(lexeme.text)} holds a list of values.`);
-    nodeCount += sumBy(binding, (part) => ('nodes' in part ? part.nodes.length : 1));
-    checkLexemeCount(nodeCount);
-    return [{ ...binding[0], hasSpaceBefore: lexeme.hasSpaceBefore }, ...binding.slice(1)];
+  return lexemes.map((lexeme) => {
+    const nodes = bindings.get(lexeme.name);
+    if (nodes === undefined) return lexeme;
+    if (nodes === null) throw new TextError(`${quoteText(lexeme.text)} holds a list of values.`);
+    nodeCount += nodes.length;
+    checkLimit('lexemeCount', nodeCount);
+    return { ...lexeme, nodes };
   });
 }
 
@@ -60,58 +64,56 @@ function checkFinished(lexemes: readonly Lexeme[]): void {
   if (/^[-+*×/÷^∥∠=]+$/.test(text)) throw new TextError(`A value is missing after “${text}”.`);
 }
 
+function tokenizeStatement({ name, text, lineNumber }: Statement, scope: TextScope): Lexeme[] {
+  const expression = name ? rewriteQuantity(text, name, scope) : text;
+  return readAtLine(lineNumber, () => tokenizeText(rewriteNotation(expression, scope), scope));
+}
+
 function buildEntries(statements: readonly Statement[], scope: TextScope): Entry[] {
-  const lexemeLists = statements.map((statement) =>
-    readAtLine(statement.lineNumber, () =>
-      statement.kind === 'value'
-        ? tokenizeText(rewriteNotation(resolveRightHandSide(statement, scope), scope), scope)
-        : [],
-    ),
+  const lexemeLists = statements.map((statement) => tokenizeStatement(statement, scope));
+  const symbols = allocateSymbols(
+    statements.flatMap(({ kind, name }) => (kind === 'value' && name) || []),
+    lexemeLists.flat().flatMap(({ name }) => name ?? []),
   );
-  const symbols = allocateSymbols(statements, lexemeLists.flat());
+  const lastIndices = new Map(statements.map(({ name }, index) => [name, index]));
   const bindings: Bindings = new Map();
-  for (const [name, symbol] of [...resolveLetters(lexemeLists, scope), ...symbols]) {
-    bindings.set(name, [createValueLexeme(name, [symbol])]);
+  for (const [name, letter] of resolveLetters(lexemeLists, scope)) {
+    bindings.set(name, [createSymbol(letter)]);
   }
+  for (const [name, symbol] of symbols) bindings.set(name, [symbol]);
 
-  function readStatement(statement: Statement, index: number): Entry[] {
-    if (statement.kind === 'declaration') return [];
-    if (statement.kind === 'array') {
-      const axisSymbol = findAxisSymbol(statement.name);
-      bindings.set(statement.name, axisSymbol && [createValueLexeme(statement.name, [axisSymbol])]);
-      return [];
-    }
-    const { name = '', range, lineNumber } = statement;
+  function readStatement(index: number): Entry[] {
+    const { kind, name = '', range, lineNumber } = statements[index];
+    const axisLetter = AXIS_LETTERS.get(name);
+    if (kind === 'array') bindings.set(name, axisLetter ? [createSymbol(axisLetter)] : null);
+    if (kind === 'array' || kind === 'declaration') return [];
+
     const symbol = symbols.get(name);
-    const lexemes = bindNames(lexemeLists[index], bindings);
-    if (symbol && isList(lexemes)) {
-      if (index === statements.length - 1) {
-        throw new TextError(
-          `${quoteText(name)} is a list. End the text with a call such as tf(num,den).`,
-        );
-      }
-      bindings.set(name, lexemes);
+    if (symbol && statements.length > 1) checkFinished(lexemeLists[index]);
+    const row = buildRow(bindNames(lexemeLists[index], bindings), scope);
+    const usedIds = listFreeSymbols(row, NO_FORMULAS);
+    if (usedIds.includes(LIST_ID)) {
+      const isNamedList = symbol && index < statements.length - 1 && isListRow(row);
+      if (!isNamedList) throw new TextError(LIST_MESSAGE);
+      bindings.set(name, row);
       return [];
     }
-    if (symbol && statements.length > 1) checkFinished(lexemes);
-    const row = buildExpression(lexemes, scope);
-    const entry = { row, range, lineNumber, usedIds: listFreeSymbols(row, NO_FORMULAS) };
-    if (!symbol) return [entry];
+    if (!symbol) return [{ symbolId: '', row, lineNumber, usedIds }];
     // Until its next assignment, a name stands for this definition written out.
-    const isReassigned = statements.slice(index + 1).some((later) => later.name === name);
-    bindings.set(name, [createValueLexeme(name, isReassigned ? bracketBase(row) : [symbol])]);
-    return isReassigned ? [] : [{ ...entry, symbolId: getSymbolId(symbol) }];
+    const isReassigned = lastIndices.get(name) !== index;
+    bindings.set(name, isReassigned ? bracketBase(row) : [symbol]);
+    return isReassigned ? [] : [{ symbolId: getSymbolId(symbol), row, range, lineNumber, usedIds }];
   }
 
-  return statements.flatMap((statement, index) =>
-    readAtLine(statement.lineNumber, () => readStatement(statement, index)),
+  return statements.flatMap(({ lineNumber }, index) =>
+    readAtLine(lineNumber, () => readStatement(index)),
   );
 }
 
-/** Passes over the assignments that other lines use, so that "H = …, where R = 1k" gives H. */
+/** Returns the last entry that no other uses, so that "H = …, where R = 1k" gives H. */
 function selectMainEntry(entries: readonly Entry[]): Entry {
   const isUnused = (entry: Entry): boolean =>
-    entries.every((other) => other === entry || !other.usedIds.includes(entry.symbolId ?? ''));
+    entries.every((other) => other === entry || !other.usedIds.includes(entry.symbolId));
   const mainEntry = findLast(entries, isUnused) ?? entries.at(-1);
   if (!mainEntry) throw new TextError('The text has no expression in it.');
   return mainEntry;
@@ -119,19 +121,26 @@ function selectMainEntry(entries: readonly Entry[]): Entry {
 
 /** Gives each assigned name a variable, and finds the expression that the statements lead to. */
 export function buildScript(statements: readonly Statement[], scope: TextScope): Script {
-  const entries = buildEntries(resolveLostFractionBar(statements, scope.choose), scope);
-  const mainEntry = selectMainEntry(entries);
-  if (entries.length === 1) return { row: mainEntry.row, assignments: [] };
-
+  const entries = buildEntries(statements, scope);
+  const main = selectMainEntry(entries);
   const assignments = entries.flatMap(({ symbolId, row, range }) =>
-    symbolId ? [{ symbolId, row: stripBrackets(row), range }] : [],
+    symbolId ? { symbolId, row: stripBrackets(row), range } : [],
   );
-  // An earlier expression may only display a variable, as a line of MATLAB without ; does.
-  const strayEntry = entries.find(
+  const isNumber = main.symbolId !== '' && isPlainNumber(main.row);
+  const isInEditor =
+    !main.usedIds.includes(main.symbolId) &&
+    (isNumber ? entries : [main]).some(({ symbolId }) => scope.usedIds?.includes(symbolId));
+  // The left-hand side of a single formula, as in H(s) = 1/s, is otherwise only a label.
+  const isLabel = !isInEditor && (!isNumber || statements[0].parameterList !== undefined);
+  if (entries.length === 1 && isLabel) return { row: main.row, assignments: [] };
+
+  // An expression must use a variable, as a line of MATLAB that displays one does. Outside code
+  // this holds for the last one too, since a PDF copies a fraction as two lines without its bar.
+  const unrelatedEntry = entries.find(
     (entry) =>
-      entry !== mainEntry &&
-      !assignments.some(({ symbolId }) => [entry.symbolId, ...entry.usedIds].includes(symbolId)),
+      !(entry.symbolId || (entry === main && scope.isCode)) &&
+      !assignments.some(({ symbolId }) => entry.usedIds.includes(symbolId)),
   );
-  if (strayEntry) throw new TextError(SEVERAL_VALUES_MESSAGE, strayEntry.lineNumber);
-  return { row: mainEntry.row, assignments };
+  if (unrelatedEntry) throw new TextError(SEVERAL_VALUES_MESSAGE, unrelatedEntry.lineNumber);
+  return { row: isInEditor ? [] : main.row, assignments };
 }

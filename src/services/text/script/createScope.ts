@@ -1,5 +1,3 @@
-import compact from 'lodash/compact';
-
 import type { Line } from './splitLines';
 import type { Statement } from './splitStatements';
 import { hasModelCall, isListText } from '../notation/rewriteLists';
@@ -7,38 +5,34 @@ import { listBoundNames } from '../notation/rewriteTemplates';
 import type { Choose } from '../readings';
 import type { TextScope } from '../textScope';
 
-function findDialect(lines: readonly Line[], isScript: boolean): TextScope['dialect'] {
-  const text = lines.map((line) => line.text).join('\n');
-  if (text.startsWith('=')) return 'spreadsheet';
-  const hasMatlabSign = isScript || /^>>|^octave|\.\^|;$/m.test(text);
-  return hasMatlabSign && text.includes('^') ? 'matlab' : null;
-}
+const DIALECT_PATTERNS = [
+  ['spreadsheet', /^=/],
+  ['python', /^(?:>>>|import |from )|\w\*\*\S|\b(?:np|numpy|c?math|Math|sp|sympy)\./m],
+  ['matlab', /^>>|^octave|\.\^|(?<!\\);/m],
+] as const;
+
+/** Excludes the star of a conjugate, as in VI*. */
+const MULTIPLICATION_STAR = /\*(?<!\^\*)\s*[^\s)}/+]/;
 
 export function createScope(
   lines: readonly Line[],
   statements: readonly Statement[],
-  formulaIds: readonly string[],
   choose: Choose,
 ): TextScope {
-  const values = statements.filter((statement) => statement.kind === 'value');
-  const texts = values.map(({ text }) => text);
+  const source = lines.map(({ text }) => text).join('\n');
+  const texts = statements.map(({ text }) => text);
   const isScript = statements.filter(({ kind, name }) => name || kind === 'declaration').length > 1;
   return {
     choose,
-    isCode: isScript || texts.some((text) => text.includes('*')),
-    hasLists:
-      texts.some(hasModelCall) ||
-      (isScript && texts.some((text) => text.startsWith('[') && isListText(text))),
-    dialect: findDialect(lines, isScript),
+    isCode: isScript || texts.some((text) => MULTIPLICATION_STAR.test(text)),
+    hasLists: texts.some(
+      (text) => hasModelCall(text) || (isScript && text.startsWith('[') && isListText(text)),
+    ),
+    dialect: DIALECT_PATTERNS.find(([, pattern]) => pattern.test(source))?.[0],
     declaredNames: new Set([
-      ...compact(statements.map(({ name }) => name)),
+      ...statements.flatMap(({ name }) => name ?? []),
       ...texts.flatMap(listBoundNames),
     ]),
-    parameterLists: new Map(
-      values.flatMap(({ name, parameterList }) =>
-        name && parameterList ? [[name, parameterList]] : [],
-      ),
-    ),
-    formulaIds,
+    parameterLists: new Map(statements.map(({ name, parameterList }) => [name, parameterList])),
   };
 }

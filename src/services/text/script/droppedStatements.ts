@@ -1,23 +1,25 @@
-/** The statements of a script that give the calculator no value. */
-import { BRACKET_GROUP } from '../patterns';
+/** The statements of a script that define no variable. */
+import { BRACKET_GROUP, splitAtCommas } from '../patterns';
 
 const COMMAND_NAME = [
-  'import|from|pkg|using|syms|clear|clearvars|clc|clf|close|format|tic|toc',
-  'figure|hold|[sz]?grid|axis|legend',
+  'import|from|pkg|syms|clear|clearvars|clc|clf|close|format|tic|toc',
+  'figure|hold|[sz]?grid|axis|legend|subplot|title|[xy]label|[xy]lim',
 ].join('|');
 
+/** The functions that plot, analyse or print their arguments. */
 const OUTPUT_FUNCTION_NAME = [
   '(?:bode|nyquist|nichols|step|impulse|pz|rlocus|root_locus)(?:_?plot|_?info|_response|mag|map)?',
   '(?:all|stability_)?margins?|poles?|zeros?|damp|bandwidth|dcgain|lsim|sisotool|rltool',
-  '(?:sub|f|ez)?plot|semilog[xy]|loglog|stem|title|[xy]label|[xy]lim|show|disp|display|f?printf?',
-  'println|pprint|pretty|init_printing|console\\.log|(?:plt|pyplot|fig|ax[\\w[\\]]*)\\.[\\w.]+',
+  'f?plot|semilog[xy]|loglog|stem|disp|display|[fp]?printf?|pretty',
 ].join('|');
 
 /** The alternatives of a regular expression. */
 export const DROPPED_NAME = `${COMMAND_NAME}|${OUTPUT_FUNCTION_NAME}`;
 
-const COMMAND = new RegExp(`^(?:${COMMAND_NAME})(?:$|\\s+[-\\w]|\\s*\\()`);
-const OUTPUT_CALL = new RegExp(`^(?:\\w+\\.)*(?:${OUTPUT_FUNCTION_NAME})\\s*${BRACKET_GROUP}$`);
+const COMMAND = new RegExp(
+  `^(?:(?:${COMMAND_NAME})(?:$|\\s+[-\\w]|\\s*\\()|(?:plt|pyplot|fig|axe?s?[\\d[\\]]*)\\.[a-z])`,
+);
+const OUTPUT_CALL = new RegExp(`^(?:\\w+\\.)*(?:${OUTPUT_FUNCTION_NAME})\\s*(${BRACKET_GROUP})$`);
 const SAMPLES = /\b(?:linspace|logspace|geomspace|arange)\s*\(|^[([]?[-\w.*/]+\s*:\s*[-\w.(]/;
 
 const DECLARATIONS = [
@@ -26,10 +28,8 @@ const DECLARATIONS = [
   /^[ij]\s*=\s*(?:1[ij]|sqrt\(-1\))$/,
 ];
 
-/** The arguments of bode(tf(…)) and bode(num, den). */
-const PLOTTED_MODEL = new RegExp(
-  `^[\\w.]+\\s*\\(\\s*(?:((?:\\w+\\.)?(?:tf|zpk)${BRACKET_GROUP})|(num\\w*\\s*,\\s*den\\w*))\\s*[,)]`,
-);
+/** An argument that is a label, a named option or an axis. */
+const AUXILIARY_ARGUMENT = /^\[?[rf]?'|^\w+ ?=|^(?:[tfw]|time|freq|omega)?$/;
 
 /** Tells whether `text` only sets up, plots or prints. */
 export function isCommand(text: string): boolean {
@@ -43,11 +43,12 @@ export function isDeclaration(text: string): boolean {
 
 /** Tells whether the expression `text` gives the samples of an axis, or the data of a plot. */
 export function isArray(text: string): boolean {
-  return OUTPUT_CALL.test(text) || SAMPLES.test(text);
+  return (text.endsWith(')') && isCommand(text)) || SAMPLES.test(text);
 }
 
-/** Returns the transfer function that `command` builds in order to plot it, or null. */
-export function findPlottedModel(command: string): string | null {
-  const match = PLOTTED_MODEL.exec(command);
-  return match && (match[1] ?? `tf(${match[2]})`);
+/** Returns the expression that `command` plots or prints, if any. */
+export function findOutputExpression(command: string): string | undefined {
+  const args = splitAtCommas(OUTPUT_CALL.exec(command)?.[1].slice(1, -1) ?? '');
+  const [first, second] = args.filter((argument) => !AUXILIARY_ARGUMENT.test(argument));
+  return second && /^(?:num|\[)/.test(first) ? `tf(${first},${second})` : first;
 }

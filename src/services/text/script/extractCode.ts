@@ -1,19 +1,18 @@
-import type { Line } from './splitLines';
+import { type Line, mapLines } from './splitLines';
 import { rewriteLatex } from '../notation/rewriteLatex';
 import { isSpiceLine, rewriteSpice } from '../notation/rewriteSpice';
-import { applyReplacements, IDENTIFIER, type Replacement } from '../patterns';
-import { readAtLine } from '../textError';
-import { checkLineLength } from '../textLimits';
+import { createRewriter, IDENTIFIER } from '../patterns';
+import { checkLimit } from '../textLimits';
 
 const PROMPT = /^(?:>>>?|octave:\d+>|In ?\[\d+\](?::=|:)|\.\.\.:? )/;
 const ASSIGNMENT = new RegExp(`^\\\\?${IDENTIFIER}(?:\\([^()]*\\))?\\s*&?=`);
 const ASSIGNED_NAME = new RegExp(`${IDENTIFIER}(?=\\s*=)`, 'g');
 
-/** What surrounds the code on a line, in the order of removal. */
-const SURROUNDINGS: readonly Replacement[] = [
-  // Markdown's code marks, and the quotation marks of a string.
+const removeNonCode = createRewriter([
+  // Markdown's marks, and the quotation marks of a string.
   [/^```\w*$/, ''],
   [/^[`"“]([^`"”]*)[`"”]$/, '$1'],
+  [/^\*\*(.+)\*\*$/, '$1'],
   [PROMPT, ''],
   [/^Out\[\d+\][:=]/, ''],
   // The header and footer of a transfer function that MATLAB, Octave or python-control prints.
@@ -21,18 +20,12 @@ const SURROUNDINGS: readonly Replacement[] = [
   [/^(?:Continuous-time .*|Model Properties)$/, ''],
   // A string keeps its first word, so that a % or a bracket in a label is not read as code.
   [/([(,=[\s][rf]?)(['"])(\w*).*?\2/g, "$1'$3'"],
+  // Python's formatting operator, whose operand becomes a further argument.
+  [/' ?% ?(?=[\w(].*\))/g, "',"],
   // Comments. After an operand a % may be a remainder, and a // may be parallel.
   [/(?<!\d)#.*|#(?!\d).*|(?:^|(?<=;))\s*(?:%|\/\/).*|\/\*.{0,200}?\*\//g, ''],
   [/\s\/\/ ?(?:[A-Za-z]+ [A-Za-z]|[a-z]{4}).*/, ''],
-];
-
-/** What opens and closes a comment of several lines in MATLAB, Python and C. */
-const BLOCK_MARKS = [
-  ['%{', '%}'],
-  ['"""', '"""'],
-  ["'''", "'''"],
-  ['/*', '*/'],
-];
+]);
 
 /** A % comment, with its first word if that could be the right operand of a remainder. */
 const PERCENT_COMMENT = /(?:(?<=\S) % ?(\w+)(?= ?[-+*/),;]|$)|(?<![\d\\])%|%(?=[A-Za-z]{2})).*/;
@@ -47,26 +40,6 @@ const CONTINUATION_MARK = /(?:(?<!\d{10})\.\.\.|(?<!\\)\\|(?<=[,([{]))$/;
 
 /** MATLAB's common scale factor, which applies to both parts of a complex value. */
 const SCALE_FACTOR = /\b1\.0e[-+]\d+ \*$/;
-
-function mapLines(lines: readonly Line[], rewrite: (text: string) => string): Line[] {
-  return lines.flatMap(({ lineNumber, text }) => {
-    const result = readAtLine(lineNumber, () => rewrite(text)).trim();
-    return result === '' ? [] : [{ lineNumber, text: result }];
-  });
-}
-
-function removeBlockComments(lines: readonly Line[]): Line[] {
-  let closingMark: string | undefined;
-  return lines.filter(({ text }) => {
-    const marks = closingMark ? undefined : BLOCK_MARKS.find(([mark]) => text.startsWith(mark));
-    closingMark ??= marks?.[1];
-    if (!closingMark) return true;
-    const endIndex = text.indexOf(closingMark, marks?.[0].length);
-    const hasCodeAfter = endIndex >= 0 && !text.endsWith(closingMark);
-    if (endIndex >= 0) closingMark = undefined;
-    return hasCodeAfter;
-  });
-}
 
 /** A console prints rounded values after a prompt: MATLAB's under "x =", Python's bare. */
 function removeConsoleOutput(lines: readonly Line[]): Line[] {
@@ -103,10 +76,8 @@ function joinFractions(lines: readonly Line[]): Line[] {
       const [{ lineNumber, text }] = result.splice(-2);
       const numeratorIndex = text.lastIndexOf('=') + 1;
       const prefix = text.slice(0, numeratorIndex) + (rule[1] ?? '');
-      result.push({
-        lineNumber,
-        text: `${prefix}((${text.slice(numeratorIndex)})/(${line.text}))`,
-      });
+      const fraction = `((${text.slice(numeratorIndex)})/(${line.text}))`;
+      result.push({ lineNumber, text: prefix + fraction });
     } else {
       result.push(line);
     }
@@ -130,7 +101,7 @@ function joinContinuations(lines: readonly Line[]): Line[] {
     const previous = result.at(-1);
     const text = previous && findJoinedText(previous.text, line.text);
     if (text) {
-      checkLineLength(text.length);
+      checkLimit('lineLength', text.length);
       result[result.length - 1] = { ...previous, text };
     } else {
       result.push(line);
@@ -142,11 +113,7 @@ function joinContinuations(lines: readonly Line[]): Line[] {
 /** Drops prompts, output and comments, puts each statement on one line, and translates LaTeX. */
 export function extractCode(lines: readonly Line[]): Line[] {
   const isSpice = lines.some(({ text }) => isSpiceLine(text));
-  const inputLines = isSpice
-    ? mapLines(lines, rewriteSpice)
-    : removeConsoleOutput(removeBlockComments(lines));
-  const codeLines = removePercentComments(
-    mapLines(inputLines, (text) => applyReplacements(text, SURROUNDINGS)),
-  );
+  const inputLines = isSpice ? mapLines(lines, rewriteSpice) : removeConsoleOutput(lines);
+  const codeLines = removePercentComments(mapLines(inputLines, removeNonCode));
   return mapLines(joinContinuations(joinFractions(codeLines)), rewriteLatex);
 }

@@ -2,7 +2,7 @@ import { resolveAmbiguities, TYPOGRAPHIC_AMBIGUITIES } from '../notation/ambigui
 import { normalizeText } from '../notation/normalizeText';
 import type { Choose } from '../readings';
 import { readAtLine } from '../textError';
-import { checkLineCount, checkLineLength, checkTextLength } from '../textLimits';
+import { checkLimit } from '../textLimits';
 
 export interface Line {
   /** In the pasted text, from 1. */
@@ -15,19 +15,32 @@ const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Wikipedia puts a flattened copy of a formula, one symbol a line, before its source. */
 const FLATTENED_FORMULA = /^[^\\]*(?=\{\\(?:display|text)style)/;
 
+/** MATLAB's block comment and Python's docstring. An unclosed one runs to the end of the text. */
+const BLOCK_COMMENT = /%\{(?=\s)[\s\S]*?(?:%\}|$)|(?:"""|^'''|\n''')[\s\S]*?(?:"""|'''|$)/g;
+
 const WORKSPACE_HEADING = /^Workspace \d$/;
 const VARIABLE_LINE = /^\S+ =/;
 const LABELLED_LINE = /^[^a-z%#/*][^:=%#'"]*: /;
 
-function readLines(text: string, choose: Choose): Line[] {
-  checkTextLength(text.length);
-  const sourceLines = text.replace(FLATTENED_FORMULA, '').split(LINE_BREAK);
-  checkLineCount(sourceLines.length);
-  return sourceLines.flatMap((sourceLine, index) => {
-    const lineNumber = index + 1;
-    readAtLine(lineNumber, () => checkLineLength(sourceLine.length));
-    const line = normalizeText(resolveAmbiguities(sourceLine, TYPOGRAPHIC_AMBIGUITIES, choose));
-    return line === '' ? [] : [{ lineNumber, text: line }];
+/** Rewrites the text of each line, and drops the lines that become blank. */
+export function mapLines(lines: readonly Line[], rewrite: (text: string) => string): Line[] {
+  return lines.flatMap(({ lineNumber, text }) => {
+    const result = readAtLine(lineNumber, () => rewrite(text)).trim();
+    return result === '' ? [] : { lineNumber, text: result };
+  });
+}
+
+function readLines(source: string, choose: Choose): Line[] {
+  checkLimit('textLength', source.length);
+  const texts = source
+    .replace(FLATTENED_FORMULA, '')
+    .replace(BLOCK_COMMENT, (comment) => comment.replace(/.+/g, ''))
+    .split(LINE_BREAK);
+  checkLimit('lineCount', texts.length);
+  const lines = texts.map((text, index) => ({ lineNumber: index + 1, text }));
+  return mapLines(lines, (text) => {
+    checkLimit('lineLength', text.length);
+    return normalizeText(resolveAmbiguities(text, TYPOGRAPHIC_AMBIGUITIES, choose));
   });
 }
 
@@ -39,21 +52,21 @@ function selectWorkspace(lines: Line[], choose: Choose): Line[] {
   return choose('workspace', 'The text holds several workspaces.', sections);
 }
 
-/** The app's own text is an expression, its variables, and remarks from a "Label: …" line on. */
-function countLinesBeforeRemarks(texts: readonly string[]): number {
+/** The app's own text is an expression, its variables, and a footer from a "Label: …" line on. */
+function findFooterIndex(texts: readonly string[]): number {
   const index = 1 + texts.slice(1).findIndex((text) => !VARIABLE_LINE.test(text));
-  const hasRemarks =
+  const hasFooter =
     index > 0 &&
     !/[=:]/.test(texts[0]) &&
     LABELLED_LINE.test(texts[index]) &&
     !texts.slice(index).some((text) => VARIABLE_LINE.test(text));
-  return hasRemarks ? index : texts.length;
+  return hasFooter ? index : texts.length;
 }
 
 /** Splits `text` into lines of plain characters, without the blank ones. */
-export function splitLines(text: string, choose: Choose): { lines: Line[]; remarks: string[] } {
+export function splitLines(text: string, choose: Choose): { lines: Line[]; footerLines: string[] } {
   const lines = selectWorkspace(readLines(text, choose), choose);
   const texts = lines.map((line) => line.text);
-  const lineCount = countLinesBeforeRemarks(texts);
-  return { lines: lines.slice(0, lineCount), remarks: texts.slice(lineCount) };
+  const footerIndex = findFooterIndex(texts);
+  return { lines: lines.slice(0, footerIndex), footerLines: texts.slice(footerIndex) };
 }

@@ -1,8 +1,8 @@
-import difference from 'lodash/difference';
+import findLast from 'lodash/findLast';
 
 import {
   DROPPED_NAME,
-  findPlottedModel,
+  findOutputExpression,
   isArray,
   isCommand,
   isDeclaration,
@@ -10,10 +10,10 @@ import {
 import type { Line } from './splitLines';
 import { parseNumberInput } from '../../formatting/parseNumberInput';
 import { quoteText } from '../../formatting/quoteText';
-import { isListText } from '../notation/rewriteLists';
-import { applyReplacements, createSplitter, IDENTIFIER, type Replacement } from '../patterns';
+import { hasModelCall, isListText } from '../notation/rewriteLists';
+import { createRewriter, createSplitter, IDENTIFIER, splitAtCommas } from '../patterns';
 import { readAtLine, TextError } from '../textError';
-import { checkStatementCount } from '../textLimits';
+import { checkLimit } from '../textLimits';
 
 /** A slider's range, written after its value: "(47 to 470k, log)". */
 export interface WrittenRange {
@@ -22,28 +22,26 @@ export interface WrittenRange {
   readonly scale: 'linear' | 'logarithmic';
 }
 
-type StatementContent =
-  /** An assignment, or an expression if `name` is absent. */
-  | {
-      readonly kind: 'value';
-      readonly text: string;
-      readonly name?: string;
-      /** The "(s)" of H(s) = … */
-      readonly parameterList?: string;
-      readonly range?: WrittenRange;
-      /** True for the argument of bode(tf(…)). */
-      readonly isPlotted?: boolean;
-    }
-  /** Assigns the samples of an axis, or what a plotting call returns. */
-  | { readonly kind: 'array'; readonly name: string }
-  /** An assignment that only makes a letter symbolic, such as s = tf('s'). */
-  | { readonly kind: 'declaration'; readonly name?: undefined };
+interface Clause {
+  /**
+   * A value is an assignment, or an expression if `name` is absent. An array assigns samples or
+   * what a plotting call returns. An output is the expression that a call plots or prints.
+   */
+  readonly kind: 'value' | 'array' | 'declaration' | 'output';
+  /** Empty for an array or a declaration. */
+  readonly text: string;
+  readonly name?: string;
+  /** The "(s)" of H(s) = … */
+  readonly parameterList?: string;
+  readonly range?: WrittenRange;
+}
 
-export type Statement = StatementContent & { readonly lineNumber: number };
-export type ValueStatement = Extract<Statement, { kind: 'value' }>;
+export type Statement = Clause & { readonly lineNumber: number };
 
 export const SEVERAL_VALUES_MESSAGE =
   'The text has several lines or cells without “=”. Paste one expression at a time.';
+
+const DECLARATION: Clause = { kind: 'declaration', text: '' };
 
 /** G, V_out, H(s) or |H(jω)|. */
 const LABEL = `\\|?${IDENTIFIER}(?:\\.\\w+)*(?: ?\\([^()=]*\\))?\\|?`;
@@ -55,28 +53,28 @@ const LEFT_HAND_SIDE = `[({]{0,3}${LABEL}(?:\\}? ?/ ?\\{?${LABEL})?[)}]{0,3}`;
 const LEFT_HAND_SIDES = new RegExp(`^(?:(?:${LEFT_HAND_SIDE}\\s*:?=(?!=)\\s*)+|=)`);
 const CONTROL_KEYWORD = /^(?:for|while|if|elif|else|elseif|end|switch|def|function|class|try)\b/;
 const TARGET = new RegExp(`^(${IDENTIFIER}) ?(\\([^()]*\\))?$`);
-const ANONYMOUS_FUNCTION = /^(?:@\(([\w, ]*)\)|lambda ([\w, ]+):)\s*/;
 const RANGE = /\s\((\S+) to (\S+?)(, log)?\)$/;
 const TUPLE_ASSIGNMENT = /^[[(]?\s*([\w~]+(?:\s*,\s*[\w~]+)+)\s*[\])]?\s*=\s*(.*)$/;
 
-const STATEMENT_FORMS: readonly Replacement[] = [
-  [/^(?:(?:return|const|let|var|double|float|where|with) )+/, ''],
+const normalizeClause = createRewriter([
+  [/^(?:(?:return|const|let|var|double|float|where|with) )+|^ans\s*=(?=.)\s*/, ''],
   // An equation number.
   [/(?:[.,]\s+|(?<=[\w)}])(?: {2}|\t))\(\d+(?:\.\d+)?[a-z]?\)$/, ''],
-  // The dots after a long decimal. A short one, such as 0.33..., is too imprecise to cut off.
+  // The dots after a long decimal. A short one, such as 0.33..., is too imprecise to truncate.
   [/(\.\d{10,})\.\.\./g, '$1'],
   // The end of a sentence or an exercise.
   [/\s*(?:[,.=]|= ?\?)$/, ''],
+  // An anonymous function.
+  [/^(\w+)\s*=\s*(?:@\(([\w, ]*)\)|lambda ([\w, ]+):)/, '$1($2$3) ='],
   [/^(\w+)\.(?:Input|Output|IO|io)Delay\s*=(.*)/, "$1 = $1*tf(1,1,'InputDelay',$2)"],
-];
+]);
 
 const splitAtSemicolons = createSplitter(';');
-const splitAtCommas = createSplitter(',');
-const splitCells = createSplitter('(?<=[\\w.)])\\t(?=-?[\\w.(])');
+const splitCells = createSplitter('\\t(?<=[\\w.)]\\t)(?=-?[\\w.(])');
 
-/** "a = 1, b = 2 and c = 3", or "figure, bode(G)". Any other comma is a decimal one or an error. */
+/** "a = 1, b = 2 and c = 3", "a=1k b=2k" or "figure, bode(G)". */
 const splitClauses = createSplitter(
-  `(?:,|,? (?:and|where|with) )(?=\\s*${IDENTIFIER}\\s*=)|,(?=\\s*(?:${DROPPED_NAME})\\b)`,
+  `(?:,|,? (?:and|where|with) | (?<=\\w=[\\d.]+\\w? ))(?=\\s*${IDENTIFIER}\\s*=)|,(?=\\s*(?:${DROPPED_NAME})\\b)`,
 );
 
 function parseLimit(text: string): number {
@@ -96,32 +94,25 @@ function findRange(text: string): WrittenRange | undefined {
 }
 
 /** A `leftHandSide` that is no name, such as Vout/Vin, only labels the expression. */
-function readAssignment(leftHandSide: string, text: string): StatementContent {
-  const [, name, header] = TARGET.exec(leftHandSide) ?? [];
-  if (name && isArray(text)) return { kind: 'array', name };
-  const lambda = ANONYMOUS_FUNCTION.exec(text);
-  return {
-    kind: 'value',
-    text: text.replace(ANONYMOUS_FUNCTION, '').replace(RANGE, '').trim(),
-    name,
-    parameterList: (lambda ? `(${lambda[1] ?? lambda[2]})` : header)?.replace(/ /g, ''),
-    range: findRange(text),
-  };
+function readAssignment(leftHandSide: string, rightHandSide: string): Clause {
+  const [, name, parameters] = TARGET.exec(leftHandSide) ?? [];
+  if (name && isArray(rightHandSide)) return { kind: 'array', text: '', name };
+  const text = rightHandSide.replace(RANGE, '').trim();
+  const parameterList = parameters?.replace(/ /g, '');
+  return { kind: 'value', text, name, parameterList, range: findRange(rightHandSide) };
 }
 
-function readClause(clause: string): StatementContent[] {
-  const text = applyReplacements(clause, STATEMENT_FORMS);
+function readClause(source: string): Clause[] {
+  const text = normalizeClause(source);
   if (text === '' || isCommand(text)) {
-    const model = findPlottedModel(text);
-    return model ? [{ kind: 'value', text: model, isPlotted: true }] : [];
+    const expression = findOutputExpression(text);
+    return expression ? [{ kind: 'output', text: expression }] : [];
   }
-  if (isDeclaration(text)) return [{ kind: 'declaration' }];
+  if (isDeclaration(text)) return [DECLARATION];
   const keyword = CONTROL_KEYWORD.exec(text)?.[0];
-  if (keyword) {
-    throw new TextError(`Can’t read ${quoteText(keyword)}. Paste assignments and expressions.`);
-  }
-  if (LEFT_HAND_SIDES.exec(clause)?.[0] === clause) {
-    throw new TextError(`The text has no expression after ${quoteText(clause)}.`);
+  if (keyword) throw new TextError(`Can’t read “${keyword}”. Paste assignments and expressions.`);
+  if (LEFT_HAND_SIDES.exec(source)?.[0] === source) {
+    throw new TextError(`The text has no expression after ${quoteText(source)}.`);
   }
   const prefix = LEFT_HAND_SIDES.exec(text)?.[0] ?? '';
   if (prefix === '' && splitCells(text).length > 1) throw new TextError(SEVERAL_VALUES_MESSAGE);
@@ -134,13 +125,12 @@ function readClause(clause: string): StatementContent[] {
 }
 
 /** Reads "R, C = 1e3, 1e-6" and "[y, t] = step(G)". Returns null for any other `text`. */
-function readTupleAssignment(text: string): StatementContent[] | null {
+function readTupleAssignment(text: string): Clause[] | null {
   const [, namesText, valuesText] = TUPLE_ASSIGNMENT.exec(text) ?? [];
   if (!namesText) return null;
-  const names = splitAtCommas(namesText);
-  if (isDeclaration(text)) return [{ kind: 'declaration' }];
-  if (isArray(valuesText)) return names.map((name) => ({ kind: 'array', name }));
-  const values = splitAtCommas(valuesText);
+  if (isDeclaration(text)) return [DECLARATION];
+  const [names, values] = [namesText, valuesText].map(splitAtCommas);
+  if (isArray(valuesText)) return names.map((name) => readAssignment(name, valuesText));
   const isSequential = !valuesText.split(/\W/).some((word) => names.includes(word));
   return values.length === names.length && isSequential && !valuesText.includes('=')
     ? names.map((name, index) => readAssignment(name, values[index]))
@@ -151,17 +141,24 @@ function readLine({ lineNumber, text }: Line): Statement[] {
   return readAtLine(lineNumber, () =>
     splitAtSemicolons(text)
       .flatMap((part) => readTupleAssignment(part) ?? splitClauses(part).flatMap(readClause))
-      .map((content) => ({ ...content, lineNumber })),
+      .map((clause) => ({ ...clause, lineNumber })),
   );
 }
 
-/** Lists the statements of `lines`. A plotted model counts only at the start or after a list. */
+/** Tells whether a script that ends in `output` has only assigned a number or a list before it. */
+function isScriptResult(output: Statement, lastValue: Statement | undefined): boolean {
+  return !lastValue || isListText(lastValue.text)
+    ? hasModelCall(output.text)
+    : parseNumberInput(lastValue.text).status !== 'error';
+}
+
+/** Lists the statements of `lines`, without the outputs other than the script's result. */
 export function splitStatements(lines: readonly Line[]): Statement[] {
-  const statements = lines.flatMap(readLine);
-  checkStatementCount(statements.length);
-  const values = statements.filter((statement) => statement.kind === 'value');
-  const redundantModels = values.filter(
-    ({ isPlotted }, index) => isPlotted && index > 0 && !isListText(values[index - 1].text),
-  );
-  return difference(statements, redundantModels);
+  const allStatements = lines.flatMap(readLine);
+  const statements = allStatements.filter(({ kind }) => kind !== 'output');
+  checkLimit('statementCount', statements.length);
+  const last = allStatements.at(-1);
+  const lastValue = findLast(statements, ({ kind }) => kind === 'value');
+  const hasResult = last?.kind === 'output' && isScriptResult(last, lastValue);
+  return hasResult ? [...statements, last] : statements;
 }
