@@ -44,7 +44,7 @@ export const SPREADSHEET_AMBIGUITIES = defineAmbiguities([
 
 export const NOTATION_AMBIGUITIES = defineAmbiguities([
   [/\b0[xb][\dA-Fa-f]+/, 'hexadecimal or binary. Write it in decimal'],
-  [/\b[\d.]+ ?(?:cm|kg|[kMG]?eV|°[CF])\b/, 'a quantity. Remove its unit, or multiply with *'],
+  [/(?<![\w.^])[\d.]+ ?(?:cm|kg|[kMG]?eV|°[CF])\b/, 'a quantity. Remove its unit, or add *'],
   [/\[-?[\d.]+(?: +-?[\d.]+)+\]/, 'a list. Pass it to tf, or paste one value at a time'],
   [/\b[A-Za-z]\w?\[\d+\]/, 'an element of a list. Write a subscript as x_1'],
   [/\bd(?:\^\W?\d\W?)?[A-Za-z]?\}? ?\/ ?\{?d[tx]\b/, 'a derivative. Write derivative(x^2,x,1)'],
@@ -61,7 +61,12 @@ export const NOTATION_AMBIGUITIES = defineAmbiguities([
   [/\b(\d+\.\d*|1|\d+(?=.[-+]?0))[dD]([-+]?\d+)\b(?!\.)/, 'a Fortran number', '$1e$2', '$&'],
   [/\b(\d+\.0*)f\b/, 'a C float or a multiple of f', '$1', '$&'],
   [/(?<![\w.])([\d.]+) ?([pnuμm])s\b(?!\^)/, 'a time or a multiple of s', '$1$2 ', '($1*$2*s)'],
-  [/\b([\d.]+) ?(?:([nuμmk])m|([mkMG])(?:Pa|J))\b/, 'a value with a unit', '$1$2$3 ', '$&'],
+  [
+    /(?<![\w.^])([\d.]+) ?(?:([nuμmk])m|([mkMG])(?:Pa|J))\b/,
+    'a value with a unit',
+    '$1$2$3 ',
+    '$&',
+  ],
   [/(?<![\w.^])([\d.]+°?)(?:V| [VAWFH])(?= ?(?:[-+*×·/÷)]|$))/, 'a value with a unit', '$1', '$&'],
   [/ (?<=[\w)] )\(\d+(?:\.\d+)?\)$/, 'an equation number or a factor', '', '$&'],
 ]);

@@ -24,7 +24,10 @@ const rewriteCodeNotation = createRewriter([
   [/\bM_PI\b|\bpi\(\)/gi, 'pi'],
   // Python's feedback(G, H, sign=1) and z.real.
   [/, ?sign ?=/g, ','],
-  [new RegExp(`(\\b\\w+|\\w*${BRACKET_GROUP})\\.(real|imag|conjugate)(?:\\(\\))?`, 'g'), '$2($1)'],
+  [
+    new RegExp(`(\\b\\w+|(?:\\b\\w+)?${BRACKET_GROUP})\\.(real|imag|conjugate)(?:\\(\\))?`, 'g'),
+    '$2($1)',
+  ],
   // Mathematica's Log is natural, and takes a base first.
   [/\bLog\[([^,[\]]+),([^,[\]]+)\]/g, 'log($2,$1)'],
   [/\bLog\[/g, 'loge['],
