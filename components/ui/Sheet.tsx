@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/src/services/theme/tokens';
@@ -37,15 +37,26 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** Returns a sheet's width in points, and the style that ends its content above the home bar. */
+export function useSheetLayout(): { width: number; contentStyle: ViewStyle } {
+  const { left, right, bottom } = useSafeAreaInsets();
+  return {
+    width: Math.min(useWindowDimensions().width - 2 * Math.max(left, right), MAX_CONTENT_WIDTH),
+    contentStyle: { paddingBottom: bottom + SPACING.md },
+  };
+}
+
 /**
- * A modal bottom sheet. It covers its parent, so render it as a last child of `Screen`. Only iOS
- * hides its siblings from a screen reader; for Android, give them `aria-hidden` while it is open.
+ * A modal bottom sheet around one of the library's scrollables. It covers its parent, so render it as
+ * a last child of `Screen`. Only iOS hides its siblings from a screen reader; for Android, give them
+ * `aria-hidden` while it is open.
  */
-export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
+export function SheetFrame({
+  onClose,
+  children,
+}: Pick<SheetProps, 'onClose' | 'children'>): ReactNode {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  if (!isOpen) return null;
-  const sideMargin = Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2);
+  const sideMargin = (useWindowDimensions().width - useSheetLayout().width) / 2;
   return (
     // A native `View` ignores `aria-modal`.
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
@@ -56,13 +67,22 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
         style={{ marginHorizontal: sideMargin }}
         onClose={onClose}
       >
-        <BottomSheetScrollView
-          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
-        >
-          <SheetHeader title={title} onClose={onClose} />
-          {children}
-        </BottomSheetScrollView>
+        {children}
       </SheetSurface>
     </View>
+  );
+}
+
+/** A `SheetFrame` with a header and a scroll view. */
+export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
+  const { contentStyle } = useSheetLayout();
+  if (!isOpen) return null;
+  return (
+    <SheetFrame onClose={onClose}>
+      <BottomSheetScrollView contentContainerStyle={contentStyle}>
+        <SheetHeader title={title} onClose={onClose} />
+        {children}
+      </BottomSheetScrollView>
+    </SheetFrame>
   );
 }

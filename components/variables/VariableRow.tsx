@@ -6,12 +6,12 @@ import { DeletableRow } from '@/components/lists/DeletableRow';
 import { RowBadge } from '@/components/lists/RowBadge';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { useLayoutSize } from '@/components/ui/useLayoutSize';
+import { useSheetLayout } from '@/components/ui/Sheet';
 import { useSetting } from '@/src/context/useSettings';
 import { formatSymbolId } from '@/src/services/editor/formatSymbol';
 import type { Row } from '@/src/services/editor/nodes';
 import { parseSymbolId } from '@/src/services/editor/symbols';
-import { SPACING } from '@/src/services/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/src/services/theme/tokens';
 import { describeRow } from '@/src/services/typesetting/describeRow';
 import { formatVariableNumber } from '@/src/services/variables/sliders/slider';
 import type { Variable } from '@/src/services/variables/variable';
@@ -28,21 +28,20 @@ interface VariableRowProps {
 const FORMULA_FONT_SIZE = 19;
 const MAX_FORMULA_HEIGHT = 72;
 
+/** Points beside a formula: the badge, the Edit button and their spacing. */
+const RESERVED_WIDTH = 2 * MIN_TOUCH_SIZE + SPACING.lg + SPACING.md + SPACING.sm;
+
 function Formula({ row }: { readonly row: Row }): ReactNode {
-  const { size, onLayout } = useLayoutSize();
+  const { width } = useSheetLayout();
   const { fontScale } = useWindowDimensions();
   if (row.length === 0) return <AppText color="secondaryText">Empty formula</AppText>;
   return (
-    <View onLayout={onLayout} style={styles.formula}>
-      {size && (
-        <MathView
-          row={row}
-          fontSize={FORMULA_FONT_SIZE * fontScale}
-          maxWidth={size.width}
-          maxHeight={MAX_FORMULA_HEIGHT * fontScale}
-        />
-      )}
-    </View>
+    <MathView
+      row={row}
+      fontSize={FORMULA_FONT_SIZE * fontScale}
+      maxWidth={width - RESERVED_WIDTH}
+      maxHeight={MAX_FORMULA_HEIGHT * fontScale}
+    />
   );
 }
 
@@ -71,7 +70,7 @@ export function VariableRow({ variable, onInsert, onDelete, onEdit }: VariableRo
                 maxWidth={42}
               />
             </RowBadge>
-            <View style={styles.main}>
+            <View style={styles.value}>
               {variable.kind === 'formula' ? (
                 <Formula row={variable.row} />
               ) : (
@@ -91,6 +90,7 @@ export function VariableRow({ variable, onInsert, onDelete, onEdit }: VariableRo
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
   main: { flex: 1 },
+  value: { flex: 1, paddingVertical: SPACING.xs },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -98,5 +98,4 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  formula: { minHeight: FORMULA_FONT_SIZE },
 });
