@@ -5,6 +5,7 @@ import { sampleSources, type Plot } from './plot';
 import { createPlotGeometry } from './viewport';
 import type { Drawing, Size } from '../drawing/shapes';
 import type { ParameterValues } from '../expression/evaluation';
+import { containsTemplate } from '../expression/treeQueries';
 import { limitDuration } from '../scheduling/limitDuration';
 import { shareTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
@@ -12,6 +13,9 @@ import type { Viewport } from '../workspace/plotState';
 
 /** The computing time after which a thumbnail is given up. An ordinary one takes a few percent of it. */
 const THUMBNAIL_BUDGET_MS = 300;
+
+/** In points. Each sample of a sum, an integral or a derivative takes many evaluations. */
+const TEMPLATE_COLUMN_WIDTH = 3;
 
 const AXIS_LINE: LineStyle = { stroke: 'border', strokeWidth: 1 };
 
@@ -23,7 +27,7 @@ function* drawThumbnail(
   size: Size,
 ): Task<Drawing | null> {
   const { tree, workspaceId } = activeSource;
-  const columnCount = Math.ceil(size.width);
+  const columnCount = Math.ceil(size.width / (containsTemplate(tree) ? TEMPLATE_COLUMN_WIDTH : 1));
   const request = { viewport, sampleCount: columnCount + 1, columnCount };
   const model = view.createModel(tree, parameterValues);
   const activeTrace = { ...(yield* model.sampleTrace(request)), workspaceId };
