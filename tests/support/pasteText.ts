@@ -17,7 +17,7 @@ function serializeParsedText({ row, assignments }: ParsedText): string {
  * Returns the row that `text` pastes as, with slots in square brackets, and then its assignments.
  * Throws if Paste refuses it or asks.
  */
-export function serializePastedText(text: string, destination?: Destination): string {
+export function serializePastedText(text: string, destination?: Partial<Destination>): string {
   const result = parseExpressionText(text, destination);
   if (result.status !== 'parsed')
     throw new Error(`"${text}" is ${result.status}: ${result.message}`);

@@ -21,7 +21,7 @@ type TextParseResult =
 function readText(text: string, destination: Destination, choose: Choose): ParsedText {
   const { lines, footerLines } = splitLines(text, choose);
   const statements = splitStatements(extractCode(lines));
-  const scope = { ...destination, ...createScope(lines, statements, choose) };
+  const scope = createScope(lines, statements, destination, choose);
   const isFromProgram = scope.dialect !== undefined;
   return { ...buildScript(statements, scope), footerLines, isFromProgram };
 }
@@ -32,8 +32,9 @@ function readText(text: string, destination: Destination, choose: Choose): Parse
  */
 export function parseExpressionText(
   text: string,
-  { choices = {}, ...destination }: Destination & { readonly choices?: Choices } = {},
+  { choices = {}, formulaIds = [], usedIds = [] }: Partial<Destination & { choices: Choices }> = {},
 ): TextParseResult {
+  const destination = { formulaIds, usedIds };
   try {
     const result = findReadings((choose) => readText(text, destination, choose), choices);
     return result.status === 'parsed' ? { status: 'parsed', ...result.value } : result;

@@ -3,9 +3,9 @@ import type { Choose } from './readings';
 /** The symbol ids of the workspace that receives a text. */
 export interface Destination {
   /** The letters with a formula, so that the text may write C(s) for C. */
-  readonly formulaIds?: readonly string[];
+  readonly formulaIds: readonly string[];
   /** The letters that the editor's content uses. */
-  readonly usedIds?: readonly string[];
+  readonly usedIds: readonly string[];
 }
 
 /** What the whole text tells about each of its expressions. */

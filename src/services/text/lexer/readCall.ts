@@ -68,7 +68,7 @@ export function readSymbol(name: string, text: string, endIndex: number, scope: 
 
   const group = source.replace(/ /g, '');
   const call = quoteText(name + group);
-  if (!scope.declaredNames.has(name) && !scope.formulaIds?.includes(getSymbolId(symbol))) {
+  if (!scope.declaredNames.has(name) && !scope.formulaIds.includes(getSymbolId(symbol))) {
     if (!SIGNAL.test(name + group)) return lexeme;
     throw new TextError(
       `${call} is a function that the text doesn’t define. Paste its formula too.`,

@@ -101,7 +101,7 @@ export function readName(
   index: number,
   scope: TextScope,
 ): string {
-  const { choose, declaredNames, formulaIds = [], isCode } = scope;
+  const { choose, declaredNames, formulaIds, isCode } = scope;
   if (identifier.length === 1 || declaredNames.has(identifier)) return identifier;
   const isOneName =
     isCode &&

@@ -61,9 +61,11 @@ function isCalled(name: string, text: string, endIndex: number, scope: TextScope
   if (matchAt(OPENING_BRACKET, text, endIndex)) return name !== 'U';
   const operandStart = matchAt(OPERAND_START, text, endIndex)?.[0];
   if (!operandStart || scope.declaredNames.has(name)) return false;
+  // Without a bracket, u and re are variables, and Re and Im may be.
   if (!/^(?:Re|Im)$/.test(name) || operandStart === '^') return /^(?:lg|.{3,})$/.test(name);
-  if (/\d/.test(operandStart))
+  if (/\d/.test(operandStart)) {
     throw new TextError(`Put brackets around the argument of “${name}”.`);
+  }
   const message = `“${name}” could be a part of a complex value, or a variable.`;
   return operandStart === ' z' || scope.choose('complex part', message, [true, false]);
 }

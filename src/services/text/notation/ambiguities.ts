@@ -67,7 +67,7 @@ export const NOTATION_AMBIGUITIES = defineAmbiguities([
     '$1$2$3 ',
     '$&',
   ],
-  [/(?<![\w.^])([\d.]+°?)(?:V| [VAWFH])(?= ?(?:[-+*×·/÷)]|$))/, 'a value with a unit', '$1', '$&'],
+  [/(?<![\w.^])([\d.]+°?)(V| [VAWFH])(?= ?(?:[-+*×·/÷)]|$))/, 'a value with a unit', '$1', '$1×$2'],
   [/ (?<=[\w)] )\(\d+(?:\.\d+)?\)$/, 'an equation number or a factor', '', '$&'],
 ]);
 

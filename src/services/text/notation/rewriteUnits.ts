@@ -49,7 +49,7 @@ export function rewriteQuantity(text: string, name: string, scope: TextScope): s
   const readings = compact([
     (space || letter !== 'K') && number,
     'Km'.includes(letter) && number + letter.toLowerCase(),
-    mayBeVariable && letter !== name && `${number}*${letter}`,
+    mayBeVariable && letter !== name && `${number}×${letter}`,
   ]);
   const message = `The ${letter} in ${quoteText(text)} could be a unit.`;
   return scope.choose(`unit ${space}${letter} ${readings.length}`, message, readings);

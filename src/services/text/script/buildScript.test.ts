@@ -63,6 +63,10 @@ describe('a reassignment writes the old definition into earlier uses', () => {
 });
 
 describe('an assigned name', () => {
+  it('is not renamed to a variable that the editor uses', () => {
+    expect(serializePastedText('f = 50; 2*f', { usedIds: ['f_0'] })).toBe('2f_[1]; f_1 = 50');
+  });
+
   it.each([
     ['f = 50; 2*f', '2f_[0]; f_0 = 50'],
     ['t = 2; exp(-t)', 'e^[−t_[0]]; t_0 = 2'],

@@ -73,7 +73,11 @@ function buildEntries(statements: readonly Statement[], scope: TextScope): Entry
   const lexemeLists = statements.map((statement) => tokenizeStatement(statement, scope));
   const symbols = allocateSymbols(
     statements.flatMap(({ kind, name }) => (kind === 'value' && name) || []),
-    lexemeLists.flat().flatMap(({ name }) => name ?? []),
+    [
+      ...lexemeLists.flat().flatMap(({ name }) => name ?? []),
+      ...scope.usedIds,
+      ...scope.formulaIds,
+    ],
   );
   const lastIndices = new Map(statements.map(({ name }, index) => [name, index]));
   const bindings: Bindings = new Map();
@@ -119,6 +123,26 @@ function selectMainEntry(entries: readonly Entry[]): Entry {
   return mainEntry;
 }
 
+/** Tells whether the text defines a letter of the editor, or is a list of numbers that sets one. */
+function assignsUsedLetter(entries: readonly Entry[], main: Entry, scope: TextScope): boolean {
+  if (main.symbolId === '' || main.usedIds.includes(main.symbolId)) return false;
+  const candidates = isPlainNumber(main.row) ? entries : [main];
+  return candidates.some(({ symbolId }) => scope.usedIds.includes(symbolId));
+}
+
+/**
+ * Refuses an expression that uses no variable of the text. Outside code this includes `main`, since
+ * a PDF copies a fraction as two lines without its bar.
+ */
+function checkExpressions(entries: readonly Entry[], main: Entry, scope: TextScope): void {
+  for (const entry of entries) {
+    if (entry.symbolId !== '' || (entry === main && scope.isCode)) continue;
+    if (!entries.some(({ symbolId }) => entry.usedIds.includes(symbolId))) {
+      throw new TextError(SEVERAL_VALUES_MESSAGE, entry.lineNumber);
+    }
+  }
+}
+
 /** Gives each assigned name a variable, and finds the expression that the statements lead to. */
 export function buildScript(statements: readonly Statement[], scope: TextScope): Script {
   const entries = buildEntries(statements, scope);
@@ -126,21 +150,9 @@ export function buildScript(statements: readonly Statement[], scope: TextScope):
   const assignments = entries.flatMap(({ symbolId, row, range }) =>
     symbolId ? { symbolId, row: stripBrackets(row), range } : [],
   );
-  const isNumber = main.symbolId !== '' && isPlainNumber(main.row);
-  const isInEditor =
-    !main.usedIds.includes(main.symbolId) &&
-    (isNumber ? entries : [main]).some(({ symbolId }) => scope.usedIds?.includes(symbolId));
-  // The left-hand side of a single formula, as in H(s) = 1/s, is otherwise only a label.
-  const isLabel = !isInEditor && (!isNumber || statements[0].parameterList !== undefined);
-  if (entries.length === 1 && isLabel) return { row: main.row, assignments: [] };
-
-  // An expression must use a variable, as a line of MATLAB that displays one does. Outside code
-  // this holds for the last one too, since a PDF copies a fraction as two lines without its bar.
-  const unrelatedEntry = entries.find(
-    (entry) =>
-      !(entry.symbolId || (entry === main && scope.isCode)) &&
-      !assignments.some(({ symbolId }) => entry.usedIds.includes(symbolId)),
-  );
-  if (unrelatedEntry) throw new TextError(SEVERAL_VALUES_MESSAGE, unrelatedEntry.lineNumber);
-  return { row: isInEditor ? [] : main.row, assignments };
+  if (entries.length > 1) checkExpressions(entries, main, scope);
+  if (assignsUsedLetter(entries, main, scope)) return { row: [], assignments };
+  // The left-hand side of a single formula, as in H(s) = 1/s, is only a label.
+  const isFormula = !isPlainNumber(main.row) || statements[0].parameterList !== undefined;
+  return { row: main.row, assignments: entries.length === 1 && isFormula ? [] : assignments };
 }

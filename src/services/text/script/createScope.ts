@@ -3,7 +3,7 @@ import type { Statement } from './splitStatements';
 import { hasModelCall, isListText } from '../notation/rewriteLists';
 import { listBoundNames } from '../notation/rewriteTemplates';
 import type { Choose } from '../readings';
-import type { TextScope } from '../textScope';
+import type { Destination, TextScope } from '../textScope';
 
 const DIALECT_PATTERNS = [
   ['spreadsheet', /^=/],
@@ -17,12 +17,14 @@ const MULTIPLICATION_STAR = /\*(?<!\^\*)\s*[^\s)}/+]/;
 export function createScope(
   lines: readonly Line[],
   statements: readonly Statement[],
+  destination: Destination,
   choose: Choose,
 ): TextScope {
   const source = lines.map(({ text }) => text).join('\n');
   const texts = statements.map(({ text }) => text);
   const isScript = statements.filter(({ kind, name }) => name || kind === 'declaration').length > 1;
   return {
+    ...destination,
     choose,
     isCode: isScript || texts.some((text) => MULTIPLICATION_STAR.test(text)),
     hasLists: texts.some(
