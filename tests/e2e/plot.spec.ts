@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { createLongSum } from '@/tests/support/reportFixtures';
 
 import { locateSlider } from './support/locators';
-import { DEVICES, openApp, type OpenOptions } from './support/openApp';
+import { checkEveryDevice, openApp, type OpenOptions } from './support/openApp';
 import { getCenter, startTouch, swipeBy } from './support/touch';
 
 async function openPlot(page: Page, expression: string, options: OpenOptions = {}) {
@@ -201,11 +201,11 @@ test('a caption that cannot be broken into lines scrolls', async ({ page }) => {
     .toBeLessThan(0);
 });
 
-for (const device of Object.keys(DEVICES)) {
-  test(`six sliders leave room for both panes and the readouts at ${device}`, async ({ page }) => {
-    await openPlot(page, 'K*(s+a)*(s+b)/(s*(s+c)*(s+d)*(s+p))', { device });
+test('six sliders leave room for both panes and the readouts', async ({ page }) => {
+  await openPlot(page, 'K*(s+a)*(s+b)/(s*(s+c)*(s+d)*(s+p))');
 
+  await checkEveryDevice(page, async () => {
     await expect(page.getByText('Closed loop is stable')).toBeInViewport({ ratio: 1 });
     expect((await getShapeBox(page, 'pane-0')).height).toBeGreaterThan(80);
   });
-}
+});

@@ -12,3 +12,8 @@ export function locateResult(page: Page) {
 export function locateSlider(page: Page, name: string) {
   return page.getByRole('slider', { name, exact: true }).last();
 }
+
+/** The last match is on the front screen, sheet or modal. */
+export function locateControl(page: Page, label: string | RegExp) {
+  return page.getByLabel(label, { exact: true }).last();
+}

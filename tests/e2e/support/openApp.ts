@@ -1,6 +1,9 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { createStoredItems, type StoredState } from '@/tests/support/createStoredItems';
+
+/** The preview learns of new safe area insets at the end of a 50 ms CSS transition. */
+const RESIZE_DELAY_MS = 150;
 
 /** The supported screen sizes, each with the safe area insets of a typical device. */
 export const DEVICES = {
@@ -16,9 +19,29 @@ export const DEVICES = {
   '820x1180': { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
 };
 
+export type Device = keyof typeof DEVICES;
+
 export interface OpenOptions extends StoredState {
   path?: string;
-  device?: keyof typeof DEVICES;
+  device?: Device;
+}
+
+async function emulateDevice(page: Page, device: Device) {
+  const { insets, ...viewportSize } = DEVICES[device];
+  await page.setViewportSize(viewportSize);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/** Resizes the open app to each device in turn, which is much faster than loading it again. */
+export async function checkEveryDevice(page: Page, checkLayout: (device: Device) => Promise<void>) {
+  for (const device of Object.keys(DEVICES) as Device[]) {
+    await test.step(device, async () => {
+      await emulateDevice(page, device);
+      await page.waitForTimeout(RESIZE_DELAY_MS);
+      await expect(() => checkLayout(device)).toPass({ timeout: 15_000 });
+    });
+  }
 }
 
 /** Opens the preview on the given stored state, and waits for its first screen. */
@@ -26,10 +49,7 @@ export async function openApp(
   page: Page,
   { path = '/', device = '390x844', ...storedState }: OpenOptions = {},
 ) {
-  const { insets, ...viewportSize } = DEVICES[device];
-  await page.setViewportSize(viewportSize);
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await emulateDevice(page, device);
   await page.addInitScript((items) => {
     // A reload keeps what the app has saved.
     if (localStorage.length === 0) Object.assign(localStorage, items);
