@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Footnote';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SPACING } from '@/src/services/theme/tokens';
 
 import { Divider } from './Divider';
 import { useListLayout } from './useListLayout';
@@ -53,13 +52,7 @@ export function GroupedList<Item>({
           {renderRow(item)}
         </Card>
       )}
-      ListFooterComponent={
-        footnote ? (
-          <AppText size="caption" color="secondaryText" style={styles.footnote}>
-            {footnote}
-          </AppText>
-        ) : undefined
-      }
+      ListFooterComponent={footnote ? <Footnote text={footnote} /> : undefined}
       contentContainerStyle={contentStyle}
       initialNumToRender={INITIAL_CELL_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
@@ -73,5 +66,4 @@ export function GroupedList<Item>({
 const styles = StyleSheet.create({
   squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

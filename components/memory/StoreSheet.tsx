@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { preventBreakAfterSign } from '@/components/lists/preventBreakAfterSign';
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
+import { Footnote } from '@/components/ui/Footnote';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStores } from '@/src/context/StoresContext';
 import { useMemory, useStoreValue } from '@/src/context/useMemory';
@@ -55,9 +56,7 @@ export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNo
       </AppText>
       <LetterGrid letters={letters} onSelect={selectLetter} />
       {letters.some(({ workspaceUses }) => workspaceUses.length > 0) && (
-        <AppText size="caption" color="secondaryText" style={styles.footnote}>
-          A dot marks a letter that a workspace has set.
-        </AppText>
+        <Footnote text="A dot marks a letter that a workspace has set." />
       )}
       {takenLetter && (
         <Dialog
@@ -81,5 +80,4 @@ export function StoreSheet({ value, isOpen, onClose }: StoreSheetProps): ReactNo
 
 const styles = StyleSheet.create({
   value: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

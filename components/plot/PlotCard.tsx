@@ -97,5 +97,10 @@ const styles = StyleSheet.create({
     marginBottom: CANVAS_OVERHANG + SPACING.sm,
     textAlign: 'center',
   },
-  toastArea: { ...StyleSheet.absoluteFill, top: PANE_INSETS.top, pointerEvents: 'box-none' },
+  toastArea: {
+    ...StyleSheet.absoluteFill,
+    top: PANE_INSETS.top,
+    left: PANE_INSETS.left,
+    pointerEvents: 'box-none',
+  },
 });

@@ -2,11 +2,11 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { Footnote } from '@/components/ui/Footnote';
 import { SheetHeader } from '@/components/ui/SheetHeader';
 import { SheetSurface } from '@/components/ui/SheetSurface';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
-import { SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
+import { SCREEN_MARGIN } from '@/src/services/theme/tokens';
 
 import { SliderList } from './SliderList';
 
@@ -29,9 +29,7 @@ export function KeypadSliderDrawer({ onClose }: { readonly onClose: () => void }
         contentContainerStyle={{ paddingBottom: bottomMargin }}
       >
         <SliderList />
-        <AppText size="caption" color="secondaryText" style={styles.footnote}>
-          Tap a number to type it. For finer steps, move your finger up or down as you drag.
-        </AppText>
+        <Footnote text="Tap a number to type it. For finer steps, move your finger up or down as you drag." />
       </BottomSheetScrollView>
     </SheetSurface>
   );
@@ -40,5 +38,4 @@ export function KeypadSliderDrawer({ onClose }: { readonly onClose: () => void }
 const styles = StyleSheet.create({
   // Separates the sheet from the card beside it.
   landscapeSheet: { marginLeft: SCREEN_MARGIN / 2 },
-  footnote: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

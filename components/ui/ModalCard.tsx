@@ -4,7 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDoubleTapGuard } from '@/src/context/TouchLockContext';
-import { SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/src/services/theme/tokens';
 
 import { Card } from './Card';
 import { createUseStyles } from './createUseStyles';
@@ -97,7 +97,7 @@ const useStyles = createUseStyles((palette) => ({
     borderColor: palette.border,
   },
   dockedCard: {
-    maxWidth: 440,
+    maxWidth: MAX_CONTENT_WIDTH,
     borderBottomWidth: 0,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,

@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { createUseStyles } from '@/components/ui/createUseStyles';
 import { NumberField } from '@/components/ui/NumberField';
 import { TouchTarget } from '@/components/ui/TouchTarget';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
+import { fitFontSize } from '@/src/services/formatting/fitText';
 import { formatWithPrefix } from '@/src/services/formatting/siPrefix';
 import { MAX_SIGNIFICANT_DIGITS } from '@/src/services/settings/settings';
 import { FONT_SIZES, KEY_GAP, RADII, SPACING } from '@/src/services/theme/tokens';
@@ -15,9 +15,6 @@ import type { NumberPadState } from './useNumberPad';
 
 /** A long number shrinks to this size in points, so that its prefix or exponent stays in view. */
 const MIN_FONT_SIZE = 11;
-
-/** A digit's width as a fraction of the font size. */
-const DIGIT_WIDTH_RATIO = 0.66;
 
 interface PadFieldProps {
   readonly pad: NumberPadState;
@@ -32,8 +29,10 @@ function PadField({ pad, fieldIndex }: PadFieldProps): ReactNode {
   const text = pad.texts[fieldIndex] ?? '';
   const { size, onLayout } = useLayoutSize();
   const textWidth = (size?.width ?? Infinity) - 2 * SPACING.md;
-  const fittingFontSize = textWidth / (DIGIT_WIDTH_RATIO * (text || placeholder).length);
-  const fontSize = clamp(fittingFontSize, MIN_FONT_SIZE, FONT_SIZES.title);
+  const fontSize = Math.max(
+    fitFontSize(text || placeholder, textWidth, FONT_SIZES.title),
+    MIN_FONT_SIZE,
+  );
   return (
     <View onLayout={onLayout} style={styles.field}>
       {fieldIndex === pad.fieldIndex ? (

@@ -1,14 +1,13 @@
 import { Fragment, useCallback, type ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Footnote } from '@/components/ui/Footnote';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useTask } from '@/src/context/useTask';
 import type { FrequencyResponse } from '@/src/services/analysis/frequencyResponse';
 import { listCrossoverSections } from '@/src/services/plot/analysisSheet/crossoverSections';
 import type { FrequencyUnit } from '@/src/services/plot/frequencyUnit';
-
-import { SectionNote } from './SectionNote';
 
 interface CrossoverListProps {
   readonly response: FrequencyResponse;
@@ -36,7 +35,7 @@ export function CrossoverList({ response, unit }: CrossoverListProps): ReactNode
           }
         />
       ))}
-      {note !== undefined && <SectionNote text={note} />}
+      {note !== undefined && <Footnote text={note} />}
     </Fragment>
   ));
 }

@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Footnote } from '@/components/ui/Footnote';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTask } from '@/src/context/useTask';
 import type { FrequencyResponse } from '@/src/services/analysis/frequencyResponse';
@@ -15,7 +16,6 @@ import { SPACING } from '@/src/services/theme/tokens';
 
 import { LoopSwitch } from '../LoopSwitch';
 import { RootList } from './RootList';
-import { SectionNote } from './SectionNote';
 
 interface RootDetailsProps {
   readonly roots: PolesAndZeros;
@@ -75,7 +75,7 @@ export function PoleZeroSection({
         <RootDetails roots={listPolesAndZeros(system)} unit={unit} />
       )}
       {system?.status === 'unavailable' && (
-        <SectionNote
+        <Footnote
           text={`${describeCause(system.reason, isClosedLoop)}, so its poles and zeros can’t be listed.`}
         />
       )}

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Footnote } from '@/components/ui/Footnote';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RootRow, RootTable } from '@/src/services/plot/analysisSheet/rootTables';
 import { SPACING } from '@/src/services/theme/tokens';
-
-import { SectionNote } from './SectionNote';
 
 function describeRoot(row: RootRow): string {
   return compact([
@@ -47,7 +46,7 @@ export function RootList({ table: { title, rows } }: { readonly table: RootTable
     return (
       <>
         <SectionHeader title={title} />
-        <SectionNote text={`There are no ${title.toLowerCase()}.`} />
+        <Footnote text={`There are no ${title.toLowerCase()}.`} />
       </>
     );
   }

@@ -11,11 +11,6 @@ interface Tick {
   readonly label: string;
 }
 
-interface Labelling {
-  readonly labels: readonly string[];
-  readonly note: Ticks['note'];
-}
-
 export interface Ticks {
   readonly major: readonly Tick[];
   readonly minorPositions: readonly number[];
@@ -58,37 +53,38 @@ function formatLabels(values: readonly number[]): string[] {
   return values.map((value) => (isPlain ? formatNumber : formatWithPrefix)(value, LABEL_DIGITS));
 }
 
-/** Yields the ways to label evenly spaced `values`, from the most direct to the shortest. */
-function* listLabellings(values: readonly number[]): Generator<Labelling> {
-  yield { labels: formatLabels(values), note: null };
-  const step = Number((values[1] - values[0]).toPrecision(2));
-  const scale = Number(`1e${Math.floor(Math.log10(step))}`);
-  const differences = values.map((_, index) => index * step);
-  const divideByScale = (value: number): number => Number((value / scale).toFixed(1));
-  const offsetNote = `relative to ${formatNumber(values[0], LABEL_DIGITS)}`;
-  const scaleNote = `× ${formatNumber(scale, LABEL_DIGITS)}`;
-  if (!values.includes(0)) yield { labels: formatLabels(differences), note: offsetNote };
-  yield { labels: formatLabels(values.map(divideByScale)), note: scaleNote };
-  yield {
-    labels: formatLabels(differences.map(divideByScale)),
-    note: `${scaleNote}, ${offsetNote}`,
-  };
-}
-
+/** Labels evenly spaced `values`. Long labels share an offset, a power of ten or both. */
 function labelValues(
   values: readonly number[],
   maxLabelLength: number,
   getPosition = (value: number) => value,
 ): Ticks {
-  for (const { labels, note } of listLabellings(values)) {
-    if (values.length > 1 && labels.some((label) => label.length > maxLabelLength)) continue;
-    const major = values.map((value, index) => ({
-      position: getPosition(value),
-      label: labels[index],
-    }));
-    return { major, minorPositions: [], note };
-  }
-  return { major: [], minorPositions: [], note: null };
+  const createTicks = (labelledValues: readonly number[], note: string | null): Ticks => ({
+    major: formatLabels(labelledValues).map((label, index) => ({
+      position: getPosition(values[index]),
+      label,
+    })),
+    minorPositions: [],
+    note,
+  });
+  const hasShortLabels = ({ major }: Ticks): boolean =>
+    major.every(({ label }) => label.length <= maxLabelLength);
+  const directTicks = createTicks(values, null);
+  if (values.length < 2 || hasShortLabels(directTicks)) return directTicks;
+
+  const step = Number((values[1] - values[0]).toPrecision(2));
+  const differences = values.map((_, index) => index * step);
+  const offsetTicks = createTicks(
+    differences,
+    `relative to ${formatNumber(values[0], LABEL_DIGITS)}`,
+  );
+  if (!values.includes(0) && hasShortLabels(offsetTicks)) return offsetTicks;
+
+  const scale = Number(`1e${Math.floor(Math.log10(step))}`);
+  const divideByScale = (value: number): number => Number((value / scale).toFixed(1));
+  const scaledTicks = createTicks(values.map(divideByScale), `× ${formatNumber(scale, 1)}`);
+  if (hasShortLabels(scaledTicks)) return scaledTicks;
+  return createTicks(differences.map(divideByScale), `${scaledTicks.note}, ${offsetTicks.note}`);
 }
 
 /** Returns about `tickCount` ticks, 1, 2 or 5 times a power of ten apart. */

@@ -56,7 +56,7 @@ function listNearestCandidates({ traces, pane }: TouchedPane, touch: Point): Can
   return candidates.filter(({ distance }) => distance <= minDistance + OVERLAP_DISTANCE);
 }
 
-function placeOnGraph(
+function createGraphCrosshair(
   { view, pane }: TouchedPane,
   { trace, curveIndex }: Pick<Candidate, 'trace' | 'curveIndex'>,
   touch: Point,
@@ -66,7 +66,7 @@ function placeOnGraph(
   return { workspaceId: trace.workspaceId, curveIndex, input };
 }
 
-function placeOnParametricCurve({ view, pane }: TouchedPane, candidate: Candidate): Crosshair {
+function createParametricCrosshair({ view, pane }: TouchedPane, candidate: Candidate): Crosshair {
   const { trace, curveIndex } = candidate;
   const input = snapInput({ view, pane, trace, curveIndex }, candidate);
   return { workspaceId: trace.workspaceId, curveIndex, input };
@@ -89,8 +89,8 @@ export function toggleCrosshair(
   const nearest = listNearestCandidates(target, touch).at(0);
   if (!nearest || (isShown && nearest.distance > MAX_TAP_DISTANCE)) return null;
   return target.view.isParametric
-    ? placeOnParametricCurve(target, nearest)
-    : placeOnGraph(target, nearest, touch);
+    ? createParametricCrosshair(target, nearest)
+    : createGraphCrosshair(target, nearest, touch);
 }
 
 /** Moves `crosshair` towards `touch` along its own trace. Where curves overlap, it stays on its own. */
@@ -98,13 +98,13 @@ export function dragCrosshair(target: TouchedPane, touch: Point, crosshair: Cros
   const { curveIndex, input } = crosshair;
   const trace = findCrosshairTrace(target.traces, crosshair);
   if (!trace) return crosshair;
-  if (!target.view.isParametric) return placeOnGraph(target, { trace, curveIndex }, touch);
+  if (!target.view.isParametric) return createGraphCrosshair(target, { trace, curveIndex }, touch);
   const index = sortedIndex(trace.curves[curveIndex].inputs, input);
   const nearest = sortBy(listNearestCandidates({ ...target, traces: [trace] }, touch), [
     (candidate) => candidate.curveIndex !== curveIndex,
     (candidate) => Math.abs(candidate.index - index),
   ]).at(0);
-  return nearest ? placeOnParametricCurve(target, nearest) : crosshair;
+  return nearest ? createParametricCrosshair(target, nearest) : crosshair;
 }
 
 /** Moves the crosshair one step along the active trace, from its start when there is none. */
