@@ -17,11 +17,12 @@ import { joinOperands, type ParsedNode } from './parsedTree';
 
 /** An element of a row whose numbers, structures and bracket groups are already parsed. */
 export type RowItem =
-  | { readonly kind: 'operand' | 'exponent'; readonly tree: ParsedNode; readonly path: NodePath }
-  | { readonly kind: Operator | PostfixOperator; readonly path: NodePath };
+  | { readonly kind: 'operand' | 'exponent'; readonly tree: ParsedNode; readonly nodeIndex: number }
+  | { readonly kind: Operator | PostfixOperator; readonly nodeIndex: number };
 
 interface ItemStream {
   readonly items: readonly RowItem[];
+  readonly rowPath: NodePath;
   index: number;
 }
 
@@ -39,46 +40,42 @@ function peekItem(stream: ItemStream): RowItem | undefined {
   return stream.items[stream.index];
 }
 
+function getItemPath({ rowPath }: ItemStream, { nodeIndex }: RowItem): NodePath {
+  return [...rowPath, nodeIndex];
+}
+
 function createMissingOperandFailure(stream: ItemStream): ParseFailure {
   const item = peekItem(stream);
   const previous = stream.items[stream.index - 1];
   // The ∠ key inserts the ° ahead of the cursor, so input before a ° is still being typed.
   if (!item || (item.kind === '°' && previous)) {
     const noun = previous.kind === '∠' ? 'an angle' : 'a value';
-    return new ParseFailure('incomplete', `Enter ${noun} after ${previous.kind}`, previous.path);
+    const message = `Enter ${noun} after ${previous.kind}`;
+    return new ParseFailure('incomplete', message, getItemPath(stream, previous));
   }
+  const path = getItemPath(stream, item);
   if (item.kind === 'exponent') {
-    return new ParseFailure('incomplete', 'Enter a base before the exponent', item.path);
+    return new ParseFailure('incomplete', 'Enter a base before the exponent', path);
   }
   const status = item.kind === '°' ? 'incomplete' : 'error';
-  return new ParseFailure(status, `Enter a value before ${item.kind}`, item.path);
-}
-
-function applySuffix(operand: ParsedNode, item: RowItem | undefined): ParsedNode | null {
-  switch (item?.kind) {
-    case 'exponent':
-      return joinOperands('power', operand, item.tree);
-    case '!':
-      return { type: 'call', name: 'factorial', args: [operand], path: item.path };
-    case '°':
-      return { type: 'degrees', operand };
-    default:
-      return null;
-  }
+  return new ParseFailure(status, `Enter a value before ${item.kind}`, path);
 }
 
 function parseSuffixes(stream: ItemStream, operand: ParsedNode, terminator?: '°'): ParsedNode {
-  let tree = operand;
-  for (let item = peekItem(stream); item?.kind !== terminator; item = peekItem(stream)) {
-    if (item?.kind === 'exponent' && stream.items[stream.index - 1].kind === 'exponent') {
-      throw createMissingOperandFailure(stream);
+  for (let tree = operand; ; stream.index++) {
+    const item = peekItem(stream);
+    if (item?.kind === 'exponent') {
+      const isAfterExponent = stream.items[stream.index - 1].kind === 'exponent';
+      if (isAfterExponent) throw createMissingOperandFailure(stream);
+      tree = joinOperands('power', tree, item.tree);
+    } else if (item?.kind === '!') {
+      tree = { type: 'call', name: 'factorial', args: [tree], path: getItemPath(stream, item) };
+    } else if (item?.kind === '°' && terminator !== '°') {
+      tree = { type: 'degrees', operand: tree };
+    } else {
+      return tree;
     }
-    const suffixed = applySuffix(tree, item);
-    if (!suffixed) break;
-    tree = suffixed;
-    stream.index++;
   }
-  return tree;
 }
 
 function parseFactor(stream: ItemStream, terminator?: '°'): ParsedNode {
@@ -125,7 +122,8 @@ function parseJuxtaposed(stream: ItemStream): ParsedNode {
     } else if (item?.kind === '∠') {
       stream.index++;
       const angle = parseSigned(stream, parseAngle);
-      tree = parseSuffixes(stream, { type: 'phasor', magnitude: tree, angle, path: item.path });
+      const path = getItemPath(stream, item);
+      tree = parseSuffixes(stream, { type: 'phasor', magnitude: tree, angle, path });
     } else {
       return tree;
     }
@@ -144,6 +142,6 @@ function parseInfix(stream: ItemStream, minPrecedence: number): ParsedNode {
 }
 
 /** Combines `items`, which must not be empty, into one tree. Throws a ParseFailure. */
-export function parseOperators(items: readonly RowItem[]): ParsedNode {
-  return parseInfix({ items, index: 0 }, 1);
+export function parseOperators(items: readonly RowItem[], rowPath: NodePath): ParsedNode {
+  return parseInfix({ items, rowPath, index: 0 }, 1);
 }

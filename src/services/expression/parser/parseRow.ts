@@ -25,16 +25,16 @@ import { createExactValue } from '../../math/decimal/decimalValue';
 import { FUNCTION_TABLE } from '../functionTable';
 import { createDecimalNode, createNumberNode } from '../syntaxTree';
 
-/** A node that is neither part of a number's digits nor a bracket. */
+/** A node that is no digit, operator or bracket. */
 type StandaloneNode = Exclude<
   EditorNode,
-  { type: 'digit' | 'function' | 'openBracket' | 'closeBracket' }
+  { type: 'digit' | 'operator' | 'postfix' | 'function' | 'openBracket' | 'closeBracket' }
 >;
 
 interface BracketGroup {
   /** The index of the group's first item. */
   readonly itemIndex: number;
-  readonly path: NodePath;
+  readonly nodeIndex: number;
   readonly functionName?: FunctionName;
 }
 
@@ -118,32 +118,29 @@ function parseStructure(structure: Structure, path: NodePath, formulas: Formulas
   }
 }
 
-function parseItem(node: StandaloneNode, path: NodePath, formulas: Formulas): RowItem {
+function parseStandaloneNode(node: StandaloneNode, path: NodePath, formulas: Formulas): ParsedNode {
   switch (node.type) {
-    case 'operator':
-    case 'postfix':
-      return { kind: node.value, path };
     case 'symbol':
-      return { kind: 'operand', tree: parseSymbol(node, path), path };
+      return parseSymbol(node, path);
     case 'constant':
-      return { kind: 'operand', tree: parseConstant(node.id, path), path };
+      return parseConstant(node.id, path);
     case 'recalled':
-      return { kind: 'operand', tree: createDecimalNode(node.value), path };
+      return createDecimalNode(node.value);
     case 'infinity':
-      return { kind: 'operand', tree: createNumberNode(Infinity), path };
+      return createNumberNode(Infinity);
     case 'exponentMarker':
       throw new ParseFailure('error', 'E goes once in a number, straight after its digits', path);
     case 'prefix':
       throw new ParseFailure('error', `The prefix ${node.value} must follow a number`, path);
-    default: {
-      const kind = node.type === 'power' ? 'exponent' : 'operand';
-      return { kind, tree: parseStructure(node, path, formulas), path };
-    }
+    default:
+      return parseStructure(node, path, formulas);
   }
 }
 
 /** Replaces the items of `group`, which run to the end of `items`, with one operand. */
-function reduceGroup(items: RowItem[], { itemIndex, path, functionName }: BracketGroup): void {
+function reduceGroup(items: RowItem[], group: BracketGroup, rowPath: NodePath): void {
+  const { itemIndex, nodeIndex, functionName } = group;
+  const path = [...rowPath, nodeIndex];
   const definition = functionName && FUNCTION_TABLE[functionName];
   if (definition?.arity === 2) {
     throw new ParseFailure('error', `${definition.label} needs two values`, path);
@@ -152,11 +149,11 @@ function reduceGroup(items: RowItem[], { itemIndex, path, functionName }: Bracke
     const location = definition ? `for ${definition.label}` : 'inside the brackets';
     throw new ParseFailure('incomplete', `Enter a value ${location}`, path);
   }
-  const content = parseOperators(items.splice(itemIndex));
+  const content = parseOperators(items.splice(itemIndex), rowPath);
   const tree: ParsedNode = functionName
     ? { type: 'call', name: functionName, args: [content], path }
     : content;
-  items.push({ kind: 'operand', tree, path });
+  items.push({ kind: 'operand', tree, nodeIndex });
 }
 
 /**
@@ -166,26 +163,39 @@ function reduceGroup(items: RowItem[], { itemIndex, path, functionName }: Bracke
 function parseNodes(row: Row, rowPath: NodePath, formulas: Formulas): ParsedNode {
   const items: RowItem[] = [];
   const openGroups: BracketGroup[] = [];
-  for (let index = 0; index < row.length; index++) {
-    const node = row[index];
-    const path = [...rowPath, index];
-    if (node.type === 'digit') {
-      const { value: tree, endIndex } = parseNumber(row, index, rowPath);
-      items.push({ kind: 'operand', tree, path });
-      index = endIndex - 1;
-    } else if (node.type === 'openBracket') {
-      openGroups.push({ itemIndex: items.length, path });
-    } else if (node.type === 'function') {
-      openGroups.push({ itemIndex: items.length, path, functionName: node.name });
-    } else if (node.type === 'closeBracket') {
-      reduceGroup(items, openGroups.pop() ?? { itemIndex: 0, path });
-    } else {
-      items.push(parseItem(node, path, formulas));
-      if (isFormulaCall(row, index, formulas)) index += FORMULA_ARGUMENT_LENGTH;
+  for (let nodeIndex = 0; nodeIndex < row.length; nodeIndex++) {
+    const node = row[nodeIndex];
+    switch (node.type) {
+      case 'digit': {
+        const { value: tree, endIndex } = parseNumber(row, nodeIndex, rowPath);
+        items.push({ kind: 'operand', tree, nodeIndex });
+        nodeIndex = endIndex - 1;
+        break;
+      }
+      case 'operator':
+      case 'postfix':
+        items.push({ kind: node.value, nodeIndex });
+        break;
+      case 'openBracket':
+        openGroups.push({ itemIndex: items.length, nodeIndex });
+        break;
+      case 'function':
+        openGroups.push({ itemIndex: items.length, nodeIndex, functionName: node.name });
+        break;
+      case 'closeBracket':
+        reduceGroup(items, openGroups.pop() ?? { itemIndex: 0, nodeIndex }, rowPath);
+        break;
+      default: {
+        const tree = parseStandaloneNode(node, [...rowPath, nodeIndex], formulas);
+        items.push({ kind: node.type === 'power' ? 'exponent' : 'operand', tree, nodeIndex });
+        if (isFormulaCall(row, nodeIndex, formulas)) nodeIndex += FORMULA_ARGUMENT_LENGTH;
+      }
     }
   }
-  for (let group = openGroups.pop(); group; group = openGroups.pop()) reduceGroup(items, group);
-  return parseOperators(items);
+  for (let group = openGroups.pop(); group; group = openGroups.pop()) {
+    reduceGroup(items, group, rowPath);
+  }
+  return parseOperators(items, rowPath);
 }
 
 /** Parses a row that is not empty. Throws a ParseFailure at its first unfinished or invalid node. */

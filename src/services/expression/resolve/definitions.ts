@@ -1,4 +1,4 @@
-import type { Formulas, Row } from '../../editor/nodes';
+import { type Formulas, NO_FORMULAS, type Row } from '../../editor/nodes';
 import type { DecimalValue } from '../../math/decimal/decimalValue';
 
 export interface NumberDefinition {
@@ -20,6 +20,7 @@ export type Definition = NumberDefinition | FormulaDefinition;
 const formulaCache = new WeakMap<readonly Definition[], Formulas>();
 
 export function getFormulas(definitions: readonly Definition[]): Formulas {
+  if (definitions.length === 0) return NO_FORMULAS;
   let formulas = formulaCache.get(definitions);
   if (!formulas) {
     const formulaDefinitions = definitions.filter((definition) => definition.kind === 'formula');

@@ -18,7 +18,7 @@ export interface ResolvedExpression {
   readonly dependsOnAngleUnit: boolean;
 }
 
-export type Resolution =
+type Resolution =
   | ResolvedExpression
   | { readonly status: 'empty' }
   /** Unfinished input such as `1+`, reported only after "=". */

@@ -1,6 +1,6 @@
 /** Decimals neither overflow nor underflow here, so each operation is its textbook formula. */
 import { addLogs, addReals, createDecimal, type Decimal, DECIMAL_ZERO, getLog10 } from './decimal';
-import { divideAsIntegers } from './division';
+import { computeRealSqrt, divideAsIntegers } from './integerArithmetic';
 
 export interface DecimalComplex {
   readonly re: Decimal;
@@ -39,7 +39,7 @@ export function getNorm({ re, im }: DecimalComplex): Decimal {
 }
 
 export function getMagnitude(z: DecimalComplex): Decimal {
-  return z.im.isZero() ? z.re.abs() : getNorm(z).sqrt();
+  return z.im.isZero() ? z.re.abs() : computeRealSqrt(getNorm(z));
 }
 
 /** Applies `transform` to each part other than 0, so that ∞·j has no NaN part. */

@@ -18,6 +18,7 @@ import {
   ZERO,
 } from './complex';
 import { addReals, createDecimal, type Decimal, PRECISION } from './decimal';
+import { computeRealSqrt } from './integerArithmetic';
 import { computeLog1p, computeRealExp, getArgument, getUnitPhasor } from './primitives';
 
 /** The largest power of ten that a power may reach, within the ±9·10¹⁵ of decimal.js. */
@@ -61,10 +62,10 @@ export function computeLogBase(z: DecimalComplex, base: DecimalComplex): Decimal
 export function computeSqrt(z: DecimalComplex): DecimalComplex {
   const { re, im } = z;
   if (im.isZero()) {
-    const root = createReal(re.abs().sqrt());
+    const root = createReal(computeRealSqrt(re.abs()));
     return re.lt(0) ? multiplyByJ(root) : root;
   }
-  const larger = getMagnitude(z).plus(re.abs()).div(2).sqrt();
+  const larger = computeRealSqrt(getMagnitude(z).plus(re.abs()).div(2));
   const smaller = im.abs().div(larger).div(2);
   return re.lt(0)
     ? { re: smaller, im: larger.times(im.s) }
@@ -73,6 +74,7 @@ export function computeSqrt(z: DecimalComplex): DecimalComplex {
 
 /** Uses repeated squaring. `exponent` is an integer other than 0. */
 function computeIntegerPower(base: DecimalComplex, exponent: number): DecimalComplex {
+  if (exponent === 2) return multiplyComplex(base, base);
   if (base.im.isZero()) return createReal(base.re.pow(exponent));
   if (exponent < 0) return divideComplex(ONE, computeIntegerPower(base, -exponent));
   if (exponent === 1) return base;

@@ -1,5 +1,5 @@
 /**
- * The functions from which all others derive. exp, ln and √ are those of decimal.js. Its sin and
+ * The functions from which all others derive. exp and ln are those of decimal.js. Its sin and
  * atan take 4 and 9 times as long as the series here, and its hyperbolic functions hang on a large
  * argument.
  */
@@ -12,6 +12,7 @@ import {
   UNDEFINED,
 } from './complex';
 import { addReals, createDecimal, type Decimal, DECIMAL_ONE, getLog10, HALF_PI } from './decimal';
+import { computeRealSqrt } from './integerArithmetic';
 
 /** The largest power of ten of a value that has digits. Its logarithm keeps four decimals. */
 export const MAX_EXPONENT = 1e12;
@@ -71,7 +72,7 @@ export function computeSinhAndCosh(x: Decimal): { sinh: Decimal; cosh: Decimal }
   if (x.isZero()) return { sinh: x, cosh: DECIMAL_ONE };
   if (x.abs().lt(SMALL_ARGUMENT)) {
     const sinh = sumSineSeries(x, 1);
-    return { sinh, cosh: sinh.times(sinh).plus(1).sqrt() };
+    return { sinh, cosh: computeRealSqrt(sinh.times(sinh).plus(1)) };
   }
   const power = computeRealExp(x);
   const reciprocal = DECIMAL_ONE.div(power);
@@ -90,7 +91,7 @@ export function getUnitPhasor(angle: Decimal): DecimalComplex {
   }
   const quarterTurns = angle.div(HALF_PI).round();
   const sine = sumSineSeries(addReals(angle, quarterTurns.times(HALF_PI).neg()), -1);
-  let phasor = { re: DECIMAL_ONE.minus(sine.times(sine)).sqrt(), im: sine };
+  let phasor = { re: computeRealSqrt(DECIMAL_ONE.minus(sine.times(sine))), im: sine };
   const rotationCount = (quarterTurns.mod(4).toNumber() + 4) % 4;
   for (let count = 0; count < rotationCount; count++) phasor = multiplyByJ(phasor);
   return phasor;

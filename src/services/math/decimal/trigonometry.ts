@@ -16,6 +16,7 @@ import {
 } from './complex';
 import { addReals, type Decimal, DECIMAL_ONE } from './decimal';
 import { computeSqrt } from './exponentials';
+import { computeRealSqrt } from './integerArithmetic';
 import { computeLog1p, computeSinhAndCosh, getArgument, getUnitPhasor } from './primitives';
 
 /** Returns sin(x + jy) = sin x·cosh y + j·cos x·sinh y. */
@@ -81,7 +82,7 @@ export function computeTanh(z: DecimalComplex): DecimalComplex {
 function computeRealAsinh(x: Decimal): Decimal {
   if (x.isZero()) return x;
   const square = x.times(x);
-  return computeLog1p(x.abs().plus(square.div(square.plus(1).sqrt().plus(1)))).times(x.s);
+  return computeLog1p(x.abs().plus(square.div(computeRealSqrt(square.plus(1)).plus(1)))).times(x.s);
 }
 
 /** Like acos and acosh, uses Kahan's products of square roots, which are accurate near z = ±1. */

@@ -1,4 +1,4 @@
-/** Complex division in BigInt, whose native code is 5 to 8 times as fast as decimal.js without a JIT. */
+/** Division and square roots in BigInt, whose native code is 5 to 8 times as fast as decimal.js without a JIT. */
 import { createDecimal, type Decimal, DECIMAL_ZERO, WORD_DIGIT_COUNT } from './decimal';
 
 /** (re + j·im)·10^exponent. */
@@ -17,6 +17,9 @@ const INTEGER_ZERO = BigInt(0);
 const WORD_BASE = BigInt(10 ** WORD_DIGIT_COUNT);
 const QUOTIENT_DIGIT_COUNT = WORD_COUNT * WORD_DIGIT_COUNT;
 const QUOTIENT_SCALE = BigInt(`1${'0'.repeat(QUOTIENT_DIGIT_COUNT)}`);
+
+/** Each step of Newton's method doubles the 15 digits of a root in doubles. */
+const NEWTON_STEP_COUNT = 3;
 
 /** Returns the power of `WORD_BASE` of the leading word. */
 function getWordExponent(x: Decimal): number {
@@ -53,4 +56,13 @@ export function divideAsIntegers(dividend: Parts, divisor: Parts): Parts {
     re: divideByNorm(a.re * b.re + a.im * b.im),
     im: divideByNorm(a.im * b.re - a.re * b.im),
   };
+}
+
+export function computeRealSqrt(x: Decimal): Decimal {
+  if (!x.isFinite() || x.isZero() || x.isNegative()) return x.sqrt();
+  const rootWordExponent = Math.floor(getWordExponent(x) / 2) - WORD_COUNT;
+  const square = joinWords(x, 2 * rootWordExponent);
+  let root = BigInt(Math.sqrt(Number(square)));
+  for (let step = 0; step < NEWTON_STEP_COUNT; step++) root = (root + square / root) / BigInt(2);
+  return createDecimal(`${root}e${rootWordExponent * WORD_DIGIT_COUNT}`).toSignificantDigits();
 }
