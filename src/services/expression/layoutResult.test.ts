@@ -25,14 +25,14 @@ it('gives a compact real result one line', () => {
   expect(listLines('1/3')).toEqual(['0.3333333333']);
 });
 
-it('gives a compact complex result its polar form', () => {
-  expect(listLines('3+4j')).toEqual(['3 + 4j', '5 ∠ 53.13010235°']);
+it('gives a compact complex result six digits of its polar form', () => {
+  expect(listLines('3+4j')).toEqual(['3 + 4j', '5 ∠ 53.1301°']);
 });
 
 it('drops digits to keep both forms readable', () => {
   expect(listLines(SMALL_COMPLEX_VALUE)).toEqual([
     '−3.141593e−12 − 2.718282e−12j',
-    '4.154354402e−12 ∠ −139.1318062°',
+    '4.15435e−12 ∠ −139.132°',
   ]);
 });
 

@@ -5,6 +5,7 @@ import {
   fitFontSize,
   fitResult,
   type FittedText,
+  MIN_FITTED_DIGIT_COUNT,
   MIN_RESULT_FONT_SIZE,
 } from '../formatting/fitText';
 import { formatPolar, formatValue, hasPolarForm } from '../formatting/formatValue';
@@ -61,15 +62,19 @@ function layoutSecondLine(
   value: DecimalValue,
   options: ResultOptions,
 ): ResultLine | null {
-  const { isPolar, significantDigits, width } = options;
+  const { isPolar, significantDigits, width, isCompact } = options;
   const formatText = (digitCount: number): string =>
     isPolar ? formatValue(value, digitCount) : (formatSecondLine(row, value, digitCount) ?? '');
   const { text, shortText } = fitDigits(formatText, significantDigits, width, FONT_SIZES.caption);
   if (text === '') return null;
+  // Two compact lines of similar length would read as one block of digits.
+  const line = isCompact
+    ? formatText(Math.min(significantDigits, MIN_FITTED_DIGIT_COUNT))
+    : shortText;
   return {
     text,
-    lines: [shortText],
-    fontSize: fitFontSize(shortText, width, SECOND_LINE_FONT_SIZE),
+    lines: [line],
+    fontSize: fitFontSize(line, width, SECOND_LINE_FONT_SIZE),
   };
 }
 

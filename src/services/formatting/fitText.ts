@@ -17,7 +17,7 @@ const USABLE_WIDTH_RATIO = 0.97;
 export const MIN_RESULT_FONT_SIZE = 17;
 
 /** A text drops digits down to this count before its font becomes too small to read. */
-const MIN_FITTED_DIGIT_COUNT = 6;
+export const MIN_FITTED_DIGIT_COUNT = 6;
 
 export interface FittedText {
   readonly lines: readonly string[];
