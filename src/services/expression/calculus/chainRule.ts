@@ -1,7 +1,13 @@
 /** The slope of one operation from the slopes of its operands, with a bound on its error. */
 import { type EstimateOperation, MAX_ANGLE_ERROR } from './runningError';
 import { reduceAngle } from '../../math/angles';
-import { type Complex, createComplex, getMagnitude, ONE } from '../../math/complex';
+import {
+  type Complex,
+  createComplex,
+  getMagnitude,
+  isInNormalRange,
+  ONE,
+} from '../../math/complex';
 import { estimateDerivative } from '../../math/derivative/ridders';
 import {
   addEstimates,
@@ -110,7 +116,7 @@ function* estimatePartial(
 
 /**
  * Returns the slope of the operation when its operand at `index` has `operandSlope` and the other
- * is constant. Returns null if the operation has no derivative there.
+ * is constant. Returns null if the operation has no derivative there that doubles can hold.
  */
 export function* applyChainRule(
   applied: AppliedOperation,
@@ -119,7 +125,11 @@ export function* applyChainRule(
   context: CompileContext,
 ): Task<Estimate | null> {
   const partial = findArithmeticPartial(applied, index);
-  if (partial) return multiplyEstimates(partial, operandSlope);
+  if (partial) {
+    // The factor 1/b² of the quotient rule underflows long before the slope of 1/(1 + eˣ) does.
+    const isOutOfRange = isInNormalRange(applied.result.value) && !isInNormalRange(partial.value);
+    return isOutOfRange ? null : multiplyEstimates(partial, operandSlope);
+  }
   // abs, arg and conj have no complex derivative, so the two parts are varied separately.
   const parts: (keyof Complex)[] = operandSlope.value.im === 0 ? ['re'] : ['re', 'im'];
   let slope = ZERO_ESTIMATE;

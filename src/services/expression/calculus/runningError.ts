@@ -8,6 +8,7 @@ import {
   type Estimate,
   getProductError,
   getQuotientError,
+  getRoundingError,
   hasIntegerParts,
 } from '../../math/estimate';
 import type { ExtendedComplex } from '../../math/scaledComplex';
@@ -65,6 +66,12 @@ function measureSensitivity(
   return getDistance(perturbed, result) * (error / step);
 }
 
+/** A complex exponent is multiplied by a rounded logarithm, even if it is exact itself. */
+function addPhaseRoundoff(exponent: Estimate): Estimate {
+  const { value, error } = exponent;
+  return value.im === 0 ? exponent : { value, error: error + 3 * getRoundingError(value) };
+}
+
 function createErrorRule(node: OperationNode, operation: Operation): ErrorRule {
   switch (getOperationName(node)) {
     case 'negate':
@@ -82,7 +89,7 @@ function createErrorRule(node: OperationNode, operation: Operation): ErrorRule {
   if (listChildren(node).length === 2) {
     return (first, second, result) =>
       measureSensitivity((z) => operation(z, second.value), first, result) +
-      measureSensitivity((z) => operation(first.value, z), second, result);
+      measureSensitivity((z) => operation(first.value, z), addPhaseRoundoff(second), result);
   }
   const apply = (z: Complex): Complex => operation(z, z);
   const maxError = isCircularFunction(node) ? MAX_ANGLE_ERROR : Infinity;
