@@ -119,6 +119,12 @@ describe('the plot budget', () => {
     expectCloseTo(values.at(-1), expected, { relative: 1e-5 });
   });
 
+  it('covers a view far from the lower limit after its first points', () => {
+    const { evaluate } = compilePlot('integral(sin(2*pi*60*x)^2,x,0,t)');
+    const values = range(20, 25).map(evaluate);
+    expectCloseTo(values.at(-1), 12, { relative: 1e-5 });
+  });
+
   it.each([
     ['integral(x,x,0,t)', [4.5, 0.5, 2, 0.5]],
     ['integral(x,x,t-1,t)', [2.5, 0.5, 1.5, -1.5]],
