@@ -5,7 +5,6 @@ import { ExportSheet } from '@/components/export/ExportSheet';
 import { KeypadSliderDrawer } from '@/components/sliders/KeypadSliderDrawer';
 import { SolveSheet } from '@/components/solve/SolveSheet';
 import { Screen } from '@/components/ui/Screen';
-import { Sheet } from '@/components/ui/Sheet';
 import { UnderlyingContent } from '@/components/ui/UnderlyingContent';
 import { type ScreenLayout, useScreenLayout } from '@/components/ui/useScreenLayout';
 import { NameDialog } from '@/components/variables/NameDialog';
@@ -85,9 +84,7 @@ export function CalculatorScreen(): ReactNode {
         </View>
       </UnderlyingContent>
       <ExportSheet isOpen={openSheet === 'export'} onClose={closeSheet} />
-      <Sheet title="Variables" isOpen={openSheet === 'All'} onClose={closeSheet}>
-        <VariableList onClose={closeSheet} />
-      </Sheet>
+      {openSheet === 'All' && <VariableList onClose={closeSheet} />}
       {openSheet === 'Name' && <NameDialog onClose={closeSheet} />}
       {openSheet === 'Solve' && <SolveSheet onClose={closeSheet} />}
     </Screen>

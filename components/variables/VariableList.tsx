@@ -1,3 +1,4 @@
+import { BottomSheetSectionList } from '@gorhom/bottom-sheet';
 import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -5,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SheetFrame, useSheetLayout } from '@/components/ui/Sheet';
+import { SheetHeader } from '@/components/ui/SheetHeader';
 import { useOpenSliderPad } from '@/src/context/SliderPadContext';
 import { useStores } from '@/src/context/StoresContext';
 import { useUndoableDeletion } from '@/src/context/useUndoableDeletion';
@@ -24,6 +27,12 @@ interface Deletion {
   readonly restore: () => void;
 }
 
+/** Enough rows to fill a phone's screen, so that the sheet opens at its final height. */
+const INITIAL_CELL_COUNT = 15;
+
+/** In viewport heights. */
+const RENDER_WINDOW_SIZE = 3;
+
 function describeDeletions(deletions: readonly Deletion[]): string {
   return `Deleted ${deletions.map(({ symbolId }) => formatSymbolId(symbolId)).join(', ')}`;
 }
@@ -32,13 +41,14 @@ function undoDeletions(deletions: readonly Deletion[]): void {
   deletions.forEach(({ restore }) => restore());
 }
 
-/** Every variable and stored value. `onClose` is called once one is inserted or opened. */
+/** A sheet of every variable and stored value. `onClose` is called once one is inserted or opened. */
 export function VariableList({ onClose }: { readonly onClose: () => void }): ReactNode {
   const { workspaceVariables, storedVariables } = useKnownVariables();
   const workspaceId = useActiveWorkspaceId();
   const actions = useWorkspaceActions();
   const { memory } = useStores();
   const openSliderPad = useOpenSliderPad();
+  const { contentStyle } = useSheetLayout();
   const offerUndo = useUndoableDeletion(describeDeletions, undoDeletions);
 
   function insertLetter({ symbolId }: Variable): void {
@@ -68,39 +78,46 @@ export function VariableList({ onClose }: { readonly onClose: () => void }): Rea
     offerUndo({ symbolId, restore });
   }
 
-  if (workspaceVariables.length + storedVariables.length === 0) {
-    return (
+  const sections = [
+    { key: 'workspace', data: workspaceVariables, onEdit: editVariable, onDelete: deleteVariable },
+    { key: 'memory', data: storedVariables, onDelete: deleteStoredValue },
+  ].filter(({ data }) => data.length > 0);
+  const footer =
+    sections.length > 0 ? (
+      <AppText size="caption" color="secondaryText" style={styles.footnote}>
+        Tap to insert. Swipe left to delete.
+      </AppText>
+    ) : (
       <EmptyState
         icon="variable"
         title="No variables yet"
         message="Type a number or a formula, then tap Name on the Var page."
       />
     );
-  }
   return (
-    <>
-      {workspaceVariables.map((variable) => (
-        <VariableRow
-          key={variable.symbolId}
-          variable={variable}
-          onInsert={insertLetter}
-          onEdit={editVariable}
-          onDelete={deleteVariable}
-        />
-      ))}
-      {storedVariables.length > 0 && <SectionHeader title="Memory" />}
-      {storedVariables.map((variable) => (
-        <VariableRow
-          key={variable.symbolId}
-          variable={variable}
-          onInsert={insertLetter}
-          onDelete={deleteStoredValue}
-        />
-      ))}
-      <AppText size="caption" color="secondaryText" style={styles.footnote}>
-        Tap to insert. Swipe left to delete.
-      </AppText>
-    </>
+    <SheetFrame onClose={onClose}>
+      <BottomSheetSectionList
+        sections={sections}
+        keyExtractor={({ symbolId }) => symbolId}
+        renderSectionHeader={({ section }) =>
+          section.key === 'memory' ? <SectionHeader title="Memory" /> : null
+        }
+        renderItem={({ item, section: { onEdit, onDelete } }) => (
+          <VariableRow
+            variable={item}
+            onInsert={insertLetter}
+            onEdit={onEdit}
+            onDelete={onDelete}
+          />
+        )}
+        ListHeaderComponent={<SheetHeader title="Variables" onClose={onClose} />}
+        ListFooterComponent={footer}
+        contentContainerStyle={contentStyle}
+        initialNumToRender={INITIAL_CELL_COUNT}
+        windowSize={RENDER_WINDOW_SIZE}
+        stickySectionHeadersEnabled={false}
+      />
+    </SheetFrame>
   );
 }
 
