@@ -22,6 +22,12 @@ it.each([
   expect(listFreeSymbols(parseText(text), createFormulas(formulas))).toEqual(expected);
 });
 
+it('lists every symbol of a cycle from each of its formulas', () => {
+  const formulas = createFormulas({ F: 'a+G', G: 'F' });
+  listFreeSymbols(parseText('F'), formulas);
+  expect(listFreeSymbols(parseText('G'), formulas)).toEqual(['G', 'F', 'a']);
+});
+
 it('lists the symbols of an unfinished row', () => {
   expect(listFreeSymbols(typeKeys('a + b a/b').row, NO_FORMULAS)).toEqual(['a', 'b']);
 });

@@ -1,3 +1,5 @@
+import union from 'lodash/union';
+
 import { type Formulas, getSlot, isStructure, type Row, SLOT_NAMES, type Structure } from './nodes';
 import { getSymbolId } from './symbols';
 import { isTemplateName } from './templates';
@@ -24,6 +26,10 @@ export function listFormulaSymbols(symbolId: string, formulas: Formulas): readon
     cache.set(symbolId, []);
     symbolIds = listFreeSymbols(row, formulas);
     cache.set(symbolId, symbolIds);
+    // The other formulas of a cycle were scanned while this entry was empty.
+    for (const [otherId, otherIds] of cache) {
+      if (otherIds.includes(symbolId)) cache.set(otherId, union(otherIds, symbolIds));
+    }
   }
   return symbolIds;
 }
