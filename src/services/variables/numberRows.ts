@@ -1,21 +1,15 @@
 import { computeLiveValue } from './liveValue';
 import { assignNumber, createFormula, type Variable } from './variable';
 import type { Row } from '../editor/nodes';
-import { isNumberPart } from '../editor/operands';
-import { isSign } from '../editor/tokens';
 import { formatValue } from '../formatting/formatValue';
 import type { InputNotation } from '../formatting/parseNumberInput';
 import { isRealDouble } from '../math/decimal/decimalValue';
 import { runToCompletion } from '../scheduling/task';
 import { parseExpressionText } from '../text/parseExpressionText';
+import { isPlainNumber } from '../text/rows/rowBuilders';
 
 /** The most that a result shows. The variable keeps its other digits until the row is edited. */
 const EDITABLE_DIGIT_COUNT = 15;
-
-/** Tells whether `row` is one typed number, with any sign, exponent and SI prefix. */
-export function isPlainNumber(row: Row): boolean {
-  return row.every((node, index) => isNumberPart(row, index) || (index === 0 && isSign(node)));
-}
 
 function getNotation(row: Row): InputNotation {
   if (row.some(({ type }) => type === 'prefix')) return 'prefix';

@@ -94,6 +94,20 @@ describe('a slow "="', () => {
     expect(harness.getResultText()).toBe(SLOW_RESULT);
   });
 
+  it('needs no further "=" where its name is used', () => {
+    jest.runAllTimers();
+    harness.nameExpression('S');
+    harness.pressKeys('+ 1');
+    expect(harness.getResultText()).toBe('13.09014613');
+  });
+
+  it('shows its result again after AC and Undo', () => {
+    jest.runAllTimers();
+    harness.pressKeys('AC');
+    harness.undoEdit();
+    expect(harness.getResultText()).toBe(SLOW_RESULT);
+  });
+
   it('leaves the expression alone when it ends under an open formula', () => {
     harness.editFormula('G');
     jest.runAllTimers();

@@ -11,8 +11,8 @@ import { createDigit, createOperator } from '../editor/tokens';
 import type { AngleUnit } from '../expression/evaluation';
 import type { DecimalValue } from '../math/decimal/decimalValue';
 import { runToCompletion } from '../scheduling/task';
+import { isPlainNumber } from '../text/rows/rowBuilders';
 import { computeLiveValue } from '../variables/liveValue';
-import { isPlainNumber } from '../variables/numberRows';
 import type { StoredNumber, Variable } from '../variables/variable';
 import { findVariableLimitError } from '../variables/variableLimits';
 
