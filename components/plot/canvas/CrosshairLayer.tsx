@@ -4,9 +4,10 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { useActiveTrace } from '@/src/context/ActiveTraceContext';
 import { useCrosshair } from '@/src/context/CrosshairContext';
-import type { Size } from '@/src/services/drawing/shapes';
+import type { Rectangle, Size } from '@/src/services/drawing/shapes';
 import { getInputAxis, type Crosshair } from '@/src/services/plot/crosshair/crosshair';
 import { drawCrosshair } from '@/src/services/plot/crosshair/drawCrosshair';
+import type { CrosshairHandle } from '@/src/services/plot/gestures/touchSession';
 import type { Pane } from '@/src/services/plot/pane';
 import type { PlotView, WorkspaceTrace } from '@/src/services/plot/plotView';
 import type { Viewport } from '@/src/services/workspace/plotState';
@@ -25,6 +26,15 @@ interface CrosshairLayerProps {
   readonly onOpenDialog: OpenDialog;
 }
 
+/** In points: the line with its dots. */
+const COLUMN_WIDTH = 16;
+
+/** Android repaints the whole layer on each frame, so a vertical line gets only its own column. */
+function getLayerRegion({ x, y }: CrosshairHandle, size: Size): Rectangle {
+  if (y !== null) return { x: 0, y: 0, ...size };
+  return { x: Math.round(x - COLUMN_WIDTH / 2), y: 0, width: COLUMN_WIDTH, height: size.height };
+}
+
 function ShownCrosshair(props: CrosshairLayerProps & { readonly crosshair: Crosshair }): ReactNode {
   const { view, size, panes, viewport, overlayTraces, gestureViewport, crosshair } = props;
   const traces = [useActiveTrace(), ...overlayTraces];
@@ -33,11 +43,12 @@ function ShownCrosshair(props: CrosshairLayerProps & { readonly crosshair: Cross
   const drawing = drawCrosshair(view, traces, panes, crosshair);
   if (!drawing) return null;
   const axis = getInputAxis(view);
-  const { trace } = drawing;
+  const { trace, handle } = drawing;
+  const region = getLayerRegion(handle, size);
   return (
     <>
-      <Animated.View style={[styles.line, lineStyle]}>
-        <ShapeView shapes={drawing.shapes} region={size} />
+      <Animated.View style={[styles.line, { left: region.x }, lineStyle]}>
+        <ShapeView shapes={drawing.shapes} region={region} />
       </Animated.View>
       <CrosshairReadout
         drawing={drawing}
