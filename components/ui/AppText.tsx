@@ -1,7 +1,7 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useTheme } from '@/src/context/ThemeContext';
 import type { ColorRole } from '@/src/services/theme/palettes';
 import {
   FONT_FAMILIES,
@@ -9,6 +9,8 @@ import {
   type FontSize,
   type FontWeight,
 } from '@/src/services/theme/tokens';
+
+import { createUseStyles } from './createUseStyles';
 
 /** The largest system text scale that a control of fixed size has room for. */
 export const MAX_CONTROL_FONT_SCALE = 1.2;
@@ -32,20 +34,29 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { palette } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...(isControlLabel && { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE })}
       {...textProps}
       style={[
         styles.text,
-        { color: palette[color], fontFamily: FONT_FAMILIES[weight], fontSize: FONT_SIZES[size] },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        colorStyles[color],
+        weightStyles[weight],
+        sizeStyles[size],
+        isTabular && styles.tabular,
         style,
       ]}
     />
   );
 }
 
-// Android's default font padding makes Inter 18% taller, which overflows controls of fixed size.
-const styles = StyleSheet.create({ text: { includeFontPadding: false } });
+// Styles keep their identity, so that a text which changes on each frame has none to compare.
+const useColorStyles = createUseStyles((palette) => mapValues(palette, (color) => ({ color })));
+const weightStyles = StyleSheet.create(mapValues(FONT_FAMILIES, (fontFamily) => ({ fontFamily })));
+const sizeStyles = StyleSheet.create(mapValues(FONT_SIZES, (fontSize) => ({ fontSize })));
+const styles = StyleSheet.create({
+  // Android's default font padding makes Inter 18% taller, which overflows controls of fixed size.
+  text: { includeFontPadding: false },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

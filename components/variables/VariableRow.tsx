@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MathView } from '@/components/editor/MathView';
@@ -45,7 +45,12 @@ function Formula({ row }: { readonly row: Row }): ReactNode {
   );
 }
 
-export function VariableRow({ variable, onInsert, onDelete, onEdit }: VariableRowProps): ReactNode {
+export const VariableRow = memo(function VariableRow({
+  variable,
+  onInsert,
+  onDelete,
+  onEdit,
+}: VariableRowProps): ReactNode {
   const significantDigits = useSetting('sigDigits');
   const name = formatSymbolId(variable.symbolId);
   const text =
@@ -85,7 +90,7 @@ export function VariableRow({ variable, onInsert, onDelete, onEdit }: VariableRo
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
