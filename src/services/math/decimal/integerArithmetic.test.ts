@@ -15,7 +15,7 @@ it.each([
 });
 
 it('gives the square roots of decimal.js', () => {
-  const digits = fc.stringMatching(/^\d{1,64}$/, { size: 'max' });
+  const digits = fc.bigInt({ min: BigInt(0), max: BigInt('9'.repeat(64)) });
   fc.assert(
     fc.property(digits, fc.integer({ min: -400, max: 400 }), (mantissa, exponent) => {
       const x = createDecimal(`${mantissa}e${exponent}`);
