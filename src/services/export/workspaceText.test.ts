@@ -122,6 +122,12 @@ it('pastes back a workspace with the maximum number of variables', () => {
   expect(evaluateWorkspace(pasted).re).toBe(String(MAX_VARIABLE_COUNT));
 });
 
+it('keeps a part of Ans that is far smaller than the other', () => {
+  const row = [{ type: 'recalled', label: 'Ans', value: createExactValue(1e-70, 2) }];
+
+  expect(pasteWorkspace(copyWorkspace({ row, variables: [] })).row).toEqual(row);
+});
+
 it('pastes the 64 digits of Ans as one token', () => {
   const row = [{ type: 'recalled', label: 'Ans', value: evaluateText('sqrt(2)').value }];
 
