@@ -70,7 +70,12 @@ function collectSamples(points: readonly ResponsePoint[]): BodeSamples {
   return { omegas, magnitudesDb, phasesDeg };
 }
 
-function* sampleBodeTraces(response: FrequencyResponse, options: GridOptions): Task<BodeSamples> {
+function* sampleBodeTraces(
+  response: FrequencyResponse,
+  request: GridOptions,
+  stride = SEARCH_LIMITS[response.kind].sampleStride,
+): Task<BodeSamples> {
+  const options = { ...request, sampleCount: getBaseSampleCount(response, request.sampleCount) };
   const logStep = getLogStep(options);
   const clearance = BREAK_CLEARANCE * Math.min(1, logStep);
   const resolution = {
@@ -79,11 +84,7 @@ function* sampleBodeTraces(response: FrequencyResponse, options: GridOptions): T
     axisDistance: clearance / 2,
   };
   const omegas = createFrequencyGrid(response, options, resolution);
-  const grid = yield* evaluateGridSparsely(
-    response,
-    omegas,
-    SEARCH_LIMITS[response.kind].sampleStride,
-  );
+  const grid = yield* evaluateGridSparsely(response, omegas, stride);
   const trace = yield* refineBends(response, grid, {
     logStep,
     maxEvaluationCount: MAX_REFINEMENT_COUNT,
@@ -97,11 +98,9 @@ export function sampleFrequencyResponse(
   response: FrequencyResponse,
   options: GridOptions,
 ): Task<BodeSamples> {
-  const sampleCount = getBaseSampleCount(response, options.sampleCount);
-  return estimateProgress(
-    sampleBodeTraces(response, { ...options, sampleCount }),
-    options.sampleCount,
-  );
+  // One closed form is fast enough to evaluate at every frequency.
+  const stride = response.kind === 'closedForm' ? 1 : SEARCH_LIMITS[response.kind].sampleStride;
+  return estimateProgress(sampleBodeTraces(response, options, stride), options.sampleCount);
 }
 
 /** Samples H/(1 + H) and 1/(1 + H) in the same way. */
@@ -113,7 +112,13 @@ export function* sampleClosedLoop(
   const reducedCount = Math.ceil(SENSITIVITY_SAMPLE_SHARE * options.sampleCount);
   const sampleCount = Math.max(reducedCount, MIN_SENSITIVITY_SAMPLE_COUNT);
   return {
-    complementary: yield* sampleFrequencyResponse(complementary, options),
-    sensitivity: yield* sampleFrequencyResponse(sensitivity, { ...options, sampleCount }),
+    complementary: yield* estimateProgress(
+      sampleBodeTraces(complementary, options),
+      options.sampleCount,
+    ),
+    sensitivity: yield* estimateProgress(
+      sampleBodeTraces(sensitivity, { ...options, sampleCount }),
+      sampleCount,
+    ),
   };
 }

@@ -15,7 +15,7 @@ interface SearchLimits {
   readonly tailRatios: readonly number[];
   /** Ratios beyond the feature range at which, in turn, H is compared with a power law. */
   readonly powerLawRatios: readonly number[];
-  /** Where a Bode curve is straight, one sample in this many is evaluated. */
+  /** Where a Bode curve is straight, one sample in this many is enough. */
   readonly sampleStride: number;
   /** The share that H gets of the evaluations that refine a curve. */
   readonly refinementShare: number;
@@ -30,7 +30,7 @@ const CLOSED_FORM_LIMITS: SearchLimits = {
   samplesPerDecade: 10,
   tailRatios: [1e1, 1e2, 1e4],
   powerLawRatios: [1e7],
-  sampleStride: 1,
+  sampleStride: 4,
   refinementShare: 1,
   maxExtremumCount: 512,
   maxCrossoverCount: 64,
@@ -41,13 +41,14 @@ const IRRATIONAL_LIMITS: SearchLimits = {
   assumedScales: [1e-2, 1e4],
   samplesPerDecade: 30,
   powerLawRatios: [1, 1e2, 1e5, 1e10, 1e20, 1e50],
+  sampleStride: 1,
   maxExtremumCount: 24,
   maxCrossoverCount: 32,
 };
 
 export const SEARCH_LIMITS: Readonly<Record<ResponseKind, SearchLimits>> = {
   closedForm: CLOSED_FORM_LIMITS,
-  quasiRational: { ...CLOSED_FORM_LIMITS, powerLawRatios: [1, 1e2, 1e5], sampleStride: 4 },
+  quasiRational: { ...CLOSED_FORM_LIMITS, powerLawRatios: [1, 1e2, 1e5] },
   fractional: { ...IRRATIONAL_LIMITS, samplesPerDecade: 10, sampleStride: 4 },
   irrational: IRRATIONAL_LIMITS,
   calculus: {

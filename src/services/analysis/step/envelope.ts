@@ -77,17 +77,16 @@ function measureWaveform(harmonics: readonly Phasor[]): Interval {
   return { min: Math.min(...values), max: Math.max(...values) };
 }
 
-/** Returns the values that `value` has with all `groups` at their minimum, and at their maximum. */
-function getRange(value: number, groups: readonly Phasor[][]): Interval {
-  let min = value;
-  let max = value;
-  for (let index = 0; index < groups.length; index++) {
-    const waveform = measureWaveform(groups[index]);
-    const groupValue = sumBy(groups[index], ({ re }) => re);
-    min += waveform.min - groupValue;
-    max += waveform.max - groupValue;
+/** Returns the values that a sample has with all `bands` at their minimum, and at their maximum. */
+function boundSample({ time, value }: TimeSample, bands: readonly Band[]): Interval {
+  let center = value;
+  let amplitude = 0;
+  for (let index = 0; index < bands.length; index++) {
+    const { re, im } = sumBand(bands[index], time);
+    center -= re;
+    amplitude += Math.hypot(re, im);
   }
-  return { min, max };
+  return { min: center - amplitude, max: center + amplitude };
 }
 
 /** Bounds the distance of f = mode·e^(−j·carrier·t) from its chord by max|f″|·duration²/8. */
@@ -131,13 +130,8 @@ function groupBands(
  */
 export function boundModes(modes: readonly Mode[], interval: TimeInterval): Interval {
   const { bands, chordError } = groupBands(modes, interval);
-  const boundSample = ({ time, value }: TimeSample): Interval =>
-    getRange(
-      value,
-      bands.map((band) => [sumBand(band, time)]),
-    );
-  const start = boundSample(interval.start);
-  const end = boundSample(interval.end);
+  const start = boundSample(interval.start, bands);
+  const end = boundSample(interval.end, bands);
   const min = Math.min(start.min, end.min) - chordError;
   const max = Math.max(start.max, end.max) + chordError;
   return Number.isNaN(max) ? { min: -Infinity, max: Infinity } : { min, max };
@@ -151,7 +145,11 @@ export function findModalEnvelope(
 ): Interval | null {
   const { bands, chordError } = groupBands(modes, interval);
   if (!(chordError <= tolerance)) return null;
+  if (bands.length < 2) return boundSample(interval.end, bands);
+
   const { time, value } = interval.end;
   const phasors = bands.map((band) => sumBand(band, time));
-  return getRange(value, groupHarmonics(phasors, time - interval.start.time));
+  const center = value - sumBy(phasors, 're');
+  const waveforms = groupHarmonics(phasors, time - interval.start.time).map(measureWaveform);
+  return { min: center + sumBy(waveforms, 'min'), max: center + sumBy(waveforms, 'max') };
 }
