@@ -34,7 +34,12 @@ export const PlotPreview = memo(function PlotPreview({
           <PlotThumbnail />
         </View>
       </TouchTarget>
-      <Button label="Plot" trailingIcon="chevron-right" onPress={submitExpression} />
+      <Button
+        label="Plot"
+        isCompact={isCompact}
+        trailingIcon="chevron-right"
+        onPress={submitExpression}
+      />
     </View>
   );
 });
