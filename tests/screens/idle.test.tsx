@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '@/tests/support/screen/controls';
 import { listRenderedNames } from '@/tests/support/screen/listRenderedNames';
 import { pressKeys } from '@/tests/support/screen/pressKeys';
-import { renderApp } from '@/tests/support/screen/renderApp';
+import { countCommits, renderApp } from '@/tests/support/screen/renderApp';
 import { advanceTime } from '@/tests/support/screen/timers';
 
 function getCursor() {
@@ -25,6 +25,12 @@ it('leaves the cursor solid once the app is idle', async () => {
 
   expect(await isCursorBlinking()).toBe(false);
   expect(getCursor()).toBeVisible();
+});
+
+it('commits nothing once the app is idle', async () => {
+  await waitUntilIdle();
+
+  expect(await countCommits(() => advanceTime(60_000))).toBe(0);
 });
 
 it('blinks again after a key', async () => {

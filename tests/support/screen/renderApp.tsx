@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 
 import { createFakeServices, type FakeServices } from '@/dev/createFakeServices';
@@ -16,6 +17,8 @@ interface RenderOptions extends StoredState {
   windowSize?: { width: number; height: number };
 }
 
+let commitCount = 0;
+
 /** Renders the real routes with stand-in services, under fake timers. */
 export async function renderApp({
   initialUrl = '/',
@@ -26,11 +29,22 @@ export async function renderApp({
   Dimensions.set({ window: { ...windowSize, scale: 3, fontScale: 1 } });
   await renderRouter('app', {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={() => (commitCount += 1)}>
+        <AppProviders services={services}>{children}</AppProviders>
+      </Profiler>
+    ),
   });
   await advanceTime(0);
   await fireLayoutEvents();
   return services;
+}
+
+/** Returns how many times React commits during `action`. */
+export async function countCommits(action: () => Promise<void>) {
+  commitCount = 0;
+  await action();
+  return commitCount;
 }
 
 /** Returns the data that the app has saved under `key`. */
