@@ -15,35 +15,37 @@ const SETTLING_DELAY_MS = 1200;
 
 const LEAD_COMPENSATOR: OpenOptions = {
   path: '/plot',
-  expressions: ['K(s+a)/(s(s+2)(s+b))', '40/(s(s+2))'],
-  sliders: {
-    K: { value: 166.8, max: 400 },
-    a: { value: 4.41 },
-    b: { value: 18.4, max: 50 },
-  },
+  expressions: ['CG'],
+  formulas: { C: '(1+s/a)/(1+s/b)', G: '40/(s(s+2))' },
+  sliders: { a: { value: 4.41 }, b: { value: 18.4, max: 50 } },
 };
 
 const SCREENSHOTS: Readonly<Record<string, Screenshot>> = {
   calculator: { expressions: ['(10∠30°)/(3+4j)+sqrt(-9)'] },
-  sliders: {
-    expressions: ['1/(2*pi*R*C)'],
-    sliders: { R: { value: 4700, max: 10_000 }, C: { value: 1e-7, max: 1e-6 } },
-    colorScheme: 'dark',
-    tappedLabels: ['abc'],
+  variables: {
+    expressions: ['Z_1+Z_2∥Z_3'],
+    formulas: { Z_1: '10+18.85j', Z_2: '20-26.53j', Z_3: '15+30j' },
+    tappedLabels: ['Var'],
   },
-  constants: { path: '/constants' },
+  solve: {
+    expressions: ['x^3+6x^2+11x+20'],
+    colorScheme: 'dark',
+    tappedLabels: ['Var', 'Solve', 'Solve'],
+  },
   bode: { ...LEAD_COMPENSATOR, colorScheme: 'dark' },
-  nyquist: {
-    expressions: ['K/(s+1)^3'],
-    sliders: { K: { value: 3 } },
+  nyquist: { path: '/plot', expressions: ['K/(s+1)^3'], sliders: { K: { value: 3 } }, tappedLabels: ['Nyquist'] },
+  step: {
     path: '/plot',
-    tappedLabels: ['Nyquist'],
-  },
-  step: { ...LEAD_COMPENSATOR, tappedLabels: ['Step', 'Closed loop', 'Overlay'] },
-  poles: {
-    ...LEAD_COMPENSATOR,
+    expressions: ['K(1+1/(T*s))*2e^(-s)/(5s+1)'],
+    sliders: { K: { value: 1.5 }, T: { value: 4 } },
     colorScheme: 'dark',
-    tappedLabels: ['Step', 'Closed loop', 'Poles and zeros'],
+    tappedLabels: ['Step'],
+  },
+  roots: {
+    path: '/plot',
+    expressions: ['K(s+1)/(s(s-1)(s^2+4s+16))'],
+    sliders: { K: { value: 30, max: 50 } },
+    tappedLabels: ['Roots'],
   },
   export: { ...LEAD_COMPENSATOR, tappedLabels: ['Export'] },
 };
