@@ -17,6 +17,13 @@ describe('the number pad', () => {
     expectResult('338.6275385');
   });
 
+  it('moves on by one slider for a double tap on Next', async () => {
+    await renderApp({ expressions: ['100a+10b+c'] });
+    await pressButton('Value of a');
+    await pressPadKeys('2 Next Next 3 Next 4 Done');
+    expectResult('234');
+  });
+
   it('types a negative number with an exponent', async () => {
     await renderApp({ expressions: ['a'] });
     await pressButton('Value of a');

@@ -7,6 +7,7 @@ import { useServices } from '@/src/context/ServicesContext';
 import type { Digit, SiPrefix } from '@/src/services/editor/nodes';
 import type { KeypadKeyId } from '@/src/services/keypad/keypadLayout';
 import { createTouchTracker } from '@/src/services/keypad/touchTracker';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/src/services/scheduling/touchLock';
 import { KEY_GAP, MIN_TOUCH_SIZE } from '@/src/services/theme/tokens';
 
 import { type NumberPadController, NumberPadKey, type NumberPadKeyVariant } from './NumberPadKey';
@@ -40,7 +41,16 @@ function applyTextKey(text: string, keyId: KeypadKeyId): string {
 
 function createController(playTick: () => void): NumberPadController {
   let handleKey: NumberPadController['pressKey'] | null = null;
-  const pressKey = (keyId: KeypadKeyId): void => handleKey?.(keyId);
+  /** When Next was pressed, unless another key has followed it. */
+  let nextKeyTime = -Infinity;
+
+  function pressKey(keyId: KeypadKeyId): void {
+    const isNext = keyId === NEXT_KEY_ID;
+    if (isNext && performance.now() - nextKeyTime < DOUBLE_TAP_TIMEOUT_MS) return;
+    nextKeyTime = isNext ? performance.now() : -Infinity;
+    handleKey?.(keyId);
+  }
+
   return {
     touchTracker: createTouchTracker({ pressKey, playTick, isJoystickEnabled: () => false }),
     pressKey,
