@@ -33,7 +33,12 @@ const SCREENSHOTS: Readonly<Record<string, Screenshot>> = {
     tappedLabels: ['Var', 'Solve', 'Solve'],
   },
   bode: { ...LEAD_COMPENSATOR, colorScheme: 'dark' },
-  nyquist: { path: '/plot', expressions: ['K/(s+1)^3'], sliders: { K: { value: 3 } }, tappedLabels: ['Nyquist'] },
+  nyquist: {
+    path: '/plot',
+    expressions: ['K/(s+1)^3'],
+    sliders: { K: { value: 3 } },
+    tappedLabels: ['Nyquist'],
+  },
   step: {
     path: '/plot',
     expressions: ['K(1+1/(T*s))*2e^(-s)/(5s+1)'],

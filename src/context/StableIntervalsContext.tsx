@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 import type { Interval } from '@/src/services/math/interval';
 
-export interface StableIntervals {
+interface StableIntervals {
   readonly symbolId: string;
   /** Values of the slider. An end may be infinite, or lie outside the slider's range. */
   readonly intervals: readonly Interval[];

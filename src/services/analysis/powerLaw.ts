@@ -8,7 +8,7 @@ import { memoizeTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
 
 /** The asymptote K·s^power of H at one end of the frequency axis. */
-export interface PowerLaw {
+interface PowerLaw {
   readonly power: number;
   /** |K|. */
   readonly gainDb: number;

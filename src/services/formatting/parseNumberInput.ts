@@ -1,4 +1,4 @@
-import Decimal from 'decimal.js';
+import { Decimal } from 'decimal.js';
 
 import { normalizeCharacters } from './normalizeCharacters';
 import { quoteText } from './quoteText';

@@ -35,7 +35,7 @@ export function getSecantPoint({
 }
 
 /** Halving the error of an end that stays keeps the convergence superlinear. */
-export function narrowBracket(bracket: RootBracket, point: number, error: number): RootBracket {
+function narrowBracket(bracket: RootBracket, point: number, error: number): RootBracket {
   return Math.sign(error) === Math.sign(bracket.latestError)
     ? createBracket(bracket.opposite, bracket.oppositeError / 2, point, error)
     : createBracket(bracket.latest, bracket.latestError, point, error);

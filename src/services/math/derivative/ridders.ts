@@ -80,7 +80,7 @@ function* runRidders(
         getDistance(slope.value, previous.slope.value) + bendChange * (step / initialStep);
       discrepancies.unshift(discrepancy);
       const maxBend = getMagnitude(bend.value) + bend.error;
-const error = slope.error + maxBend * (point.error / initialStep);
+      const error = slope.error + maxBend * (point.error / initialStep);
       const { value } = slope;
       if (discrepancy <= slope.error) return { status: 'converging', value, error };
       if (stepCount === MAX_STEP_COUNT) {
