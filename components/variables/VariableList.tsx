@@ -31,7 +31,7 @@ interface Deletion {
 const INITIAL_CELL_COUNT = 15;
 
 /** In viewport heights. */
-const RENDER_WINDOW_SIZE = 3;
+const RENDER_WINDOW_SIZE = 2;
 
 function describeDeletions(deletions: readonly Deletion[]): string {
   return `Deleted ${deletions.map(({ symbolId }) => formatSymbolId(symbolId)).join(', ')}`;

@@ -93,7 +93,8 @@ export function useChipScroll(symbolIds: readonly string[], selectedSymbolId: st
   }
 
   function followLayout(): void {
-    updateHiddenChips();
+    // The chips' widths vary during a drag, and the count would flicker.
+    if (!isDragging) updateHiddenChips();
     const { viewportWidth, scrollOffset } = metricsRef.current;
     const extents = listChipExtents(symbolIds, metricsRef.current);
     const { min, max } = extents[symbolIds.indexOf(selectedSymbolId)];

@@ -7,7 +7,12 @@ import { PROPERTY_OPTIONS } from '@/tests/support/propertyOptions';
 
 import { createComplex, getDistance, ONE } from '../complex';
 import { expandRoots } from './polynomial';
-import { areRootsAccurate, findPolynomialRoots } from './roots';
+import { areRootsAccurate, solvePolynomial } from './roots';
+import { runToCompletion } from '../../scheduling/task';
+
+function findPolynomialRoots(...args) {
+  return runToCompletion(solvePolynomial(...args));
+}
 
 function createRoot(re, im = 0, multiplicity = 1) {
   return { value: createComplex(re, im), multiplicity };

@@ -16,7 +16,7 @@ import {
   type Root,
 } from './polynomial';
 import { findRepeatedRoots, isRoot, REPEATED_ROOT_TOLERANCE } from './repeatedRoots';
-import { runToCompletion, type Task } from '../../scheduling/task';
+import type { Task } from '../../scheduling/task';
 import {
   conjugateComplex,
   createComplex,
@@ -172,12 +172,4 @@ export function* solvePolynomial(
     roots.push({ value: ZERO, multiplicity: originMultiplicity });
   }
   return roots;
-}
-
-/** Runs `solvePolynomial` without interruption. */
-export function findPolynomialRoots(
-  polynomial: Polynomial,
-  terms?: readonly FactoredPolynomial[],
-): Root[] {
-  return runToCompletion(solvePolynomial(polynomial, terms));
 }
