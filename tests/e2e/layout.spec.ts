@@ -96,7 +96,7 @@ test('the count of hidden chips scrolls to them', async ({ page }) => {
 });
 
 test('the chip of the slider that the pad edits is in view', async ({ page }) => {
-  const tappedLabels = ['a = 1', 'Next', 'Next', 'Next'];
+  const tappedLabels = ['a = 1', 'Next', '2', 'Next', '3', 'Next'];
   await openScreen(page, { device: '360x640', expressions: ['a+b+c+d'], tappedLabels });
   await expect(locateControl(page, 'd = 1')).toBeInViewport({ ratio: 1 });
 });
