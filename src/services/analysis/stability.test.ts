@@ -123,6 +123,10 @@ describe('a loop with dead time', () => {
 });
 
 describe('a sampled loop', () => {
+  function applyBilinearTransform(text) {
+    return text.replaceAll('s', '(20*(exp(0.1*s)-1)/(exp(0.1*s)+1))');
+  }
+
   it.each([
     ['stable', 'just below its critical gain', '1.999/(exp(s)-1)'],
     ['stable', 'with a removable pole at z = 1', '0.1*(1-exp(-8*s))/(1-exp(-s))'],
@@ -140,10 +144,25 @@ describe('a sampled loop', () => {
     expect(assessText(text).stability).toBe(expected);
   });
 
+  it('resolves poles clustered at z = 1 beside a factor in z² alone', () => {
+    // The bilinear transform of the last factor has no term in z.
+    const modes = [
+      [3.16, 0.0002],
+      [2, 0.0002],
+      [0.0316, 1.4],
+      [0.501, 1.4],
+      [20, 1.4],
+    ];
+    const factors = modes.map(([omega, damping]) => `((s/${omega})^2+${damping}*s/${omega}+1)`);
+    const text = `0.42586*(s^2+0.0002*s+1)/(s^2*${factors.join('*')})`;
+
+    expect(assessText(applyBilinearTransform(text)).stability).toBe('unstable');
+  });
+
   it('keeps the stability of the loop whose bilinear transform it is', () => {
     fc.assert(
       fc.property(loopArbitrary, (text) => {
-        const sampledText = text.replaceAll('s', '(20*(exp(0.1*s)-1)/(exp(0.1*s)+1))');
+        const sampledText = applyBilinearTransform(text);
 
         expect(assessText(sampledText).stability).toBe(assessText(text).stability);
       }),

@@ -1,6 +1,7 @@
+import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
-import { type Factorization, UNIT_FACTORIZATION } from './factorization';
+import { type Factorization, type PeriodicRoot, UNIT_FACTORIZATION } from './factorization';
 import { createPeriodicFunction } from './periodicRoots';
 import {
   findCommonPeriod,
@@ -8,7 +9,15 @@ import {
   isSameDelay,
   type QuasiPolynomial,
 } from './quasiPolynomial';
-import { type Complex, isFiniteComplex, isZeroComplex, ZERO } from '../../math/complex';
+import { createFromPolar, RADIANS_PER_TURN } from '../../math/angles';
+import {
+  type Complex,
+  getArgument,
+  getMagnitude,
+  isFiniteComplex,
+  isZeroComplex,
+  ZERO,
+} from '../../math/complex';
 import type { FactoredPolynomial, Root } from '../../math/polynomial/polynomial';
 import { areRootsAccurate, solvePolynomial } from '../../math/polynomial/roots';
 import { convertFromScaled } from '../../math/scaledComplex';
@@ -29,6 +38,18 @@ function getCoefficient(rational: RationalFunction): Complex {
   return { re, im: hasRealGain(rational) ? 0 : im };
 }
 
+/** Solves zᵏ = `root.value`. Returns null unless `root.period` is k times `period`. */
+function listRootsInZ(root: PeriodicRoot, period: number): Complex[] | null {
+  const rootCount = Math.round(root.period / period);
+  if (!isSameDelay(root.period, rootCount * period)) return null;
+  if (rootCount === 1) return [root.value];
+  const radius = getMagnitude(root.value) ** (1 / rootCount);
+  const angle = getArgument(root.value);
+  return range(rootCount).map((turnCount) =>
+    createFromPolar(radius, (angle + turnCount * RADIANS_PER_TURN) / rootCount),
+  );
+}
+
 /** Returns z^degree · `product` by its roots in z = e^(period·s), or null if they are not known. */
 function convertToFactoredPolynomial(
   product: Factorization,
@@ -37,8 +58,9 @@ function convertToFactoredPolynomial(
 ): FactoredPolynomial | null {
   const roots: Root[] = [];
   for (const { periodicRoot, order } of product.irrationalFactors) {
-    if (!periodicRoot || !isSameDelay(periodicRoot.period, period)) return null;
-    roots.push({ value: periodicRoot.value, multiplicity: order });
+    const values = periodicRoot && listRootsInZ(periodicRoot, period);
+    if (!values) return null;
+    roots.push(...values.map((value) => ({ value, multiplicity: order })));
   }
   const multiplicity = degree - Math.round(product.delay / period) - sumBy(roots, 'multiplicity');
   if (multiplicity < 0 || !hasConstantCoefficient(product)) return null;
