@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { PlotNotice } from '@/components/plot/canvas/PlotNotice';
 import { PlotContent } from '@/components/plot/PlotContent';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,7 +10,7 @@ import { useUpdateHistoryOnLeave } from '@/src/context/useHistory';
 import { usePlot, useReleasePlotOwnerOnLeave } from '@/src/context/usePlot';
 
 export default function PlotScreen(): ReactNode {
-  const plot = usePlot();
+  const { result: plot } = usePlot();
   useUpdateHistoryOnLeave();
   useReleasePlotOwnerOnLeave();
   if (plot) {
@@ -22,13 +23,17 @@ export default function PlotScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Plot" />
-      <EmptyState
-        icon="chart-bell-curve-cumulative"
-        title="Nothing to plot yet"
-        message="Enter an expression in s, ω or f for a Bode plot, or in t for a time plot."
-      >
-        <Button label="Back to the calculator" onPress={returnToCalculator} />
-      </EmptyState>
+      {plot === undefined ? (
+        <PlotNotice text="Plotting…" />
+      ) : (
+        <EmptyState
+          icon="chart-bell-curve-cumulative"
+          title="Nothing to plot yet"
+          message="Enter an expression in s, ω or f for a Bode plot, or in t for a time plot."
+        >
+          <Button label="Back to the calculator" onPress={returnToCalculator} />
+        </EmptyState>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +8,7 @@ import { ToastSlot } from '@/components/ui/ToastSlot';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
 import { usePlotModel } from '@/src/context/PlotModelContext';
 import { usePlotViewport } from '@/src/context/usePlot';
+import { useTask } from '@/src/context/useTask';
 import type { Size } from '@/src/services/drawing/shapes';
 import { describeMissingOverlays } from '@/src/services/plot/describeMissingOverlays';
 import { CANVAS_OVERHANG, PANE_INSETS } from '@/src/services/plot/pane';
@@ -46,7 +47,7 @@ const FramedPlot = memo(function FramedPlot(props: CardContentProps): ReactNode 
 });
 
 function CardContent(props: CardContentProps): ReactNode {
-  const { unavailableText } = usePlotModel();
+  const unavailableText = usePlotModel().analysis?.unavailableText;
   // The key discards the viewport and the samples of the previous view.
   if (!unavailableText) return <FramedPlot key={props.plot.view.id} {...props} />;
   return (
@@ -61,14 +62,16 @@ function CardContent(props: CardContentProps): ReactNode {
 
 export function PlotCard(props: PlotCardProps): ReactNode {
   const { size, onLayout } = useLayoutSize();
-  const overlayNote = useMemo(() => describeMissingOverlays(props.plot), [props.plot]);
+  const { result: overlayNote } = useTask(
+    useCallback(() => describeMissingOverlays(props.plot), [props.plot]),
+  );
   return (
     <View style={styles.container}>
       <Card style={styles.card} />
       <View onLayout={onLayout} style={styles.canvas}>
         {size && <CardContent {...props} size={size} />}
       </View>
-      {overlayNote !== null && (
+      {overlayNote && (
         <AppText size="caption" color="secondaryText" isControlLabel style={styles.overlayNote}>
           {overlayNote}
         </AppText>

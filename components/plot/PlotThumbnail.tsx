@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { DrawingView } from '@/components/ui/DrawingView';
 import { useLayoutSize } from '@/components/ui/useLayoutSize';
-import { useDeferredOutsideDrag, useParameterValues } from '@/src/context/SliderDragContext';
+import { useDeferredOutsideDrag, useDraggedValues } from '@/src/context/SliderDragContext';
 import { useCreatePlot } from '@/src/context/usePlot';
 import { useTask } from '@/src/context/useTask';
 import type { Size } from '@/src/services/drawing/shapes';
 import type { ParameterValues } from '@/src/services/expression/evaluation';
 import { createThumbnailRenderer } from '@/src/services/plot/drawThumbnail';
 import type { Plot } from '@/src/services/plot/plot';
+import { shareTask } from '@/src/services/scheduling/shareTask';
+import type { Task } from '@/src/services/scheduling/task';
 
 import { useHeldValue } from './useHeldValue';
 
@@ -19,29 +21,42 @@ import { useHeldValue } from './useHeldValue';
 const TIME_SLICE_MS = 6;
 
 interface ThumbnailContentProps {
-  readonly createPlot: () => Plot | null;
-  readonly parameterValues: ParameterValues;
+  readonly createPlot: () => Task<Plot | null>;
+  readonly draggedValues: ParameterValues | null;
   readonly size: Size;
 }
 
 const ThumbnailContent = memo(function ThumbnailContent({
   createPlot,
-  parameterValues,
+  draggedValues,
   size,
 }: ThumbnailContentProps): ReactNode {
-  const plot = useMemo(() => createPlot(), [createPlot]);
-  const drawThumbnail = useMemo(() => plot && createThumbnailRenderer(plot), [plot]);
+  const getRenderer = useMemo(
+    () =>
+      shareTask(function* () {
+        const plot = yield* createPlot();
+        return plot && { title: plot.view.title, drawFrame: createThumbnailRenderer(plot) };
+      }),
+    [createPlot],
+  );
   const createTask = useCallback(
     function* () {
-      return drawThumbnail && (yield* drawThumbnail(parameterValues, size));
+      const renderer = yield* getRenderer();
+      return (
+        renderer && {
+          title: renderer.title,
+          drawing: yield* renderer.drawFrame(draggedValues, size),
+        }
+      );
     },
-    [drawThumbnail, parameterValues, size],
+    [getRenderer, draggedValues, size],
   );
-  const { result: drawing } = useTask(createTask, TIME_SLICE_MS);
-  if (drawing !== null) return drawing && <DrawingView drawing={drawing} />;
+  const { result: thumbnail } = useTask(createTask, TIME_SLICE_MS);
+  if (!thumbnail) return null;
+  if (thumbnail.drawing) return <DrawingView drawing={thumbnail.drawing} />;
   return (
     <AppText color="secondaryText" isControlLabel>
-      {plot?.view.title}
+      {thumbnail.title}
     </AppText>
   );
 });
@@ -53,9 +68,9 @@ const ThumbnailContent = memo(function ThumbnailContent({
 export const PlotThumbnail = memo(function PlotThumbnail(): ReactNode {
   const { size, onLayout } = useLayoutSize();
   const createPlot = useCreatePlot();
-  const parameterValues = useParameterValues();
+  const draggedValues = useDraggedValues((values) => values);
   const isCovered = !useIsFocused();
-  const liveInput = useMemo(() => ({ createPlot, parameterValues }), [createPlot, parameterValues]);
+  const liveInput = useMemo(() => ({ createPlot, draggedValues }), [createPlot, draggedValues]);
   const input = useDeferredOutsideDrag(useHeldValue(liveInput, isCovered));
   return (
     <View aria-hidden onLayout={onLayout} style={styles.thumbnail}>

@@ -1,11 +1,11 @@
 import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
-import { sampleSources, type Plot } from '@/src/services/plot/plot';
+import { createActiveModel, sampleSources, type Plot } from '@/src/services/plot/plot';
 import type { PlotAnalysis, PlotModel, WorkspaceTrace } from '@/src/services/plot/plotView';
 import type { Viewport } from '@/src/services/workspace/plotState';
 
 import { createRequiredContext } from './createRequiredContext';
-import { useParameterValues } from './SliderDragContext';
+import { useDraggedValues } from './SliderDragContext';
 import { StableIntervalsContext } from './StableIntervalsContext';
 import { useSetting } from './useSettings';
 import { useTask } from './useTask';
@@ -15,8 +15,6 @@ interface PlotModelState {
   /** Null until the first analysis in the current view finishes. */
   readonly analysis: PlotAnalysis | null;
   readonly analysisProgress: number | null;
-  /** Why the view cannot show the active expression. */
-  readonly unavailableText: string | undefined;
 }
 
 interface PlotTraces {
@@ -37,12 +35,8 @@ export function PlotModelProvider({
   children,
 }: PropsWithChildren<{ readonly plot: Plot }>): ReactNode {
   const { view } = plot;
-  const { tree } = plot.activeSource;
-  const parameterValues = useParameterValues();
-  const model = useMemo(
-    () => view.createModel(tree, parameterValues),
-    [view, tree, parameterValues],
-  );
+  const draggedValues = useDraggedValues((values) => values);
+  const model = useMemo(() => createActiveModel(plot, draggedValues), [plot, draggedValues]);
   const createTask = useCallback(
     function* () {
       return { viewId: view.id, analysis: yield* model.computeAnalysis() };
@@ -52,12 +46,7 @@ export function PlotModelProvider({
   const { result, progress } = useTask(createTask);
   const analysis = result?.viewId === view.id ? result.analysis : null;
   const state = useMemo(
-    () => ({
-      model,
-      analysis,
-      analysisProgress: progress,
-      unavailableText: model.unavailableText ?? analysis?.unavailableText,
-    }),
+    () => ({ model, analysis, analysisProgress: progress }),
     [model, analysis, progress],
   );
   return (

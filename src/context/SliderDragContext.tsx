@@ -5,22 +5,15 @@ import {
   type ReactNode,
   useContext,
   useDeferredValue,
-  useMemo,
   useState,
 } from 'react';
 import { useStore } from 'zustand';
 
 import type { ParameterValues } from '@/src/services/expression/evaluation';
-import {
-  formatSliderField,
-  getParameterValues,
-  type Slider,
-} from '@/src/services/variables/sliders/slider';
+import { formatSliderField, type Slider } from '@/src/services/variables/sliders/slider';
 import { createSliderDrag, type SliderDrag } from '@/src/services/variables/sliders/sliderDrag';
-import { listSliders } from '@/src/services/variables/variable';
 
 import { createRequiredContext } from './createRequiredContext';
-import { useActiveWorkspaceId, useUsedVariables } from './useWorkspace';
 
 const [SliderDragContext, useSliderDrag] = createRequiredContext<SliderDrag>('SliderDragContext');
 export { useSliderDrag };
@@ -52,14 +45,6 @@ export function useDeferredOutsideDrag<Value extends object>(value: Value): Valu
   // The null outlasts the drag by one render, so that the release never shows the value from before.
   const deferredValue = useDeferredValue(isDragging ? null : value);
   return isDragging ? value : (deferredValue ?? value);
-}
-
-/** Returns the slider values of the active workspace, and follows a drag. */
-export function useParameterValues(): ParameterValues {
-  const variables = useUsedVariables(useActiveWorkspaceId());
-  const storedValues = useMemo(() => getParameterValues(listSliders(variables)), [variables]);
-  const draggedValues = useDraggedValues((values) => values);
-  return useMemo(() => ({ ...storedValues, ...draggedValues }), [storedValues, draggedValues]);
 }
 
 /** Returns the text of a slider's value, and follows a drag. */

@@ -12,7 +12,7 @@ import { getActiveInput } from '@/src/services/stores/appStores';
 
 import { useCalculation } from './CalculationContext';
 import { useStores } from './StoresContext';
-import { usePlot } from './usePlot';
+import { useCreatePlot } from './usePlot';
 import { useSettings } from './useSettings';
 import { useTask } from './useTask';
 
@@ -21,7 +21,7 @@ export function useActiveReport(): Report | null {
   const stores = useStores();
   const { evaluation } = useCalculation();
   const settings = useSettings();
-  const plot = usePlot();
+  const createPlot = useCreatePlot();
 
   const createReport = useCallback(
     function* (): Task<Report | null> {
@@ -29,11 +29,12 @@ export function useActiveReport(): Report | null {
       if (evaluation.status === 'value') {
         return createCalculationReport(input, evaluation.value, settings);
       }
+      const plot = yield* createPlot();
       if (!plot) return null;
       const figure = yield* createPlotFigure(plot, REPORT_PLOT_SIZE, settings.samples);
       return createPlotReport(figure, settings);
     },
-    [stores, evaluation, settings, plot],
+    [stores, evaluation, settings, createPlot],
   );
   return useTask(createReport).result ?? null;
 }

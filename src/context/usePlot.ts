@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { resolveViewport } from '@/src/services/plot/framing/resolveViewport';
 import { createPlot, type Plot } from '@/src/services/plot/plot';
 import { createPlotSource, type PlotSource } from '@/src/services/plot/plotSource';
+import type { Task } from '@/src/services/scheduling/task';
 import { updateStore } from '@/src/services/storage/updateStore';
 import {
   setFraming,
@@ -39,8 +40,8 @@ function usePlotOwnerId(): WorkspaceId {
   return usePlotOwner().ownerId ?? activeWorkspaceId;
 }
 
-/** Returns a function that creates the plot of `usePlot`, for a caller that defers the work. */
-export function useCreatePlot(): () => Plot | null {
+/** Returns a function that creates the plot of `usePlot`, for a caller with a task of its own. */
+export function useCreatePlot(): () => Task<Plot | null> {
   const activeWorkspaceId = useActiveWorkspaceId();
   const plotState = useWorkspace(usePlotOwnerId(), (workspace) => workspace.plot);
   const settings = useSettings();
@@ -54,10 +55,9 @@ export function useCreatePlot(): () => Plot | null {
   );
 }
 
-/** Returns the active workspace's plot, or null. It does not change during a slider drag. */
-export function usePlot(): Plot | null {
-  const createActivePlot = useCreatePlot();
-  return useMemo(() => createActivePlot(), [createActivePlot]);
+/** The result is the active workspace's plot, or null. It does not change during a slider drag. */
+export function usePlot(): TaskState<Plot | null> {
+  return useTask(useCreatePlot());
 }
 
 /** The result is null for the default range, and undefined until the first viewport is known. */

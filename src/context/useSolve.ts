@@ -10,7 +10,7 @@ import type { SolveOutcome, Unknown } from '@/src/services/analysis/solve/soluti
 import { getFormulas } from '@/src/services/expression/resolve/definitions';
 import { isSumLimit } from '@/src/services/variables/sliders/sliderSteps';
 
-import { usePlot } from './usePlot';
+import { useCreatePlot } from './usePlot';
 import { useSetting } from './useSettings';
 import { useTask } from './useTask';
 import { useActiveWorkspace, useActiveWorkspaceId, useUsedVariables } from './useWorkspace';
@@ -39,15 +39,19 @@ export function useGoals(unknown: Unknown): GoalList | null {
   const row = useActiveWorkspace((workspace) => workspace.row);
   const variables = useUsedVariables(useActiveWorkspaceId());
   const angleUnit = useSetting('angleUnit');
-  const view = usePlot()?.view;
-  const createTask = useCallback(() => {
-    const readTiles: TileReader = function* (tree, parameterValues) {
-      if (!view) return [];
-      const { readouts } = yield* view.createModel(tree, parameterValues).computeAnalysis();
-      return readouts.flatMap(({ quantities }) => quantities ?? []);
-    };
-    return listGoals({ row, variables, angleUnit }, unknown, readTiles);
-  }, [row, variables, angleUnit, view, unknown]);
+  const createPlot = useCreatePlot();
+  const createTask = useCallback(
+    function* () {
+      const view = (yield* createPlot())?.view;
+      const readTiles: TileReader = function* (tree, parameterValues) {
+        if (!view) return [];
+        const { readouts } = yield* view.createModel(tree, parameterValues).computeAnalysis();
+        return readouts.flatMap(({ quantities }) => quantities ?? []);
+      };
+      return yield* listGoals({ row, variables, angleUnit }, unknown, readTiles);
+    },
+    [row, variables, angleUnit, createPlot, unknown],
+  );
   const { result, progress } = useTask(createTask);
   return progress === null && result ? result : null;
 }

@@ -47,12 +47,13 @@ export function createPlotFromTexts(
       angleUnit: settings?.angleUnit ?? 'rad',
     });
   });
-  return createPlot(
+  const task = createPlot(
     sources,
     1,
     { ...DEFAULT_PLOT_STATE, isOverlayEnabled: true, ...plotState },
     { ...DEFAULT_SETTINGS, ...settings },
-  )!;
+  );
+  return runToCompletion(task)!;
 }
 
 /** Also samples and scales the plot, through the functions that the screen calls. */

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,9 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useSettings } from '@/src/context/useSettings';
 import { selectFrequencyUnit } from '@/src/services/plot/frequencyUnit';
 import type { Plot } from '@/src/services/plot/plot';
-import { createPlotResponse } from '@/src/services/plot/plotResponse';
 import { SPACING } from '@/src/services/theme/tokens';
-import { getParameterValues } from '@/src/services/variables/sliders/slider';
 import { isClosedLoopView } from '@/src/services/workspace/plotState';
 
 import { CrossoverList } from './CrossoverList';
@@ -27,23 +25,19 @@ interface AnalysisSheetProps {
 export function AnalysisSheet({ plot, firstSection, onClose }: AnalysisSheetProps): ReactNode {
   const styles = useStyles();
   const { sDefinition } = useSettings();
-  const { tree, sliders } = plot.activeSource;
-  const unit = selectFrequencyUnit(tree, sDefinition);
-  const response = useMemo(
-    () => createPlotResponse(tree, getParameterValues(sliders)),
-    [tree, sliders],
-  );
+  const source = plot.activeSource;
+  const unit = selectFrequencyUnit(source.tree, sDefinition);
   const crossovers = (
     <>
       <AppText role="heading" weight="semibold" style={styles.heading}>
         Margins of H(s)
       </AppText>
-      <CrossoverList response={response} unit={unit} />
+      <CrossoverList source={source} unit={unit} />
     </>
   );
   const polesAndZeros = (
     <PoleZeroSection
-      response={response}
+      source={source}
       unit={unit}
       isInitiallyClosedLoop={isClosedLoopView(plot.view.id)}
     />

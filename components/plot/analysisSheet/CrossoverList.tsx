@@ -5,17 +5,23 @@ import { Footnote } from '@/components/ui/Footnote';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useTask } from '@/src/context/useTask';
-import type { FrequencyResponse } from '@/src/services/analysis/frequencyResponse';
 import { listCrossoverSections } from '@/src/services/plot/analysisSheet/crossoverSections';
 import type { FrequencyUnit } from '@/src/services/plot/frequencyUnit';
+import { computeStoredResponse } from '@/src/services/plot/plotResponse';
+import type { PlotSource } from '@/src/services/plot/plotSource';
 
 interface CrossoverListProps {
-  readonly response: FrequencyResponse;
+  readonly source: PlotSource;
   readonly unit: FrequencyUnit;
 }
 
-export function CrossoverList({ response, unit }: CrossoverListProps): ReactNode {
-  const createTask = useCallback(() => listCrossoverSections(response, unit), [response, unit]);
+export function CrossoverList({ source, unit }: CrossoverListProps): ReactNode {
+  const createTask = useCallback(
+    function* () {
+      return yield* listCrossoverSections(yield* computeStoredResponse(source), unit);
+    },
+    [source, unit],
+  );
   const { result: sections } = useTask(createTask);
   if (!sections) return <SectionHeader title="Finding the crossovers…" />;
   return sections.map(({ title, readouts, note }) => (

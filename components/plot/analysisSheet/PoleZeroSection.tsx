@@ -5,12 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Footnote } from '@/components/ui/Footnote';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTask } from '@/src/context/useTask';
-import type { FrequencyResponse } from '@/src/services/analysis/frequencyResponse';
 import { listPolesAndZeros, type PolesAndZeros } from '@/src/services/analysis/polesAndZeros';
 import { getTransferFunction, solveClosedLoop } from '@/src/services/analysis/transferFunction';
 import { listRootTables } from '@/src/services/plot/analysisSheet/rootTables';
 import { formatGain } from '@/src/services/plot/formatQuantities';
 import type { FrequencyUnit } from '@/src/services/plot/frequencyUnit';
+import { computeStoredResponse } from '@/src/services/plot/plotResponse';
+import type { PlotSource } from '@/src/services/plot/plotSource';
 import { describeCause } from '@/src/services/plot/unavailableCauses';
 import { SPACING } from '@/src/services/theme/tokens';
 
@@ -23,7 +24,7 @@ interface RootDetailsProps {
 }
 
 interface PoleZeroSectionProps {
-  readonly response: FrequencyResponse;
+  readonly source: PlotSource;
   readonly unit: FrequencyUnit;
   readonly isInitiallyClosedLoop: boolean;
 }
@@ -49,17 +50,17 @@ function RootDetails({ roots, unit }: RootDetailsProps): ReactNode {
 }
 
 export function PoleZeroSection({
-  response,
+  source,
   unit,
   isInitiallyClosedLoop,
 }: PoleZeroSectionProps): ReactNode {
   const [isClosedLoop, setIsClosedLoop] = useState(isInitiallyClosedLoop);
   const solveSystem = useCallback(
     function* () {
-      const openLoop = getTransferFunction(response);
+      const openLoop = getTransferFunction(yield* computeStoredResponse(source));
       return isClosedLoop ? yield* solveClosedLoop(openLoop) : openLoop;
     },
-    [response, isClosedLoop],
+    [source, isClosedLoop],
   );
   const { result, progress } = useTask(solveSystem);
   const system = progress === null ? result : undefined;

@@ -26,9 +26,9 @@ function useHasCompactReadouts(sliderCount: number): boolean {
 export function PlotReadouts({ plot, onOpenDialog }: PlotReadoutsProps): ReactNode {
   const { view, frequencyViewId, activeSource } = plot;
   const isCompact = useHasCompactReadouts(activeSource.sliders.length);
-  const { analysis: modelAnalysis, analysisProgress, unavailableText } = usePlotModel();
+  const { analysis: modelAnalysis, analysisProgress } = usePlotModel();
   // The card already says why the view is unavailable.
-  const analysis = unavailableText ? null : modelAnalysis;
+  const analysis = modelAnalysis?.unavailableText ? null : modelAnalysis;
 
   const bodeMode = view.bodeMode ?? analysis?.bodeMode ?? 'response';
   const isLoop = frequencyViewId === 'nyquist' || bodeMode !== 'response';

@@ -1,7 +1,7 @@
 import { drawTrace } from './drawTrace';
 import { resolveViewport } from './framing/resolveViewport';
 import { drawHorizontalLine, drawSegment, type LineStyle } from './paneShapes';
-import { sampleSources, type Plot } from './plot';
+import { createActiveModel, sampleSources, type Plot } from './plot';
 import { createPlotGeometry } from './viewport';
 import type { Drawing, Size } from '../drawing/shapes';
 import type { ParameterValues } from '../expression/evaluation';
@@ -21,15 +21,16 @@ const AXIS_LINE: LineStyle = { stroke: 'border', strokeWidth: 1 };
 
 /** Draws the curves of the top pane of `plot` in its resolved `viewport`, without labels. */
 function* drawThumbnail(
-  { view, activeSource, overlaySources }: Plot,
+  plot: Plot,
   viewport: Viewport | null,
-  parameterValues: ParameterValues,
+  draggedValues: ParameterValues | null,
   size: Size,
 ): Task<Drawing | null> {
+  const { view, activeSource, overlaySources } = plot;
   const { tree, workspaceId } = activeSource;
   const columnCount = Math.ceil(size.width / (containsTemplate(tree) ? TEMPLATE_COLUMN_WIDTH : 1));
   const request = { viewport, sampleCount: columnCount + 1, columnCount };
-  const model = view.createModel(tree, parameterValues);
+  const model = createActiveModel(plot, draggedValues);
   const activeTrace = { ...(yield* model.sampleTrace(request)), workspaceId };
   if (activeTrace.curves.length === 0) return null;
   const overlayTraces = yield* sampleSources(view, overlaySources, request);
@@ -55,11 +56,11 @@ function* drawThumbnail(
  */
 export function createThumbnailRenderer(
   plot: Plot,
-): (parameterValues: ParameterValues, size: Size) => Task<Drawing | null> {
+): (draggedValues: ParameterValues | null, size: Size) => Task<Drawing | null> {
   const getViewport = shareTask(() => resolveViewport(plot));
-  function* drawFrame(parameterValues: ParameterValues, size: Size): Task<Drawing | null> {
-    return yield* drawThumbnail(plot, yield* getViewport(), parameterValues, size);
+  function* drawFrame(draggedValues: ParameterValues | null, size: Size): Task<Drawing | null> {
+    return yield* drawThumbnail(plot, yield* getViewport(), draggedValues, size);
   }
-  return (parameterValues, size) =>
-    limitDuration(drawFrame(parameterValues, size), THUMBNAIL_BUDGET_MS);
+  return (draggedValues, size) =>
+    limitDuration(drawFrame(draggedValues, size), THUMBNAIL_BUDGET_MS);
 }

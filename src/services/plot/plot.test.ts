@@ -1,5 +1,11 @@
 import { expectCloseTo } from '@/tests/support/expectCloseTo';
-import { createTestPlot } from '@/tests/support/plotFixtures';
+import { createPlotFromTexts, createTestPlot } from '@/tests/support/plotFixtures';
+
+import { describeMissingOverlays } from './describeMissingOverlays';
+import { createActiveModel, createPlot } from './plot';
+import { runToCompletion } from '../scheduling/task';
+import { DEFAULT_SETTINGS } from '../settings/settings';
+import { DEFAULT_PLOT_STATE } from '../workspace/plotState';
 
 describe('the frequency axis', () => {
   it.each([
@@ -35,6 +41,39 @@ describe('the overlay', () => {
       'f = 1 Hz',
       '−18.97 dB, −45.00°',
     ]);
+  });
+
+  it('names a workspace whose closed loop turns out to have no step response', () => {
+    const plot = createPlotFromTexts(['1/s', '-s/(s+1)'], { frequencyViewId: 'step' });
+
+    expect(runToCompletion(describeMissingOverlays(plot))).toBe(
+      'No closed-loop step response for workspace 2',
+    );
+  });
+});
+
+describe('a sum of 30 resonances', () => {
+  const text = 'K*sum(1/(s^2+0.1*s+n^2),n,1,30)';
+
+  it.each(['step', 'roots'])('yields while its %s view opens', (frequencyViewId) => {
+    const { sources } = createPlotFromTexts([text]);
+
+    const task = createPlot(
+      sources,
+      1,
+      { ...DEFAULT_PLOT_STATE, frequencyViewId },
+      DEFAULT_SETTINGS,
+    );
+
+    expect([...task].length).toBeGreaterThan(10);
+  });
+
+  it('yields in a frame of a drag on the pole-zero map', () => {
+    const plot = createPlotFromTexts([text], { frequencyViewId: 'roots' });
+
+    const task = createActiveModel(plot, { K: 2 }).computeAnalysis();
+
+    expect([...task].length).toBeGreaterThan(10);
   });
 });
 

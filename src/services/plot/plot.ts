@@ -4,6 +4,7 @@ import type { PlotSource } from './plotSource';
 import type { PlotAnalysis, PlotModel, PlotView, SampleRequest, WorkspaceTrace } from './plotView';
 import type { Framing, FrequencyViewId, PlotState } from '../workspace/plotState';
 import { createPlotView } from './views/createPlotView';
+import type { ParameterValues } from '../expression/evaluation';
 import { mapProgress } from '../scheduling/progress';
 import type { Task } from '../scheduling/task';
 import type { Settings } from '../settings/settings';
@@ -34,12 +35,12 @@ function getFraming(view: PlotView, { viewports }: PlotState): Plot['framing'] {
 }
 
 /** Returns null when the active workspace has no plot. */
-export function createPlot(
+export function* createPlot(
   workspaceSources: readonly (PlotSource | null)[],
   activeWorkspaceId: WorkspaceId,
   plotState: PlotState,
   settings: Settings,
-): Plot | null {
+): Task<Plot | null> {
   const activeSource = workspaceSources.find((source) => source?.workspaceId === activeWorkspaceId);
   if (!activeSource) return null;
   const { frequencyViewId, isOverlayEnabled } = plotState;
@@ -48,7 +49,7 @@ export function createPlot(
   );
   const overlaySources = isOverlayEnabled ? candidates : [];
   const sources = [activeSource, ...overlaySources];
-  const view = createPlotView(sources, plotState, settings);
+  const view = yield* createPlotView(sources, plotState, settings);
   return {
     view,
     frequencyViewId: activeSource.mode === 'time' ? null : frequencyViewId,
@@ -64,6 +65,14 @@ export function createPlot(
 /** Uses the stored slider values, and so ignores a drag in progress. */
 export function createModels(view: PlotView, sources: readonly PlotSource[]): PlotModel[] {
   return sources.map(({ tree, sliders }) => view.createModel(tree, getParameterValues(sliders)));
+}
+
+/** `draggedValues` replace the stored slider values. They are null between drags. */
+export function createActiveModel(
+  { view, activeSource: { tree, sliders } }: Plot,
+  draggedValues: ParameterValues | null,
+): PlotModel {
+  return view.createModel(tree, { ...getParameterValues(sliders), ...draggedValues });
 }
 
 /** Runs one task for each of `models` in turn, with the progress of them all. */

@@ -1,6 +1,6 @@
 import type { PlotSource } from './plotSource';
 import type { PlotModel, PlotView } from './plotView';
-import { createDeferredModel } from './unavailableCauses';
+import { isModelAvailable } from './unavailableCauses';
 import {
   computeFrequencyResponse,
   createFrequencyResponse,
@@ -8,13 +8,9 @@ import {
 } from '../analysis/frequencyResponse';
 import type { ParameterValues } from '../expression/evaluation';
 import type { SyntaxNode } from '../expression/syntaxTree';
-import { listNodes } from '../expression/treeQueries';
 import { memoizeTask, shareTask } from '../scheduling/shareTask';
-import { runToCompletion, type Task } from '../scheduling/task';
+import type { Task } from '../scheduling/task';
 import { getParameterValues } from '../variables/sliders/slider';
-
-/** About ten resonances, whose sum is factorized within a frame. */
-const MAX_IMMEDIATE_NODE_COUNT = 150;
 
 export function createPlotResponse(
   tree: SyntaxNode,
@@ -36,22 +32,31 @@ export const computeStoredResponse = memoizeTask(({ tree, sliders }: PlotSource)
   sharePlotResponse(tree, getParameterValues(sliders))(),
 );
 
-/**
- * Returns the `createModel` of a view that has no model for some responses. A short expression gives
- * its reason at once, and a long one is factorized in slices.
- */
+/** Returns a `createModel` whose tasks first wait for `solveModel`, which may find none to draw. */
 export function createModelFactory(
-  createModel: (
+  solveModel: (
     response: FrequencyResponse,
     tree: SyntaxNode,
     values: ParameterValues,
-  ) => PlotModel,
+  ) => Task<PlotModel>,
 ): PlotView['createModel'] {
   return (tree, values) => {
-    function* solveModel(): Task<PlotModel> {
-      return createModel(yield* sharePlotResponse(tree, values)(), tree, values);
-    }
-    const isShort = listNodes(tree).length <= MAX_IMMEDIATE_NODE_COUNT;
-    return isShort ? runToCompletion(solveModel()) : createDeferredModel(solveModel);
+    const getModel = shareTask(function* () {
+      return yield* solveModel(yield* sharePlotResponse(tree, values)(), tree, values);
+    });
+    return {
+      *isAvailable() {
+        return yield* isModelAvailable(yield* getModel());
+      },
+      *sampleTrace(request) {
+        return yield* (yield* getModel()).sampleTrace(request);
+      },
+      *findFitBounds(request) {
+        return yield* (yield* getModel()).findFitBounds(request);
+      },
+      *computeAnalysis() {
+        return yield* (yield* getModel()).computeAnalysis();
+      },
+    };
   };
 }

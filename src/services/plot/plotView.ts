@@ -49,8 +49,8 @@ export interface MenuOption {
 
 /** One expression in one view, with fixed parameter values. */
 export interface PlotModel {
-  /** Why the view cannot show the expression. Its trace then has no curves. */
-  readonly unavailableText?: string;
+  /** Absent in a view that shows every expression. Where it gives false, the trace has no curves. */
+  readonly isAvailable?: () => Task<boolean>;
   readonly sampleTrace: (request: SampleRequest) => Task<Trace>;
   /** Tests whether the default range hides a feature, so that the plot opens fitted. */
   readonly isHiddenByDefault?: () => Task<boolean>;
@@ -153,7 +153,7 @@ export interface PlotAnalysis {
   readonly verdict: Verdict | null;
   /** The position of the Bode view's switch to which the results belong. */
   readonly bodeMode?: BodeMode;
-  /** Why the view cannot show the expression, where that is known only after solving. */
+  /** Why the view cannot show the expression. */
   readonly unavailableText?: string;
   /** Replaces the view's note. */
   readonly note?: string;

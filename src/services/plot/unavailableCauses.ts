@@ -1,6 +1,5 @@
 import type { Bounds, PlotModel } from './plotView';
 import type { NoStepReason } from '../analysis/step/stepResponse';
-import { shareTask } from '../scheduling/shareTask';
 import type { Task } from '../scheduling/task';
 
 export function getSystemName(isClosedLoop: boolean): string {
@@ -30,7 +29,9 @@ const EMPTY_BOUNDS: Bounds = { xExtent: null, yExtents: [null] };
 /** Returns a model that draws nothing and gives `unavailableText` as the reason. */
 export function createUnavailableModel(unavailableText: string): PlotModel {
   return {
-    unavailableText,
+    *isAvailable() {
+      return false;
+    },
     *sampleTrace() {
       return {
         curves: [],
@@ -49,18 +50,6 @@ export function createUnavailableModel(unavailableText: string): PlotModel {
   };
 }
 
-/** Returns a model whose tasks first wait for `solveModel`, which may find it unavailable. */
-export function createDeferredModel(solveModel: () => Task<PlotModel>): PlotModel {
-  const getModel = shareTask(solveModel);
-  return {
-    *sampleTrace(request) {
-      return yield* (yield* getModel()).sampleTrace(request);
-    },
-    *findFitBounds(request) {
-      return yield* (yield* getModel()).findFitBounds(request);
-    },
-    *computeAnalysis() {
-      return yield* (yield* getModel()).computeAnalysis();
-    },
-  };
+export function* isModelAvailable({ isAvailable }: PlotModel): Task<boolean> {
+  return !isAvailable || (yield* isAvailable());
 }

@@ -103,10 +103,7 @@ export function lacksFinalValue(response: FrequencyResponse): boolean {
 }
 
 /** Returns why there is no step response, where the form of H tells that without solving for it. */
-export function findNoStepReason(
-  response: FrequencyResponse,
-  isClosedLoop: boolean,
-): NoStepReason | null {
+function findNoStepReason(response: FrequencyResponse, isClosedLoop: boolean): NoStepReason | null {
   const { plant, delay } = splitDelay(response);
   if (plant.status === 'unavailable') {
     if (plant.reason !== 'deadTime' && plant.reason !== 'sampled') return plant.reason;

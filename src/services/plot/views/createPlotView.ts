@@ -3,17 +3,18 @@ import { createNyquistView } from './nyquistView';
 import { createRootsView } from './rootsView';
 import { createStepView } from './stepView';
 import { createTimeView } from './timeView';
+import type { Task } from '../../scheduling/task';
 import type { Settings } from '../../settings/settings';
 import type { PlotState } from '../../workspace/plotState';
 import type { PlotSource } from '../plotSource';
 import type { PlotView } from '../plotView';
 
 /** Returns the view in which `sources` are plotted. The active workspace comes first. */
-export function createPlotView(
+export function* createPlotView(
   sources: readonly PlotSource[],
   plotState: PlotState,
   settings: Settings,
-): PlotView {
+): Task<PlotView> {
   const [{ mode, tree }] = sources;
   if (mode === 'time') return createTimeView(settings);
   switch (plotState.frequencyViewId) {
@@ -22,8 +23,8 @@ export function createPlotView(
     case 'nyquist':
       return createNyquistView(tree, settings);
     case 'step':
-      return createStepView(sources, plotState.isClosedLoop);
+      return yield* createStepView(sources, plotState.isClosedLoop);
     case 'roots':
-      return createRootsView(sources, plotState, settings);
+      return yield* createRootsView(sources, plotState, settings);
   }
 }

@@ -1,28 +1,23 @@
 import { createStepModel, createStepRange, isStepDivergent } from './stepModel';
 import type { FrequencyResponse } from '../../analysis/frequencyResponse';
 import { findStepDuration } from '../../analysis/step/stepDuration';
-import {
-  findNoStepReason,
-  lacksFinalValue,
-  solveStepResponse,
-  type NoStepReason,
-} from '../../analysis/step/stepResponse';
+import { lacksFinalValue, solveStepResponse } from '../../analysis/step/stepResponse';
 import type { Interval } from '../../math/interval';
 import { shareTask } from '../../scheduling/shareTask';
-import { runToCompletion, type Task } from '../../scheduling/task';
+import type { Task } from '../../scheduling/task';
 import { createValueAxis, STEP_TIME_AXIS } from '../axes/axes';
 import { drawZeroLine } from '../paneShapes';
 import { computeStoredResponse, createModelFactory } from '../plotResponse';
 import type { PlotSource } from '../plotSource';
 import type { PlotModel, PlotView } from '../plotView';
-import { createDeferredModel, createUnavailableModel, describeCause } from '../unavailableCauses';
+import { createUnavailableModel, describeCause } from '../unavailableCauses';
 
 /** An overlay stretches the time range to at most this multiple of the active response's own. */
 const MAX_OVERLAY_DURATION_FACTOR = 5;
 
 /** Returns `choice` or, until the user has made one, whether H alone has no final value. */
-export function resolveClosedLoop(source: PlotSource, choice: boolean | null): boolean {
-  return choice ?? lacksFinalValue(runToCompletion(computeStoredResponse(source)));
+export function* resolveClosedLoop(source: PlotSource, choice: boolean | null): Task<boolean> {
+  return choice ?? lacksFinalValue(yield* computeStoredResponse(source));
 }
 
 /** Returns the time range that overlaid responses share, or null if the active one has none. */
@@ -47,27 +42,20 @@ function* findSharedRange(
 }
 
 /** `sources` are the plotted workspaces, the active one first. They set the default time range. */
-export function createStepView(
+export function* createStepView(
   sources: readonly PlotSource[],
   closedLoopChoice: boolean | null,
-): PlotView {
-  const isClosedLoop = resolveClosedLoop(sources[0], closedLoopChoice);
+): Task<PlotView> {
+  const isClosedLoop = yield* resolveClosedLoop(sources[0], closedLoopChoice);
   // The range uses the stored slider values, so each frame of a drag samples the same times.
   const findDefaultRange = shareTask(() => findSharedRange(sources, isClosedLoop));
 
-  function createModel(response: FrequencyResponse): PlotModel {
-    function explainReason(reason: NoStepReason): PlotModel {
-      // With dead time the loop is simulated from H, so the cause lies in H.
-      const cause = describeCause(reason, isClosedLoop && !response.hasDelay);
-      return createUnavailableModel(`${cause}, so its step response can’t be drawn.`);
-    }
-    const reason = findNoStepReason(response, isClosedLoop);
-    if (reason) return explainReason(reason);
-    return createDeferredModel(function* () {
-      const step = yield* solveStepResponse(response, isClosedLoop);
-      if (step.status === 'unavailable') return explainReason(step.reason);
-      return createStepModel(step, isClosedLoop, findDefaultRange);
-    });
+  function* solveModel(response: FrequencyResponse): Task<PlotModel> {
+    const step = yield* solveStepResponse(response, isClosedLoop);
+    if (step.status === 'solved') return createStepModel(step, isClosedLoop, findDefaultRange);
+    // With dead time the loop is simulated from H, so the cause lies in H.
+    const cause = describeCause(step.reason, isClosedLoop && !response.hasDelay);
+    return createUnavailableModel(`${cause}, so its step response can’t be drawn.`);
   }
 
   return {
@@ -81,6 +69,6 @@ export function createStepView(
     isParametric: false,
     inputScale: 1,
     drawGuides: drawZeroLine,
-    createModel: createModelFactory(createModel),
+    createModel: createModelFactory(solveModel),
   };
 }

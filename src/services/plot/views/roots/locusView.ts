@@ -26,12 +26,7 @@ import type { FrequencyUnit } from '../../frequencyUnit';
 import { computeStoredResponse, createModelFactory } from '../../plotResponse';
 import type { PlotSource } from '../../plotSource';
 import type { PlotModel, PlotView, SampleRequest, Trace } from '../../plotView';
-import {
-  createDeferredModel,
-  createUnavailableModel,
-  describeCause,
-  getSystemName,
-} from '../../unavailableCauses';
+import { createUnavailableModel, describeCause, getSystemName } from '../../unavailableCauses';
 
 /** What the models of one view share. */
 interface LocusContext {
@@ -168,12 +163,10 @@ export function createLocusView(
     inputScale: 1,
     menuOptions: menuOptions.length > 1 ? menuOptions : undefined,
     drawGuides: drawPlaneGuides,
-    createModel: createModelFactory((response, tree, parameterValues) => {
+    createModel: createModelFactory(function* (response, tree, parameterValues) {
       const unavailableText = describeMissingRoots(response);
       if (unavailableText) return createUnavailableModel(unavailableText);
-      return createDeferredModel(() =>
-        solveLocusModel(getSolver(tree), response, parameterValues, context),
-      );
+      return yield* solveLocusModel(getSolver(tree), response, parameterValues, context);
     }),
   };
 }

@@ -2,7 +2,8 @@ import { selectRootScale } from './rootScale';
 import { drawPlaneGuides } from './rootShapes';
 import { createRootTrace, describeMissingRoots, listOpenLoopRoots } from './rootTrace';
 import { createPoleVerdict } from './rootVerdicts';
-import { runToCompletion } from '../../../scheduling/task';
+import type { FrequencyResponse } from '../../../analysis/frequencyResponse';
+import type { Task } from '../../../scheduling/task';
 import type { FrequencyUnit } from '../../frequencyUnit';
 import { computeStoredResponse, createModelFactory } from '../../plotResponse';
 import type { PlotSource } from '../../plotSource';
@@ -10,10 +11,14 @@ import type { PlotView } from '../../plotView';
 import { createUnavailableModel } from '../../unavailableCauses';
 
 /** The poles and zeros of H. The scale is that of the stored slider values, so a drag keeps it. */
-export function createPoleZeroView(sources: readonly PlotSource[], unit: FrequencyUnit): PlotView {
+export function* createPoleZeroView(
+  sources: readonly PlotSource[],
+  unit: FrequencyUnit,
+): Task<PlotView> {
+  const responses: FrequencyResponse[] = [];
+  for (const source of sources) responses.push(yield* computeStoredResponse(source));
   const scale = selectRootScale(
-    sources
-      .map((source) => runToCompletion(computeStoredResponse(source)))
+    responses
       .filter((response) => describeMissingRoots(response) === null)
       .flatMap(listOpenLoopRoots)
       .flatMap(({ roots }) => roots.map(({ value }) => value)),
@@ -27,7 +32,7 @@ export function createPoleZeroView(sources: readonly PlotSource[], unit: Frequen
     isParametric: true,
     inputScale: 1,
     drawGuides: drawPlaneGuides,
-    createModel: createModelFactory((response) => {
+    createModel: createModelFactory(function* (response) {
       const unavailableText = describeMissingRoots(response);
       if (unavailableText) return createUnavailableModel(unavailableText);
       const [zeros, poles] = listOpenLoopRoots(response);
