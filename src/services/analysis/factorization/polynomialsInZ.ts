@@ -25,7 +25,7 @@ import type { Task } from '../../scheduling/task';
 import { hasRealGain, type RationalFunction } from '../rational/rationalFunction';
 
 /** Root finding takes a time quadratic in the degree: about a tenth of a second at this one. */
-const MAX_DEGREE = 128;
+export const MAX_DEGREE = 128;
 
 /** With more zero coefficients than this, the terms evaluate much faster than the roots would. */
 const MAX_MISSING_TERM_COUNT = 32;
@@ -39,7 +39,7 @@ function getCoefficient(rational: RationalFunction): Complex {
 }
 
 /** Solves zᵏ = `root.value`. Returns null unless `root.period` is k times `period`. */
-function listRootsInZ(root: PeriodicRoot, period: number): Complex[] | null {
+export function listRootsInZ(root: PeriodicRoot, period: number): Complex[] | null {
   const rootCount = Math.round(root.period / period);
   if (!isSameDelay(root.period, rootCount * period)) return null;
   if (rootCount === 1) return [root.value];

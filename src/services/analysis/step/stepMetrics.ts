@@ -1,6 +1,6 @@
 import { findTransient, searchCurve, type Transient } from './searchCurve';
 import type { StepResponse } from './stepResponse';
-import type { TimeInterval, TimeSample } from './timeCurve';
+import { isJump, type TimeInterval, type TimeSample } from './timeCurve';
 import type { Interval } from '../../math/interval';
 import { createBracket, findSignChange } from '../../math/rootBracket';
 import { runToCompletion, type Task } from '../../scheduling/task';
@@ -24,18 +24,21 @@ const RISE_END = 0.9;
 /** A fraction of the final value. A smaller overshoot could be roundoff, and counts as none. */
 const VALUE_TOLERANCE = 1e-8;
 
+/** A fraction of the final value. A jump to a level reaches it, although roundoff may leave it short. */
+const LEVEL_TOLERANCE = 1e-12;
+
 function getMaxRatio({ min, max }: Interval, level: number): number {
   return Math.max(min / level, max / level);
 }
 
-/** Returns the time at which y = `level`. A feedthrough that equals it but for roundoff gives 0. */
+/** Returns the time at which y passes `level`. */
 function solveLevel(
   { curve, tolerance }: Transient,
   interval: TimeInterval,
   level: number,
 ): number {
   const { start, end } = interval;
-  if (start.time === 0 && Math.abs(start.value - level) <= tolerance) return 0;
+  if (isJump(interval)) return end.time;
   const search = findSignChange(
     (time) => curve.takeSample(time, tolerance).value - level,
     createBracket(start.time, start.value - level, end.time, end.value - level),
@@ -102,10 +105,16 @@ export function* computeStepMetrics(step: StepResponse): Task<StepMetrics | null
   const transient = yield* findTransient(curve, VALUE_TOLERANCE * Math.abs(finalValue));
   const peak = transient && (yield* findPeak(transient, finalValue));
   if (!peak) return null;
-  const band = SETTLING_BAND * Math.abs(finalValue);
+  const band = (SETTLING_BAND + LEVEL_TOLERANCE) * Math.abs(finalValue);
   const settlingTime = yield* findSettlingTime(transient, finalValue, band);
-  const riseStartTime = yield* findFirstCrossing(transient, RISE_START * finalValue);
-  const riseEndTime = yield* findFirstCrossing(transient, RISE_END * finalValue);
+  const riseStartTime = yield* findFirstCrossing(
+    transient,
+    (RISE_START - LEVEL_TOLERANCE) * finalValue,
+  );
+  const riseEndTime = yield* findFirstCrossing(
+    transient,
+    (RISE_END - LEVEL_TOLERANCE) * finalValue,
+  );
   if (settlingTime === null || riseStartTime === null || riseEndTime === null) return null;
 
   const { sample } = peak;

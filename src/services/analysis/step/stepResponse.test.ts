@@ -59,6 +59,9 @@ describe('behavior', () => {
     ['1/(s^2+4)', 'undamped', null],
     ['1/(s^2+4)^2', 'unstable', null],
     ['1/(s*(s-1))', 'unstable', null],
+    ['1/(exp(s)-1)', 'integrating', null],
+    ['1/(exp(s)-1)^2', 'integrating', null],
+    ['(exp(s)-1)/(exp(s)-0.5)', 'zeroFinalValue', 0],
   ])('of %s is %s', (text, behavior, finalValue) => {
     expect(createStep(text)).toMatchObject({ behavior, finalValue });
   });
@@ -72,6 +75,10 @@ describe('behavior', () => {
     ['exp(-s)/s', 'settling', 1],
     ['2*exp(-s)/s', 'unstable', null],
     ['2*exp(-s)', 'unstable', null],
+    ['0.5/(exp(0.1*s)-1)', 'settling', 1],
+    ['2/(exp(0.1*s)-1)', 'undamped', null],
+    ['0.05/(exp(0.1*s)-1.1)', 'unstable', null],
+    ['0.5*(exp(s)-2)/((exp(s)-2)*(exp(s)-1))', 'hiddenUnstable', null],
     ['0.5*s*exp(-s)/(s+1)', 'zeroFinalValue', 0],
     ['-exp(-s)/(s+1)', 'integrating', null],
     ['exp(-s)*(s-1)/((s-1)*(s+2))', 'hiddenUnstable', null],
@@ -91,7 +98,14 @@ it.each([
   ['more zeros than poles', 's+1', {}, 'improper'],
   ['a closed loop with H(∞) = −1', '-s/(s+1)', CLOSED_LOOP, 'improper'],
   ['a delayed loop with more zeros than poles', '(s+1)*exp(-s)', CLOSED_LOOP, 'improper'],
-  ['a sampled loop', '0.5/(exp(0.1*s)-1)', CLOSED_LOOP, 'sampled'],
+  ['a sampled system with more zeros than poles', 'exp(2*s)/(exp(s)-0.5)', {}, 'advance'],
+  ['a sampled system with complex coefficients', '1/(exp(s)-0.5*j)', {}, 'complexCoefficients'],
+  [
+    'a sampled loop whose roots are not solved',
+    '0.005*exp(-60*s)/(exp(s)-1)',
+    CLOSED_LOOP,
+    'orderTooHigh',
+  ],
   ['a negative delay', 'exp(s)/(s+1)', {}, 'advance'],
   ['a delay inside a sum', '1/(s+exp(-s))', {}, 'delayedSum'],
   ['a delayed plant with complex coefficients', 'exp(-s)/(s+j)', {}, 'complexCoefficients'],

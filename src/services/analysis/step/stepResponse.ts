@@ -1,9 +1,12 @@
 import { createDelayLoopCurve } from './delayLoop/delayLoopCurve';
 import { createModalCurve } from './modalCurve';
+import { createStaircaseCurve } from './sampled/staircaseCurve';
 import type { TimeCurve } from './timeCurve';
 import { isZeroComplex, ONE, ZERO } from '../../math/complex';
+import type { Root } from '../../math/polynomial/polynomial';
 import type { Task } from '../../scheduling/task';
 import { computeClosedLoop } from '../closedLoop';
+import { getPrincipalRoot } from '../factorization/periodicRoots';
 import type { FrequencyResponse } from '../frequencyResponse';
 import { computeDcGain } from '../polesAndZeros';
 import { classifyPoles, type Stability } from '../rational/poleStability';
@@ -11,11 +14,13 @@ import {
   createMonomial,
   getOrderAt,
   getRelativeDegree,
+  hasRealCoefficients,
   isZeroFunction,
   listHiddenPoles,
   multiplyRationals,
   type RationalFunction,
 } from '../rational/rationalFunction';
+import { getSampledSystem } from '../sampledSystem';
 import { assessClosedLoop } from '../stability';
 import {
   type NonRationalReason,
@@ -66,6 +71,10 @@ interface System {
 /** Below this, the tolerances of the metrics underflow. */
 const MIN_DC_GAIN = 1e-290;
 
+function createUnavailable(reason: NoStepReason): StepSolution {
+  return { status: 'unavailable', reason };
+}
+
 function classifySystem({ stability, dcGain }: System): StepBehavior {
   if (stability === 'unstable' || stability === 'undecided') return stability;
   if (!Number.isFinite(dcGain)) return 'integrating';
@@ -73,11 +82,15 @@ function classifySystem({ stability, dcGain }: System): StepBehavior {
   return dcGain === 0 ? 'zeroFinalValue' : 'settling';
 }
 
+function classifyNonZeroPoles(poles: readonly Root[]): Stability {
+  return classifyPoles(poles.filter(({ value }) => !isZeroComplex(value)));
+}
+
 function createRationalSystem({ rational, poles }: RationalTransferFunction): System {
   return {
     curve: createModalCurve(multiplyRationals(rational, createMonomial(ONE, -1))),
     dcGain: computeDcGain(rational),
-    stability: classifyPoles(poles.filter(({ value }) => !isZeroComplex(value))),
+    stability: classifyNonZeroPoles(poles),
   };
 }
 
@@ -96,22 +109,53 @@ function hasDcUnderflow(rational: RationalFunction, dcGain: number): boolean {
   return !isDcGainZero && Math.abs(dcGain) < MIN_DC_GAIN;
 }
 
-/** Returns whether H, a rational function times a delay, has a pole outside the left half-plane. */
-export function lacksFinalValue(response: FrequencyResponse): boolean {
-  const { plant } = splitDelay(response);
-  return plant.status === 'rational' && classifyPoles(plant.poles) !== 'stable';
+function createStep(system: System, delay: number, hasHiddenUnstablePole: boolean): StepSolution {
+  const { curve, dcGain } = system;
+  if (!curve) return createUnavailable('orderTooHigh');
+  const behavior = classifySystem(system);
+  const finalValue = behavior === 'settling' || behavior === 'zeroFinalValue' ? dcGain : null;
+  return { status: 'solved', curve, delay, behavior, finalValue, hasHiddenUnstablePole };
 }
 
-/** Returns why there is no step response, where the form of H tells that without solving for it. */
-function findNoStepReason(response: FrequencyResponse, isClosedLoop: boolean): NoStepReason | null {
-  const { plant, delay } = splitDelay(response);
-  if (plant.status === 'unavailable') {
-    if (plant.reason !== 'deadTime' && plant.reason !== 'sampled') return plant.reason;
-    if (isClosedLoop) return null;
-    return plant.reason === 'sampled' ? plant.reason : 'delayedSum';
-  }
-  if (delay < 0) return 'advance';
-  return !isClosedLoop && getRelativeDegree(plant.rational) < 0 ? 'improper' : null;
+function markHiddenUnstable(step: StepResponse): StepResponse {
+  return { ...step, behavior: 'hiddenUnstable', finalValue: null, hasHiddenUnstablePole: true };
+}
+
+/** Returns whether H has a known pole outside the left half-plane. */
+export function lacksFinalValue(response: FrequencyResponse): boolean {
+  const { plant } = splitDelay(response);
+  const system = plant.status === 'rational' ? plant : getSampledSystem(response);
+  return system !== null && classifyPoles(system.poles) !== 'stable';
+}
+
+/** Of the H with a delay inside a sum, only a function of z has a step response. */
+function solveSampledStep(response: FrequencyResponse): StepSolution {
+  if (response.samplePeriod === null) return createUnavailable('delayedSum');
+  const { delay, cancelledFactors } = response.factorization;
+  if (delay < 0) return createUnavailable('advance');
+  const system = getSampledSystem(response);
+  if (!system) return createUnavailable('orderTooHigh');
+  if (!hasRealCoefficients(system.rational)) return createUnavailable('complexCoefficients');
+  const { dcGain, poles } = system;
+  const hasHiddenUnstablePole = cancelledFactors.some(
+    ({ periodicRoot }) => periodicRoot && getPrincipalRoot(periodicRoot).re > 0,
+  );
+  return createStep(
+    { curve: createStaircaseCurve(system), dcGain, stability: classifyNonZeroPoles(poles) },
+    delay,
+    hasHiddenUnstablePole,
+  );
+}
+
+/**
+ * Closes the loop algebraically. That of a sampled H is sampled again, and in that of a matched Smith
+ * predictor the sums of delays cancel.
+ */
+function* solveFactorizedLoopStep(response: FrequencyResponse): Task<StepSolution> {
+  const step = yield* solveStepResponse((yield* computeClosedLoop(response)).complementary, false);
+  if (step.status === 'unavailable' || step.finalValue === null) return step;
+  const isUnstable = (yield* assessClosedLoop(response))?.stability === 'unstable';
+  return isUnstable ? markHiddenUnstable(step) : step;
 }
 
 /** Solves for the step response of H or, with `isClosedLoop`, of H/(1 + H). */
@@ -119,39 +163,25 @@ export function* solveStepResponse(
   response: FrequencyResponse,
   isClosedLoop: boolean,
 ): Task<StepSolution> {
-  const reason = findNoStepReason(response, isClosedLoop);
-  if (reason) return { status: 'unavailable', reason };
   const { plant, delay } = splitDelay(response);
-  if (plant.status === 'unavailable') return yield* solvePredictorStep(response);
+  if (plant.status === 'unavailable') {
+    if (plant.reason !== 'deadTime' && plant.reason !== 'sampled') return plant;
+    return isClosedLoop ? yield* solveFactorizedLoopStep(response) : solveSampledStep(response);
+  }
+  if (delay < 0) return createUnavailable('advance');
   const transferFunction = isClosedLoop && delay === 0 ? yield* solveClosedLoop(plant) : plant;
   if (transferFunction.status === 'unavailable') return transferFunction;
 
   const { rational } = transferFunction;
-  if (getRelativeDegree(rational) < 0) return { status: 'unavailable', reason: 'improper' };
+  if (getRelativeDegree(rational) < 0) return createUnavailable('improper');
   const system =
     isClosedLoop && delay > 0
       ? yield* solveDelayLoop(response, rational)
       : createRationalSystem(transferFunction);
-  const { curve, dcGain } = system;
-  if (!curve || hasDcUnderflow(rational, dcGain)) {
-    return { status: 'unavailable', reason: 'orderTooHigh' };
-  }
-  const hasHiddenUnstablePole = listHiddenPoles(rational).length > 0;
-  const behavior =
-    isClosedLoop && hasHiddenUnstablePole ? 'hiddenUnstable' : classifySystem(system);
-  const finalValue = behavior === 'settling' || behavior === 'zeroFinalValue' ? dcGain : null;
-  return { status: 'solved', curve, delay, behavior, finalValue, hasHiddenUnstablePole };
-}
-
-/** The sums of delays cancel in the closed loop of a matched Smith predictor or a deadbeat controller. */
-function* solvePredictorStep(response: FrequencyResponse): Task<StepSolution> {
-  const step = yield* solveStepResponse((yield* computeClosedLoop(response)).complementary, false);
-  if (step.status === 'unavailable') {
-    return { ...step, reason: findNoStepReason(response, false) ?? step.reason };
-  }
-  const isUnstable = (yield* assessClosedLoop(response))?.stability === 'unstable';
-  if (!isUnstable || step.finalValue === null) return step;
-  return { ...step, behavior: 'hiddenUnstable', finalValue: null, hasHiddenUnstablePole: true };
+  if (hasDcUnderflow(rational, system.dcGain)) return createUnavailable('orderTooHigh');
+  const step = createStep(system, delay, listHiddenPoles(rational).length > 0);
+  const isHiddenUnstable = isClosedLoop && step.status === 'solved' && step.hasHiddenUnstablePole;
+  return isHiddenUnstable ? markHiddenUnstable(step) : step;
 }
 
 /** Returns y(time). At the first jump it is the limit from the right. */

@@ -37,6 +37,20 @@ export interface TimeCurve {
   readonly estimateDuration: () => Task<number>;
 }
 
+/** Relative to its time. A jump lies between two samples this far before and after it. */
+export const JUMP_HALF_WIDTH = 4 * Number.EPSILON;
+
+/** Returns the time of one of the two samples of a jump, or null if neither is inside `interval`. */
+export function findTimeBesideJump({ start, end }: TimeInterval, jumpTime: number): number | null {
+  const times = [jumpTime * (1 + JUMP_HALF_WIDTH), jumpTime * (1 - JUMP_HALF_WIDTH)];
+  return times.find((time) => time > start.time && time < end.time) ?? null;
+}
+
+/** The third half-width allows for the rounding of the two times. */
+export function isJump({ start, end }: TimeInterval): boolean {
+  return end.time - start.time <= 3 * JUMP_HALF_WIDTH * end.time;
+}
+
 export function hasExtremum({ start, end }: TimeInterval): boolean {
   return (start.slope > 0 && end.slope < 0) || (start.slope < 0 && end.slope > 0);
 }

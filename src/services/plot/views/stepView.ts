@@ -53,8 +53,9 @@ export function* createStepView(
   function* solveModel(response: FrequencyResponse): Task<PlotModel> {
     const step = yield* solveStepResponse(response, isClosedLoop);
     if (step.status === 'solved') return createStepModel(step, isClosedLoop, findDefaultRange);
-    // With dead time the loop is simulated from H, so the cause lies in H.
-    const cause = describeCause(step.reason, isClosedLoop && !response.hasDelay);
+    // A continuous loop with dead time is simulated from H, so the cause lies in H.
+    const isSimulated = response.hasDelay && response.samplePeriod === null;
+    const cause = describeCause(step.reason, isClosedLoop && !isSimulated);
     return createUnavailableModel(`${cause}, so its step response can’t be drawn.`);
   }
 

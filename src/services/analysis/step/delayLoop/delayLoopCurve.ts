@@ -7,7 +7,13 @@ import { UNKNOWN_PROGRESS } from '../../../scheduling/progress';
 import { runToCompletion, type Task } from '../../../scheduling/task';
 import { createRationalLogarithm } from '../../factorization/rationalLogarithm';
 import { countPoles, type RationalFunction } from '../../rational/rationalFunction';
-import { findMidpointTime, type TimeCurve, type TimeInterval } from '../timeCurve';
+import {
+  findMidpointTime,
+  findTimeBesideJump,
+  JUMP_HALF_WIDTH,
+  type TimeCurve,
+  type TimeInterval,
+} from '../timeCurve';
 
 /** Relative to the scale of the response: ten times the tolerance of one step. */
 const RELATIVE_ERROR = 1e-6;
@@ -20,9 +26,6 @@ const MAX_ORDER = 64;
 
 /** A piece spans one cycle at most, so this fraction of it holds one extremum at most. */
 const RESOLVED_FRACTION = 0.3;
-
-/** Relative to its time. A jump lies between two samples this far before and after it. */
-const JUMP_HALF_WIDTH = 4 * Number.EPSILON;
 
 /** The fraction of the elapsed time, and at least one delay, for which a decayed y has been constant. */
 const CONSTANT_FRACTION = 0.15;
@@ -138,8 +141,7 @@ export function createDelayLoopCurve(
         return end.time - start.time > maxDuration ? findMidpointTime(interval) : null;
       }
       const boundary = pieces[Math.ceil((firstIndex + lastIndex) / 2)].start * delay;
-      const times = [boundary * (1 + JUMP_HALF_WIDTH), boundary * (1 - JUMP_HALF_WIDTH)];
-      return times.find((time) => time > start.time && time < end.time) ?? null;
+      return findTimeBesideJump(interval, boundary);
     },
     boundValues(interval) {
       const [firstIndex, lastIndex] = findPieceIndices(interval);
