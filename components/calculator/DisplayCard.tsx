@@ -75,11 +75,13 @@ export const DisplayCard = memo(function DisplayCard({
           <CalculationOutput isCompact={isShort || needsOutputHeight} />
         </View>
       </View>
-      <VariablePanel
-        key={workspaceId}
-        isCompact={isShort || needsPanelHeight}
-        onOpenDrawer={onOpenSliders}
-      />
+      <View style={styles.panel}>
+        <VariablePanel
+          key={workspaceId}
+          isCompact={isShort || needsPanelHeight}
+          onOpenDrawer={onOpenSliders}
+        />
+      </View>
     </Card>
   );
 });
@@ -88,5 +90,7 @@ const useStyles = createUseStyles((palette) => ({
   card: { flex: 1, marginBottom: KEY_GAP / 2 },
   spacedCard: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
   fill: { flex: 1 },
+  // Without variables, this keeps a second result line off the card's edge.
+  panel: { minHeight: SPACING.xs },
   output: { marginHorizontal: SPACING.lg, borderTopWidth: 1, borderColor: palette.border },
 }));
