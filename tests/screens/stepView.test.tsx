@@ -179,6 +179,12 @@ describe('a PI loop with dead time', () => {
   });
 });
 
+it('opens on the closed loop of a sampled integrator', async () => {
+  await renderStep(['0.5/(exp(0.1*s)-1)']);
+
+  expect(queryTile(/^Settling time 0.600 s/)).toBeOnTheScreen();
+});
+
 describe('the metrics', () => {
   it('are shown in three tiles', async () => {
     await renderStep([UNDERDAMPED]);
