@@ -1,9 +1,9 @@
 import { createStepSequence } from './differenceEquation';
 import { getMagnitude, ONE } from '../../../math/complex';
 import { getSpan, type Interval } from '../../../math/interval';
+import { convertFromScaled } from '../../../math/scaledComplex';
 import { UNKNOWN_PROGRESS } from '../../../scheduling/progress';
 import { runToCompletion, type Task } from '../../../scheduling/task';
-import { convertFromScaled } from '../../../math/scaledComplex';
 import type { SampledSystem } from '../../sampledSystem';
 import { estimateModalDuration } from '../modes';
 import { findTimeBesideJump, type TimeCurve, type TimeInterval } from '../timeCurve';
