@@ -1,5 +1,3 @@
-import sumBy from 'lodash/sumBy';
-
 import { getPrincipalRoot } from './factorization/periodicRoots';
 import { listRootsInZ, MAX_DEGREE } from './factorization/polynomialsInZ';
 import type { FrequencyResponse } from './frequencyResponse';
@@ -20,8 +18,6 @@ export interface SampledSystem {
   readonly rational: RationalFunction;
   /** Seconds. */
   readonly period: number;
-  /** The number of poles and zeros. */
-  readonly order: number;
   /** In s, with one of the aliases of each pole in z. */
   readonly poles: readonly Root[];
   readonly dcGain: number;
@@ -49,7 +45,6 @@ export function getSampledSystem(response: FrequencyResponse): SampledSystem | n
   return {
     rational,
     period,
-    order: sumBy(rational.factors, ({ order }) => Math.abs(order)),
     poles: listPoles(rational).map(({ value, multiplicity }) => ({
       value: getPrincipalRoot({ value, period }),
       multiplicity,

@@ -1,5 +1,4 @@
 import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
 
 import { findEquivalentLoop } from './equivalentLoop';
 import { createGainFamily } from './gainFamily';
@@ -13,7 +12,7 @@ import { listRootValues, type Root } from '../../math/polynomial/polynomial';
 import type { Task } from '../../scheduling/task';
 import { solveClosedLoopPoles } from '../closedLoop';
 import { computeFrequencyResponse, type FrequencyResponse } from '../frequencyResponse';
-import { hasRealCoefficients } from '../rational/rationalFunction';
+import { countPolesAndZeros, hasRealCoefficients } from '../rational/rationalFunction';
 import { assessClosedLoop } from '../stability';
 import { getTransferFunction } from '../transferFunction';
 
@@ -74,7 +73,7 @@ export function* createParametricLoop(
     return { ...createSweptFamily(findPoles, scale, poleCount), scale, isStable };
   }
   const gainFamily = createGainFamily(loop);
-  const rootCount = sumBy(loop.factors, ({ order }) => Math.abs(order));
+  const rootCount = countPolesAndZeros(loop);
   const { findCriticalValues, mayBeStable } =
     rootCount > MAX_EXACT_ROOT_COUNT ? createSweptFamily(gainFamily.solvePoles, scale) : gainFamily;
   return { ...gainFamily, findCriticalValues, mayBeStable, scale, isStable };

@@ -76,6 +76,10 @@ export function countPoles({ factors }: RationalFunction): number {
   return sumBy(factors, ({ order }) => Math.max(-order, 0));
 }
 
+export function countPolesAndZeros({ factors }: RationalFunction): number {
+  return sumBy(factors, ({ order }) => Math.abs(order));
+}
+
 /** Returns the right-half-plane poles that a zero cancels. They are modes of the closed loop too. */
 export function listHiddenPoles({ cancelledPoles }: RationalFunction): Root[] {
   return cancelledPoles.filter(({ value }) => value.re > 0);

@@ -17,7 +17,7 @@ import { listPoles, listZeros, type RationalFunction } from '../../rational/rati
 
 /**
  * Leja's order: each root has the largest product of distances to those before it. Roots around the
- * unit circle in any other order give sections whose gains first grow and then cancel.
+ * unit circle in order of angle give sections whose gains first grow and then cancel.
  */
 function sortByLeja(roots: readonly Root[]): Complex[] {
   const values: Complex[] = [];

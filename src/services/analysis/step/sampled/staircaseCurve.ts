@@ -4,6 +4,7 @@ import { getSpan, type Interval } from '../../../math/interval';
 import { convertFromScaled } from '../../../math/scaledComplex';
 import { UNKNOWN_PROGRESS } from '../../../scheduling/progress';
 import { runToCompletion, type Task } from '../../../scheduling/task';
+import { countPolesAndZeros } from '../../rational/rationalFunction';
 import type { SampledSystem } from '../../sampledSystem';
 import { estimateModalDuration } from '../modes';
 import { findTimeBesideJump, type TimeCurve, type TimeInterval } from '../timeCurve';
@@ -39,7 +40,8 @@ function countExtrema(values: readonly number[]): number {
 
 /** Returns the step response of `system` without its delay. Each value is held for one period. */
 export function createStaircaseCurve(system: SampledSystem): TimeCurve {
-  const { rational, period, order, poles, dcGain } = system;
+  const { rational, period, poles, dcGain } = system;
+  const rootCount = countPolesAndZeros(rational);
   const computeNextValue = createStepSequence(rational);
   const values: number[] = [];
   const scale = (Number.isFinite(dcGain) && dcGain) || convertFromScaled(rational.gain).re;
@@ -77,7 +79,7 @@ export function createStaircaseCurve(system: SampledSystem): TimeCurve {
   /** A mode may pass through 0, and shows again within half its period. */
   function* findDecayTime(tolerance: number): Task<number | null> {
     const minRate = Math.min(...poles.map(({ value }) => getMagnitude(value)));
-    const constantCount = order + Math.PI / (minRate * period);
+    const constantCount = rootCount + Math.PI / (minRate * period);
     let decayIndex = 0;
     for (let index = 0; index < MAX_VALUE_COUNT; index++) {
       if (index === values.length) yield* solveUntil((index + VALUES_PER_YIELD) * period);
@@ -110,7 +112,7 @@ export function createStaircaseCurve(system: SampledSystem): TimeCurve {
         timeUnit: period,
       }));
       const duration =
-        order * period + Math.max(estimateModalDuration(modes), MIN_PERIOD_COUNT * period);
+        rootCount * period + Math.max(estimateModalDuration(modes), MIN_PERIOD_COUNT * period);
       yield* solveUntil(duration);
       return Math.min(duration, (MAX_VALUE_COUNT - 1) * period);
     },
